@@ -1,0 +1,82 @@
+import { mapOptionalColumns, OPTIONAL_COLUMNS } from './track.ts';
+import type { OptionalColumn, Track, TrackPoint } from './track.ts';
+
+/** Collects points into columns, and allocates a column only once a point has its value. */
+export class TrackBuilder {
+  length = 0;
+  private lat: Float64Array;
+  private lon: Float64Array;
+  private readonly columns: Partial<Record<OptionalColumn, Float64Array>> = {};
+  private readonly segmentStarts: number[] = [];
+  private segmentIsOpen = false;
+
+  constructor(expectedLength = 1024) {
+    this.lat = new Float64Array(Math.max(expectedLength, 1));
+    this.lon = new Float64Array(this.lat.length);
+  }
+
+  /** The next point begins a segment. Calling this twice makes no empty one. */
+  startSegment(): void {
+    this.segmentIsOpen = false;
+  }
+
+  addPosition(lat: number, lon: number): void {
+    const index = this.length;
+    if (index === this.lat.length) this.grow();
+    if (!this.segmentIsOpen) {
+      this.segmentStarts.push(index);
+      this.segmentIsOpen = true;
+    }
+    this.lat[index] = lat;
+    this.lon[index] = lon;
+    this.length = index + 1;
+  }
+
+  /** Gives the last point a value. Anything but a finite number leaves it unknown. */
+  set(name: OptionalColumn, value: number | null | undefined): void {
+    if (typeof value !== 'number' || value - value !== 0) return;
+    const column = (this.columns[name] ??= new Float64Array(this.lat.length).fill(NaN));
+    column[this.length - 1] = value;
+  }
+
+  addPoint(point: TrackPoint): void {
+    this.addPosition(point.lat, point.lon);
+    for (const name of OPTIONAL_COLUMNS) this.set(name, point[name]);
+  }
+
+  /** A view of the points so far. It copies no column, and later points do not change it. */
+  build(): Track {
+    const { length } = this;
+    return {
+      length,
+      lat: this.lat.subarray(0, length),
+      lon: this.lon.subarray(0, length),
+      segmentStarts: [...this.segmentStarts],
+      ...mapOptionalColumns((name) => this.columns[name]?.subarray(0, length) ?? null),
+    };
+  }
+
+  private grow(): void {
+    this.lat = doubled(this.lat);
+    this.lon = doubled(this.lon);
+    for (const name of OPTIONAL_COLUMNS) {
+      const column = this.columns[name];
+      if (column) this.columns[name] = doubled(column);
+    }
+  }
+}
+
+function doubled(column: Float64Array): Float64Array {
+  const larger = new Float64Array(column.length * 2).fill(NaN, column.length);
+  larger.set(column);
+  return larger;
+}
+
+export function trackOf(segments: readonly (readonly TrackPoint[])[]): Track {
+  const builder = new TrackBuilder();
+  for (const points of segments) {
+    builder.startSegment();
+    for (const point of points) builder.addPoint(point);
+  }
+  return builder.build();
+}
