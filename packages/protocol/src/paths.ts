@@ -1,0 +1,11 @@
+/** An object is at `${paths.objects}/${key}`. Keys need no escaping. */
+export const paths = {
+  health: '/health',
+  requestCode: '/auth/request-code',
+  verifyCode: '/auth/verify-code',
+  refresh: '/auth/refresh',
+  signOut: '/auth/sign-out',
+  account: '/auth/account',
+  usage: '/cloud/usage',
+  objects: '/cloud/objects',
+} as const;
