@@ -1,0 +1,54 @@
+const DAY_MS = 86_400_000;
+
+/** What a clock in `timeZone` shows at an instant, as if that reading were UTC. */
+export function wallClockMs(instantMs: number, timeZone: string): number {
+  const parts = wallClockFormat(timeZone).formatToParts(instantMs);
+  const part = (type: string): number => Number(parts.find((each) => each.type === type)?.value);
+  const wholeSecondMs = new Date(0).setUTCFullYear(part('year'), part('month') - 1, part('day'));
+  const secondOfDay = (part('hour') % 24) * 3600 + part('minute') * 60 + part('second');
+  return wholeSecondMs + secondOfDay * 1000 + (instantMs - Math.floor(instantMs / 1000) * 1000);
+}
+
+/** The instant at which a clock in `timeZone` shows a reading. Of a repeated hour, the first. */
+export function instantOfWallClockMs(readingMs: number, timeZone: string): number {
+  const [byEarlierOffset, byLaterOffset] = [readingMs - DAY_MS, readingMs + DAY_MS].map(
+    (nearbyMs) => readingMs - (wallClockMs(nearbyMs, timeZone) - nearbyMs),
+  );
+  const fits = (instantMs: number): boolean => wallClockMs(instantMs, timeZone) === readingMs;
+  return fits(byEarlierOffset) || !fits(byLaterOffset) ? byEarlierOffset : byLaterOffset;
+}
+
+/** The calendar day in `timeZone`, as YYYY-MM-DD. */
+export function localDateOf(instantMs: number, timeZone: string): string {
+  return new Date(wallClockMs(instantMs, timeZone)).toISOString().slice(0, 10);
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    wallClockFormat(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+// Making a formatter costs as much as a hundred uses of it.
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function wallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  let format = formats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    });
+    formats.set(timeZone, format);
+  }
+  return format;
+}

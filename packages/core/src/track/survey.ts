@@ -1,0 +1,89 @@
+import { haversineM, wrapLon } from '../geo/distance.ts';
+import type { LatLon } from '../geo/distance.ts';
+import type { Ride } from './ride.ts';
+import { significanceM } from './simplify.ts';
+import { segmentsOf } from './track.ts';
+import type { Track } from './track.ts';
+
+/** A ride with the per-point measures that several features need, so that a save computes them once. */
+export interface Survey extends Ride {
+  readonly distancesM: Float64Array;
+  readonly movingS: Float64Array | null;
+  readonly significanceM: Float64Array;
+}
+
+export function surveyRide({ track, pauses }: Ride): Survey {
+  return {
+    track,
+    pauses,
+    distancesM: cumulativeDistancesM(track),
+    movingS: cumulativeMovingS({ track, pauses }),
+    significanceM: significanceM(track),
+  };
+}
+
+/** The distance ridden up to each point. Gaps between segments add nothing. */
+export function cumulativeDistancesM(track: Track): Float64Array {
+  const { lat, lon } = track;
+  const distancesM = new Float64Array(track.length);
+  let totalM = 0;
+  for (const { start, end } of segmentsOf(track)) {
+    distancesM[start] = totalM;
+    for (let i = start + 1; i < end; i++) {
+      distancesM[i] = totalM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
+    }
+  }
+  return distancesM;
+}
+
+/** The moving time up to each point. It stands still where times are missing or run backwards. */
+export function cumulativeMovingS({ track, pauses }: Ride): Float64Array | null {
+  const { timeMs } = track;
+  if (!timeMs) return null;
+  const movingS = new Float64Array(track.length);
+  let movingMs = 0;
+  let latestMs = timeMs.find((time) => !Number.isNaN(time)) ?? NaN;
+  let firstOpenPause = 0;
+  for (let i = 0; i < track.length; i++) {
+    const nowMs = timeMs[i];
+    if (nowMs > latestMs) {
+      movingMs += nowMs - latestMs;
+      for (let p = firstOpenPause; p < pauses.length && pauses[p].startMs < nowMs; p++) {
+        const { startMs, endMs } = pauses[p];
+        movingMs -= Math.max(0, Math.min(endMs, nowMs) - Math.max(startMs, latestMs));
+        if (endMs <= nowMs) firstOpenPause = p + 1;
+      }
+      latestMs = nowMs;
+    }
+    movingS[i] = movingMs / 1000;
+  }
+  return movingS;
+}
+
+/** Where `value` falls in a column that never decreases, as an index with a fraction, clamped to its ends. */
+export function fractionalIndexOf(column: ArrayLike<number>, value: number): number {
+  let low = 0;
+  let high = column.length - 1;
+  if (value <= column[low]) return low;
+  if (value >= column[high]) return high;
+  while (high - low > 1) {
+    const middle = (low + high) >>> 1;
+    if (column[middle] <= value) low = middle;
+    else high = middle;
+  }
+  return low + (value - column[low]) / (column[high] - column[low]);
+}
+
+export function interpolate(column: ArrayLike<number>, fractionalIndex: number): number {
+  const index = Math.floor(fractionalIndex);
+  const fraction = fractionalIndex - index;
+  return fraction === 0 ? column[index] : column[index] + (column[index + 1] - column[index]) * fraction;
+}
+
+/** The position between two points, going the short way round the date line. */
+export function positionAt({ lat, lon }: Pick<Track, 'lat' | 'lon'>, fractionalIndex: number): LatLon {
+  const index = Math.floor(fractionalIndex);
+  const fraction = fractionalIndex - index;
+  const eastward = fraction === 0 ? 0 : wrapLon(lon[index + 1] - lon[index]) * fraction;
+  return { lat: interpolate(lat, fractionalIndex), lon: wrapLon(lon[index] + eastward) };
+}
