@@ -1,0 +1,85 @@
+import {
+  distanceBetweenM,
+  type LatLon,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  wrapLon,
+} from '@bike/core/geo/distance';
+import type { SqlConnection } from '../db/connection.ts';
+import type { Area, Place, PlaceNamer } from './ports.ts';
+
+const NEAR_M = 5_000;
+
+/** Coordinates are stored as whole numbers, to 11 m. */
+export const UNITS_PER_DEGREE = 1e4;
+
+/** Rows are stored in order of latitude, so the table is its own index. */
+export const GAZETTEER_SCHEMA = `
+  PRAGMA user_version = 1;
+  CREATE TABLE countries (id INTEGER PRIMARY KEY, name TEXT NOT NULL);
+  CREATE TABLE places (
+    lat INTEGER, lon INTEGER, name TEXT NOT NULL, country INTEGER NOT NULL, population INTEGER NOT NULL,
+    PRIMARY KEY (lat, lon)
+  ) WITHOUT ROWID;`;
+
+/** Measuring longitude eastwards from the western edge makes the date line no special case. */
+const PLACES_IN_AREA = `
+  SELECT lat, lon, name, (SELECT name FROM countries WHERE id = country), population FROM places
+  WHERE lat BETWEEN ? AND ? AND (lon - ? + ${360 * UNITS_PER_DEGREE}) % ${360 * UNITS_PER_DEGREE} <= ?`;
+
+type PlaceRow = [lat: number, lon: number, name: string, country: string, population: number];
+
+/** Opens the gazetteer on first use, and again after a failure to open it. */
+export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer {
+  let opening: Promise<SqlConnection> | undefined;
+
+  async function select(sql: string, params: number[]): Promise<Place[]> {
+    opening ??= open().catch((error: unknown) => {
+      opening = undefined;
+      throw error;
+    });
+    const rows = (await (await opening).query(sql, params)) as PlaceRow[];
+    return rows.map(([lat, lon, name, country, population]) => ({
+      lat: lat / UNITS_PER_DEGREE,
+      lon: lon / UNITS_PER_DEGREE,
+      name,
+      country,
+      population,
+    }));
+  }
+
+  return {
+    async nearest(lat, lon) {
+      const point = { lat, lon };
+      const candidates = await select(PLACES_IN_AREA, paramsOf(areaAround(point, NEAR_M)));
+      const [closest] = candidates
+        .map((place) => ({ place, distanceM: distanceBetweenM(point, place) }))
+        .filter(({ distanceM }) => distanceM <= NEAR_M)
+        .sort((a, b) => a.distanceM - b.distanceM);
+      return closest ? closest.place : null;
+    },
+
+    largestWithin: (area, limit) =>
+      select(`${PLACES_IN_AREA} AND population > 0 ORDER BY population DESC LIMIT ?`, [
+        ...paramsOf(area),
+        limit,
+      ]),
+  };
+}
+
+function areaAround({ lat, lon }: LatLon, radiusM: number): Area {
+  const latReach = radiusM / METRES_PER_DEGREE;
+  const polewardLat = Math.abs(lat) + latReach;
+  const lonReach = polewardLat >= 90 ? 180 : latReach / Math.cos(polewardLat * RADIANS_PER_DEGREE);
+  return { south: lat - latReach, north: lat + latReach, west: lon - lonReach, east: lon + lonReach };
+}
+
+function paramsOf({ south, west, north, east }: Area): number[] {
+  const width = east >= west ? east - west : east - west + 360;
+  return [
+    Math.floor(south * UNITS_PER_DEGREE),
+    Math.ceil(north * UNITS_PER_DEGREE),
+    Math.floor(wrapLon(west) * UNITS_PER_DEGREE),
+    Math.ceil(width * UNITS_PER_DEGREE) + 1,
+  ];
+}
