@@ -1,0 +1,87 @@
+CREATE TABLE `outbox` (
+	`kind` text NOT NULL,
+	`key` text NOT NULL,
+	`payload` text,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`failures` integer DEFAULT 0 NOT NULL,
+	`due_at_ms` integer,
+	PRIMARY KEY(`kind`, `key`)
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_due` ON `outbox` (`kind`,`due_at_ms`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text,
+	`updated_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `media_items` (
+	`trip_id` text NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`taken_at_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`placed_by` text NOT NULL,
+	`asset_id` text,
+	`file_path` text,
+	PRIMARY KEY(`trip_id`, `id`),
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `media_by_id` ON `media_items` (`id`);--> statement-breakpoint
+CREATE TABLE `track_chunks` (
+	`trip_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`data` blob NOT NULL,
+	PRIMARY KEY(`trip_id`, `position`),
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `trip_pauses` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`pauses` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`notes` text NOT NULL,
+	`bike` text,
+	`kind` text NOT NULL,
+	`source` text NOT NULL,
+	`in_totals` integer NOT NULL,
+	`followed_trip_id` text,
+	`started_at_ms` integer NOT NULL,
+	`ended_at_ms` integer NOT NULL,
+	`time_zone` text NOT NULL,
+	`local_date` text NOT NULL,
+	`start_lat` real NOT NULL,
+	`start_lon` real NOT NULL,
+	`start_place` text,
+	`distance_m` real NOT NULL,
+	`total_s` integer NOT NULL,
+	`moving_s` integer NOT NULL,
+	`avg_speed_mps` real NOT NULL,
+	`max_speed_mps` real NOT NULL,
+	`elev_gain_m` real,
+	`elev_loss_m` real,
+	`min_elev_m` real,
+	`max_elev_m` real,
+	`point_count` integer NOT NULL,
+	`segment_count` integer NOT NULL,
+	`thumbnail` text NOT NULL,
+	`search_text` text NOT NULL,
+	`updated_at_ms` integer NOT NULL,
+	`deleted_at_ms` integer,
+	`deleted_because` text,
+	`cloud_state` text DEFAULT 'local' NOT NULL,
+	`health_written` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `trips_by_start` ON `trips` (`deleted_at_ms`,`started_at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`);--> statement-breakpoint
+CREATE INDEX `trips_by_distance` ON `trips` (`deleted_at_ms`,`distance_m`,`id`);--> statement-breakpoint
+CREATE INDEX `trips_by_moving_time` ON `trips` (`deleted_at_ms`,`moving_s`,`id`);--> statement-breakpoint
+CREATE INDEX `trips_by_climb` ON `trips` (`deleted_at_ms`,`elev_gain_m`,`id`);
