@@ -1,3 +1,4 @@
+import type { Bounds } from '@bike/core/geo/bounds';
 import {
   distanceBetweenM,
   type LatLon,
@@ -6,7 +7,7 @@ import {
   wrapLon,
 } from '@bike/core/geo/distance';
 import type { SqlConnection } from '../db/connection.ts';
-import type { Area, Place, PlaceNamer } from './ports.ts';
+import type { Place, PlaceNamer } from './ports.ts';
 
 const NEAR_M = 5_000;
 
@@ -23,7 +24,7 @@ export const GAZETTEER_SCHEMA = `
   ) WITHOUT ROWID;`;
 
 /** Measuring longitude eastwards from the western edge makes the date line no special case. */
-const PLACES_IN_AREA = `
+const PLACES_IN_BOUNDS = `
   SELECT lat, lon, name, (SELECT name FROM countries WHERE id = country), population FROM places
   WHERE lat BETWEEN ? AND ? AND (lon - ? + ${360 * UNITS_PER_DEGREE}) % ${360 * UNITS_PER_DEGREE} <= ?`;
 
@@ -51,7 +52,7 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
   return {
     async nearest(lat, lon) {
       const point = { lat, lon };
-      const candidates = await select(PLACES_IN_AREA, paramsOf(areaAround(point, NEAR_M)));
+      const candidates = await select(PLACES_IN_BOUNDS, paramsOf(boundsAround(point, NEAR_M)));
       const [closest] = candidates
         .map((place) => ({ place, distanceM: distanceBetweenM(point, place) }))
         .filter(({ distanceM }) => distanceM <= NEAR_M)
@@ -59,27 +60,26 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
       return closest ? closest.place : null;
     },
 
-    largestWithin: (area, limit) =>
-      select(`${PLACES_IN_AREA} AND population > 0 ORDER BY population DESC LIMIT ?`, [
-        ...paramsOf(area),
+    largestWithin: (bounds, limit) =>
+      select(`${PLACES_IN_BOUNDS} AND population > 0 ORDER BY population DESC LIMIT ?`, [
+        ...paramsOf(bounds),
         limit,
       ]),
   };
 }
 
-function areaAround({ lat, lon }: LatLon, radiusM: number): Area {
+function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   const latReach = radiusM / METRES_PER_DEGREE;
   const polewardLat = Math.abs(lat) + latReach;
   const lonReach = polewardLat >= 90 ? 180 : latReach / Math.cos(polewardLat * RADIANS_PER_DEGREE);
   return { south: lat - latReach, north: lat + latReach, west: lon - lonReach, east: lon + lonReach };
 }
 
-function paramsOf({ south, west, north, east }: Area): number[] {
-  const width = east >= west ? east - west : east - west + 360;
+function paramsOf({ south, west, north, east }: Bounds): number[] {
   return [
     Math.floor(south * UNITS_PER_DEGREE),
     Math.ceil(north * UNITS_PER_DEGREE),
     Math.floor(wrapLon(west) * UNITS_PER_DEGREE),
-    Math.ceil(width * UNITS_PER_DEGREE) + 1,
+    Math.ceil((east - west) * UNITS_PER_DEGREE) + 1,
   ];
 }

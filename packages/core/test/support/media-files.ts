@@ -1,0 +1,69 @@
+import jpeg from 'jpeg-js';
+import piexif from 'piexifjs';
+
+/**
+ * A real JPEG of a drawn landscape, with real EXIF. `seed` varies the picture. `time` is the camera's reading,
+ * as "2026:06:13 10:15:00", `offset` its zone, as "+02:00", and `position` is `{ lat, lon }`.
+ */
+export function generateJpeg({ width = 64, height = 48, seed = 0, time, offset, position } = {}) {
+  const data = Buffer.alloc(width * height * 4);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const [across, down] = [x / width, y / height];
+      const sky = [90 + 130 * down + ((seed * 37) % 60), 150 + 90 * down, 240 - ((seed * 53) % 110)];
+      const isHill = down > 0.55 + 0.14 * Math.sin(across * 5 + seed);
+      const isSun =
+        Math.hypot((across - ((0.7 + seed * 0.29) % 1)) * width, (down - 0.22) * height) < height / 11;
+      const colour = isHill ? [40 + ((seed * 29) % 90), 190 - 110 * down, 60] : isSun ? [255, 240, 180] : sky;
+      data.set([...colour.map((value) => Math.min(255, value)), 255], (y * width + x) * 4);
+    }
+  }
+  return withExif(jpeg.encode({ data, width, height }, 80).data, { time, offset, position });
+}
+
+export function withExif(picture, { time, offset, position }) {
+  const OFFSET_TIME_ORIGINAL = 0x9011;
+  piexif.TAGS.Exif[OFFSET_TIME_ORIGINAL] ??= { name: 'OffsetTimeOriginal', type: 'Ascii' };
+  const { GPSIFD, ExifIFD, GPSHelper } = piexif;
+  const exif = piexif.dump({
+    Exif: {
+      ...(time && { [ExifIFD.DateTimeOriginal]: time }),
+      ...(offset && { [OFFSET_TIME_ORIGINAL]: offset }),
+    },
+    GPS: position
+      ? {
+          [GPSIFD.GPSLatitudeRef]: position.lat < 0 ? 'S' : 'N',
+          [GPSIFD.GPSLatitude]: GPSHelper.degToDmsRational(Math.abs(position.lat)),
+          [GPSIFD.GPSLongitudeRef]: position.lon < 0 ? 'W' : 'E',
+          [GPSIFD.GPSLongitude]: GPSHelper.degToDmsRational(Math.abs(position.lon)),
+        }
+      : {},
+  });
+  return Buffer.from(piexif.insert(exif, Buffer.from(picture).toString('latin1')), 'latin1');
+}
+
+/** What a camera set to UTC plus `offsetHours` writes at an instant. */
+export function cameraTime(instantMs, offsetHours = 0) {
+  return new Date(instantMs + offsetHours * 3_600_000)
+    .toISOString()
+    .slice(0, 19)
+    .replaceAll('-', ':')
+    .replace('T', ' ');
+}
+
+/** The headers of an MP4 as a phone writes them, after the frames. It does not play. */
+export function generateMp4({ createdMs, iso6709, locationBox = 'udta' } = {}) {
+  const box = (type, ...parts) => {
+    const bytes = Buffer.concat([Buffer.from(`\0\0\0\0${type}`, 'latin1'), ...parts]);
+    bytes.writeUInt32BE(bytes.length);
+    return bytes;
+  };
+  const header = Buffer.alloc(100);
+  if (createdMs) header.writeUInt32BE(Math.floor((createdMs - Date.UTC(1904, 0, 1)) / 1000), 4);
+  const location = iso6709 ? [box(locationBox, box('©xyz', Buffer.from(`\0\x12\x15\x47${iso6709}`)))] : [];
+  return Buffer.concat([
+    box('ftyp', Buffer.from('mp42\0\0\0\0isommp42')),
+    box('mdat', Buffer.alloc(5000, 7)),
+    box('moov', box('mvhd', header), ...location),
+  ]);
+}
