@@ -1,3 +1,9 @@
+CREATE TABLE `trip_digests` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`data` blob NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`key` text NOT NULL,
