@@ -1,0 +1,99 @@
+import { DASH } from '@bike/core/units/number-format';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { space, type Ink } from './theme';
+import { useLayout } from './use-layout';
+
+const SIZES = {
+  small: { number: 'heading', unit: 'footnote' },
+  regular: { number: 'title', unit: 'callout' },
+  large: { number: 'display', unit: 'headline' },
+  hero: { number: 'hero', unit: 'heading' },
+} as const;
+
+interface AmountProps {
+  /** As `useFormat` writes it: "42.2 km", "1 h 24 min". Null is a dash. */
+  value: string | null;
+  size?: keyof typeof SIZES;
+  color?: Ink;
+}
+
+/** Large numbers with small units. */
+export function Amount({ value, size = 'regular', color }: AmountProps): ReactElement {
+  return (
+    <Text variant={SIZES[size].number} color={color}>
+      {(value ?? DASH).split(' ').map((word, index) =>
+        index % 2 === 0 ? (
+          `${index > 0 ? ' ' : ''}${word}`
+        ) : (
+          <Text key={index} variant={SIZES[size].unit} weight="600" color="secondary" style={styles.unit}>
+            {` ${word}`}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+interface FigureProps extends AmountProps {
+  label: string;
+  /** A line under the number, such as the change from last week. */
+  note?: string;
+  align?: 'start' | 'center';
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Figure({
+  label,
+  note,
+  align = 'start',
+  style,
+  testID,
+  ...amount
+}: FigureProps): ReactElement {
+  const spoken = amount.value === null || amount.value === DASH ? 'not known' : amount.value;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${spoken}${note ? `, ${note}` : ''}`}
+      testID={testID}
+      style={[align === 'center' && styles.centred, style]}
+    >
+      <Text variant="footnote" weight="500" color="secondary">
+        {label}
+      </Text>
+      <Amount {...amount} />
+      {note ? (
+        <Text variant="footnote" color="secondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** Figures in even columns, or in one where text is very large. */
+export function FigureGrid({
+  children,
+  columns = 2,
+}: {
+  children: ReactNode;
+  columns?: number;
+}): ReactElement {
+  const share = useLayout().cramped ? 100 : Math.floor(100 / columns);
+  return (
+    <View style={styles.grid}>
+      {Children.map(children, (child) => child && <View style={{ width: `${share}%` }}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A nested line height would replace the number's on a phone.
+  unit: { letterSpacing: 0, lineHeight: undefined },
+  centred: { alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
+});

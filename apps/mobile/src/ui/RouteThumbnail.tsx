@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { radius, useTheme } from './theme';
+
+interface RouteThumbnailProps {
+  /** A trip's `thumbnail`: an SVG path in a box of 100 by 100. */
+  path: string;
+  size?: number;
+}
+
+const MARGIN = 16;
+const BOX = 100 + 2 * MARGIN;
+const STROKE_PT = 2.25;
+
+export function RouteThumbnail({ path, size = 60 }: RouteThumbnailProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: radius.md, backgroundColor: colors.accentSoft }}
+    >
+      <Svg width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${BOX} ${BOX}`}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={colors.graphic}
+          strokeWidth={(STROKE_PT * BOX) / size}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Icon, type Glyph } from './Icon';
+import { Separator } from './Separator';
+import { Text } from './Text';
+import { size, space, useTheme } from './theme';
+import { useLayout } from './use-layout';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** Shown at the end of the row. */
+  value?: string;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** A control goes here only in a row without `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Says that pressing leads to another screen. */
+  chevron?: boolean;
+  /** Makes the row one of a set of choices. */
+  checked?: boolean;
+  tone?: 'text' | 'accent' | 'danger';
+  busy?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, subtitle, value, onPress, checked, busy = false, disabled = false, testID } = props;
+  const { colors } = useTheme();
+  if (!onPress) {
+    return (
+      <View style={[styles.row, disabled && styles.disabled]} aria-disabled={disabled} testID={testID}>
+        <RowContent {...props} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-checked={checked}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      testID={testID}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && { backgroundColor: colors.fill },
+        disabled && styles.disabled,
+      ]}
+    >
+      <RowContent {...props} />
+    </Pressable>
+  );
+}
+
+function RowContent(props: RowProps): ReactElement {
+  const { title, subtitle, value, icon, leading, trailing, chevron, checked, tone = 'text', busy } = props;
+  const { colors } = useTheme();
+  const { cramped } = useLayout();
+  const valueText = value ? (
+    <Text color="secondary" align={cramped ? 'left' : 'right'} style={!cramped && styles.value}>
+      {value}
+    </Text>
+  ) : null;
+  return (
+    <>
+      <Separator inset={icon ? space.lg + size.icon + space.md : space.lg} />
+      {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
+      {leading}
+      <View style={styles.words}>
+        <Text color={tone}>{title}</Text>
+        {subtitle ? (
+          <Text variant="footnote" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {cramped && valueText}
+      </View>
+      {!cramped && valueText}
+      {trailing}
+      {busy && <ActivityIndicator aria-hidden color={colors.secondary} />}
+      {checked && <Icon icon={Check} color="accent" />}
+      {chevron && !busy && <Icon icon={ChevronRight} color="muted" size={18} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: 10,
+    paddingHorizontal: space.lg,
+  },
+  words: { flex: 1, gap: 2 },
+  value: { maxWidth: '55%' },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,60 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, useTheme } from './theme';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The main action, pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, which then gets the full width and no padding. */
+  scroll?: boolean;
+}
+
+/** The body of a screen under its header. Children are stacked with even gaps. */
+export function Screen({ children, footer, scroll = true }: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={use(HeaderHeightContext) ?? 0}
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingBottom: space.xl + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
+          <View style={[styles.column, styles.actions, { paddingBottom: Math.max(space.md, insets.bottom) }]}>
+            {footer}
+          </View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center', paddingHorizontal: space.lg },
+  content: { flexGrow: 1, paddingTop: space.lg, gap: space.xl },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  actions: { paddingTop: space.md, gap: space.sm },
+});

@@ -1,0 +1,76 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+import { useLayout } from './use-layout';
+
+interface SheetProps {
+  title: string;
+  message?: string;
+  /** Called for a tap outside, Back and Escape. */
+  onClose: () => void;
+  visible?: boolean;
+  children: ReactNode;
+}
+
+/** A card over the screen: within the thumb's reach on a phone, centred on a wide screen. */
+export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElement {
+  const { colors, shadow } = useTheme();
+  const { wide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [rise] = useState(() => new Animated.Value(space.xl));
+  useEffect(() => {
+    const animation = Animated.timing(rise, { toValue: 0, duration: 140, useNativeDriver: false });
+    animation.start();
+    return () => animation.stop();
+  }, [rise]);
+
+  const card = {
+    backgroundColor: colors.raised,
+    boxShadow: shadow,
+    marginTop: insets.top + space.sm,
+    marginBottom: Math.max(insets.bottom, space.sm),
+    transform: [{ translateY: rise }],
+  };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.window, wide && styles.centred, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View style={[styles.card, card]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" aria-level={2} variant="heading">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="callout" color="secondary" style={styles.message}>
+                {message}
+              </Text>
+            ) : null}
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.sm },
+  centred: { justifyContent: 'center' },
+  card: { flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: radius.xl, overflow: 'hidden' },
+  content: { padding: 20, gap: space.md },
+  message: { marginTop: -space.sm },
+});

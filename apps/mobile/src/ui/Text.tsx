@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { scalable } from './text-scale';
+import { typeScale, useTheme, type Ink } from './theme';
+
+export type TextVariant = keyof typeof typeScale;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: Ink;
+  weight?: TextStyle['fontWeight'];
+  align?: TextStyle['textAlign'];
+}
+
+/** Type that is large already grows less, as the systems' own titles do. */
+const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.1, display: 1.3, title: 1.5, heading: 1.7 };
+const DEFAULT_MAX_SCALE = 2.5;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight = typeScale[variant].fontWeight,
+  align,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const maxScale = maxFontSizeMultiplier ?? MAX_SCALE[variant] ?? DEFAULT_MAX_SCALE;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        scalable(typeScale[variant], maxScale),
+        { color: colors[color], fontWeight: weight, textAlign: align, fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

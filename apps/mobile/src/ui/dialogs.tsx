@@ -1,0 +1,75 @@
+import { createContext, Fragment, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  ChooseSheet,
+  ConfirmSheet,
+  PromptSheet,
+  type ChooseOptions,
+  type ConfirmOptions,
+  type PromptOptions,
+} from './dialog-sheets';
+
+export interface Dialogs {
+  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** The trimmed text, or null when cancelled. */
+  prompt: (options: PromptOptions) => Promise<string | null>;
+  /** The chosen value, or null when cancelled. */
+  choose: <Value>(options: ChooseOptions<Value>) => Promise<Value | null>;
+}
+
+interface OpenDialog {
+  readonly title: string;
+  readonly sheet: ReactElement;
+}
+
+const DialogContext = createContext<Dialogs | null>(null);
+
+/** Dialogs show one at a time, in the order asked. */
+function createDialogs(show: (dialog: OpenDialog | undefined) => void): Dialogs {
+  let queue: OpenDialog[] = [];
+  let asked = 0;
+
+  function ask<Answer>(
+    title: string,
+    cancelled: Answer,
+    render: (onAnswer: (answer: Answer) => void) => ReactElement,
+  ): Promise<Answer> {
+    // A double tap asks the same question twice.
+    if (queue.some((dialog) => dialog.title === title)) return Promise.resolve(cancelled);
+    return new Promise((resolve) => {
+      const sheet = render((answer) => {
+        queue = queue.filter((waiting) => waiting !== dialog);
+        show(queue[0]);
+        resolve(answer);
+      });
+      const dialog: OpenDialog = { title, sheet: <Fragment key={asked++}>{sheet}</Fragment> };
+      queue.push(dialog);
+      show(queue[0]);
+    });
+  }
+
+  return {
+    confirm: (options) =>
+      ask<boolean>(options.title, false, (onAnswer) => <ConfirmSheet {...options} onAnswer={onAnswer} />),
+    prompt: (options) =>
+      ask<string | null>(options.title, null, (onAnswer) => <PromptSheet {...options} onAnswer={onAnswer} />),
+    choose: <Value,>(options: ChooseOptions<Value>) =>
+      ask<Value | null>(options.title, null, (onAnswer) => <ChooseSheet {...options} onAnswer={onAnswer} />),
+  };
+}
+
+export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
+  const [open, setOpen] = useState<OpenDialog>();
+  const dialogs = useMemo(() => createDialogs(setOpen), []);
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {open?.sheet}
+    </DialogContext>
+  );
+}
+
+export function useDialogs(): Dialogs {
+  const dialogs = use(DialogContext);
+  if (!dialogs) throw new Error('useDialogs needs a DialogProvider above it');
+  return dialogs;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+
+const HEADER_HEIGHT = 64;
+const MIN_VISIBLE_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
+
+export function showToast(message: string): void {
+  const visibilityTime = Math.max(MIN_VISIBLE_MS, message.length * READING_MS_PER_CHARACTER);
+  Toast.show({ type: 'notice', text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Notice({ message }: { message?: string }): ReactElement {
+  const { colors, shadow } = useTheme();
+  return (
+    <View role="alert" style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadow }]}>
+      <Text variant="callout" weight="600" align="center" style={{ color: colors.surface }}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+// The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
+const config: ToastConfig = { notice: ({ text1, isVisible }) => isVisible && <Notice message={text1} /> };
+
+/** Goes last in the app, so that it lies over every screen. */
+export function ToastHost(): ReactElement {
+  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: 440,
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    paddingHorizontal: 20,
+    borderRadius: radius.xl,
+  },
+});
