@@ -1,0 +1,85 @@
+import { computeFigures, extentOf } from '@bike/core/figures/figures';
+import type { Figures, Ride } from '@bike/core/track/ride';
+
+/** One file's line. `points`, `segments` and `pauses` are counts. */
+export interface Summary extends Figures {
+  readonly file: string;
+  readonly format?: string;
+  readonly name: string;
+  readonly points: number;
+  readonly segments: number;
+  readonly pauses: number;
+  readonly startedAt: string | null;
+}
+
+export interface Failure {
+  readonly file: string;
+  readonly error: string;
+  readonly message: string;
+}
+
+export function summarise(file: string, name: string, ride: Ride): Summary {
+  const times = extentOf(ride.track.timeMs);
+  return {
+    file,
+    name,
+    points: ride.track.length,
+    segments: ride.track.segmentStarts.length,
+    pauses: ride.pauses.length,
+    startedAt: times && new Date(times.min).toISOString(),
+    ...computeFigures(ride),
+  };
+}
+
+/** Prints a JSON line a file as each is done, or one table for people. Any failure makes the exit code 1. */
+export async function report(
+  files: readonly string[],
+  read: (file: string) => Promise<Summary | Failure>,
+  { json = false }: { readonly json?: boolean },
+): Promise<void> {
+  const summaries: Summary[] = [];
+  for (const file of files) {
+    const line = await read(file);
+    if ('error' in line) process.exitCode = 1;
+    if (json) console.log(JSON.stringify(line));
+    else if ('error' in line) console.error(`${line.file}: ${line.message}`);
+    else summaries.push(line);
+  }
+  if (summaries.length > 0) console.log(tableOf(summaries));
+}
+
+interface Column {
+  readonly title: string;
+  readonly cell: (summary: Summary) => string;
+  readonly isText?: boolean;
+}
+
+const DASH = '–';
+const clock = (seconds: number): string =>
+  `${Math.floor(seconds / 3600)}${new Date(seconds * 1000).toISOString().slice(-11, -5)}`;
+const kmh = (speedMps: number): string => (speedMps > 0 ? (speedMps * 3.6).toFixed(1) : DASH);
+/** A name comes from a file, and must not steer the terminal. */
+const printable = (text: string): string => text.replace(/\p{Cc}/gu, ' ');
+
+const COLUMNS: readonly Column[] = [
+  { title: 'File', cell: ({ file }) => printable(file), isText: true },
+  { title: 'Name', cell: ({ name }) => printable(name), isText: true },
+  { title: 'Points', cell: ({ points }) => String(points) },
+  { title: 'Pauses', cell: ({ pauses }) => String(pauses) },
+  { title: 'km', cell: ({ distanceM }) => (distanceM / 1000).toFixed(2) },
+  { title: 'Total', cell: ({ totalS }) => (totalS > 0 ? clock(totalS) : DASH) },
+  { title: 'Moving', cell: ({ totalS, movingS }) => (totalS > 0 ? clock(movingS) : DASH) },
+  { title: 'Avg km/h', cell: ({ avgSpeedMps }) => kmh(avgSpeedMps) },
+  { title: 'Max km/h', cell: ({ maxSpeedMps }) => kmh(maxSpeedMps) },
+  { title: 'Gain m', cell: ({ elevGainM }) => elevGainM?.toFixed(0) ?? DASH },
+  { title: 'Loss m', cell: ({ elevLossM }) => elevLossM?.toFixed(0) ?? DASH },
+];
+
+function tableOf(summaries: readonly Summary[]): string {
+  const columns = COLUMNS.map(({ title, cell, isText }) => {
+    const cells = [title, ...summaries.map(cell)];
+    const width = Math.max(...cells.map((text) => text.length));
+    return cells.map((text) => (isText ? text.padEnd(width) : text.padStart(width)));
+  });
+  return columns[0].map((_, row) => columns.map((cells) => cells[row]).join('  ')).join('\n');
+}

@@ -1,0 +1,95 @@
+import { haversineM } from '../geo/distance.ts';
+import type { Figures, Pause, Ride } from '../track/ride.ts';
+import { segmentsOf } from '../track/track.ts';
+import type { Track } from '../track/track.ts';
+import { ClimbMeter } from './climb.ts';
+import { TopSpeedMeter } from './top-speed.ts';
+
+export const MIN_TRIP_DISTANCE_M = 50;
+
+export interface Extent {
+  readonly min: number;
+  readonly max: number;
+}
+
+export function isTooShortToSave(pointCount: number, distanceM: number): boolean {
+  return pointCount < 2 || distanceM < MIN_TRIP_DISTANCE_M;
+}
+
+export function computeFigures(ride: Ride): Figures {
+  const { distanceM, maxSpeedMps } = measurePath(ride);
+  const times = extentOf(ride.track.timeMs);
+  const totalMs = times ? times.max - times.min : 0;
+  const movingMs = times ? Math.max(totalMs - pausedMsWithin(ride.pauses, times), 0) : 0;
+  const movingS = Math.round(movingMs / 1000);
+  return {
+    distanceM,
+    totalS: Math.round(totalMs / 1000),
+    movingS,
+    avgSpeedMps: movingS > 0 ? distanceM / movingS : 0,
+    maxSpeedMps,
+    ...measureElevation(ride.track),
+  };
+}
+
+/** The lowest and highest known value of a column, or null when it has none. */
+export function extentOf(column: Float64Array | null): Extent | null {
+  if (!column) return null;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let i = 0, { length } = column; i < length; i++) {
+    const value = column[i];
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return min <= max ? { min, max } : null;
+}
+
+function pausedMsWithin(pauses: readonly Pause[], times: Extent): number {
+  return pauses.reduce(
+    (sum, { startMs, endMs }) => sum + Math.max(Math.min(endMs, times.max) - Math.max(startMs, times.min), 0),
+    0,
+  );
+}
+
+/** One pass for both figures, since the haversine is most of the cost of either. */
+function measurePath({ track, pauses }: Ride): Pick<Figures, 'distanceM' | 'maxSpeedMps'> {
+  const { lat, lon, timeMs, speedMps } = track;
+  const topSpeed = new TopSpeedMeter();
+  let distanceM = 0;
+  let nextPause = 0;
+  let pause: Pause | undefined = pauses[0];
+  for (const { start, end } of segmentsOf(track)) {
+    let lastTimeMs = timeMs ? timeMs[start] : NaN;
+    let lastTimedAtM = distanceM;
+    for (let i = start + 1; i < end; i++) {
+      distanceM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
+      const nowMs = timeMs ? timeMs[i] : NaN;
+      if (nowMs !== nowMs || nowMs === lastTimeMs) continue;
+      while (pause && pause.endMs < nowMs) pause = pauses[++nextPause];
+      const isPaused = pause && pause.startMs < nowMs;
+      if (nowMs > lastTimeMs && !isPaused) {
+        // A reported 0 may mean "unknown".
+        const reportedMps = speedMps ? speedMps[i] : 0;
+        topSpeed.add(
+          reportedMps > 0 ? reportedMps : ((distanceM - lastTimedAtM) * 1000) / (nowMs - lastTimeMs),
+        );
+      }
+      lastTimeMs = nowMs;
+      lastTimedAtM = distanceM;
+    }
+  }
+  return { distanceM, maxSpeedMps: topSpeed.topSpeedMps };
+}
+
+function measureElevation(track: Track): Pick<Figures, 'elevGainM' | 'elevLossM' | 'minElevM' | 'maxElevM'> {
+  const { elevM } = track;
+  const extent = extentOf(elevM);
+  if (!elevM || !extent) return { elevGainM: null, elevLossM: null, minElevM: null, maxElevM: null };
+  const climb = new ClimbMeter();
+  for (const { start, end } of segmentsOf(track)) {
+    for (let i = start; i < end; i++) climb.add(elevM[i]);
+    climb.endSegment();
+  }
+  return { elevGainM: climb.gainM, elevLossM: climb.lossM, minElevM: extent.min, maxElevM: extent.max };
+}

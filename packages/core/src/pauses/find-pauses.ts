@@ -1,0 +1,80 @@
+import { extentOf } from '../figures/figures.ts';
+import type { LatLon } from '../geo/distance.ts';
+import type { Pause } from '../track/ride.ts';
+import { segmentsOf } from '../track/track.ts';
+import type { IndexRange, Track } from '../track/track.ts';
+import { positionOf } from './samples.ts';
+import type { Samples } from './samples.ts';
+import { StopFinder } from './stop-finder.ts';
+
+interface Movement {
+  readonly startMs: number;
+  readonly endMs: number;
+  readonly end: LatLon;
+}
+
+/**
+ * The pauses of a finished track: standstills, silences and gaps between segments. They are whatever time
+ * no movement covers, which stays true when a file's times are missing, overlap or run backwards.
+ */
+export function findPauses(track: Track): Pause[] {
+  const { timeMs } = track;
+  const times = extentOf(timeMs);
+  if (!timeMs || !times) return [];
+  const movements = segmentsOf(track)
+    .flatMap((segment) => movementsOf(timedSamples(track, timeMs, segment)))
+    .sort((a, b) => a.startMs - b.startMs);
+
+  const pauses: Pause[] = [];
+  const earliest = timeMs.indexOf(times.min);
+  let latest = { endMs: times.min, end: { lat: track.lat[earliest], lon: track.lon[earliest] } };
+  const pauseUntil = (endMs: number): void => {
+    if (endMs > latest.endMs) pauses.push({ ...latest.end, startMs: latest.endMs, endMs, kind: 'auto' });
+  };
+  for (const movement of movements) {
+    pauseUntil(movement.startMs);
+    if (movement.endMs > latest.endMs) latest = movement;
+  }
+  pauseUntil(times.max);
+  return pauses;
+}
+
+function timedSamples(track: Track, timeMs: Float64Array, { start, end }: IndexRange): Samples {
+  const times = timeMs.subarray(start, end);
+  const isComplete = !times.includes(NaN);
+  const timedOf = (column: Float64Array): Float64Array => {
+    const values = column.subarray(start, end);
+    return isComplete ? values : values.filter((_, i) => !Number.isNaN(times[i]));
+  };
+  return {
+    timeMs: timedOf(timeMs),
+    lat: timedOf(track.lat),
+    lon: timedOf(track.lon),
+    speedMps: track.speedMps && timedOf(track.speedMps),
+  };
+}
+
+function movementsOf(samples: Samples): Movement[] {
+  const { timeMs } = samples;
+  const movements: Movement[] = [];
+  let from = 0;
+  const moveUntil = (to: number): void => {
+    if (timeMs[to] > timeMs[from]) {
+      movements.push({ startMs: timeMs[from], endMs: timeMs[to], end: positionOf(samples, to) });
+    }
+  };
+  const listener = {
+    onStop: moveUntil,
+    onGo: (_first: number, last: number): void => void (from = last),
+  };
+
+  // A step back in time begins a run of its own.
+  for (let index = 0; index < timeMs.length;) {
+    from = index;
+    const finder = new StopFinder(samples, index, listener);
+    while (timeMs[++index] >= timeMs[index - 1]) finder.see(index);
+    finder.finish(index - 1);
+    moveUntil(index - 1);
+  }
+  return movements;
+}

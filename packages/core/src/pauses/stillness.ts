@@ -1,0 +1,68 @@
+import { METRES_PER_DEGREE } from '../geo/distance.ts';
+import { metresBetween } from './samples.ts';
+import type { Samples } from './samples.ts';
+import { CREEP_MPS, LEFT_SPOT_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
+
+/** Tells whether the last ten seconds were slow: by reported speed where credible, else by net displacement. */
+export class Stillness {
+  /** The latest sample that is at least ten seconds old. */
+  windowStart: number;
+  /** Since when the receiver has credibly reported under 1 km/h. */
+  reportedSlowSince: number | null = null;
+  private readonly samples: Samples;
+  private first: number;
+  /** Android reports 0 for unknown, so a 0 says nothing until the receiver has shown that it knows speeds. */
+  private knowsSpeed = false;
+
+  constructor(samples: Samples, first: number) {
+    this.samples = samples;
+    this.first = first;
+    this.windowStart = first;
+  }
+
+  restartAt(index: number): void {
+    this.first = index;
+    this.windowStart = index;
+    this.reportedSlowSince = null;
+  }
+
+  see(index: number): boolean {
+    const { timeMs, speedMps } = this.samples;
+    const reportedMps = speedMps ? speedMps[index] : NaN;
+    if (reportedMps > 0) this.knowsSpeed = true;
+    if (reportedMps < SLOW_MPS && this.knowsSpeed) this.reportedSlowSince ??= index;
+    else this.reportedSlowSince = null;
+    if (reportedMps >= MOVING_MPS) return false;
+
+    const windowStartMs = timeMs[index] - MIN_PAUSE_MS;
+    let from = this.windowStart;
+    while (timeMs[from + 1] <= windowStartMs) from++;
+    this.windowStart = from;
+    if (timeMs[from] > windowStartMs) return false;
+
+    if (this.reportedSlowSince !== null && this.reportedSlowSince <= from) {
+      if (metresBetween(this.samples, from, index) < LEFT_SPOT_M / 2) return true;
+      this.reportedSlowSince = null;
+      this.knowsSpeed = false;
+    }
+    // Heavy jitter seldom gives one short displacement, so a window twice as long gets a say too.
+    const twiceAsFar = 2 * from - index;
+    const isSlow = this.isSlow(from, index) || (twiceAsFar >= this.first && this.isSlow(twiceAsFar, index));
+    return isSlow && this.meanReportedMps(from, index) < CREEP_MPS;
+  }
+
+  private isSlow(from: number, to: number): boolean {
+    const { timeMs, lat } = this.samples;
+    const limitM = (SLOW_MPS * (timeMs[to] - timeMs[from])) / 1000;
+    const northM = (lat[to] - lat[from]) * METRES_PER_DEGREE;
+    return northM < limitM && northM > -limitM && metresBetween(this.samples, from, to) < limitM;
+  }
+
+  private meanReportedMps(from: number, to: number): number {
+    const { speedMps } = this.samples;
+    if (!speedMps) return 0;
+    let sum = 0;
+    for (let i = from; i <= to; i++) sum += speedMps[i] || 0;
+    return sum / (to - from + 1);
+  }
+}

@@ -1,0 +1,153 @@
+import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
+import type { LatLon } from '../geo/distance.ts';
+import { findEdgeOfStop } from './edge-of-stop.ts';
+import { driftM, meanPosition, metresBetween, positionOf, secondsBetween } from './samples.ts';
+import type { Samples } from './samples.ts';
+import { Stillness } from './stillness.ts';
+import { CREEP_MPS, LEFT_SPOT_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
+
+/** Movement must last this long to end a stop, so that one wild fix does not. */
+const MOVING_CONFIRMED_MS = 2_000;
+const MAX_BACKDATING_MS = 180_000;
+
+/** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
+const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
+
+/** Both indices are backdated. `last` equals `first` when the stop turned out to be none. */
+export interface StopListener {
+  onStop(first: number): void;
+  onGo(first: number, last: number): void;
+}
+
+interface OpenStop {
+  readonly first: number;
+  allowedDriftM: number;
+  spot: LatLon;
+  spotWeight: number;
+  /** The stop lasted at least until this sample. */
+  stillAt: number;
+  movingSince: number | null;
+}
+
+/** Finds standstills and silences in one unbroken run of samples, as they come, in constant time for each. */
+export class StopFinder {
+  private readonly samples: Samples;
+  private readonly listener: StopListener;
+  private readonly stillness: Stillness | null;
+  /** No stop reaches back before this sample. */
+  private floor: number;
+  private stop: OpenStop | null = null;
+
+  constructor(samples: Samples, first: number, listener: StopListener, findsStandstills = true) {
+    this.samples = samples;
+    this.listener = listener;
+    this.floor = first;
+    this.stillness = findsStandstills ? new Stillness(samples, first) : null;
+  }
+
+  /** Call with each index after the first, in order. */
+  see(index: number): void {
+    const { samples, stillness } = this;
+    const silentMs = samples.timeMs[index] - samples.timeMs[index - 1];
+    if (
+      silentMs >= MIN_PAUSE_MS &&
+      metresBetween(samples, index - 1, index) < (MOVING_MPS * silentMs) / 1000
+    ) {
+      this.seeSilence(index);
+    } else if (stillness) {
+      const isStill = stillness.see(index);
+      if (this.stop) this.watchForDeparture(this.stop, index, isStill ? stillness.windowStart : null);
+      else if (isStill) this.open(stillness, index);
+    } else if (this.stop) {
+      this.close(this.stop, index - 1);
+    }
+  }
+
+  /** Ends the run, and with it a stop that is still open. */
+  finish(last: number): void {
+    const { stop } = this;
+    if (stop) this.close(stop, stop.movingSince === null ? last : this.departure(stop, last));
+  }
+
+  private seeSilence(index: number): void {
+    const wasStopped = this.stop !== null;
+    const first = this.stop?.first ?? index - 1;
+    this.stop = this.stopBetween(first, index, index, ALLOWED_DRIFT_M.silence);
+    this.stillness?.restartAt(index);
+    if (!wasStopped) this.listener.onStop(first);
+  }
+
+  private open({ reportedSlowSince, windowStart }: Stillness, index: number): void {
+    const isReported = reportedSlowSince !== null && reportedSlowSince <= windowStart;
+    const first = isReported ? Math.max(reportedSlowSince, this.floor) : this.arrival(index);
+    const allowedDriftM = isReported ? ALLOWED_DRIFT_M.speed : ALLOWED_DRIFT_M.positions;
+    if (!this.isStop(first, index, allowedDriftM)) return;
+    this.stop = this.stopBetween(first, first, index, allowedDriftM);
+    this.listener.onStop(first);
+  }
+
+  private stopBetween(first: number, stillAt: number, index: number, allowedDriftM: number): OpenStop {
+    const spot = meanPosition(this.samples, stillAt, index);
+    return { first, allowedDriftM, spot, spotWeight: index - stillAt + 1, stillAt, movingSince: null };
+  }
+
+  private arrival(index: number): number {
+    const { samples, floor } = this;
+    const earliestMs = samples.timeMs[index] - MAX_BACKDATING_MS;
+    let from = index;
+    while (metresBetween(samples, from, index) < LEFT_SPOT_M && samples.timeMs[from] > earliestMs) {
+      if (from === floor) return this.isStop(floor, index, 0) ? floor : findEdgeOfStop(samples, index, floor);
+      from--;
+    }
+    return findEdgeOfStop(samples, index, from);
+  }
+
+  private watchForDeparture(stop: OpenStop, index: number, stillSince: number | null): void {
+    const { samples } = this;
+    const here = positionOf(samples, index);
+    if (stillSince !== null) {
+      stop.stillAt = Math.max(stop.stillAt, stillSince);
+      stop.spot = towards(stop.spot, here, 1 / ++stop.spotWeight);
+    }
+    const isMoving =
+      this.reportedMps(index) >= MOVING_MPS || distanceBetweenM(stop.spot, here) >= LEFT_SPOT_M;
+    stop.movingSince = isMoving ? (stop.movingSince ?? index) : null;
+    if (stop.movingSince === null) return;
+    if (samples.timeMs[index] - samples.timeMs[stop.movingSince] >= MOVING_CONFIRMED_MS) {
+      this.close(stop, this.departure(stop, index));
+    }
+  }
+
+  private departure({ stillAt }: OpenStop, index: number): number {
+    let last = index;
+    if (this.reportedMps(index) >= MOVING_MPS) {
+      while (last > stillAt && this.reportedMps(last) >= SLOW_MPS) last--;
+      if (last === stillAt || this.reportedMps(last) < SLOW_MPS) return last;
+    }
+    return findEdgeOfStop(this.samples, stillAt, index);
+  }
+
+  private close({ first, allowedDriftM }: OpenStop, last: number): void {
+    this.stop = null;
+    this.floor = last;
+    this.listener.onGo(first, this.isStop(first, last, allowedDriftM) ? last : first);
+  }
+
+  /** Jitter can make ten seconds of pushing look still; the stretch as a whole tells. */
+  private isStop(first: number, last: number, allowedDriftM: number): boolean {
+    const durationS = secondsBetween(this.samples, first, last);
+    if (durationS * 1000 < MIN_PAUSE_MS) return false;
+    return driftM(this.samples, first, last) < allowedDriftM + (CREEP_MPS * durationS) / 2;
+  }
+
+  private reportedMps(index: number): number {
+    return this.samples.speedMps?.[index] ?? NaN;
+  }
+}
+
+function towards(from: LatLon, to: LatLon, share: number): LatLon {
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: wrapLon(from.lon + wrapLon(to.lon - from.lon) * share),
+  };
+}
