@@ -4,6 +4,21 @@ CREATE TABLE `trip_digests` (
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `health_samples` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`distance_m` real NOT NULL,
+	`version` integer DEFAULT 0 NOT NULL,
+	`state` text DEFAULT 'absent' NOT NULL,
+	`receipt` text
+);
+--> statement-breakpoint
+CREATE TABLE `answered_media_offers` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`key` text NOT NULL,
