@@ -1,0 +1,61 @@
+// Who may import what. Imports run one way: apps → logbook → core, and logbook → protocol ← server.
+import { builtinModules } from 'node:module';
+
+const ban = (regex, message) => ({ regex, message });
+
+const onlyWorkspaces = (...allowed) =>
+  ban(
+    allowed.length > 0 ? `^@bike/(?!(${allowed.join('|')})/)` : '^@bike/',
+    `This workspace may import ${allowed.join(', ') || 'no other'}.`,
+  );
+const SIDE_DOOR = ban(
+  '^(\\.\\./)+((packages|apps)/|(core|logbook|protocol|server|cli|mobile)/src/)',
+  'Reach another workspace by its name.',
+);
+const TEST_CODE = ban('^@bike/\\w+/testing/|^(\\.\\./)+test/', 'Test support is for tests.');
+const REACT = ban('^(@?react|@?expo)', 'React and Expo belong in apps/mobile.');
+const NODE = ban(
+  `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/logbook/node/|(\\.\\.?/)+node/)`,
+  'This code also runs on phones and in browsers. Node adapters live in packages/logbook/src/node.',
+);
+const SQL = ban('^(drizzle-orm|expo-sqlite)|^@bike/logbook/(db/|.*/schema$)', 'Screens ask the logbook.');
+const PLATFORM = {
+  regex: '^react-native$',
+  importNames: ['Platform'],
+  message: 'What differs between platforms goes in an adapter under src/platform.',
+};
+
+const importsOf = (folder, ...patterns) => ({
+  files: [`${folder}/**`],
+  rules: { 'no-restricted-imports': ['error', { patterns: [SIDE_DOOR, TEST_CODE, ...patterns] }] },
+});
+
+const LOGBOOK = [onlyWorkspaces('core', 'protocol'), REACT];
+const APP = [onlyWorkspaces('core', 'logbook'), NODE];
+
+export const boundaries = [
+  importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
+  importsOf('packages/logbook/src', ...LOGBOOK, NODE),
+  importsOf('packages/logbook/src/node', ...LOGBOOK),
+  importsOf('apps/server/src', onlyWorkspaces('protocol'), REACT),
+  importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'server'), REACT),
+  importsOf('apps/mobile/src', ...APP),
+  importsOf('apps/mobile/src/screens', ...APP, SQL, PLATFORM),
+  {
+    // What Hermes, the phones' JavaScript engine, lacks.
+    files: ['packages/*/src/**', 'apps/mobile/src/**'],
+    ignores: ['packages/logbook/src/node/**', '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'Buffer',
+        'crypto',
+        'DOMParser',
+        'WebAssembly',
+        'CompressionStream',
+        'DecompressionStream',
+      ],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
+];
