@@ -1,0 +1,3 @@
+import type { HealthStore } from '@bike/logbook/health/ports';
+
+export const healthStore: HealthStore;

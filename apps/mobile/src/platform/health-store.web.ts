@@ -1,0 +1,1 @@
+export { noHealthStore as healthStore } from '@bike/logbook/health/no-health-store';

@@ -1,0 +1,1 @@
+export { noMediaLibrary as mediaLibrary } from '@bike/logbook/media/no-media-library';

@@ -1,0 +1,13 @@
+import type { HealthStore } from './ports.ts';
+
+const refuse = (): Promise<never> => Promise.reject(new Error('This device has no health store'));
+
+/** For the browser and the command line. */
+export const noHealthStore: HealthStore = {
+  name: 'Health',
+  access: async () => 'absent',
+  requestAccess: refuse,
+  openSettings: refuse,
+  write: refuse,
+  remove: refuse,
+};

@@ -1,0 +1,82 @@
+import type { Context } from '../context.ts';
+import type { LocalFile } from '../files/ports.ts';
+import type { MediaItem } from '../trips/media-item.ts';
+import { type Copies, copyPathOf, type Progress } from './copies.ts';
+import { momentOf } from './library-media.ts';
+import type { MediaSource, PlacedFile, PlacementTarget, SkippedFile } from './place-files.ts';
+
+/** Takes files into the app. A bad file is reported and never stops the rest. */
+export interface FileMedia {
+  /** Attaches all that can be placed, in one transaction. When aborted, it attaches nothing and gives null. */
+  attachFiles(
+    tripId: string,
+    sources: readonly MediaSource[],
+    progress?: Progress,
+  ): Promise<{ attached: number; skipped: SkippedFile[] } | null>;
+  /** Places and copies files for a trip that is yet to be saved with these items. */
+  importFiles(
+    target: PlacementTarget,
+    sources: readonly MediaSource[],
+  ): Promise<{ items: MediaItem[]; skipped: SkippedFile[] }>;
+  /** Copies the file of an item that comes from the cloud or an archive, and gives the item's `filePath`. */
+  storeFile(item: Pick<MediaItem, 'id' | 'kind'>, file: LocalFile): Promise<string>;
+}
+
+// The EXIF reader stays off the start-up path.
+const loadPlacing = () => import('./place-files.ts');
+const loadReading = () => import('@bike/core/media/media-file');
+
+export function createFileMedia(
+  { trips }: Context,
+  copies: Copies,
+  openOriginal: (item: MediaItem) => Promise<LocalFile | null>,
+): FileMedia {
+  const copy = (placed: readonly PlacedFile[], progress?: Progress): Promise<void> =>
+    copies.add(
+      placed.map(({ item, file }) => ({ ...item, file })),
+      progress,
+    );
+
+  /** An item that came from a library has an id of its own, so files of the same moment are compared. */
+  async function isAmong(attached: readonly MediaItem[], item: MediaItem): Promise<boolean> {
+    if (attached.some(({ id }) => id === item.id)) return true;
+    const { contentIdOf } = await loadReading();
+    for (const other of attached.filter((each) => momentOf(each) === momentOf(item))) {
+      const original = await openOriginal(other).catch(() => null);
+      if (original && (await contentIdOf(original)) === item.id) return true;
+    }
+    return false;
+  }
+
+  return {
+    async attachFiles(tripId, sources, progress) {
+      const target = { ...(await trips.get(tripId)), ride: await trips.ride(tripId) };
+      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources);
+      const attached = await trips.media(tripId);
+      const fresh: PlacedFile[] = [];
+      for (const each of placed) {
+        if (await isAmong(attached, each.item)) skipped.push({ name: each.file.name, reason: 'duplicate' });
+        else fresh.push(each);
+      }
+      const attach = fresh.map(({ item }) => item);
+      try {
+        await copy(fresh, progress);
+        if (progress?.signal?.aborted) return null;
+        if (attach.length > 0) await trips.edit(tripId, { attach });
+        return { attached: attach.length, skipped };
+      } finally {
+        copies.release(attach);
+      }
+    },
+    async importFiles(target, sources) {
+      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources);
+      await copy(placed);
+      return { items: placed.map(({ item }) => item), skipped };
+    },
+    async storeFile({ id, kind }, file) {
+      const filePath = copyPathOf(id, await (await loadReading()).mediaFormatOf(file));
+      await copies.add([{ id, kind, filePath, file }]);
+      return filePath;
+    },
+  };
+}

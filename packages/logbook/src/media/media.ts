@@ -1,0 +1,50 @@
+import type { Context } from '../context.ts';
+import type { LocalFile } from '../files/ports.ts';
+import type { MediaItem } from '../trips/media-item.ts';
+import { createCopies } from './copies.ts';
+import { createFileMedia, type FileMedia } from './file-media.ts';
+import { createLibraryMedia, type LibraryMedia } from './library-media.ts';
+import type { MediaLibrary, MediaPorts } from './ports.ts';
+
+/** `uri` is null for a file that is there, but that this device cannot decode. */
+export type Thumbnail = { readonly isAvailable: boolean; readonly uri: string | null };
+
+export interface Media extends LibraryMedia, FileMedia {
+  readonly library: Pick<MediaLibrary, 'access' | 'requestAccess' | 'widenAccess' | 'subscribe'>;
+  detach(tripId: string, itemId: string): Promise<void>;
+  /** Null when the item is unavailable. Rejects when it may open later, as an iCloud original does online. */
+  openOriginal(item: MediaItem): Promise<LocalFile | null>;
+  /** For the viewer or the player. Null when the item is unavailable. */
+  uriOf(item: MediaItem): Promise<string | null>;
+  thumbnailOf(item: MediaItem): Promise<Thumbnail>;
+}
+
+export function createMedia(context: Context, { mediaLibrary: library, thumbnailer }: MediaPorts): Media {
+  const { files, trips } = context;
+  const copies = createCopies(context, thumbnailer);
+  const openCopy = async ({ filePath }: MediaItem): Promise<LocalFile | null> =>
+    filePath ? files.open(filePath) : null;
+  const assetUriOf = async ({ assetId }: MediaItem): Promise<string | null> =>
+    assetId ? library.uriOf(assetId) : null;
+
+  async function openOriginal(item: MediaItem): Promise<LocalFile | null> {
+    return (
+      (await openCopy(item)) ?? (item.assetId && (await assetUriOf(item)) ? library.open(item.assetId) : null)
+    );
+  }
+
+  return {
+    ...createLibraryMedia(context, library),
+    ...createFileMedia(context, copies, openOriginal),
+    library,
+    openOriginal,
+    detach: async (tripId, itemId) => void (await trips.edit(tripId, { detachIds: [itemId] })),
+    uriOf: async (item) => (await openCopy(item))?.uri ?? assetUriOf(item),
+    async thumbnailOf(item) {
+      const copy = await openCopy(item);
+      if (copy) return { isAvailable: true, uri: (await copies.thumbnailOf(item, copy))?.uri ?? null };
+      const uri = await assetUriOf(item);
+      return { isAvailable: uri !== null, uri };
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { MediaLibrary } from './ports.ts';
+
+const refuse = (): Promise<never> => Promise.reject(new Error('This device has no photo library'));
+
+/** For the browser and the command line. */
+export const noMediaLibrary: MediaLibrary = {
+  access: async () => 'absent',
+  requestAccess: refuse,
+  widenAccess: refuse,
+  subscribe: () => () => undefined,
+  takenBetween: refuse,
+  positionOf: refuse,
+  uriOf: async () => null,
+  open: refuse,
+};

@@ -1,0 +1,72 @@
+import type { Capture } from '@bike/core/media/capture';
+import { contentIdOf, mediaFormatOf, readCapture } from '@bike/core/media/media-file';
+import { createPlacer, nearestPointIndex } from '@bike/core/media/placement';
+import type { Ride } from '@bike/core/track/ride';
+import { valueAt } from '@bike/core/track/track';
+import type { LocalFile } from '../files/ports.ts';
+import type { MediaItem } from '../trips/media-item.ts';
+import { copyPathOf } from './copies.ts';
+
+export interface MediaSource {
+  readonly file: LocalFile;
+  /** Used where the file itself tells nothing. */
+  readonly fallback?: Partial<Capture>;
+}
+
+export interface PlacementTarget {
+  readonly ride: Ride;
+  readonly timeZone: string;
+  readonly startedAtMs: number;
+}
+
+export interface SkippedFile {
+  readonly name: string;
+  /** `outside`: no location, and a time that is not on the track. `unknown`: neither a location nor a time. */
+  readonly reason: 'unreadable' | 'not-media' | 'outside' | 'unknown' | 'duplicate';
+}
+
+export interface PlacedFile {
+  readonly item: MediaItem & { readonly filePath: string };
+  readonly file: LocalFile;
+}
+
+/** Reads and places each file, and copies nothing. An item's id comes from its file's content. */
+export async function placeFiles(
+  { ride, timeZone, startedAtMs }: PlacementTarget,
+  sources: readonly MediaSource[],
+): Promise<{ placed: PlacedFile[]; skipped: SkippedFile[] }> {
+  const place = createPlacer(ride);
+  const placed = new Map<string, PlacedFile>();
+  const skipped: SkippedFile[] = [];
+
+  async function itemOf({
+    file,
+    fallback,
+  }: MediaSource): Promise<PlacedFile['item'] | SkippedFile['reason']> {
+    const format = await mediaFormatOf(file);
+    if (!format) return 'not-media';
+    const own = await readCapture(file, format, timeZone);
+    const time = own.takenAtMs ?? fallback?.takenAtMs ?? null;
+    const placement = place({ takenAtMs: time, position: own.position ?? fallback?.position ?? null });
+    if (!placement) return time === null ? 'unknown' : 'outside';
+    const id = await contentIdOf(file);
+    if (placed.has(id)) return 'duplicate';
+    const takenAtMs =
+      time ?? valueAt(ride.track.timeMs, nearestPointIndex(ride.track, placement)) ?? startedAtMs;
+    return {
+      id,
+      kind: format.kind,
+      takenAtMs,
+      ...placement,
+      assetId: null,
+      filePath: copyPathOf(id, format),
+    };
+  }
+
+  for (const source of sources) {
+    const item = await itemOf(source).catch(() => 'unreadable' as const);
+    if (typeof item === 'string') skipped.push({ name: source.file.name, reason: item });
+    else placed.set(item.id, { item, file: source.file });
+  }
+  return { placed: [...placed.values()], skipped };
+}
