@@ -46,7 +46,7 @@ function encodeChunk(track: Track, start: number, end: number): Uint8Array {
   return writer.finish().slice();
 }
 
-function writeColumn(writer: PbfWriter, values: Float64Array, stepsPerUnit: number): void {
+export function writeColumn(writer: PbfWriter, values: Float64Array, stepsPerUnit: number): void {
   let previous = 0;
   for (let i = 0; i < values.length; i++) {
     const step = Math.round(values[i] * stepsPerUnit);
@@ -104,7 +104,7 @@ function openChunk(bytes: Uint8Array): OpenChunk {
   return { reader, count, columnBits, starts };
 }
 
-function readColumn(reader: PbfReader, values: Float64Array, stepsPerUnit: number): void {
+export function readColumn(reader: PbfReader, values: Float64Array, stepsPerUnit: number): void {
   let step = 0;
   for (let i = 0; i < values.length; i++) {
     const code = reader.readVarint();

@@ -1,0 +1,21 @@
+export interface Clock {
+  nowMs(): number;
+  /** The device's IANA time zone. */
+  timeZone(): string;
+  /** Gives a function that cancels the timer. */
+  after(delayMs: number, action: () => void): () => void;
+}
+
+export const systemClock: Clock = {
+  nowMs: () => Date.now(),
+  timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  after(delayMs, action) {
+    const timer = setTimeout(action, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+/** The time of a change. It always follows the one before, so a wrong clock cannot make an edit look old. */
+export function stampAfter(clock: Clock, previousMs: number): number {
+  return Math.max(clock.nowMs(), previousMs + 1);
+}

@@ -1,0 +1,34 @@
+import { createChanges } from './changes.ts';
+import type { Changes } from './changes.ts';
+import { createDatabase } from './db/database.ts';
+import type { Database } from './db/database.ts';
+import { migrate } from './db/migrate.ts';
+import { createOutbox } from './outbox/outbox.ts';
+import type { Outbox } from './outbox/outbox.ts';
+import type { BasePorts } from './ports.ts';
+import { openSettings } from './settings/settings.ts';
+import type { Settings } from './settings/settings.ts';
+import { createTrips } from './trips/trips.ts';
+import type { Trips } from './trips/trips.ts';
+
+/** What features are built on. */
+export interface Context extends Omit<BasePorts, 'sql' | 'region'> {
+  readonly db: Database;
+  readonly changes: Changes;
+  readonly outbox: Outbox;
+  readonly settings: Settings;
+  readonly trips: Trips;
+}
+
+export async function openContext(ports: BasePorts): Promise<Context> {
+  const { sql, region, files, placeNamer, clock, locale, newId } = ports;
+  await migrate(sql);
+  const changes = createChanges();
+  const db = createDatabase(sql, changes);
+  return {
+    ...{ files, placeNamer, clock, locale, newId, db, changes },
+    outbox: createOutbox(db, clock),
+    settings: await openSettings(db, clock, region),
+    trips: createTrips(db, ports),
+  };
+}

@@ -1,0 +1,20 @@
+/** A failure whose message is written for the rider: what happened, and what to do. */
+export class RiderError extends Error {
+  override name = 'RiderError';
+}
+
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|QuotaExceeded/i;
+
+/** SQLite, the phones' file systems and the browser each say it in their own words. */
+export function isDiskFull(error: unknown): boolean {
+  return (
+    error instanceof Error && (DISK_FULL.test(`${error.name} ${error.message}`) || isDiskFull(error.cause))
+  );
+}
+
+/** A sentence to show for any failure. */
+export function explain(error: unknown): string {
+  if (isDiskFull(error)) return 'This device’s storage is full. Free some space and try again.';
+  if (error instanceof RiderError) return error.message;
+  return `Something went wrong (${error instanceof Error ? error.message : String(error)}). Please try again.`;
+}

@@ -1,0 +1,76 @@
+import { createArchive } from './archive/archive.ts';
+import { openContext } from './context.ts';
+import type { Context } from './context.ts';
+import { createDigests } from './digests/digests.ts';
+import { createExports } from './exports/exports.ts';
+import { SCRATCH_FOLDER } from './files/ports.ts';
+import { createFollow } from './follow/follow.ts';
+import { createHealth } from './health/health.ts';
+import type { HealthPorts } from './health/ports.ts';
+import { createImports } from './imports/imports.ts';
+import { createLibrary } from './library/library.ts';
+import { createMedia } from './media/media.ts';
+import type { MediaPorts } from './media/ports.ts';
+import { createOverview } from './overview/overview.ts';
+import type { BasePorts } from './ports.ts';
+import type { RecordingPorts } from './recording/ports.ts';
+import { createRecording } from './recording/recording.ts';
+import { createRepair } from './repair/repair.ts';
+import { createSharing } from './sharing/sharing.ts';
+
+export interface Ports extends BasePorts, RecordingPorts, MediaPorts, HealthPorts {}
+
+type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
+
+/** Everything that a rider can do, without a screen. */
+export interface Logbook extends Pick<
+  Context,
+  'trips' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
+> {
+  readonly recording: Feature<typeof createRecording>;
+  readonly library: Feature<typeof createLibrary>;
+  readonly digests: Feature<typeof createDigests>;
+  readonly overview: Feature<typeof createOverview>;
+  readonly imports: Feature<typeof createImports>;
+  readonly exports: Feature<typeof createExports>;
+  readonly archive: Feature<typeof createArchive>;
+  readonly media: Feature<typeof createMedia>;
+  readonly health: Feature<typeof createHealth>;
+  readonly follow: Feature<typeof createFollow>;
+  readonly repair: Feature<typeof createRepair>;
+  readonly sharing: Feature<typeof createSharing>;
+  /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
+  resume(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openLogbook(ports: Ports): Promise<Logbook> {
+  const context = await openContext(ports);
+  const { db, trips, settings, changes, outbox, files, clock, placeNamer } = context;
+  // Leftovers only take space, so failing to clear them must not keep the rider from their trips.
+  await files.delete(SCRATCH_FOLDER).catch(() => undefined);
+
+  const recording = await createRecording(context, ports);
+  const media = createMedia(context, ports);
+  const imports = createImports(context);
+  return {
+    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, imports },
+    library: createLibrary(context),
+    digests: createDigests(context),
+    overview: createOverview(context),
+    exports: createExports(context),
+    archive: createArchive(context, { media, imports }),
+    health: createHealth(context, ports),
+    follow: await createFollow(context, recording, ports),
+    repair: createRepair(context),
+    sharing: createSharing(context),
+    async resume() {
+      await trips.eraseExpired();
+      await outbox.wakeAll();
+    },
+    async close() {
+      await outbox.stop();
+      await db.close();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { HiddenArea, SettingValues } from './values.ts';
+
+export interface SettingEntry {
+  readonly key: string;
+  readonly value: unknown;
+  readonly updatedAtMs: number;
+}
+
+/** Each hidden area is an entry of its own, null once removed, so that a merge never drops another device's. */
+export const AREA_KEY_PREFIX = 'hiddenArea/';
+
+export function valuesOf(defaults: SettingValues, entries: Iterable<SettingEntry>): SettingValues {
+  const values: Record<string, unknown> = {};
+  const hiddenAreas: HiddenArea[] = [];
+  for (const { key, value } of entries) {
+    if (!key.startsWith(AREA_KEY_PREFIX)) values[key] = value;
+    else if (value) hiddenAreas.push(value as HiddenArea);
+  }
+  return { ...defaults, ...values, hiddenAreas: hiddenAreas.sort((a, b) => (a.id < b.id ? -1 : 1)) };
+}
+
+/** The keys and values that turn `current` into `current` with `patch`. */
+export function entriesToWrite(current: SettingValues, patch: Partial<SettingValues>): [string, unknown][] {
+  const { hiddenAreas = current.hiddenAreas, ...plain } = patch;
+  const changed = hiddenAreas.filter((area) => !current.hiddenAreas.includes(area));
+  const removed = current.hiddenAreas.filter(({ id }) => !hiddenAreas.some((area) => area.id === id));
+  return [
+    ...Object.entries(plain),
+    ...changed.map((area): [string, unknown] => [AREA_KEY_PREFIX + area.id, area]),
+    ...removed.map((area): [string, unknown] => [AREA_KEY_PREFIX + area.id, null]),
+  ];
+}
+
+/** Equal times go by value, so that every device picks the same winner. */
+export function isNewer(entry: SettingEntry, other: SettingEntry | undefined): boolean {
+  if (entry.updatedAtMs !== other?.updatedAtMs) return entry.updatedAtMs > (other?.updatedAtMs ?? -Infinity);
+  return JSON.stringify(entry.value) > JSON.stringify(other.value);
+}

@@ -1,0 +1,49 @@
+import type { LatLon } from '@bike/core/geo/distance';
+import type { UnitSystem } from '@bike/core/units/units';
+
+export const MAP_PROVIDERS = ['apple', 'google', 'openfreemap', 'versatiles'] as const;
+export const LINE_WIDTHS = { min: 2, max: 10 } as const;
+
+/** A circle that shared rides leave out. */
+export interface HiddenArea extends LatLon {
+  readonly id: string;
+  readonly radiusM: number;
+}
+
+export interface SettingValues {
+  readonly units: UnitSystem;
+  /** As `Date.getDay` counts: 0 is Sunday. */
+  readonly weekStart: number;
+  /** #rrggbb */
+  readonly lineColor: string;
+  readonly lineWidth: number;
+  readonly lineStyle: 'solid' | 'dashed';
+  /** Null is the build's default. */
+  readonly mapProvider: (typeof MAP_PROVIDERS)[number] | null;
+  readonly autoPause: boolean;
+  readonly keepAwake: boolean;
+  readonly hiddenAreas: readonly HiddenArea[];
+  readonly healthSync: boolean;
+  readonly videosOnMobileData: boolean;
+  /** Null is the build's default. */
+  readonly serverUrl: string | null;
+}
+
+/** What the device's region suggests until the rider chooses. */
+export type Region = Pick<SettingValues, 'units' | 'weekStart'>;
+
+export function defaultSettings(region: Region): SettingValues {
+  return {
+    ...region,
+    lineColor: '#E6197A',
+    lineWidth: 5,
+    lineStyle: 'solid',
+    mapProvider: null,
+    autoPause: true,
+    keepAwake: false,
+    hiddenAreas: [],
+    healthSync: false,
+    videosOnMobileData: false,
+    serverUrl: null,
+  };
+}

@@ -1,0 +1,66 @@
+import { computeFigures } from '@bike/core/figures/figures';
+import { extent } from '@bike/core/geo/bounds';
+import { localDateOf } from '@bike/core/time/local-time';
+import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
+import { surveyRide } from '@bike/core/track/survey';
+import type { Survey } from '@bike/core/track/survey';
+import { thumbnailPath } from '@bike/core/track/thumbnail';
+import { placeLabelAt } from '../places/default-name.ts';
+import type { BasePorts } from '../ports.ts';
+import { labelColumns } from './labels.ts';
+import type { MediaItem } from './media-item.ts';
+import type { Trip, TripDraft } from './trip.ts';
+
+/** A draft with everything computed, so that the transaction which stores it stays short. */
+export interface PreparedTrip {
+  readonly trip: Trip;
+  readonly survey: Survey;
+  readonly chunks: readonly Uint8Array[];
+  readonly media: readonly MediaItem[];
+}
+
+export async function prepareTrip(
+  draft: TripDraft,
+  { clock, newId, placeNamer }: Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'>,
+): Promise<PreparedTrip> {
+  const chunks = encodeTrack(draft.ride.track);
+  // Figures come from the track as stored, so that every device that loads it computes the same ones.
+  const survey = surveyRide({ track: decodeTrack(chunks), pauses: draft.ride.pauses });
+  const { track, pauses } = survey;
+  const figures = computeFigures(survey);
+  const start = { lat: track.lat[0], lon: track.lon[0] };
+  const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
+  const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
+  const startedAtMs =
+    draft.startedAtMs ??
+    (firstMs === null ? clock.nowMs() : Math.min(firstMs, pauses[0]?.startMs ?? firstMs));
+  const trip: Trip = {
+    id: draft.id ?? newId(),
+    ...labelColumns({
+      name: draft.name,
+      notes: draft.notes ?? '',
+      bike: draft.bike ?? null,
+      inTotals: kind === 'ride' && (draft.inTotals ?? true),
+      startPlace: draft.startPlace === undefined ? await placeLabelAt(placeNamer, start) : draft.startPlace,
+    }),
+    kind,
+    source: draft.source,
+    followedTripId: draft.followedTripId ?? null,
+    startedAtMs,
+    endedAtMs: lastMs === null ? startedAtMs : Math.max(lastMs, pauses.at(-1)?.endMs ?? lastMs),
+    timeZone: draft.timeZone,
+    localDate: localDateOf(startedAtMs, draft.timeZone),
+    startLat: start.lat,
+    startLon: start.lon,
+    ...figures,
+    pointCount: track.length,
+    segmentCount: track.segmentStarts.length,
+    thumbnail: thumbnailPath(survey),
+    updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
+    deletedAtMs: null,
+    deletedBecause: null,
+    cloudState: 'local',
+    healthWritten: false,
+  };
+  return { trip, survey, chunks, media: draft.media ?? [] };
+}

@@ -1,0 +1,75 @@
+import { decodeTrack } from '@bike/core/track/codec';
+import type { Pause, Ride } from '@bike/core/track/ride';
+import { asc, eq } from 'drizzle-orm';
+import type { Reader } from '../db/database.ts';
+import { RiderError } from '../errors.ts';
+import type { MediaItem } from './media-item.ts';
+import { mediaItems, trackChunks, tripPauses, trips } from './schema.ts';
+import type { Trip, WholeTrip } from './trip.ts';
+
+/** Reads trips, those in Recently deleted included. */
+export interface TripReader {
+  find(id: string): Promise<Trip | null>;
+  /** Throws when the trip has been erased, as `ride` and `whole` do. */
+  get(id: string): Promise<Trip>;
+  pauses(id: string): Promise<readonly Pause[]>;
+  /** In the order in which they were taken. */
+  media(id: string): Promise<MediaItem[]>;
+  /** Reads the full track. */
+  ride(id: string): Promise<Ride>;
+  whole(id: string): Promise<WholeTrip>;
+}
+
+export function tripReader(db: Reader): TripReader {
+  const reader: TripReader = {
+    find: async (id) => (await db.select().from(trips).where(eq(trips.id, id)).get()) ?? null,
+    get: async (id) => (await reader.find(id)) ?? failAsErased(),
+    pauses: async (id) =>
+      (await db.select().from(tripPauses).where(eq(tripPauses.tripId, id)).get())?.pauses ?? [],
+    media(tripId) {
+      const { id, kind, takenAtMs, lat, lon, placedBy, assetId, filePath } = mediaItems;
+      return db
+        .select({ id, kind, takenAtMs, lat, lon, placedBy, assetId, filePath })
+        .from(mediaItems)
+        .where(eq(mediaItems.tripId, tripId))
+        .orderBy(asc(takenAtMs), asc(id));
+    },
+    async ride(id) {
+      const pauses = await reader.pauses(id);
+      const chunks = await db
+        .select({ data: trackChunks.data })
+        .from(trackChunks)
+        .where(eq(trackChunks.tripId, id))
+        .orderBy(asc(trackChunks.position));
+      return chunks.length > 0
+        ? { track: decodeTrack(chunks.map(({ data }) => data)), pauses }
+        : failAsErased();
+    },
+    async whole(id) {
+      const {
+        name,
+        notes,
+        bike,
+        inTotals,
+        kind,
+        source,
+        followedTripId,
+        timeZone,
+        startedAtMs,
+        startPlace,
+        updatedAtMs,
+      } = await reader.get(id);
+      return {
+        ...{ id, name, notes, bike, inTotals, kind, source, followedTripId },
+        ...{ timeZone, startedAtMs, startPlace, updatedAtMs },
+        media: await reader.media(id),
+        ride: await reader.ride(id),
+      };
+    },
+  };
+  return reader;
+}
+
+function failAsErased(): never {
+  throw new RiderError('This trip is no longer on this device.');
+}

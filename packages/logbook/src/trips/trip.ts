@@ -1,0 +1,53 @@
+import type { Ride } from '@bike/core/track/ride';
+import type { Survey } from '@bike/core/track/survey';
+import type { Transaction } from '../db/database.ts';
+import type { MediaItem } from './media-item.ts';
+import type { trips } from './schema.ts';
+
+/** All that lists show. The track is loaded apart, and never changes. */
+export type Trip = Readonly<typeof trips.$inferSelect>;
+export type DeletionReason = NonNullable<Trip['deletedBecause']>;
+export type CloudState = Trip['cloudState'];
+
+/** What a rider can change on a saved trip. */
+export type TripEdit = Partial<Pick<Trip, 'name' | 'notes' | 'bike' | 'inTotals'>>;
+
+/** A trip to save. What is left out is worked out from the ride. */
+export interface TripDraft
+  extends
+    Pick<Trip, 'name' | 'source' | 'timeZone'>,
+    Partial<
+      Pick<
+        Trip,
+        | 'id'
+        | 'notes'
+        | 'bike'
+        | 'inTotals'
+        | 'kind'
+        | 'followedTripId'
+        | 'startedAtMs'
+        | 'startPlace'
+        | 'updatedAtMs'
+      >
+    > {
+  readonly ride: Ride;
+  readonly media?: readonly MediaItem[];
+}
+
+/** A saved trip with nothing left out. Saving it on another device gives an equal trip. */
+export type WholeTrip = Required<TripDraft>;
+
+/** Who made a change: the rider on this device, sync, or the import of one of the app's own archives. */
+export type Origin = 'rider' | 'cloud' | 'archive';
+
+/** `trip` is the row after the change; for 'erased', which comes just before the rows go, as it was. */
+export type TripEvent = { readonly trip: Trip; readonly origin: Origin } & (
+  | { readonly type: 'added'; readonly survey: Survey; readonly replaces: readonly Trip[] }
+  | { readonly type: 'edited'; readonly before: Trip; readonly detached: readonly MediaItem[] }
+  | { readonly type: 'deleted' }
+  | { readonly type: 'restored' }
+  | { readonly type: 'erased'; readonly media: readonly MediaItem[] }
+);
+
+/** Runs in the transaction of the change, so a failure undoes both. */
+export type TripObserver = (tx: Transaction, event: TripEvent) => Promise<void>;

@@ -1,0 +1,122 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { stampAfter } from '../clock.ts';
+import type { Clock } from '../clock.ts';
+import { inBatches } from '../db/batches.ts';
+import type { Transaction } from '../db/database.ts';
+import { labelColumns } from './labels.ts';
+import type { MediaItem } from './media-item.ts';
+import type { PreparedTrip } from './prepare.ts';
+import { tripReader } from './reader.ts';
+import type { TripReader } from './reader.ts';
+import { mediaItems, trackChunks, tripPauses, trips } from './schema.ts';
+import type { DeletionReason, Origin, Trip, TripEdit, TripEvent, TripObserver } from './trip.ts';
+
+export interface TripChange extends TripEdit {
+  /** An id that the trip already names is left as it is. */
+  readonly attach?: readonly MediaItem[];
+  readonly detachIds?: readonly string[];
+  /** Only for a change that was made on another device. */
+  readonly updatedAtMs?: number;
+}
+
+/** Changes trips inside one transaction. Removing, restoring or erasing twice does nothing the second time. */
+export interface TripWriter extends TripReader {
+  /** `replaces` names the originals of a repair. */
+  add(prepared: PreparedTrip, replaces?: readonly Trip[]): Promise<Trip>;
+  edit(id: string, change: TripChange): Promise<Trip>;
+  /** Moves a trip to Recently deleted. */
+  remove(id: string, because?: DeletionReason): Promise<void>;
+  restore(id: string): Promise<void>;
+  /** Destroys a trip that is in Recently deleted. */
+  erase(id: string): Promise<void>;
+}
+
+export function tripWriter(
+  tx: Transaction,
+  origin: Origin,
+  clock: Clock,
+  observers: readonly TripObserver[],
+): TripWriter {
+  const reader = tripReader(tx);
+
+  async function announce(event: TripEvent): Promise<void> {
+    for (const observer of observers) await observer(tx, event);
+    tx.changed('trips');
+  }
+
+  async function update(before: Trip, columns: Partial<Trip>): Promise<Trip> {
+    const changed = { ...columns, updatedAtMs: columns.updatedAtMs ?? stampAfter(clock, before.updatedAtMs) };
+    await tx.update(trips).set(changed).where(eq(trips.id, before.id));
+    return { ...before, ...changed };
+  }
+
+  async function attach(tripId: string, items: readonly MediaItem[]): Promise<void> {
+    for (const batch of inBatches(items)) {
+      await tx
+        .insert(mediaItems)
+        .values(batch.map((item) => ({ ...item, tripId })))
+        .onConflictDoNothing();
+    }
+  }
+
+  async function detach(tripId: string, ids: readonly string[]): Promise<MediaItem[]> {
+    const detached: MediaItem[] = [];
+    for (const batch of inBatches(ids)) {
+      const chosen = and(eq(mediaItems.tripId, tripId), inArray(mediaItems.id, batch));
+      detached.push(...(await tx.delete(mediaItems).where(chosen).returning()));
+    }
+    return detached;
+  }
+
+  return {
+    ...reader,
+    async add({ trip, survey, chunks, media }, replaces = []) {
+      const tripId = trip.id;
+      await tx.insert(trips).values(trip);
+      await tx.insert(tripPauses).values({ tripId, pauses: survey.pauses });
+      await tx.insert(trackChunks).values(chunks.map((data, position) => ({ tripId, position, data })));
+      await attach(tripId, media);
+      await announce({ type: 'added', trip, origin, survey, replaces });
+      return trip;
+    },
+    async edit(id, change) {
+      const before = await reader.get(id);
+      const {
+        name = before.name,
+        notes = before.notes,
+        bike = before.bike,
+        inTotals = before.inTotals,
+      } = change;
+      const labels = labelColumns({
+        ...before,
+        name,
+        notes,
+        bike,
+        inTotals: inTotals && before.kind === 'ride',
+      });
+      const trip = await update(before, { ...labels, updatedAtMs: change.updatedAtMs });
+      const detached = await detach(id, change.detachIds ?? []);
+      await attach(id, change.attach ?? []);
+      await announce({ type: 'edited', trip, origin, before, detached });
+      return trip;
+    },
+    async remove(id, because = 'deleted') {
+      const before = await reader.find(id);
+      if (before?.deletedAtMs !== null) return;
+      const trip = await update(before, { deletedAtMs: clock.nowMs(), deletedBecause: because });
+      await announce({ type: 'deleted', trip, origin });
+    },
+    async restore(id) {
+      const before = await reader.get(id);
+      if (before.deletedAtMs === null) return;
+      const trip = await update(before, { deletedAtMs: null, deletedBecause: null });
+      await announce({ type: 'restored', trip, origin });
+    },
+    async erase(id) {
+      const trip = await reader.find(id);
+      if (!trip || trip.deletedAtMs === null) return;
+      await announce({ type: 'erased', trip, origin, media: await reader.media(id) });
+      await tx.delete(trips).where(eq(trips.id, id));
+    },
+  };
+}

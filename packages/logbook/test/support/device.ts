@@ -1,0 +1,68 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { generateRide } from '@bike/core/testing/rides';
+import { openLogbook } from '../../src/logbook.ts';
+import { nodePorts } from '../../src/node/ports.ts';
+import { testClock } from './clock.ts';
+import { healthTestPorts } from './health-ports.ts';
+import { mediaTestPorts } from './media-ports.ts';
+import { recordingTestPorts } from './recording-ports.ts';
+import { spyOnSql } from './sql-spy.ts';
+
+/**
+ * A logbook on real SQLite and a real folder, with doubles for the phone. `overrides` replaces ports.
+ * Given node:test's context `t`, it cleans up after the test; with null, call `dispose`.
+ */
+export async function openDevice(t, overrides = {}) {
+  const dir = mkdtempSync(join(tmpdir(), 'bike-device-'));
+  const databasePath = join(dir, 'logbook.db');
+  const lasting = {
+    clock: testClock(),
+    ...recordingTestPorts(),
+    ...mediaTestPorts(),
+    ...healthTestPorts(),
+    ...overrides,
+  };
+
+  async function launch() {
+    const base = nodePorts(databasePath, join(dir, 'files'));
+    await base.sql.query('PRAGMA journal_mode = WAL', []);
+    await base.sql.query('PRAGMA synchronous = OFF', []);
+    device.ports = { ...base, ...lasting, sql: spyOnSql(base.sql) };
+    device.logbook = await openLogbook(device.ports);
+    return device.logbook;
+  }
+
+  const device = {
+    dir,
+    databasePath,
+    clock: lasting.clock,
+    ports: null,
+    logbook: null,
+    /** Kills the app wherever it is and opens the same data again, without `resume`. The doubles keep their state. */
+    async relaunch() {
+      void device.logbook.outbox.stop();
+      await device.ports.sql.kill();
+      return launch();
+    },
+    async dispose() {
+      await device.logbook.close();
+      rmSync(dir, { recursive: true, force: true });
+    },
+  };
+  await launch();
+  t?.after(device.dispose);
+  return device;
+}
+
+/** A draft for `trips.add`. `ride` is a ride, or options for `generateRide`. */
+export function tripDraft({ ride = {}, ...fields } = {}) {
+  return {
+    name: 'Morning ride',
+    source: 'recorded',
+    timeZone: 'Europe/Berlin',
+    ride: 'track' in ride ? ride : generateRide(ride),
+    ...fields,
+  };
+}
