@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Navigation } from './navigation/Navigation';
+import { Launch } from './state/Launch';
+import { DialogProvider } from './ui/dialogs';
+import { useTheme } from './ui/theme';
+import { ToastHost } from './ui/toast';
+
+export function App(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Launch>
+          <DialogProvider>
+            <Navigation />
+          </DialogProvider>
+        </Launch>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,101 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy } from 'react';
+import { IncomingFiles } from '../screens/import/IncomingFiles';
+import { RecoveryPrompt } from '../screens/record/RecoveryPrompt';
+import { TripsScreen } from '../screens/trips/TripsScreen';
+import { ScreenBoundary } from './ScreenBoundary';
+
+// Every screen but the first loads when it is opened, which keeps maps, charts and importers out of start-up.
+const Record = lazy(async () => ({ default: (await import('../screens/record/RecordScreen')).RecordScreen }));
+const TripDetail = lazy(async () => ({
+  default: (await import('../screens/trip-detail/TripDetailScreen')).TripDetailScreen,
+}));
+const AttachMedia = lazy(async () => ({
+  default: (await import('../screens/media/AttachMediaScreen')).AttachMediaScreen,
+}));
+const MediaViewer = lazy(async () => ({
+  default: (await import('../screens/media/MediaViewerScreen')).MediaViewerScreen,
+}));
+const Repair = lazy(async () => ({ default: (await import('../screens/repair/RepairScreen')).RepairScreen }));
+const Share = lazy(async () => ({ default: (await import('../screens/share/ShareScreen')).ShareScreen }));
+const Merge = lazy(async () => ({ default: (await import('../screens/repair/MergeScreen')).MergeScreen }));
+const Import = lazy(async () => ({ default: (await import('../screens/import/ImportScreen')).ImportScreen }));
+const BulkImport = lazy(async () => ({
+  default: (await import('../screens/archive/BulkImportScreen')).BulkImportScreen,
+}));
+const Overview = lazy(async () => ({
+  default: (await import('../screens/overview/OverviewScreen')).OverviewScreen,
+}));
+const Settings = lazy(async () => ({
+  default: (await import('../screens/settings/SettingsScreen')).SettingsScreen,
+}));
+const Account = lazy(async () => ({
+  default: (await import('../screens/account/AccountScreen')).AccountScreen,
+}));
+const Bikes = lazy(async () => ({ default: (await import('../screens/bikes/BikesScreen')).BikesScreen }));
+const HiddenAreas = lazy(async () => ({
+  default: (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
+}));
+const ExportEverything = lazy(async () => ({
+  default: (await import('../screens/archive/ExportEverythingScreen')).ExportEverythingScreen,
+}));
+const RecentlyDeleted = lazy(async () => ({
+  default: (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,
+}));
+const About = lazy(async () => ({ default: (await import('../screens/about/AboutScreen')).AboutScreen }));
+
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Trips',
+  screenOptions: { headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' },
+  layout: ({ children }) => (
+    <>
+      {children}
+      <RecoveryPrompt />
+      <IncomingFiles />
+    </>
+  ),
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screens: {
+    Trips: { screen: TripsScreen, options: { title: 'Trips' }, linking: '' },
+    Record: { screen: Record, options: { title: 'Record' }, linking: 'record' },
+    TripDetail: { screen: TripDetail, options: { title: 'Trip' }, linking: 'trips/:tripId' },
+    AttachMedia: { screen: AttachMedia, options: { title: 'Attach media' }, linking: 'trips/:tripId/attach' },
+    MediaViewer: {
+      screen: MediaViewer,
+      options: { title: 'Photos and videos' },
+      linking: 'trips/:tripId/media/:mediaId',
+    },
+    Repair: { screen: Repair, options: { title: 'Repair' }, linking: 'trips/:tripId/repair' },
+    Share: { screen: Share, options: { title: 'Share' }, linking: 'trips/:tripId/share' },
+    Merge: {
+      screen: Merge,
+      options: { title: 'Merge trips' },
+      linking: { path: 'merge', parse: { tripIds: (ids: string) => ids.split(',') } },
+    },
+    Import: { screen: Import, options: { title: 'Import' }, linking: 'import' },
+    BulkImport: { screen: BulkImport, options: { title: 'Import many' }, linking: 'import/many' },
+    Overview: { screen: Overview, options: { title: 'Overview' }, linking: 'overview' },
+    Settings: { screen: Settings, options: { title: 'Settings' }, linking: 'settings' },
+    Account: { screen: Account, options: { title: 'Account' }, linking: 'account' },
+    Bikes: { screen: Bikes, options: { title: 'Bikes' }, linking: 'bikes' },
+    HiddenAreas: { screen: HiddenAreas, options: { title: 'Hidden areas' }, linking: 'hidden-areas' },
+    ExportEverything: {
+      screen: ExportEverything,
+      options: { title: 'Export everything' },
+      linking: 'export',
+    },
+    RecentlyDeleted: {
+      screen: RecentlyDeleted,
+      options: { title: 'Recently deleted' },
+      linking: 'recently-deleted',
+    },
+    About: { screen: About, options: { title: 'About' }, linking: 'about' },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's own declaration
+  interface RootNavigator extends RootStackType {}
+}

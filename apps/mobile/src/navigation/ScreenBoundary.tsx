@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Suspense } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { FallbackProps } from 'react-error-boundary';
+import { Button } from '../ui/Button';
+import { EmptyState, Loading } from '../ui/states';
+
+/** Keeps a screen that throws from taking the app with it. A recording runs outside React, and goes on. */
+export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={BrokenScreen}>
+      <Suspense fallback={<Loading />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title="This screen could not be shown"
+      message="Your trips are safe, and a running recording goes on."
+    >
+      <Button label="Try again" onPress={() => resetErrorBoundary()} />
+      {navigation.canGoBack() && (
+        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,25 @@
+import { systemClock } from '@bike/logbook/clock';
+import type { Ports } from '@bike/logbook/logbook';
+import { randomUUID } from 'expo-crypto';
+import { openDatabase } from './database';
+import { files } from './files';
+import { healthPorts } from './health-ports';
+import { mediaPorts } from './media-ports';
+import { placeNamer } from './place-namer';
+import { recordingPorts } from './recording-ports';
+import { deviceLocale, deviceRegion } from './region';
+
+export async function openPorts(): Promise<Ports> {
+  return {
+    sql: await openDatabase('logbook.db'),
+    files,
+    placeNamer,
+    clock: systemClock,
+    locale: deviceLocale(),
+    region: deviceRegion(),
+    newId: randomUUID,
+    ...recordingPorts,
+    ...mediaPorts,
+    ...healthPorts,
+  };
+}

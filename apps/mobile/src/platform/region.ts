@@ -1,0 +1,14 @@
+import type { Region } from '@bike/logbook/settings/values';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+export function deviceLocale(): string {
+  return getLocales()[0].languageTag;
+}
+
+export function deviceRegion(): Region {
+  const { measurementSystem } = getLocales()[0];
+  return {
+    units: measurementSystem === 'us' || measurementSystem === 'uk' ? 'imperial' : 'metric',
+    weekStart: (getCalendars()[0].firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+  };
+}

@@ -1,0 +1,37 @@
+import { explain } from '@bike/logbook/errors';
+import type { Logbook } from '@bike/logbook/logbook';
+import { useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { ErrorState, Loading } from '../ui/states';
+import { showToast } from '../ui/toast';
+import { getLogbook } from './logbook-instance';
+import { LogbookProvider } from './LogbookProvider';
+
+/** Shows the app once the logbook is open. A database that will not open is reported and left as it is. */
+export function Launch({ children }: { children: ReactNode }): ReactElement {
+  const [logbook, setLogbook] = useState<Logbook>();
+  const [problem, setProblem] = useState<string>();
+
+  useEffect(() => {
+    if (problem === undefined) getLogbook().then(setLogbook, (error: unknown) => setProblem(explain(error)));
+  }, [problem]);
+
+  useEffect(() => {
+    if (!logbook) return;
+    const resume = (): void => void logbook.resume().catch((error: unknown) => showToast(explain(error)));
+    resume();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
+    return () => subscription.remove();
+  }, [logbook]);
+
+  if (logbook) return <LogbookProvider logbook={logbook}>{children}</LogbookProvider>;
+  if (problem === undefined) return <Loading />;
+  return (
+    <ErrorState
+      title="Can’t open your trips"
+      message={`${problem} Nothing has been changed or deleted.`}
+      onRetry={() => setProblem(undefined)}
+    />
+  );
+}

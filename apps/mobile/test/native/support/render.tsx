@@ -1,0 +1,29 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { LogbookProvider } from '../../../src/state/LogbookProvider';
+import { DialogProvider } from '../../../src/ui/dialogs';
+import { ToastHost } from '../../../src/ui/toast';
+
+const Stack = createNativeStackNavigator();
+
+/** Mounts one screen over a logbook, such as `openDevice`'s. `navigations` lists the actions that would leave it. */
+export async function renderScreen(logbook, Screen, params) {
+  const navigations = [];
+  await render(
+    <GestureHandlerRootView>
+      <LogbookProvider logbook={logbook}>
+        <DialogProvider>
+          <NavigationContainer onUnhandledAction={(action) => navigations.push(action)}>
+            <Stack.Navigator>
+              <Stack.Screen name="UnderTest" component={Screen} initialParams={params} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </DialogProvider>
+        <ToastHost />
+      </LogbookProvider>
+    </GestureHandlerRootView>,
+  );
+  return { navigations };
+}
