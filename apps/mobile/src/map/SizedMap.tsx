@@ -1,0 +1,101 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Scan from 'lucide-react-native/icons/scan';
+import { lazy, Suspense, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../state/use-settings';
+import { IconButton } from '../ui/IconButton';
+import { space, useTheme } from '../ui/theme';
+import { casingFor, useMapColors } from './colors';
+import { contentBounds } from './content-bounds';
+import type { MapContent, MapMarker, Size } from './model';
+import { useOfflineLayers } from './offline/use-offline-layers';
+import { useTileHealth } from './offline/use-tile-health';
+import { resolveProvider } from './providers';
+import { ScaleBar } from './ScaleBar';
+import { useMapCamera } from './use-map-camera';
+
+const Engine = lazy(() => import('./engines/Engine'));
+
+const NONE: never[] = [];
+/** Apple and Google put their logos in the bottom left corner, and these must stay visible. */
+const LOGO_HEIGHT = 28;
+
+/** A map whose size is known, so that its first frame is already in the right place. */
+export function SizedMap({ size, ...props }: MapContent & { size: Size }): ReactElement {
+  const { lines = NONE, circles = NONE, markers = NONE, follow = null, interactive = true } = props;
+  const insets = { top: 0, right: 0, bottom: 0, left: 0, ...props.insets };
+  const colors = useMapColors();
+  const scheme = useTheme().dark ? 'dark' : 'light';
+  const provider = resolveProvider(useSettings().mapProvider);
+  const tiles = useTileHealth(`${provider.id} ${scheme}`);
+
+  const fit = follow ? null : (props.fit ?? contentBounds(lines, circles));
+  const camera = useMapCamera({ fit, follow, size, insets });
+  const viewport = { ...camera.current, ...size };
+  const offline = useOfflineLayers(viewport, tiles.unavailable);
+
+  const drawnLines = useMemo(
+    () =>
+      [...offline.lines, ...lines].map((line) => ({
+        ...line,
+        casingColor: line.casing === false ? null : casingFor(line.color, colors),
+      })),
+    [offline.lines, lines, colors],
+  );
+  const drawnMarkers = [...offline.markers, ...markers]
+    .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))
+    .map((marker): MapMarker => {
+      const { position: centre, zoomOnPress: zoom } = marker;
+      return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomTo({ centre, zoom }) };
+    });
+
+  const scaleBottom = insets.bottom + space.md + (provider.styleUrls ? 0 : LOGO_HEIGHT);
+  return (
+    <>
+      <Suspense>
+        <Engine
+          key={tiles.attempt}
+          ref={camera.engine}
+          {...{ provider, scheme, size, insets, interactive, circles }}
+          label={props.label}
+          groundColor={colors.ground}
+          initialCamera={camera.initial}
+          offline={tiles.offline}
+          lines={drawnLines}
+          markers={drawnMarkers}
+          moving={props.moving}
+          onPress={props.onPress}
+          onGesture={camera.release}
+          onCameraSettled={(settled) => {
+            camera.settle(settled);
+            props.onCameraSettled?.(settled);
+          }}
+          onTilesLoaded={tiles.onTilesLoaded}
+          onTilesFailed={tiles.onTilesFailed}
+        />
+      </Suspense>
+      {(follow ?? fit) && (
+        <View style={[styles.scale, { left: insets.left + space.lg, bottom: scaleBottom }]}>
+          <ScaleBar camera={camera.current} />
+        </View>
+      )}
+      <View style={[styles.controls, { top: insets.top + space.md, right: insets.right + space.md }]}>
+        {props.controls}
+        {camera.isFree && (follow ?? fit) && (
+          <IconButton
+            variant="floating"
+            label={follow ? 'Recentre the map' : 'Show the whole route'}
+            icon={follow ? LocateFixed : Scan}
+            onPress={camera.recentre}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { position: 'absolute', pointerEvents: 'none' },
+  controls: { position: 'absolute', gap: space.sm },
+});

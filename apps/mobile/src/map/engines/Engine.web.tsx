@@ -1,0 +1,116 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useQuery } from '@tanstack/react-query';
+import { wrapLon } from '@bike/core/geo/distance';
+import { Map as GlMap, setWorkerUrl } from 'maplibre-gl';
+import type { StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { MAX_ZOOM, MIN_ZOOM } from './contract';
+import type { EngineProps } from './contract';
+import { GlPainter } from './gl-painter';
+import { GlMapContext, GlPin } from './GlPin';
+import { blankStyle, isOverlay, overlaysOf } from './maplibre-overlays';
+import { Markers } from './Markers';
+
+setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+
+/** The browser's engine, maplibre-gl. */
+export default function Engine({ ref, ...props }: EngineProps): ReactElement {
+  const { provider, scheme, groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const mapRef = useRef<GlMap>(null);
+  const [gl, setGl] = useState<{ map: GlMap; painter: GlPainter } | null>(null);
+  const latest = useEffectEvent(() => props);
+
+  useEffect(() => {
+    if (!container.current) return;
+    const opened = openMap(container.current, () => latest());
+    mapRef.current = opened.map;
+    setGl(opened);
+    return () => opened.map.remove();
+  }, []);
+
+  // Fetched here rather than by the map, so that the route is drawn without waiting for it.
+  const styleUrl = provider.styleUrls?.[scheme] ?? '';
+  const style = useQuery({
+    queryKey: ['map-style', styleUrl],
+    queryFn: ({ signal }) => fetchStyle(styleUrl, signal),
+    staleTime: Infinity,
+    networkMode: 'always',
+    retry: false,
+  });
+  useEffect(() => gl?.painter.setStyle(style.data ?? blankStyle(groundColor)), [gl, style.data, groundColor]);
+  useEffect(() => {
+    if (style.isError) onTilesFailed();
+  }, [style.isError, onTilesFailed]);
+
+  useEffect(() => gl?.painter.paint(overlaysOf(lines, circles)), [gl, lines, circles]);
+
+  useEffect(() => {
+    const corner = gl?.map.getContainer().querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
+    if (corner)
+      Object.assign(corner.style, { bottom: `${insets.bottom}px`, right: `${insets.right}px`, zIndex: 9999 });
+  }, [gl, insets.bottom, insets.right]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo: ({ centre, zoom }, duration) =>
+      mapRef.current?.easeTo({ center: [centre.lon, centre.lat], zoom, duration }),
+  }));
+
+  return (
+    <>
+      <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
+      <GlMapContext value={gl?.map ?? null}>
+        <Markers Pin={GlPin} markers={markers} moving={moving} />
+      </GlMapContext>
+    </>
+  );
+}
+
+async function fetchStyle(url: string, signal: AbortSignal): Promise<StyleSpecification> {
+  const response = await fetch(url, { signal });
+  if (!response.ok) throw new Error(`The map style answered ${response.status}.`);
+  return (await response.json()) as StyleSpecification;
+}
+
+function openMap(
+  container: HTMLElement,
+  props: () => Omit<EngineProps, 'ref'>,
+): { map: GlMap; painter: GlPainter } {
+  const { initialCamera, interactive, label } = props();
+  const map = new GlMap({
+    container,
+    interactive,
+    center: [initialCamera.centre.lon, initialCamera.centre.lat],
+    zoom: initialCamera.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    maxPitch: 0,
+    dragRotate: false,
+    attributionControl: { compact: true },
+    locale: { 'Map.Title': label },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  const painter = new GlPainter(map);
+
+  map.on('click', ({ lngLat, originalEvent }) => {
+    if (originalEvent.target === map.getCanvas())
+      props().onPress?.({ lat: lngLat.lat, lon: wrapLon(lngLat.lng) });
+  });
+  map.on('movestart', ({ originalEvent }) => {
+    if (originalEvent) props().onGesture();
+  });
+  map.on('moveend', () => {
+    const { lat, lng } = map.getCenter();
+    props().onCameraSettled({ centre: { lat, lon: wrapLon(lng) }, zoom: map.getZoom() });
+  });
+  map.on('sourcedata', ({ sourceId, tile }) => {
+    if (tile && !isOverlay(sourceId)) props().onTilesLoaded();
+  });
+  map.on('error', (event) => {
+    // A missing icon or font leaves the map usable.
+    if ('sourceId' in event && !isOverlay(String(event.sourceId))) props().onTilesFailed();
+  });
+  return { map, painter };
+}

@@ -1,0 +1,150 @@
+import { wrapLon } from '@bike/core/geo/distance';
+import { Camera, GeoJSONSource, Layer, LogManager, Map, Marker } from '@maplibre/maplibre-react-native';
+import type { CameraRef, LayerProps, StyleSpecification } from '@maplibre/maplibre-react-native';
+import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_ZOOM, MIN_ZOOM } from './contract';
+import type { EngineProps } from './contract';
+import { blankStyle, haveSameLayers, overlaysOf } from './maplibre-overlays';
+import type { Overlay } from './maplibre-overlays';
+import { Markers } from './Markers';
+import type { PinProps } from './Markers';
+
+/** Nothing is drawn until a style loads, and Android never says that one will not. Offline, only the cache can answer. */
+const STYLE_WAIT_MS = { online: 6000, offline: 1000 };
+const ORNAMENT_MARGIN_PT = 8;
+/** The layer that the lowest overlay is placed after. */
+const FLOOR = 'overlay-floor';
+
+// The log is the only place where a failed tile shows, and it takes one handler for all maps.
+const tileFailureListeners = new Set<() => void>();
+LogManager.onLog(({ message }) => {
+  const tilesFailed = /^Failed to load (tile|source)/.test(message);
+  if (tilesFailed) tileFailureListeners.forEach((listener) => listener());
+  return tilesFailed;
+});
+
+export function MapLibreEngine({
+  ref,
+  styleUrl,
+  ...props
+}: EngineProps & { styleUrl: string }): ReactElement {
+  const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed } = props;
+  const camera = useRef<CameraRef>(null);
+  const [initialCamera, setInitialCamera] = useState(props.initialCamera);
+  const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const blank = useMemo(() => blankStyle(groundColor) as StyleSpecification, [groundColor]);
+  const overlays = useMemo(() => overlaysOf(lines, circles), [lines, circles]);
+  const layerIds = [FLOOR, ...overlays.flatMap(({ layers }) => layers.map(({ id }) => id))];
+
+  useEffect(() => {
+    if (style === 'failed') onTilesFailed();
+    if (style !== 'loading') return;
+    const timer = setTimeout(() => setStyle('failed'), STYLE_WAIT_MS[offline ? 'offline' : 'online']);
+    return () => clearTimeout(timer);
+  }, [style, offline, onTilesFailed]);
+
+  useEffect(() => {
+    tileFailureListeners.add(onTilesFailed);
+    return () => void tileFailureListeners.delete(onTilesFailed);
+  }, [onTilesFailed]);
+
+  useImperativeHandle(ref, () => ({
+    moveTo(target, duration) {
+      const { centre, zoom } = target;
+      // The camera is mounted only after the map's first layout.
+      if (camera.current) camera.current.easeTo({ center: [centre.lon, centre.lat], zoom, duration });
+      else setInitialCamera(target);
+    },
+  }));
+
+  return (
+    <Map
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={props.label}
+      mapStyle={style === 'failed' ? blank : styleUrl}
+      dragPan={interactive}
+      touchZoom={interactive}
+      doubleTapZoom={interactive}
+      doubleTapHoldZoom={interactive}
+      touchRotate={false}
+      touchPitch={false}
+      compass={false}
+      logo={false}
+      attributionPosition={{
+        bottom: insets.bottom + ORNAMENT_MARGIN_PT,
+        right: insets.right + ORNAMENT_MARGIN_PT,
+      }}
+      onDidFinishLoadingStyle={() => {
+        if (style === 'failed') return;
+        setStyle('loaded');
+        props.onTilesLoaded();
+      }}
+      onDidFailLoadingMap={() => setStyle('failed')}
+      onPress={({ nativeEvent: { lngLat } }) => props.onPress?.({ lat: lngLat[1], lon: wrapLon(lngLat[0]) })}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && props.onGesture()}
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
+        props.onCameraSettled({ centre: { lat: center[1], lon: wrapLon(center[0]) }, zoom })
+      }
+    >
+      <Camera
+        ref={camera}
+        minZoom={MIN_ZOOM}
+        maxZoom={MAX_ZOOM}
+        initialViewState={{
+          center: [initialCamera.centre.lon, initialCamera.centre.lat],
+          zoom: initialCamera.zoom,
+        }}
+      />
+      <Layer id={FLOOR} type="background" paint={{ 'background-opacity': 0 }} />
+      {overlays.map(({ id, data, layers }) => (
+        <Source
+          key={id}
+          id={id}
+          data={data}
+          layers={layers}
+          afterId={layerIds[layerIds.indexOf(layers[0].id) - 1]}
+        />
+      ))}
+      <Markers Pin={MapLibrePin} markers={props.markers} moving={props.moving} />
+    </Map>
+  );
+}
+
+/** Memoised, since the library serialises a source's geometry on every render. */
+const Source = memo(
+  function Source({ id, data, layers, afterId }: Overlay & { afterId: string }): ReactElement {
+    return (
+      <GeoJSONSource id={id} data={data}>
+        {layers.map((layer, i) => (
+          // A paint property that is left out keeps its old value, so a change of dashes needs a new layer.
+          <Layer
+            key={`${layer.id}:${Object.keys(layer.paint ?? {}).length}`}
+            {...(layer as LayerProps)}
+            afterId={layers[i - 1]?.id ?? afterId}
+          />
+        ))}
+      </GeoJSONSource>
+    );
+  },
+  (before, after) =>
+    before.data === after.data && before.afterId === after.afterId && haveSameLayers(before, after),
+);
+
+function MapLibrePin({
+  marker: { position, anchor, label, content, onPress },
+  order,
+}: PinProps): ReactElement {
+  return (
+    <Marker lngLat={[position.lon, position.lat]} anchor={anchor} onPress={onPress} style={{ zIndex: order }}>
+      <View
+        accessible={label !== undefined}
+        accessibilityLabel={label}
+        accessibilityRole={onPress ? 'button' : 'image'}
+      >
+        {content}
+      </View>
+    </Marker>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Bounds } from '@bike/core/geo/bounds';
+import type { LatLon } from '@bike/core/geo/distance';
+
+/** `[lon, lat]` pairs. Across the date line, longitudes carry on past ±180. */
+export type Path = [lon: number, lat: number][];
+
+export interface LineStyle {
+  readonly color: string;
+  readonly width: number;
+  readonly dashed?: boolean;
+  readonly opacity?: number;
+  /** The contrasting outline, drawn unless this is false. */
+  readonly casing?: boolean;
+}
+
+/** Geometry goes to the map engine again only when `paths` is a new array, so memoise it. */
+export interface MapLine extends LineStyle {
+  readonly id: string;
+  readonly paths: readonly Path[];
+}
+
+export interface MapCircle {
+  readonly id: string;
+  readonly centre: LatLon;
+  readonly radiusM: number;
+  readonly color: string;
+}
+
+export interface MapMarker {
+  readonly id: string;
+  readonly position: LatLon;
+  /** What a screen reader says. A marker without it is decoration. */
+  readonly label?: string;
+  /** Only a picture: the map handles the press. */
+  readonly content: ReactElement;
+  /** The part of the content that sits on the position; its centre by default. */
+  readonly anchor?: 'center' | 'bottom';
+  readonly onPress?: () => void;
+  /** Instead of `onPress`: a press moves the camera here, at this zoom. */
+  readonly zoomOnPress?: number;
+}
+
+/** Zoom as MapLibre counts it: the world is 512 × 2^zoom points wide. */
+export interface Camera {
+  readonly centre: LatLon;
+  readonly zoom: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export interface Viewport extends Camera, Size {}
+
+/** Markers that depend on what is in view, such as clusters. */
+export type MarkerSource = (viewport: Viewport) => MapMarker[];
+
+export interface Insets {
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+  readonly left: number;
+}
+
+/** A marker that moves many times a second. Only it is drawn again when it does. */
+export interface MovingMarker {
+  readonly content: ReactElement;
+  readonly subscribe: (onMove: () => void) => () => void;
+  readonly getPosition: () => LatLon | null;
+}
+
+export interface MapContent {
+  /** What a screen reader calls the map. */
+  readonly label: string;
+  /** The first is lowest, with every provider. */
+  readonly lines?: readonly MapLine[];
+  readonly circles?: readonly MapCircle[];
+  readonly markers?: readonly (MapMarker | MarkerSource)[];
+  readonly moving?: MovingMarker;
+  /** Keeps this position in the middle. Without one the map shows `fit`, or else its lines and circles. */
+  readonly follow?: LatLon | null;
+  readonly fit?: Bounds | null;
+  /** The edges that something covers. */
+  readonly insets?: Partial<Insets>;
+  readonly interactive?: boolean;
+  /** Buttons for the top right corner, above the one that recentres. */
+  readonly controls?: ReactNode;
+  readonly onPress?: (position: LatLon) => void;
+  readonly onCameraSettled?: (camera: Camera) => void;
+}

@@ -1,0 +1,57 @@
+import type { SettingValues } from '@bike/logbook/settings/values';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+export type ProviderId = NonNullable<SettingValues['mapProvider']>;
+
+export interface MapProvider {
+  readonly id: ProviderId;
+  readonly label: string;
+  /** MapLibre styles, which carry their own attribution. The phone's own maps have none. */
+  readonly styleUrls?: { readonly light: string; readonly dark: string };
+}
+
+const APPLE: MapProvider = { id: 'apple', label: 'Apple Maps' };
+const GOOGLE: MapProvider = { id: 'google', label: 'Google Maps' };
+const OPENFREEMAP: MapProvider = {
+  id: 'openfreemap',
+  label: 'OpenFreeMap',
+  styleUrls: {
+    light: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE ?? 'https://tiles.openfreemap.org/styles/liberty',
+    dark: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE_DARK ?? 'https://tiles.openfreemap.org/styles/dark',
+  },
+};
+const VERSATILES: MapProvider = {
+  id: 'versatiles',
+  label: 'VersaTiles',
+  styleUrls: {
+    light:
+      process.env.EXPO_PUBLIC_VERSATILES_STYLE ??
+      'https://tiles.versatiles.org/assets/styles/colorful/style.json',
+    dark:
+      process.env.EXPO_PUBLIC_VERSATILES_STYLE_DARK ??
+      'https://tiles.versatiles.org/assets/styles/eclipse/style.json',
+  },
+};
+
+/** The default comes first. Google's map crashes without a key. */
+export function providersFor(os: typeof Platform.OS, hasGoogleMapsKey: boolean): MapProvider[] {
+  return [
+    ...(os === 'ios' ? [APPLE] : []),
+    ...(os !== 'web' && hasGoogleMapsKey ? [GOOGLE] : []),
+    OPENFREEMAP,
+    VERSATILES,
+  ];
+}
+
+export const availableProviders: readonly MapProvider[] = providersFor(
+  Platform.OS,
+  Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
+);
+
+export const defaultProvider: MapProvider = availableProviders[0];
+
+/** A setting restored from another phone may name a provider that this build lacks. */
+export function resolveProvider(setting: ProviderId | null): MapProvider {
+  return availableProviders.find(({ id }) => id === setting) ?? defaultProvider;
+}

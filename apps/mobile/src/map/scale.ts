@@ -1,0 +1,13 @@
+import type { Units } from '@bike/core/units/units';
+import type { Camera } from './model';
+import { metresPerPoint } from './projection';
+
+const LONGEST_BAR_PT = 96;
+
+/** The longest round distance, in the rider's units, that fits the scale bar. */
+export function scaleLengthM(camera: Camera, { distance, elevation }: Units): number {
+  const roomM = metresPerPoint(camera) * LONGEST_BAR_PT;
+  const unitM = roomM >= distance.inSi ? distance.inSi : elevation.inSi;
+  const power = 10 ** Math.floor(Math.log10(roomM / unitM)) * unitM;
+  return power * ([5, 2].find((multiple) => multiple * power <= roomM) ?? 1);
+}

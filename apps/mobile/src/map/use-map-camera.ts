@@ -1,0 +1,85 @@
+import type { Bounds } from '@bike/core/geo/bounds';
+import type { LatLon } from '@bike/core/geo/distance';
+import { useEffect, useRef, useState } from 'react';
+import type { RefObject } from 'react';
+import type { EngineHandle } from './engines/contract';
+import type { Camera, Insets, Size } from './model';
+import { cameraFitting, cameraOn } from './projection';
+
+const WORLD: Camera = { centre: { lat: 30, lon: 0 }, zoom: 0 };
+const FOLLOW_ZOOM = 15;
+/** A zoom that the rider chose is kept after recentring, unless streets could not be told apart at it. */
+const FARTHEST_FOLLOW_ZOOM = 11;
+const GLIDE_MS = 400;
+/** Room for the pins at a route's ends, and under it for the scale. */
+const FIT_MARGIN: Insets = { top: 32, right: 36, bottom: 44, left: 36 };
+
+interface Aim {
+  readonly fit: Bounds | null;
+  readonly follow: LatLon | null;
+  readonly size: Size;
+  readonly insets: Insets;
+}
+
+export interface MapCamera {
+  readonly engine: RefObject<EngineHandle | null>;
+  /** Where the camera last came to rest. */
+  readonly current: Camera;
+  /** Where an engine that opens now should look. */
+  readonly initial: Camera;
+  /** The rider has moved the map, so it no longer follows or fits by itself. */
+  readonly isFree: boolean;
+  readonly release: () => void;
+  readonly settle: (camera: Camera) => void;
+  readonly recentre: () => void;
+  readonly zoomTo: (camera: Camera) => void;
+}
+
+export function useMapCamera({ fit, follow, size, insets }: Aim): MapCamera {
+  const engine = useRef<EngineHandle>(null);
+  const [isFree, setFree] = useState(false);
+  const [settled, settle] = useState<Camera | null>(null);
+  const [followZoom, setFollowZoom] = useState(FOLLOW_ZOOM);
+  const target = follow
+    ? cameraOn(follow, followZoom, insets)
+    : fit
+      ? cameraFitting(fit, size, withMargin(insets))
+      : WORLD;
+  const current = settled ?? target;
+
+  const { lat, lon } = target.centre;
+  const { zoom } = target;
+  const lastZoom = useRef(zoom);
+  useEffect(() => {
+    // A glide down from the whole world would only be a blur.
+    const isLeap = Math.abs(zoom - lastZoom.current) > 4;
+    lastZoom.current = zoom;
+    if (!isFree) engine.current?.moveTo({ centre: { lat, lon }, zoom }, isLeap ? 0 : GLIDE_MS);
+  }, [isFree, lat, lon, zoom]);
+
+  return {
+    engine,
+    current,
+    initial: isFree ? current : target,
+    isFree,
+    release: () => setFree(true),
+    settle,
+    recentre() {
+      setFollowZoom(current.zoom >= FARTHEST_FOLLOW_ZOOM ? current.zoom : FOLLOW_ZOOM);
+      setFree(false);
+    },
+    zoomTo(camera) {
+      setFree(true);
+      engine.current?.moveTo(camera, GLIDE_MS);
+    },
+  };
+}
+
+function withMargin({ top, right, bottom, left }: Insets): Insets {
+  return {
+    top: top + FIT_MARGIN.top,
+    right: right + FIT_MARGIN.right,
+    bottom: bottom + FIT_MARGIN.bottom,
+    left: left + FIT_MARGIN.left,
+  };
+}
