@@ -1,0 +1,38 @@
+import type { Pause } from '../track/ride.ts';
+import type { Survey } from '../track/survey.ts';
+
+/** A pause, placed along the ride. */
+export interface Stop extends Pause {
+  readonly distanceM: number;
+  /** The moving time before it. */
+  readonly movingS: number;
+}
+
+export function stopsOf({ track: { timeMs }, pauses, distancesM, movingS }: Survey): Stop[] {
+  if (!timeMs || !movingS) return [];
+  let lastBefore = 0;
+  let next = 0;
+  return pauses.map(({ lat, lon, startMs, endMs, kind }) => {
+    // Written so that a point without a time is passed over.
+    for (; next < timeMs.length && !(timeMs[next] > startMs); next++) {
+      if (timeMs[next] <= startMs) lastBefore = next;
+    }
+    return {
+      lat,
+      lon,
+      startMs,
+      endMs,
+      kind,
+      distanceM: distancesM[lastBefore],
+      movingS: movingS[lastBefore],
+    };
+  });
+}
+
+export function durationS({ startMs, endMs }: Pause): number {
+  return (endMs - startMs) / 1000;
+}
+
+export function totalDurationS(pauses: readonly Pause[]): number {
+  return pauses.reduce((sum, pause) => sum + durationS(pause), 0);
+}
