@@ -1,0 +1,44 @@
+import type { Context } from '../context.ts';
+import { Refusal } from '../refusal.ts';
+import { isAllowed } from './allow-list.ts';
+import type { Codes } from './codes.ts';
+
+export interface CodeSender {
+  send(email: string): Promise<void>;
+  /** Resolves once no message is on its way. */
+  idle(): Promise<void>;
+}
+
+export function createCodeSender(
+  { mailer, settings, log }: Pick<Context, 'mailer' | 'settings' | 'log'>,
+  codes: Codes,
+): CodeSender {
+  const underWay = new Set<Promise<boolean>>();
+
+  const deliver = (email: string, code: string): Promise<boolean> =>
+    mailer.sendCode(email, code).then(
+      () => true,
+      (err: unknown) => {
+        log.error({ err }, 'A sign-in code could not be sent');
+        return false;
+      },
+    );
+
+  return {
+    async send(email) {
+      const code = await codes.issue(email);
+      if (settings.allowList) {
+        // Waiting for the mail server would show, by the delay or by a failure, who is on the list.
+        if (!isAllowed(settings, email)) return;
+        const delivery = deliver(email, code).finally(() => underWay.delete(delivery));
+        underWay.add(delivery);
+      } else if (!(await deliver(email, code))) {
+        await codes.withdraw(email, code);
+        throw new Refusal('mail_failed', 'The e-mail could not be sent. Check the address and try again.');
+      }
+    },
+    async idle() {
+      await Promise.all(underWay);
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { Readable } from 'node:stream';
+import {
+  AbortMultipartUploadCommand,
+  DeleteObjectCommand,
+  GetObjectCommand,
+  HeadBucketCommand,
+  ListMultipartUploadsCommand,
+  NoSuchKey,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { Upload } from '@aws-sdk/lib-storage';
+import type { S3Settings } from '../settings.ts';
+import type { BlobStore } from './blob-store.ts';
+
+export async function openS3({
+  bucket: Bucket,
+  region,
+  endpoint,
+  credentials,
+}: S3Settings): Promise<BlobStore> {
+  const client = new S3Client({
+    region,
+    endpoint,
+    credentials,
+    forcePathStyle: endpoint !== undefined,
+    // A slow download holds its connection throughout, so the default pool of 50 would stall the rest.
+    requestHandler: {
+      connectionTimeout: 10_000,
+      socketTimeout: 60_000,
+      httpAgent: { maxSockets: Infinity },
+      httpsAgent: { maxSockets: Infinity },
+    },
+  });
+  const locate = (id: string): { Bucket: string; Key: string } => ({ Bucket, Key: `objects/${id}` });
+
+  try {
+    await client.send(new HeadBucketCommand({ Bucket }));
+  } catch (error) {
+    client.destroy();
+    throw new Error(`The bucket "${Bucket}" cannot be opened. Check that it exists, and the keys.`, {
+      cause: error,
+    });
+  }
+
+  async function erase(id: string): Promise<void> {
+    await client.send(new DeleteObjectCommand(locate(id)));
+  }
+
+  return {
+    async write(id, chunks) {
+      // One request up to 5 MiB, and beyond that one part in memory at a time.
+      await new Upload({
+        client,
+        params: { ...locate(id), Body: Readable.from(chunks) },
+        queueSize: 1,
+      }).done();
+    },
+    async read(id) {
+      try {
+        return (await client.send(new GetObjectCommand(locate(id)))).Body as Readable;
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
+        throw error;
+      }
+    },
+    erase,
+    async eraseAbandoned(id) {
+      await erase(id);
+      const { Uploads = [] } = await client.send(
+        new ListMultipartUploadsCommand({ Bucket, Prefix: locate(id).Key }),
+      );
+      for (const { Key, UploadId } of Uploads) {
+        await client.send(new AbortMultipartUploadCommand({ Bucket, Key, UploadId }));
+      }
+    },
+    close: () => Promise.resolve(client.destroy()),
+  };
+}

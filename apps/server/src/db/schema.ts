@@ -1,0 +1,20 @@
+/** Times are milliseconds since 1970, which both databases store and compare alike. */
+export interface Tables {
+  users: { id: string; email: string; used_bytes: number; object_count: number };
+  sign_in_codes: {
+    address_hash: string;
+    /** Null once the code is used or out of tries. */
+    code_hash: string | null;
+    sent_at: number;
+    tries: number;
+    day_started_at: number;
+    day_sends: number;
+    day_failures: number;
+  };
+  sessions: { id: string; user_id: string; refreshed_at: number };
+  refresh_tokens: { token_hash: string; session_id: string; used_at: number | null };
+  client_calls: { client_hash: string; calls: number; resets_at: number };
+  objects: { key: string; user_id: string; blob_id: string; size_bytes: number };
+  /** Blobs that no object names: uploads under way, and what is waiting to be erased. */
+  loose_blobs: { id: string; keep_until: number };
+}

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context.ts';
+import type { Queries } from '../db/database.ts';
+import { DAY_MS } from '../time.ts';
+
+export const MAX_UPLOAD_MS = DAY_MS;
+/** The `keep_until` of a blob that can never become an object. */
+export const CONDEMNED = 0;
+const SWEEP_PAGE = 32;
+
+/**
+ * Every blob is named either by an object or by a row here, from before its first byte until it is
+ * erased. So a kill at any moment leaves nothing unaccounted for, and nothing is ever erased merely
+ * because the database does not know it.
+ */
+export interface LooseBlobs {
+  /** The id for a new upload. */
+  begin(): Promise<string>;
+  /** Hands an upload over to an object. False if a sweep gave it up first. */
+  adopt(tx: Queries, id: string): Promise<boolean>;
+  condemn(tx: Queries, id: string): Promise<void>;
+  /** Never fails: what cannot be erased now is left for a sweep. */
+  erase(ids: string[]): Promise<void>;
+  /** Erases what is condemned, and the uploads that should have ended by `time`. */
+  sweep(time: number): Promise<void>;
+}
+
+export function createLooseBlobs({
+  db,
+  blobs,
+  now,
+  log,
+}: Pick<Context, 'db' | 'blobs' | 'now' | 'log'>): LooseBlobs {
+  async function add(tx: Queries, id: string, keep_until: number): Promise<void> {
+    await tx.insertInto('loose_blobs').values({ id, keep_until }).execute();
+  }
+
+  async function eraseAll(ids: string[], erase: (id: string) => Promise<void>): Promise<void> {
+    for (let start = 0; start < ids.length; start += SWEEP_PAGE) {
+      const page = ids.slice(start, start + SWEEP_PAGE);
+      await Promise.all(page.map(erase));
+      await db.write((tx) => tx.deleteFrom('loose_blobs').where('id', 'in', page).execute());
+    }
+  }
+
+  return {
+    async begin() {
+      const id = randomUUID();
+      await db.write((tx) => add(tx, id, now() + MAX_UPLOAD_MS));
+      return id;
+    },
+    async adopt(tx, id) {
+      const { numDeletedRows } = await tx
+        .deleteFrom('loose_blobs')
+        .where('id', '=', id)
+        .where('keep_until', '>', CONDEMNED)
+        .executeTakeFirstOrThrow();
+      return numDeletedRows > 0;
+    },
+    condemn: (tx, id) => add(tx, id, CONDEMNED),
+    erase: (ids) =>
+      eraseAll(ids, (id) => blobs.erase(id)).catch((err: unknown) =>
+        log.warn({ err }, 'A blob is left for the next sweep'),
+      ),
+    async sweep(time) {
+      const rows = await db.write((tx) =>
+        tx
+          .updateTable('loose_blobs')
+          .set({ keep_until: CONDEMNED })
+          .where('keep_until', '<=', time)
+          .returning('id')
+          .execute(),
+      );
+      await eraseAll(
+        rows.map(({ id }) => id),
+        (id) => blobs.eraseAbandoned(id),
+      );
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import type { Readable } from 'node:stream';
+import type { ListQuery, ListReply, UsageReply } from '@bike/protocol/objects';
+import type { Context } from '../context.ts';
+import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
+import { etagOf, findEntry, findUsage, listEntries, lockUsage, replaceEntry } from './catalog.ts';
+import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
+import { allowsWrite, failsIfMatch, failsIfNoneMatch, preconditionFailed } from './preconditions.ts';
+import type { Target } from './target.ts';
+
+export interface Download {
+  etag: string;
+  sizeBytes: number;
+  /** Null when the caller already has this version. */
+  body: Buffer | Readable | null;
+}
+
+export interface Objects {
+  get(target: Target): Promise<Download>;
+  delete(target: Target): Promise<void>;
+  list(query: ListQuery): Promise<ListReply>;
+  usage(userId: string): Promise<UsageReply>;
+  /** Deletes the user, with every session and object. */
+  deleteAccount(userId: string): Promise<void>;
+}
+
+export function createObjects(
+  { db, blobs, settings }: Pick<Context, 'db' | 'blobs' | 'settings'>,
+  loose: LooseBlobs,
+): Objects {
+  return {
+    async get(target) {
+      // A write may erase the blob between looking it up and opening it; then the key names a newer one.
+      for (let missingId: string | undefined; ;) {
+        const entry = await findEntry(db.read, target.key);
+        if (!entry) throw new Refusal('not_found', 'There is no such object.');
+        if (entry.blob_id === missingId) throw new Error(`Blob ${missingId} is missing from the store.`);
+
+        const version = { etag: etagOf(entry), sizeBytes: entry.size_bytes };
+        if (failsIfMatch(target, version.etag)) throw preconditionFailed();
+        if (failsIfNoneMatch(target, version.etag)) return { ...version, body: null };
+        const body = await blobs.read(entry.blob_id, entry.size_bytes);
+        if (body) return { ...version, body };
+        missingId = entry.blob_id;
+      }
+    },
+
+    async delete(target) {
+      const outcome = await db.write(async (tx) => {
+        const usage = await lockUsage(tx, target.userId);
+        if (!usage) return notSignedIn();
+        const entry = await findEntry(tx, target.key);
+        if (!allowsWrite(target, entry && etagOf(entry))) return preconditionFailed();
+        if (!entry) return [];
+        await replaceEntry(tx, target, usage, entry, undefined);
+        await loose.condemn(tx, entry.blob_id);
+        return [entry.blob_id];
+      });
+      await loose.erase(unlessRefused(outcome));
+    },
+
+    list: (query) => listEntries(db.read, query),
+
+    async usage(userId) {
+      const usage = await findUsage(db.read, userId);
+      if (!usage) throw notSignedIn();
+      return {
+        usedBytes: usage.used_bytes,
+        quotaBytes: settings.quotaBytes,
+        objectCount: usage.object_count,
+      };
+    },
+
+    async deleteAccount(userId) {
+      const condemned = await db.write(async (tx) => {
+        await lockUsage(tx, userId);
+        const owned = tx
+          .selectFrom('objects')
+          .select((eb) => ['blob_id', eb.lit(CONDEMNED).as('keep_until')])
+          .where('user_id', '=', userId);
+        const rows = await tx
+          .insertInto('loose_blobs')
+          .columns(['id', 'keep_until'])
+          .expression(owned)
+          .returning('id')
+          .execute();
+        await tx.deleteFrom('objects').where('user_id', '=', userId).execute();
+        await tx.deleteFrom('users').where('id', '=', userId).execute();
+        return rows.map(({ id }) => id);
+      });
+      await loose.erase(condemned);
+    },
+  };
+}

@@ -1,0 +1,129 @@
+import { maxObjectBytes, type ObjectInfo } from '@bike/protocol/objects';
+import bytes from 'bytes';
+import type { Context } from '../context.ts';
+import type { Queries } from '../db/database.ts';
+import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
+import { MINUTE_MS } from '../time.ts';
+import {
+  type Entry,
+  etagOf,
+  findEntry,
+  findUsage,
+  infoOf,
+  lockUsage,
+  replaceEntry,
+  type Usage,
+} from './catalog.ts';
+import type { LooseBlobs } from './loose-blobs.ts';
+import { allowsWrite, preconditionFailed } from './preconditions.ts';
+import type { Target } from './target.ts';
+
+/** Empty objects cost no quota, but each costs a row and a file. */
+const MAX_OBJECTS_PER_USER = 500_000;
+/** What a user's unfinished uploads may hold beyond one quota's worth. */
+const ARRIVING_SLACK_BYTES = 64 * 1024 * 1024;
+
+/** `declaredBytes` is the Content-Length, or 0 where the body comes without one. */
+export type Upload = (
+  target: Target,
+  body: AsyncIterable<Buffer>,
+  declaredBytes: number,
+) => Promise<ObjectInfo>;
+
+/**
+ * The body streams into a new blob, and one transaction then points the key at it. A write is judged
+ * before its first byte and as it grows, to refuse early, and again under the user's lock, to be exact.
+ */
+export function createUpload(
+  { db, blobs, settings }: Pick<Context, 'db' | 'blobs' | 'settings'>,
+  loose: LooseBlobs,
+): Upload {
+  const arrivingBytes = new Map<string, number>();
+
+  function countArriving(userId: string, changeBytes: number): number {
+    const totalBytes = (arrivingBytes.get(userId) ?? 0) + changeBytes;
+    if (totalBytes > 0) arrivingBytes.set(userId, totalBytes);
+    else arrivingBytes.delete(userId);
+    return totalBytes;
+  }
+
+  function judge(
+    target: Target,
+    usage: Usage,
+    old: Entry | undefined,
+    sizeBytes: number,
+  ): Refusal | undefined {
+    const limitBytes = maxObjectBytes[target.kind];
+    if (sizeBytes > limitBytes) {
+      return new Refusal('too_large', `A ${target.kind} object can be ${bytes.format(limitBytes)} at most.`);
+    }
+    if (!allowsWrite(target, old && etagOf(old))) return preconditionFailed();
+    // Shrinking always works, even over the quota: it is how a tombstone makes room.
+    const growthBytes = sizeBytes - (old?.size_bytes ?? 0);
+    const isOverQuota = growthBytes > 0 && usage.used_bytes + growthBytes > settings.quotaBytes;
+    if (isOverQuota || (!old && usage.object_count >= MAX_OBJECTS_PER_USER)) {
+      return new Refusal('quota_full', 'Cloud storage full');
+    }
+    return undefined;
+  }
+
+  async function receive(
+    userId: string,
+    body: AsyncIterable<Buffer>,
+    checkSize: (sizeBytes: number) => void,
+  ): Promise<Entry> {
+    const entry = { blob_id: await loose.begin(), size_bytes: 0 };
+    async function* metered(): AsyncGenerator<Buffer> {
+      for await (const chunk of body) {
+        entry.size_bytes += chunk.length;
+        const totalBytes = countArriving(userId, chunk.length);
+        checkSize(entry.size_bytes);
+        // Each of many parallel uploads may fit the quota while together they fill the disk.
+        if (totalBytes > settings.quotaBytes + ARRIVING_SLACK_BYTES) {
+          throw new Refusal('rate_limited', 'Too much is being uploaded at once. Try again.', MINUTE_MS);
+        }
+        yield chunk;
+      }
+    }
+    try {
+      await blobs.write(entry.blob_id, metered());
+      return entry;
+    } catch (error) {
+      await loose.erase([entry.blob_id]);
+      throw error;
+    } finally {
+      countArriving(userId, -entry.size_bytes);
+    }
+  }
+
+  /** Gives the blobs that the write replaced. */
+  async function commit(tx: Queries, target: Target, entry: Entry): Promise<string[] | Refusal> {
+    const usage = await lockUsage(tx, target.userId);
+    if (!usage) return notSignedIn();
+    const old = await findEntry(tx, target.key);
+    const refusal = judge(target, usage, old, entry.size_bytes);
+    if (refusal) return refusal;
+    if (!(await loose.adopt(tx, entry.blob_id))) {
+      return new Refusal('unavailable', 'The upload was given up before it ended. Try again.');
+    }
+    await replaceEntry(tx, target, usage, old, entry);
+    if (!old) return [];
+    await loose.condemn(tx, old.blob_id);
+    return [old.blob_id];
+  }
+
+  return async (target, body, declaredBytes) => {
+    const usage = await findUsage(db.read, target.userId);
+    if (!usage) throw notSignedIn();
+    const old = await findEntry(db.read, target.key);
+    const checkSize = (sizeBytes: number): void => unlessRefused(judge(target, usage, old, sizeBytes));
+    checkSize(declaredBytes);
+
+    const entry = await receive(target.userId, body, checkSize);
+    // If this throws, the commit may yet have happened. The blob stays, and a sweep can tell.
+    const outcome = await db.write((tx) => commit(tx, target, entry));
+    await loose.erase(outcome instanceof Refusal ? [entry.blob_id] : outcome);
+    unlessRefused(outcome);
+    return infoOf(target.key, entry);
+  };
+}

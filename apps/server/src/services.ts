@@ -1,0 +1,33 @@
+import { type ClientLimit, createClientLimit } from './auth/client-limit.ts';
+import { type CodeSender, createCodeSender } from './auth/code-sender.ts';
+import { type Codes, createCodes } from './auth/codes.ts';
+import { createSessions, type Sessions } from './auth/sessions.ts';
+import type { Context } from './context.ts';
+import { createLooseBlobs, type LooseBlobs } from './objects/loose-blobs.ts';
+import { createObjects, type Objects } from './objects/objects.ts';
+import { createUpload, type Upload } from './objects/uploads.ts';
+
+/** The server's rules, with no HTTP in them. */
+export interface Services {
+  codes: Codes;
+  codeSender: CodeSender;
+  clientLimit: ClientLimit;
+  sessions: Sessions;
+  looseBlobs: LooseBlobs;
+  objects: Objects;
+  upload: Upload;
+}
+
+export async function createServices(context: Context): Promise<Services> {
+  const codes = createCodes(context);
+  const looseBlobs = createLooseBlobs(context);
+  return {
+    codes,
+    codeSender: createCodeSender(context, codes),
+    clientLimit: createClientLimit(context),
+    sessions: await createSessions(context),
+    looseBlobs,
+    objects: createObjects(context, looseBlobs),
+    upload: createUpload(context, looseBlobs),
+  };
+}
