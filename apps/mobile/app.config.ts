@@ -1,13 +1,90 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = process.env.APP_ID ?? 'org.biketriprecorder.app';
+const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const GREEN = '#34D15F';
+const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const config: ExpoConfig = {
   name: 'Bike Trip Recorder',
   slug: 'bike-trip-recorder',
-  version: '1.0.0',
+  scheme: 'biketrips',
+  version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  extra: { hasGoogleMapsKey: false },
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    // Trips leave the phone only through the rider's own backup or shares.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: GREEN,
+    },
+    permissions: ['android.permission.health.WRITE_DISTANCE', 'android.permission.health.WRITE_EXERCISE'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
+  plugins: [
+    // The first plugin's changes are applied last.
+    './config/with-least-access',
+    './config/with-file-types',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }], // Health Connect's minimum.
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: '#F2F2F7',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location draws your route and measures your ride.',
+        locationAlwaysAndWhenInUsePermission:
+          'Choose Always so that your ride keeps recording while the screen is locked or you use another app.',
+        locationFullAccuracyPermission: 'A route can only be recorded with your precise location.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    'expo-task-manager',
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#1A9E47', enableRemoteNotifications: false }],
+    [
+      // react-native-image-picker has no plugin. It only opens the system's picker, which needs no permission.
+      'expo-media-library',
+      {
+        photosPermission: 'Photos and videos taken during a ride can be pinned to its map.',
+        savePhotosPermission: false,
+        isAccessMediaLocationEnabled: true,
+        preventAutomaticLimitedAccessAlert: true,
+        granularPermissions: ['photo', 'video'],
+      },
+    ],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthUpdateUsageDescription: 'The distance of each ride you record is added to Health.',
+        NSHealthShareUsageDescription:
+          'The app reads nothing from Health. It only removes the distance of a ride you delete.',
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
+    ['react-native-maps', { iosGoogleMapsApiKey: GOOGLE_MAPS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
+    '@maplibre/maplibre-react-native',
+    'expo-localization',
+  ],
 };
 
 export default config;

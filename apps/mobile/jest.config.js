@@ -1,29 +1,16 @@
-/** Dependencies that ship only ES modules or untranspiled source, beyond those that jest-expo knows. */
+const { globSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+
+/** Dependencies that ship ES modules or untranspiled source, beyond those that jest-expo knows. */
 const UNTRANSPILED = [
-  '@borewit',
-  '@exodus',
-  '@tokenizer',
-  'file-type',
-  'react-native-zoom-toolkit',
-  'strtok3',
-  'token-types',
-  'uint8array-extras',
-  'uuid',
   '@kingstinct',
   '@maplibre',
   '@shopify/flash-list',
-  'd3-',
-  'encoding-sniffer',
-  'fast-check',
-  'internmap',
-  'jose',
-  'kdbush',
-  'kysely',
   'lucide-react-native',
-  'pbf',
-  'pure-rand',
-  'saxen',
-  'supercluster',
+  ...globSync('../../node_modules/{*,@*/*}/package.json', { cwd: __dirname })
+    .map((file) => JSON.parse(readFileSync(path.join(__dirname, file), 'utf8')))
+    .filter(({ type }) => type === 'module')
+    .map(({ name }) => `${name}/`),
 ];
 
 const SCRIPTS = '\\.[jt]sx?$';

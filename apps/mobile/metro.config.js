@@ -8,5 +8,11 @@ cpSync(require.resolve(`maplibre-gl/dist/${mapWorker}`), path.join(__dirname, 'p
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+// These settings are compiled into the code, so cached modules must not outlive them.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
 
 module.exports = config;

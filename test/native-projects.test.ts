@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { generateNativeProjects, mergedPermissions, nameOf } from './support/native-projects.ts';
+
+const { infoPlist, entitlements, manifest, podfile, gradleProperties } = await generateNativeProjects({
+  GOOGLE_MAPS_API_KEY: '',
+});
+const [application] = manifest.application;
+const intentFilters = application.activity[0]['intent-filter'];
+const googleKeyIn = ({ application: [{ 'meta-data': entries }] }) =>
+  entries.find((entry) => nameOf(entry) === 'com.google.android.geo.API_KEY')?.$['android:value'];
+
+test('iOS asks for location, photos and Health, and for nothing else', () => {
+  assert.deepEqual(
+    Object.keys(infoPlist)
+      .filter((key) => key.includes('UsageDescription'))
+      .sort(),
+    [
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationTemporaryUsageDescriptionDictionary',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ],
+  );
+  // A build phase of the development client takes the key out of a release by these words.
+  assert.match(infoPlist.NSLocalNetworkUsageDescription, /Expo Dev Launcher/);
+  assert.doesNotMatch(JSON.stringify(infoPlist), /Allow \$\(PRODUCT_NAME\)/, 'a library’s stock wording');
+});
+
+test('iOS runs in the background for location alone, never for audio', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+});
+
+test('iOS is entitled to HealthKit alone', () => {
+  assert.deepEqual({ ...entitlements }, { 'com.apple.developer.healthkit': true });
+});
+
+test('iOS refuses plain HTTP to the internet, and installs on devices without GPS', () => {
+  assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  assert.deepEqual(infoPlist.UIRequiredDeviceCapabilities, ['arm64']);
+});
+
+test('iOS offers the app for track files and archives, and hands over a copy', () => {
+  const opened = infoPlist.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes);
+  const extensions = infoPlist.UTImportedTypeDeclarations.filter((type) =>
+    opened.includes(type.UTTypeIdentifier),
+  ).flatMap((type) => type.UTTypeTagSpecification['public.filename-extension']);
+  assert.deepEqual(extensions, ['gpx', 'kml', 'kmz', 'fit', 'tcx']);
+  assert.ok(opened.includes('public.zip-archive') && opened.includes('org.gnu.gnu-zip-archive'));
+  assert.equal(infoPlist.LSSupportsOpeningDocumentsInPlace, false);
+});
+
+test('Android asks for what the app uses and nothing else, its libraries included', async () => {
+  assert.deepEqual(
+    await mergedPermissions(manifest),
+    [
+      'ACCESS_BACKGROUND_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_MEDIA_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'READ_MEDIA_VISUAL_USER_SELECTED',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
+      'health.WRITE_DISTANCE',
+      'health.WRITE_EXERCISE',
+    ].map((name) => `android.permission.${name}`),
+  );
+});
+
+test('Android installs on devices without GPS, plays nothing in the background and makes no backup of its own', () => {
+  const required = Object.fromEntries(
+    manifest['uses-feature'].map((each) => [nameOf(each), each.$['android:required']]),
+  );
+  assert.deepEqual(required, {
+    'android.hardware.location': 'false',
+    'android.hardware.location.gps': 'false',
+    'android.hardware.location.network': 'false',
+  });
+  assert.doesNotMatch(JSON.stringify(application), /mediaPlayback/);
+  assert.equal(application.$['android:allowBackup'], 'false');
+});
+
+test('Android offers the app for an attachment with no extension and no precise type', () => {
+  const data = intentFilters.find((filter) =>
+    filter.data?.some(({ $ }) => $['android:scheme'] === 'content'),
+  ).data;
+  const types = data.map(({ $ }) => $['android:mimeType']);
+  for (const type of ['gpx+xml', 'vnd.google-earth.kml+xml', 'xml', 'zip', 'gzip', 'octet-stream']) {
+    assert.ok(types.includes(`application/${type}`), type);
+  }
+  assert.doesNotMatch(JSON.stringify(data), /android:path/);
+});
+
+test('Android meets the conditions of Health Connect', () => {
+  assert.match(gradleProperties, /^android\.minSdkVersion=26$/m);
+  assert.ok(
+    intentFilters.some(
+      ({ action }) => nameOf(action[0]) === 'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+    ),
+  );
+  assert.deepEqual(application['activity-alias'].map(nameOf), ['ViewPermissionUsageActivity']);
+});
+
+test('Google Maps is set up only in a build that has a key', async () => {
+  assert.deepEqual([infoPlist.GMSApiKey, googleKeyIn(manifest)], [undefined, undefined]);
+  assert.doesNotMatch(podfile, /react-native-maps\/Google/);
+
+  const keyed = await generateNativeProjects({ GOOGLE_MAPS_API_KEY: 'a-key' });
+  assert.deepEqual([keyed.infoPlist.GMSApiKey, googleKeyIn(keyed.manifest)], ['a-key', 'a-key']);
+  assert.match(keyed.podfile, /react-native-maps\/Google/);
+});
