@@ -6,3 +6,4 @@ export const CLI: string = join(ROOT, 'apps/cli/src/main.ts');
 export const WEB_APP: string = join(MOBILE, 'dist');
 /** Tools, stamps and scratch builds. Deleting it is always safe. */
 export const CACHE: string = join(ROOT, '.cache');
+export const PHONE_BUNDLES: string = join(MOBILE, '.cache/phones');

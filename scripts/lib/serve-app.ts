@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { SetupError } from '../bootstrap/shell.js';
 import { CLI } from './paths.ts';
 
 export interface RunningServer {
@@ -32,7 +33,7 @@ export async function startServer(
       resolve(address[1]);
     };
     for (const stream of streams) stream.on('data', read);
-    closed.then(() => reject(new Error(`The server did not start.\n${echo ? '' : output}`)), reject);
+    closed.then(() => reject(new SetupError(`The server did not start.\n${echo ? '' : output}`)), reject);
   });
   return {
     url,
