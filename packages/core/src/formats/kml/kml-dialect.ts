@@ -1,0 +1,97 @@
+import { PointCollector } from '../point-collector.ts';
+import type { RouteFile } from '../route-file.ts';
+import type { Dialect, TextSink } from '../xml/dialect.ts';
+import { decodeText } from '../xml/text.ts';
+import type { GetAttribute } from '../xml/xml-stream.ts';
+import { CoordinatesReader } from './coordinates.ts';
+import { TrackLists } from './track-lists.ts';
+
+interface Labels {
+  name?: string | null;
+  description?: string | null;
+}
+
+/** The points of one kind of geometry, and the placemarks that they came from. */
+class Geometry {
+  readonly points = new PointCollector();
+  first: Labels | null = null;
+  isInOnePlacemark = true;
+
+  foundIn(placemark: Labels): void {
+    this.first ??= placemark;
+    this.isInOnePlacemark &&= this.first === placemark;
+  }
+}
+
+/** KML 2.0 to 2.3: the Tracks, else the LineStrings, each as a segment. */
+export class KmlDialect implements Dialect {
+  private readonly tracks = new Geometry();
+  private readonly lines = new Geometry();
+  private readonly document: Labels = {};
+  private readonly counts = { waypoints: 0, lines: 0, polygons: 0, links: 0 };
+  private placemark: Labels = {};
+  private lists: TrackLists | null = null;
+  private coordinates: CoordinatesReader | null = null;
+
+  open(name: string, parent: string, attribute: GetAttribute): TextSink | void {
+    if (this.lists) {
+      if (name === 'SimpleArrayData') this.lists.startArray(attribute('name'));
+    } else if (name === 'coordinates' && parent === 'LineString') {
+      this.counts.lines++;
+      this.lines.foundIn(this.placemark);
+      this.lines.points.startSegment();
+      this.coordinates = new CoordinatesReader(this.lines.points);
+      return this.coordinates.write;
+    } else if (name === 'Track') {
+      this.tracks.foundIn(this.placemark);
+      this.lists = new TrackLists();
+    } else if (name === 'Placemark') this.placemark = {};
+    else if (name === 'Point') this.counts.waypoints++;
+    else if (name === 'Polygon') this.counts.polygons++;
+    else if (name === 'NetworkLink') this.counts.links++;
+  }
+
+  close(name: string, parent: string, text: string): void {
+    const { lists } = this;
+    if (lists) {
+      if (name === 'when') lists.addWhen(text);
+      else if (name === 'coord') lists.addCoord(text);
+      else if (name === 'value' && parent === 'SimpleArrayData') lists.addValue(text);
+      else if (name === 'Track') {
+        lists.addSegmentTo(this.tracks.points);
+        this.lists = null;
+      }
+    } else if (name === 'coordinates') {
+      this.coordinates?.end();
+      this.coordinates = null;
+    } else if (name === 'name' || name === 'description') {
+      if (parent === 'Placemark') this.placemark[name] ??= decodeText(text);
+      if (parent === 'Document' || parent === 'Folder') this.document[name] ??= decodeText(text);
+    }
+  }
+
+  finish(): RouteFile {
+    const hasTracks = this.tracks.points.length > 0;
+    const { points, first, isInOnePlacemark } = hasTracks ? this.tracks : this.lines;
+    const [own, other] = isInOnePlacemark ? [first, this.document] : [this.document, first];
+    const track = points.build();
+    return {
+      format: 'kml',
+      // A line that lies on the ground is written with altitude 0.
+      track: track.elevM?.some(Boolean) ? track : { ...track, elevM: null },
+      origin: hasTracks ? 'track' : 'line',
+      name: own?.name ?? other?.name ?? null,
+      description: withoutHtml(own?.description ?? other?.description ?? ''),
+      sport: null,
+      leftOut: { ...this.counts, emptyPoints: points.emptyPoints, lines: hasTracks ? this.counts.lines : 0 },
+    };
+  }
+}
+
+/** A KML description is HTML. */
+function withoutHtml(description: string): string | null {
+  const text = description
+    .replace(/<(br|\/p|\/div|\/tr|\/li)\b[^<>]*>/gi, '\n')
+    .replace(/<\/?[a-z][^<>]*>/gi, '');
+  return decodeText(text);
+}

@@ -1,0 +1,58 @@
+/** Anything that can be read at an offset, such as a file on the device. */
+export interface ByteSource {
+  readonly sizeBytes: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export type Chunks = AsyncIterable<Uint8Array>;
+
+/** Hears what share has been read, between pieces of work. It is awaited, and what it throws ends the reading. */
+export type OnProgress = (fraction: number) => void | Promise<void>;
+
+/** Few reads, since each crosses to native code; small chunks, since the screen waits while one is parsed. */
+const READ_BYTES = 512 * 1024;
+export const CHUNK_BYTES = 32 * 1024;
+
+export function bytesSource(bytes: Uint8Array): ByteSource {
+  return {
+    sizeBytes: bytes.length,
+    read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+  };
+}
+
+export async function* chunksOf(source: ByteSource, onProgress?: OnProgress): Chunks {
+  let done = 0;
+  while (done < source.sizeBytes) {
+    const block = await source.read(done, Math.min(READ_BYTES, source.sizeBytes - done));
+    if (block.length === 0) return;
+    for (const chunk of split(block, CHUNK_BYTES)) {
+      yield chunk;
+      done += chunk.length;
+      await onProgress?.(done / source.sizeBytes);
+    }
+  }
+}
+
+export function* split(bytes: Uint8Array, size: number): Iterable<Uint8Array> {
+  for (let at = 0; at < bytes.length; at += size) yield bytes.subarray(at, at + size);
+}
+
+export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    whole.set(part, at);
+    at += part.length;
+  }
+  return whole;
+}
+
+export async function collectBytes(chunks: Chunks): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  for await (const chunk of chunks) parts.push(chunk);
+  return concatBytes(parts);
+}
+
+export function viewOf(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}

@@ -1,0 +1,27 @@
+import { FlateErrorCode, Gunzip, Inflate } from 'fflate';
+import { FileError } from '../file-error.ts';
+import { CHUNK_BYTES, split } from './bytes.ts';
+import type { Chunks } from './bytes.ts';
+
+/** Deflate grows by 1,032 times at most, so one step never gives more than 8 MB. */
+const STEP_BYTES = 8 * 1024;
+
+export async function* unpack(packed: Chunks, kind: 'gzip' | 'deflate'): Chunks {
+  const ready: Uint8Array[] = [];
+  const inflater = new (kind === 'gzip' ? Gunzip : Inflate)((bytes: Uint8Array) => void ready.push(bytes));
+  function* push(bytes: Uint8Array, isLast: boolean): Iterable<Uint8Array> {
+    try {
+      inflater.push(bytes, isLast);
+    } catch (error) {
+      const isCutOff = (error as { code?: number }).code === FlateErrorCode.UnexpectedEOF;
+      throw isCutOff
+        ? new FileError('cut-off')
+        : new FileError('malformed', 'its compressed data is damaged');
+    }
+    for (const unpacked of ready.splice(0)) yield* split(unpacked, CHUNK_BYTES);
+  }
+  for await (const chunk of packed) {
+    for (const step of split(chunk, STEP_BYTES)) yield* push(step, false);
+  }
+  yield* push(new Uint8Array(0), true);
+}

@@ -1,0 +1,34 @@
+import { isPosition } from '../geo/distance.ts';
+import { TrackBuilder } from '../track/builder.ts';
+import type { OptionalColumn } from '../track/track.ts';
+
+/** Outside these a value is a writer's mark for "unknown", such as year 1, a pulse of 0 or an elevation of 1e25. */
+const PLAUSIBLE: Record<OptionalColumn, readonly [number, number]> = {
+  timeMs: [Date.UTC(1900, 0, 2), Date.UTC(2200, 0)],
+  elevM: [-9000, 50_000],
+  speedMps: [0, 400],
+  accuracyM: [0.01, 10_000],
+  heartRateBpm: [1, 254],
+  cadenceRpm: [0, 254],
+  powerW: [0, 9999],
+};
+
+/** Builds a track from a file's points, and counts those that have no position. */
+export class PointCollector extends TrackBuilder {
+  emptyPoints = 0;
+
+  /** False when this is no position. The point's other values must then be left out too. */
+  add(lat: number, lon: number): boolean {
+    if (isPosition(lat, lon)) {
+      this.addPosition(lat, lon);
+      return true;
+    }
+    this.emptyPoints++;
+    return false;
+  }
+
+  setIfPlausible(column: OptionalColumn, value: number | undefined): void {
+    const range = PLAUSIBLE[column];
+    if (value !== undefined && value >= range[0] && value <= range[1]) this.set(column, value);
+  }
+}

@@ -1,0 +1,16 @@
+import { writeGpx } from './gpx/write-gpx.ts';
+import { writeKml } from './kml/write-kml.ts';
+import type { TripDocument } from './trip-document.ts';
+
+export const EXPORT_FORMATS = {
+  gpx: { write: writeGpx, mimeType: 'application/gpx+xml' },
+  kml: { write: writeKml, mimeType: 'application/vnd.google-earth.kml+xml' },
+} as const;
+
+export type ExportFormat = keyof typeof EXPORT_FORMATS;
+
+/** The file's bytes, piece by piece. */
+export function* writeRouteFile(format: ExportFormat, document: TripDocument): Iterable<Uint8Array> {
+  const encoder = new TextEncoder();
+  for (const piece of EXPORT_FORMATS[format].write(document)) yield encoder.encode(piece);
+}

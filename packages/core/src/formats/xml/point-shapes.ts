@@ -1,0 +1,104 @@
+import type { OptionalColumn } from '../../track/track.ts';
+import type { PointCollector } from '../point-collector.ts';
+import { parseNumber, parseTimeMs } from '../values.ts';
+import type { PointElements, PointField } from './dialect.ts';
+import { localName } from './xml-stream.ts';
+
+/** Where a point's fields are in a list of texts. */
+export interface Layout {
+  readonly lat: number;
+  readonly lon: number;
+  readonly columns: readonly OptionalColumn[];
+  readonly columnIndices: readonly number[];
+}
+
+/** `fields` names the texts from index 1 on, like the groups of a match. */
+export function layoutOf(fields: readonly PointField[]): Layout {
+  const columns = fields.filter((field) => field !== 'lat' && field !== 'lon');
+  const indexOf = (field: PointField): number => fields.indexOf(field) + 1 || -1;
+  return { lat: indexOf('lat'), lon: indexOf('lon'), columns, columnIndices: columns.map(indexOf) };
+}
+
+export function addPoint(collector: PointCollector, texts: readonly string[], layout: Layout): void {
+  if (!collector.add(parseNumber(texts[layout.lat]), parseNumber(texts[layout.lon]))) return;
+  const { columns, columnIndices } = layout;
+  for (let i = 0; i < columns.length; i++) {
+    const column = columns[i];
+    const text = texts[columnIndices[i]];
+    collector.setIfPlausible(column, column === 'timeMs' ? parseTimeMs(text) : parseNumber(text));
+  }
+}
+
+interface Shape {
+  readonly pattern: RegExp;
+  readonly layout: Layout;
+  readonly collector: PointCollector;
+}
+
+const MAX_SHAPES = 24;
+const LONGEST_SAMPLE = 4096;
+const NOT_PLAIN = /&|<[!?]|>[^<]*>/;
+
+/**
+ * A program writes all of its points alike but for their values. So a point that the XML parser has accepted is
+ * turned into a pattern, and those that follow are read with one match each. Whatever fits the pattern has the
+ * same tags and is therefore well-formed too; anything else goes back to the parser.
+ */
+export class PointShapes {
+  private readonly shapes: Shape[] = [];
+  private readonly fields: PointElements['fields'];
+
+  constructor(fields: PointElements['fields']) {
+    this.fields = fields;
+  }
+
+  /** `sample` is one whole point element. One with a comment, CDATA, an entity or a quoted > is left to the parser. */
+  learn(sample: string, collector: PointCollector): void {
+    if (this.shapes.length === MAX_SHAPES || sample.length > LONGEST_SAMPLE || NOT_PLAIN.test(sample)) return;
+    const captured: PointField[] = [];
+    const capture = (field: PointField | undefined, characters: string): string => {
+      if (!field || captured.includes(field)) return characters;
+      captured.push(field);
+      return `(${characters})`;
+    };
+    let source = '\\s*';
+    for (const { 1: tag, 2: name, 3: text, index } of sample
+      .trimEnd()
+      .matchAll(/(<(\/?[^\s/>]+)[^>]*>)([^<]*)/g)) {
+      source += escapeRegExp(tag).replace(/(\w+)(\s*=\s*)(["'])[^"']*\3/g, (_, key, equals, quote) => {
+        const field = index === 0 && (key === 'lat' || key === 'lon') ? key : undefined;
+        return `${key}${equals}${quote}${capture(field, `[^${quote}<&]*`)}${quote}`;
+      });
+      const holdsValue =
+        text.trim() !== '' && sample.startsWith(`</${name}`, index + tag.length + text.length);
+      const field = this.fields.get(localName(name));
+      source += holdsValue ? capture(field, field ? '[^<&]+' : '[^<]*') : escapeRegExp(text);
+    }
+    const pattern = new RegExp(source, 'y');
+    if (this.shapes.some((shape) => shape.pattern.source === pattern.source)) return;
+    this.shapes.unshift({ pattern, layout: layoutOf(captured), collector });
+  }
+
+  /** Reads the points of known shapes that start at `start`, and returns where they end. */
+  readRun(text: string, start: number): number {
+    const { shapes } = this;
+    let at = start;
+    for (let i = 0; i < shapes.length; i++) {
+      const { pattern, layout, collector } = shapes[i];
+      const runStart = (pattern.lastIndex = at);
+      for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+        addPoint(collector, match, layout);
+        at = pattern.lastIndex;
+      }
+      if (at > runStart && i > 0) {
+        shapes.unshift(...shapes.splice(i, 1));
+        i = 0;
+      }
+    }
+    return at;
+  }
+}
+
+function escapeRegExp(text: string): string {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+}

@@ -1,0 +1,130 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- saxen ships no types, and every project that imports this file needs them
+/// <reference path="./saxen.d.ts" />
+import { Parser } from 'saxen';
+import type { GetContext } from 'saxen';
+import { FileError } from '../file-error.ts';
+
+export type GetAttribute = (name: string) => string | undefined;
+
+/** Names come without their namespace prefix. Text may come in pieces, and has its entities still encoded. */
+export interface XmlEvents {
+  open(name: string, parent: string, attribute: GetAttribute): void;
+  text(piece: string): void;
+  close(name: string, parent: string): void;
+}
+
+/** Real files stay under 15. */
+const MAX_DEPTH = 100;
+const LONGEST_TAG = 4096;
+const WHOLE_TAG = /^<[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/;
+
+/**
+ * saxen, fed so that it holds nothing back: it would keep a run of text until the next tag, and copy it again with
+ * each piece, which for a KML line of 20 MB takes quadratic time. No entity definition is ever expanded.
+ */
+export class XmlStream {
+  /** False inside a comment, a CDATA section or an unfinished tag. */
+  isBetweenTags = true;
+  tagCount = 0;
+  /** How many lines lie before the next piece. The caller keeps it, since it may skip text. */
+  linesBefore: () => number = () => 0;
+  private readonly path: string[] = [];
+  private readonly localNames = new Map<string, string>();
+  private readonly parser = new Parser();
+  private readonly events: XmlEvents;
+  private linesIntoPiece: (context: GetContext) => number = () => 0;
+  private getAttributes: () => Record<string, string | undefined> = () => ({});
+  private getContext: GetContext = () => ({ line: 0 });
+
+  constructor(events: XmlEvents) {
+    this.events = events;
+    this.parser
+      .on('openTag', (name, getAttributes, _decode, _isSelfClosing, getContext) => {
+        this.getAttributes = getAttributes;
+        this.getContext = getContext;
+        this.open(name);
+      })
+      .on('closeTag', () => this.close())
+      .on('text', (text) => events.text(text))
+      .on('cdata', (text) => events.text(text.replaceAll('&', '&amp;')))
+      .on('attention', (markup) => {
+        if (/^<!doctype\s+html/i.test(markup)) throw new FileError('web-page');
+      })
+      .on('error', (error, getContext) => this.fail(error.message, getContext));
+  }
+
+  write(piece: string): void {
+    let restAt = 0;
+    const lastTagAt = piece.lastIndexOf('<');
+    if (lastTagAt >= 0) {
+      // The last tag goes in alone. If the parser reports it, then it was not part of a comment or a CDATA section.
+      this.parse(piece, 0, lastTagAt + 1);
+      const tagsBefore = this.tagCount;
+      restAt = lastTagAt + (tagLength(piece, lastTagAt) || 1);
+      this.parse(piece, lastTagAt + 1, restAt);
+      this.isBetweenTags = this.tagCount > tagsBefore;
+    }
+    if (this.isBetweenTags) this.events.text(piece.slice(restAt));
+    else this.parse(piece, restAt, piece.length);
+  }
+
+  end(): void {
+    if (this.path.length > 0 || this.tagCount === 0) throw new FileError('cut-off');
+    this.parser.end();
+  }
+
+  private parse(piece: string, start: number, end: number): void {
+    this.linesIntoPiece = (getContext) =>
+      Math.min(countLines(piece.slice(0, start)) + getContext().line, countLines(piece));
+    this.parser.write(piece.slice(start, end));
+  }
+
+  private open(qualifiedName: string): void {
+    const { path } = this;
+    if (path.length === MAX_DEPTH) this.fail('elements are nested too deeply', this.getContext);
+    let name = this.localNames.get(qualifiedName);
+    if (name === undefined) {
+      name = localName(qualifiedName);
+      if (this.localNames.size < 1000) this.localNames.set(qualifiedName, name);
+    }
+    this.tagCount++;
+    this.events.open(name, path[path.length - 1] ?? '', this.attribute);
+    path.push(name);
+  }
+
+  private close(): void {
+    const { path } = this;
+    this.tagCount++;
+    this.events.close(path.pop() ?? '', path[path.length - 1] ?? '');
+  }
+
+  /** saxen skips an attribute with space around its equals sign, which XML allows. */
+  private readonly attribute: GetAttribute = (name) =>
+    this.getAttributes()[name] ??
+    new RegExp(`[\\s:"']${name}\\s*=\\s*["']([^"']*)`).exec(this.getContext().data ?? '')?.[1];
+
+  private fail(reason: string, getContext: GetContext): never {
+    const line = 1 + this.linesBefore() + this.linesIntoPiece(getContext);
+    throw new FileError('malformed', `line ${line}: ${reason}`);
+  }
+}
+
+export function localName(qualifiedName: string): string {
+  return qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+}
+
+/** 0 when no whole tag starts there. */
+export function tagLength(text: string, at: number): number {
+  return WHOLE_TAG.exec(text.slice(at, at + LONGEST_TAG))?.[0].length ?? 0;
+}
+
+/** Where `text` can be cut without parting a tag. */
+export function endOfWholeTags(text: string): number {
+  const lastTagAt = text.lastIndexOf('<');
+  const mayBeUnfinished = lastTagAt >= 0 && text.length - lastTagAt < LONGEST_TAG;
+  return mayBeUnfinished && tagLength(text, lastTagAt) === 0 ? lastTagAt : text.length;
+}
+
+export function countLines(text: string): number {
+  return text.split('\n').length - 1;
+}
