@@ -1,0 +1,29 @@
+import { writeFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
+import { Command } from 'commander';
+
+const OUTPUT_NAME = /\.(gpx|kml|kmz)(\.gz)?$/;
+
+export function convertCommand(): Command {
+  return new Command('convert')
+    .description('write a GPX, KML, KMZ, FIT or TCX file in the format that the extension of <out> names')
+    .argument('<in>')
+    .argument('<out>', 'ends in .gpx, .kml or .kmz, and may add .gz')
+    .action(convert);
+}
+
+async function convert(inPath: string, outPath: string): Promise<void> {
+  const [, extension, gzip] = OUTPUT_NAME.exec(outPath.toLowerCase()) ?? [];
+  if (!extension) throw new Error(`${outPath}: the name must end in .gpx, .kml or .kmz`);
+  const { failureOf, readRoute } = await import('../read-route.ts');
+  const { writeRouteFile } = await import('@bike/core/formats/write');
+  const { packKmz } = await import('@bike/core/formats/kml/kmz');
+
+  const { file, draft } = await readRoute(inPath).catch((error: unknown) => {
+    throw new Error(`${inPath}: ${failureOf(inPath, error).message}`);
+  });
+  const document = { ...file, name: file.name ?? draft.name };
+  const xml = Buffer.concat([...writeRouteFile(extension === 'gpx' ? 'gpx' : 'kml', document)]);
+  const bytes = extension === 'kmz' ? packKmz(xml) : xml;
+  await writeFile(outPath, gzip ? gzipSync(bytes) : bytes);
+}

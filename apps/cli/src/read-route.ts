@@ -1,0 +1,27 @@
+import { FileError } from '@bike/core/formats/file-error';
+import { readRouteFile } from '@bike/core/formats/read';
+import type { RouteFile } from '@bike/core/formats/route-file';
+import { systemClock } from '@bike/logbook/clock';
+import { draftOf } from '@bike/logbook/imports/draft';
+import type { ImportedDraft } from '@bike/logbook/imports/draft';
+import { openNodeFile } from '@bike/logbook/node/files';
+import { nodePlaceNamer } from '@bike/logbook/node/place-namer';
+import type { Failure } from './summary.ts';
+
+const naming = { placeNamer: nodePlaceNamer(), clock: systemClock, locale: 'en-GB' };
+
+/** Reads a file with the app's own import code. */
+export async function readRoute(path: string): Promise<{ file: RouteFile; draft: ImportedDraft }> {
+  const file = await readRouteFile(await openNodeFile(path));
+  return { file, draft: await draftOf(file, naming) };
+}
+
+/** A file that is missing or may not be read counts as invalid. */
+export function failureOf(path: string, error: unknown): Failure {
+  const problem = error instanceof FileError ? error.problem : null;
+  return {
+    file: path,
+    error: problem === 'no-route' || problem === 'too-large' ? problem : 'invalid',
+    message: error instanceof Error ? error.message : String(error),
+  };
+}

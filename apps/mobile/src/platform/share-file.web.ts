@@ -1,0 +1,24 @@
+import type { ExportedFile } from '@bike/logbook/exports/exports';
+import { blobOf } from './blob-file';
+
+/** Web Share where the browser allows it for this file, else a download. */
+export async function shareFile({ file, mimeType }: ExportedFile): Promise<'offered' | 'downloaded'> {
+  // Without its type, a browser may take the file for text and add ".txt" to its name.
+  const typed = new File([blobOf(file)], file.name, { type: mimeType });
+  if (await offer({ files: [typed] })) return 'offered';
+  const link = Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(typed),
+    download: file.name,
+  });
+  link.click();
+  return 'downloaded';
+}
+
+/** Chromium says that it can share any file, and then refuses the types that are not on its list. */
+async function offer(data: ShareData): Promise<boolean> {
+  if (!('canShare' in navigator && navigator.canShare(data))) return false;
+  return navigator.share(data).then(
+    () => true,
+    (error: Error) => error.name === 'AbortError',
+  );
+}

@@ -1,0 +1,8 @@
+import type { ExportedFile } from '@bike/logbook/exports/exports';
+import { shareFile } from '../../platform/share-file';
+import { showToast } from '../../ui/toast';
+
+/** A share sheet speaks for itself. A download is easy to miss. */
+export async function shareExported(exported: ExportedFile): Promise<void> {
+  if ((await shareFile(exported)) === 'downloaded') showToast(`Downloaded ${exported.file.name}`);
+}

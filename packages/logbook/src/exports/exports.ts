@@ -1,0 +1,46 @@
+import type { TripDocument } from '@bike/core/formats/trip-document';
+import type { ExportFormat } from '@bike/core/formats/write';
+import type { Context } from '../context.ts';
+import { SCRATCH_FOLDER } from '../files/ports.ts';
+import type { LocalFile } from '../files/ports.ts';
+import { writeFile } from '../files/transfer.ts';
+import { pacer } from '../imports/pace.ts';
+
+/** A file for the share sheet. It is deleted at the next launch. */
+export interface ExportedFile {
+  readonly file: LocalFile;
+  readonly mimeType: string;
+}
+
+export interface Exports {
+  /** All of a trip that a file can say. */
+  documentOf(tripId: string): Promise<TripDocument>;
+  write(document: TripDocument, format: ExportFormat): Promise<ExportedFile>;
+  exportTrip(tripId: string, format: ExportFormat): Promise<ExportedFile>;
+}
+
+export function createExports({ trips, settings, files, newId }: Context): Exports {
+  async function documentOf(tripId: string): Promise<TripDocument> {
+    const { name, notes, kind, ride, media } = await trips.whole(tripId);
+    const { lineColor, lineWidth } = settings.current();
+    // With the made-up times of a course, the file would come back as a ride.
+    const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
+    return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
+  }
+
+  async function write(document: TripDocument, format: ExportFormat): Promise<ExportedFile> {
+    const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');
+    const { safeFileName } = await import('@bike/core/formats/file-name');
+    const pace = pacer();
+    async function* pieces(): AsyncIterable<Uint8Array> {
+      for (const piece of writeRouteFile(format, document)) {
+        yield piece;
+        await pace(0);
+      }
+    }
+    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${safeFileName(document.name, format)}`;
+    return { file: await writeFile(files, path, pieces()), mimeType: EXPORT_FORMATS[format].mimeType };
+  }
+
+  return { documentOf, write, exportTrip: async (tripId, format) => write(await documentOf(tripId), format) };
+}

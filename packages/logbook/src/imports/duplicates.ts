@@ -1,0 +1,61 @@
+import { extentOf } from '@bike/core/figures/figures';
+import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
+import { distanceBetweenM } from '@bike/core/geo/distance';
+import { cumulativeDistancesM } from '@bike/core/track/survey';
+import type { Track } from '@bike/core/track/track';
+import { and, between, eq, gte, isNull } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { trips } from '../trips/schema.ts';
+import type { Trip, TripDraft } from '../trips/trip.ts';
+
+/** Bounds the search, so that it reads a short run of the index however many years there are. */
+const LONGEST_TRIP_MS = 30 * 86_400_000;
+const SAME_LENGTH = 0.002;
+const SAME_START_M = 50;
+const MOST_TRACKS_TO_READ = 5;
+
+/**
+ * The saved trip that a draft repeats: for a ride, one at the same places at the same times; for a route, any trip
+ * along the very same line. Names play no part, and neither does Recently deleted.
+ */
+export async function findDuplicate(
+  context: Pick<Context, 'db' | 'trips'>,
+  { kind, ride: { track } }: Pick<TripDraft, 'kind' | 'ride'>,
+): Promise<Trip | null> {
+  const times = kind === 'route' ? null : extentOf(track.timeMs);
+  const candidates = await (times ? ridesDuring(context, times.min, times.max) : tripsAsLong(context, track));
+  for (const trip of candidates.slice(0, MOST_TRACKS_TO_READ)) {
+    const known = (await context.trips.ride(trip.id)).track;
+    if (times ? isRiddenIn(track, known) : isSameLine(track, known)) return trip;
+  }
+  return null;
+}
+
+/** The closest in time come first. */
+async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: number): Promise<Trip[]> {
+  const overlaps = and(
+    between(trips.startedAtMs, startMs - LONGEST_TRIP_MS, endMs),
+    gte(trips.endedAtMs, startMs),
+  );
+  const found = await db.read
+    .select()
+    .from(trips)
+    .where(and(isNull(trips.deletedAtMs), overlaps, eq(trips.kind, 'ride')));
+  const apartMs = (trip: Trip): number =>
+    Math.abs(trip.startedAtMs - startMs) + Math.abs(trip.endedAtMs - endMs);
+  return found.sort((a, b) => apartMs(a) - apartMs(b));
+}
+
+/** Those that start at the same place, the closest in length first. */
+async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track): Promise<Trip[]> {
+  const distanceM = cumulativeDistancesM(track)[track.length - 1];
+  const isAsLong = between(trips.distanceM, distanceM * (1 - SAME_LENGTH), distanceM * (1 + SAME_LENGTH));
+  const found = await db.read
+    .select()
+    .from(trips)
+    .where(and(isNull(trips.deletedAtMs), isAsLong));
+  const start = { lat: track.lat[0], lon: track.lon[0] };
+  return found
+    .filter((trip) => distanceBetweenM(start, { lat: trip.startLat, lon: trip.startLon }) <= SAME_START_M)
+    .sort((a, b) => Math.abs(a.distanceM - distanceM) - Math.abs(b.distanceM - distanceM));
+}
