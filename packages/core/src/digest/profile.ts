@@ -69,6 +69,20 @@ export function readingAt(profile: Profile, distanceM: number): Reading {
   return Object.fromEntries(values) as Reading;
 }
 
+/** The mean over moving time, or without times, over distance. */
+export function averageOf(profile: Profile, name: ProfileSeries): number | null {
+  const { movingS } = profile;
+  let sum = 0;
+  let weights = 0;
+  profile[name]?.forEach((value, i) => {
+    if (Number.isNaN(value)) return;
+    const weight = movingS ? (movingS[i + 1] ?? movingS[i]) - (movingS[i - 1] ?? movingS[i]) : 1;
+    sum += value * weight;
+    weights += weight;
+  });
+  return weights > 0 ? sum / weights : null;
+}
+
 /** A series in which each unknown value is the last known one, for drawing an unbroken line. */
 export function withoutGaps(series: Float64Array): Float64Array {
   let last = series.find((value) => !Number.isNaN(value)) ?? 0;

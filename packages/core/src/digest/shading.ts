@@ -6,6 +6,8 @@ export const SHADE_COUNT = 7;
 const GRADIENT_SCALES = [0.04, 0.08, 0.12, 0.2];
 const NARROWEST_SPEED_SCALE_MPS = 2;
 
+export type ShadedSeries = 'speedMps' | 'gradient';
+
 export interface ShadedStretch {
   readonly fromM: number;
   readonly toM: number;
@@ -20,7 +22,7 @@ export interface Shading {
 }
 
 /** Divides a ride into stretches of like speed or gradient. Null when it has no such series. */
-export function shadingOf(profile: Profile, by: 'speedMps' | 'gradient'): Shading | null {
+export function shadingOf(profile: Profile, by: ShadedSeries): Shading | null {
   const series = profile[by];
   if (!series) return null;
   const values = withoutGaps(series);

@@ -1,0 +1,93 @@
+import { useRef } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, useTheme } from '../ui/theme';
+import { useFormat } from '../ui/use-format';
+import { DragSurface } from './DragSurface';
+import { usePlot, xAt } from './plot';
+import { sliderProps } from './slider-props';
+
+export interface DistanceRange {
+  readonly fromM: number;
+  readonly toM: number;
+}
+
+interface ProfileRangeProps {
+  readonly range: DistanceRange;
+  readonly onChange: (range: DistanceRange) => void;
+  /** Whether the part between the handles is what stays or what goes. What goes is veiled. */
+  readonly selects?: 'kept' | 'removed';
+}
+
+const ENDS = { fromM: 'Start of the selection', toM: 'End of the selection' } as const;
+type End = keyof typeof ENDS;
+
+/** Two handles on a `ProfileChart`. A tap or a drag moves the nearer one. */
+export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRangeProps): ReactElement {
+  const plot = usePlot();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const held = useRef<End>('fromM');
+  const { fromM, toM } = range;
+  const totalM = plot.profile.distanceM;
+  const ink = { backgroundColor: selects === 'kept' ? colors.text : colors.danger };
+  const veiled =
+    selects === 'kept'
+      ? [
+          [0, fromM],
+          [toM, totalM],
+        ]
+      : [[fromM, toM]];
+
+  const move = (end: End, distanceM: number): void =>
+    onChange(
+      end === 'fromM' ? { fromM: Math.min(distanceM, toM), toM } : { fromM, toM: Math.max(distanceM, fromM) },
+    );
+
+  return (
+    <DragSurface
+      onTouch={(distanceM) => (held.current = distanceM < (fromM + toM) / 2 ? 'fromM' : 'toM')}
+      onMove={(distanceM) => move(held.current, distanceM)}
+    >
+      {veiled.map(([startM, endM], i) => (
+        <View
+          key={i}
+          style={[
+            styles.veil,
+            { left: xAt(plot, startM), width: xAt(plot, endM - startM), backgroundColor: colors.dangerSoft },
+          ]}
+        />
+      ))}
+      {(Object.keys(ENDS) as End[]).map((end) => (
+        <View
+          key={end}
+          style={[styles.handle, { left: xAt(plot, range[end]) - size.touch / 2 }]}
+          {...sliderProps({
+            label: ENDS[end],
+            distanceM: range[end],
+            totalM,
+            spoken: format.distance(range[end], 2),
+            onChange: (distanceM) => move(end, distanceM),
+          })}
+        >
+          <View style={[styles.rule, ink]} />
+          <View style={[styles.grip, ink, { borderColor: colors.surface }]} />
+        </View>
+      ))}
+    </DragSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  veil: { position: 'absolute', top: 0, bottom: 0, opacity: 0.75 },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  rule: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+  grip: { width: 16, height: 36, borderWidth: 2, borderRadius: radius.full },
+});

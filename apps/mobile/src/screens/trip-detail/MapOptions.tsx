@@ -1,0 +1,73 @@
+import type { Profile } from '@bike/core/digest/profile';
+import type { ShadedSeries } from '@bike/core/digest/shading';
+import Layers from 'lucide-react-native/icons/layers';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { availableProviders, resolveProvider } from '../../map/providers';
+import type { ProviderId } from '../../map/providers';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useSettings } from '../../state/use-settings';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+export type Colouring = ShadedSeries | 'plain';
+
+interface MapOptionsProps {
+  readonly profile: Profile;
+  readonly colouring: Colouring;
+  readonly onColouring: (colouring: Colouring) => void;
+}
+
+const COLOURINGS = [
+  { value: 'plain', label: 'Plain' },
+  { value: 'speedMps', label: 'Speed' },
+  { value: 'gradient', label: 'Gradient' },
+] as const;
+const PROVIDERS = availableProviders.map(({ id, label }) => ({ value: id, label }));
+
+/** A button on the map, and its sheet for the line's colour and the map's provider. */
+export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const { settings } = useLogbook();
+  const provider = resolveProvider(useSettings().mapProvider);
+  const choose = useAction((mapProvider: ProviderId) => settings.update({ mapProvider }));
+  const colourings = COLOURINGS.filter(({ value }) => value === 'plain' || profile[value]);
+  return (
+    <>
+      <IconButton variant="floating" label="Map options" icon={Layers} onPress={() => setOpen(true)} />
+      <Sheet title="Map options" visible={isOpen} onClose={() => setOpen(false)}>
+        {colourings.length > 1 && (
+          <>
+            <Caption text="Line colour" />
+            <SegmentedControl
+              label="Line colour"
+              options={colourings}
+              value={colouring}
+              onChange={onColouring}
+            />
+          </>
+        )}
+        <Caption text="Map provider" />
+        <SegmentedControl
+          label="Map provider"
+          options={PROVIDERS}
+          value={provider.id}
+          onChange={choose.run}
+        />
+        <Button label="Done" onPress={() => setOpen(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+function Caption({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="footnote" weight="500" color="secondary">
+      {text}
+    </Text>
+  );
+}

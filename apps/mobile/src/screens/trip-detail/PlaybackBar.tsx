@@ -1,0 +1,56 @@
+import type { Profile } from '@bike/core/digest/profile';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProfileChart } from '../../charts/ProfileChart';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { size, space, useTheme } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import type { Playhead } from './playhead';
+import { Readout } from './Readout';
+import { Scrubber } from './Scrubber';
+import { usePlaybackClock, usePlayhead } from './use-playhead';
+
+/** Play, pause and speed, around a seek bar in the shape of the ride. */
+export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead: Playhead }): ReactElement {
+  usePlaybackClock(playhead);
+  const { colors } = useTheme();
+  const isPlaying = usePlayhead(playhead, (state) => state.isPlaying);
+  const rate = useFormat().number(usePlayhead(playhead, (state) => state.rate));
+  const series = profile.elevM ? 'elevM' : 'speedMps';
+  return (
+    <>
+      <Readout profile={profile} playhead={playhead} />
+      <View style={styles.bar}>
+        <IconButton
+          variant="primary"
+          filled
+          label={isPlaying ? 'Pause playback' : 'Play the trip'}
+          icon={isPlaying ? Pause : Play}
+          onPress={isPlaying ? playhead.pause : playhead.play}
+        />
+        <View style={styles.seek}>
+          {!profile[series] && <View style={[styles.track, { backgroundColor: colors.fill }]} />}
+          <ProfileChart profile={profile} series={series} height={size.touch} axes={false}>
+            <Scrubber playhead={playhead} series={series} label="Position in the trip" />
+          </ProfileChart>
+        </View>
+        <Button
+          variant="secondary"
+          size="small"
+          label={`${rate}×`}
+          accessibilityLabel={`Playback speed: ${rate}×`}
+          onPress={playhead.nextRate}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  seek: { flex: 1, justifyContent: 'center' },
+  track: { position: 'absolute', left: 0, right: 0, height: 6, borderRadius: 3 },
+});

@@ -1,0 +1,68 @@
+import type { Digest } from '@bike/core/digest/digest';
+import type { Trip } from '@bike/logbook/trips/trip';
+import { useDeferredValue, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useSettings } from '../../state/use-settings';
+import { Banner } from '../../ui/Banner';
+import { MapLayout } from '../../ui/MapLayout';
+import { NotesAndBike } from '../bikes/NotesAndBike';
+import { FollowButton } from '../follow/FollowButton';
+import { SameRouteSection } from '../follow/SameRouteSection';
+import { MediaStrip } from '../media/MediaStrip';
+import { RepairHint } from '../repair/RepairHint';
+import { Actions } from './Actions';
+import { Charts } from './Charts';
+import { Figures } from './Figures';
+import { PlaybackBar } from './PlaybackBar';
+import { createPlayhead } from './playhead';
+import { Splits } from './Splits';
+import { Title } from './Title';
+import { TripMap } from './TripMap';
+
+export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): ReactElement {
+  const playhead = useMemo(() => createPlayhead(digest), [digest]);
+  const { units } = useSettings();
+  const isKept = trip.deletedAtMs === null;
+  // What lies below the first screenful is drawn after it.
+  const isSettled = useDeferredValue(true, false);
+
+  return (
+    <MapLayout
+      map={<TripMap trip={trip} digest={digest} playhead={playhead} />}
+      footer={<PlaybackBar profile={digest.profile} playhead={playhead} />}
+    >
+      <Title trip={trip} />
+      {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
+      <Figures trip={trip} />
+      {isSettled && (
+        <>
+          {isKept && <MediaStrip trip={trip} />}
+          <Charts trip={trip} profile={digest.profile} playhead={playhead} />
+          <Splits splits={digest.splits[units]} />
+          {isKept && (
+            <>
+              <FollowButton trip={trip} />
+              <SameRouteSection trip={trip} />
+              <NotesAndBike trip={trip} />
+              <Actions trip={trip} />
+            </>
+          )}
+        </>
+      )}
+    </MapLayout>
+  );
+}
+
+function DeletedBanner({ trip }: { trip: Trip }): ReactElement {
+  const { trips } = useLogbook();
+  const restore = useAction(() => trips.restore([trip.id]));
+  return (
+    <Banner
+      tone="warning"
+      title="This trip is in Recently deleted"
+      action={{ label: 'Restore', onPress: restore.run, busy: restore.isBusy }}
+    />
+  );
+}

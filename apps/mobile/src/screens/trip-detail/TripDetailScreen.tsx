@@ -1,0 +1,60 @@
+import { explain } from '@bike/logbook/errors';
+import { useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Share from 'lucide-react-native/icons/share';
+import { useLayoutEffect } from 'react';
+import type { ReactElement } from 'react';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useTrip } from '../../state/use-trip';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { TripDetail } from './TripDetail';
+
+export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
+  const { tripId } = route.params;
+  const navigation = useNavigation();
+  const trip = useTrip(tripId);
+  // A trip's track never changes, so no topic makes its digest stale.
+  const digest = useLogbookQuery({
+    key: ['digest', tripId],
+    topics: [],
+    read: ({ digests }) => digests.get(tripId),
+  });
+
+  const canShare = trip.data?.deletedAtMs === null;
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        canShare && (
+          <IconButton label="Share" icon={Share} onPress={() => navigation.navigate('Share', { tripId })} />
+        ),
+    });
+  }, [navigation, canShare, tripId]);
+
+  if (trip.data && digest.data) return <TripDetail key={tripId} trip={trip.data} digest={digest.data} />;
+  const error = trip.error ?? (trip.data && digest.error);
+  return (
+    <Screen>
+      {trip.data === null ? (
+        <EmptyState
+          icon={MapPinOff}
+          title="Trip not found"
+          message="It was erased, or it is on another device."
+        >
+          <Button label="Back to Trips" onPress={() => navigation.navigate('Trips', {}, { pop: true })} />
+        </EmptyState>
+      ) : error ? (
+        <ErrorState
+          title="This trip could not be opened"
+          message={explain(error)}
+          onRetry={() => void Promise.all([trip.refetch(), digest.refetch()])}
+        />
+      ) : (
+        <Loading label="Opening the trip" />
+      )}
+    </Screen>
+  );
+}

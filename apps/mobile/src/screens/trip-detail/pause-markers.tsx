@@ -1,0 +1,82 @@
+import { durationS, totalDurationS } from '@bike/core/digest/stops';
+import type { Stop } from '@bike/core/digest/stops';
+import Pause from 'lucide-react-native/icons/pause';
+import PowerOff from 'lucide-react-native/icons/power-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clustered } from '../../map/cluster';
+import type { MarkerSource } from '../../map/model';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { radius, size, useTheme } from '../../ui/theme';
+import type { Format } from '../../ui/use-format';
+
+/** Files often break a segment for a second or two, which is no stop that the rider would remember. */
+const SHORTEST_SHOWN_S = 10;
+const CLUSTER_RADIUS_PT = 64;
+
+/** Pauses with their durations. Those that crowd share a pin, which a press zooms in on. */
+export function pauseMarkers(
+  stops: readonly Stop[],
+  format: Format,
+  onPress: (stop: Stop) => void,
+): MarkerSource {
+  const shown = stops.filter((stop) => stop.kind !== 'auto' || durationS(stop) >= SHORTEST_SHOWN_S);
+  return clustered(shown, CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
+    const duration = format.duration(totalDurationS(members));
+    const wasInterrupted = members.every(({ kind }) => kind === 'interrupted');
+    const what =
+      members.length > 1 ? `${members.length} pauses` : wasInterrupted ? 'Recording interrupted' : 'Pause';
+    return {
+      label: `${what}, ${duration}`,
+      anchor: 'bottom',
+      content: <PausePin duration={duration} count={members.length} wasInterrupted={wasInterrupted} />,
+      onPress: () => onPress(members[0]),
+      zoomOnPress: zoomToSplit ?? undefined,
+    };
+  });
+}
+
+function PausePin({
+  duration,
+  count,
+  wasInterrupted,
+}: {
+  duration: string;
+  count: number;
+  wasInterrupted: boolean;
+}): ReactElement {
+  const { colors } = useTheme();
+  const ground = { backgroundColor: colors.raised };
+  return (
+    <View style={styles.pin}>
+      <View style={[styles.pill, ground]}>
+        <Icon icon={wasInterrupted ? PowerOff : Pause} size={11} color="warning" filled={!wasInterrupted} />
+        <Text variant="caption" weight="600" maxFontSizeMultiplier={1.3} numberOfLines={1}>
+          {wasInterrupted ? `Not recorded, ${duration}` : duration}
+        </Text>
+        {count > 1 && (
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+            ×{count}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.stem, { backgroundColor: colors.secondary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { minHeight: size.touch, paddingHorizontal: 4, alignItems: 'center', justifyContent: 'flex-end' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: 2,
+    paddingLeft: 5,
+    paddingRight: 7,
+    borderRadius: radius.full,
+    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
+  },
+  stem: { width: 1.5, height: 12 },
+});
