@@ -30,6 +30,29 @@ CREATE TABLE `outbox` (
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_due` ON `outbox` (`kind`,`due_at_ms`);--> statement-breakpoint
+CREATE TABLE `recording_fixes` (
+	`time_ms` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`elev_m` real,
+	`speed_mps` real,
+	`accuracy_m` real,
+	PRIMARY KEY(`time_ms`, `lat`, `lon`)
+);
+--> statement-breakpoint
+CREATE TABLE `recording_follows` (
+	`trip_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recording_sessions` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`stopped_at_ms` integer,
+	`time_zone` text NOT NULL,
+	`is_demo` integer NOT NULL,
+	`marks` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text,
