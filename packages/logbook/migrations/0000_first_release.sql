@@ -30,6 +30,23 @@ CREATE TABLE `outbox` (
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_due` ON `outbox` (`kind`,`due_at_ms`);--> statement-breakpoint
+CREATE TABLE `heat_edges` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`rides` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `month_summaries` (
+	`month` text PRIMARY KEY NOT NULL,
+	`summary` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ride_summaries` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`summary` text NOT NULL,
+	`trace` blob NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `recording_fixes` (
 	`time_ms` integer NOT NULL,
 	`lat` real NOT NULL,
@@ -57,6 +74,36 @@ CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text,
 	`updated_at_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cloud_accounts` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`is_signed_in` integer NOT NULL,
+	`is_in_use` integer DEFAULT false NOT NULL,
+	`fetches_new` integer DEFAULT false NOT NULL,
+	`backs_up_new` integer,
+	`settings_etag` text
+);
+--> statement-breakpoint
+CREATE TABLE `cloud_links` (
+	`user_id` text NOT NULL,
+	`trip_id` text NOT NULL,
+	`wish` text NOT NULL,
+	`life_count` integer DEFAULT 0 NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`synced_revision` integer DEFAULT 0 NOT NULL,
+	`etag` text,
+	`media_ids` text DEFAULT '[]' NOT NULL,
+	`obstacle` text,
+	PRIMARY KEY(`user_id`, `trip_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `cloud_links_by_trip` ON `cloud_links` (`trip_id`);--> statement-breakpoint
+CREATE TABLE `cloud_loose_media` (
+	`user_id` text NOT NULL,
+	`media_id` text NOT NULL,
+	PRIMARY KEY(`user_id`, `media_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `media_items` (
