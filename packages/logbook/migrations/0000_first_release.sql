@@ -4,6 +4,30 @@ CREATE TABLE `trip_digests` (
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `follow_plans` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`direction` text NOT NULL,
+	`since_ms` integer NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `known_routes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`length_m` real NOT NULL,
+	`landmark_lat` real NOT NULL,
+	`landmark_lon` real NOT NULL,
+	`outline` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `known_routes_by_length` ON `known_routes` (`length_m`,`landmark_lat`,`landmark_lon`);--> statement-breakpoint
+CREATE TABLE `trip_routes` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`route_id` integer NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`route_id`) REFERENCES `known_routes`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `trips_by_route` ON `trip_routes` (`route_id`,`trip_id`);--> statement-breakpoint
 CREATE TABLE `health_samples` (
 	`trip_id` text PRIMARY KEY NOT NULL,
 	`start_ms` integer NOT NULL,
@@ -68,6 +92,22 @@ CREATE TABLE `recording_sessions` (
 	`time_zone` text NOT NULL,
 	`is_demo` integer NOT NULL,
 	`marks` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `repair_hints` (
+	`trip_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`accident` text NOT NULL,
+	`is_dismissed` integer NOT NULL,
+	PRIMARY KEY(`trip_id`, `kind`),
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `repairs` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`original_ids` text NOT NULL,
+	`result_ids` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `settings` (
