@@ -107,6 +107,7 @@ CREATE TABLE `repairs` (
 	`trip_id` text PRIMARY KEY NOT NULL,
 	`original_ids` text NOT NULL,
 	`result_ids` text NOT NULL,
+	`is_acknowledged` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
