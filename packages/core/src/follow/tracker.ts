@@ -1,0 +1,131 @@
+import { distanceBetweenM } from '../geo/distance.ts';
+import type { LatLon } from '../geo/distance.ts';
+import { lengthOfM } from './line.ts';
+import type { Line } from './line.ts';
+import type { LineIndex } from './line-index.ts';
+import { matchAnywhere, matchOnward } from './matching.ts';
+import type { Match } from './matching.ts';
+
+export interface RiderFix extends LatLon {
+  readonly timeMs: number;
+  readonly accuracyM?: number | null;
+}
+
+/** A place is only believed from this close. */
+const CLOSE_M = 30;
+/** Beyond this the rider is away from the line. The band between the two keeps jitter from flipping the state. */
+const AWAY_M = 50;
+/** A new place is believed once the rider has ridden this far along it, which merely crossing it does not do. */
+const SETTLING_RUN_M = { fromAnotherPass: 30, afterLeaving: 60, farFromWhereLeft: 200 };
+const FAR_LEAP_M = 2000;
+const DOUBTFUL_RETREAT_M = 50;
+const DOUBT_BEFORE_SEARCH_MS = 3000;
+/** A search that ends this near the tracked place has found the same pass. */
+const SAME_PASS_M = 40;
+const HEADING_SPAN_M = 25;
+const RUN_LIMITS_M = { backward: -200, forward: 300 };
+
+/**
+ * Keeps the rider's place on a line. It moves the place along with each fix, and searches the whole line only after
+ * a few seconds of doubt: when the rider is far from the place or is going back along the line.
+ */
+export class Tracker {
+  /** The last place that was believed. */
+  progressM = 0;
+  /** Metres ridden along the current pass, negative when against it, within limits so that a turn soon shows. */
+  runM = 0;
+  /** Whether `progressM` is where the rider is now. */
+  isOnLine = false;
+  /** Since when no pass of the line has been near. */
+  awaySinceMs: number | null = null;
+
+  private readonly line: Line;
+  private readonly index: LineIndex;
+  private placeM = 0;
+  private furthestM = 0;
+  private isSettled = false;
+  private hasLeft = false;
+  private doubtSinceMs: number | null = null;
+  private last: RiderFix | null = null;
+  private cameFrom: LatLon | null = null;
+  private headingMark: LatLon | null = null;
+
+  constructor(line: Line, index: LineIndex) {
+    this.line = line;
+    this.index = index;
+  }
+
+  advance(fix: RiderFix): void {
+    const stepM = this.last ? distanceBetweenM(this.last, fix) : 0;
+    const radiusM = Math.max(AWAY_M, CLOSE_M + (fix.accuracyM ?? 0));
+    this.last = fix;
+    this.noteHeading(fix);
+
+    const onward = matchOnward(this.line, fix, this.placeM, stepM);
+    const elsewhere = this.hasLastingDoubt(onward, fix.timeMs) ? this.otherPass(fix, onward, radiusM) : null;
+    const match = elsewhere ?? onward;
+    if (match.offsetM > radiusM) {
+      this.awaySinceMs ??= fix.timeMs;
+      this.isOnLine = false;
+      return;
+    }
+    if (elsewhere) this.startRunAt(elsewhere.alongM);
+    this.moveTo(match);
+  }
+
+  /** From now on a place must be earned again by riding along it. */
+  distrust(): void {
+    this.startRunAt(this.placeM);
+    this.hasLeft = true;
+  }
+
+  private noteHeading(position: LatLon): void {
+    if (this.headingMark && distanceBetweenM(this.headingMark, position) < HEADING_SPAN_M) return;
+    this.cameFrom = this.headingMark;
+    this.headingMark = position;
+  }
+
+  private hasLastingDoubt({ alongM, offsetM }: Match, nowMs: number): boolean {
+    const isDoubtful = offsetM > CLOSE_M || this.furthestM - alongM >= DOUBTFUL_RETREAT_M;
+    this.doubtSinceMs = isDoubtful ? (this.doubtSinceMs ?? nowMs) : null;
+    return this.doubtSinceMs !== null && nowMs - this.doubtSinceMs >= DOUBT_BEFORE_SEARCH_MS;
+  }
+
+  private otherPass(position: LatLon, onward: Match, radiusM: number): Match | null {
+    const { line, index, cameFrom, progressM } = this;
+    const found = matchAnywhere(line, index, { position, cameFrom, progressM, radiusM });
+    const isSamePass =
+      found && onward.offsetM <= radiusM && Math.abs(found.alongM - onward.alongM) <= SAME_PASS_M;
+    return isSamePass ? null : found;
+  }
+
+  private startRunAt(alongM: number): void {
+    this.placeM = this.furthestM = alongM;
+    this.runM = 0;
+    this.isSettled = false;
+  }
+
+  private moveTo({ alongM, offsetM }: Match): void {
+    const isClose = offsetM <= CLOSE_M;
+    const runM = isClose || this.isSettled ? this.runM + alongM - this.placeM : 0;
+    this.runM = Math.min(RUN_LIMITS_M.forward, Math.max(RUN_LIMITS_M.backward, runM));
+    this.placeM = alongM;
+    // The mark trails a retreating rider, so that the doubt ends soon after they turn round again.
+    this.furthestM = Math.min(Math.max(this.furthestM, alongM), alongM + DOUBTFUL_RETREAT_M);
+    this.awaySinceMs = null;
+
+    const isWaitingAtStart = this.progressM === 0 && alongM <= CLOSE_M;
+    this.isSettled ||= isClose && (isWaitingAtStart || Math.abs(this.runM) >= this.settlingRunM());
+    this.isOnLine = this.isSettled;
+    if (!this.isSettled) return;
+    this.progressM = alongM;
+    this.hasLeft = false;
+  }
+
+  private settlingRunM(): number {
+    const isAtEnd = this.placeM >= lengthOfM(this.line) - CLOSE_M;
+    if (!this.hasLeft || isAtEnd) return SETTLING_RUN_M.fromAnotherPass;
+    const isFar = Math.abs(this.placeM - this.runM - this.progressM) > FAR_LEAP_M;
+    return isFar ? SETTLING_RUN_M.farFromWhereLeft : SETTLING_RUN_M.afterLeaving;
+  }
+}

@@ -1,0 +1,57 @@
+import { haversineM } from '../geo/distance.ts';
+import type { IndexRange, Track } from '../track/track.ts';
+
+/** A stretch of ten seconds or more, measured as the crow flies so that jitter adds no speed. */
+export interface Leg {
+  readonly from: number;
+  readonly to: number;
+  readonly metres: number;
+  readonly seconds: number;
+  readonly speedMps: number;
+  /** NaN without elevation. */
+  readonly riseM: number;
+}
+
+const LEG_MS = 10_000;
+/** Faster than any train: a fault of the receiver or its clock, which covers no ground. */
+const IMPOSSIBLE_MPS = 120;
+
+/** The track in legs that pass over `skipped` points. A gap between segments is a leg of no length. */
+export function legsOf(track: Track, skipped: readonly IndexRange[]): Leg[] {
+  const { lat, lon, timeMs, elevM, segmentStarts } = track;
+  if (!timeMs) return [];
+  const legs: Leg[] = [];
+  const close = (from: number, to: number, isGap: boolean): void => {
+    const seconds = (timeMs[to] - timeMs[from]) / 1000;
+    if (!(seconds > 0)) return;
+    const straightM = isGap ? 0 : haversineM(lat[from], lon[from], lat[to], lon[to]);
+    const metres = straightM / seconds < IMPOSSIBLE_MPS ? straightM : 0;
+    const riseM = elevM ? elevM[to] - elevM[from] : NaN;
+    legs.push({ from, to, metres, seconds, speedMps: metres / seconds, riseM });
+  };
+
+  let nextSkip = 0;
+  let nextSegment = 1;
+  let from = 0;
+  let previous = 0;
+  for (let i = 0; i < track.length; i++) {
+    if (nextSkip < skipped.length && i === skipped[nextSkip].start) {
+      i = skipped[nextSkip++].end - 1;
+      continue;
+    }
+    if (nextSegment < segmentStarts.length && i >= segmentStarts[nextSegment]) {
+      while (segmentStarts[nextSegment] <= i) nextSegment++;
+      close(from, previous, false);
+      close(previous, i, true);
+      from = i;
+    } else if (timeMs[i] - timeMs[from] >= LEG_MS) {
+      close(from, i, false);
+      from = i;
+    } else if (timeMs[i] < timeMs[from] || Number.isNaN(timeMs[from])) {
+      from = i;
+    }
+    previous = i;
+  }
+  close(from, previous, false);
+  return legs;
+}

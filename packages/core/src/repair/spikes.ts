@@ -1,0 +1,78 @@
+import { haversineM } from '../geo/distance.ts';
+import type { Survey } from '../track/survey.ts';
+import { segmentsOf } from '../track/track.ts';
+import type { IndexRange } from '../track/track.ts';
+
+export type Measured = Pick<Survey, 'track' | 'distancesM'>;
+
+const LONGEST_SPIKE_POINTS = 10;
+const LEAST_LEAP = { metres: 60, speedMps: 25, usualSteps: 4 };
+/** With one side only to judge by, or no times, a leap must be far more glaring. */
+const GLARING_LEAP = { metres: 200, speedMps: 70, usualSteps: 20 };
+const UNTIMED_LEAP = { metres: 1000, usualSteps: 50 };
+/** Skipping a spike is at most this share of either leap. */
+const BYPASS_SHARE = 0.4;
+const NEIGHBOUR_STEPS = 15;
+
+/** Runs of points that leap away from the ride and back, and runs stranded at either end of a segment. */
+export function findSpikes(ride: Measured): IndexRange[] {
+  const { distancesM } = ride;
+  const spikes: IndexRange[] = [];
+  for (const segment of segmentsOf(ride.track)) {
+    for (let i = segment.start + 1; i < segment.end; i++) {
+      if (distancesM[i] - distancesM[i - 1] < LEAST_LEAP.metres) continue;
+      const spike = spikeAtLeap(ride, segment, i);
+      if (!spike || spike.start < (spikes.at(-1)?.end ?? 0)) continue;
+      spikes.push(spike);
+      i = spike.end;
+    }
+  }
+  return spikes;
+}
+
+function spikeAtLeap(ride: Measured, segment: IndexRange, leap: number): IndexRange | null {
+  if (!isLeap(ride, segment, leap, LEAST_LEAP)) return null;
+  for (let back = leap + 1; back <= leap + LONGEST_SPIKE_POINTS && back < segment.end; back++) {
+    if (returnsAt(ride, leap, back) && isLeap(ride, segment, back, LEAST_LEAP))
+      return { start: leap, end: back };
+  }
+  if (!ride.track.timeMs || !isLeap(ride, segment, leap, GLARING_LEAP)) return null;
+  const before = leap - segment.start;
+  const after = segment.end - leap;
+  if (Math.min(before, after) > LONGEST_SPIKE_POINTS) return null;
+  return before < after ? { start: segment.start, end: leap } : { start: leap, end: segment.end };
+}
+
+function isLeap(ride: Measured, segment: IndexRange, to: number, least: typeof LEAST_LEAP): boolean {
+  const metres = stepM(ride, to);
+  const speedMps = metres / secondsBetween(ride, to - 1, to);
+  if (speedMps < least.speedMps) return false;
+  const limits = Number.isNaN(speedMps) ? UNTIMED_LEAP : least;
+  return metres >= limits.metres && metres >= limits.usualSteps * usualStepM(ride, segment, to);
+}
+
+function returnsAt(ride: Measured, leap: number, back: number): boolean {
+  const { lat, lon } = ride.track;
+  const bypassM = haversineM(lat[leap - 1], lon[leap - 1], lat[back], lon[back]);
+  // The rider covers ground during a long spike, which the distance between its points shows.
+  const riddenM = ride.distancesM[back - 1] - ride.distancesM[leap];
+  const allowedM = BYPASS_SHARE * Math.min(stepM(ride, leap), stepM(ride, back)) + riddenM;
+  return bypassM <= allowedM && !(bypassM / secondsBetween(ride, leap - 1, back) > LEAST_LEAP.speedMps);
+}
+
+function stepM({ distancesM }: Measured, to: number): number {
+  return distancesM[to] - distancesM[to - 1];
+}
+
+/** At least a second, since files round their times. NaN where one is missing. */
+function secondsBetween({ track }: Measured, from: number, to: number): number {
+  return track.timeMs ? Math.max(1, (track.timeMs[to] - track.timeMs[from]) / 1000) : NaN;
+}
+
+function usualStepM(ride: Measured, segment: IndexRange, around: number): number {
+  const steps: number[] = [];
+  const end = Math.min(segment.end, around + NEIGHBOUR_STEPS);
+  for (let i = Math.max(segment.start + 1, around - NEIGHBOUR_STEPS); i < end; i++)
+    steps.push(stepM(ride, i));
+  return steps.sort((a, b) => a - b)[steps.length >> 1];
+}

@@ -1,0 +1,122 @@
+import type { IndexRange, Track } from '../track/track.ts';
+import { legsOf } from './legs.ts';
+import type { Leg } from './legs.ts';
+
+/** 46 km/h, just past a speed pedelec. */
+const LEAST_LEVEL_LIMIT_MPS = 12.8;
+/** A racer's limit is higher: this multiple of their usual speed. */
+const USUAL_SPEED_FACTOR = 1.5;
+/** Each per cent of descent allows 2.5 m/s more, up to 110 km/h. */
+const DESCENT_MPS_PER_GRADE = 250;
+const DESCENT_LIMIT_MPS = 30.5;
+/** A rider keeps a descent's speed for a while, and an altimeter lags, so the slope this many legs away counts. */
+const SLOPE_REACH_LEGS = 4;
+/** Without elevation, speeds below 90 km/h may be a descent, and count only once they outlast any mountain. */
+const BLIND = { limitMps: 25, weight: 0.08 };
+
+/** Evidence is the distance covered faster than a bicycle can. */
+const LEAST_EVIDENCE_M = { atAnEnd: 2000, inTheMiddle: 5000 };
+const LEAST_EVIDENCE_SHARE = 0.25;
+const TOWN_TRAFFIC_M = 3000;
+const STANDSTILL = { belowMps: 0.7, boardingS: 100 };
+/** How far a vehicle is taken to go at cycling speed between the boarding stop and the open road. */
+const SLOW_APPROACH_M = { before: 700, after: 1500 };
+
+interface Stretch {
+  first: number;
+  last: number;
+  evidenceM: number;
+}
+
+/** The parts of a track that were travelled by car or train, in order. `spikes` are left out of the reckoning. */
+export function findVehicleStretches(track: Track, spikes: readonly IndexRange[]): IndexRange[] {
+  const legs = legsOf(track, spikes);
+  if (!legs.some(({ speedMps }) => speedMps > LEAST_LEVEL_LIMIT_MPS)) return [];
+  const usualMps = usualSpeedMps(legs);
+  const levelLimitMps = Math.max(LEAST_LEVEL_LIMIT_MPS, USUAL_SPEED_FACTOR * usualMps);
+  const hasElevation = track.elevM?.some((elevM) => Math.abs(elevM) > 0) ?? false;
+
+  const found: IndexRange[] = [];
+  for (const { first, last, evidenceM } of gatherEvidence(legs, levelLimitMps, hasElevation)) {
+    if (evidenceM < LEAST_EVIDENCE_M.atAnEnd) continue;
+    const from = first - legsOnBoard(legs.slice(0, first).reverse(), usualMps, SLOW_APPROACH_M.before);
+    const to = last + legsOnBoard(legs.slice(last + 1), usualMps, SLOW_APPROACH_M.after);
+    const reachesStart = from === 0;
+    const reachesEnd = to === legs.length - 1;
+    if (reachesStart && reachesEnd) return [];
+    if (!reachesStart && !reachesEnd && evidenceM < LEAST_EVIDENCE_M.inTheMiddle) continue;
+    const start = reachesStart ? 0 : legs[from].from + 1;
+    const end = reachesEnd ? track.length : legs[to].to;
+    const previous = found.at(-1);
+    if (previous && previous.end + 1 >= start) found[found.length - 1] = { start: previous.start, end };
+    else found.push({ start, end });
+  }
+  return found;
+}
+
+/** The median over the legs that can be cycling. */
+function usualSpeedMps(legs: readonly Leg[]): number {
+  const speeds = legs.map((leg) => leg.speedMps).filter((mps) => mps > 2 && mps < LEAST_LEVEL_LIMIT_MPS);
+  return Float64Array.from(speeds).sort()[speeds.length >> 1] ?? 0;
+}
+
+function gatherEvidence(legs: readonly Leg[], levelLimitMps: number, hasElevation: boolean): Stretch[] {
+  const stretches: (Stretch & { slowM: number })[] = [];
+  let slowSinceM = Infinity;
+  legs.forEach(({ speedMps, metres }, i) => {
+    if (speedMps <= levelLimitMps) {
+      slowSinceM += metres;
+      return;
+    }
+    const evidenceM =
+      metres * evidenceWeight(speedMps, levelLimitMps, hasElevation ? gradeNear(legs, i) : NaN);
+    if (evidenceM === 0) return;
+    if (slowSinceM > TOWN_TRAFFIC_M) stretches.push({ first: i, last: i, evidenceM: 0, slowM: 0 });
+    const stretch = stretches[stretches.length - 1];
+    if (stretch.first !== i) stretch.slowM += slowSinceM;
+    stretch.last = i;
+    stretch.evidenceM += evidenceM;
+    slowSinceM = 0;
+  });
+  return stretches.filter(({ evidenceM, slowM }) => evidenceM >= LEAST_EVIDENCE_SHARE * (evidenceM + slowM));
+}
+
+function evidenceWeight(speedMps: number, levelLimitMps: number, grade: number): number {
+  if (Number.isNaN(grade)) return speedMps > BLIND.limitMps ? 1 : BLIND.weight;
+  return speedMps > Math.min(DESCENT_LIMIT_MPS, levelLimitMps - DESCENT_MPS_PER_GRADE * grade) ? 1 : 0;
+}
+
+/** The steeper descent of the stretch that leads up to a leg and the one that goes on from it. */
+function gradeNear(legs: readonly Leg[], index: number): number {
+  const gradeOf = (span: readonly Leg[]): number =>
+    span.reduce((sum, leg) => sum + leg.riseM, 0) / span.reduce((sum, leg) => sum + leg.metres, 0);
+  return Math.min(
+    gradeOf(legs.slice(Math.max(0, index - SLOPE_REACH_LEGS), index + 1)),
+    gradeOf(legs.slice(index, index + SLOPE_REACH_LEGS + 1)),
+  );
+}
+
+/**
+ * How many of the legs that lead away from a stretch of evidence were still on board: all up to and through the stop
+ * for boarding, or up to the end of the track. Where neither comes soon, only those too fast for this rider.
+ */
+function legsOnBoard(outward: readonly Leg[], usualMps: number, approachM: number): number {
+  const isBrisk = ({ speedMps }: Leg): boolean => speedMps > Math.min(1.3 * usualMps, LEAST_LEVEL_LIMIT_MPS);
+  const briskLegs = Math.max(
+    0,
+    outward.findIndex((leg) => !isBrisk(leg)),
+  );
+  let slowM = 0;
+  let standingS = 0;
+  for (const [i, leg] of outward.entries()) {
+    if (leg.speedMps < STANDSTILL.belowMps) {
+      standingS += leg.seconds;
+      continue;
+    }
+    if (standingS >= STANDSTILL.boardingS) return i;
+    standingS = 0;
+    if (i >= briskLegs && leg.speedMps < LEAST_LEVEL_LIMIT_MPS) slowM += leg.metres;
+    if (slowM > approachM) return briskLegs;
+  }
+  return outward.length;
+}

@@ -1,0 +1,58 @@
+import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '@bike/core/follow/same-route';
+import type { Outline } from '@bike/core/follow/same-route';
+import { offsetByM, wrapLon } from '@bike/core/geo/distance';
+import { and, between, eq, notExists, sql } from 'drizzle-orm';
+import type { Transaction } from '../db/database.ts';
+import type { TripObserver } from '../trips/trip.ts';
+import { knownRoutes, tripRoutes } from './schema.ts';
+
+/** Only the likeliest routes are compared, so a save costs the same however many start from one door. */
+const MOST_CANDIDATES = 8;
+
+/** Files each trip under its route as it is saved, so that finding a route's rides is one lookup. */
+export const fileUnderRoute: TripObserver = async (tx, event) => {
+  const tripId = event.trip.id;
+  if (event.type === 'added') {
+    const outline = outlineOf(event.survey.track);
+    await tx.insert(tripRoutes).values({ tripId, routeId: await routeIdFor(tx, outline) });
+  } else if (event.type === 'erased') {
+    await forget(tx, tripId);
+  }
+};
+
+async function routeIdFor(tx: Transaction, outline: Outline): Promise<number> {
+  const { lengthM } = outline;
+  const leewayM = leewayOfM(outline);
+  const landmark = landmarkOf(outline);
+  const corner = offsetByM(landmark, leewayM, leewayM);
+  const northward = sql`abs(${knownRoutes.landmarkLat} - ${landmark.lat}) / ${corner.lat - landmark.lat}`;
+  const lonApart = sql`abs(${knownRoutes.landmarkLon} - ${landmark.lon})`;
+  const eastward = sql`min(${lonApart}, 360 - ${lonApart}) / ${Math.abs(wrapLon(corner.lon - landmark.lon))}`;
+  const candidates = await tx
+    .select({ id: knownRoutes.id, outline: knownRoutes.outline })
+    .from(knownRoutes)
+    .where(
+      and(
+        between(knownRoutes.lengthM, lengthM - leewayM, lengthM + leewayM),
+        sql`max(${northward}, ${eastward}) <= 1`,
+      ),
+    )
+    .orderBy(sql`${northward} + ${eastward} + abs(${knownRoutes.lengthM} - ${lengthM}) / ${leewayM}`)
+    .limit(MOST_CANDIDATES);
+  const known = candidates.find((candidate) => isSameRoute(candidate.outline, outline));
+  if (known) return known.id;
+
+  const [added] = await tx
+    .insert(knownRoutes)
+    .values({ lengthM, landmarkLat: landmark.lat, landmarkLon: landmark.lon, outline })
+    .returning({ id: knownRoutes.id });
+  return added.id;
+}
+
+/** A route goes with its last trip, so that erasing a ride leaves no trace of where it went. */
+async function forget(tx: Transaction, tripId: string): Promise<void> {
+  for (const { routeId } of await tx.delete(tripRoutes).where(eq(tripRoutes.tripId, tripId)).returning()) {
+    const others = tx.select().from(tripRoutes).where(eq(tripRoutes.routeId, routeId));
+    await tx.delete(knownRoutes).where(and(eq(knownRoutes.id, routeId), notExists(others)));
+  }
+}

@@ -1,0 +1,57 @@
+import { findAccidents } from '@bike/core/repair/accidents';
+import type { Accident } from '@bike/core/repair/accidents';
+import { and, asc, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import type { Reader } from '../db/database.ts';
+import type { Trip } from '../trips/trip.ts';
+import { repairHints } from './schema.ts';
+
+export const REPAIR_TOPIC = 'repair';
+
+export interface Hints {
+  /** What looks wrong with a trip, spikes first. Reads no track. */
+  hint(tripId: string): Promise<Accident | null>;
+  dismissHint(tripId: string, kind: Accident['kind']): Promise<void>;
+}
+
+export function createHints({ db, trips }: Context): Hints {
+  trips.observe(async (tx, event) => {
+    if (event.type !== 'added') return;
+    const { trip, survey, replaces } = event;
+    // A planned route's times and corners are made up, so they prove nothing.
+    if (trip.kind === 'route' && survey.track.timeMs) return;
+    for (const accident of findAccidents(survey, trip.source === 'imported')) {
+      const isDismissed = await wasDismissed(tx, replaces, accident.kind);
+      await tx.insert(repairHints).values({ tripId: trip.id, kind: accident.kind, accident, isDismissed });
+    }
+  });
+
+  return {
+    async hint(tripId) {
+      const isOpen = and(eq(repairHints.tripId, tripId), eq(repairHints.isDismissed, false));
+      const row = await db.read.select().from(repairHints).where(isOpen).orderBy(asc(repairHints.kind)).get();
+      return row?.accident ?? null;
+    },
+    dismissHint: (tripId, kind) =>
+      db.write(async (tx) => {
+        const isThis = and(eq(repairHints.tripId, tripId), eq(repairHints.kind, kind));
+        await tx.update(repairHints).set({ isDismissed: true }).where(isThis);
+        tx.changed(REPAIR_TOPIC);
+      }),
+  };
+}
+
+/** A rider who has said no is not asked again after some other repair. */
+async function wasDismissed(
+  db: Reader,
+  originals: readonly Trip[],
+  kind: Accident['kind'],
+): Promise<boolean> {
+  const ids = originals.map(({ id }) => id);
+  const isOne = and(
+    inArray(repairHints.tripId, ids),
+    eq(repairHints.kind, kind),
+    eq(repairHints.isDismissed, true),
+  );
+  return (await db.select({ kind: repairHints.kind }).from(repairHints).where(isOne).get()) !== undefined;
+}

@@ -1,0 +1,88 @@
+import { computeFigures, isTooShortToSave, MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
+import { chainRides, timeSpanOf } from '@bike/core/repair/edits';
+import { applyRepair, shareMedia } from '@bike/core/repair/repair';
+import type { Repair } from '@bike/core/repair/repair';
+import type { Figures } from '@bike/core/track/ride';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../trips/labels.ts';
+import type { TripDraft, WholeTrip } from '../trips/trip.ts';
+
+/** What a repair would do. Making one changes nothing. */
+export interface RepairPlan {
+  readonly originals: readonly WholeTrip[];
+  readonly results: readonly { readonly draft: TripDraft; readonly figures: Figures }[];
+  /** Photos and videos from a stretch that is cut. They stay with the original. */
+  readonly mediaLeftBehind: number;
+  /** Why it cannot be applied, for the rider. */
+  readonly problem: string | null;
+}
+
+export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
+  const rides = applyRepair(original.ride, repair);
+  const media = shareMedia(original.ride, repair, rides, original.media);
+  const drafts = rides.map((ride, i) => ({
+    ...inheritedFrom(original, i),
+    name: rides.length > 1 ? numbered(original.name, i + 1) : original.name,
+    ride,
+    media: media[i],
+  }));
+  return planOf([original], drafts, null);
+}
+
+export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
+  const originals = [...trips].sort((a, b) => a.startedAtMs - b.startedAtMs);
+  const [first] = originals;
+  const notes = [...new Set(originals.map((trip) => trip.notes).filter(Boolean))].join('\n\n');
+  const draft: TripDraft = {
+    ...inheritedFrom(first, 0),
+    name: originals.length > 1 ? first.name.replace(/ \(1\)$/, '') : first.name,
+    notes: notes.slice(0, MAX_NOTES_LENGTH),
+    bike: originals.find((trip) => trip.bike !== null)?.bike ?? null,
+    inTotals: originals.some((trip) => trip.inTotals),
+    source: originals.every((trip) => trip.source === 'recorded') ? 'recorded' : 'imported',
+    ride: chainRides(originals.map((trip) => trip.ride)),
+    media: [...new Map(originals.flatMap((trip) => trip.media).map((item) => [item.id, item])).values()],
+  };
+  return planOf(originals, [draft], mergeProblem(originals));
+}
+
+function planOf(
+  originals: readonly WholeTrip[],
+  drafts: readonly TripDraft[],
+  problem: string | null,
+): RepairPlan {
+  const results = drafts.map((draft) => ({ draft, figures: computeFigures(draft.ride) }));
+  const isTooShort = results.some(({ draft, figures }) =>
+    isTooShortToSave(draft.ride.track.length, figures.distanceM),
+  );
+  const keptIds = new Set(drafts.flatMap((draft) => draft.media ?? []).map(({ id }) => id));
+  return {
+    originals,
+    results,
+    mediaLeftBehind: originals.flatMap((trip) => trip.media).filter(({ id }) => !keptIds.has(id)).length,
+    problem: problem ?? (isTooShort ? `A trip must be at least ${MIN_TRIP_DISTANCE_M} m long.` : null),
+  };
+}
+
+function inheritedFrom(original: WholeTrip, part: number): Omit<TripDraft, 'name' | 'ride'> {
+  const { notes, bike, inTotals, kind, source, followedTripId, timeZone } = original;
+  // A route has no times to be dated by, and its parts must sort in order to merge again.
+  const isDatedByImport = kind === 'route' || !original.ride.track.timeMs;
+  const startedAtMs = isDatedByImport ? original.startedAtMs + part : undefined;
+  return { notes, bike, inTotals, kind, source, followedTripId, timeZone, startedAtMs };
+}
+
+function numbered(name: string, part: number): string {
+  const suffix = ` (${part})`;
+  return [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+}
+
+function mergeProblem(originals: readonly WholeTrip[]): string | null {
+  if (originals.length < 2) return 'Choose at least two trips to merge.';
+  if (originals.some(({ kind }) => kind !== originals[0].kind)) {
+    return 'A ride cannot be merged with a route, which has no times. Choose only rides, or only routes.';
+  }
+  const spans = originals.map(({ ride }) => timeSpanOf(ride.track));
+  const late = spans.findIndex(([startMs], i) => i > 0 && startMs < spans[i - 1][1]);
+  if (late < 0) return null;
+  return `“${originals[late - 1].name}” and “${originals[late].name}” overlap in time. Trim one of them first.`;
+}

@@ -1,0 +1,23 @@
+import type { Accident } from '@bike/core/repair/accidents';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { tripIdColumn } from '../trips/schema.ts';
+
+export const repairHints = sqliteTable(
+  'repair_hints',
+  {
+    tripId: tripIdColumn(),
+    kind: text().$type<Accident['kind']>().notNull(),
+    accident: text({ mode: 'json' }).$type<Accident>().notNull(),
+    isDismissed: integer({ mode: 'boolean' }).notNull(),
+  },
+  (hint) => [primaryKey({ columns: [hint.tripId, hint.kind] })],
+);
+
+/** A row for each trip that a repair made, naming the whole repair. */
+export const repairs = sqliteTable('repairs', {
+  tripId: tripIdColumn().primaryKey(),
+  originalIds: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
+  resultIds: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
+  /** The rider has closed the notice of it. */
+  isAcknowledged: integer({ mode: 'boolean' }).notNull().default(false),
+});
