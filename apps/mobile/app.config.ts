@@ -14,7 +14,14 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
+    },
+  },
   android: {
     package: APP_ID,
     // Trips leave the phone only through the rider's own backup or shares.
@@ -32,7 +39,8 @@ const config: ExpoConfig = {
     // The first plugin's changes are applied last.
     './config/with-least-access',
     './config/with-file-types',
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }], // Health Connect's minimum.
+    // Health Connect needs Android 8. Plain HTTP is for a backup server on the rider's own network.
+    ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
     [
       'expo-splash-screen',
       {

@@ -21,7 +21,9 @@ export async function addServiceWorker(folder: string): Promise<void> {
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
-    ignoreURLParametersMatching: [/./],
+    navigateFallback: '/index.html',
+    // The server's own addresses, and files, are not screens.
+    navigateFallbackDenylist: [/^\/(auth|cloud|health)\b/, /^[^?]*\.\w+(\?|$)/],
     // A new version waits until the app is closed: a ride under way still loads its own version's chunks.
     skipWaiting: false,
     clientsClaim: true,
