@@ -7,9 +7,3 @@ export interface Capture {
 }
 
 export const UNKNOWN_CAPTURE: Capture = { takenAtMs: null, position: null };
-
-/** A file that is read in parts, since a video may not fit in memory. */
-export interface ByteSource {
-  readonly sizeBytes: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}

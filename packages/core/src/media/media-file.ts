@@ -1,6 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type/core';
 import { v5 as uuidV5 } from 'uuid';
-import type { ByteSource, Capture } from './capture.ts';
+import type { ByteSource } from '../formats/packing/bytes.ts';
+import type { Capture } from './capture.ts';
 import { readPhotoCapture } from './photo-capture.ts';
 import { readVideoCapture } from './video-capture.ts';
 

@@ -1,6 +1,7 @@
 import ExifReader from 'exifreader';
+import type { ByteSource } from '../formats/packing/bytes.ts';
 import { instantOfWallClockMs } from '../time/local-time.ts';
-import { type ByteSource, type Capture, UNKNOWN_CAPTURE } from './capture.ts';
+import { type Capture, UNKNOWN_CAPTURE } from './capture.ts';
 
 /** JPEG keeps its EXIF block at the front. The other formats may keep it anywhere. */
 const JPEG_HEAD_BYTES = 256 * 1024;

@@ -1,5 +1,6 @@
+import type { ByteSource } from '../formats/packing/bytes.ts';
 import type { LatLon } from '../geo/distance.ts';
-import { type ByteSource, type Capture, UNKNOWN_CAPTURE } from './capture.ts';
+import { type Capture, UNKNOWN_CAPTURE } from './capture.ts';
 
 const QUICKTIME_EPOCH_MS = Date.UTC(1904, 0, 1);
 const MAX_BOXES = 1000;

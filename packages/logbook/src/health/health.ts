@@ -9,7 +9,6 @@ import { healthSamples } from './schema.ts';
 /** Keeps one cycling-distance sample in the health store for each ride recorded here while sync is on. */
 export interface Health {
   readonly storeName: string;
-  /** Also lets work that waited for permission go ahead, once there is permission. */
   access(): Promise<HealthAccess>;
   /** Asks for permission. Sync is on afterwards only if the answer is 'granted'. */
   turnOn(): Promise<HealthAccess>;
@@ -37,12 +36,7 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
 
   return {
     storeName: store.name,
-    async access() {
-      const access = await store.access();
-      // The jobs stay queued if this fails, as on a full disk.
-      if (access === 'granted') jobs.wake().catch(() => undefined);
-      return access;
-    },
+    access: () => store.access(),
     async turnOn() {
       if ((await store.access()) === 'refused') await store.requestAccess();
       const access = await store.access();

@@ -27,7 +27,7 @@ export interface Copies {
     sources: readonly (Copy & Pick<MediaItem, 'kind'> & { file: LocalFile })[],
     progress?: Progress,
   ): Promise<void>;
-  release(copies: readonly Copy[]): void;
+  release(copies: readonly Copy[]): Promise<void>;
   /** Null when this device cannot decode the file. */
   thumbnailOf(item: Pick<MediaItem, 'id' | 'kind'>, original: LocalFile): Promise<LocalFile | null>;
 }
@@ -92,10 +92,10 @@ export function createCopies({ db, files, newId, outbox, trips }: Context, thumb
         onProgress?.(index + 1, sources.length);
       }
     },
-    release(copies) {
+    async release(copies) {
       copies.forEach(({ id }) => held.delete(id));
       // The job stays queued if this fails, as on a full disk.
-      cleanups.wake().catch(() => undefined);
+      await cleanups.wake().catch(() => undefined);
     },
   };
 }

@@ -65,7 +65,7 @@ export function createFileMedia(
         if (attach.length > 0) await trips.edit(tripId, { attach });
         return { attached: attach.length, skipped };
       } finally {
-        copies.release(attach);
+        await copies.release(attach);
       }
     },
     async importFiles(target, sources) {

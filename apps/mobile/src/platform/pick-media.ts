@@ -1,0 +1,28 @@
+import { RiderError } from '@bike/logbook/errors';
+import type { LocalFile } from '@bike/logbook/files/ports';
+import type { MediaSource } from '@bike/logbook/media/place-files';
+import { File } from 'expo-file-system';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { localFileOf } from './local-file';
+
+/** Lets the rider choose photos and videos without any permission. The files last until `use` settles. */
+export async function withPickedMedia(use: (sources: MediaSource[]) => Promise<void>): Promise<void> {
+  // Any scaling or compression would strip the EXIF, and `includeExtra` needs the access that was refused.
+  const { assets = [], errorCode } = await launchImageLibrary({
+    mediaType: 'mixed',
+    selectionLimit: 0,
+    quality: 1,
+  });
+  if (errorCode) throw new RiderError('The chosen files could not be opened. Try fewer at a time.');
+  const picked = assets.flatMap(({ uri, fileName }) => (uri ? [{ copy: new File(uri), fileName }] : []));
+  if (picked.length === 0) return;
+  try {
+    await use(picked.map(({ copy, fileName }) => mediaSourceOf(localFileOf(copy, fileName))));
+  } finally {
+    for (const { copy } of picked) if (copy.uri.startsWith('file:') && copy.exists) copy.delete();
+  }
+}
+
+export function mediaSourceOf(file: LocalFile): MediaSource {
+  return { file };
+}

@@ -1,0 +1,94 @@
+import type { Candidate } from '@bike/logbook/media/library-media';
+import type { Trip } from '@bike/logbook/trips/trip';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { AssetGrid } from './AssetGrid';
+import { useAttachAssets } from './use-attach-assets';
+import { countOf } from './wording';
+
+interface LibraryPickerProps {
+  trip: Trip;
+  candidates: readonly Candidate[];
+  /** Above the grid. */
+  notices: ReactNode;
+  /** Under the main action. */
+  otherAction: ReactNode;
+  onDone: () => void;
+}
+
+export function LibraryPicker({
+  trip,
+  candidates,
+  notices,
+  otherAction,
+  onDone,
+}: LibraryPickerProps): ReactElement {
+  const format = useFormat();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const attach = useAttachAssets(trip.id, onDone);
+  const selectable = candidates.filter(({ isAttached }) => !isAttached);
+  const selected = selectable.filter(({ assetId }) => selectedIds.has(assetId));
+  const isAllSelected = selected.length === selectable.length;
+
+  function toggle(assetId: string): void {
+    setSelectedIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(assetId)) after.add(assetId);
+      return after;
+    });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {notices}
+      <View style={styles.summary}>
+        <Text variant="headline" style={styles.count}>
+          {countOf(candidates, format)} from this ride
+        </Text>
+        {selectable.length > 0 && (
+          <Button
+            label={isAllSelected ? 'Select none' : 'Select all'}
+            variant="plain"
+            size="small"
+            onPress={() =>
+              setSelectedIds(new Set(isAllSelected ? [] : selectable.map(({ assetId }) => assetId)))
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+  const footer = (
+    <>
+      <Button
+        label={`Attach ${countOf(selected, format)}`.trim()}
+        disabled={selected.length === 0}
+        busy={attach.isBusy}
+        onPress={() => attach.run(selected)}
+      />
+      {otherAction}
+    </>
+  );
+  return (
+    <Screen scroll={false} footer={footer}>
+      <AssetGrid
+        candidates={candidates}
+        selectedIds={selectedIds}
+        onToggle={toggle}
+        timeZone={trip.timeZone}
+        header={header}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, marginBottom: space.xs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  count: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,69 @@
+import type { MediaItem } from '@bike/logbook/trips/media-item';
+import type { Trip } from '@bike/logbook/trips/trip';
+import { useNavigation } from '@react-navigation/native';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactElement } from 'react';
+import { FlatList, Pressable, StyleSheet } from 'react-native';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { MediaOffer } from './MediaOffer';
+import { useThumbnail, useTripMedia } from './queries';
+import { ItemTile } from './Tile';
+import { countOf, labelOf } from './wording';
+
+const SIDE = 92;
+const STEP = SIDE + space.sm;
+
+export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { data: items = [] } = useTripMedia(trip.id);
+  return (
+    <>
+      <MediaOffer tripId={trip.id} />
+      <Section title={items.length > 0 ? countOf(items, format) : undefined}>
+        {items.length > 0 && (
+          <FlatList
+            horizontal
+            data={items}
+            renderItem={({ item }) => <StripItem item={item} trip={trip} />}
+            getItemLayout={(_, index) => ({ length: STEP, offset: space.md + STEP * index, index })}
+            initialNumToRender={6}
+            windowSize={3}
+            contentContainerStyle={styles.strip}
+          />
+        )}
+        <Row
+          title="Attach media"
+          icon={ImagePlus}
+          chevron
+          onPress={() => navigation.navigate('AttachMedia', { tripId: trip.id })}
+        />
+      </Section>
+    </>
+  );
+}
+
+function StripItem({ item, trip }: { item: MediaItem; trip: Trip }): ReactElement {
+  const navigation = useNavigation();
+  const label = labelOf(item, trip.timeZone, useFormat());
+  const isUnavailable = useThumbnail(item).data?.isAvailable === false;
+  return (
+    <Pressable
+      role="button"
+      aria-label={isUnavailable ? `${label}, unavailable` : label}
+      onPress={() => navigation.navigate('MediaViewer', { tripId: trip.id, mediaId: item.id })}
+      style={({ pressed }) => [styles.item, pressed && styles.pressed]}
+    >
+      <ItemTile item={item} side={SIDE} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { padding: space.md, paddingRight: space.xs },
+  item: { marginRight: space.sm },
+  pressed: { opacity: 0.65 },
+});

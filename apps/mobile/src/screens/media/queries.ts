@@ -1,0 +1,66 @@
+import type { Thumbnail } from '@bike/logbook/media/media';
+import type { LibraryAccess } from '@bike/logbook/media/ports';
+import type { MediaItem } from '@bike/logbook/trips/media-item';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+
+/** The rider's library, or the app's access to it, has changed. */
+export const LIBRARY_TOPIC = 'media-library';
+
+export function useTripMedia(tripId: string): UseQueryResult<MediaItem[]> {
+  return useLogbookQuery({
+    key: ['media', tripId],
+    topics: ['trips'],
+    read: ({ trips }) => trips.media(tripId),
+  });
+}
+
+const topicsOf = (item: MediaItem): string[] => (item.assetId ? [LIBRARY_TOPIC] : []);
+
+export function useThumbnail(item: MediaItem): UseQueryResult<Thumbnail> {
+  return useLogbookQuery({
+    key: ['media-thumbnail', item.id, item.filePath],
+    topics: topicsOf(item),
+    read: ({ media }) => media.thumbnailOf(item),
+  });
+}
+
+/** Its data is null for an item that is unavailable. */
+export function useOriginalUri(item: MediaItem): UseQueryResult<string | null> {
+  return useLogbookQuery({
+    key: ['media-original', item.id, item.filePath],
+    topics: topicsOf(item),
+    read: ({ media }) => media.uriOf(item),
+  });
+}
+
+/** While mounted, this also keeps all that depends on the library up to date. */
+export function useLibraryAccess(): UseQueryResult<LibraryAccess> {
+  const { changes, media } = useLogbook();
+  const access = useLogbookQuery({
+    key: ['media-access'],
+    topics: [LIBRARY_TOPIC],
+    read: () => media.library.access(),
+  });
+  const canRead = access.data === 'full' || access.data === 'limited';
+
+  // Watching the library without access would make iOS ask for it.
+  useEffect(
+    () => (canRead ? media.library.subscribe(() => changes.announce(LIBRARY_TOPIC)) : undefined),
+    [canRead, changes, media],
+  );
+  useEffect(() => {
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') changes.announce(LIBRARY_TOPIC);
+    });
+    return () => {
+      returns.remove();
+      // Nobody watches from here on, so what was read cannot be trusted later.
+      changes.announce(LIBRARY_TOPIC);
+    };
+  }, [changes]);
+  return access;
+}

@@ -1,0 +1,62 @@
+import type { MediaSource, SkippedFile } from '@bike/logbook/media/place-files';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { acceptDroppedFiles } from '../../platform/dropped-files';
+import { mediaSourceOf, withPickedMedia } from '../../platform/pick-media';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { showToast } from '../../ui/toast';
+import { useFormat } from '../../ui/use-format';
+import { attachedNotice } from './wording';
+
+export interface FileOutcome {
+  readonly attached: number;
+  readonly skipped: readonly SkippedFile[];
+}
+
+export interface FileAttaching {
+  readonly choose: () => void;
+  /** Files are being dragged over the window. */
+  readonly isHovering: boolean;
+  readonly progress: { done: number; total: number; cancel: () => void } | null;
+  /** Of the last files, when some of them were left out. */
+  readonly outcome: FileOutcome | null;
+}
+
+/** Attaches chosen or dropped files, and calls `onDone` when every one of them went in. */
+export function useAttachFiles(tripId: string, onDone: () => void): FileAttaching {
+  const { media } = useLogbook();
+  const format = useFormat();
+  const [progress, setProgress] = useState<FileAttaching['progress']>(null);
+  const [outcome, setOutcome] = useState<FileOutcome | null>(null);
+  const [isHovering, setHovering] = useState(false);
+
+  async function attach(sources: MediaSource[]): Promise<void> {
+    const cancelling = new AbortController();
+    const onProgress = (done: number, total: number): void =>
+      setProgress({ done, total, cancel: () => cancelling.abort() });
+    setOutcome(null);
+    onProgress(0, sources.length);
+    const result = await media
+      .attachFiles(tripId, sources, { signal: cancelling.signal, onProgress })
+      .finally(() => setProgress(null));
+    if (result?.skipped.length === 0) {
+      showToast(attachedNotice(result.attached, 0, format));
+      onDone();
+    } else {
+      setOutcome(result);
+    }
+  }
+
+  const action = useAction((dropped?: MediaSource[]) =>
+    dropped ? attach(dropped) : withPickedMedia(attach),
+  );
+  const onDrop = useEffectEvent(action.run);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    return acceptDroppedFiles({ onHover: setHovering, onDrop: (files) => onDrop(files.map(mediaSourceOf)) });
+  }, [isFocused]);
+
+  return { choose: () => action.run(), isHovering, progress, outcome };
+}
