@@ -1,0 +1,13 @@
+import { Command } from 'commander';
+
+export function replayCommand(): Command {
+  return new Command('replay')
+    .description('feed files of location fixes through the recorder, and print the trips that it saves')
+    .argument('<fixes.csv...>', 'columns timeMs, lat, lon, and optionally elevM, speedMps, accuracyM')
+    .option('--json', 'print one JSON line a file')
+    .action(async (files: string[], options: { json?: boolean }) => {
+      const { report } = await import('../summary.ts');
+      const { replayFile } = await import('../replay/replay-file.ts');
+      await report(files, replayFile, options);
+    });
+}

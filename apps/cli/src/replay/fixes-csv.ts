@@ -1,0 +1,54 @@
+import type { Fix } from '@bike/core/recorder/fix';
+import { RiderError } from '@bike/logbook/errors';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import Papa from 'papaparse';
+
+const COLUMNS = ['timeMs', 'lat', 'lon', 'elevM', 'speedMps', 'accuracyM'] as const;
+const REQUIRED = ['timeMs', 'lat', 'lon'] as const;
+const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
+/** From 1973 to 2286. Seconds and microseconds fall outside, and would be misread in silence. */
+const TIMES_MS = { min: 1e11, max: 1e13 };
+
+type Column = (typeof COLUMNS)[number];
+
+/** The rows in the file's order. Columns are found by name; a row without a position is no fix. */
+export function readFixesCsv(bytes: Uint8Array): Fix[] {
+  const text = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+  // The header alone decides the delimiter, since a title above it or decimal commas below would mislead.
+  const headerAt = text.search(/^.*\btimeMs\b/im);
+  if (headerAt < 0) throw new RiderError(`No header row. It must name ${REQUIRED.join(', ')}.`);
+  const firstLine = text.slice(0, headerAt).split(/\r\n|\r|\n/).length;
+  const table = text.slice(headerAt).replace(/\r\n?/g, '\n');
+  const { delimiter } = Papa.parse(table.slice(0, `${table}\n`.indexOf('\n'))).meta;
+  const [header, ...rows] = Papa.parse<string[]>(table, { delimiter }).data;
+  const places = placesOf(header);
+
+  return rows.flatMap((row, index) => {
+    if (row.every((cell) => cell.trim() === '')) return [];
+    const line = firstLine + index + 1;
+    const used = row.findLastIndex((cell) => cell.trim() !== '') + 1;
+    if (used > header.length || row.length <= Math.max(places.timeMs, places.lat, places.lon)) {
+      throw new RiderError(`Line ${line} has ${row.length} values, but the header names ${header.length}.`);
+    }
+    const [timeMs, lat, lon, elevM, speedMps, accuracyM] = COLUMNS.map((column) => {
+      const cell = row[places[column]]?.trim() ?? '';
+      const number = delimiter === ',' ? cell : cell.replace(',', '.');
+      if (cell === '' || DECIMAL.test(number)) return cell === '' ? null : Number(number);
+      throw new RiderError(
+        `Line ${line}: ${column} is "${cell.slice(0, 40)}". Write a plain number, or leave it empty.`,
+      );
+    });
+    if (timeMs === null || timeMs < TIMES_MS.min || timeMs > TIMES_MS.max) {
+      throw new RiderError(`Line ${line}: timeMs must be a time in milliseconds since 1970.`);
+    }
+    return lat === null || lon === null ? [] : [{ timeMs, lat, lon, elevM, speedMps, accuracyM }];
+  });
+}
+
+function placesOf(header: readonly string[]): Record<Column, number> {
+  const names = header.map((name) => name.trim().toLowerCase());
+  const missing = REQUIRED.filter((column) => !names.includes(column.toLowerCase()));
+  if (missing.length > 0) throw new RiderError(`The header row does not name ${missing.join(', ')}.`);
+  const places = COLUMNS.map((column) => [column, names.indexOf(column.toLowerCase())]);
+  return Object.fromEntries(places) as Record<Column, number>;
+}

@@ -1,0 +1,63 @@
+import { readFile, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
+import type { Fix } from '@bike/core/recorder/fix';
+import { systemClock } from '@bike/logbook/clock';
+import { openContext } from '@bike/logbook/context';
+import { inBatches } from '@bike/logbook/db/batches';
+import { RiderError } from '@bike/logbook/errors';
+import { nodePorts } from '@bike/logbook/node/ports';
+import { noReceiver } from '@bike/logbook/recording/no-receiver';
+import { createRecording } from '@bike/logbook/recording/recording';
+import { summarise } from '../summary.ts';
+import type { Failure, Summary } from '../summary.ts';
+import { readFixesCsv } from './fixes-csv.ts';
+import { startTimeOf } from './start-time.ts';
+
+/** About two weeks at one fix a second. */
+const MAX_MIB = 64;
+
+export async function replayFile(file: string): Promise<Summary | Failure> {
+  try {
+    if ((await stat(file)).size > MAX_MIB * 2 ** 20) {
+      return { file, error: 'too-large', message: `The file is over ${MAX_MIB} MB.` };
+    }
+    const fixes = readFixesCsv(await readFile(file));
+    if (fixes.length === 0) return { file, error: 'no-route', message: 'The file holds no fixes.' };
+    return await record(file, fixes);
+  } catch (error) {
+    if (!(error instanceof Error)) throw error;
+    const message =
+      error instanceof RiderError ? error.message : `The file cannot be read (${error.message}).`;
+    return { file, error: 'invalid', message };
+  }
+}
+
+async function record(file: string, fixes: readonly Fix[]): Promise<Summary | Failure> {
+  let nowMs = startTimeOf(fixes);
+  const context = await openContext({
+    ...nodePorts(':memory:', tmpdir()),
+    clock: { ...systemClock, nowMs: () => nowMs },
+  });
+  try {
+    const recording = await createRecording(context, noReceiver);
+    await recording.start();
+    for (const batch of inBatches(fixes)) {
+      nowMs = Math.ceil(Math.max(nowMs, ...batch.map(({ timeMs }) => timeMs)));
+      await recording.receive(batch);
+    }
+    await recording.stop();
+    const { isTooShort, defaultName } = await recording.summary();
+    if (isTooShort) {
+      return {
+        file,
+        error: 'too-short',
+        message: `A ride under ${MIN_TRIP_DISTANCE_M} m is too short to save.`,
+      };
+    }
+    const trip = await recording.save(defaultName);
+    return summarise(file, trip.name, await context.trips.ride(trip.id));
+  } finally {
+    await context.db.close();
+  }
+}

@@ -1,0 +1,5 @@
+import { hasPlatformFeatureAsync } from 'expo-device';
+
+export function hasGpsReceiver(): Promise<boolean> {
+  return hasPlatformFeatureAsync('android.hardware.location.gps');
+}

@@ -1,0 +1,2 @@
+// A browser has no background task: its fixes reach the recording through `location.start`.
+export {};

@@ -1,0 +1,85 @@
+import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { Button } from '../../ui/Button';
+import { space } from '../../ui/theme';
+import { useLayout } from '../../ui/use-layout';
+
+/** A press puts another button under the finger, which the second half of a double tap must not hit. */
+const REST_MS = 400;
+
+interface ControlsProps {
+  state: LiveRide['state'] | undefined;
+  hasGps: boolean;
+  requestAccess: () => Promise<boolean>;
+}
+
+export function Controls({ state, hasGps, requestAccess }: ControlsProps): ReactElement {
+  const { recording } = useLogbook();
+  const { cramped } = useLayout();
+  const { run, isBusy } = useAction(async (press: () => Promise<void>) => {
+    await press();
+    await new Promise((resolve) => setTimeout(resolve, REST_MS));
+  });
+
+  async function start(): Promise<void> {
+    if (await requestAccess()) await recording.start();
+  }
+
+  if (!state) {
+    return (
+      <>
+        {recording.offersDemo && (
+          <Button
+            label="Try a demo ride"
+            variant="tinted"
+            size="small"
+            disabled={isBusy}
+            onPress={() => run(() => recording.start({ demo: true }))}
+          />
+        )}
+        <Button
+          label="Start"
+          icon={Play}
+          size="glove"
+          disabled={isBusy || !hasGps}
+          onPress={() => run(start)}
+        />
+      </>
+    );
+  }
+  const shared = { size: 'glove', disabled: isBusy, style: styles.half } as const;
+  const iconOf = (icon: typeof Play): typeof Play | undefined => (cramped ? undefined : icon);
+  return (
+    <View style={styles.pair}>
+      {state === 'paused' ? (
+        <Button {...shared} label="Resume" icon={iconOf(Play)} onPress={() => run(recording.resume)} />
+      ) : (
+        <Button
+          {...shared}
+          label="Pause"
+          icon={iconOf(Pause)}
+          variant="warning"
+          onPress={() => run(recording.pause)}
+        />
+      )}
+      <Button
+        {...shared}
+        label="Stop"
+        icon={iconOf(Square)}
+        variant="danger"
+        onPress={() => run(recording.stop)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.md },
+  half: { flexGrow: 1, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,88 @@
+import { RIDING_WHILE_PAUSED, STORAGE_NOTICES } from '@bike/logbook/recording/alerts';
+import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import type { LocationAccess } from '@bike/logbook/recording/ports';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { Banner } from '../../ui/Banner';
+import type { PermissionState } from './use-permissions';
+
+const REFUSALS: Partial<Record<LocationAccess, { title: string; message: string }>> = {
+  denied: {
+    title: 'Location is not allowed',
+    message: 'Your location draws the route and measures the ride, and stays on this device.',
+  },
+  approximate: {
+    title: 'Precise location is off',
+    message:
+      'An approximate position is off by kilometres, so it cannot draw a route. Turn on precise location.',
+  },
+  'switched-off': {
+    title: 'Location is switched off',
+    message: 'Turn on location for this device to record a ride.',
+  },
+};
+
+/** What stands between the rider and a recorded ride, the most urgent first. */
+export function Notices({ ride, access }: { ride: LiveRide | null; access: PermissionState }): ReactElement {
+  const storage = ride?.storageProblem && STORAGE_NOTICES[ride.storageProblem];
+  return (
+    <>
+      {storage && <Banner tone="danger" title={storage.title} message={storage.body} />}
+      {ride?.isRidingWhilePaused && (
+        <Banner tone="danger" title={RIDING_WHILE_PAUSED.title} message={RIDING_WHILE_PAUSED.body} />
+      )}
+      {!ride?.isDemo && <AccessNotice {...access} ride={ride} />}
+    </>
+  );
+}
+
+function AccessNotice({
+  permissions,
+  request,
+  requestAlways,
+  ride,
+}: PermissionState & { ride: LiveRide | null }): ReactElement | null {
+  const { openSettings } = useLogbook().recording.readiness;
+  const { run } = useAction((ask: () => Promise<unknown>) => ask());
+  if (!permissions) return null;
+  const { location, areNoticesRefused } = permissions;
+  const settings = openSettings ? { label: 'Open settings', onPress: () => run(openSettings) } : undefined;
+  const refusal = REFUSALS[location];
+
+  if (location === 'no-gps') {
+    return (
+      <Banner
+        title="This device cannot record trips."
+        message="It has no GPS. You can still import and view trips."
+      />
+    );
+  }
+  if (refusal) {
+    const message = settings
+      ? refusal.message
+      : `${refusal.message} Allow it in the browser’s settings for this site.`;
+    const action = settings ?? { label: 'Try again', onPress: () => run(request) };
+    return <Banner tone="danger" title={refusal.title} message={message} action={action} />;
+  }
+  if (location === 'unasked' && ride) {
+    const action = { label: 'Allow location', onPress: () => run(request) };
+    return (
+      <Banner tone="danger" message="Nothing is recorded until you allow location again." action={action} />
+    );
+  }
+  if (location === 'while-using') {
+    const action = { label: 'Allow always', onPress: () => run(requestAlways) };
+    const message = 'Location is allowed only while using the app, so tracking may stop when you leave it.';
+    return <Banner tone="warning" message={message} action={action} />;
+  }
+  if (ride) return null;
+  if (areNoticesRefused) {
+    const message = 'Notifications are off, so you will not be told if recording stops.';
+    return <Banner tone="warning" message={message} action={settings} />;
+  }
+  // Only a browser has no settings to open.
+  return settings ? null : (
+    <Banner message="A browser cannot record in the background. Keep this page in view while you ride." />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, useTheme } from '../../ui/theme';
+import { useLayout } from '../../ui/use-layout';
+
+interface RecordLayoutProps {
+  map: ReactNode;
+  status: ReactNode;
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+const PANEL_WIDTH = 420;
+const MIN_MAP_SHARE = 0.2;
+
+/** The figures take the room that they need and the map the rest. State and controls never scroll away. */
+export function RecordLayout({ map, status, controls, children }: RecordLayoutProps): ReactElement {
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const beside = useLayout().wide || width > height;
+  const panel = beside
+    ? { width: Math.min(PANEL_WIDTH, width * 0.55), paddingLeft: insets.left }
+    : styles.shrinks;
+  return (
+    <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.surface }]}>
+      <View style={[styles.fill, { minHeight: height * MIN_MAP_SHARE }]}>{map}</View>
+      <View style={panel}>
+        {status}
+        <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
+          {children}
+        </ScrollView>
+        <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+          {controls}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row-reverse' },
+  shrinks: { flexShrink: 1 },
+  figures: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,57 @@
+import { allowsRecording } from '@bike/logbook/recording/readiness';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { ReactElement } from 'react';
+import { keepAwake } from '../../platform/keep-awake';
+import { useSettings } from '../../state/use-settings';
+import { FollowPanel } from '../follow/FollowPanel';
+import { Controls } from './Controls';
+import { Dashboard } from './Dashboard';
+import { Notices } from './Notices';
+import { RecordLayout } from './RecordLayout';
+import { RecordMap } from './RecordMap';
+import { idleStatus, rideStatus } from './status';
+import { StatusBand } from './StatusBand';
+import { StopSheet } from './StopSheet';
+import { useLiveRide } from './use-live-ride';
+import { useNowMs } from './use-now';
+import { usePermissions } from './use-permissions';
+import { usePosition } from './use-position';
+
+export function RecordScreen(): ReactElement {
+  const ride = useLiveRide();
+  const nowMs = useNowMs();
+  const isFocused = useIsFocused();
+  const access = usePermissions();
+  const location = access.permissions?.location;
+  const position = usePosition(isFocused && !ride && location !== undefined && allowsRecording(location));
+
+  // A browser stops recording when its screen turns off, so there the setting has no say.
+  const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
+  const staysAwake = wantsScreenOn && isFocused && ride !== null;
+  useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake]);
+
+  return (
+    <>
+      <RecordLayout
+        map={<RecordMap track={ride?.track ?? null} position={ride?.lastFix ?? position} />}
+        status={
+          <StatusBand
+            {...(ride ? rideStatus(ride, nowMs) : idleStatus(location, position))}
+            isDemo={ride?.isDemo}
+          />
+        }
+        controls={
+          <Controls state={ride?.state} hasGps={location !== 'no-gps'} requestAccess={access.request} />
+        }
+      >
+        <Notices ride={ride} access={access} />
+        <Dashboard ride={ride} nowMs={nowMs} />
+        <FollowPanel />
+      </RecordLayout>
+      {isFocused && ride?.state === 'stopping' && !ride.isRecovered && (
+        <StopSheet stoppedAtMs={ride.elapsedUntilMs} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { STORAGE_NOTICES } from '@bike/logbook/recording/alerts';
+import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { useFormat } from '../../ui/use-format';
+import { rideStatus } from './status';
+import { useLiveRideValue } from './use-live-ride';
+import { useNowMs } from './use-now';
+
+/** Shows that a ride is under way, and leads back to it. */
+export function RecordingBanner(): ReactElement | null {
+  const isFocused = useIsFocused();
+  const ride = useLiveRideValue((live) => (isFocused ? live : null));
+  return ride && <RideBanner ride={ride} />;
+}
+
+function RideBanner({ ride }: { ride: LiveRide }): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { word, tone } = rideStatus(ride, useNowMs());
+  return (
+    <Banner
+      tone={ride.storageProblem ? 'danger' : tone}
+      icon={CircleDot}
+      title={ride.storageProblem ? STORAGE_NOTICES[ride.storageProblem].title : word}
+      message={`${format.distance(ride.distanceM)} · ${format.clock(ride.movingS)} · Back to your ride`}
+      onPress={() => navigation.navigate('Record')}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { useFormat } from '../../ui/use-format';
+import { useLiveRideValue } from './use-live-ride';
+
+/** Asks what to do with a ride that was under way when the app was killed. */
+export function RecoveryPrompt(): ReactElement | null {
+  const { recording } = useLogbook();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const ride = useLiveRideValue((live) => (live?.isRecovered ? live : null));
+  const { run } = useAction(async (choice: () => Promise<void>) => {
+    navigation.navigate('Record');
+    await choice();
+  });
+  if (!ride) return null;
+  return (
+    <Sheet
+      title="Continue or Stop?"
+      message={`The app was closed during your ride. Your ${format.distance(ride.distanceM)} so far are safe.`}
+      // Only the rider knows whether the ride is over, so the question stays until it is answered.
+      onClose={() => undefined}
+    >
+      <Button label="Continue" size="glove" onPress={() => run(recording.carryOn)} />
+      <Button label="Stop" size="glove" variant="secondary" onPress={() => run(recording.stop)} />
+    </Sheet>
+  );
+}

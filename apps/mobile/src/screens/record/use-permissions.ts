@@ -1,0 +1,55 @@
+import { signalOf } from '@bike/logbook/recording/live-ride';
+import { allowsRecording } from '@bike/logbook/recording/readiness';
+import type { Permissions } from '@bike/logbook/recording/readiness';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useLogbook } from '../../state/use-logbook';
+
+export interface PermissionState {
+  /** Null until they are known. */
+  readonly permissions: Permissions | null;
+  /** Resolves to whether a ride can be recorded. */
+  readonly request: () => Promise<boolean>;
+  readonly requestAlways: () => Promise<void>;
+}
+
+/** Checked again whenever the app comes to the front, since the rider may have been in the system's settings. */
+export function usePermissions(): PermissionState {
+  const { recording, clock } = useLogbook();
+  const { readiness } = recording;
+  const [permissions, setPermissions] = useState<Permissions | null>(null);
+
+  async function adopt(found: Permissions): Promise<void> {
+    setPermissions(found);
+    const ride = recording.current();
+    const isStarved = ride && !ride.isRecovered && signalOf(ride, clock.nowMs()) !== 'good';
+    // Updates that the system ended can only be restarted from the front.
+    if (isStarved && ride.state !== 'stopping' && allowsRecording(found.location)) await recording.carryOn();
+  }
+
+  const check = useEffectEvent(
+    () =>
+      void readiness
+        .check()
+        .then(adopt)
+        .catch(() => undefined),
+  );
+  useEffect(() => {
+    check();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
+    return () => subscription.remove();
+  }, []);
+
+  return {
+    permissions,
+    async request() {
+      const found = await readiness.request();
+      await adopt(found);
+      return allowsRecording(found.location);
+    },
+    async requestAlways() {
+      await readiness.requestAlways();
+      await adopt(await readiness.check());
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { isPosition } from '../geo/distance.ts';
+import type { LatLon } from '../geo/distance.ts';
+
+export const MAX_ACCURACY_M = 30;
+
+/** One reading of the receiver. Null is unknown, and a fix of unknown accuracy is taken to be good. */
+export interface Fix extends LatLon {
+  readonly timeMs: number;
+  /** Above sea level. */
+  readonly elevM: number | null;
+  readonly speedMps: number | null;
+  readonly accuracyM: number | null;
+}
+
+export function isUsable({ lat, lon, accuracyM }: Pick<Fix, 'lat' | 'lon' | 'accuracyM'>): boolean {
+  return isPosition(lat, lon) && (accuracyM === null || (accuracyM > 0 && accuracyM <= MAX_ACCURACY_M));
+}
+
+/** A total order, so that the order of arrival never shows in a trip. */
+export function compareFixes(a: Fix, b: Fix): number {
+  return a.timeMs - b.timeMs || a.lat - b.lat || a.lon - b.lon;
+}

@@ -1,0 +1,40 @@
+import type { Fix } from '@bike/core/recorder/fix';
+import { RiderError } from '../errors.ts';
+import type { ActiveRide } from './active-ride.ts';
+import type { DeviceFix, RecordingPorts } from './ports.ts';
+
+interface FeedListener {
+  readonly onFixes: (fixes: readonly (DeviceFix | Fix)[]) => void;
+  /** Only a demo ride runs out. */
+  readonly onEnd: () => void;
+}
+
+export interface Feed {
+  start(ride: ActiveRide): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Where a ride's fixes come from: the device, or the demo ride. */
+export function createFeed({ location, demoRide }: RecordingPorts, { onFixes, onEnd }: FeedListener): Feed {
+  let stopDemo: (() => void) | undefined;
+  return {
+    async start(ride) {
+      const { isDemo, startedAtMs } = ride.journal.session;
+      stopDemo?.();
+      if (isDemo) {
+        stopDemo = demoRide?.play(startedAtMs, ride.nowMs(), onFixes, onEnd);
+        return;
+      }
+      await location.start(onFixes).catch((cause: unknown) => {
+        throw new RiderError('Location could not be started. Check that it is on and allowed for this app.', {
+          cause,
+        });
+      });
+    },
+    async stop() {
+      stopDemo?.();
+      // If updates go on, the next batch finds no ride and tries again.
+      await location.stop().catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import type { RecordingPorts } from './ports.ts';
+
+const nothing = (): Promise<void> => Promise.resolve();
+
+/** For a logbook without a device, whose fixes are handed to `recording.receive`. */
+export const noReceiver: RecordingPorts = {
+  location: {
+    access: () => Promise.resolve('no-gps'),
+    requestAccess: () => Promise.resolve('no-gps'),
+    requestAlways: nothing,
+    openSettings: null,
+    start: nothing,
+    stop: nothing,
+    watch: () => () => undefined,
+  },
+  notifier: {
+    requestAccess: nothing,
+    isRefused: () => Promise.resolve(true),
+    show: nothing,
+    schedule: nothing,
+    cancel: nothing,
+  },
+  haptics: { play: () => undefined },
+};

@@ -1,0 +1,80 @@
+import type { Fix } from '@bike/core/recorder/fix';
+
+/** A fix whose height is still as the device gave it. */
+export interface DeviceFix extends Omit<Fix, 'elevM'> {
+  readonly heightM: number | null;
+  readonly heightAccuracyM: number | null;
+  readonly heightAbove: 'ellipsoid' | 'sea';
+}
+
+/** `no-gps`: the device has no receiver. `in-front-only`: all that a browser can give. */
+export type LocationAccess =
+  | 'no-gps'
+  | 'unasked'
+  | 'denied'
+  | 'switched-off'
+  | 'approximate'
+  | 'while-using'
+  | 'in-front-only'
+  | 'always';
+
+export type Position = Pick<Fix, 'lat' | 'lon' | 'accuracyM'>;
+
+export interface LocationSource {
+  access(): Promise<LocationAccess>;
+  /** Asks the rider, where the system still allows that. */
+  requestAccess(): Promise<LocationAccess>;
+  /** Asks for "Always", or opens the system's settings once it will not ask again. */
+  requestAlways(): Promise<void>;
+  /** Null where an app cannot open them. */
+  readonly openSettings: (() => Promise<void>) | null;
+  /** May be called again while running. On phones fixes come through the background task instead of `onFixes`. */
+  start(onFixes: (fixes: readonly DeviceFix[]) => void): Promise<void>;
+  /** Does nothing when nothing runs. */
+  stop(): Promise<void>;
+  /** For the map before Start. Gives a function that stops it. */
+  watch(onPosition: (position: Position) => void): () => void;
+}
+
+/** A notice replaces an earlier one with the same id. */
+export interface Notice {
+  readonly id: string;
+  readonly title: string;
+  readonly body: string;
+}
+
+export interface Notifier {
+  /** Asks the rider the first time. */
+  requestAccess(): Promise<void>;
+  isRefused(): Promise<boolean>;
+  show(notice: Notice): Promise<void>;
+  /** The system shows it after `inS`, even when the app is no longer running. */
+  schedule(notice: Notice, inS: number): Promise<void>;
+  /** Withdraws a notice, whether it is still scheduled or already showing. */
+  cancel(id: string): Promise<void>;
+}
+
+export type Haptic = 'start' | 'pause' | 'resume' | 'stop' | 'warning' | 'success';
+
+export interface Haptics {
+  play(haptic: Haptic): void;
+}
+
+/** Generated fixes, which come faster than their times say. */
+export interface DemoRide {
+  readonly durationMs: number;
+  /** Plays from `fromMs` on. Gives a function that stops it. */
+  play(
+    startedAtMs: number,
+    fromMs: number,
+    onFixes: (fixes: readonly Fix[]) => void,
+    onEnd: () => void,
+  ): () => void;
+}
+
+export interface RecordingPorts {
+  readonly location: LocationSource;
+  readonly notifier: Notifier;
+  readonly haptics: Haptics;
+  readonly demoRide?: DemoRide;
+}

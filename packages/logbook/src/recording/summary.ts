@@ -1,0 +1,51 @@
+import { computeFigures, isTooShortToSave } from '@bike/core/figures/figures';
+import { pointAt } from '@bike/core/track/track';
+import type { Figures, Ride } from '@bike/core/track/ride';
+import type { Context } from '../context.ts';
+import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
+import type { PreparedTrip } from '../trips/prepare.ts';
+import type { ActiveRide } from './active-ride.ts';
+import type { Session } from './schema.ts';
+
+/** What Stop shows before the ride is saved. */
+export interface RideSummary {
+  readonly figures: Figures;
+  readonly isTooShort: boolean;
+  readonly defaultName: string;
+}
+
+export async function summariseRide(
+  ride: Ride,
+  { startedAtMs, timeZone, isDemo }: Session,
+  { placeNamer, locale }: Context,
+): Promise<RideSummary> {
+  const figures = computeFigures(ride);
+  const isTooShort = isTooShortToSave(ride.track.length, figures.distanceM);
+  const place = isDemo
+    ? 'Demo ride'
+    : isTooShort
+      ? null
+      : await placeLabelAt(placeNamer, pointAt(ride.track, 0));
+  return { figures, isTooShort, defaultName: defaultTripName(place, startedAtMs, timeZone, locale) };
+}
+
+/** Null for a ride that is too short to save. */
+export async function prepareRecordedTrip(
+  active: ActiveRide,
+  { name, followedTripId }: { readonly name?: string; readonly followedTripId: string | null },
+  context: Context,
+): Promise<PreparedTrip | null> {
+  const { session } = active.journal;
+  const ride = await active.finished();
+  const { isTooShort, defaultName } = await summariseRide(ride, session, context);
+  if (isTooShort) return null;
+  const { tripId: id, timeZone } = session;
+  return context.trips.prepare({
+    id,
+    name: name ?? defaultName,
+    source: 'recorded',
+    timeZone,
+    followedTripId,
+    ride,
+  });
+}
