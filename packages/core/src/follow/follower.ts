@@ -15,6 +15,7 @@ export interface FollowStatus extends Standing {
   readonly awayM: number | null;
   /** The rider has gone a good way along the route against its direction. */
   readonly isWrongWay: boolean;
+  readonly hasGhost: boolean;
   /** Negative when behind. Null without times, and until the rider has joined the route. */
   readonly aheadS: number | null;
   readonly ghost: LatLon | null;
@@ -73,6 +74,7 @@ export class Follower {
       phase,
       awayM: isAway && last ? distanceToLineM(route.line, route.index, last) : null,
       isWrongWay: tracker.isOnLine && tracker.runM <= WRONG_WAY_RUN_M,
+      hasGhost: route.pace !== null,
       aheadS: race?.aheadS ?? null,
       ghost: race && phase !== 'finished' ? race.ghost() : null,
     };

@@ -2,7 +2,6 @@ import { createPlacer, nearestPointIndex } from '../media/placement.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { findPauses } from '../pauses/find-pauses.ts';
 import type { Ride } from '../track/ride.ts';
-import { fractionalIndexOf } from '../track/survey.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 import { cutRide, dropPoints, splitRide, timeSpanOf } from './edits.ts';
 
@@ -11,29 +10,6 @@ export type Repair =
   | { readonly type: 'cut'; readonly ranges: readonly IndexRange[] }
   | { readonly type: 'despike'; readonly ranges: readonly IndexRange[] }
   | { readonly type: 'split'; readonly at: number };
-
-/** What a rider picks on the chart, in metres from the start. */
-export type Selection =
-  | { readonly tool: 'trim' | 'cut'; readonly fromM: number; readonly toM: number }
-  | { readonly tool: 'split'; readonly atM: number };
-
-/** Null when the selection changes nothing. */
-export function repairFor(selection: Selection, distancesM: Float64Array): Repair | null {
-  const { length } = distancesM;
-  const pointAt = (metres: number): number => Math.round(fractionalIndexOf(distancesM, metres));
-  if (selection.tool === 'split') return { type: 'split', at: pointAt(selection.atM) };
-  const first = pointAt(selection.fromM);
-  const last = pointAt(selection.toM);
-  const ranges = (
-    selection.tool === 'trim'
-      ? [
-          { start: 0, end: first },
-          { start: last + 1, end: length },
-        ]
-      : [{ start: first === 0 ? 0 : first + 1, end: last === length - 1 ? length : last }]
-  ).filter(({ start, end }) => end > start);
-  return ranges.length > 0 ? { type: 'cut', ranges } : null;
-}
 
 /** The rides that take the place of `ride`. */
 export function applyRepair(ride: Ride, repair: Repair): Ride[] {

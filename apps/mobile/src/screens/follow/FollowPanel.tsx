@@ -1,0 +1,119 @@
+import { elevationAhead } from '@bike/core/follow/direction';
+import type { Following } from '@bike/logbook/follow/follow';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProfileChart } from '../../charts/ProfileChart';
+import { ProfileMarker } from '../../charts/ProfileMarker';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useTrip } from '../../state/use-trip';
+import { useDialogs } from '../../ui/dialogs';
+import { Figure, FigureGrid } from '../../ui/Figure';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { useFollowedDigest } from './use-followed-digest';
+import { useFollowing } from './use-following';
+import { leadOf, phaseOf } from './wording';
+
+const PROFILE_PT = 32;
+
+/** What remains of the followed trip, and how the race against it stands. */
+export function FollowPanel(): ReactElement | null {
+  const following = useFollowing();
+  return (
+    following && (
+      <View testID="follow-panel" style={styles.panel}>
+        <Header following={following} />
+        <Standing following={following} />
+        <Elevation following={following} />
+      </View>
+    )
+  );
+}
+
+function Header({ following }: { following: Following }): ReactElement {
+  const { follow, recording } = useLogbook();
+  const dialogs = useDialogs();
+  const phase = phaseOf(following, useFormat());
+  const name = useTrip(following.tripId).data?.name;
+  const reverse = useAction(() =>
+    follow.setDirection(following.direction === 'forward' ? 'reverse' : 'forward'),
+  );
+  const stop = useAction(async () => {
+    const question = {
+      title: 'Stop following?',
+      message: 'Your ride goes on being recorded.',
+      confirmLabel: 'Stop following',
+    };
+    if (!recording.current() || (await dialogs.confirm(question))) await follow.stop();
+  });
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <Text variant="headline" color={phase.ink}>
+          {phase.text}
+        </Text>
+        <Text variant="footnote" color="secondary" numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+      <IconButton
+        label="Reverse the route"
+        icon={ArrowLeftRight}
+        variant="secondary"
+        busy={reverse.isBusy}
+        onPress={reverse.run}
+      />
+      <IconButton label="Stop following" icon={X} variant="secondary" onPress={stop.run} />
+    </View>
+  );
+}
+
+function Standing({ following }: { following: Following }): ReactElement {
+  const format = useFormat();
+  const { remainingM, climbRemainingM, aheadS, phase, isWrongWay } = following;
+  const lead = aheadS === null ? null : leadOf(aheadS);
+  const isLeadKnown = phase === 'finished' || (phase === 'on-route' && !isWrongWay);
+  return (
+    <FigureGrid columns={3}>
+      <Figure label="To go" size="small" value={format.distance(remainingM)} />
+      <Figure label="To climb" size="small" value={format.elevation(climbRemainingM)} />
+      {lead && isLeadKnown ? (
+        <Figure
+          label={lead.text}
+          size="small"
+          color={lead.ink}
+          value={format.clock(Math.round(Math.abs(aheadS ?? 0)))}
+        />
+      ) : (
+        following.hasGhost && <Figure label="Ghost" size="small" value={null} />
+      )}
+    </FigureGrid>
+  );
+}
+
+function Elevation({
+  following: { tripId, direction, doneM },
+}: {
+  following: Following;
+}): ReactElement | null {
+  const digest = useFollowedDigest(tripId);
+  const profile = useMemo(() => digest && elevationAhead(digest.profile, direction), [digest, direction]);
+  if (!profile?.elevM) return null;
+  return (
+    <ProfileChart profile={profile} series="elevM" height={PROFILE_PT} axes={false}>
+      <ProfileMarker distanceM={doneM} />
+    </ProfileChart>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import type { MapLine, MapMarker } from '../../map/model';
+import { exactPathsOf } from '../../map/paths';
+import { endMarkers, GhostDot } from '../../map/pins';
+import { useFollowedLineStyle } from '../../map/use-line-style';
+import { useFollowedDigest } from './use-followed-digest';
+import { useFollowing } from './use-following';
+
+const GHOST = <GhostDot />;
+
+/** The followed trip in grey, with its ends and its ghost. The lines go underneath the rider's own. */
+export function useFollowLayers(): { lines: MapLine[]; markers: MapMarker[] } {
+  const following = useFollowing();
+  const digest = useFollowedDigest(following?.tripId);
+  const style = useFollowedLineStyle();
+  const isReversed = following?.direction === 'reverse';
+  const paths = useMemo(() => {
+    const forward = digest ? exactPathsOf(digest.line) : [];
+    return isReversed ? forward.map((path) => path.reverse()).reverse() : forward;
+  }, [digest, isReversed]);
+  const lines = useMemo(
+    () => (paths.length > 0 ? [{ id: 'followed', paths, ...style }] : []),
+    [paths, style],
+  );
+  const ends = useMemo(() => endMarkers(paths), [paths]);
+  const ghost = following?.ghost;
+  return {
+    lines,
+    markers: ghost ? [...ends, { id: 'ghost', position: ghost, label: 'Ghost', content: GHOST }] : ends,
+  };
+}

@@ -1,0 +1,79 @@
+import type { Accident } from '@bike/core/repair/accidents';
+import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
+import type { Trip } from '@bike/logbook/trips/trip';
+import { useNavigation } from '@react-navigation/native';
+import Car from 'lucide-react-native/icons/car';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { space } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { useShowTrip } from './use-show-trip';
+import { useUndo } from './use-undo';
+import { noticeOf, offerFor } from './wording';
+
+/** The Undo of a repair that was just made, and the offer of one that the trip seems to need. */
+export function RepairHint({ trip }: { trip: Trip }): ReactElement {
+  const logbook = useLogbook();
+  const { past, undo } = useUndo(trip.id);
+  const acknowledge = useAction(() => logbook.repair.acknowledge(trip.id));
+  const { data: accident } = useLogbookQuery({
+    key: ['repair-hint', trip.id],
+    topics: [REPAIR_TOPIC],
+    read: ({ repair }) => repair.hint(trip.id),
+  });
+  return (
+    <>
+      {past && !past.isAcknowledged && (
+        <Banner
+          tone="accent"
+          {...noticeOf(past)}
+          action={{ label: 'Undo', onPress: undo.run, busy: undo.isBusy }}
+          onDismiss={acknowledge.run}
+        />
+      )}
+      {accident && <Offer tripId={trip.id} accident={accident} />}
+    </>
+  );
+}
+
+function Offer({ tripId, accident }: { tripId: string; accident: Accident }): ReactElement {
+  const { repair } = useLogbook();
+  const navigation = useNavigation();
+  const showTrip = useShowTrip();
+  const { question, answer } = offerFor(accident, useFormat());
+  const dismiss = useAction(() => repair.dismissHint(tripId, accident.kind));
+  const fix = useAction(async () => {
+    const [repaired] = await repair.applyTo(tripId, accident.repair);
+    showTrip(repaired.id);
+  });
+  return (
+    <Banner
+      tone="warning"
+      icon={accident.kind === 'vehicle' ? Car : Zap}
+      message={question}
+      onDismiss={dismiss.run}
+    >
+      <View style={styles.actions}>
+        <Button label={answer} variant="plain" size="small" busy={fix.isBusy} onPress={fix.run} />
+        {accident.kind === 'vehicle' && (
+          <Button
+            label="Review"
+            variant="plain"
+            size="small"
+            onPress={() => navigation.navigate('Repair', { tripId })}
+          />
+        )}
+      </View>
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -space.md, marginBottom: -space.sm },
+});
