@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.health.WRITE_DISTANCE', 'android.permission.health.WRITE_EXERCISE'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     // The first plugin's changes are applied last.
     './config/with-least-access',
