@@ -1,0 +1,14 @@
+import { RADIANS_PER_DEGREE } from './distance.ts';
+
+/** Where the square world of web maps ends. */
+export const MAX_MERCATOR_LAT = 85.0511;
+
+/** From 0 at the north edge of the world to 1 at the south. */
+export function mercatorY(lat: number): number {
+  const radians = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)) * RADIANS_PER_DEGREE;
+  return 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI);
+}
+
+export function latOfMercatorY(y: number): number {
+  return Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE;
+}

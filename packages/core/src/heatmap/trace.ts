@@ -1,0 +1,32 @@
+import { haversineM } from '../geo/distance.ts';
+import { findSpikes } from '../repair/spikes.ts';
+import { TrackBuilder } from '../track/builder.ts';
+import { pickPoints } from '../track/edit.ts';
+import { indicesAbove, mostSignificant } from '../track/simplify.ts';
+import type { Survey } from '../track/survey.ts';
+import { segmentsOf } from '../track/track.ts';
+import type { Track } from '../track/track.ts';
+
+const TOLERANCE_M = 10;
+const MOST_POINTS = 2000;
+/** A stop at a red light does not break the line. */
+const BRIDGED_GAP_M = 100;
+
+/** The positions of a ride, with just the detail that a heatmap shows. */
+export function traceOf(survey: Survey): Track {
+  const significance = survey.significanceM.slice();
+  for (const { start, end } of findSpikes(survey)) significance.fill(0, start, end);
+  const detailed = indicesAbove(significance, TOLERANCE_M);
+  const kept = detailed.length > MOST_POINTS ? mostSignificant(significance, MOST_POINTS) : detailed;
+  const picked = pickPoints(survey.track, kept.length > 0 ? kept : [0]);
+
+  const { lat, lon } = picked;
+  const trace = new TrackBuilder(picked.length);
+  for (const { start, end } of segmentsOf(picked)) {
+    if (start > 0 && haversineM(lat[start - 1], lon[start - 1], lat[start], lon[start]) > BRIDGED_GAP_M) {
+      trace.startSegment();
+    }
+    for (let i = start; i < end; i++) trace.addPosition(lat[i], lon[i]);
+  }
+  return trace.build();
+}

@@ -1,0 +1,33 @@
+import { ClimbMeter } from '../figures/climb.ts';
+import type { Measured } from '../repair/spikes.ts';
+import { segmentsOf } from '../track/track.ts';
+import type { IndexRange } from '../track/track.ts';
+
+/** No road rises by more than this between two points, plus half of the distance between them. */
+const LARGEST_STEP_M = 20;
+const STEEPEST_GRADE = 0.5;
+
+/** The elevation gain without the altimeter's jumps and the points of `skipped`. */
+export function credibleClimbM({ track, distancesM }: Measured, skipped: readonly IndexRange[]): number {
+  const { elevM } = track;
+  if (!elevM) return 0;
+  const isSkipped = new Uint8Array(track.length);
+  for (const { start, end } of skipped) isSkipped.fill(1, start, end);
+  const climb = new ClimbMeter();
+  for (const { start, end } of segmentsOf(track)) {
+    let previous = -1;
+    let jumpedM = 0;
+    for (let i = start; i < end; i++) {
+      if (isSkipped[i] || elevM[i] !== elevM[i]) continue;
+      if (previous >= 0) {
+        const riseM = elevM[i] - elevM[previous];
+        const limitM = LARGEST_STEP_M + STEEPEST_GRADE * (distancesM[i] - distancesM[previous]);
+        if (riseM > limitM || riseM < -limitM || isSkipped[i - 1]) jumpedM += riseM;
+      }
+      climb.add(elevM[i] - jumpedM);
+      previous = i;
+    }
+    climb.endSegment();
+  }
+  return climb.gainM;
+}

@@ -1,0 +1,48 @@
+import { findSpikes } from '../repair/spikes.ts';
+import type { Measured } from '../repair/spikes.ts';
+import { findVehicleStretches } from '../repair/vehicle.ts';
+import type { Figures } from '../track/ride.ts';
+import { credibleClimbM } from './credible-climb.ts';
+import { fastestS, stretchesOf } from './stretches.ts';
+
+export const SPRINT_DISTANCES_M = {
+  fastest10Km: 10_000,
+  fastest20Km: 20_000,
+  fastest40Km: 40_000,
+  fastest100Km: 100_000,
+} as const;
+export type Sprint = keyof typeof SPRINT_DISTANCES_M;
+const SPRINTS = Object.keys(SPRINT_DISTANCES_M) as Sprint[];
+
+export const RECORD_KINDS = ['longestRide', 'biggestClimb', ...SPRINTS] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+/** What one ride offers for each record: metres, or seconds for a sprint. */
+export type Efforts = Partial<Record<RecordKind, number>>;
+
+/** A ride keeps its own figure, so that both read the same, unless cleaning takes more than this share off. */
+const TOLERATED_SHARE = 0.03;
+
+export function isSprint(kind: RecordKind): kind is Sprint {
+  return kind in SPRINT_DISTANCES_M;
+}
+
+export function effortsOf(ride: Measured, figures: Pick<Figures, 'distanceM' | 'elevGainM'>): Efforts {
+  const spikes = findSpikes(ride);
+  const driven = findVehicleStretches(ride.track, spikes);
+  const stretches = stretchesOf(ride, spikes, driven);
+  const riddenM = stretches.reduce((sum, { metres }) => sum + metres[metres.length - 1], 0);
+  const efforts: [RecordKind, number][] = [
+    ['longestRide', cleaned(figures.distanceM, riddenM)],
+    ['biggestClimb', cleaned(figures.elevGainM ?? 0, credibleClimbM(ride, [...spikes, ...driven]))],
+    ...SPRINTS.map((kind): [RecordKind, number] => [
+      kind,
+      stretches.reduce((bestS, each) => Math.min(bestS, fastestS(each, SPRINT_DISTANCES_M[kind])), Infinity),
+    ]),
+  ];
+  return Object.fromEntries(efforts.filter(([, value]) => value > 0 && value < Infinity));
+}
+
+function cleaned(stated: number, credible: number): number {
+  return credible < stated * (1 - TOLERATED_SHARE) ? credible : stated;
+}

@@ -1,0 +1,67 @@
+import { foldText } from '@bike/core/text/fold';
+import { and, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import type { Reader } from '../db/database.ts';
+import { fitName } from '../trips/labels.ts';
+import { trips as tripTable } from '../trips/schema.ts';
+import { isKept } from './conditions.ts';
+
+/** A bike is a name that trips carry, so it syncs with them. */
+export interface Bike {
+  readonly name: string;
+  readonly trips: number;
+  /** Of the rides that count. */
+  readonly distanceM: number;
+}
+
+export interface Bikes {
+  /** The most recently ridden first. */
+  list(): Promise<Bike[]>;
+  /** Null takes the bike off the trips. */
+  assign(tripIds: readonly string[], name: string | null): Promise<void>;
+  /** Also in Recently deleted. Another bike's name merges the two; null takes the bike off its trips. */
+  rename(from: string, to: string | null): Promise<void>;
+}
+
+export function createBikes({ db, trips }: Context): Bikes {
+  const { id, bike, distanceM, inTotals, startedAtMs } = tripTable;
+
+  const list = (reader: Reader): Promise<Bike[]> =>
+    reader
+      .select({
+        name: sql<string>`${bike}`,
+        trips: count(),
+        distanceM: sql<number>`total(${distanceM} * ${inTotals})`,
+      })
+      .from(tripTable)
+      .where(and(isKept, isNotNull(bike)))
+      .groupBy(bike)
+      .orderBy(desc(max(startedAtMs)));
+
+  /** Typing "gravel" when there is a "Gravel" means that bike. */
+  async function spellingOf(reader: Reader, typed: string | null, except?: string): Promise<string | null> {
+    if (typed === null) return null;
+    const folded = foldText(fitName(typed));
+    const alike = (await list(reader))
+      .map(({ name }) => name)
+      .filter((name) => name !== except && foldText(name) === folded);
+    return alike.includes(typed) ? typed : (alike[0] ?? typed);
+  }
+
+  return {
+    list: () => list(db.read),
+    assign: (tripIds, name) =>
+      db.write(async (tx) => {
+        const change = { bike: await spellingOf(tx, name) };
+        for (const tripId of tripIds) await trips.within(tx).edit(tripId, change);
+      }),
+    rename: (from, to) =>
+      db.write(async (tx) => {
+        const change = { bike: await spellingOf(tx, to, from) };
+        if (change.bike === from) return;
+        for (const trip of await tx.select({ id }).from(tripTable).where(eq(bike, from))) {
+          await trips.within(tx).edit(trip.id, change);
+        }
+      }),
+  };
+}

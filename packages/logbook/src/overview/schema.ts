@@ -1,0 +1,25 @@
+import type { Summary } from '@bike/core/records/summary';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { bytes } from '../db/columns.ts';
+import { tripIdColumn } from '../trips/schema.ts';
+
+/** One row for every ride, whether it counts at present or not. */
+export const rideSummaries = sqliteTable('ride_summaries', {
+  tripId: tripIdColumn().primaryKey(),
+  summary: text({ mode: 'json' }).$type<Summary>().notNull(),
+  /** The heatmap's line, as one track chunk. */
+  trace: bytes().notNull(),
+});
+
+/** The rides of a month that count, combined. */
+export const monthSummaries = sqliteTable('month_summaries', {
+  /** YYYY-MM */
+  month: text().primaryKey(),
+  summary: text({ mode: 'json' }).$type<Summary>().notNull(),
+});
+
+export const heatEdges = sqliteTable('heat_edges', {
+  /** The year times `EDGE_KEYS`, plus the edge's key. As the row id it needs no index. */
+  id: integer().primaryKey(),
+  rides: integer().notNull(),
+});
