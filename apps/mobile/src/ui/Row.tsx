@@ -80,9 +80,10 @@ function RowContent(props: RowProps): ReactElement {
           </Text>
         ) : null}
         {cramped && valueText}
+        {cramped && trailing ? <View style={styles.under}>{trailing}</View> : null}
       </View>
       {!cramped && valueText}
-      {trailing}
+      {!cramped && trailing}
       {busy && <ActivityIndicator aria-hidden color={colors.secondary} />}
       {checked && <Icon icon={Check} color="accent" />}
       {chevron && !busy && <Icon icon={ChevronRight} color="muted" size={18} />}
@@ -100,6 +101,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   words: { flex: 1, gap: 2 },
+  under: { flexDirection: 'row', marginTop: space.sm },
   value: { maxWidth: '55%' },
   disabled: { opacity: 0.45 },
 });

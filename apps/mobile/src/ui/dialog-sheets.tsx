@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { useAction } from '../state/use-action';
 import { Button } from './Button';
 import type { Glyph } from './Icon';
 import { Row } from './Row';
@@ -25,6 +26,8 @@ export interface PromptOptions
   confirmLabel?: string;
   /** Says what is wrong with the trimmed text, or returns null. */
   validate?: (text: string) => string | null;
+  /** Runs before the dialog closes. If it fails, the dialog says why and keeps the text. */
+  save?: (text: string) => Promise<unknown>;
 }
 
 export interface ChooseOptions<Value> extends Question {
@@ -61,17 +64,20 @@ export function PromptSheet(props: PromptOptions & Answering<string | null>): Re
     confirmLabel = 'Save',
     cancelLabel = 'Cancel',
     validate,
+    save,
     onAnswer,
     ...field
   } = props;
   const [text, setText] = useState(initialValue);
   const [error, setError] = useState<string | null>(null);
 
-  function submit(): void {
+  const submit = useAction(async () => {
     const problem = validate?.(text.trim()) ?? null;
     setError(problem);
-    if (!problem) onAnswer(text.trim());
-  }
+    if (problem) return;
+    await save?.(text.trim());
+    onAnswer(text.trim());
+  }, setError);
 
   // A stray tap outside must not throw typing away.
   function close(): void {
@@ -91,10 +97,10 @@ export function PromptSheet(props: PromptOptions & Answering<string | null>): Re
           setText(typed);
           setError(null);
         }}
-        onSubmitEditing={field.multiline ? undefined : submit}
+        onSubmitEditing={field.multiline ? undefined : () => submit.run()}
       />
       <View style={styles.actions}>
-        <Button label={confirmLabel} onPress={submit} />
+        <Button label={confirmLabel} busy={submit.isBusy} onPress={submit.run} />
         <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(null)} />
       </View>
     </Sheet>

@@ -94,11 +94,23 @@ export interface Theme {
   readonly colors: Colors;
   /** A `boxShadow` for what floats. */
   readonly shadow: string;
+  /** The heatmap's lines, from seldom to often ridden. */
+  readonly heat: readonly string[];
 }
 
 export const themes = {
-  light: { dark: false, colors: light, shadow: '0 4px 16px rgba(0, 0, 0, 0.16)' },
-  dark: { dark: true, colors: dark, shadow: '0 4px 16px rgba(0, 0, 0, 0.5)' },
+  light: {
+    dark: false,
+    colors: light,
+    shadow: '0 4px 16px rgba(0, 0, 0, 0.16)',
+    heat: ['#F283B6', '#E6197A', '#A30D6B', '#4F0A52'],
+  },
+  dark: {
+    dark: true,
+    colors: dark,
+    shadow: '0 4px 16px rgba(0, 0, 0, 0.5)',
+    heat: ['#9C2A66', '#F0368E', '#FF9A62', '#FFF2B0'],
+  },
 } as const satisfies Record<string, Theme>;
 
 export function useTheme(): Theme {

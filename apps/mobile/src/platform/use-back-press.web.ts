@@ -1,0 +1,3 @@
+export function useBackPress(_onBack: (() => void) | null): void {
+  // A browser's Back belongs to its history.
+}

@@ -1,0 +1,95 @@
+import type { Bike } from '@bike/logbook/library/bikes';
+import { nameProblem } from '@bike/logbook/trips/labels';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import BikeIcon from 'lucide-react-native/icons/bike';
+import List from 'lucide-react-native/icons/list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useDialogs } from '../../ui/dialogs';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { EmptyState } from '../../ui/states';
+import { useFormat } from '../../ui/use-format';
+
+const HOW_TO_ADD = 'Choose a bike on a trip, or select several trips and tap Bike.';
+
+export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
+  const query = useLogbookQuery({
+    key: ['bikes'],
+    topics: ['trips'],
+    read: ({ library }) => library.bikes.list(),
+  });
+  return (
+    <Screen>
+      {!query.data ? (
+        <QueryFallback query={query} />
+      ) : query.data.length === 0 ? (
+        <EmptyState
+          icon={BikeIcon}
+          title="No bikes yet"
+          message={`${HOW_TO_ADD} Its distance then adds up here.`}
+        />
+      ) : (
+        <Section footer={HOW_TO_ADD}>
+          {query.data.map((bike) => (
+            <BikeRow key={bike.name} {...bike} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
+  const navigation = useNavigation();
+  const { bikes } = useLogbook().library;
+  const dialogs = useDialogs();
+  const format = useFormat();
+
+  async function rename(): Promise<void> {
+    const message = 'Giving it the name of another bike makes the two one.';
+    const typed = await dialogs.prompt({
+      title: 'Rename bike',
+      message,
+      label: 'Name',
+      initialValue: name,
+      validate: nameProblem,
+    });
+    if (typed !== null) await bikes.rename(name, typed);
+  }
+
+  async function remove(): Promise<void> {
+    const question = { title: `Remove “${name}”?`, message: 'Its trips stay, without a bike.' };
+    if (await dialogs.confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
+      await bikes.rename(name, null);
+  }
+
+  const offer = useAction(async () => {
+    const chosen = await dialogs.choose<() => Promise<void> | void>({
+      title: name,
+      options: [
+        { value: () => navigation.navigate('Trips', { bike: name }), label: 'Show its trips', icon: List },
+        { value: rename, label: 'Rename', icon: Pencil },
+        { value: remove, label: 'Remove', icon: Trash, destructive: true },
+      ],
+    });
+    await chosen?.();
+  });
+
+  return (
+    <Row
+      icon={BikeIcon}
+      title={name}
+      subtitle={format.count(trips, 'trip')}
+      value={format.distance(distanceM)}
+      chevron
+      onPress={offer.run}
+    />
+  );
+}

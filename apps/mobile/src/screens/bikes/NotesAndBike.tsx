@@ -1,0 +1,45 @@
+import { MAX_NOTES_LENGTH } from '@bike/logbook/trips/labels';
+import type { Trip } from '@bike/logbook/trips/trip';
+import Bike from 'lucide-react-native/icons/bike';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useDialogs } from '../../ui/dialogs';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { useChooseBike } from './use-choose-bike';
+
+export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
+  const { trips } = useLogbook();
+  const dialogs = useDialogs();
+  const chooseBike = useChooseBike();
+  const editNotes = useAction(() =>
+    dialogs.prompt({
+      title: 'Notes',
+      label: 'How was the ride?',
+      initialValue: trip.notes,
+      multiline: true,
+      maxLength: MAX_NOTES_LENGTH,
+      save: (notes) => trips.edit(trip.id, { notes }),
+    }),
+  );
+  return (
+    <Section>
+      <Row
+        icon={Bike}
+        title="Bike"
+        value={trip.bike ?? 'None'}
+        chevron
+        onPress={() => chooseBike.run([trip.id], trip.bike)}
+      />
+      <Row
+        icon={NotebookPen}
+        title={trip.notes ? 'Notes' : 'Add notes'}
+        subtitle={trip.notes}
+        chevron
+        onPress={editNotes.run}
+      />
+    </Section>
+  );
+}

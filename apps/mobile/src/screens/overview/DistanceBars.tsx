@@ -1,0 +1,125 @@
+import { rangeLabel } from '@bike/core/calendar/range-label';
+import type { Bar, PeriodReport } from '@bike/logbook/overview/period-report';
+import { nice, ticks } from 'd3-array';
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { space, useTheme } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { barLabel } from './labels';
+
+const PLOT_HEIGHT = 150;
+/** Room above the plot for the tallest bar's value. */
+const HEADROOM = 20;
+const TICKS = 3;
+const MOST_BARS_WITH_VALUES = 7;
+/** More bars than this keep their width, and scroll. */
+const MOST_FITTED_BARS = 12;
+/** Labels stand in narrow columns; a screen reader gets each bar's in full. */
+const LABEL = { variant: 'caption', color: 'secondary', maxFontSizeMultiplier: 1.2 } as const;
+
+export function DistanceBars({
+  period,
+  onPress,
+}: {
+  period: PeriodReport;
+  onPress: (bar: Bar) => void;
+}): ReactElement {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { bars, barUnit } = period;
+  const { symbol, inSi } = format.units.distance;
+  const [, top] = nice(0, Math.max(TICKS, ...bars.map((bar) => bar.distanceM / inSi)), TICKS);
+  const heightOf = (value: number): number => (value / top) * PLOT_HEIGHT;
+  const levels = ticks(0, top, TICKS).map((value) => ({
+    value,
+    top: HEADROOM + PLOT_HEIGHT - heightOf(value),
+  }));
+  const scrolls = bars.length > MOST_FITTED_BARS;
+
+  const columns = bars.map((bar) => {
+    const value = bar.distanceM / inSi;
+    const column = (
+      <>
+        <View style={styles.plot}>
+          {bar.trips > 0 && bars.length <= MOST_BARS_WITH_VALUES && (
+            <Text {...LABEL} color="text" weight="600">
+              {format.number(value, value < 10 ? 1 : 0)}
+            </Text>
+          )}
+          {bar.trips > 0 && (
+            <View
+              style={[styles.bar, { height: Math.max(3, heightOf(value)), backgroundColor: colors.graphic }]}
+            />
+          )}
+        </View>
+        <Text {...LABEL} align="center" numberOfLines={1} style={styles.label}>
+          {barLabel(bar, period, format)}
+        </Text>
+      </>
+    );
+    const style = scrolls ? styles.fixedColumn : styles.column;
+    return bar.trips === 0 ? (
+      <View key={bar.from} aria-hidden style={style}>
+        {column}
+      </View>
+    ) : (
+      <Pressable
+        key={bar.from}
+        role="button"
+        testID="bar"
+        aria-label={`${rangeLabel(bar, format)}: ${format.distance(bar.distanceM)}, ${format.count(bar.trips, 'trip')}`}
+        onPress={() => onPress(bar)}
+        style={({ pressed }) => [style, pressed && styles.pressed]}
+      >
+        {column}
+      </Pressable>
+    );
+  });
+
+  return (
+    <Section title={`Distance per ${barUnit} (${symbol})`} footer="Tap a bar to see its trips.">
+      <View style={styles.chart}>
+        <View style={styles.column}>
+          {levels.map((level) => (
+            <View
+              key={level.value}
+              style={[styles.gridLine, { top: level.top, backgroundColor: colors.separator }]}
+            />
+          ))}
+          {scrolls ? (
+            <ScrollView horizontal>{columns}</ScrollView>
+          ) : (
+            <View style={styles.columns}>{columns}</View>
+          )}
+        </View>
+        <View aria-hidden>
+          <Text {...LABEL} style={styles.axisSpacer}>
+            {format.number(top)}
+          </Text>
+          {levels.map((level) => (
+            <Text key={level.value} {...LABEL} style={[styles.tick, { top: level.top - space.sm }]}>
+              {format.number(level.value)}
+            </Text>
+          ))}
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', gap: space.xs, padding: space.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  fixedColumn: { width: 28 },
+  pressed: { opacity: 0.6 },
+  plot: { height: HEADROOM + PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  bar: { width: '64%', maxWidth: 44, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
+  label: { marginTop: 6 },
+  gridLine: { position: 'absolute', left: 0, right: 0, height: StyleSheet.hairlineWidth },
+  // Gives the axis the width of its longest number.
+  axisSpacer: { opacity: 0 },
+  tick: { position: 'absolute', right: 0 },
+});

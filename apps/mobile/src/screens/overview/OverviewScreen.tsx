@@ -1,0 +1,101 @@
+import type { Span } from '@bike/core/calendar/periods';
+import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
+import { MapLayout } from '../../ui/MapLayout';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { EmptyState } from '../../ui/states';
+import { space } from '../../ui/theme';
+import { useLayout } from '../../ui/use-layout';
+import { DistanceBars } from './DistanceBars';
+import { HeatmapView } from './HeatmapView';
+import { PeriodPager } from './PeriodPager';
+import { PeriodTotals } from './PeriodTotals';
+import { Records } from './Records';
+import { spanOf, usePeriod, type PeriodParams } from './use-period';
+
+const SPAN_OPTIONS: { value: Span; label: string }[] = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+  { value: 'all', label: 'All' },
+];
+
+export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): ReactElement {
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Overview'>>();
+  const { wide } = useLayout();
+  const query = usePeriod(route.params);
+  const period = query.data;
+
+  const details = (
+    <>
+      <View style={styles.choice}>
+        <SegmentedControl
+          label="Period"
+          options={SPAN_OPTIONS}
+          value={spanOf(route.params)}
+          onChange={(span) => navigation.setParams({ span })}
+        />
+        {period && <PeriodPager period={period} onPage={(day) => navigation.setParams({ day })} />}
+        {period && <PeriodTotals period={period} />}
+      </View>
+      {!period && <QueryFallback query={query} />}
+      {period?.summary.trips === 0 && <NoRides period={period} />}
+      {period && period.summary.trips > 0 && (
+        <>
+          <DistanceBars
+            period={period}
+            onPress={({ from, to }) => navigation.navigate('Trips', { from, to })}
+          />
+          {!wide && <HeatmapPreview period={period} />}
+          <Records period={period} />
+        </>
+      )}
+    </>
+  );
+  return wide ? (
+    <MapLayout map={period && <HeatmapView period={period} />}>{details}</MapLayout>
+  ) : (
+    <Screen>{details}</Screen>
+  );
+}
+
+function NoRides({ period: { span, earlier } }: { period: PeriodReport }): ReactElement {
+  return (
+    <EmptyState
+      icon={CalendarOff}
+      title={span === 'all' ? 'No rides yet' : `No rides in this ${span}`}
+      message={
+        earlier
+          ? `Page back to an earlier ${span}, or choose a longer period.`
+          : 'Rides that you record or import add up here.'
+      }
+    />
+  );
+}
+
+/** A still picture, since a map that pans would trap the scrolling finger. */
+function HeatmapPreview({ period }: { period: PeriodReport }): ReactElement {
+  const navigation = useNavigation();
+  const open = (): void => navigation.navigate('Heatmap', { span: period.span, day: period.from });
+  return (
+    <Section title="Heatmap">
+      <View style={styles.preview}>
+        <HeatmapView
+          period={period}
+          interactive={false}
+          controls={<IconButton icon={Maximize} label="Open the heatmap" variant="floating" onPress={open} />}
+        />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: space.md }, preview: { height: 280 } });

@@ -1,0 +1,52 @@
+import type { Day } from '@bike/core/calendar/days';
+import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { size, space } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { periodLabel } from './labels';
+
+export function PeriodPager({
+  period,
+  onPage,
+}: {
+  period: PeriodReport;
+  onPage: (day: Day) => void;
+}): ReactElement {
+  const format = useFormat();
+  const { span, earlier, later } = period;
+  return (
+    <View style={styles.pager}>
+      <Text role="heading" aria-level={2} aria-live="polite" variant="heading" style={styles.title}>
+        {periodLabel(period, format)}
+      </Text>
+      {span !== 'all' && (
+        <>
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${span}`}
+            variant="secondary"
+            disabled={!earlier}
+            onPress={() => earlier && onPage(earlier)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${span}`}
+            variant="secondary"
+            disabled={!later}
+            onPress={() => later && onPage(later)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
+  title: { flex: 1, paddingLeft: space.xs },
+});

@@ -1,0 +1,63 @@
+import { isSprint, SPRINT_DISTANCES_M } from '@bike/core/records/records';
+import type { PersonalRecord } from '@bike/logbook/overview/overview';
+import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { useNavigation } from '@react-navigation/native';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Route from 'lucide-react-native/icons/route';
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { Row, type RowProps } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { useFormat, type Format } from '../../ui/use-format';
+
+export function Records({ period: { span, summary } }: { period: PeriodReport }): ReactElement | null {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const query = useLogbookQuery({
+    key: ['records', summary.bests],
+    topics: ['trips'],
+    read: ({ overview }) => overview.records(summary),
+    keepPrevious: true,
+  });
+  if (query.error) return <QueryFallback query={query} />;
+  if (!query.data?.length) return null;
+
+  const hasTrophy = (record: PersonalRecord): boolean => span !== 'all' && record.isAllTime;
+  return (
+    <Section
+      title={span === 'all' ? 'Personal records' : `Best of the ${span}`}
+      footer={query.data.some(hasTrophy) ? 'A trophy marks a personal record of all time.' : undefined}
+    >
+      {query.data.map((record) => {
+        const { trip } = record;
+        const look = lookOf(record, format);
+        return (
+          <Row
+            key={record.kind}
+            {...look}
+            icon={hasTrophy(record) ? Trophy : look.icon}
+            subtitle={`${trip.name} · ${format.date(trip.startedAtMs, trip.timeZone)}`}
+            chevron
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+function lookOf({ kind, value }: PersonalRecord, format: Format): Pick<RowProps, 'icon' | 'title' | 'value'> {
+  if (isSprint(kind)) {
+    return {
+      icon: Timer,
+      title: `Fastest ${SPRINT_DISTANCES_M[kind] / 1000} km`,
+      value: format.clock(Math.round(value)),
+    };
+  }
+  return kind === 'longestRide'
+    ? { icon: Route, title: 'Longest ride', value: format.distance(value) }
+    : { icon: Mountain, title: 'Biggest climb', value: format.elevation(value) };
+}

@@ -1,0 +1,96 @@
+import type { DeletedTrip } from '@bike/logbook/library/library';
+import type { DeletionReason } from '@bike/logbook/trips/trip';
+import type { StaticScreenProps } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { GroupedList } from '../../ui/GroupedList';
+import { Icon } from '../../ui/Icon';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { useFormat } from '../../ui/use-format';
+import { TripRow } from '../trips/TripRow';
+import { useGrowingLimit } from '../trips/use-growing-limit';
+import { useDeletedActions } from './use-deleted-actions';
+
+const REASONS: Readonly<Record<DeletionReason, string>> = {
+  deleted: 'Deleted',
+  repaired: 'The original of a repair',
+  conflict: 'Replaced by a newer change from another device',
+  deletedElsewhere: 'Deleted on another device',
+};
+
+export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactElement {
+  const format = useFormat();
+  const actions = useDeletedActions();
+  const [limit, growPast] = useGrowingLimit();
+  const query = useLogbookQuery({
+    key: ['deleted-trips', limit],
+    topics: ['trips'],
+    read: ({ library }) => library.deleted(limit),
+    keepPrevious: true,
+  });
+  const page = query.data;
+
+  if (!page?.items.length) {
+    return (
+      <Screen>
+        {page ? (
+          <EmptyState
+            icon={Trash}
+            title="Nothing deleted"
+            message="A trip that you delete waits here for 30 days, so that you can restore it."
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </Screen>
+    );
+  }
+
+  const renderRow = (trip: DeletedTrip): ReactElement => (
+    <TripRow
+      trip={trip}
+      note={`${REASONS[trip.because]} · ${format.count(trip.daysLeft, 'day')} left`}
+      trailing={<Icon icon={Ellipsis} color="accent" />}
+      onPress={() => actions.offer.run(trip)}
+    />
+  );
+  return (
+    <Screen
+      scroll={false}
+      footer={
+        <ButtonRow>
+          <Button
+            label="Restore all"
+            variant="secondary"
+            busy={actions.restoreAll.isBusy}
+            onPress={actions.restoreAll.run}
+          />
+          <Button
+            label="Erase all"
+            variant="plainDanger"
+            busy={actions.eraseAll.isBusy}
+            onPress={actions.eraseAll.run}
+          />
+        </ButtonRow>
+      }
+    >
+      <GroupedList
+        groups={[{ key: 'deleted', items: page.items }]}
+        renderRow={renderRow}
+        onEndReached={() => growPast(page)}
+        header={
+          <Text variant="footnote" color="secondary">
+            Trips are erased for good after 30 days. Tap one to restore it, or to erase it now.
+          </Text>
+        }
+      />
+    </Screen>
+  );
+}

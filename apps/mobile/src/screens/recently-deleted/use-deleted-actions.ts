@@ -1,0 +1,55 @@
+import type { DeletedTrip } from '@bike/logbook/library/library';
+import Trash from 'lucide-react-native/icons/trash-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useAction, type Action } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useDialogs } from '../../ui/dialogs';
+import { showToast } from '../../ui/toast';
+import { useFormat } from '../../ui/use-format';
+
+interface DeletedActions {
+  /** Asks whether to restore or erase one trip. */
+  readonly offer: Action<[trip: DeletedTrip]>;
+  readonly restoreAll: Action<[]>;
+  readonly eraseAll: Action<[]>;
+}
+
+export function useDeletedActions(): DeletedActions {
+  const { trips, library } = useLogbook();
+  const dialogs = useDialogs();
+  const format = useFormat();
+
+  async function restore(ids: readonly string[], what: string): Promise<void> {
+    await trips.restore(ids);
+    showToast(`Restored ${what}`);
+  }
+
+  async function erase(ids: readonly string[], what: string): Promise<void> {
+    const question = { title: `Erase ${what} for good?`, message: 'This cannot be undone.' };
+    if (await dialogs.confirm({ ...question, confirmLabel: 'Erase', destructive: true }))
+      await trips.erase(ids);
+  }
+
+  return {
+    offer: useAction(async ({ id, name }) => {
+      const chosen = await dialogs.choose({
+        title: name,
+        options: [
+          { value: restore, label: 'Restore', icon: Undo },
+          { value: erase, label: 'Erase now', icon: Trash, destructive: true },
+        ],
+      });
+      await chosen?.([id], `“${name}”`);
+    }),
+    restoreAll: useAction(async () => {
+      const ids = await library.deletedIds();
+      const what = format.count(ids.length, 'trip');
+      if (await dialogs.confirm({ title: `Restore ${what}?`, confirmLabel: 'Restore' }))
+        await restore(ids, what);
+    }),
+    eraseAll: useAction(async () => {
+      const ids = await library.deletedIds();
+      await erase(ids, format.count(ids.length, 'trip'));
+    }),
+  };
+}

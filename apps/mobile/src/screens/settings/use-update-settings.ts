@@ -1,0 +1,10 @@
+import { explain } from '@bike/logbook/errors';
+import type { SettingValues } from '@bike/logbook/settings/values';
+import { useLogbook } from '../../state/use-logbook';
+import { showToast } from '../../ui/toast';
+
+/** Unlike an action, it drops no second change that follows the first at once. */
+export function useUpdateSettings(): (patch: Partial<SettingValues>) => void {
+  const { settings } = useLogbook();
+  return (patch) => void settings.update(patch).catch((error: unknown) => showToast(explain(error)));
+}

@@ -1,0 +1,22 @@
+import { rangeLabel } from '@bike/core/calendar/range-label';
+import type { TripFilter } from '@bike/logbook/library/list';
+import { useNavigation } from '@react-navigation/native';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { useFormat } from '../../ui/use-format';
+
+/** Says that Overview or Bikes has narrowed the list, and leads back to all of it. */
+export function FilterBanner({ days, bike }: TripFilter): ReactElement | null {
+  const navigation = useNavigation();
+  const format = useFormat();
+  if (!days && bike === undefined) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon={ListFilter}
+      title={[days && rangeLabel(days, format), bike].filter(Boolean).join(' · ')}
+      action={{ label: 'Show all trips', onPress: () => navigation.reset({ routes: [{ name: 'Trips' }] }) }}
+    />
+  );
+}

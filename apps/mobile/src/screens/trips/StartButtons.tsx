@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/Button';
+
+export function RecordButton(): ReactElement {
+  const navigation = useNavigation();
+  return <Button label="Record" icon={CircleDot} onPress={() => navigation.navigate('Record')} />;
+}
+
+export function ImportButton(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Import"
+      icon={Download}
+      variant="secondary"
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
+}

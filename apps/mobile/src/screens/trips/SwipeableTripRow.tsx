@@ -1,0 +1,79 @@
+import type { ListedTrip } from '@bike/logbook/library/list';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from '../../ui/Icon';
+import { useTheme } from '../../ui/theme';
+import { CloudBadge } from '../account/CloudBadge';
+import { TripRow } from './TripRow';
+
+interface SwipeableTripRowProps {
+  trip: ListedTrip;
+  showsClimb: boolean;
+  onOpen: () => void;
+  onSelect: () => void;
+  onDelete: () => void;
+}
+
+const ACTIONS = [
+  { name: 'delete', label: 'Delete' },
+  { name: 'select', label: 'Select' },
+];
+
+/** A swipe asks at once and the row slides back, so no reused row is ever left open. */
+export function SwipeableTripRow({
+  trip,
+  showsClimb,
+  onOpen,
+  onSelect,
+  onDelete,
+}: SwipeableTripRowProps): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the end of a drag with the mouse is also a click.
+  const wasDragged = useRef(false);
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={() => <DeleteHint />}
+      onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
+      onSwipeableWillOpen={() => {
+        swipeable.current?.close();
+        onDelete();
+      }}
+    >
+      <TripRow
+        trip={trip}
+        showsClimb={showsClimb}
+        onPressIn={() => (wasDragged.current = false)}
+        onPress={() => !wasDragged.current && onOpen()}
+        onLongPress={() => !wasDragged.current && onSelect()}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' ? onDelete() : onSelect()
+        }
+        trailing={
+          <View style={styles.trailing}>
+            <CloudBadge state={trip.cloudState} />
+            <Icon icon={ChevronRight} color="muted" size={18} />
+          </View>
+        }
+      />
+    </Swipeable>
+  );
+}
+
+function DeleteHint(): ReactElement {
+  return (
+    <View style={[styles.hint, { backgroundColor: useTheme().colors.dangerFill }]}>
+      <Icon icon={Trash} color="onDanger" size={24} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center' },
+  hint: { width: 110, marginVertical: 1, alignItems: 'center', justifyContent: 'center' },
+});

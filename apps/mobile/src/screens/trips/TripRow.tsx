@@ -1,0 +1,88 @@
+import type { ListedTrip } from '@bike/logbook/library/list';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { Amount } from '../../ui/Figure';
+import { RouteThumbnail } from '../../ui/RouteThumbnail';
+import { Separator } from '../../ui/Separator';
+import { Text } from '../../ui/Text';
+import { space, useTheme } from '../../ui/theme';
+import { useFormat } from '../../ui/use-format';
+import { useLayout } from '../../ui/use-layout';
+
+const THUMBNAIL_SIZE = 64;
+
+interface TripRowProps extends Omit<PressableProps, 'children' | 'style'> {
+  trip: ListedTrip;
+  /** Adds the elevation gain to the figures. */
+  showsClimb?: boolean;
+  /** A further line, such as why the trip was deleted. */
+  note?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TripRow({
+  trip,
+  showsClimb,
+  note,
+  leading,
+  trailing,
+  ...pressable
+}: TripRowProps): ReactElement {
+  const { colors } = useTheme();
+  const { cramped } = useLayout();
+  const format = useFormat();
+  const date = format.dateTime(trip.startedAtMs, trip.timeZone);
+  const when =
+    trip.kind === 'route'
+      ? `Route · ${format.date(trip.startedAtMs, trip.timeZone)}`
+      : trip.inTotals
+        ? date
+        : `${date} · Not in totals`;
+  const distance = format.distance(trip.distanceM);
+  const others = [
+    trip.movingS > 0 && format.duration(trip.movingS),
+    showsClimb && trip.elevGainM !== null && `↑ ${format.elevation(trip.elevGainM)}`,
+  ].filter((figure) => typeof figure === 'string');
+  return (
+    <Pressable
+      role="button"
+      aria-label={[trip.name, distance, ...others, when, note].filter(Boolean).join(', ')}
+      testID="trip-row"
+      {...pressable}
+      style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
+    >
+      <Separator inset={cramped ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
+      {leading}
+      {!(cramped && leading) && <RouteThumbnail path={trip.thumbnail} size={THUMBNAIL_SIZE} />}
+      <View style={styles.words}>
+        <Text variant="callout" weight="600" numberOfLines={cramped ? 3 : 1}>
+          {trip.name}
+        </Text>
+        <View style={styles.figures}>
+          <Amount value={distance} size="small" />
+          {others.map((figure) => (
+            <Text key={figure} variant="callout" weight="500" color="secondary">
+              {figure}
+            </Text>
+          ))}
+        </View>
+        <Text variant="footnote" color="secondary">
+          {when}
+        </Text>
+        {note ? (
+          <Text variant="footnote" weight="600" color="warning">
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  words: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+});

@@ -1,0 +1,41 @@
+import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/library/list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import type { Group } from '../../ui/GroupedList';
+import { useFormat } from '../../ui/use-format';
+import { groupTrips } from './groups';
+import { useGrowingLimit } from './use-growing-limit';
+
+export interface TripGroups {
+  /** Undefined until the first page has been read. */
+  readonly groups: Group<ListedTrip>[] | undefined;
+  /** Not one trip exists, as opposed to none that matches. */
+  readonly isLibraryEmpty: boolean;
+  readonly query: UseQueryResult;
+  readonly showMore: () => void;
+}
+
+export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups {
+  const format = useFormat();
+  const [limit, growPast] = useGrowingLimit(JSON.stringify([filter, order]));
+  const isWhole = !filter.search && !filter.days && filter.bike === undefined;
+  const query = useLogbookQuery({
+    key: ['trip-list', filter, order, limit],
+    topics: ['trips'],
+    // The rows of the last read stay until the next, so it remembers what it was asked.
+    read: async ({ library }) => ({ ...(await library.list({ ...filter, order, limit })), order, isWhole }),
+    keepPrevious: true,
+  });
+  const { data } = query;
+  const months = useLogbookQuery({
+    key: ['monthly-distances'],
+    topics: ['trips'],
+    read: ({ overview }) => overview.monthlyDistancesM(),
+  });
+  return {
+    groups: data && groupTrips(data.items, data.order, format, data.isWhole ? months.data : undefined),
+    isLibraryEmpty: data?.isWhole === true && data.items.length === 0,
+    query,
+    showMore: () => growPast(data),
+  };
+}
