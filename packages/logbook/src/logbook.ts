@@ -1,3 +1,8 @@
+import { backendProvider, createAccount } from './account/account.ts';
+import type { CloudStore } from './cloud/cloud-store.ts';
+import type { CloudPorts } from './cloud/ports.ts';
+import type { ImportPorts } from './imports/ports.ts';
+import { openSync } from './sync/sync.ts';
 import { createArchive } from './archive/archive.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
@@ -18,7 +23,7 @@ import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
 
-export interface Ports extends BasePorts, RecordingPorts, MediaPorts, HealthPorts {}
+export interface Ports extends BasePorts, RecordingPorts, ImportPorts, MediaPorts, HealthPorts, CloudPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 
@@ -39,6 +44,8 @@ export interface Logbook extends Pick<
   readonly follow: Feature<typeof createFollow>;
   readonly repair: Feature<typeof createRepair>;
   readonly sharing: Feature<typeof createSharing>;
+  readonly sync: Feature<typeof openSync>;
+  readonly account: Feature<typeof createAccount>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -52,9 +59,13 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
 
   const recording = await createRecording(context, ports);
   const media = createMedia(context, ports);
-  const imports = createImports(context);
+  const imports = createImports(context, ports);
+  const backend = backendProvider(context, ports);
+  const openStore = async (): Promise<CloudStore> => ports.cloudStore ?? (await backend()).store;
+  const sync = await openSync(context, { network: ports.network, media, openStore });
   return {
-    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, imports },
+    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, imports, sync },
+    account: createAccount(context, ports, sync, backend),
     library: createLibrary(context),
     digests: createDigests(context),
     overview: createOverview(context),
@@ -65,8 +76,9 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     repair: createRepair(context),
     sharing: createSharing(context),
     async resume() {
+      await recording.stopOrphanedUpdates();
       await trips.eraseExpired();
-      await outbox.wakeAll();
+      await Promise.all([sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
       await outbox.stop();

@@ -26,6 +26,9 @@ const BulkImport = lazy(async () => ({
 const Overview = lazy(async () => ({
   default: (await import('../screens/overview/OverviewScreen')).OverviewScreen,
 }));
+const Heatmap = lazy(async () => ({
+  default: (await import('../screens/overview/HeatmapScreen')).HeatmapScreen,
+}));
 const Settings = lazy(async () => ({
   default: (await import('../screens/settings/SettingsScreen')).SettingsScreen,
 }));
@@ -75,6 +78,7 @@ export const RootStack = createNativeStackNavigator({
     Import: { screen: Import, options: { title: 'Import' }, linking: 'import' },
     BulkImport: { screen: BulkImport, options: { title: 'Import many' }, linking: 'import/many' },
     Overview: { screen: Overview, options: { title: 'Overview' }, linking: 'overview' },
+    Heatmap: { screen: Heatmap, options: { title: 'Heatmap' }, linking: 'overview/heatmap' },
     Settings: { screen: Settings, options: { title: 'Settings' }, linking: 'settings' },
     Account: { screen: Account, options: { title: 'Account' }, linking: 'account' },
     Bikes: { screen: Bikes, options: { title: 'Bikes' }, linking: 'bikes' },

@@ -1,7 +1,9 @@
 import { systemClock } from '@bike/logbook/clock';
 import type { Ports } from '@bike/logbook/logbook';
 import { randomUUID } from 'expo-crypto';
+import { cloudPorts } from './cloud-ports';
 import { openDatabase } from './database';
+import { downloader } from './downloader';
 import { files } from './files';
 import { healthPorts } from './health-ports';
 import { mediaPorts } from './media-ports';
@@ -18,6 +20,8 @@ export async function openPorts(): Promise<Ports> {
     locale: deviceLocale(),
     region: deviceRegion(),
     newId: randomUUID,
+    downloader,
+    ...cloudPorts,
     ...recordingPorts,
     ...mediaPorts,
     ...healthPorts,

@@ -32,11 +32,11 @@ export class TrackBuilder {
     this.length = index + 1;
   }
 
-  /** Gives the last point a value. Anything but a finite number leaves it unknown. */
-  set(name: OptionalColumn, value: number | null | undefined): void {
+  /** Gives a point, by default the last, a value. Anything but a finite number leaves it unknown. */
+  set(name: OptionalColumn, value: number | null | undefined, index = this.length - 1): void {
     if (typeof value !== 'number' || value - value !== 0) return;
     const column = (this.columns[name] ??= new Float64Array(this.lat.length).fill(NaN));
-    column[this.length - 1] = value;
+    column[index] = value;
   }
 
   addPoint(point: TrackPoint): void {
@@ -44,7 +44,15 @@ export class TrackBuilder {
     for (const name of OPTIONAL_COLUMNS) this.set(name, point[name]);
   }
 
-  /** A view of the points so far. It copies no column, and later points do not change it. */
+  /** Drops the points from `length` on. The next point goes on from the last that is left. */
+  truncate(length: number): void {
+    for (const name of OPTIONAL_COLUMNS) this.columns[name]?.fill(NaN, length, this.length);
+    while ((this.segmentStarts.at(-1) ?? -1) >= length) this.segmentStarts.pop();
+    this.segmentIsOpen = length > 0;
+    this.length = length;
+  }
+
+  /** A view of the points so far. It copies no column, and only `truncate` can change it. */
   build(): Track {
     const { length } = this;
     return {

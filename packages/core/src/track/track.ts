@@ -31,7 +31,7 @@ export interface IndexRange {
   readonly end: number;
 }
 
-export function segmentsOf(track: Track): IndexRange[] {
+export function segmentsOf(track: Pick<Track, 'length' | 'segmentStarts'>): IndexRange[] {
   return track.segmentStarts.map((start, i) => ({ start, end: track.segmentStarts[i + 1] ?? track.length }));
 }
 

@@ -70,6 +70,8 @@ function drizzleOver(query: SqlConnection['query']): SqliteRemoteDatabase {
       const rows = await query(sql, params);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // The proxy driver reads the casing only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -2,8 +2,8 @@ import type { FileStore, LocalFile } from './ports.ts';
 
 const PIECE_BYTES = 1024 * 1024;
 
-export async function* piecesOf(file: LocalFile): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < file.sizeBytes; offset += PIECE_BYTES)
+export async function* piecesOf(file: LocalFile, from = 0): AsyncGenerator<Uint8Array> {
+  for (let offset = from; offset < file.sizeBytes; offset += PIECE_BYTES)
     yield await file.read(offset, PIECE_BYTES);
 }
 

@@ -40,10 +40,14 @@ export function createOutbox(db: Database, clock: Clock): Outbox {
     const ofKind = eq(outboxJobs.kind, kind);
     let lastRun = Promise.resolve();
     let isRunPending = false;
+    let wasWoken = false;
 
     async function attempt(job: typeof outboxJobs.$inferSelect): Promise<void> {
       const unchanged = and(ofKind, eq(outboxJobs.key, job.key), eq(outboxJobs.revision, job.revision));
+      wasWoken = false;
       const outcome = await handle(job.key, job.payload as Payload).catch(() => 'failed' as const);
+      // What it was waiting for may have come while it ran.
+      if (outcome !== 'done' && wasWoken) return;
       const retry = {
         failures: job.failures + 1,
         dueAtMs: clock.nowMs() + Math.min(FIRST_RETRY_MS * 2 ** job.failures, LONGEST_RETRY_MS),
@@ -100,8 +104,8 @@ export function createOutbox(db: Database, clock: Clock): Outbox {
     }
 
     async function wake(): Promise<void> {
-      const revision = sql`${outboxJobs.revision} + 1`;
-      await db.write((tx) => tx.update(outboxJobs).set({ dueAtMs: AT_ONCE, revision }).where(ofKind));
+      wasWoken = true;
+      await db.write((tx) => tx.update(outboxJobs).set({ dueAtMs: AT_ONCE }).where(ofKind));
       await run();
     }
 

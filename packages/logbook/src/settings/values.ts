@@ -35,7 +35,7 @@ export type Region = Pick<SettingValues, 'units' | 'weekStart'>;
 export function defaultSettings(region: Region): SettingValues {
   return {
     ...region,
-    lineColor: '#E6197A',
+    lineColor: '#e6197a',
     lineWidth: 5,
     lineStyle: 'solid',
     mapProvider: null,

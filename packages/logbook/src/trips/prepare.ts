@@ -9,6 +9,7 @@ import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { labelColumns } from './labels.ts';
 import type { MediaItem } from './media-item.ts';
+import { tripIdAt } from './trip-id.ts';
 import type { Trip, TripDraft } from './trip.ts';
 
 /** A draft with everything computed, so that the transaction which stores it stays short. */
@@ -19,15 +20,24 @@ export interface PreparedTrip {
   readonly media: readonly MediaItem[];
 }
 
+/** Awaited between the steps of a long computation, to let the screen draw. Never inside a transaction. */
+export type Rest = () => Promise<void> | void;
+
 export async function prepareTrip(
   draft: TripDraft,
   { clock, newId, placeNamer }: Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'>,
+  rest?: Rest,
 ): Promise<PreparedTrip> {
   const chunks = encodeTrack(draft.ride.track);
+  await rest?.();
   // Figures come from the track as stored, so that every device that loads it computes the same ones.
-  const survey = surveyRide({ track: decodeTrack(chunks), pauses: draft.ride.pauses });
-  const { track, pauses } = survey;
+  const track = decodeTrack(chunks);
+  const { pauses } = draft.ride;
+  await rest?.();
+  const survey = surveyRide({ track, pauses });
+  await rest?.();
   const figures = computeFigures(survey);
+  await rest?.();
   const start = { lat: track.lat[0], lon: track.lon[0] };
   const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
   const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
@@ -35,7 +45,7 @@ export async function prepareTrip(
     draft.startedAtMs ??
     (firstMs === null ? clock.nowMs() : Math.min(firstMs, pauses[0]?.startMs ?? firstMs));
   const trip: Trip = {
-    id: draft.id ?? newId(),
+    id: draft.id ?? tripIdAt(startedAtMs, newId()),
     ...labelColumns({
       name: draft.name,
       notes: draft.notes ?? '',

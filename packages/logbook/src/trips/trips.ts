@@ -2,7 +2,7 @@ import { lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database.ts';
 import type { BasePorts } from '../ports.ts';
 import { prepareTrip } from './prepare.ts';
-import type { PreparedTrip } from './prepare.ts';
+import type { PreparedTrip, Rest } from './prepare.ts';
 import { tripReader } from './reader.ts';
 import type { TripReader } from './reader.ts';
 import { trips } from './schema.ts';
@@ -14,7 +14,7 @@ export const RECENTLY_DELETED_MS = 30 * 86_400_000;
 
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader {
-  add(draft: TripDraft): Promise<Trip>;
+  add(draft: TripDraft, rest?: Rest): Promise<Trip>;
   edit(id: string, change: TripChange): Promise<Trip>;
   remove(ids: readonly string[]): Promise<void>;
   restore(ids: readonly string[]): Promise<void>;
@@ -22,7 +22,7 @@ export interface Trips extends TripReader {
   /** Erases what has been in Recently deleted for 30 days. */
   eraseExpired(): Promise<void>;
   /** With `within`, for changes that must commit together with others. */
-  prepare(draft: TripDraft): Promise<PreparedTrip>;
+  prepare(draft: TripDraft, rest?: Rest): Promise<PreparedTrip>;
   within(tx: Transaction, origin?: Origin): TripWriter;
   observe(observer: TripObserver): void;
 }
@@ -37,8 +37,8 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
 
   return {
     ...tripReader(db.read),
-    async add(draft) {
-      const prepared = await prepareTrip(draft, ports);
+    async add(draft, rest) {
+      const prepared = await prepareTrip(draft, ports, rest);
       return db.write((tx) => within(tx).add(prepared));
     },
     edit: (id, change) => db.write((tx) => within(tx).edit(id, change)),
@@ -54,7 +54,7 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
           expired.map(({ id }) => id),
         );
     },
-    prepare: (draft) => prepareTrip(draft, ports),
+    prepare: (draft, rest) => prepareTrip(draft, ports, rest),
     within,
     observe: (observer) => void observers.push(observer),
   };

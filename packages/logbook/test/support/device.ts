@@ -5,7 +5,9 @@ import { generateRide } from '@bike/core/testing/rides';
 import { openLogbook } from '../../src/logbook.ts';
 import { nodePorts } from '../../src/node/ports.ts';
 import { testClock } from './clock.ts';
+import { cloudTestPorts } from './cloud-ports.ts';
 import { healthTestPorts } from './health-ports.ts';
+import { importTestPorts } from './import-ports.ts';
 import { mediaTestPorts } from './media-ports.ts';
 import { recordingTestPorts } from './recording-ports.ts';
 import { spyOnSql } from './sql-spy.ts';
@@ -22,6 +24,8 @@ export async function openDevice(t, overrides = {}) {
     ...recordingTestPorts(),
     ...mediaTestPorts(),
     ...healthTestPorts(),
+    ...importTestPorts(),
+    ...cloudTestPorts(),
     ...overrides,
   };
 

@@ -1,0 +1,16 @@
+import { folderCloudStore } from '@bike/logbook/cloud/folder-store';
+import type { CloudPorts } from '@bike/logbook/cloud/ports';
+import { randomUUID } from 'expo-crypto';
+import { files } from './files';
+import { http } from './http';
+import { network } from './network';
+import { secrets } from './secrets';
+import { defaultServerUrl } from './server-url';
+
+export const cloudPorts: CloudPorts = {
+  http,
+  network,
+  secrets,
+  defaultServerUrl,
+  cloudStore: process.env.EXPO_PUBLIC_CLOUD_FOLDER === '1' ? folderCloudStore(files, randomUUID) : undefined,
+};

@@ -1,0 +1,52 @@
+import { mediaKey } from '@bike/protocol/keys';
+import { and, eq, isNull } from 'drizzle-orm';
+import { SCRATCH_FOLDER } from '../files/ports.ts';
+import { writeFile } from '../files/transfer.ts';
+import type { MediaItem } from '../trips/media-item.ts';
+import { mediaItems } from '../trips/schema.ts';
+import { loosenMedia } from './links.ts';
+import type { SyncSession } from './session.ts';
+
+/** 'gone': the original is neither on this device nor, for a download, in the cloud. Its pin stays. */
+export type TransferOutcome = 'moved' | 'gone' | 'wifi';
+
+/** Rows that came from the cloud, and whose file has not followed yet. */
+export const lacksFile = and(isNull(mediaItems.assetId), isNull(mediaItems.filePath));
+
+export async function uploadMedia(
+  { context, media, store, userId, movesVideos, signal }: SyncSession,
+  item: MediaItem,
+): Promise<TransferOutcome> {
+  if (item.assetId === null && item.filePath === null) return 'gone';
+  if (item.kind === 'video' && !movesVideos) return 'wifi';
+  const file = await media.openOriginal(item);
+  if (!file) return 'gone';
+  // Loose until a trip object names it, so that a backup which ends here leaves no litter.
+  await context.db.write((tx) => loosenMedia(tx, userId, [item.id]));
+  await store.putObject(mediaKey(userId, item.id), file, { signal });
+  return 'moved';
+}
+
+export async function downloadMedia(
+  session: SyncSession,
+  item: Pick<MediaItem, 'id' | 'kind'>,
+): Promise<TransferOutcome> {
+  const { context, media, store, userId, movesVideos, signal } = session;
+  if (item.kind === 'video' && !movesVideos) return 'wifi';
+  const object = await store.getObject(mediaKey(userId, item.id), signal);
+  if (!object) return 'gone';
+  const draftPath = `${SCRATCH_FOLDER}/${item.id}`;
+  try {
+    const filePath = await media.storeFile(item, await writeFile(context.files, draftPath, object.pieces));
+    await context.db.write(async (tx) => {
+      await tx
+        .update(mediaItems)
+        .set({ filePath })
+        .where(and(eq(mediaItems.id, item.id), lacksFile));
+      tx.changed('trips');
+    });
+  } finally {
+    await context.files.delete(draftPath);
+  }
+  return 'moved';
+}

@@ -1,0 +1,34 @@
+import { settingsKey } from '@bike/protocol/keys';
+import { z } from 'zod';
+import { textOf } from '../cloud/cloud-store.ts';
+import { isNewer } from '../settings/entries.ts';
+import { portableEntries, settingEntriesSchema } from '../settings/portable.ts';
+import type { SyncSession } from './session.ts';
+import { decodeVersioned, encodeVersioned, UnreadableObject } from './versioned.ts';
+
+const FORMAT_VERSION = 1;
+const storedSettings = z.object({ entries: settingEntriesSchema });
+
+/** Merges the settings both ways, entry by entry. Gives the ETag of the object that then holds them. */
+export async function syncSettings({ context, store, userId, signal }: SyncSession): Promise<string | null> {
+  const { settings } = context;
+  const key = settingsKey(userId);
+  const object = await store.getObject(key, signal);
+  const content =
+    object &&
+    decodeVersioned(
+      await textOf(object.pieces),
+      FORMAT_VERSION,
+      (json) => storedSettings.parse(json).entries,
+    );
+  if (content instanceof UnreadableObject && content.reason === 'newer') throw content;
+
+  // Entries that this release does not know stay in the object, for the devices that do.
+  const remote = new Map((Array.isArray(content) ? content : []).map((entry) => [entry.key, entry]));
+  await settings.merge(portableEntries([...remote.values()]));
+  const newer = portableEntries(settings.entries()).filter((entry) => isNewer(entry, remote.get(entry.key)));
+  if (newer.length === 0) return object?.etag ?? null;
+  for (const entry of newer) remote.set(entry.key, entry);
+  const body = encodeVersioned(FORMAT_VERSION, { entries: [...remote.values()] });
+  return store.putObject(key, body, { ifMatch: object?.etag ?? null, signal });
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { RiderError } from '../errors.ts';
+
+/** An object that this release cannot use. */
+export class UnreadableObject extends RiderError {
+  readonly reason: 'damaged' | 'newer';
+
+  constructor(reason: 'damaged' | 'newer') {
+    super(reason === 'newer' ? 'It was backed up by a newer version of the app.' : 'Its backup is damaged.');
+    this.reason = reason;
+  }
+}
+
+const header = z.object({ version: z.int().min(1) });
+
+export function encodeVersioned(version: number, content: object): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify({ version, ...content }));
+}
+
+/** Whatever `read` throws means damage. */
+export function decodeVersioned<Content>(
+  text: string,
+  newestVersion: number,
+  read: (json: unknown) => Content,
+): Content | UnreadableObject {
+  try {
+    const json: unknown = JSON.parse(text);
+    return header.parse(json).version > newestVersion ? new UnreadableObject('newer') : read(json);
+  } catch {
+    return new UnreadableObject('damaged');
+  }
+}

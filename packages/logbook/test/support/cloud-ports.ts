@@ -1,0 +1,51 @@
+import { piecesOf } from '../../src/files/transfer.ts';
+
+/** Real HTTP through Node's fetch, a network that the test switches, and a keychain in memory. */
+export function cloudTestPorts() {
+  const listeners = new Set();
+  let connection = 'unmetered';
+  let secret = null;
+
+  const http = {
+    /** Each request so far, as "METHOD path". */
+    requests: [],
+    /** A test replaces this to delay, lose or spoil a request or its reply. */
+    around: (send) => send(),
+    fetch(url, request) {
+      if (connection === 'offline') return Promise.reject(new TypeError('The network is down.'));
+      const line = `${request.method} ${new URL(url).pathname}`;
+      http.requests.push(line);
+      return http.around(() => fetch(url, request), line, request);
+    },
+    async upload(url, { headers, body, signal, onProgress }) {
+      const isFile = !(body instanceof Uint8Array);
+      const response = await http.fetch(url, {
+        method: 'PUT',
+        headers: isFile ? { ...headers, 'Content-Length': String(body.sizeBytes) } : headers,
+        body: isFile ? piecesOf(body) : body,
+        duplex: 'half',
+        signal,
+        onProgress,
+      });
+      return { status: response.status, text: await response.text() };
+    },
+  };
+
+  return {
+    http,
+    defaultServerUrl: null,
+    network: {
+      connection: async () => connection,
+      subscribe: (listener) => (listeners.add(listener), () => listeners.delete(listener)),
+      set(next) {
+        connection = next;
+        listeners.forEach((listener) => listener(next));
+      },
+    },
+    secrets: {
+      read: async () => secret,
+      write: async (next) => void (secret = next),
+      clear: async () => void (secret = null),
+    },
+  };
+}
