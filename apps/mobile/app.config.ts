@@ -34,6 +34,8 @@ const config: ExpoConfig = {
     permissions: ['android.permission.health.WRITE_DISTANCE', 'android.permission.health.WRITE_EXERCISE'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  // Otherwise all code that two lazy screens share is loaded at start-up.
+  experiments: { chunking: { mode: 'granular' } },
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_KEY), eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     // The first plugin's changes are applied last.
