@@ -3,6 +3,7 @@ import { type CodeSender, createCodeSender } from './auth/code-sender.ts';
 import { type Codes, createCodes } from './auth/codes.ts';
 import { createSessions, type Sessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
+import { createCatalog } from './objects/catalog.ts';
 import { createLooseBlobs, type LooseBlobs } from './objects/loose-blobs.ts';
 import { createObjects, type Objects } from './objects/objects.ts';
 import { createUpload, type Upload } from './objects/uploads.ts';
@@ -20,6 +21,7 @@ export interface Services {
 
 export async function createServices(context: Context): Promise<Services> {
   const codes = createCodes(context);
+  const catalog = createCatalog(context.db.read);
   const looseBlobs = createLooseBlobs(context);
   return {
     codes,
@@ -27,7 +29,7 @@ export async function createServices(context: Context): Promise<Services> {
     clientLimit: createClientLimit(context),
     sessions: await createSessions(context),
     looseBlobs,
-    objects: createObjects(context, looseBlobs),
-    upload: createUpload(context, looseBlobs),
+    objects: createObjects(context, catalog, looseBlobs),
+    upload: createUpload(context, catalog, looseBlobs),
   };
 }

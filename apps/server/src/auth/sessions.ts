@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { SessionReply } from '@bike/protocol/auth';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
+import { precompile } from '../db/precompile.ts';
 import { notSignedIn, Refusal } from '../refusal.ts';
 import { DAY_MS, MINUTE_MS } from '../time.ts';
 import { ACCESS_TOKEN_LIFE_S, type Caller, createAccessTokens } from './access-tokens.ts';
@@ -30,6 +31,10 @@ export async function createSessions(
   const { db, hash, now, settings } = context;
   const accessTokens = await createAccessTokens(context);
   const hashToken = (token: string): string => hash('refresh-token', token);
+
+  const findSession = precompile((id: string) =>
+    db.read.selectFrom('sessions').select('id').where('id', '=', id),
+  );
 
   const reply = async (caller: Caller, refreshToken: string): Promise<SessionReply> => ({
     userId: caller.userId,
@@ -122,12 +127,7 @@ export async function createSessions(
       const caller = token && (await accessTokens.verify(token));
       if (!caller) throw notSignedIn();
       // Asked every time, so that sign-out and account deletion take hold at once on every instance.
-      const session = await db.read
-        .selectFrom('sessions')
-        .select('id')
-        .where('id', '=', caller.sessionId)
-        .executeTakeFirst();
-      if (!session) throw notSignedIn();
+      if (!(await findSession(db.read, caller.sessionId))) throw notSignedIn();
       return caller.userId;
     },
 

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 
 /** Bytes under random ids. A blob is written once and never changed; the database says which are objects. */
 export interface BlobStore {
-  /** Resolves once the bytes are durable. After a failure, `erase` clears what is left. */
+  /** Uses the chunks up, and resolves once they are durable. After a failure, `erase` clears what is left. */
   write(id: string, chunks: AsyncIterable<Buffer>): Promise<void>;
   /** Null when there is no such blob. */
   read(id: string, sizeBytes: number): Promise<Buffer | Readable | null>;

@@ -5,7 +5,8 @@ export interface LogStream {
 }
 
 /** Mail servers quote the recipient in their errors. */
-const withoutAddresses = (text: string): string => text.replace(/[^\s<>@]{1,254}@[^\s<>@]+/g, '[address]');
+const withoutAddresses = (text: string): string =>
+  text.replace(/[^\s<>@]{0,253}[^\s<>@/]@[^\s<>@]+/g, '[address]');
 
 /** Requests and errors are cut down to chosen fields, so no header, body or client address is logged. */
 export const loggerOptions = (level: string, stream?: LogStream): FastifyServerOptions['logger'] => ({

@@ -16,7 +16,12 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
     transform: (route) => {
       const response = { ...(route.schema?.response as object | undefined), default: errorReply };
       const { schema, url } = jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
-      return { schema, url: url.replace('*', ':key') };
+      // A streamed body has no schema to validate with, so it is described here.
+      const upload = route.route.method === 'PUT' && {
+        consumes: ['application/octet-stream'],
+        body: { type: 'string', format: 'binary' },
+      };
+      return { schema: { ...schema, ...upload }, url: url.replace('*', ':key') };
     },
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());

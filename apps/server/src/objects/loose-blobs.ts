@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
+import { precompile } from '../db/precompile.ts';
 import { DAY_MS } from '../time.ts';
 
 export const MAX_UPLOAD_MS = DAY_MS;
@@ -31,15 +32,25 @@ export function createLooseBlobs({
   now,
   log,
 }: Pick<Context, 'db' | 'blobs' | 'now' | 'log'>): LooseBlobs {
-  async function add(tx: Queries, id: string, keep_until: number): Promise<void> {
-    await tx.insertInto('loose_blobs').values({ id, keep_until }).execute();
-  }
+  const add = precompile((id: string, keep_until: number) =>
+    db.read.insertInto('loose_blobs').values({ id, keep_until }),
+  );
+  const forget = precompile((id: string) => db.read.deleteFrom('loose_blobs').where('id', '=', id));
+  const takeUpload = precompile((id: string) =>
+    db.read
+      .deleteFrom('loose_blobs')
+      .where('id', '=', id)
+      .where('keep_until', '>', CONDEMNED)
+      .returning('id'),
+  );
 
   async function eraseAll(ids: string[], erase: (id: string) => Promise<void>): Promise<void> {
     for (let start = 0; start < ids.length; start += SWEEP_PAGE) {
       const page = ids.slice(start, start + SWEEP_PAGE);
       await Promise.all(page.map(erase));
-      await db.write((tx) => tx.deleteFrom('loose_blobs').where('id', 'in', page).execute());
+      await db.write(async (tx) => {
+        for (const id of page) await forget(tx, id);
+      });
     }
   }
 
@@ -49,15 +60,10 @@ export function createLooseBlobs({
       await db.write((tx) => add(tx, id, now() + MAX_UPLOAD_MS));
       return id;
     },
-    async adopt(tx, id) {
-      const { numDeletedRows } = await tx
-        .deleteFrom('loose_blobs')
-        .where('id', '=', id)
-        .where('keep_until', '>', CONDEMNED)
-        .executeTakeFirstOrThrow();
-      return numDeletedRows > 0;
+    adopt: async (tx, id) => (await takeUpload(tx, id)) !== undefined,
+    async condemn(tx, id) {
+      await add(tx, id, CONDEMNED);
     },
-    condemn: (tx, id) => add(tx, id, CONDEMNED),
     erase: (ids) =>
       eraseAll(ids, (id) => blobs.erase(id)).catch((err: unknown) =>
         log.warn({ err }, 'A blob is left for the next sweep'),

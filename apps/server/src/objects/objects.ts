@@ -1,11 +1,14 @@
 import type { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import type { ListQuery, ListReply, UsageReply } from '@bike/protocol/objects';
 import type { Context } from '../context.ts';
 import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
-import { etagOf, findEntry, findUsage, listEntries, lockUsage, replaceEntry } from './catalog.ts';
+import { type Catalog, etagOf } from './catalog.ts';
 import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
 import { allowsWrite, failsIfMatch, failsIfNoneMatch, preconditionFailed } from './preconditions.ts';
 import type { Target } from './target.ts';
+
+const ERASE_WAIT_MS = 10_000;
 
 export interface Download {
   etag: string;
@@ -25,13 +28,14 @@ export interface Objects {
 
 export function createObjects(
   { db, blobs, settings }: Pick<Context, 'db' | 'blobs' | 'settings'>,
+  catalog: Catalog,
   loose: LooseBlobs,
 ): Objects {
   return {
     async get(target) {
       // A write may erase the blob between looking it up and opening it; then the key names a newer one.
       for (let missingId: string | undefined; ;) {
-        const entry = await findEntry(db.read, target.key);
+        const entry = await catalog.entry(db.read, target.key);
         if (!entry) throw new Refusal('not_found', 'There is no such object.');
         if (entry.blob_id === missingId) throw new Error(`Blob ${missingId} is missing from the store.`);
 
@@ -46,22 +50,22 @@ export function createObjects(
 
     async delete(target) {
       const outcome = await db.write(async (tx) => {
-        const usage = await lockUsage(tx, target.userId);
+        const usage = await catalog.lockUsage(tx, target.userId);
         if (!usage) return notSignedIn();
-        const entry = await findEntry(tx, target.key);
+        const entry = await catalog.entry(tx, target.key);
         if (!allowsWrite(target, entry && etagOf(entry))) return preconditionFailed();
         if (!entry) return [];
-        await replaceEntry(tx, target, usage, entry, undefined);
+        await catalog.replace(tx, target, entry, undefined);
         await loose.condemn(tx, entry.blob_id);
         return [entry.blob_id];
       });
       await loose.erase(unlessRefused(outcome));
     },
 
-    list: (query) => listEntries(db.read, query),
+    list: (query) => catalog.list(query),
 
     async usage(userId) {
-      const usage = await findUsage(db.read, userId);
+      const usage = await catalog.usage(db.read, userId);
       if (!usage) throw notSignedIn();
       return {
         usedBytes: usage.used_bytes,
@@ -72,7 +76,7 @@ export function createObjects(
 
     async deleteAccount(userId) {
       const condemned = await db.write(async (tx) => {
-        await lockUsage(tx, userId);
+        await catalog.lockUsage(tx, userId);
         const owned = tx
           .selectFrom('objects')
           .select((eb) => ['blob_id', eb.lit(CONDEMNED).as('keep_until')])
@@ -87,7 +91,8 @@ export function createObjects(
         await tx.deleteFrom('users').where('id', '=', userId).execute();
         return rows.map(({ id }) => id);
       });
-      await loose.erase(condemned);
+      // Years of photos take longer to erase than a phone waits, and are already out of reach.
+      await Promise.race([loose.erase(condemned), setTimeout(ERASE_WAIT_MS, undefined, { ref: false })]);
     },
   };
 }

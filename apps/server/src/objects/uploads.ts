@@ -4,16 +4,7 @@ import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
 import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
 import { MINUTE_MS } from '../time.ts';
-import {
-  type Entry,
-  etagOf,
-  findEntry,
-  findUsage,
-  infoOf,
-  lockUsage,
-  replaceEntry,
-  type Usage,
-} from './catalog.ts';
+import { type Catalog, type Entry, etagOf, infoOf, type Usage } from './catalog.ts';
 import type { LooseBlobs } from './loose-blobs.ts';
 import { allowsWrite, preconditionFailed } from './preconditions.ts';
 import type { Target } from './target.ts';
@@ -36,6 +27,7 @@ export type Upload = (
  */
 export function createUpload(
   { db, blobs, settings }: Pick<Context, 'db' | 'blobs' | 'settings'>,
+  catalog: Catalog,
   loose: LooseBlobs,
 ): Upload {
   const arrivingBytes = new Map<string, number>();
@@ -98,24 +90,24 @@ export function createUpload(
 
   /** Gives the blobs that the write replaced. */
   async function commit(tx: Queries, target: Target, entry: Entry): Promise<string[] | Refusal> {
-    const usage = await lockUsage(tx, target.userId);
+    const usage = await catalog.lockUsage(tx, target.userId);
     if (!usage) return notSignedIn();
-    const old = await findEntry(tx, target.key);
+    const old = await catalog.entry(tx, target.key);
     const refusal = judge(target, usage, old, entry.size_bytes);
     if (refusal) return refusal;
     if (!(await loose.adopt(tx, entry.blob_id))) {
       return new Refusal('unavailable', 'The upload was given up before it ended. Try again.');
     }
-    await replaceEntry(tx, target, usage, old, entry);
+    await catalog.replace(tx, target, old, entry);
     if (!old) return [];
     await loose.condemn(tx, old.blob_id);
     return [old.blob_id];
   }
 
   return async (target, body, declaredBytes) => {
-    const usage = await findUsage(db.read, target.userId);
+    const usage = await catalog.usage(db.read, target.userId);
     if (!usage) throw notSignedIn();
-    const old = await findEntry(db.read, target.key);
+    const old = await catalog.entry(db.read, target.key);
     const checkSize = (sizeBytes: number): void => unlessRefused(judge(target, usage, old, sizeBytes));
     checkSize(declaredBytes);
 
