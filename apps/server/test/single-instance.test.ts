@@ -1,10 +1,10 @@
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, describe } from 'node:test';
 import { contractTests } from './contract/all.ts';
 import { killTests } from './contract/kills.ts';
 import { deploymentOf, QUOTA_BYTES } from './support/deployment.ts';
+import { temporaryFolder } from './support/folders.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const blobsIn = (dataDir: string) => async () => (await readdir(join(dataDir, 'objects'))).sort();
@@ -16,8 +16,8 @@ describe('SQLite and a folder', async () => {
     quotaBytes: QUOTA_BYTES,
     env: { BIKE_LOG_LEVEL: 'debug' },
   });
-  const dataDir = await mkdtemp(join(tmpdir(), 'bike-killed-'));
-  after(() => Promise.all([server.close(), rm(dataDir, { recursive: true })]));
+  const dataDir = temporaryFolder();
+  after(() => server.close());
 
   contractTests(deploymentOf([server], clock, blobsIn(server.dataDir)));
   killTests({ dataDir, env: {}, blobs: blobsIn(dataDir) });

@@ -36,12 +36,11 @@ export async function startSeaweedFs(): Promise<TestBucket> {
     weed,
     [
       ...['server', `-dir=${dir}`, '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
-      ...['-master.peers=none', '-master.volumeSizeLimitMB=1024', '-volume.max=32', '-volume.minFreeSpace=0'],
+      ...['-master.peers=none', '-master.volumeSizeLimitMB=256', '-volume.max=32', '-volume.minFreeSpace=0'],
       ...['-s3', '-s3.ip.bind=127.0.0.1', `-s3.config=${join(dir, 's3.json')}`, ...ports],
       ...[`-s3.localSocket=${join(dir, 's3.sock')}`, `-filer.localSocket=${join(dir, 'filer.sock')}`],
     ],
-    // A new master makes one volume at once, and fails writes for 15 s while it waits to make more.
-    { cwd: dir, env: { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1', PATH: process.env.PATH } },
+    { cwd: dir },
   );
   const endpoint = `http://127.0.0.1:${s3Port}`;
   const s3 = new S3({ endpoint, credentials, region: 'us-east-1', forcePathStyle: true });
@@ -53,6 +52,11 @@ export async function startSeaweedFs(): Promise<TestBucket> {
   try {
     await outputOf(child).waitFor(/Start Seaweed S3 API Server/);
     await until('the bucket', () => s3.createBucket({ Bucket }).catch(() => null));
+    // An empty master takes one write, then "warms up" until it is 15 s old and fails writes meanwhile.
+    for (let write = 0; write < 2; write++) {
+      await until('a write', () => s3.putObject({ Bucket, Key: 'probe', Body: 'x' }).catch(() => null));
+    }
+    await s3.deleteObject({ Bucket, Key: 'probe' });
   } catch (error) {
     await close();
     throw error;
