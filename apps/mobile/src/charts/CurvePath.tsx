@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Stop } from 'react-native-svg';
+import Svg, { Stop } from 'react-native-svg';
 import { LineChart } from 'react-native-wagmi-charts';
 import type { Curve } from './plot';
 
@@ -31,18 +31,20 @@ export const CurvePath = memo(function CurvePath({
     <View aria-hidden testID="curve" style={[styles.curve, { width, height: drawnHeight }]}>
       <LineChart.Provider data={data} yRange={curve}>
         <LineChart width={width} height={drawnHeight + RESERVED_PT} yGutter={GUTTER_PT}>
+          {/* Inside the path, as the library intends, a browser would cut the area off at 300 pixels. */}
+          <Svg width={width} height={drawnHeight} style={StyleSheet.absoluteFill}>
+            <LineChart.Gradient>
+              <Stop offset="0%" stopColor={color} stopOpacity={0.38} />
+              <Stop offset="100%" stopColor={color} stopOpacity={0.04} />
+            </LineChart.Gradient>
+          </Svg>
           <LineChart.Path
             color={color}
             width={1.75}
             showInactivePath={false}
             animationDuration={0}
             pathProps={STILL}
-          >
-            <LineChart.Gradient>
-              <Stop offset="0%" stopColor={color} stopOpacity={0.38} />
-              <Stop offset="100%" stopColor={color} stopOpacity={0.04} />
-            </LineChart.Gradient>
-          </LineChart.Path>
+          />
         </LineChart>
       </LineChart.Provider>
     </View>

@@ -40,6 +40,7 @@ export function ProfileChart({
 
   return (
     <View
+      testID="profile-chart"
       style={[{ height }, axes && styles.aboveAxis, axes && curve && styles.besideAxis]}
       // A screen that another one covers measures as nothing in a browser.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
@@ -47,7 +48,7 @@ export function ProfileChart({
       {width > 0 && (
         <PlotContext value={plot}>
           {axes && <Axes />}
-          {curve && <CurvePath curve={curve} color={color} width={width} height={height} />}
+          {curve && <CurvePath key={width} curve={curve} color={color} width={width} height={height} />}
           {children}
         </PlotContext>
       )}

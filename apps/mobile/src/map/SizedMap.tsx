@@ -18,8 +18,8 @@ import { useMapCamera } from './use-map-camera';
 const Engine = lazy(() => import('./engines/Engine'));
 
 const NONE: never[] = [];
-/** Apple and Google put their logos in the bottom left corner, and these must stay visible. */
-const LOGO_HEIGHT = 28;
+/** The provider's logo or attribution runs along the bottom edge, and must stay visible. */
+const CREDITS_HEIGHT = 28;
 
 /** A map whose size is known, so that its first frame is already in the right place. */
 export function SizedMap({ size, ...props }: MapContent & { size: Size }): ReactElement {
@@ -31,7 +31,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
   const tiles = useTileHealth(`${provider.id} ${scheme}`);
 
   const fit = follow ? null : (props.fit ?? contentBounds(lines, circles));
-  const camera = useMapCamera({ fit, follow, size, insets });
+  const camera = useMapCamera({ fit, follow, size, insets, headroomPt: props.headroomPt });
   const viewport = { ...camera.current, ...size };
   const offline = useOfflineLayers(viewport, tiles.unavailable);
 
@@ -50,7 +50,8 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
       return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomTo({ centre, zoom }) };
     });
 
-  const scaleBottom = insets.bottom + space.md + (provider.styleUrls ? 0 : LOGO_HEIGHT);
+  const scaleBottom =
+    insets.bottom + space.md + (provider.styleUrls && tiles.unavailable ? 0 : CREDITS_HEIGHT);
   return (
     <>
       <Suspense>

@@ -84,6 +84,8 @@ export interface MapContent {
   readonly fit?: Bounds | null;
   /** The edges that something covers. */
   readonly insets?: Partial<Insets>;
+  /** Room above what is fitted, for markers that stand taller than the usual pins. */
+  readonly headroomPt?: number;
   readonly interactive?: boolean;
   /** Buttons for the top right corner, above the one that recentres. */
   readonly controls?: ReactNode;

@@ -30,7 +30,7 @@ function Disc({
 export function RiderDot(): ReactElement {
   const { rider } = useMapColors();
   return (
-    <View style={[styles.halo, { backgroundColor: withOpacity(rider, 0.2) }]}>
+    <View testID="rider-dot" style={[styles.halo, { backgroundColor: withOpacity(rider, 0.2) }]}>
       <Disc color={rider} size={20} />
     </View>
   );

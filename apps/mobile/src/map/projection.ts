@@ -1,11 +1,11 @@
 import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLon } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Bounds } from '@bike/core/geo/bounds';
+import { latOfMercatorY, mercatorY } from '@bike/core/geo/mercator';
 import type { Camera, Insets, Size, Viewport } from './model';
 
 /** Web Mercator, which every provider uses with north up. */
 const WORLD_PT_AT_ZOOM_0 = 512;
-const MAX_LAT = 85.0511;
 const CLOSEST_FIT_ZOOM = 16;
 const MIN_ROOM_PT = 40;
 
@@ -16,25 +16,18 @@ export interface ScreenPoint {
 
 const worldPt = (zoom: number): number => WORLD_PT_AT_ZOOM_0 * 2 ** zoom;
 
-/** From 0 at the north edge of the world to 1 at the south. */
-function worldY(lat: number): number {
-  const radians = Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)) * RADIANS_PER_DEGREE;
-  return 0.5 - Math.asinh(Math.tan(radians)) / (2 * Math.PI);
-}
-
 /** Where a position lies, in points from the camera's centre. */
 export function offsetOf(position: LatLon, { centre, zoom }: Camera): ScreenPoint {
   return {
     x: (wrapLon(position.lon - centre.lon) / 360) * worldPt(zoom),
-    y: (worldY(position.lat) - worldY(centre.lat)) * worldPt(zoom),
+    y: (mercatorY(position.lat) - mercatorY(centre.lat)) * worldPt(zoom),
   };
 }
 
 /** The reverse of `offsetOf`. Its longitude is not wrapped. */
 export function positionAt({ x, y }: ScreenPoint, { centre, zoom }: Camera): LatLon {
-  const fromEquator = 0.5 - worldY(centre.lat) - y / worldPt(zoom);
-  const lat = Math.atan(Math.sinh(fromEquator * 2 * Math.PI)) / RADIANS_PER_DEGREE;
-  return { lat: Math.max(-MAX_LAT, Math.min(MAX_LAT, lat)), lon: centre.lon + (x / worldPt(zoom)) * 360 };
+  const fromNorth = Math.min(Math.max(mercatorY(centre.lat) + y / worldPt(zoom), 0), 1);
+  return { lat: latOfMercatorY(fromNorth), lon: centre.lon + (x / worldPt(zoom)) * 360 };
 }
 
 export function metresPerPoint({ centre, zoom }: Camera): number {
@@ -64,7 +57,7 @@ export function cameraOn(position: LatLon, zoom: number, insets: Insets): Camera
 export function cameraFitting({ south, west, north, east }: Bounds, size: Size, insets: Insets): Camera {
   const roomX = Math.max(size.width - insets.left - insets.right, MIN_ROOM_PT);
   const roomY = Math.max(size.height - insets.top - insets.bottom, MIN_ROOM_PT);
-  const height = worldY(south) - worldY(north);
+  const height = mercatorY(south) - mercatorY(north);
   const zoom = Math.max(
     0,
     Math.min(zoomShowing(east - west, roomX), zoomShowing(height * 360, roomY), CLOSEST_FIT_ZOOM),

@@ -12,13 +12,14 @@ const FOLLOW_ZOOM = 15;
 const FARTHEST_FOLLOW_ZOOM = 11;
 const GLIDE_MS = 400;
 /** Room for the pins at a route's ends, and under it for the scale. */
-const FIT_MARGIN: Insets = { top: 32, right: 36, bottom: 44, left: 36 };
+const FIT_MARGIN: Insets = { top: 40, right: 36, bottom: 36, left: 36 };
 
 interface Aim {
   readonly fit: Bounds | null;
   readonly follow: LatLon | null;
   readonly size: Size;
   readonly insets: Insets;
+  readonly headroomPt?: number;
 }
 
 export interface MapCamera {
@@ -35,7 +36,7 @@ export interface MapCamera {
   readonly zoomTo: (camera: Camera) => void;
 }
 
-export function useMapCamera({ fit, follow, size, insets }: Aim): MapCamera {
+export function useMapCamera({ fit, follow, size, insets, headroomPt = 0 }: Aim): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
   const [settled, settle] = useState<Camera | null>(null);
@@ -43,7 +44,7 @@ export function useMapCamera({ fit, follow, size, insets }: Aim): MapCamera {
   const target = follow
     ? cameraOn(follow, followZoom, insets)
     : fit
-      ? cameraFitting(fit, size, withMargin(insets))
+      ? cameraFitting(fit, size, withMargin({ ...insets, top: insets.top + headroomPt }))
       : WORLD;
   const current = settled ?? target;
 

@@ -1,6 +1,9 @@
 import type { Pause } from '../track/ride.ts';
 import type { Survey } from '../track/survey.ts';
 
+/** Files often break a segment for a second or two, which is no stop that the rider would remember. */
+const SHORTEST_NOTICEABLE_S = 10;
+
 /** A pause, placed along the ride. */
 export interface Stop extends Pause {
   readonly distanceM: number;
@@ -31,6 +34,10 @@ export function stopsOf({ track: { timeMs }, pauses, distancesM, movingS }: Surv
 
 export function durationS({ startMs, endMs }: Pause): number {
   return (endMs - startMs) / 1000;
+}
+
+export function isNoticeable(pause: Pause): boolean {
+  return pause.kind !== 'auto' || durationS(pause) >= SHORTEST_NOTICEABLE_S;
 }
 
 export function totalDurationS(pauses: readonly Pause[]): number {

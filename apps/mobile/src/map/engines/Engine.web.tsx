@@ -1,4 +1,3 @@
-import 'maplibre-gl/dist/maplibre-gl.css';
 import { useQuery } from '@tanstack/react-query';
 import { wrapLon } from '@bike/core/geo/distance';
 import { Map as GlMap, setWorkerUrl } from 'maplibre-gl';
@@ -59,6 +58,8 @@ export default function Engine({ ref, ...props }: EngineProps): ReactElement {
 
   return (
     <>
+      {/* React waits for it. Metro would not load a stylesheet that a lazy module imports. */}
+      <link rel="stylesheet" href="/maplibre/maplibre-gl.css" precedence="default" />
       <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
       <GlMapContext value={gl?.map ?? null}>
         <Markers Pin={GlPin} markers={markers} moving={moving} />

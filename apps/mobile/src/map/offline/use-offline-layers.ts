@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { placeNamer } from '../../platform/place-namer';
+import { useLogbook } from '../../state/use-logbook';
 import { useFormat } from '../../ui/use-format';
 import { useMapColors } from '../colors';
 import type { MapLine, MapMarker, Viewport } from '../model';
@@ -18,6 +18,7 @@ export function useOfflineLayers(
   viewport: Viewport,
   enabled: boolean,
 ): { lines: MapLine[]; markers: MapMarker[] } {
+  const { placeNamer } = useLogbook();
   const color = useMapColors().grid;
   const spacingM = scaleLengthM(viewport, useFormat().units);
   const {

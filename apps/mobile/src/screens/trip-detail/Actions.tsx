@@ -6,29 +6,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
-import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { CloudRow } from '../account/CloudRow';
 import { ExportRows } from '../export/ExportRows';
+import { useDeleteTrips } from '../trips/use-delete-trips';
 
 export function Actions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { trips } = useLogbook();
-  const dialogs = useDialogs();
   const count = useAction((inTotals: boolean) => trips.edit(trip.id, { inTotals }));
-  const remove = useAction(async () => {
-    const confirmed = await dialogs.confirm({
-      title: 'Delete this trip?',
-      message: `“${trip.name}” stays in Recently deleted for 30 days.`,
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!confirmed) return;
-    await trips.remove([trip.id]);
-    if (navigation.canGoBack()) navigation.goBack();
-  });
+  const remove = useDeleteTrips(() => navigation.canGoBack() && navigation.goBack());
 
   return (
     <>
@@ -53,7 +42,12 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
           chevron
           onPress={() => navigation.navigate('Repair', { tripId: trip.id })}
         />
-        <Row icon={Trash} tone="danger" title="Delete trip" onPress={remove.run} />
+        <Row
+          icon={Trash}
+          tone="danger"
+          title="Delete trip"
+          onPress={() => remove.run([trip.id], `“${trip.name}”`)}
+        />
       </Section>
     </>
   );

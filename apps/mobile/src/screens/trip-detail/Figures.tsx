@@ -1,3 +1,5 @@
+import { isNoticeable } from '@bike/core/digest/stops';
+import type { Stop } from '@bike/core/digest/stops';
 import type { Trip } from '@bike/logbook/trips/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +12,7 @@ import { useLayout } from '../../ui/use-layout';
 /** The window width, at the usual text size, that three columns need. */
 const ROOMY_PT = 370;
 
-export function Figures({ trip }: { trip: Trip }): ReactElement {
+export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] }): ReactElement {
   const format = useFormat();
   const { colors } = useTheme();
   const isRoomy = useWindowDimensions().width / useLayout().textScale >= ROOMY_PT;
@@ -21,9 +23,10 @@ export function Figures({ trip }: { trip: Trip }): ReactElement {
     'Total time': format.clock(timed(trip.totalS)),
     'Elevation gain': format.elevation(trip.elevGainM),
     'Elevation loss': format.elevation(trip.elevLossM),
-    Paused: format.clock(timed(trip.totalS - trip.movingS)),
+    'Time paused': format.clock(timed(trip.totalS - trip.movingS)),
     'Max elevation': format.elevation(trip.maxElevM),
     'Min elevation': format.elevation(trip.minElevM),
+    Pauses: format.number(timed(stops.filter(isNoticeable).length)),
   };
   const size = isRoomy ? 'large' : 'regular';
   return (

@@ -4,15 +4,13 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { availableProviders, resolveProvider } from '../../map/providers';
-import type { ProviderId } from '../../map/providers';
-import { useAction } from '../../state/use-action';
-import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useUpdateSettings } from '../settings/use-update-settings';
 
 export type Colouring = ShadedSeries | 'plain';
 
@@ -32,9 +30,8 @@ const PROVIDERS = availableProviders.map(({ id, label }) => ({ value: id, label 
 /** A button on the map, and its sheet for the line's colour and the map's provider. */
 export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const { settings } = useLogbook();
+  const updateSettings = useUpdateSettings();
   const provider = resolveProvider(useSettings().mapProvider);
-  const choose = useAction((mapProvider: ProviderId) => settings.update({ mapProvider }));
   const colourings = COLOURINGS.filter(({ value }) => value === 'plain' || profile[value]);
   return (
     <>
@@ -56,7 +53,7 @@ export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps)
           label="Map provider"
           options={PROVIDERS}
           value={provider.id}
-          onChange={choose.run}
+          onChange={(mapProvider) => updateSettings({ mapProvider })}
         />
         <Button label="Done" onPress={() => setOpen(false)} />
       </Sheet>

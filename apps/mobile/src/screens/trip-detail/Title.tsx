@@ -1,57 +1,67 @@
 import { nameProblem } from '@bike/logbook/trips/labels';
 import type { Trip } from '@bike/logbook/trips/trip';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
+import type { Format } from '../../ui/use-format';
+import { useLayout } from '../../ui/use-layout';
+
+const LONGEST_LARGE_NAME = 22;
 
 /** The trip's name, which can be changed, and when and where it began. */
 export function Title({ trip }: { trip: Trip }): ReactElement {
   const format = useFormat();
   const { trips } = useLogbook();
   const dialogs = useDialogs();
-  // What was typed is offered again if saving it fails.
-  const unsaved = useRef<string>(null);
-  const rename = useAction(async () => {
-    const name = await dialogs.prompt({
+  const rename = (): void =>
+    void dialogs.prompt({
       title: 'Rename trip',
       label: 'Name',
-      initialValue: unsaved.current ?? trip.name,
+      initialValue: trip.name,
       validate: nameProblem,
+      save: (name) => trips.edit(trip.id, { name }),
     });
-    unsaved.current = name;
-    if (name !== null && name !== trip.name) await trips.edit(trip.id, { name });
-    unsaved.current = null;
-  });
+  const isLong = !useLayout().wide && trip.name.length > LONGEST_LARGE_NAME;
 
-  const { startedAtMs, timeZone, startPlace } = trip;
-  const when =
-    trip.kind === 'route'
-      ? `Route, added ${format.date(startedAtMs, timeZone)}`
-      : format.dateTime(startedAtMs, timeZone);
   return (
     <View style={styles.title}>
       <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant="title">
+        <Text role="heading" aria-level={2} variant={isLong ? 'heading' : 'title'}>
           {trip.name}
         </Text>
-        <Text variant="callout" color="secondary">
-          {startPlace && !trip.name.includes(startPlace) ? `${when} · ${startPlace}` : when}
+        <Text variant="footnote" color="secondary">
+          {whenAndWhere(trip, format)}
         </Text>
       </View>
-      {trip.deletedAtMs === null && <IconButton label="Rename" icon={Pencil} onPress={rename.run} />}
+      {trip.deletedAtMs === null && <IconButton label="Rename" icon={Pencil} onPress={rename} />}
     </View>
   );
 }
 
+/** Leaves out what the name says already, as a default name does. */
+function whenAndWhere(
+  { name, kind, startedAtMs, endedAtMs, timeZone, startPlace }: Trip,
+  format: Format,
+): string {
+  const [date, endDate] = [startedAtMs, endedAtMs].map((ms) => format.date(ms, timeZone));
+  const [start, end] = [startedAtMs, endedAtMs].map((ms) => format.time(ms, timeZone));
+  const day = name.includes(date) ? format.weekday(startedAtMs, timeZone) : date;
+  const when =
+    kind === 'route'
+      ? `Route, added ${date}`
+      : date === endDate
+        ? `${day}, ${start}–${end}`
+        : `${date} – ${endDate}`;
+  return startPlace && !name.includes(startPlace) ? `${when} · ${startPlace}` : when;
+}
+
 const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, marginBottom: -space.sm },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.sm },
   words: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,6 @@
 import type { Digest } from '@bike/core/digest/digest';
 import type { Trip } from '@bike/logbook/trips/trip';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
@@ -14,6 +14,7 @@ import { MediaStrip } from '../media/MediaStrip';
 import { RepairHint } from '../repair/RepairHint';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
+import { EnlargeButton } from './EnlargeButton';
 import { Figures } from './Figures';
 import { PlaybackBar } from './PlaybackBar';
 import { createPlayhead } from './playhead';
@@ -21,21 +22,32 @@ import { Splits } from './Splits';
 import { Title } from './Title';
 import { TripMap } from './TripMap';
 
+const LARGE_MAP_SHARE = 0.64;
+
 export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): ReactElement {
   const playhead = useMemo(() => createPlayhead(digest), [digest]);
   const { units } = useSettings();
+  const [isMapLarge, setMapLarge] = useState(false);
   const isKept = trip.deletedAtMs === null;
   // What lies below the first screenful is drawn after it.
   const isSettled = useDeferredValue(true, false);
 
   return (
     <MapLayout
-      map={<TripMap trip={trip} digest={digest} playhead={playhead} />}
+      mapShare={isMapLarge ? LARGE_MAP_SHARE : undefined}
+      map={
+        <TripMap
+          trip={trip}
+          digest={digest}
+          playhead={playhead}
+          controls={<EnlargeButton isLarge={isMapLarge} onChange={setMapLarge} />}
+        />
+      }
       footer={<PlaybackBar profile={digest.profile} playhead={playhead} />}
     >
       <Title trip={trip} />
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
-      <Figures trip={trip} />
+      <Figures trip={trip} stops={digest.stops} />
       {isSettled && (
         <>
           {isKept && <MediaStrip trip={trip} />}

@@ -1,4 +1,3 @@
-import { explain } from '@bike/logbook/errors';
 import { useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -8,9 +7,11 @@ import type { ReactElement } from 'react';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { useTrip } from '../../state/use-trip';
 import { Button } from '../../ui/Button';
+import { HeaderActions } from '../../ui/HeaderActions';
 import { IconButton } from '../../ui/IconButton';
+import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { TripDetail } from './TripDetail';
 
 export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
@@ -29,13 +30,14 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
     navigation.setOptions({
       headerRight: () =>
         canShare && (
-          <IconButton label="Share" icon={Share} onPress={() => navigation.navigate('Share', { tripId })} />
+          <HeaderActions>
+            <IconButton label="Share" icon={Share} onPress={() => navigation.navigate('Share', { tripId })} />
+          </HeaderActions>
         ),
     });
   }, [navigation, canShare, tripId]);
 
   if (trip.data && digest.data) return <TripDetail key={tripId} trip={trip.data} digest={digest.data} />;
-  const error = trip.error ?? (trip.data && digest.error);
   return (
     <Screen>
       {trip.data === null ? (
@@ -46,14 +48,8 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
         >
           <Button label="Back to Trips" onPress={() => navigation.navigate('Trips', {}, { pop: true })} />
         </EmptyState>
-      ) : error ? (
-        <ErrorState
-          title="This trip could not be opened"
-          message={explain(error)}
-          onRetry={() => void Promise.all([trip.refetch(), digest.refetch()])}
-        />
       ) : (
-        <Loading label="Opening the trip" />
+        <QueryFallback query={trip.data ? digest : trip} />
       )}
     </Screen>
   );

@@ -6,15 +6,18 @@ import { boundsOf } from '@bike/core/geo/bounds';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMapColors } from '../../map/colors';
 import { MapView } from '../../map/MapView';
 import type { Camera, MovingMarker } from '../../map/model';
 import { endMarkers, RiderDot } from '../../map/pins';
 import { metresPerPoint } from '../../map/projection';
 import { useLogbookQuery } from '../../state/use-logbook-query';
+import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { PassingPhoto } from '../media/PassingPhoto';
+import { useTripMedia } from '../media/queries';
 import { useMediaMarkers } from '../media/use-media-markers';
 import { Legend } from './Legend';
 import { MapOptions } from './MapOptions';
@@ -28,12 +31,14 @@ interface TripMapProps {
   readonly trip: Trip;
   readonly digest: Digest;
   readonly playhead: Playhead;
+  readonly controls: ReactNode;
 }
 
 /** The full track is read only once the digest's line would be off by this much on screen. */
 const VISIBLE_ERROR_PT = 1.5;
+const MEDIA_PIN_HEADROOM_PT = 28;
 
-export function TripMap({ trip, digest, playhead }: TripMapProps): ReactElement {
+export function TripMap({ trip, digest, playhead, controls }: TripMapProps): ReactElement {
   const format = useFormat();
   const [colouring, setColouring] = useState<Colouring>('plain');
   const { line, onCameraSettled } = useLineForZoom(trip.id, digest.line);
@@ -51,6 +56,7 @@ export function TripMap({ trip, digest, playhead }: TripMapProps): ReactElement 
     [digest, format, playhead],
   );
   const media = useMediaMarkers(trip);
+  const hasMedia = Boolean(useTripMedia(trip.id).data?.length);
   const write = (value: number): string =>
     colouring === 'gradient' ? format.percent(value) : format.speed(value, 0);
 
@@ -60,10 +66,18 @@ export function TripMap({ trip, digest, playhead }: TripMapProps): ReactElement 
         label={`Map of ${trip.name}`}
         {...{ lines, fit, moving, onCameraSettled }}
         markers={[pauses, ...endMarkers(lines[0].paths), media]}
-        controls={<MapOptions profile={digest.profile} colouring={colouring} onColouring={setColouring} />}
+        headroomPt={hasMedia ? MEDIA_PIN_HEADROOM_PT : 0}
+        controls={
+          <>
+            <MapOptions profile={digest.profile} colouring={colouring} onColouring={setColouring} />
+            {controls}
+          </>
+        }
       />
       {shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
-      <PhotoAtPlayhead trip={trip} playhead={playhead} dot={moving} />
+      <View style={[styles.photo, shading && styles.belowLegend]}>
+        <PhotoAtPlayhead trip={trip} playhead={playhead} dot={moving} />
+      </View>
     </>
   );
 }
@@ -106,7 +120,7 @@ function PhotoAtPlayhead({
   trip,
   playhead,
   dot,
-}: Omit<TripMapProps, 'digest'> & { dot: MovingMarker }): ReactElement {
+}: Pick<TripMapProps, 'trip' | 'playhead'> & { dot: MovingMarker }): ReactElement {
   const moment = usePlayhead(playhead, (state) => (state.isPlaying ? state.moment : null));
   return (
     <PassingPhoto
@@ -116,3 +130,8 @@ function PhotoAtPlayhead({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { position: 'absolute', top: space.md, left: space.md, pointerEvents: 'none' },
+  belowLegend: { top: 52 },
+});

@@ -1,4 +1,4 @@
-import { durationS, totalDurationS } from '@bike/core/digest/stops';
+import { isNoticeable, totalDurationS } from '@bike/core/digest/stops';
 import type { Stop } from '@bike/core/digest/stops';
 import Pause from 'lucide-react-native/icons/pause';
 import PowerOff from 'lucide-react-native/icons/power-off';
@@ -11,8 +11,6 @@ import { Text } from '../../ui/Text';
 import { radius, size, useTheme } from '../../ui/theme';
 import type { Format } from '../../ui/use-format';
 
-/** Files often break a segment for a second or two, which is no stop that the rider would remember. */
-const SHORTEST_SHOWN_S = 10;
 const CLUSTER_RADIUS_PT = 64;
 
 /** Pauses with their durations. Those that crowd share a pin, which a press zooms in on. */
@@ -21,8 +19,7 @@ export function pauseMarkers(
   format: Format,
   onPress: (stop: Stop) => void,
 ): MarkerSource {
-  const shown = stops.filter((stop) => stop.kind !== 'auto' || durationS(stop) >= SHORTEST_SHOWN_S);
-  return clustered(shown, CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
+  return clustered(stops.filter(isNoticeable), CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
     const duration = format.duration(totalDurationS(members));
     const wasInterrupted = members.every(({ kind }) => kind === 'interrupted');
     const what =

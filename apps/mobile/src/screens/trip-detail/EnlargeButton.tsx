@@ -1,0 +1,25 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { IconButton } from '../../ui/IconButton';
+import { useLayout } from '../../ui/use-layout';
+
+interface EnlargeButtonProps {
+  readonly isLarge: boolean;
+  readonly onChange: (isLarge: boolean) => void;
+}
+
+/** Gives the map most of an upright phone's screen. Beside the details it has the full height already. */
+export function EnlargeButton({ isLarge, onChange }: EnlargeButtonProps): ReactElement | null {
+  const { width, height } = useWindowDimensions();
+  if (useLayout().wide || width > height) return null;
+  return (
+    <IconButton
+      variant="floating"
+      label={isLarge ? 'Shrink the map' : 'Enlarge the map'}
+      icon={isLarge ? Minimize : Maximize}
+      onPress={() => onChange(!isLarge)}
+    />
+  );
+}

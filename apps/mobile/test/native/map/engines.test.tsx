@@ -1,0 +1,193 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PixelRatio, Platform, View } from 'react-native';
+import { setConnected } from '../support/expo-network';
+import { MAP_SIZE, POTSDAM_ROAD, showMap } from '../support/map-screen';
+import { mapLibre } from '../support/maplibre-native';
+import { platformMap } from '../support/react-native-maps';
+
+jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('../support/maplibre-native'));
+jest.mock('react-native-maps', () => jest.requireActual('../support/react-native-maps'));
+jest.mock('expo-network', () => jest.requireActual('../support/expo-network'));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: { extra: { hasGoogleMapsKey: true } } },
+}));
+
+const [GREY, PINK, CASING, GRID] = ['#85858B', '#E6197A', '#FFFFFF', '#D9E0D6'];
+const followed = () => ({ id: 'followed', paths: [...POTSDAM_ROAD], color: GREY, width: 12, casing: false });
+const current = { id: 'current', paths: POTSDAM_ROAD, color: PINK, width: 4 };
+
+const PLATFORM = {
+  lines: () =>
+    platformMap
+      .lines()
+      .map(({ strokeColor, lineDashPattern, lineCap }) => ({
+        color: strokeColor,
+        dashes: lineDashPattern,
+        cap: lineCap,
+      })),
+  load: () => act(async () => [platformMap.props.onMapReady(), platformMap.props.onMapLoaded()]),
+  tap: (latitude, longitude) =>
+    platformMap.props.onPress({ nativeEvent: { coordinate: { latitude, longitude } } }),
+  drag: () => act(async () => platformMap.props.onPanDrag()),
+  moves: () => platformMap.regions.map(({ longitude }) => longitude),
+};
+const MAPLIBRE = {
+  lines: () =>
+    mapLibre.layers
+      .filter(({ source }) => source)
+      .map(({ style }) => ({
+        color: style['line-color'],
+        dashes: style['line-dasharray'],
+        cap: style['line-cap'],
+      })),
+  load: () => act(async () => mapLibre.props.onDidFinishLoadingStyle()),
+  tap: (lat, lon) => mapLibre.props.onPress({ nativeEvent: { lngLat: [lon, lat] } }),
+  drag: () => act(async () => mapLibre.props.onRegionWillChange({ nativeEvent: { userInteraction: true } })),
+  moves: () => mapLibre.cameras.map(({ center }) => center[0]),
+};
+const ENGINES = [
+  ...(Platform.OS === 'ios' ? [['apple', PLATFORM]] : []),
+  ['google', PLATFORM],
+  ['openfreemap', MAPLIBRE],
+];
+
+const colorsOn = (engine) => [...new Set(engine.lines().map(({ color }) => color))];
+const wait = (ms) => act(async () => jest.advanceTimersByTime(ms));
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  setConnected(true);
+});
+afterEach(() => jest.useRealTimers());
+
+describe.each(ENGINES)('the %s map', (provider, engine) => {
+  test('keeps the current line on top when the followed one arrives later, and when it changes', async () => {
+    const update = await showMap(provider, { lines: [current] });
+    for (const line of [followed(), { ...followed(), paths: [POTSDAM_ROAD[0].slice(1)] }]) {
+      await update({ lines: [line, current] });
+      expect(colorsOn(engine)).toEqual([GREY, CASING, PINK]);
+    }
+  });
+
+  test('dashes a line in its own unit over a solid casing, and clears the dashes again', async () => {
+    const update = await showMap(provider, {
+      follow: { lat: 60, lon: 13 },
+      lines: [{ ...current, dashed: true }],
+    });
+    const metresPerPoint = 1.2;
+    const unit = {
+      openfreemap: 1 / current.width,
+      apple: 1,
+      google: Platform.OS === 'ios' ? metresPerPoint : PixelRatio.get(),
+    }[provider];
+    expect(engine.lines()).toEqual([
+      { color: CASING, cap: 'butt' },
+      { color: PINK, cap: 'butt', dashes: [expect.closeTo(10 * unit), expect.closeTo(6 * unit)] },
+    ]);
+    await update({ lines: [current] });
+    expect(engine.lines().at(-1)).toEqual({ color: PINK, cap: 'round' });
+  });
+
+  test('offline, draws the route over a grid with towns and a scale, and says "Map unavailable"', async () => {
+    await showMap(provider, { lines: [current] });
+    await engine.load();
+    expect(colorsOn(engine)).not.toContain(GRID);
+    await act(async () => setConnected(false));
+    expect(await screen.findByText('Potsdam')).toBeTruthy();
+    expect(screen.getByText('Map unavailable')).toBeTruthy();
+    expect(screen.getByLabelText(/^Scale: \d km|^Scale: \d mi/)).toBeTruthy();
+    expect(colorsOn(engine)).toEqual([GRID, CASING, PINK]);
+    await act(async () => setConnected(true));
+    expect(colorsOn(engine)).not.toContain(GRID);
+  });
+
+  test('falls back to the grid when the map never says that it has loaded', async () => {
+    await showMap(provider, { lines: [current] });
+    await wait(10_000);
+    await wait(1000);
+    expect(colorsOn(engine)).toEqual([GRID, CASING, PINK]);
+  });
+
+  test('follows the rider until dragged, and again after Recentre', async () => {
+    const update = await showMap(provider, { follow: { lat: 52, lon: 13 } });
+    await engine.load();
+    await update({ follow: { lat: 52, lon: 13.1 } });
+    await engine.drag();
+    await update({ follow: { lat: 52, lon: 13.2 } });
+    expect(engine.moves().at(-1)).toBeCloseTo(13.1);
+    await fireEvent.press(screen.getByLabelText('Recentre the map'));
+    expect(engine.moves().at(-1)).toBeCloseTo(13.2);
+  });
+
+  test('reports a tap on the map and a press on a marker', async () => {
+    const [onPress, onPin] = [jest.fn(), jest.fn()];
+    const pin = {
+      id: 'pin',
+      position: { lat: 52.4, lon: 13.1 },
+      label: 'Photo',
+      content: <View />,
+      onPress: onPin,
+    };
+    await showMap(provider, { lines: [current], markers: [pin], onPress });
+    engine.tap(52.39, 13.05);
+    await fireEvent.press(screen.getByLabelText('Photo'));
+    expect(onPress.mock.calls).toEqual([[{ lat: 52.39, lon: 13.05 }]]);
+    expect(onPin).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('MapLibre draws on a style of its own when the provider’s fails', async () => {
+  await showMap('versatiles', { lines: [current] });
+  expect(mapLibre.props.mapStyle).toMatch(/^https:\/\/tiles\.versatiles\.org\//);
+  await act(async () => mapLibre.props.onDidFailLoadingMap());
+  await MAPLIBRE.load();
+  await wait(1000);
+  expect(mapLibre.props.mapStyle).toMatchObject({ version: 8, sources: {} });
+  expect(colorsOn(MAPLIBRE)).toEqual([GRID, CASING, PINK]);
+});
+
+test('MapLibre takes failing tiles from its log', async () => {
+  await showMap('openfreemap', { lines: [current] });
+  await MAPLIBRE.load();
+  await act(async () =>
+    mapLibre.log({
+      message: 'Failed to load tile 10/549/336=>10 for source openmaptiles: HTTP status code 503',
+    }),
+  );
+  await wait(1000);
+  expect(colorsOn(MAPLIBRE)).toContain(GRID);
+});
+
+test('MapLibre is sent only the geometry that changed', async () => {
+  const underneath = followed();
+  const update = await showMap('openfreemap', { follow: { lat: 52, lon: 13 }, lines: [underneath, current] });
+  mapLibre.sent.length = 0;
+  await update({ lines: [{ ...underneath }, { ...current, paths: [...POTSDAM_ROAD] }] });
+  expect(mapLibre.sent).toEqual(['overlay:line:current']);
+});
+
+test('the phone’s own map fits a route across the date line, and gets it in two pieces', async () => {
+  await showMap('google', {
+    lines: [
+      {
+        ...current,
+        casing: false,
+        paths: [
+          [
+            [179.9, -16.8],
+            [180.3, -16.6],
+          ],
+        ],
+      },
+    ],
+  });
+  const { longitude, longitudeDelta } = platformMap.props.initialRegion;
+  expect(longitude).toBeCloseTo(-179.9);
+  expect(longitudeDelta).toBeCloseTo((0.4 * MAP_SIZE.width) / (MAP_SIZE.width - 72));
+  const pieces = platformMap.lines().map(({ coordinates }) => coordinates.map((point) => point.longitude));
+  expect(pieces).toEqual([
+    [179.9, 180],
+    [-180, expect.closeTo(-179.7)],
+  ]);
+});

@@ -1,0 +1,94 @@
+import { generateRide } from '@bike/core/testing/rides';
+import { sliceTrack } from '@bike/core/track/edit';
+import { UNITS } from '@bike/core/units/units';
+import * as fc from 'fast-check';
+import { clustered } from '../../../src/map/cluster';
+import { contentBounds } from '../../../src/map/content-bounds';
+import { LiveLine } from '../../../src/map/live-line';
+import { cameraFitting, metresPerPoint, offsetOf } from '../../../src/map/projection';
+import { providersFor } from '../../../src/map/providers';
+import { scaleLengthM } from '../../../src/map/scale';
+
+const SIZE = { width: 390, height: 300 };
+
+test('every build offers at least two providers, with Apple, else Google, else OpenFreeMap first', () => {
+  const ids = (os, hasKey) =>
+    providersFor(os, hasKey)
+      .map(({ id }) => id)
+      .join(' ');
+  expect(ids('ios', true)).toBe('apple google openfreemap versatiles');
+  expect(ids('ios', false)).toBe('apple openfreemap versatiles');
+  expect(ids('android', true)).toBe('google openfreemap versatiles');
+  expect(ids('android', false)).toBe('openfreemap versatiles');
+  expect(ids('web', true)).toBe('openfreemap versatiles');
+});
+
+test('fitting shows a whole route inside the insets, anywhere on earth, with a scale bar of a readable length', () => {
+  const degrees = (min, max) => fc.double({ min, max, noNaN: true });
+  const insets = { top: 10, right: 20, bottom: 90, left: 40 };
+  fc.assert(
+    fc.property(
+      degrees(-70, 60),
+      degrees(-180, 180),
+      degrees(0, 15),
+      degrees(0, 40),
+      (lat, lon, north, east) => {
+        const path = [
+          [lon, lat],
+          [lon + east, lat + north],
+        ];
+        const camera = cameraFitting(contentBounds([{ paths: [path] }], []), SIZE, insets);
+        const [from, to] = path.map((point) => offsetOf({ lon: point[0], lat: point[1] }, camera));
+        const slack = [from.x + 195 - 40, 195 - 20 - to.x, to.y + 150 - 10, 150 - 90 - from.y];
+        expect(Math.min(...slack)).toBeGreaterThan(-0.01);
+        expect(camera.zoom === 16 || Math.min(...slack) < 0.01).toBe(true);
+        for (const units of Object.values(UNITS)) {
+          const barPt = scaleLengthM(camera, units) / metresPerPoint(camera);
+          expect(barPt > 35 && barPt <= 96).toBe(true);
+        }
+      },
+    ),
+    { seed: 2 },
+  );
+});
+
+test('crowded items share a marker until the zoom parts them, across the date line too', () => {
+  const items = [179.999, 179.9995, -179.99].map((lon) => ({ lat: -16.8, lon }));
+  const source = clustered(items, 60, (members, zoomToSplit) => ({ members, zoomToSplit }));
+  const at = (zoom) => source({ centre: { lat: -16.8, lon: 179.9995 }, zoom, ...SIZE });
+  const pair = at(12).find(({ members }) => members.length === 2);
+  expect(at(12)).toHaveLength(2);
+  expect(pair.position).toBe(items[0]);
+  expect(at(pair.zoomToSplit).map(({ members }) => members.length)).toEqual([1, 1]);
+});
+
+describe('the live line', () => {
+  const { track } = generateRide({ points: 6200 });
+  const upTo = (end) => sliceTrack(track, { start: 0, end });
+
+  test('stays joined from the first point to the last, and sends as little late in a ride as early', () => {
+    const line = new LiveLine();
+    const sent = [];
+    let before = [];
+    for (let length = 2; length <= track.length; length++) {
+      const parts = line.partsOf(upTo(length));
+      sent.push(parts.filter((part, i) => part !== before[i]).flat(2).length);
+      before = parts;
+    }
+    const paths = before.flat();
+    expect([paths[0][0], paths.at(-1).at(-1)]).toEqual(
+      [0, track.length - 1].map((i) => [track.lon[i], track.lat[i]]),
+    );
+    expect(paths.slice(1).map((path) => path[0])).toEqual(paths.slice(0, -1).map((path) => path.at(-1)));
+    const total = (from) => sent.slice(from, from + 1024).reduce((sum, points) => sum + points);
+    expect(total(5120)).toBeLessThan(1.1 * total(0));
+  });
+
+  test('follows a track whose past was revised', () => {
+    const line = new LiveLine();
+    line.partsOf(upTo(3000));
+    for (const revised of [upTo(2990), upTo(1500), sliceTrack(track, { start: 5, end: 1600 }), upTo(0)]) {
+      expect(line.partsOf(revised)).toEqual(new LiveLine().partsOf(revised));
+    }
+  });
+});

@@ -1,0 +1,37 @@
+import { openDevice } from '@bike/logbook/testing/device';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createRef, useImperativeHandle, useState } from 'react';
+import { MapView } from '../../../src/map/MapView';
+import { renderScreen } from './render';
+
+export const MAP_SIZE = { width: 390, height: 300 };
+export const POTSDAM_ROAD = [
+  [
+    [13.0, 52.38],
+    [13.1, 52.42],
+    [13.15, 52.4],
+  ],
+];
+
+const devices = [];
+afterEach(() => Promise.all(devices.splice(0).map((device) => device.dispose())));
+
+export const layOutMap = async () =>
+  fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+
+/** Shows a map with a provider. Gives a function that changes its props. */
+export async function showMap(mapProvider, initialProps) {
+  const device = await openDevice(null);
+  devices.push(device);
+  await device.logbook.settings.update({ mapProvider });
+  const handle = createRef();
+  function MapScreen() {
+    const [props, setProps] = useState(initialProps);
+    useImperativeHandle(handle, () => setProps);
+    return <MapView label="Map" {...props} />;
+  }
+  await renderScreen(device.logbook, MapScreen);
+  await layOutMap();
+  await screen.findByTestId(/^(maplibre|platform-map)$/);
+  return (props) => act(async () => handle.current((before) => ({ ...before, ...props })));
+}
