@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs';
+import { tripDraft } from '@bike/logbook/testing/device';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { seedLibrary } from './support/library';
+
+test('a second tab explains itself, and opens once the first is closed', async ({ page, context }) => {
+  await page.goto('/');
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText(/open in another tab/)).toBeVisible();
+  await expectAccessible(second);
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByText('No trips yet')).toBeVisible();
+});
+
+test('a database from a newer release is refused and kept', async ({ page }) => {
+  await seedLibrary(page, (_, device) => device.ports.sql.query('PRAGMA user_version = 999'));
+  await page.goto('/');
+  await expect(page.getByText(/saved by a newer version/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/saved by a newer version/)).toBeVisible();
+});
+
+test('a track of many chunks is read back whole', async ({ page }) => {
+  const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ ride: { points: 20_000 } })));
+  await page.goto(`/trips/${trip.id}`);
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /Export GPX/ }).click();
+  const gpx = readFileSync(await (await download).path(), 'utf8');
+  expect(new Set(gpx.match(/<time>[^<]+/g)).size).toBe(20_000);
+});
+
+test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
+  await seedLibrary(page, async ({ trips }, device) => {
+    await trips.add(tripDraft());
+    await device.ports.sql.query(
+      "update trips set time_zone = 'Nowhere/Land', deleted_at_ms = ?, deleted_because = 'deleted'",
+      [Date.now()],
+    );
+  });
+  await page.goto('/recently-deleted');
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  await page.getByRole('button', { name: 'Go back' }).last().click();
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  pageErrors.length = 0;
+});
