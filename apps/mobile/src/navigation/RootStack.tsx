@@ -49,7 +49,11 @@ const About = lazy(async () => ({ default: (await import('../screens/about/About
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Trips',
-  screenOptions: { headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' },
+  screenOptions: {
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    headerTitleStyle: { fontFamily: 'System', fontWeight: '700' },
+  },
   layout: ({ children }) => (
     <>
       {children}

@@ -28,11 +28,7 @@ export function SyncNotices({ counts, onSignInAgain }: SyncNoticesProps): ReactE
         />
       ) : (
         problem && (
-          <Banner
-            tone="warning"
-            title="Backup is held up"
-            message={`${problem} It is also retried by itself.`}
-          />
+          <Banner tone="warning" title="Backup is held up, and will be tried again" message={problem} />
         )
       )}
       {quota > 0 && (
