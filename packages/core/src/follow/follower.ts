@@ -101,6 +101,6 @@ export class Follower {
     const { line, pace } = this.route;
     this.phase = 'on-route';
     this.joinedAtM = this.tracker.progressM;
-    this.race = pace && new Race(line, pace, this.joinedAtM, movingS);
+    this.race = pace && new Race(line, pace, { alongM: this.joinedAtM, movingS });
   }
 }

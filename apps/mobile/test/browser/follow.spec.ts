@@ -1,0 +1,139 @@
+import { corners, pointsThrough, rideOf } from '@bike/core/testing/journeys';
+import { RIDE_START_MS } from '@bike/core/testing/rides';
+import { tripDraft } from '@bike/logbook/testing/device';
+import { expect, expectAccessible, test } from './support/fixtures';
+import { seedLibrary } from './support/library';
+import { mapPixels, serveTiles, TILE_COLORS } from './support/map';
+
+const [LINE, GREY] = ['#0000ff', '#85858b'];
+const ROAD = '0,0 2000,0';
+
+test.use({ permissions: ['geolocation'] });
+
+// The browser's own override stamps each position with the real time, and these rides last minutes.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    const watchers = [];
+    navigator.geolocation.watchPosition = (watcher) => watchers.push(watcher);
+    navigator.geolocation.clearWatch = (id) => delete watchers[id - 1];
+    window.report = ({ lat, lon, timeMs }) => {
+      const coords = {
+        latitude: lat,
+        longitude: lon,
+        accuracy: 5,
+        speed: 10,
+        altitude: null,
+        altitudeAccuracy: null,
+      };
+      watchers.forEach((watcher) => watcher({ coords, timestamp: timeMs }));
+    };
+  }),
+);
+
+function addRide(logbook, speedMps, day = 0) {
+  const options = { speedMps, startMs: RIDE_START_MS + day * 86_400_000, elevAt: (m) => 100 + m / 20 };
+  return logbook.trips.add(
+    tripDraft({ name: `Hill on day ${day}`, ride: rideOf(pointsThrough(corners(ROAD), options)) }),
+  );
+}
+
+/** Presses Start, and gives a function that rides on along `shape` at 10 m/s up to a distance. */
+async function startRiding(page, shape) {
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  let ahead = pointsThrough(corners(shape), { speedMps: 10, startMs: Date.now() }).filter(
+    (_, i) => i % 2 === 0,
+  );
+  return async (untilM) => {
+    const due = ahead.filter(({ riddenM }) => riddenM <= untilM);
+    ahead = ahead.slice(due.length);
+    await page.evaluate((fixes) => fixes.forEach(window.report), due);
+  };
+}
+
+/** Down a column of pixels, the new line lies whole between two edges of grey. */
+async function isNewLineOnTop(page) {
+  const [line, grey] = await mapPixels(page, LINE, GREY);
+  const rowsAt = (pixels, column) => pixels.filter((pixel) => pixel.x === column).map(({ y }) => y);
+  const column = Math.max(...line.map((pixel) => pixel.x)) - 40;
+  const [lineRows, greyRows] = [rowsAt(line, column), rowsAt(grey, column)];
+  return (
+    lineRows.length >= 4 &&
+    greyRows.some((y) => y < lineRows[0]) &&
+    greyRows.some((y) => y > lineRows.at(-1)) &&
+    !greyRows.some((y) => y > lineRows[0] && y < lineRows.at(-1)) &&
+    rowsAt(grey, column + 120).length >= 10
+  );
+}
+
+for (const provider of [...Object.keys(TILE_COLORS), 'failing tiles']) {
+  test(`check 10: following an old trip draws both lines, the new one on top, with ${provider}`, async ({
+    page,
+  }) => {
+    using tiles = await serveTiles(page);
+    tiles.failing = !(provider in TILE_COLORS);
+    const old = await seedLibrary(page, async (logbook) => {
+      await logbook.settings.update({ lineColor: LINE, ...(tiles.failing ? {} : { mapProvider: provider }) });
+      return addRide(logbook, 2.5);
+    });
+    await page.goto(`/trips/${old.id}`);
+    await page.getByRole('button', { name: 'Follow', exact: true }).click();
+    const rideTo = await startRiding(page, ROAD);
+    await rideTo(600);
+    await expect(page.getByLabel('To go: 1.4 km')).toBeVisible();
+    await expect.poll(() => isNewLineOnTop(page)).toBe(true);
+
+    if (!tiles.failing) return;
+    await page.reload();
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await expect(page.getByLabel('To go: 1.4 km')).toBeVisible();
+    await expect.poll(() => isNewLineOnTop(page)).toBe(true);
+  });
+}
+
+test('a rider finds the same route, races the best ride, strays, returns and finishes ahead', async ({
+  page,
+}) => {
+  const trip = await seedLibrary(page, async (logbook) => {
+    for (const [day, speedMps] of [8, 4, 7, 5].entries()) await addRide(logbook, speedMps, day);
+    return addRide(logbook, 6, 4);
+  });
+  await page.goto(`/trips/${trip.id}`);
+  await expect(page.getByText('Ridden 5 times; this was your 3rd fastest')).toBeVisible();
+  await page.getByRole('button', { name: 'Show more rides' }).click();
+  await expect(page.getByRole('button', { name: /5th/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Race your best, 4:10' }).click();
+
+  const panel = page.getByTestId('follow-panel');
+  await expect(panel.getByText('Hill on day 0')).toBeVisible();
+  await expect(panel.getByLabel(/To climb: 9\d m/)).toBeVisible();
+  await panel.getByRole('button', { name: 'Reverse the route' }).click();
+  await expect(panel.getByLabel('To climb: 0 m')).toBeVisible();
+  await panel.getByRole('button', { name: 'Reverse the route' }).click();
+  await expect(panel.getByLabel(/To climb: 9\d m/)).toBeVisible();
+
+  const rideTo = await startRiding(page, '0,0 500,0 500,140 700,140 700,0 2000,0');
+  await rideTo(500);
+  await expect(panel.getByLabel(/Ahead: 0:1[12]/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Ghost' })).toBeVisible();
+  const [box, marker] = await Promise.all([
+    panel.boundingBox(),
+    panel.getByTestId('profile-marker').boundingBox(),
+  ]);
+  expect((marker.x - box.x) / box.width).toBeCloseTo(0.25, 1);
+
+  await rideTo(760);
+  await expect(panel.getByText('Off route by 140 m')).toBeVisible();
+  await expectAccessible(page);
+  await rideTo(1100);
+  await expect(panel.getByText('On route')).toBeVisible();
+  await expect(panel.getByLabel(/Behind: 0:0\d/)).toBeVisible();
+  await rideTo(2280);
+  await expect(panel.getByText('Route finished')).toBeVisible();
+  await expect(panel.getByLabel(/Ahead: 0:2\d/)).toBeVisible();
+
+  await panel.getByRole('button', { name: 'Stop following' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Stop following' }).click();
+  await expect(panel).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+});

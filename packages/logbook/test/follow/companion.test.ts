@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { routeOf } from '@bike/core/follow/route';
+import { Recorder } from '@bike/core/recorder/recorder';
+import { recorderOf } from '@bike/core/recorder/ride-log';
+import { skipWithoutCorpus } from '@bike/core/testing/corpus';
+import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
+import { pointsOf, realRides } from '@bike/core/testing/journeys';
+import { Companion } from '../../src/follow/companion.ts';
+
+/** Records the fixes, then records them again one by one while following the first recording. */
+function assertLevelWithItself(fixes) {
+  const startedAtMs = fixes[0].timeMs;
+  const route = routeOf(recorderOf({ startedAtMs, fixes, marks: [] }).finish(), 'forward');
+  const companion = new Companion({ tripId: 'earlier', direction: 'forward', sinceMs: 0 }, route);
+  const recorder = new Recorder(startedAtMs);
+  fixes.forEach((fix, i) => {
+    recorder.addFix(fix);
+    assert.deepEqual(companion.catchUp(recorder.progress()), [], `fix ${i}`);
+    const { aheadS } = companion.status();
+    assert.ok(Math.abs(aheadS) <= 2, `${aheadS} s ahead at fix ${i}`);
+  });
+  assert.equal(companion.status().phase, 'finished');
+}
+
+test('stops that the recorder only recognises afterwards do not move the ghost', () => {
+  const legs = [stand(40, 1), ride(100), stand(6), ride(60), stand(90, 1), ride(100), stand(25), ride(60)];
+  for (const reports of ['speed', 'nothing']) assertLevelWithItself(generateFixes(legs, { reports }));
+});
+
+test(
+  'real rides, replayed through the recorder against themselves',
+  { skip: skipWithoutCorpus },
+  async (t) => {
+    for (const { file, ride: real } of await realRides()) {
+      await t.test(`${file} keeps the ghost within 2 s and raises no alarm`, () =>
+        assertLevelWithItself(pointsOf(real.track)),
+      );
+    }
+  },
+);

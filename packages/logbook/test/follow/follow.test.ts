@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { corners, pointsThrough, rideOf } from '@bike/core/testing/journeys';
+import { openDevice, tripDraft } from '../support/device.ts';
+
+const ROAD = '0,0 2000,0';
+const LEFT = 'You have left the route';
+const BACK = 'Back on the route';
+
+async function rideBehind(t, shape, direction) {
+  const device = await openDevice(t);
+  const earlier = await device.logbook.trips.add(tripDraft({ ride: rideOf(pointsThrough(corners(ROAD))) }));
+  await device.logbook.follow.start(earlier.id, direction);
+  await device.logbook.recording.start();
+  const fixes = pointsThrough(corners(shape), { speedMps: 8, startMs: device.clock.nowMs() + 1000 }).map(
+    ({ lat, lon, timeMs }) => ({ lat, lon, timeMs, elevM: null, speedMps: 8, accuracyM: 5 }),
+  );
+  return {
+    device,
+    earlier,
+    alarms: () => device.ports.notifier.shown.map(({ title }) => title),
+    /** Delivers the next fixes in batches, as the background task does. */
+    async rideFor(seconds = fixes.length) {
+      for (let left = seconds; left > 0; left -= 5) {
+        device.clock.advance(5000);
+        await device.logbook.recording.receive(fixes.splice(0, 5));
+      }
+    },
+  };
+}
+
+const DETOUR = '0,0 400,0 400,300 1000,300 1000,0 2000,0';
+
+test('a detour gives one notification and haptic on leaving, and one on rejoining, with no screen', async (t) => {
+  const { device, alarms, rideFor } = await rideBehind(t, DETOUR);
+  await rideFor();
+  assert.deepEqual(alarms(), [LEFT, BACK]);
+  assert.deepEqual(device.ports.haptics.played, ['start', 'warning', 'success']);
+  assert.equal(device.logbook.follow.current().phase, 'finished');
+});
+
+test('a relaunch keeps the direction and the progress, and repeats no alarm', async (t) => {
+  const { device, alarms, rideFor } = await rideBehind(
+    t,
+    '2000,0 1000,0 1000,300 400,300 400,0 0,0',
+    'reverse',
+  );
+  await rideFor(170);
+  const before = device.logbook.follow.current();
+  assert.deepEqual([before.phase, before.direction], ['off-route', 'reverse']);
+
+  await device.relaunch();
+  assert.deepEqual(device.logbook.follow.current(), before);
+  await device.logbook.recording.carryOn();
+  await rideFor();
+  assert.deepEqual(alarms(), [LEFT, BACK]);
+});
+
+test('reversing a route that is being ridden the other way picks up the ride so far', async (t) => {
+  const { device, alarms, rideFor } = await rideBehind(t, '2000,0 0,0');
+  const { follow } = device.logbook;
+  await rideFor(60);
+  assert.equal(follow.current().isWrongWay, true);
+  await follow.setDirection('reverse');
+  const { phase, doneM, aheadS } = follow.current();
+  assert.deepEqual(
+    [phase, Math.round(doneM / 10), Math.round(aheadS / 5), alarms()],
+    ['on-route', 47, 4, []],
+  );
+});
+
+test('following begun during a ride takes no account of what came before', async (t) => {
+  const { device, earlier, rideFor } = await rideBehind(t, DETOUR);
+  await device.logbook.follow.stop();
+  await rideFor(100);
+  await device.logbook.follow.start(earlier.id);
+  await rideFor(10);
+  assert.equal((await device.relaunch()).follow.current().phase, 'approaching');
+});
+
+test('deleting the followed trip ends the following and not the recording', async (t) => {
+  const { device, earlier, alarms, rideFor } = await rideBehind(t, DETOUR);
+  const { trips, follow, recording } = device.logbook;
+  await rideFor(20);
+  await trips.remove([earlier.id]);
+  await assert.rejects(follow.start(earlier.id), /has been deleted/);
+  await trips.erase([earlier.id]);
+  await rideFor();
+  assert.deepEqual([follow.current(), alarms()], [null, []]);
+  await recording.stop();
+  assert.ok((await recording.save('Alone')).distanceM > 2500);
+});
+
+test('saving ends the following, and the followed trip is untouched and can be erased', async (t) => {
+  const { device, earlier, rideFor } = await rideBehind(t, ROAD);
+  const { trips, follow, recording } = device.logbook;
+  const before = await trips.whole(earlier.id);
+  await rideFor();
+  await recording.stop();
+  const saved = await recording.save('Again');
+  assert.deepEqual([saved.followedTripId, follow.current()], [earlier.id, null]);
+  assert.deepEqual(await trips.whole(earlier.id), before);
+  await trips.remove([earlier.id]);
+  await trips.erase([earlier.id]);
+  assert.equal((await trips.ride(saved.id)).track.length, saved.pointCount);
+});
+
+test('a refused notification still leaves the haptic', async (t) => {
+  const { device, rideFor } = await rideBehind(t, DETOUR);
+  device.ports.notifier.show = () => Promise.reject(new Error('Not allowed'));
+  await rideFor();
+  assert.deepEqual(device.ports.haptics.played, ['start', 'warning', 'success']);
+});
