@@ -66,7 +66,7 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/config/*.js', 'apps/mobile/test/native/**'],
+    files: ['apps/mobile/*.js', 'apps/mobile/{config,metro}/*.js', 'apps/mobile/test/native/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   boundaries,

@@ -69,7 +69,7 @@ describe(
   { skip: process.platform === 'win32' && 'its stand-in programs need a POSIX shell' },
   () => {
     test('installs packages once, keeps stdout for the task, and is silent afterwards', async (t) => {
-      const clone = fakeClone(t, { nodeVersion: '22.13.0' });
+      const clone = fakeClone(t, { nodeVersion: '22.14.0' });
       assert.deepEqual(
         { ...(await clone.run('a b', '--c')) },
         { stdout: 'a b|--c\n', stderr: 'Installing packages\nnpm speaks\n' },
@@ -79,7 +79,7 @@ describe(
     });
 
     test('installs again when the lockfile has moved on', async (t) => {
-      const clone = fakeClone(t, { nodeVersion: '22.13.0' });
+      const clone = fakeClone(t, { nodeVersion: '22.14.0' });
       await clone.run();
       clone.write('package-lock.json', '{ "packages": { "node_modules/a": { "version": "2.0.0" } } }');
       await clone.run();
@@ -87,10 +87,10 @@ describe(
     });
 
     test('says in one line what to install when Node is too old and there is no conda', async (t) => {
-      await assert.rejects(fakeClone(t, { nodeVersion: '22.9.0' }).run(), {
+      await assert.rejects(fakeClone(t, { nodeVersion: '22.13.1' }).run(), {
         code: 1,
         stdout: '',
-        stderr: /^This needs Node 22\.13 or newer.*\n$/,
+        stderr: /^This needs Node 22\.14 or newer.*\n$/,
       });
     });
 
@@ -114,7 +114,7 @@ describe(
     });
 
     test('takes over from an install that was killed', async (t) => {
-      const clone = fakeClone(t, { nodeVersion: '22.13.0' });
+      const clone = fakeClone(t, { nodeVersion: '22.14.0' });
       clone.write('.cache/packages.lock', String(spawnSync(process.execPath, ['--version']).pid));
       assert.equal((await clone.run('done')).stdout, 'done\n');
     });

@@ -1,10 +1,12 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const withCopiedBlobs = require('./metro/with-copied-blobs');
 
-// The browser's map engine loads its worker by URL, so the file is served as it is, outside the bundle.
-const mapWorker = 'maplibre-gl-worker.mjs';
-cpSync(require.resolve(`maplibre-gl/dist/${mapWorker}`), path.join(__dirname, 'public/maplibre', mapWorker));
+// The browser's map engine loads these by URL, so they are served as they are, outside the bundle.
+for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
+  cpSync(require.resolve(`maplibre-gl/dist/${file}`), path.join(__dirname, 'public/maplibre', file));
+}
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
@@ -15,4 +17,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = config;
+module.exports = withCopiedBlobs(config);

@@ -12,7 +12,8 @@ const EXECUTABLE = WINDOWS ? 'node.exe' : 'node';
 const CONDA_VERSION = '24';
 
 const isAtLeast = (version, wanted) => version.localeCompare(wanted, 'en', { numeric: true }) >= 0;
-const isRecent = ({ version }) => version !== undefined && isAtLeast(version, '22.13');
+// better-sqlite3 needs Node-API 10, and crashes on the releases before these.
+const isRecent = ({ version = '0' }) => isAtLeast(version, version.startsWith('23.') ? '23.6' : '22.14');
 
 function findOnPath() {
   return (process.env.PATH ?? '')
@@ -28,7 +29,7 @@ function installFromConda(prefix) {
   const client = ['micromamba', MAMBA_EXE, 'mamba', 'conda', CONDA_EXE].find(
     (name) => name && outputOf(name, ['--version']),
   );
-  const advice = `This needs Node 22.13 or newer, not ${process.versions.node}: install it from https://nodejs.org.`;
+  const advice = `This needs Node 22.14 or newer, not ${process.versions.node}: install it from https://nodejs.org.`;
   if (!client) throw new SetupError(advice);
   log(`Installing Node ${CONDA_VERSION} from conda-forge into ${prefix}`);
   rmSync(prefix, { recursive: true, force: true });
@@ -37,7 +38,7 @@ function installFromConda(prefix) {
   if (!succeeds(client, create)) throw new SetupError(advice);
 }
 
-/** A Node of 22.13 or newer: this one, another on the PATH, or conda-forge's, which is kept in `cache`. */
+/** A Node of 22.14 or newer: this one, another on the PATH, or conda-forge's, which is kept in `cache`. */
 export async function findNode(cache) {
   const current = { path: process.execPath, version: process.versions.node };
   if (isRecent(current)) return current;

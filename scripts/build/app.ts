@@ -7,7 +7,7 @@ import { addServiceWorker } from './service-worker.ts';
 import { buildWhenStale } from './when-stale.ts';
 
 const SOURCES = [
-  ...['app.config.ts', 'assets', 'config', 'index.ts', 'metro.config.js', 'src'].map(
+  ...['app.config.ts', 'assets', 'config', 'index.ts', 'metro', 'metro.config.js', 'src'].map(
     (name) => `apps/mobile/${name}`,
   ),
   ...['core/src', 'logbook/src', 'logbook/generated', 'protocol/src'].map((name) => `packages/${name}`),

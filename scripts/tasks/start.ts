@@ -1,5 +1,5 @@
 import open from 'open';
-import { log, outputOf, reportingSetupErrors } from '../bootstrap/shell.js';
+import { outputOf, reportingSetupErrors } from '../bootstrap/shell.js';
 import { ensureWebApp } from '../build/app.ts';
 import { ensureBrowser } from '../lib/install-browser.ts';
 import { CLI } from '../lib/paths.ts';
@@ -18,6 +18,5 @@ await ensureWebApp();
 await reportingSetupErrors(async () => {
   const server = await startServer([CLI, 'serve', ...process.argv.slice(2)], { echo: true });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void server.stop());
-  log(`Bike Trip Recorder is at ${server.url}. Press Ctrl+C to stop it.`);
   if (process.env.BROWSER !== 'none') await openInBrowser(server.url);
 });

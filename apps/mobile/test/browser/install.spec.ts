@@ -2,12 +2,12 @@ import { expect, test } from './support/fixtures';
 
 const heading = (page, name) => page.getByRole('heading', { name }).first();
 
-test('the first screen loads without the gazetteer or the map’s worker', async ({ page }) => {
+test('the first screen loads without the gazetteer or the map engine', async ({ page }) => {
   const requested: string[] = [];
   page.on('request', (request) => requested.push(request.url()));
   await page.goto('/');
   await expect(page.getByText('No trips yet')).toBeVisible();
-  expect(requested.filter((url) => /gazetteer|maplibre-gl-worker/.test(url))).toEqual([]);
+  expect(requested.filter((url) => /gazetteer|maplibre/.test(url))).toEqual([]);
 });
 
 test.describe('the built app', () => {

@@ -1,3 +1,13 @@
+import { timeoutManager } from '@tanstack/react-query';
+
+// The query cache's clean-up timers would keep Jest running for minutes after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, ms) => setTimeout(callback, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, ms) => setInterval(callback, ms).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 // Stand-ins for the native halves of the libraries that every screen rests on.
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
