@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Separator } from './Separator';
+import { pressedBySpace } from './space-key';
 import { Text } from './Text';
 import { size, space, useTheme } from './theme';
 import { useLayout } from './use-layout';
@@ -33,7 +34,7 @@ export function Row(props: RowProps): ReactElement {
   const { colors } = useTheme();
   if (!onPress) {
     return (
-      <View style={[styles.row, disabled && styles.disabled]} aria-disabled={disabled} testID={testID}>
+      <View style={styles.row} testID={testID}>
         <RowContent {...props} />
       </View>
     );
@@ -46,6 +47,7 @@ export function Row(props: RowProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
+      {...(checked !== undefined && !disabled && pressedBySpace(onPress))}
       testID={testID}
       style={({ pressed }) => [
         styles.row,
@@ -73,7 +75,7 @@ function RowContent(props: RowProps): ReactElement {
       {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.words}>
-        <Text color={tone}>{title}</Text>
+        <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>
         {subtitle ? (
           <Text variant="footnote" color="secondary">
             {subtitle}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { pressedBySpace } from './space-key';
 import { Text } from './Text';
 import { radius, size, space, useTheme } from './theme';
 
@@ -29,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
+            {...pressedBySpace(() => onChange(option.value))}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
             <View style={[styles.segment, chosen && { backgroundColor: colors.selected }]}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { pressedBySpace } from './space-key';
 import type { SwitchProps } from './Switch';
 import { radius, size, useTheme } from './theme';
 
@@ -13,7 +14,8 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      {...(!disabled && pressedBySpace(() => onChange(!value)))}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled]}
     >
       <View
         style={[styles.track, value && styles.on, { backgroundColor: value ? colors.graphic : colors.muted }]}
@@ -27,6 +29,7 @@ export function Switch({ label, value, onChange, disabled }: SwitchProps): React
 const styles = StyleSheet.create({
   target: { height: size.touch, marginVertical: -6, justifyContent: 'center' },
   pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
   track: { width: 51, padding: 2, borderRadius: radius.full },
   on: { alignItems: 'flex-end' },
   knob: { width: 27, height: 27, borderRadius: radius.full },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { scalable } from './text-scale';
 import { typeScale, useTheme, type Ink } from './theme';
@@ -14,7 +14,9 @@ export interface TextProps extends NativeTextProps {
 
 /** Type that is large already grows less, as the systems' own titles do. */
 const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.1, display: 1.3, title: 1.5, heading: 1.7 };
-const DEFAULT_MAX_SCALE = 2.5;
+
+/** How far the rider's text size may enlarge the text inside. */
+export const TextScaleLimit = createContext(2.5);
 
 export function Text({
   variant = 'body',
@@ -26,7 +28,7 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const maxScale = maxFontSizeMultiplier ?? MAX_SCALE[variant] ?? DEFAULT_MAX_SCALE;
+  const maxScale = Math.min(use(TextScaleLimit), maxFontSizeMultiplier ?? MAX_SCALE[variant] ?? Infinity);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -131,5 +131,5 @@ export function ChooseSheet<Value>(props: ChooseOptions<Value> & Answering<Value
 
 const styles = StyleSheet.create({
   actions: { gap: space.sm, marginTop: space.xs },
-  options: { marginHorizontal: -space.lg },
+  options: { marginLeft: -space.lg },
 });

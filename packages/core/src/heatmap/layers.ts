@@ -13,6 +13,8 @@ export interface HeatLayer {
 export const HEAT_THRESHOLDS = [1, 3, 10, 30] as const;
 /** Apple's and Google's maps make a view of every path. */
 const MOST_PATHS_A_LAYER = 400;
+/** MapLibre draws a line of at most 65,535 vertices, and each turn takes several. */
+const MOST_STEPS_A_PATH = 2000;
 /** How far a point moves from the middle of its cell towards its neighbours, which rounds off the grid's stairs. */
 const SMOOTHING = 0.6;
 
@@ -33,7 +35,7 @@ interface Link {
 export function heatLayersOf(edges: readonly CountedEdge[], window: GridWindow): HeatLayer[] {
   const nodes = networkOf(edges, window);
   return HEAT_THRESHOLDS.map((rides) => {
-    const paths = nodes.map((node) => walkFrom(node, rides)).filter((path) => path.length > 1);
+    const paths = nodes.flatMap((node) => inPieces(walkFrom(node, rides)));
     return { rides, paths: paths.sort((a, b) => b.length - a.length).slice(0, MOST_PATHS_A_LAYER) };
   });
 }
@@ -95,6 +97,14 @@ function walkFrom(start: Node, threshold: number): [number, number][] {
     if (trail.length > 0) path.push(trail[trail.length - 1].position);
   }
   return path.slice(0, usefulLength);
+}
+
+function inPieces<Point>(path: Point[]): Point[][] {
+  const pieces: Point[][] = [];
+  for (let start = 0; start < path.length - 1; start += MOST_STEPS_A_PATH) {
+    pieces.push(path.slice(start, start + MOST_STEPS_A_PATH + 1));
+  }
+  return pieces;
 }
 
 function otherEnd({ ends }: Link, node: Node): Node {

@@ -1,8 +1,8 @@
-import { findSpikes } from '../repair/spikes.ts';
 import type { Measured } from '../repair/spikes.ts';
 import { findVehicleStretches } from '../repair/vehicle.ts';
 import type { Figures } from '../track/ride.ts';
 import { credibleClimbM } from './credible-climb.ts';
+import { findStrayPoints } from './stray-points.ts';
 import { fastestS, stretchesOf } from './stretches.ts';
 
 export const SPRINT_DISTANCES_M = {
@@ -28,7 +28,7 @@ export function isSprint(kind: RecordKind): kind is Sprint {
 }
 
 export function effortsOf(ride: Measured, figures: Pick<Figures, 'distanceM' | 'elevGainM'>): Efforts {
-  const spikes = findSpikes(ride);
+  const spikes = findStrayPoints(ride);
   const driven = findVehicleStretches(ride.track, spikes);
   const stretches = stretchesOf(ride, spikes, driven);
   const riddenM = stretches.reduce((sum, { metres }) => sum + metres[metres.length - 1], 0);

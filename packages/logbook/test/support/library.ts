@@ -4,7 +4,8 @@ import { BERLIN, generateRide } from '@bike/core/testing/rides';
 import { pickPoints } from '@bike/core/track/edit';
 import { TEST_NOW_MS } from './clock.ts';
 
-const YEAR_MS = 365.25 * 86_400_000;
+const DAY_MS = 86_400_000;
+const YEAR_MS = 365.25 * DAY_MS;
 const NAMES = [
   'Morning commute',
   'Müggelsee loop',
@@ -42,7 +43,8 @@ export async function fillLibrary(logbook, count, { years = 10, endMs = TEST_NOW
   for (let age = count - 1; age >= 0; age--) {
     const index = Math.floor(random() ** 2.5 * ROUTES);
     const track = (routes[index] ??= route(index));
-    const startMs = Math.round(endMs - 3 * 3_600_000 - (age * years * YEAR_MS) / count);
+    const day = Math.floor((endMs - (age * years * YEAR_MS) / count) / DAY_MS) - 1;
+    const startMs = day * DAY_MS + Math.round((6 + 9 * random()) * 3_600_000);
     await logbook.trips.add({
       name: NAMES[index % NAMES.length],
       notes: age % 10 === 3 ? 'Headwind all the way home.' : '',

@@ -7,6 +7,7 @@ import { useSettings } from '../../state/use-settings';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { pressedBySpace } from '../../ui/space-key';
 import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
 import { LinePreview } from './LinePreview';
@@ -37,13 +38,15 @@ export function LineSection(): ReactElement {
       <View role="radiogroup" aria-label="Line colour" style={styles.swatches}>
         {Object.entries(COLORS).map(([name, color]) => {
           const isChosen = color === lineColor.toLowerCase();
+          const choose = (): void => update({ lineColor: color });
           return (
             <Pressable
               key={name}
               role="radio"
               aria-label={name}
               aria-checked={isChosen}
-              onPress={() => update({ lineColor: color })}
+              onPress={choose}
+              {...pressedBySpace(choose)}
               style={({ pressed }) => [
                 styles.swatch,
                 (isChosen || pressed) && { borderColor: isChosen ? colors.text : colors.muted },

@@ -89,7 +89,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
         <SwitchRow
           icon={CirclePause}
           title="Auto-pause"
-          subtitle="Stops the moving time while you stand still."
+          subtitle="Pauses while you stand still."
           value={settings.autoPause}
           onChange={(autoPause) => update({ autoPause })}
         />

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
+import { pressedBySpace } from '../../ui/space-key';
 import { radius, useTheme } from '../../ui/theme';
 import { TripRow } from './TripRow';
 
@@ -24,6 +25,7 @@ export function SelectableTripRow({ isSelected, onToggle, ...row }: SelectableTr
       role="checkbox"
       aria-checked={isSelected}
       onPress={onToggle}
+      {...pressedBySpace(onToggle)}
       leading={
         <View style={[styles.tick, look]}>
           {isSelected && <Icon icon={Check} color="onAccent" size={16} />}

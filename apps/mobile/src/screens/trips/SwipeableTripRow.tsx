@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
 import { useTheme } from '../../ui/theme';
 import { CloudBadge } from '../account/CloudBadge';
@@ -37,7 +38,7 @@ export function SwipeableTripRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      renderRightActions={() => <DeleteHint />}
+      renderRightActions={(progress) => <DeleteHint progress={progress} />}
       onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
@@ -65,15 +66,17 @@ export function SwipeableTripRow({
   );
 }
 
-function DeleteHint(): ReactElement {
+function DeleteHint({ progress }: { progress: SharedValue<number> }): ReactElement {
+  // At rest it would show as a fringe round the group's corners.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
-    <View style={[styles.hint, { backgroundColor: useTheme().colors.dangerFill }]}>
+    <Animated.View style={[styles.hint, visibility, { backgroundColor: useTheme().colors.dangerFill }]}>
       <Icon icon={Trash} color="onDanger" size={24} />
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center' },
-  hint: { width: 110, marginVertical: 1, alignItems: 'center', justifyContent: 'center' },
+  hint: { width: 110, alignItems: 'center', justifyContent: 'center' },
 });

@@ -52,7 +52,7 @@ export function TripRow({
       {...pressable}
       style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
     >
-      <Separator inset={cramped ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
+      <Separator inset={leading ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
       {leading}
       {!(cramped && leading) && <RouteThumbnail path={trip.thumbnail} size={THUMBNAIL_SIZE} />}
       <View style={styles.words}>

@@ -1,6 +1,6 @@
 import type { TripFilter } from '@bike/logbook/library/list';
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
@@ -17,6 +17,7 @@ export function useTripsHeader(selection: Selection, filter: TripFilter): void {
   useLayoutEffect(() => {
     navigation.setOptions({
       title: selection.ids ? `${format.number(selection.ids.size)} selected` : 'Trips',
+
       headerRight: () => (
         <HeaderActions>
           {selection.ids ? <SelectionButtons selection={selection} filter={filter} /> : <Destinations />}
@@ -30,9 +31,11 @@ function Destinations(): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      <IconButton
+      <Button
         icon={ChartColumn}
         label="Overview"
+        variant="plain"
+        size="small"
         onPress={() => navigation.navigate('Overview', undefined, { pop: true, merge: true })}
       />
       <IconButton

@@ -1,0 +1,31 @@
+import { haversineM } from '../geo/distance.ts';
+import { findSpikes } from '../repair/spikes.ts';
+import type { Measured } from '../repair/spikes.ts';
+import type { IndexRange } from '../track/track.ts';
+
+/** No bicycle turns through more than a right angle at this speed. */
+const TURNING_MPS = 15;
+
+/** Spikes, and the smaller kinks that are not worth a repair but would shave seconds off a record. In order. */
+export function findStrayPoints(ride: Measured): IndexRange[] {
+  const { distancesM } = ride;
+  const { lat, lon, timeMs, length } = ride.track;
+  const spikes = findSpikes(ride);
+  if (!timeMs) return spikes;
+  const strays: IndexRange[] = [];
+  let nextSpike = 0;
+  for (let i = 0; i < length; i++) {
+    if (nextSpike < spikes.length && spikes[nextSpike].start <= i) {
+      strays.push(spikes[nextSpike]);
+      i = spikes[nextSpike++].end - 1;
+      continue;
+    }
+    const inM = distancesM[i] - distancesM[i - 1];
+    if (!(inM > TURNING_MPS)) continue;
+    const outM = distancesM[i + 1] - distancesM[i];
+    if (!(Math.min(inM, outM) > (TURNING_MPS * (timeMs[i + 1] - timeMs[i - 1])) / 2000)) continue;
+    const bypassM = haversineM(lat[i - 1], lon[i - 1], lat[i + 1], lon[i + 1]);
+    if (bypassM < Math.hypot(inM, outM)) strays.push({ start: i, end: i + 1 });
+  }
+  return strays;
+}
