@@ -13,22 +13,25 @@ const PLAUSIBLE: Record<OptionalColumn, readonly [number, number]> = {
   powerW: [0, 9999],
 };
 
+const [LOWEST_M, HIGHEST_M] = PLAUSIBLE.elevM;
+
 /** Builds a track from a file's points, and counts those that have no position. */
 export class PointCollector extends TrackBuilder {
   emptyPoints = 0;
 
   /** False when this is no position. The point's other values must then be left out too. */
-  add(lat: number, lon: number): boolean {
+  add(lat: number, lon: number, elevM = NaN): boolean {
     if (isPosition(lat, lon)) {
       this.addPosition(lat, lon);
+      if (elevM >= LOWEST_M && elevM <= HIGHEST_M) this.set('elevM', elevM);
       return true;
     }
     this.emptyPoints++;
     return false;
   }
 
-  setIfPlausible(column: OptionalColumn, value: number | undefined): void {
+  setIfPlausible(column: OptionalColumn, value: number | undefined, index = this.length - 1): void {
     const range = PLAUSIBLE[column];
-    if (value !== undefined && value >= range[0] && value <= range[1]) this.set(column, value);
+    if (value !== undefined && value >= range[0] && value <= range[1]) this.set(column, value, index);
   }
 }

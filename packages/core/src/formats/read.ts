@@ -3,7 +3,7 @@ import { isFit } from './fit/fit-slicer.ts';
 import { findKmlEntry } from './kml/kmz.ts';
 import { bytesSource, chunksOf, collectBytes, concatBytes } from './packing/bytes.ts';
 import type { ByteSource, Chunks, OnProgress } from './packing/bytes.ts';
-import { unpack } from './packing/inflate.ts';
+import { isGzip, unpack } from './packing/inflate.ts';
 import { entryChunks, isZip } from './packing/zip.ts';
 import type { RouteFile, RouteReader } from './route-file.ts';
 import { XmlReader } from './xml/xml-reader.ts';
@@ -19,27 +19,34 @@ const HEAD_BYTES = 1024;
 /** A browser may gzip a file that was gzipped already. A file that unpacks to itself must not go on for ever. */
 const MAX_WRAPPINGS = 3;
 
+interface Reading {
+  readonly maxBytes: number;
+  /** A hint for how much room to make, or 0. */
+  readonly expectedBytes: number;
+  readonly wrappings: number;
+}
+
 /** Reads a GPX, KML, KMZ, FIT or TCX file, gzipped or not, told by its content. Throws a `FileError`. */
 export async function readRouteFile(source: ByteSource, options: ReadOptions = {}): Promise<RouteFile> {
   const { maxBytes = MAX_FILE_BYTES, onProgress } = options;
-  if (isZip(await source.read(0, Math.min(4, source.sizeBytes))))
-    return readKmz(source, maxBytes, 0, onProgress);
+  const reading = { maxBytes, expectedBytes: source.sizeBytes, wrappings: 0 };
+  if (isZip(await source.read(0, Math.min(4, source.sizeBytes)))) return readKmz(source, reading, onProgress);
   refuseOver(maxBytes, source.sizeBytes);
-  return readRouteStream(chunksOf(source, onProgress), maxBytes);
+  return readWrapped(chunksOf(source, onProgress), reading);
 }
 
 /** As `readRouteFile`, for content that can only be read from start to end, such as an entry of a ZIP. */
 export function readRouteStream(chunks: Chunks, maxBytes = MAX_FILE_BYTES): Promise<RouteFile> {
-  return readWrapped(chunks, maxBytes, 0);
+  return readWrapped(chunks, { maxBytes, expectedBytes: 0, wrappings: 0 });
 }
 
-async function readWrapped(chunks: Chunks, maxBytes: number, wrappings: number): Promise<RouteFile> {
+async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile> {
+  const { maxBytes, expectedBytes, wrappings } = reading;
   if (wrappings > MAX_WRAPPINGS) throw new FileError('malformed', 'it is packed too many times over');
   const { head, content } = await peek(limited(chunks, maxBytes));
-  if (head[0] === 0x1f && head[1] === 0x8b)
-    return readWrapped(unpack(content, 'gzip'), maxBytes, wrappings + 1);
-  if (isZip(head)) return readKmz(bytesSource(await collectBytes(content)), maxBytes, wrappings);
-  const reader = await readerFor(head);
+  if (isGzip(head)) return readWrapped(unpack(content, 'gzip'), { ...reading, wrappings: wrappings + 1 });
+  if (isZip(head)) return readKmz(bytesSource(await collectBytes(content)), reading);
+  const reader = isFit(head) ? await fitReader() : new XmlReader(head, expectedBytes);
   for await (const chunk of content) reader.write(chunk);
   const file = reader.end();
   if (file.track.length === 0) throw new FileError('no-route');
@@ -48,19 +55,17 @@ async function readWrapped(chunks: Chunks, maxBytes: number, wrappings: number):
 
 async function readKmz(
   source: ByteSource,
-  maxBytes: number,
-  wrappings: number,
+  { maxBytes, wrappings }: Reading,
   onProgress?: OnProgress,
 ): Promise<RouteFile> {
   const entry = await findKmlEntry(source);
   refuseOver(maxBytes, Math.max(source.sizeBytes, entry.sizeBytes));
-  const file = await readWrapped(entryChunks(source, entry, onProgress), maxBytes, wrappings + 1);
-  return { ...file, format: 'kmz' };
+  const inner = { maxBytes, expectedBytes: entry.sizeBytes, wrappings: wrappings + 1 };
+  return { ...(await readWrapped(entryChunks(source, entry, onProgress), inner)), format: 'kmz' };
 }
 
-async function readerFor(head: Uint8Array): Promise<RouteReader> {
-  if (!isFit(head)) return new XmlReader(head);
-  // The decoder's tables are half a megabyte of code.
+/** The decoder's tables are half a megabyte of code, so they load with the first FIT file. */
+async function fitReader(): Promise<RouteReader> {
   const { FitReader } = await import('./fit/fit-reader.ts');
   return new FitReader();
 }

@@ -9,7 +9,7 @@ export function parseNumber(text: string | undefined): number {
 const LETTER_T = 84;
 const LETTER_Z = 90;
 const LOOSE_TIME =
-  /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?\s*(?:Z|UTC|([+-]\d\d):?(\d\d)?Z?)?\s*$/i;
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?Z?)?$/i;
 
 /** An ISO 8601 time, or NaN. One without a zone is UTC, as GPX and TCX prescribe. The start of 1970 is an unset clock. */
 export function parseTimeMs(text: string): number {
@@ -17,7 +17,7 @@ export function parseTimeMs(text: string): number {
     const timeMs = Date.parse(text);
     if (timeMs) return timeMs;
   }
-  const parts = LOOSE_TIME.exec(text);
+  const parts = LOOSE_TIME.exec(text.trim());
   if (!parts) return NaN;
   const [, date, minute, second = ':00', fraction = '', zoneHours = '+00', zoneMinutes = '00'] = parts;
   return (

@@ -13,7 +13,7 @@ const LONGEST_SILENCE_MS = 30_000;
 /** The web address in what a rider pasted, or null. `https://` may be left out. */
 export function webAddressOf(typed: string): string | null {
   const text = typed.trim();
-  const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d)/i.test(text);
+  const hasScheme = /^[a-z][a-z\d+.-]*:(?!\d+(\/|$))/i.test(text);
   const address = hasScheme ? text : `https://${text}`;
   const isPlausible =
     /^https?:\/\/[^\s/?#@]+([/?#].*)?$/i.test(address) && (hasScheme || /^[^/]+\.[^/]/.test(text));

@@ -5,6 +5,7 @@ import { RiderError } from '../errors.ts';
 import type { LocalFile } from '../files/ports.ts';
 import type { Trip } from '../trips/trip.ts';
 import { download } from './download.ts';
+import { pacer } from './pace.ts';
 import type { Job } from './pace.ts';
 import type { ImportPorts } from './ports.ts';
 import type { ImportPreview } from './preview.ts';
@@ -28,7 +29,8 @@ export function createImports(context: Context, ports: ImportPorts): Imports {
     },
     async save({ draft, isTooShort }, name = draft.name) {
       if (isTooShort) throw new RiderError(`A trip needs at least 2 points and ${MIN_TRIP_DISTANCE_M} m.`);
-      const prepared = await trips.prepare({ ...draft, name });
+      const pace = pacer();
+      const prepared = await trips.prepare({ ...draft, name }, () => pace(0));
       return db.write(async (tx) => {
         const writer = trips.within(tx);
         return (await writer.find(draft.id)) ?? writer.add(prepared);

@@ -2,7 +2,10 @@ import { computeFigures, isTooShortToSave } from '@bike/core/figures/figures';
 import type { ByteSource } from '@bike/core/formats/packing/bytes';
 import { readRouteFile } from '@bike/core/formats/read';
 import type { RouteFile } from '@bike/core/formats/route-file';
+import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
+import { segmentsOf } from '@bike/core/track/track';
+import type { Track } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
 import type { Trip } from '../trips/trip.ts';
 import { draftOf } from './draft.ts';
@@ -15,12 +18,15 @@ import type { Job } from './pace.ts';
 export interface ImportPreview {
   readonly file: RouteFile;
   readonly draft: ImportedDraft & { readonly id: string };
+  /** For the map: few enough points to draw without a wait. */
+  readonly outline: Track;
   readonly figures: Figures;
   readonly isTooShort: boolean;
   readonly duplicateOf: Trip | null;
 }
 
 const SHARE_OF_READING = 0.85;
+const OUTLINE_POINTS = 4000;
 
 export async function previewFile(context: Context, source: ByteSource, job: Job): Promise<ImportPreview> {
   const pace = pacer(job);
@@ -32,5 +38,16 @@ export async function previewFile(context: Context, source: ByteSource, job: Job
   const isTooShort = isTooShortToSave(file.track.length, figures.distanceM);
   const duplicateOf = isTooShort ? null : await findDuplicate(context, draft);
   await pace(1);
-  return { file, draft, figures, isTooShort, duplicateOf };
+  return { file, draft, outline: outlineOf(file.track), figures, isTooShort, duplicateOf };
+}
+
+/** Every nth point and the ends of each segment. Simplifying by shape would look at all of them. */
+function outlineOf(track: Track): Track {
+  const stride = Math.ceil(track.length / OUTLINE_POINTS);
+  const indices: number[] = [];
+  for (const { start, end } of segmentsOf(track)) {
+    for (let index = start; index < end - 1; index += stride) indices.push(index);
+    indices.push(end - 1);
+  }
+  return pickPoints(track, indices);
 }

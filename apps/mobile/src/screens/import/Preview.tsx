@@ -6,7 +6,7 @@ import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { MapView } from '../../map/MapView';
-import { pathsOf } from '../../map/paths';
+import { exactPathsOf } from '../../map/paths';
 import { endMarkers } from '../../map/pins';
 import { useLineStyle } from '../../map/use-line-style';
 import { useAction } from '../../state/use-action';
@@ -49,7 +49,7 @@ export function Preview({ preview, onChooseAnother }: PreviewProps): ReactElemen
     />
   );
   return (
-    <MapLayout map={<PreviewMap preview={preview} />} footer={footer} mapShare={0.32}>
+    <MapLayout map={<PreviewMap outline={preview.outline} />} footer={footer} mapShare={0.32}>
       {isTooShort && (
         <Banner
           tone="warning"
@@ -77,10 +77,9 @@ export function Preview({ preview, onChooseAnother }: PreviewProps): ReactElemen
   );
 }
 
-function PreviewMap({ preview }: Pick<PreviewProps, 'preview'>): ReactElement {
-  const { track } = preview.file;
+function PreviewMap({ outline }: Pick<ImportPreview, 'outline'>): ReactElement {
   const style = useLineStyle();
-  const paths = useMemo(() => pathsOf(track), [track]);
+  const paths = useMemo(() => exactPathsOf(outline), [outline]);
   const lines = useMemo(() => [{ id: 'route', paths, ...style }], [paths, style]);
   const markers = useMemo(() => endMarkers(paths), [paths]);
   return <MapView label="The route in the file" lines={lines} markers={markers} />;

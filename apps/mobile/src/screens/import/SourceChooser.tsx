@@ -45,15 +45,15 @@ export function SourceChooser({ link, onChangeLink, onChoose }: SourceChooserPro
         }
       >
         <Text variant="callout" color="secondary">
-          GPX, KML, KMZ, FIT or TCX, up to {MAX_FILE_MB} MB. To bring in many rides, choose several files or a
-          ZIP, such as your Strava export.
+          GPX, KML, KMZ, FIT or TCX, up to {MAX_FILE_MB}&nbsp;MB. To bring in many rides, choose several files
+          or a ZIP, such as your Strava export.
         </Text>
         <Button label="Choose files" icon={FileUp} onPress={picking.run} />
       </Section>
       <Section padded title="From the web">
         <TextField
           label="Link to a file"
-          placeholder="https://example.org/ride.gpx"
+          placeholder="https://"
           icon={Link}
           value={link}
           error={link === rejectedLink ? 'Enter a web address that starts with https://' : null}

@@ -7,6 +7,7 @@ import type { RouteFile, RouteReader } from '../route-file.ts';
 import { FitSlicer } from './fit-slicer.ts';
 
 type Messages = NonNullable<Awaited<ReturnType<FitParser['parseAsync']>>['messages']>;
+type FitRecord = NonNullable<Messages['record']>[number];
 
 const MESSAGE_NUMBERS = {
   fileId: 0,
@@ -26,6 +27,7 @@ export class FitReader implements RouteReader {
   );
   private readonly points = new PointCollector();
   private readonly restartsMs: number[] = [];
+  private second = { timeMs: NaN, hasPoint: false, early: [] as FitRecord[] };
   private isTimerStopped = false;
   private isCourse = false;
   private waypoints = 0;
@@ -63,17 +65,32 @@ export class FitReader implements RouteReader {
     this.noteLabels(messages);
   }
 
+  /** Some apps write each sensor's value in a record of its own, before or after the position of the same second. */
   private addRecords({ record: records = [] }: Messages): void {
-    const { points } = this;
     for (const record of records) {
-      if (!points.add(Number(record.position_lat), Number(record.position_long))) continue;
-      points.setIfPlausible('timeMs', Number(record.timestamp));
-      points.setIfPlausible('elevM', record.enhanced_altitude ?? record.altitude);
-      points.setIfPlausible('speedMps', record.enhanced_speed ?? record.speed);
-      points.setIfPlausible('heartRateBpm', record.heart_rate);
-      points.setIfPlausible('cadenceRpm', record.cadence);
-      points.setIfPlausible('powerW', record.power);
+      const timeMs = Number(record.timestamp);
+      if (timeMs !== this.second.timeMs) this.second = { timeMs, hasPoint: false, early: [] };
+      const { points, second } = this;
+      if (record.position_lat === undefined && second.hasPoint) {
+        this.setValues(record);
+      } else if (points.add(Number(record.position_lat), Number(record.position_long))) {
+        points.emptyPoints -= second.early.length;
+        for (const each of [...second.early.splice(0), record]) this.setValues(each);
+        points.setIfPlausible('timeMs', timeMs);
+        second.hasPoint = true;
+      } else if (record.position_lat === undefined) {
+        second.early.push(record);
+      }
     }
+  }
+
+  private setValues(record: FitRecord): void {
+    const { points } = this;
+    points.setIfPlausible('elevM', record.enhanced_altitude ?? record.altitude);
+    points.setIfPlausible('speedMps', record.enhanced_speed ?? record.speed);
+    points.setIfPlausible('heartRateBpm', record.heart_rate);
+    points.setIfPlausible('cadenceRpm', record.cadence);
+    points.setIfPlausible('powerW', record.power);
   }
 
   private noteTimer({ event: events = [] }: Messages): void {

@@ -29,6 +29,7 @@ export class GpxDialect implements Dialect {
   private readonly texts = new Map<string, string>();
   private routeCount = 0;
 
+  readonly runStart = /<(?:[\w.-]+:)?(?:trkpt|rtept|wpt)[\s/>]/g;
   readonly points: PointElements = {
     collectors: new Map([
       ['trkpt', this.track],

@@ -4,7 +4,10 @@ import type { Dialect, TextSink } from '../xml/dialect.ts';
 import { decodeText } from '../xml/text.ts';
 import type { GetAttribute } from '../xml/xml-stream.ts';
 import { CoordinatesReader } from './coordinates.ts';
-import { TrackLists } from './track-lists.ts';
+import { RUN_START, TrackLists } from './track-lists.ts';
+
+const BYTES_PER_TRACK_POINT = 75;
+const BYTES_PER_LINE_POINT = 24;
 
 interface Labels {
   name?: string | null;
@@ -13,9 +16,13 @@ interface Labels {
 
 /** The points of one kind of geometry, and the placemarks that they came from. */
 class Geometry {
-  readonly points = new PointCollector();
+  readonly points: PointCollector;
   first: Labels | null = null;
   isInOnePlacemark = true;
+
+  constructor(expectedPoints: number) {
+    this.points = new PointCollector(Math.ceil(expectedPoints));
+  }
 
   foundIn(placemark: Labels): void {
     this.first ??= placemark;
@@ -25,13 +32,27 @@ class Geometry {
 
 /** KML 2.0 to 2.3: the Tracks, else the LineStrings, each as a segment. */
 export class KmlDialect implements Dialect {
-  private readonly tracks = new Geometry();
-  private readonly lines = new Geometry();
+  private readonly tracks: Geometry;
+  private readonly lines: Geometry;
   private readonly document: Labels = {};
   private readonly counts = { waypoints: 0, lines: 0, polygons: 0, links: 0 };
   private placemark: Labels = {};
   private lists: TrackLists | null = null;
   private coordinates: CoordinatesReader | null = null;
+
+  /** KML is so dense that growing the columns step by step would take more memory than the file itself. */
+  constructor(expectedBytes: number) {
+    this.tracks = new Geometry(expectedBytes / BYTES_PER_TRACK_POINT);
+    this.lines = new Geometry(expectedBytes / BYTES_PER_LINE_POINT);
+  }
+
+  get runStart(): RegExp | null {
+    return this.lists && RUN_START;
+  }
+
+  readRun(text: string, start: number): number {
+    return this.lists?.readRun(text, start) ?? start;
+  }
 
   open(name: string, parent: string, attribute: GetAttribute): TextSink | void {
     if (this.lists) {
@@ -44,7 +65,7 @@ export class KmlDialect implements Dialect {
       return this.coordinates.write;
     } else if (name === 'Track') {
       this.tracks.foundIn(this.placemark);
-      this.lists = new TrackLists();
+      this.lists = new TrackLists(this.tracks.points);
     } else if (name === 'Placemark') this.placemark = {};
     else if (name === 'Point') this.counts.waypoints++;
     else if (name === 'Polygon') this.counts.polygons++;
@@ -58,7 +79,7 @@ export class KmlDialect implements Dialect {
       else if (name === 'coord') lists.addCoord(text);
       else if (name === 'value' && parent === 'SimpleArrayData') lists.addValue(text);
       else if (name === 'Track') {
-        lists.addSegmentTo(this.tracks.points);
+        lists.end();
         this.lists = null;
       }
     } else if (name === 'coordinates') {

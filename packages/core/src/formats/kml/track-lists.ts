@@ -10,14 +10,42 @@ const ARRAY_COLUMNS = new Map<string, OptionalColumn>([
   ['accuracyhorizontal', 'accuracyM'],
 ]);
 
-/** A KML Track gives its times, positions and sensor values as separate lists, which are paired by index. */
+export const RUN_START = /<(?:\w+:)?(?:when|coord)>/g;
+const PLAIN_WHEN = /\s*<when>([^<&]*)<\/when>/y;
+const PLAIN_COORD = /\s*<(gx:|)coord>([-\d.]+) ([-\d.]+)(?: ([-\d.]+))?<\/\1coord>/y;
+
+/**
+ * A KML Track gives its times, positions and sensor values as separate lists, which are paired by index. Positions go
+ * straight to the collector as one segment, and the other lists follow at the end.
+ */
 export class TrackLists {
-  private readonly lats: number[] = [];
-  private readonly lons: number[] = [];
-  private readonly elevationsM: number[] = [];
+  private readonly collector: PointCollector;
+  private readonly firstPoint: number;
+  /** Where in the lists a position is empty. */
+  private readonly gaps: number[] = [];
   private readonly timesMs: number[] = [];
-  private readonly arrays = new Map<OptionalColumn, number[]>();
+  private readonly lists = new Map<OptionalColumn, number[]>([['timeMs', this.timesMs]]);
   private array: number[] = [];
+
+  constructor(collector: PointCollector) {
+    this.collector = collector;
+    this.firstPoint = collector.length;
+    collector.startSegment();
+  }
+
+  /** Reads times and positions in their usual spelling, and returns where they end. */
+  readRun(text: string, start: number): number {
+    let at = start;
+    for (let before = -1; at > before;) {
+      before = PLAIN_WHEN.lastIndex = at;
+      for (let match; (match = PLAIN_WHEN.exec(text)); at = PLAIN_WHEN.lastIndex) this.addWhen(match[1]);
+      PLAIN_COORD.lastIndex = at;
+      for (let match; (match = PLAIN_COORD.exec(text)); at = PLAIN_COORD.lastIndex) {
+        this.addPosition(+match[3], +match[2], +match[4]);
+      }
+    }
+    return at;
+  }
 
   addWhen(text: string): void {
     this.timesMs.push(parseTimeMs(text));
@@ -25,31 +53,31 @@ export class TrackLists {
 
   addCoord(text: string): void {
     const [lon, lat, elevM] = text.trim().split(/[\s,]+/, 3);
-    this.lons.push(parseNumber(lon));
-    this.lats.push(parseNumber(lat));
-    this.elevationsM.push(parseNumber(elevM));
+    this.addPosition(parseNumber(lat), parseNumber(lon), parseNumber(elevM));
   }
 
   startArray(name = ''): void {
     const column = ARRAY_COLUMNS.get(name.toLowerCase().replace(/[^a-z]/g, ''));
     this.array = [];
-    if (column) this.arrays.set(column, this.array);
+    if (column) this.lists.set(column, this.array);
   }
 
   addValue(text: string): void {
     this.array.push(parseNumber(text));
   }
 
-  addSegmentTo(collector: PointCollector): void {
-    const { lats, lons, elevationsM, timesMs } = this;
-    const columns = [...this.arrays.keys()];
-    const arrays = [...this.arrays.values()];
-    collector.startSegment();
-    for (let i = 0; i < lats.length; i++) {
-      if (!collector.add(lats[i], lons[i])) continue;
-      collector.setIfPlausible('elevM', elevationsM[i]);
-      collector.setIfPlausible('timeMs', timesMs[i]);
-      for (let j = 0; j < columns.length; j++) collector.setIfPlausible(columns[j], arrays[j][i]);
+  end(): void {
+    const { collector, gaps } = this;
+    for (const [column, values] of this.lists) {
+      for (let i = 0, gap = 0, point = this.firstPoint; point < collector.length; i++) {
+        if (gaps[gap] === i) gap++;
+        else collector.setIfPlausible(column, values[i], point++);
+      }
     }
+  }
+
+  private addPosition(lat: number, lon: number, elevM: number): void {
+    const { collector, gaps } = this;
+    if (!collector.add(lat, lon, elevM)) gaps.push(collector.length - this.firstPoint + gaps.length);
   }
 }

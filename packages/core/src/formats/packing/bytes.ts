@@ -9,8 +9,9 @@ export type Chunks = AsyncIterable<Uint8Array>;
 /** Hears what share has been read, between pieces of work. It is awaited, and what it throws ends the reading. */
 export type OnProgress = (fraction: number) => void | Promise<void>;
 
-/** Few reads, since each crosses to native code; small chunks, since the screen waits while one is parsed. */
-const READ_BYTES = 512 * 1024;
+/** Each read crosses to native code. */
+const READ_BYTES = 256 * 1024;
+/** The screen waits while a chunk is parsed. */
 export const CHUNK_BYTES = 32 * 1024;
 
 export function bytesSource(bytes: Uint8Array): ByteSource {

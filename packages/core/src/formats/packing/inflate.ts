@@ -6,6 +6,10 @@ import type { Chunks } from './bytes.ts';
 /** Deflate grows by 1,032 times at most, so one step never gives more than 8 MB. */
 const STEP_BYTES = 8 * 1024;
 
+export function isGzip(head: Uint8Array): boolean {
+  return head[0] === 0x1f && head[1] === 0x8b;
+}
+
 export async function* unpack(packed: Chunks, kind: 'gzip' | 'deflate'): Chunks {
   const ready: Uint8Array[] = [];
   const inflater = new (kind === 'gzip' ? Gunzip : Inflate)((bytes: Uint8Array) => void ready.push(bytes));

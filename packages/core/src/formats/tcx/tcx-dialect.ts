@@ -27,6 +27,7 @@ export class TcxDialect implements Dialect {
   private description: string | null = null;
   private sport: string | null = null;
 
+  readonly runStart = /<(?:[\w.-]+:)?Trackpoint[\s/>]/g;
   readonly points: PointElements = {
     collectors: new Map([['Trackpoint', this.collector]]),
     fields: FIELDS,

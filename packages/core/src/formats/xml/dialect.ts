@@ -20,6 +20,10 @@ export type TextSink = (piece: string) => void;
 /** What the elements of one XML format mean. */
 export interface Dialect {
   readonly points?: PointElements;
+  /** Finds, with the `g` flag, the tags at which a run may start that is quicker to read without the XML parser. */
+  readonly runStart: RegExp | null;
+  /** For a format without `points`: reads the whole elements that it can from `start` on, and returns where they end. */
+  readRun?(text: string, start: number): number;
   /** May return a sink for an element whose text is too long to be collected. */
   open(name: string, parent: string, attribute: GetAttribute): TextSink | void;
   /** `text` is all since the last tag, with its entities still encoded. */

@@ -65,7 +65,7 @@ export class PointShapes {
     for (const { 1: tag, 2: name, 3: text, index } of sample
       .trimEnd()
       .matchAll(/(<(\/?[^\s/>]+)[^>]*>)([^<]*)/g)) {
-      source += escapeRegExp(tag).replace(/(\w+)(\s*=\s*)(["'])[^"']*\3/g, (_, key, equals, quote) => {
+      source += escapeRegExp(tag).replace(/\b(\w+)(\s*=\s*)(["'])[^"']*\3/g, (_, key, equals, quote) => {
         const field = index === 0 && (key === 'lat' || key === 'lon') ? key : undefined;
         return `${key}${equals}${quote}${capture(field, `[^${quote}<&]*`)}${quote}`;
       });

@@ -28,6 +28,11 @@ export class RouteDocument implements XmlEvents {
   private point: OpenPoint | null = null;
   private sink: TextSink | void = undefined;
   private collected = '';
+  private readonly expectedBytes: number;
+
+  constructor(expectedBytes: number) {
+    this.expectedBytes = expectedBytes;
+  }
 
   open(name: string, parent: string, attribute: GetAttribute): void {
     this.collected = '';
@@ -36,7 +41,7 @@ export class RouteDocument implements XmlEvents {
       this.point.depth++;
       return;
     }
-    const dialect = (this.dialect ??= dialectOf(name));
+    const dialect = (this.dialect ??= dialectOf(name, this.expectedBytes));
     const collector = dialect.points?.collectors.get(name);
     if (collector) {
       this.pointsOpened++;
@@ -79,11 +84,11 @@ function keep(point: OpenPoint, field: PointField | undefined, encoded: string |
   point.texts.push(text);
 }
 
-function dialectOf(root: string): Dialect {
+function dialectOf(root: string, expectedBytes: number): Dialect {
   if (root === 'gpx') return new GpxDialect();
   if (root === 'TrainingCenterDatabase') return new TcxDialect();
   // Google Earth opens a bare feature, so some writers leave the kml element out.
-  if (/^(kml|Document|Folder|Placemark)$/.test(root)) return new KmlDialect();
+  if (/^(kml|Document|Folder|Placemark)$/.test(root)) return new KmlDialect(expectedBytes);
   const isHtml = /^(html|head|body|title|meta|script|div|h1|p|br)$/i.test(root);
   throw new FileError(isHtml ? 'web-page' : 'unknown-format');
 }

@@ -5,21 +5,28 @@ import { PointShapes } from './point-shapes.ts';
 import { RouteDocument } from './route-document.ts';
 import { countLines, endOfWholeTags, XmlStream } from './xml-stream.ts';
 
-const POINT_TAG = /<(?:[\w.-]+:)?(?:trkpt|rtept|wpt|Trackpoint)[\s/>]/g;
+const ANY_TAG = /</g;
 
 /** Reads GPX, KML and TCX. */
 export class XmlReader implements RouteReader {
-  private readonly document = new RouteDocument();
-  private readonly stream = new XmlStream(this.document);
+  private readonly document: RouteDocument;
+  private readonly stream: XmlStream;
   private readonly decoder: { decode(bytes: Uint8Array, options: { stream: boolean }): string };
   private shapes: PointShapes | null = null;
   private hasMarkup = false;
-  private isAfterPoint = false;
   private waiting = '';
   private waitForLength = 0;
-  private linesRead = 0;
+  /** The text being read, the line that it starts on, and how far the reading has come. */
+  private text = '';
+  private firstLine = 1;
+  private at = 0;
 
-  constructor(head: Uint8Array) {
+  constructor(head: Uint8Array, expectedBytes: number) {
+    this.document = new RouteDocument(expectedBytes);
+    this.stream = new XmlStream(
+      this.document,
+      () => this.firstLine + countLines(this.text.slice(0, this.at)),
+    );
     const encoding = getEncoding(head, { defaultEncoding: 'UTF-8' });
     try {
       this.decoder = new TextDecoder(encoding);
@@ -54,36 +61,41 @@ export class XmlReader implements RouteReader {
       if (first !== '' && first !== '<') throw new FileError('unknown-format');
       this.hasMarkup = first === '<';
     }
-    let at = 0;
-    this.stream.linesBefore = () => this.linesRead + countLines(text.slice(0, at));
-    while (at < text.length) {
-      if (this.isAfterPoint && this.shapes) at = this.shapes.readRun(text, at);
-      const end = this.nextPointTag(text, at + 1);
-      this.parse(text.slice(at, end));
-      at = end;
+    this.text = text;
+    for (let end = 0; end < text.length;) {
+      this.at = this.readRun(text, end);
+      end = this.nextRunStart(text, this.at + 1);
+      this.parse(text.slice(this.at, end));
     }
-    this.linesRead += countLines(text);
+    this.firstLine += countLines(text);
+    this.at = 0;
   }
 
-  /** The parser gets one point at a time, so that its shape can be learnt. Inside a comment that would only cost time. */
-  private nextPointTag(text: string, from: number): number {
+  private readRun(text: string, start: number): number {
+    if (!this.stream.isBetweenTags) return start;
+    const reader = this.document.justCollectedBy ? this.shapes : this.document.dialect;
+    return reader?.readRun?.(text, start) ?? start;
+  }
+
+  /** The parser gets the text up to there, which in GPX and TCX is one point, whose shape can then be learnt. */
+  private nextRunStart(text: string, from: number): number {
     const { dialect } = this.document;
-    if (dialect && !dialect.points) return text.length;
+    const pattern = dialect ? dialect.runStart : ANY_TAG;
+    if (!pattern) return text.length;
     const sectionEnd = this.stream.isBetweenTags ? null : /-->|]]>|\?>|$/.exec(text.slice(from));
-    POINT_TAG.lastIndex = from + (sectionEnd?.index ?? 0);
-    return POINT_TAG.exec(text)?.index ?? text.length;
+    pattern.lastIndex = from + (sectionEnd?.index ?? 0);
+    return pattern.exec(text)?.index ?? text.length;
   }
 
   private parse(piece: string): void {
     const { document, stream } = this;
-    const pointsBefore = document.pointsOpened;
-    const startsWithPoint = stream.isBetweenTags && piece.search(POINT_TAG) === 0;
+    const { dialect, pointsOpened } = document;
+    const startsWithPoint = stream.isBetweenTags && dialect?.runStart && piece.search(dialect.runStart) === 0;
     stream.write(piece);
-    const collector = stream.isBetweenTags ? document.justCollectedBy : null;
-    const points = document.dialect?.points;
-    this.isAfterPoint = collector !== null;
-    if (collector && points && startsWithPoint && document.pointsOpened === pointsBefore + 1) {
-      (this.shapes ??= new PointShapes(points.fields)).learn(piece, collector);
+    const collector = document.justCollectedBy;
+    const isOnePoint = startsWithPoint && stream.isBetweenTags && document.pointsOpened === pointsOpened + 1;
+    if (isOnePoint && collector && dialect.points) {
+      (this.shapes ??= new PointShapes(dialect.points.fields)).learn(piece, collector);
     }
   }
 }

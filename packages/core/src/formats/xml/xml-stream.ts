@@ -16,6 +16,9 @@ export interface XmlEvents {
 /** Real files stay under 15. */
 const MAX_DEPTH = 100;
 const LONGEST_TAG = 4096;
+/** XML allows any letter in a name, and saxen only ASCII. No element that matters here has another. */
+const FOREIGN_NAME = /<\/?[\w:.-]*[\u00c0-\uffff][^\s/<>]*/g;
+const toAscii = (name: string): string => name.replace(/[\u0080-\uffff]/g, '_');
 const WHOLE_TAG = /^<[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/;
 
 /**
@@ -26,17 +29,20 @@ export class XmlStream {
   /** False inside a comment, a CDATA section or an unfinished tag. */
   isBetweenTags = true;
   tagCount = 0;
-  /** How many lines lie before the next piece. The caller keeps it, since it may skip text. */
-  linesBefore: () => number = () => 0;
   private readonly path: string[] = [];
   private readonly localNames = new Map<string, string>();
   private readonly parser = new Parser();
   private readonly events: XmlEvents;
-  private linesIntoPiece: (context: GetContext) => number = () => 0;
+  private readonly lineOfPiece: () => number;
+  private root: string | null = null;
+  private piece = '';
+  private parsedFrom = 0;
   private getAttributes: () => Record<string, string | undefined> = () => ({});
   private getContext: GetContext = () => ({ line: 0 });
 
-  constructor(events: XmlEvents) {
+  /** `lineOfPiece` tells where the current piece starts. Only the caller knows, since it may skip text. */
+  constructor(events: XmlEvents, lineOfPiece: () => number) {
+    this.lineOfPiece = lineOfPiece;
     this.events = events;
     this.parser
       .on('openTag', (name, getAttributes, _decode, _isSelfClosing, getContext) => {
@@ -56,16 +62,20 @@ export class XmlStream {
   write(piece: string): void {
     let restAt = 0;
     const lastTagAt = piece.lastIndexOf('<');
+    this.piece = lastTagAt < 0 ? piece : piece.replace(FOREIGN_NAME, toAscii);
     if (lastTagAt >= 0) {
+      // Text that the parser still holds goes first, or its lines would count towards the place of an error.
+      const bodyAt = this.isBetweenTags ? 0 : piece.indexOf('<') + 1;
+      if (bodyAt > 0) this.parse(0, bodyAt);
+      this.parse(bodyAt, lastTagAt + 1);
       // The last tag goes in alone. If the parser reports it, then it was not part of a comment or a CDATA section.
-      this.parse(piece, 0, lastTagAt + 1);
       const tagsBefore = this.tagCount;
       restAt = lastTagAt + (tagLength(piece, lastTagAt) || 1);
-      this.parse(piece, lastTagAt + 1, restAt);
+      this.parse(lastTagAt + 1, restAt);
       this.isBetweenTags = this.tagCount > tagsBefore;
     }
     if (this.isBetweenTags) this.events.text(piece.slice(restAt));
-    else this.parse(piece, restAt, piece.length);
+    else this.parse(restAt, piece.length);
   }
 
   end(): void {
@@ -73,10 +83,9 @@ export class XmlStream {
     this.parser.end();
   }
 
-  private parse(piece: string, start: number, end: number): void {
-    this.linesIntoPiece = (getContext) =>
-      Math.min(countLines(piece.slice(0, start)) + getContext().line, countLines(piece));
-    this.parser.write(piece.slice(start, end));
+  private parse(start: number, end: number): void {
+    this.parsedFrom = start;
+    this.parser.write(this.piece.slice(start, end));
   }
 
   private open(qualifiedName: string): void {
@@ -87,6 +96,9 @@ export class XmlStream {
       name = localName(qualifiedName);
       if (this.localNames.size < 1000) this.localNames.set(qualifiedName, name);
     }
+    // Files that were joined end to end are read as one.
+    if (path.length === 0 && (this.root ??= name) !== name)
+      this.fail('content after the end', this.getContext);
     this.tagCount++;
     this.events.open(name, path[path.length - 1] ?? '', this.attribute);
     path.push(name);
@@ -104,7 +116,8 @@ export class XmlStream {
     new RegExp(`[\\s:"']${name}\\s*=\\s*["']([^"']*)`).exec(this.getContext().data ?? '')?.[1];
 
   private fail(reason: string, getContext: GetContext): never {
-    const line = 1 + this.linesBefore() + this.linesIntoPiece(getContext);
+    const linesIn = countLines(this.piece.slice(0, this.parsedFrom)) + getContext().line;
+    const line = this.lineOfPiece() + Math.min(linesIn, countLines(this.piece));
     throw new FileError('malformed', `line ${line}: ${reason}`);
   }
 }

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { generateRide } from '@bike/core/testing/rides';
+import { deviceFit, garminTcx, readContent, stravaGpx } from '@bike/core/testing/route-files';
+
+const dir = mkdtempSync(join(tmpdir(), 'bike-cli-'));
+after(() => rmSync(dir, { recursive: true }));
+
+const cli = (...args) =>
+  spawnSync(process.execPath, [join(import.meta.dirname, '../src/main.ts'), ...args], {
+    cwd: dir,
+    encoding: 'utf8',
+  });
+const { track } = generateRide({ stops: [{ atPoint: 300, seconds: 60 }] });
+const FILES = {
+  'ride.gpx': stravaGpx(track),
+  'misnamed.kml': gzipSync(deviceFit(track)),
+  'short.tcx': garminTcx(generateRide({ points: 3 }).track),
+  'empty.gpx': '<gpx/>',
+  'cut.gpx': '<gpx><trk>',
+  'large.gpx': Buffer.alloc(21 * 2 ** 20),
+};
+for (const [name, content] of Object.entries(FILES)) writeFileSync(join(dir, name), content);
+
+test('inspect prints a line for each file, and goes on after a failure', () => {
+  const { status, stdout } = cli('inspect', '--json', ...Object.keys(FILES), 'missing.gpx');
+  const lines = stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  assert.equal(status, 1);
+  assert.deepEqual(
+    lines.map((line) => line.error ?? line.format),
+    ['gpx', 'fit', 'tcx', 'no-route', 'invalid', 'too-large', 'invalid'],
+  );
+  assert.partialDeepStrictEqual(lines[0], {
+    file: 'ride.gpx',
+    name: 'Morning Ride',
+    points: 600,
+    segments: 2,
+    pauses: 1,
+    totalS: 658,
+    movingS: 598,
+  });
+  assert.equal(lines[1].name, 'Berlin, Germany, 13 Jun 2026');
+  assert.ok(lines[2].distanceM > 0 && lines[2].distanceM < 50);
+});
+
+test('convert writes the format that the extension names', async () => {
+  for (const [name, format] of [
+    ['out.GPX', 'gpx'],
+    ['out.kml.gz', 'kml'],
+    ['out.kmz', 'kmz'],
+  ]) {
+    assert.equal(cli('convert', 'misnamed.kml', name).status, 0);
+    const file = await readContent(readFileSync(join(dir, name)));
+    assert.deepEqual([file.format, file.track.length, file.track.segmentStarts], [format, 600, [0, 300]]);
+  }
+});
+
+test('convert writes nothing for an unknown extension or a bad file', () => {
+  for (const [input, output, message] of [
+    ['ride.gpx', 'no.csv', /must end in \.gpx/],
+    ['cut.gpx', 'no.kml', /cut\.gpx: The file is cut off/],
+  ]) {
+    const { status, stderr } = cli('convert', input, output);
+    assert.match(stderr, message);
+    assert.deepEqual([status, existsSync(join(dir, output))], [1, false]);
+  }
+});
