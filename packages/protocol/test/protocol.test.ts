@@ -4,8 +4,8 @@ import * as fc from 'fast-check';
 import { emailAddress } from '../src/auth.ts';
 import { mediaKey, parseKey, settingsKey, tripKey } from '../src/keys.ts';
 
-test('a key that is built reads back as its parts', () => {
-  fc.assert(
+test('a key that is built reads back as its parts', async () => {
+  await fc.assert(
     fc.property(fc.uuid(), fc.uuid(), (userId, id) => {
       assert.deepEqual(parseKey(tripKey(userId, id)), { kind: 'trip', userId, id });
       assert.deepEqual(parseKey(mediaKey(userId, id)), { kind: 'media', userId, id });
@@ -15,8 +15,8 @@ test('a key that is built reads back as its parts', () => {
   );
 });
 
-test('a key with one more character anywhere is no key', () => {
-  fc.assert(
+test('a key with one more character anywhere is no key', async () => {
+  await fc.assert(
     fc.property(fc.uuid(), fc.uuid(), fc.nat(), fc.constantFrom(...'a0/.\\ \n\0%'), (user, id, at, extra) => {
       for (const key of [tripKey(user, id), mediaKey(user, id), settingsKey(user)]) {
         const cut = at % (key.length + 1);
