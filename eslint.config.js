@@ -48,7 +48,12 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
     },
   },
-  { files: [...SOURCE, ...TOOLS], rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' } },
+  // The type of a Drizzle column is its definition, and cannot be written shorter.
+  {
+    files: [...SOURCE, ...TOOLS],
+    ignores: ['**/schema.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
   {
     files: SOURCE,
     plugins: { 'import-x': importX },
