@@ -33,8 +33,8 @@ test('haversine gives a degree of the equator, also across the date line, and ha
   near(haversineM(40, 20, -40, -160), 20_015_114.44, 1);
 });
 
-test('a stored track comes back with its points, gaps and segments', () => {
-  fc.assert(
+test('a stored track comes back with its points, gaps and segments', async () => {
+  await fc.assert(
     fc.property(anyTrack, (track) => assert.deepEqual(decodeTrack(encodeTrack(track)), track)),
     SEEDED,
   );
@@ -57,8 +57,8 @@ test('a chunk that is cut short, or from a newer release, is refused', () => {
   assert.throws(() => decodeTrack([Uint8Array.of(2, ...chunk.subarray(1))]), /newer release/);
 });
 
-test('slicing anywhere and joining gives back the same points', () => {
-  fc.assert(
+test('slicing anywhere and joining gives back the same points', async () => {
+  await fc.assert(
     fc.property(anyTrack, fc.nat(), (track, seed) => {
       const at = seed % (track.length + 1);
       const joined = joinTracks([
