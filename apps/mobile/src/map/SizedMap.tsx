@@ -18,6 +18,9 @@ import { useMapCamera } from './use-map-camera';
 const Engine = lazy(() => import('./engines/Engine'));
 
 const NONE: never[] = [];
+/** Room around a fitted route for its pins and the scale. */
+const FIT_MARGIN = { top: 40, right: 36, bottom: 36, left: 36 };
+const CONTROLS_WIDTH = 68;
 /** The provider's logo or attribution runs along the bottom edge, and must stay visible. */
 const CREDITS_HEIGHT = 28;
 
@@ -31,9 +34,25 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
   const tiles = useTileHealth(`${provider.id} ${scheme}`);
 
   const fit = follow ? null : (props.fit ?? contentBounds(lines, circles));
-  const camera = useMapCamera({ fit, follow, size, insets, headroomPt: props.headroomPt });
+  const margin = {
+    ...FIT_MARGIN,
+    top: FIT_MARGIN.top + (props.headroomPt ?? 0),
+    ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
+  };
+  const camera = useMapCamera({ fit, follow, size, insets, margin });
   const viewport = { ...camera.current, ...size };
-  const offline = useOfflineLayers(viewport, tiles.unavailable);
+  const ownMarkers = markers
+    .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))
+    .map((marker): MapMarker => {
+      const { position: centre, zoomOnPress: zoom } = marker;
+      return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomTo({ centre, zoom }) };
+    });
+  // A live line is left out: names would hop about it, and a fix would cost more as it grew.
+  const offline = useOfflineLayers(
+    viewport,
+    { lines: follow ? NONE : lines, markers: ownMarkers },
+    tiles.unavailable,
+  );
 
   const drawnLines = useMemo(
     () =>
@@ -43,12 +62,6 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
       })),
     [offline.lines, lines, colors],
   );
-  const drawnMarkers = [...offline.markers, ...markers]
-    .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))
-    .map((marker): MapMarker => {
-      const { position: centre, zoomOnPress: zoom } = marker;
-      return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomTo({ centre, zoom }) };
-    });
 
   const scaleBottom =
     insets.bottom + space.md + (provider.styleUrls && tiles.unavailable ? 0 : CREDITS_HEIGHT);
@@ -64,7 +77,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
           initialCamera={camera.initial}
           offline={tiles.offline}
           lines={drawnLines}
-          markers={drawnMarkers}
+          markers={[...offline.markers, ...ownMarkers]}
           moving={props.moving}
           onPress={props.onPress}
           onGesture={camera.release}

@@ -27,6 +27,16 @@ export interface MapCircle {
   readonly color: string;
 }
 
+/** As shares of a marker's width and height. */
+export const ANCHORS = {
+  center: { x: 0.5, y: 0.5 },
+  top: { x: 0.5, y: 0 },
+  bottom: { x: 0.5, y: 1 },
+  left: { x: 0, y: 0.5 },
+  right: { x: 1, y: 0.5 },
+} as const;
+export type Anchor = keyof typeof ANCHORS;
+
 export interface MapMarker {
   readonly id: string;
   readonly position: LatLon;
@@ -35,7 +45,7 @@ export interface MapMarker {
   /** Only a picture: the map handles the press. */
   readonly content: ReactElement;
   /** The part of the content that sits on the position; its centre by default. */
-  readonly anchor?: 'center' | 'bottom';
+  readonly anchor?: Anchor;
   readonly onPress?: () => void;
   /** Instead of `onPress`: a press moves the camera here, at this zoom. */
   readonly zoomOnPress?: number;

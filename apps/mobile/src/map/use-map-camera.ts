@@ -11,15 +11,14 @@ const FOLLOW_ZOOM = 15;
 /** A zoom that the rider chose is kept after recentring, unless streets could not be told apart at it. */
 const FARTHEST_FOLLOW_ZOOM = 11;
 const GLIDE_MS = 400;
-/** Room for the pins at a route's ends, and under it for the scale. */
-const FIT_MARGIN: Insets = { top: 40, right: 36, bottom: 36, left: 36 };
 
 interface Aim {
   readonly fit: Bounds | null;
   readonly follow: LatLon | null;
   readonly size: Size;
   readonly insets: Insets;
-  readonly headroomPt?: number;
+  /** Kept free around `fit`, within the insets. */
+  readonly margin: Insets;
 }
 
 export interface MapCamera {
@@ -36,7 +35,7 @@ export interface MapCamera {
   readonly zoomTo: (camera: Camera) => void;
 }
 
-export function useMapCamera({ fit, follow, size, insets, headroomPt = 0 }: Aim): MapCamera {
+export function useMapCamera({ fit, follow, size, insets, margin }: Aim): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
   const [settled, settle] = useState<Camera | null>(null);
@@ -44,7 +43,7 @@ export function useMapCamera({ fit, follow, size, insets, headroomPt = 0 }: Aim)
   const target = follow
     ? cameraOn(follow, followZoom, insets)
     : fit
-      ? cameraFitting(fit, size, withMargin({ ...insets, top: insets.top + headroomPt }))
+      ? cameraFitting(fit, size, added(insets, margin))
       : WORLD;
   const current = settled ?? target;
 
@@ -76,11 +75,6 @@ export function useMapCamera({ fit, follow, size, insets, headroomPt = 0 }: Aim)
   };
 }
 
-function withMargin({ top, right, bottom, left }: Insets): Insets {
-  return {
-    top: top + FIT_MARGIN.top,
-    right: right + FIT_MARGIN.right,
-    bottom: bottom + FIT_MARGIN.bottom,
-    left: left + FIT_MARGIN.left,
-  };
+function added(a: Insets, b: Insets): Insets {
+  return { top: a.top + b.top, right: a.right + b.right, bottom: a.bottom + b.bottom, left: a.left + b.left };
 }

@@ -139,7 +139,7 @@ test('shading covers the ride without gaps, from slow to fast', () => {
   assert.equal(shadingOf(profile, 'gradient').stretches.at(-1).shade, (SHADE_COUNT - 1) / 2);
 });
 
-test('any track, however odd, gives a digest that survives storage and reads as numbers or null', () => {
+test('any track, however odd, gives a digest that survives storage and reads as numbers or null', async () => {
   const maybe = (min, max) => fc.option(fc.integer({ min, max }));
   const point = fc
     .record({
@@ -154,7 +154,7 @@ test('any track, however odd, gives a digest that survives storage and reads as 
       ...rest,
     }));
   const segments = fc.array(fc.array(point, { minLength: 1, maxLength: 6 }), { minLength: 1, maxLength: 3 });
-  fc.assert(
+  await fc.assert(
     fc.property(segments, (points) => {
       const made = digestOf(surveyRide({ track: trackOf(points), pauses: [] }));
       const stored = decodeDigest(encodeDigest(made));

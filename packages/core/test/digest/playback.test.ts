@@ -36,9 +36,9 @@ test('the dot waits through a pause, which playback passes in under a second', (
   assert.deepEqual([gone.stop, Math.round(gone.elapsedS)], [null, 4610]);
 });
 
-test('playback only goes forward, and gets as far at any frame rate', () => {
+test('playback only goes forward, and gets as far at any frame rate', async () => {
   const frames = fc.array(fc.double({ min: 0, max: 2, noNaN: true }), { maxLength: 80 });
-  fc.assert(
+  await fc.assert(
     fc.property(frames, fc.constantFrom(...timeline.rates), (steps, rate) => {
       let moment = timeline.atTime(0);
       for (const realS of steps) {

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMap, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { LatLng, Region } from 'react-native-maps';
+import { ANCHORS } from '../model';
 import type { Camera, Size } from '../model';
 import { boundsInView, metresPerPoint, zoomShowing } from '../projection';
 import { withOpacity } from '../colors';
@@ -90,25 +91,25 @@ function PlatformPin({
   marker: { position, anchor, label, content, onPress },
   order,
 }: PinProps): ReactElement {
-  const [height, setHeight] = useState(0);
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [frozenContent, setFrozenContent] = useState<ReactElement | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setFrozenContent(content), MARKER_SETTLE_MS);
     return () => clearTimeout(timer);
   }, [content]);
 
-  const stands = anchor === 'bottom';
+  const { x, y } = ANCHORS[anchor ?? 'center'];
   return (
     <Marker
       coordinate={latLngOf(position)}
       zIndex={order}
-      anchor={{ x: 0.5, y: stands ? 1 : 0.5 }}
-      centerOffset={{ x: 0, y: stands ? -height / 2 : 0 }}
+      anchor={{ x, y }}
+      centerOffset={{ x: (0.5 - x) * size.width, y: (0.5 - y) * size.height }}
       tracksViewChanges={frozenContent !== content}
       accessibilityLabel={label}
       onPress={onPress}
     >
-      <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{content}</View>
+      <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>{content}</View>
     </Marker>
   );
 }

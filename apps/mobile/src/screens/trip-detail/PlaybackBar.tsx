@@ -8,17 +8,24 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { size, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
+import { useLayout } from '../../ui/use-layout';
 import type { Playhead } from './playhead';
 import { Readout } from './Readout';
 import { Scrubber } from './Scrubber';
 import { usePlaybackClock, usePlayhead } from './use-playhead';
+
+const DIGIT_PT = 10;
 
 /** Play, pause and speed, around a seek bar in the shape of the ride. */
 export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead: Playhead }): ReactElement {
   usePlaybackClock(playhead);
   const { colors } = useTheme();
   const isPlaying = usePlayhead(playhead, (state) => state.isPlaying);
-  const rate = useFormat().number(usePlayhead(playhead, (state) => state.rate));
+  const format = useFormat();
+  // As wide as its longest label, or the seek bar would change width with the speed.
+  const fastestLabelPt =
+    (format.number(playhead.fastestRate).length + 1) * DIGIT_PT * useLayout().textScale + 2 * space.md;
+  const rate = format.number(usePlayhead(playhead, (state) => state.rate));
   const series = profile.elevM ? 'elevM' : 'speedMps';
   return (
     <>
@@ -40,6 +47,7 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
         <Button
           variant="secondary"
           size="small"
+          style={{ minWidth: fastestLabelPt }}
           label={`${rate}×`}
           accessibilityLabel={`Playback speed: ${rate}×`}
           onPress={playhead.nextRate}

@@ -21,9 +21,8 @@ export function pauseMarkers(
 ): MarkerSource {
   return clustered(stops.filter(isNoticeable), CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
     const duration = format.duration(totalDurationS(members));
-    const wasInterrupted = members.every(({ kind }) => kind === 'interrupted');
-    const what =
-      members.length > 1 ? `${members.length} pauses` : wasInterrupted ? 'Recording interrupted' : 'Pause';
+    const wasInterrupted = members.length === 1 && members[0].kind === 'interrupted';
+    const what = members.length > 1 ? `Pauses: ${members.length}` : wasInterrupted ? 'Not recorded' : 'Pause';
     return {
       label: `${what}, ${duration}`,
       anchor: 'bottom',
@@ -48,15 +47,25 @@ function PausePin({
   return (
     <View style={styles.pin}>
       <View style={[styles.pill, ground]}>
-        <Icon icon={wasInterrupted ? PowerOff : Pause} size={11} color="warning" filled={!wasInterrupted} />
+        {count > 1 ? (
+          <View style={[styles.count, { backgroundColor: colors.warningFill }]}>
+            <Text variant="caption" weight="700" color="onWarning" maxFontSizeMultiplier={1.3}>
+              {count}
+            </Text>
+          </View>
+        ) : (
+          <View style={styles.count}>
+            <Icon
+              icon={wasInterrupted ? PowerOff : Pause}
+              size={11}
+              color="warning"
+              filled={!wasInterrupted}
+            />
+          </View>
+        )}
         <Text variant="caption" weight="600" maxFontSizeMultiplier={1.3} numberOfLines={1}>
           {wasInterrupted ? `Not recorded, ${duration}` : duration}
         </Text>
-        {count > 1 && (
-          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
-            ×{count}
-          </Text>
-        )}
       </View>
       <View style={[styles.stem, { backgroundColor: colors.secondary }]} />
     </View>
@@ -70,10 +79,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 3,
     paddingVertical: 2,
-    paddingLeft: 5,
+    paddingLeft: 2,
     paddingRight: 7,
     borderRadius: radius.full,
     boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
   },
+  count: { minWidth: 16, alignItems: 'center', paddingHorizontal: 3, borderRadius: radius.full },
   stem: { width: 1.5, height: 12 },
 });

@@ -11,7 +11,7 @@ export interface PlayheadState {
 
 /** The one position that the map, the charts and the clock share. It lives outside React, so that a step redraws only its subscribers. */
 export interface Playhead {
-  readonly totalS: number;
+  readonly fastestRate: number;
   readonly current: () => PlayheadState;
   readonly subscribe: (listener: () => void) => () => void;
   readonly scrubTo: (distanceM: number) => void;
@@ -34,7 +34,7 @@ export function createPlayhead({ profile, stops }: Digest): Playhead {
   }
 
   return {
-    totalS,
+    fastestRate: Math.max(...rates),
     current: () => state,
     subscribe(listener) {
       listeners.add(listener);

@@ -19,13 +19,11 @@ const current = { id: 'current', paths: POTSDAM_ROAD, color: PINK, width: 4 };
 
 const PLATFORM = {
   lines: () =>
-    platformMap
-      .lines()
-      .map(({ strokeColor, lineDashPattern, lineCap }) => ({
-        color: strokeColor,
-        dashes: lineDashPattern,
-        cap: lineCap,
-      })),
+    platformMap.lines().map(({ strokeColor, lineDashPattern, lineCap }) => ({
+      color: strokeColor,
+      dashes: lineDashPattern,
+      cap: lineCap,
+    })),
   load: () => act(async () => [platformMap.props.onMapReady(), platformMap.props.onMapLoaded()]),
   tap: (latitude, longitude) =>
     platformMap.props.onPress({ nativeEvent: { coordinate: { latitude, longitude } } }),

@@ -23,10 +23,10 @@ test('every build offers at least two providers, with Apple, else Google, else O
   expect(ids('web', true)).toBe('openfreemap versatiles');
 });
 
-test('fitting shows a whole route inside the insets, anywhere on earth, with a scale bar of a readable length', () => {
+test('fitting shows a whole route inside the insets, anywhere on earth, with a scale bar of a readable length', async () => {
   const degrees = (min, max) => fc.double({ min, max, noNaN: true });
   const insets = { top: 10, right: 20, bottom: 90, left: 40 };
-  fc.assert(
+  await fc.assert(
     fc.property(
       degrees(-70, 60),
       degrees(-180, 180),
