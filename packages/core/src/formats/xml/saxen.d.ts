@@ -13,6 +13,7 @@ declare module 'saxen' {
     closeTag(name: string): void;
     text(text: string): void;
     cdata(text: string): void;
+    question(): void;
     attention(markup: string): void;
     error(error: Error, getContext: GetContext): void;
   }

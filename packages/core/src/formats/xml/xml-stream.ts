@@ -51,6 +51,7 @@ export class XmlStream {
         this.open(name);
       })
       .on('closeTag', () => this.close())
+      .on('question', () => this.tagCount++)
       .on('text', (text) => events.text(text))
       .on('cdata', (text) => events.text(text.replaceAll('&', '&amp;')))
       .on('attention', (markup) => {
@@ -79,7 +80,7 @@ export class XmlStream {
   }
 
   end(): void {
-    if (this.path.length > 0 || this.tagCount === 0) throw new FileError('cut-off');
+    if (this.path.length > 0 || this.root === null) throw new FileError('cut-off');
     this.parser.end();
   }
 
