@@ -1,3 +1,28 @@
+CREATE TABLE `bulk_imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`file_names` text NOT NULL,
+	`choices` text NOT NULL,
+	`total` integer NOT NULL,
+	`imported` integer DEFAULT 0 NOT NULL,
+	`skipped` integer DEFAULT 0 NOT NULL,
+	`failed` integer DEFAULT 0 NOT NULL,
+	`undone` integer DEFAULT 0 NOT NULL,
+	`strikes` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `bulk_results` (
+	`import_id` text NOT NULL,
+	`key` text NOT NULL,
+	`outcome` text NOT NULL,
+	`title` text NOT NULL,
+	`file_name` text,
+	`detail` text,
+	`trip_id` text,
+	PRIMARY KEY(`import_id`, `key`),
+	FOREIGN KEY (`import_id`) REFERENCES `bulk_imports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `trip_digests` (
 	`trip_id` text PRIMARY KEY NOT NULL,
 	`data` blob NOT NULL,
