@@ -18,6 +18,10 @@ const {
 if (event === 'prepare' && !['pack', 'publish'].includes(command) && join(project, '/') === root)
   process.exit();
 
+// npm passes a signal to the shell that it started, which dies without passing it on.
+const shell = process.ppid;
+if (event) setInterval(() => process.ppid !== shell && process.kill(process.pid), 500).unref();
+
 await reportingSetupErrors(async () => {
   const node = await findNode(join(root, '.cache'));
   await ensurePackages(root, node);

@@ -1,6 +1,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
+import { log } from './shell.js';
 
 function tryToTake(file) {
   try {
@@ -24,13 +25,17 @@ function holderHasDied(file) {
 /** Lets commands that start together in a fresh clone take turns. It runs before any library is installed. */
 export async function withLock(file, work) {
   mkdirSync(dirname(file), { recursive: true });
-  while (!tryToTake(file)) {
-    if (holderHasDied(file)) rmSync(file, { force: true });
+  const release = () => rmSync(file, { force: true });
+  for (let tries = 0; !tryToTake(file); tries++) {
+    if (tries === 1) log(`Waiting for another command, which holds ${file}`);
+    if (holderHasDied(file)) release();
     else await setTimeout(200);
   }
+  process.once('exit', release);
   try {
     return await work();
   } finally {
-    rmSync(file, { force: true });
+    process.off('exit', release);
+    release();
   }
 }
