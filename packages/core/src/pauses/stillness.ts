@@ -26,6 +26,12 @@ export class Stillness {
     this.reportedSlowSince = null;
   }
 
+  /** The rider has moved while the receiver said 0. */
+  distrustZero(): void {
+    this.reportedSlowSince = null;
+    this.knowsSpeed = false;
+  }
+
   see(index: number): boolean {
     const { timeMs, speedMps } = this.samples;
     const reportedMps = speedMps ? speedMps[index] : NaN;
@@ -42,8 +48,7 @@ export class Stillness {
 
     if (this.reportedSlowSince !== null && this.reportedSlowSince <= from) {
       if (metresBetween(this.samples, from, index) < LEFT_SPOT_M / 2) return true;
-      this.reportedSlowSince = null;
-      this.knowsSpeed = false;
+      this.distrustZero();
     }
     // Heavy jitter seldom gives one short displacement, so a window twice as long gets a say too.
     const twiceAsFar = 2 * from - index;

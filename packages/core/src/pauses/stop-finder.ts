@@ -43,6 +43,7 @@ export class StopFinder {
     this.listener = listener;
     this.floor = first;
     this.stillness = findsStandstills ? new Stillness(samples, first) : null;
+    this.stillness?.see(first);
   }
 
   /** Call with each index after the first, in order. */
@@ -130,7 +131,9 @@ export class StopFinder {
   private close({ first, allowedDriftM }: OpenStop, last: number): void {
     this.stop = null;
     this.floor = last;
-    this.listener.onGo(first, this.isStop(first, last, allowedDriftM) ? last : first);
+    const wasStop = this.isStop(first, last, allowedDriftM);
+    if (!wasStop) this.stillness?.distrustZero();
+    this.listener.onGo(first, wasStop ? last : first);
   }
 
   /** Jitter can make ten seconds of pushing look still; the stretch as a whole tells. */

@@ -3,6 +3,8 @@ import type { Fix } from './fix.ts';
 
 const MAX_SPEED_MPS = 30;
 const FIXES_TO_OUTVOTE = 5;
+/** Within this of the last trusted fix, a fix belongs with it, whatever was rejected in between. */
+const SAME_PLACE_M = 60;
 
 export type Verdict = 'accept' | 'reject' | { readonly leapTo: readonly Fix[] };
 
@@ -44,5 +46,6 @@ function isReachable(from: Fix, to: Fix): boolean {
 }
 
 function isNearer(trusted: Fix, rival: Fix, fix: Fix): boolean {
-  return isReachable(trusted, fix) && distanceBetweenM(trusted, fix) <= distanceBetweenM(rival, fix);
+  const limitM = Math.max(distanceBetweenM(rival, fix), SAME_PLACE_M);
+  return isReachable(trusted, fix) && distanceBetweenM(trusted, fix) <= limitM;
 }

@@ -101,7 +101,7 @@ export class Recorder {
     }
     const { track, pauses } = this.writer.ride();
     // A manual pause that Stop ended has no fix after it, and is no part of the trip.
-    return { track, pauses: pauses.filter(({ startMs, endMs }) => endMs > startMs) };
+    return { track, pauses: this.writer.isPaused ? pauses.slice(0, -1) : pauses };
   }
 
   private accept(fix: Fix): void {

@@ -8,8 +8,8 @@ const WATCHDOG_PUSH_EVERY_MS = 30_000;
 
 const WATCHDOG: Notice = {
   id: 'recording-watchdog',
-  title: 'Your ride is not being recorded',
-  body: 'No position has arrived for a few minutes. Open the app to continue. The ride so far is safe.',
+  title: 'Recording may have stopped',
+  body: 'No position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
 };
 
 export const RIDING_WHILE_PAUSED: Notice = {

@@ -48,6 +48,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   const { db, clock, settings, trips, changes } = context;
   const mutex = new Mutex();
   const listeners = new Set<(ride: LiveRide | null) => void>();
+  const arrived: (readonly (DeviceFix | Fix)[])[] = [];
   const alerts = createAlerts(ports, clock);
   const feed = createFeed(ports, { onFixes: (fixes) => void receive(fixes), onEnd: () => void stop() });
   const followed = await openFollowedTrip(context, () => void publish());
@@ -97,9 +98,13 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   }
 
   function receive(batch: readonly (DeviceFix | Fix)[]): Promise<void> {
+    arrived.push(batch);
     return mutex.runExclusive(async () => {
+      // Batches that came during a slow write go in together, so that no backlog delays a press.
+      const fixes = arrived.splice(0).flat();
       if (!active) return fallSilent();
-      await active.add(await toLoggedFixes(batch));
+      if (fixes.length === 0) return;
+      await active.add(await toLoggedFixes(fixes));
       if (live?.state !== 'stopping') await alerts.feedWatchdog();
       await publish();
     });

@@ -24,7 +24,9 @@ export function RecordScreen(): ReactElement {
   const isFocused = useIsFocused();
   const access = usePermissions();
   const location = access.permissions?.location;
-  const position = usePosition(isFocused && !ride && location !== undefined && allowsRecording(location));
+  const isAllowed = location !== undefined && allowsRecording(location);
+  const isRefused = location !== undefined && location !== 'unasked' && !isAllowed;
+  const position = usePosition(isFocused && !ride && isAllowed);
 
   // A browser stops recording when its screen turns off, so there the setting has no say.
   const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
@@ -46,7 +48,7 @@ export function RecordScreen(): ReactElement {
         }
       >
         <Notices ride={ride} access={access} />
-        <Dashboard ride={ride} nowMs={nowMs} />
+        {(ride || !isRefused) && <Dashboard ride={ride} nowMs={nowMs} />}
         <FollowPanel />
       </RecordLayout>
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && (

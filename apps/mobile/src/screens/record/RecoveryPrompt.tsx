@@ -21,7 +21,7 @@ export function RecoveryPrompt(): ReactElement | null {
   return (
     <Sheet
       title="Continue or Stop?"
-      message={`The app was closed during your ride. Your ${format.distance(ride.distanceM)} so far are safe.`}
+      message={`The app was closed during your ride. What you rode so far (${format.distance(ride.distanceM)}) is safe.`}
       // Only the rider knows whether the ride is over, so the question stays until it is answered.
       onClose={() => undefined}
     >

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { Sheet } from '../../ui/Sheet';
@@ -67,13 +68,14 @@ function SaveForm({ figures, defaultName }: RideSummary): ReactElement {
   const format = useFormat();
   const [name, setName] = useState(defaultName);
   const [error, setError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
   const save = useAction(async () => {
     const problem = nameProblem(name);
     setError(problem);
     if (problem) return;
     const trip = await recording.save(name);
     navigation.dispatch(StackActions.replace('TripDetail', { tripId: trip.id }));
-  }, setError);
+  }, setFailure);
 
   return (
     <>
@@ -90,6 +92,15 @@ function SaveForm({ figures, defaultName }: RideSummary): ReactElement {
         onChangeText={setName}
         onSubmitEditing={() => save.run()}
       />
+      {failure && (
+        // Freeing space may mean deleting trips, so there has to be a way to them.
+        <Banner
+          tone="danger"
+          title="Not saved yet"
+          message={failure}
+          action={{ label: 'Save later', onPress: () => navigation.goBack() }}
+        />
+      )}
       <Button label="Save" busy={save.isBusy} onPress={save.run} />
     </>
   );

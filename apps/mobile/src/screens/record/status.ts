@@ -24,7 +24,7 @@ export function rideStatus(ride: LiveRide, nowMs: number): Status {
   if (ride.state === 'stopping') return { word: 'Stopped', tone: 'info' };
   if (ride.state === 'paused') return { word: 'Paused', tone: 'warning' };
   const signal = signalOf(ride, nowMs);
-  if (signal === 'searching') return SEARCHING;
+  if (signal === 'searching') return ride.isRecovered ? { word: 'Interrupted', tone: 'warning' } : SEARCHING;
   if (signal === 'lost') return { word: 'GPS lost', tone: 'danger' };
   return ride.state === 'auto-paused'
     ? { word: 'Auto-paused', tone: 'warning' }

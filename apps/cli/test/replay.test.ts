@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { corpusFixFiles, median, skipWithoutCorpus } from '@bike/core/testing/corpus';
+import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
+import { assertNear } from '@bike/core/testing/record';
+import { readFixesCsv } from '../src/replay/fixes-csv.ts';
+
+const dir = mkdtempSync(join(tmpdir(), 'bike-replay-'));
+after(() => rmSync(dir, { recursive: true }));
+
+const HEADER = ['timeMs', 'lat', 'lon', 'elevM', 'speedMps', 'accuracyM'];
+const csvOf = (fixes) => [HEADER, ...fixes.map((fix) => HEADER.map((name) => fix[name] ?? ''))].join('\n');
+const FIXES = generateFixes([ride(100), stand(60, 3), ride(100)]);
+
+function file(name, text) {
+  writeFileSync(join(dir, name), text);
+  return join(dir, name);
+}
+
+function replay(...args) {
+  const main = join(import.meta.dirname, '../src/main.ts');
+  const result = spawnSync(process.execPath, [main, 'replay', ...args], {
+    encoding: 'utf8',
+    env: { ...process.env, TZ: 'UTC' },
+  });
+  return {
+    ...result,
+    lines:
+      args.includes('--json') &&
+      result.stdout
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line)),
+  };
+}
+
+test('replay prints a line a file, whatever the order of its rows or a cached first fix', () => {
+  const cached = { ...FIXES[0], lat: 52.5, timeMs: FIXES[0].timeMs - 600_000 };
+  const files = [FIXES, [...FIXES.slice(90), ...FIXES.slice(0, 120)], [cached, ...FIXES]];
+  const { status, lines } = replay('--json', ...files.map((fixes, i) => file(`${i}.csv`, csvOf(fixes))));
+  assert.equal(status, 0);
+  const [line] = lines;
+  assert.equal(
+    Object.keys(line).join(' '),
+    'file name points segments pauses startedAt distanceM totalS movingS avgSpeedMps maxSpeedMps elevGainM elevLossM minElevM maxElevM',
+  );
+  assert.deepEqual([line.name, line.startedAt], ['Berlin, Germany, 13 Jun 2026', '2026-06-13T08:00:00.000Z']);
+  assert.deepEqual([line.segments, line.pauses, line.totalS], [2, 1, 260]);
+  assertNear(line.distanceM, 1200, 20);
+  for (const other of lines) assert.deepEqual({ ...other, file: line.file }, line);
+});
+
+test('a bad file gets its own error line and exit code 1, and the rest are replayed', () => {
+  const bad = [
+    join(dir, 'missing.csv'),
+    file('empty.csv', csvOf([])),
+    file('short.csv', csvOf(FIXES.slice(0, 4))),
+  ];
+  const { status, lines } = replay('--json', ...bad, file('good.csv', csvOf(FIXES)));
+  assert.equal(status, 1);
+  assert.deepEqual(
+    lines.map(({ error }) => error),
+    ['invalid', 'no-route', 'too-short', undefined],
+  );
+});
+
+test('without --json it prints a table', () => {
+  const { stdout } = replay(file('table.csv', csvOf(FIXES)));
+  assert.match(
+    stdout,
+    /^File +Name +Points +Pauses +km +Total +Moving .*\n.*Berlin.* 1\.2\d +0:04:20 +0:03:2\d/,
+  );
+});
+
+test('a file of fixes reads the same as a spreadsheet saves it', () => {
+  const plain = csvOf(FIXES.slice(0, 5));
+  const german = `Meine Fahrt\r\n\r\n${plain.replaceAll(',', ';').replaceAll('.', ',').replaceAll('\n', '\r\n')}\r\n;;;;;\r\n`;
+  for (const bytes of [Buffer.from(plain), Buffer.from(german), Buffer.from(`\uFEFF${plain}`, 'utf16le')]) {
+    assert.deepEqual(readFixesCsv(bytes), FIXES.slice(0, 5));
+  }
+});
+
+test('what cannot be read for sure is refused with its line', () => {
+  const read = (row) => () => readFixesCsv(Buffer.from(`${HEADER}\n\n${row}\n`));
+  assert.throws(read('1781337600000,north,13,,,'), /Line 3: lat is "north"/);
+  assert.throws(read('1781337600,52,13,,,'), /Line 3: timeMs must be a time in milliseconds/);
+  assert.throws(read('1781337600000,52,5,13,4,30,5,6,0,4'), /Line 3 has 10 values/);
+  assert.throws(() => readFixesCsv(Buffer.from('timeMs,lat\n')), /does not name lon/);
+});
+
+test(
+  'real rides land within 0.6% of the devices’ distance and 1.5% of their moving time',
+  { skip: skipWithoutCorpus },
+  () => {
+    const rides = corpusFixFiles().filter(({ device }) => device);
+    const { lines } = replay('--json', ...rides.map(({ path }) => path));
+    const medianError = (figure, expectedOf) =>
+      median(
+        rides.flatMap(({ device }, i) =>
+          expectedOf(device) ? [Math.abs(lines[i][figure] / expectedOf(device) - 1)] : [],
+        ),
+      );
+    assertNear(
+      medianError('distanceM', ({ distanceM }) => distanceM),
+      0,
+      0.006,
+    );
+    const stoppedTimerS = ({ movingS, timerS, elapsedS }) => movingS ?? (elapsedS > timerS && timerS);
+    assertNear(medianError('movingS', stoppedTimerS), 0, 0.015);
+  },
+);
