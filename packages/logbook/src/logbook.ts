@@ -59,18 +59,18 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
 
   const recording = await createRecording(context, ports);
   const media = createMedia(context, ports);
-  const imports = createImports(context, ports);
+  const exports = createExports(context);
   const backend = backendProvider(context, ports);
   const openStore = async (): Promise<CloudStore> => ports.cloudStore ?? (await backend()).store;
   const sync = await openSync(context, { network: ports.network, media, openStore });
   return {
-    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, imports, sync },
+    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, exports, sync },
     account: createAccount(context, ports, sync, backend),
     library: createLibrary(context),
     digests: createDigests(context),
     overview: createOverview(context),
-    exports: createExports(context),
-    archive: createArchive(context, { media, imports }),
+    imports: createImports(context, ports),
+    archive: createArchive(context, { media, exports }),
     health: createHealth(context, ports),
     follow: await createFollow(context, recording, ports),
     repair: createRepair(context),

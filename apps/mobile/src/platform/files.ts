@@ -1,5 +1,6 @@
 import { SCRATCH_FOLDER } from '@bike/logbook/files/ports';
-import type { FileStore } from '@bike/logbook/files/ports';
+import type { FileStore, LocalFile } from '@bike/logbook/files/ports';
+import { copyFile } from '@bike/logbook/files/transfer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { localFileOf } from './local-file';
@@ -12,6 +13,13 @@ function partsOf(path: string): [Directory, ...string[]] {
 
 export function fileAt(path: string): File {
   return new File(...partsOf(path));
+}
+
+async function moveTo(path: string, source: File): Promise<LocalFile> {
+  const target = fileAt(path);
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  await source.move(target, { overwrite: true });
+  return localFileOf(target);
 }
 
 export const files: FileStore = {
@@ -32,16 +40,17 @@ export const files: FileStore = {
       write: (bytes) => handle.writeBytes(bytes),
       async commit() {
         close();
-        const target = fileAt(path);
-        target.parentDirectory.create({ intermediates: true, idempotent: true });
-        await draft.move(target, { overwrite: true });
-        return localFileOf(target);
+        return moveTo(path, draft);
       },
       async discard() {
         close();
         if (draft.exists) draft.delete();
       },
     };
+  },
+  adopt(path, file) {
+    const isScratch = file.uri.startsWith(new Directory(...partsOf(SCRATCH_FOLDER)).uri);
+    return isScratch ? moveTo(path, new File(file.uri)) : copyFile(files, path, file);
   },
   async delete(path) {
     const entry = [fileAt(path), new Directory(...partsOf(path))].find(({ exists }) => exists);

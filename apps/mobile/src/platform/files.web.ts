@@ -1,4 +1,5 @@
 import type { FileStore, LocalFile } from '@bike/logbook/files/ports';
+import { copyFile } from '@bike/logbook/files/transfer';
 import { blobFileOf } from './blob-file';
 
 // Files live in the origin's private file system, beside the database, which is slow with large values.
@@ -52,6 +53,7 @@ export const files: FileStore = {
       },
     };
   },
+  adopt: (path, file) => copyFile(files, path, file),
   async delete(path) {
     await unlessMissing(async () => {
       const [folder, name] = await locate(path);

@@ -23,6 +23,8 @@ export interface FileStore {
   open(path: string): Promise<LocalFile | null>;
   /** Makes missing folders, and replaces an existing file on commit. */
   create(path: string): Promise<FileWriter>;
+  /** Keeps `file` under `path`. One in the scratch folder may be moved, so use only the result afterwards. */
+  adopt(path: string, file: LocalFile): Promise<LocalFile>;
   /** Deletes a file, or a folder with all in it. A missing one is no error. */
   delete(path: string): Promise<void>;
   /** The names of the files and folders directly in a folder. */

@@ -5,6 +5,7 @@ import { basename, dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { FileStore, LocalFile } from '../files/ports.ts';
+import { copyFile } from '../files/transfer.ts';
 
 export async function openNodeFile(path: string): Promise<LocalFile> {
   const { size } = await stat(path);
@@ -25,7 +26,7 @@ export async function openNodeFile(path: string): Promise<LocalFile> {
 }
 
 export function nodeFileStore(root: string): FileStore {
-  return {
+  const files: FileStore = {
     open: async (path) => (existsSync(join(root, path)) ? await openNodeFile(join(root, path)) : null),
     async create(path) {
       const draft = join(root, SCRATCH_FOLDER, randomUUID());
@@ -46,7 +47,9 @@ export function nodeFileStore(root: string): FileStore {
         },
       };
     },
+    adopt: (path, file) => copyFile(files, path, file),
     delete: (path) => rm(join(root, path), { recursive: true, force: true }),
     list: async (folder) => (existsSync(join(root, folder)) ? await readdir(join(root, folder)) : []),
   };
+  return files;
 }
