@@ -71,6 +71,8 @@ export class StopFinder {
   }
 
   private seeSilence(index: number): void {
+    // Where fixes are minutes apart, a whole move can lie between two silences.
+    if (this.stop && this.hasLeft(this.stop, index - 1)) this.finish(index - 1);
     const wasStopped = this.stop !== null;
     const first = this.stop?.first ?? index - 1;
     this.stop = this.stopBetween(first, index, index, ALLOWED_DRIFT_M.silence);
@@ -105,13 +107,11 @@ export class StopFinder {
 
   private watchForDeparture(stop: OpenStop, index: number, stillSince: number | null): void {
     const { samples } = this;
-    const here = positionOf(samples, index);
     if (stillSince !== null) {
       stop.stillAt = Math.max(stop.stillAt, stillSince);
-      stop.spot = towards(stop.spot, here, 1 / ++stop.spotWeight);
+      stop.spot = towards(stop.spot, positionOf(samples, index), 1 / ++stop.spotWeight);
     }
-    const isMoving =
-      this.reportedMps(index) >= MOVING_MPS || distanceBetweenM(stop.spot, here) >= LEFT_SPOT_M;
+    const isMoving = this.reportedMps(index) >= MOVING_MPS || this.hasLeft(stop, index);
     stop.movingSince = isMoving ? (stop.movingSince ?? index) : null;
     if (stop.movingSince === null) return;
     if (samples.timeMs[index] - samples.timeMs[stop.movingSince] >= MOVING_CONFIRMED_MS) {
@@ -141,6 +141,10 @@ export class StopFinder {
     const durationS = secondsBetween(this.samples, first, last);
     if (durationS * 1000 < MIN_PAUSE_MS) return false;
     return driftM(this.samples, first, last) < allowedDriftM + (CREEP_MPS * durationS) / 2;
+  }
+
+  private hasLeft({ spot }: OpenStop, index: number): boolean {
+    return distanceBetweenM(spot, positionOf(this.samples, index)) >= LEFT_SPOT_M;
   }
 
   private reportedMps(index: number): number {

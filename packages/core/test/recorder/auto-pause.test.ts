@@ -93,3 +93,11 @@ test('riding and stopping on the date line is measured like anywhere else', () =
   assert.equal(trip.pauses.length, 1);
   assertNear(trip.distanceM, 990, 30);
 });
+
+test('with a fix a minute, one minute of riding between two stops still counts', () => {
+  const everySecond = generateFixes([ride(120), stand(180), ride(60), stand(180), ride(120)], {
+    reports: 'nothing',
+  });
+  const trip = record(everySecond.filter((_, second) => second % 60 === 0));
+  assert.deepEqual([trip.pauses.length, trip.movingS], [2, 300]);
+});

@@ -22,6 +22,8 @@ export class ActiveRide {
   private readonly recorder: Recorder;
   private readonly clock: Clock;
   private heardAtMs: number | null = null;
+  /** After Stop the screen stands still, and fixes wait here for a Resume. */
+  private readonly unshown: Fix[] = [];
 
   private constructor(journal: Journal, recorder: Recorder, clock: Clock) {
     this.journal = journal;
@@ -61,9 +63,8 @@ export class ActiveRide {
 
   async add(fixes: readonly Fix[]): Promise<void> {
     await this.journal.commit(fixes);
-    const before = this.recorder.lastFix;
-    for (const fix of fixes) this.recorder.addFix(fix);
-    if (this.recorder.lastFix !== before) this.heardAtMs = this.clock.nowMs();
+    for (const fix of fixes) this.unshown.push(fix);
+    this.catchUp();
   }
 
   async setPaused(isPaused: boolean): Promise<void> {
@@ -80,6 +81,7 @@ export class ActiveRide {
     const stoppedAtMs = isStopped ? (session.stoppedAtMs ?? this.nowMs()) : null;
     this.journal.session = { ...session, stoppedAtMs };
     this.isRecovered = false;
+    this.catchUp();
     return this.journal.commit();
   }
 
@@ -102,6 +104,13 @@ export class ActiveRide {
       isRecovered: this.isRecovered,
       storageProblem: this.journal.problem,
     };
+  }
+
+  private catchUp(): void {
+    if (this.journal.session.stoppedAtMs !== null) return;
+    const before = this.recorder.lastFix;
+    for (const fix of this.unshown.splice(0)) this.recorder.addFix(fix);
+    if (this.recorder.lastFix !== before) this.heardAtMs = this.clock.nowMs();
   }
 
   private lastFixMs(): number {

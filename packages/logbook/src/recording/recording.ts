@@ -113,6 +113,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   function stop(): Promise<void> {
     return change(async (ride) => {
       await ride.setStopped(true);
+      if (ride.journal.session.isDemo) await feed.stop();
       await alerts.stopWatchdog();
     });
   }

@@ -18,6 +18,7 @@ const RECORDER = join(import.meta.dirname, '../support/record-until-killed.ts');
 async function recordAndKill(databasePath, committed, batches) {
   const child = spawn(process.execPath, [RECORDER, databasePath, String(committed)], {
     stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, NODE_COMPILE_CACHE: join(databasePath, '../compiled') },
   });
   const closed = once(child, 'close');
   let seen = 0;

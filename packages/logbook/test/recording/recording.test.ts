@@ -61,7 +61,9 @@ test('Resume after an accidental Stop loses nothing, while Save ends the ride at
   await rideOn(device, [ride(50)]);
   await recording.stop();
   await rideOn(device, [ride(50)]);
+  assert.equal(recording.current().movingS, 49);
   await recording.carryOn();
+  assert.equal(recording.current().movingS, 99);
   await recording.stop();
   await rideOn(device, [ride(50)]);
   const trip = await recording.save('Ride');

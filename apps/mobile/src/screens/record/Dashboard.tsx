@@ -1,29 +1,62 @@
 import { elapsedS, signalOf } from '@bike/logbook/recording/live-ride';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { useFormat } from '../../ui/use-format';
+import { useLayout } from '../../ui/use-layout';
+import { FollowPanel } from '../follow/FollowPanel';
+import { useFollowing } from '../follow/use-following';
 
-/** The live figures. Speed and elevation are a dash without GPS, never a stale number. */
-export function Dashboard({ ride, nowMs }: { ride: LiveRide | null; nowMs: number }): ReactElement {
-  const format = useFormat();
-  const hasSignal = ride !== null && signalOf(ride, nowMs) === 'good';
-  const elevM = hasSignal ? (ride.lastFix?.elevM ?? null) : null;
-  const speedMps = ride === null ? 0 : hasSignal && ride.state !== 'paused' ? ride.speedMps : null;
+/** From this width on, four small figures fit one row with hours on the clock. */
+const ONE_ROW_WIDTH = 375;
+
+interface FiguresProps {
+  ride: LiveRide | null;
+  nowMs: number;
+}
+
+/** The live figures. A followed trip's panel takes room from them, and all of it before Start. */
+export function Dashboard({ ride, nowMs }: FiguresProps): ReactElement {
+  const isFollowing = useFollowing() !== null;
+  const { textScale } = useLayout();
+  const fitsOneRow = useWindowDimensions().width / textScale >= ONE_ROW_WIDTH;
+  if (isFollowing && !ride) return <FollowPanel />;
+  const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={isFollowing && fitsOneRow} />;
   return (
     <>
-      <Figure
-        label="Speed"
-        size="hero"
-        align="center"
-        value={speedMps === null ? null : format.speed(speedMps)}
-      />
-      <FigureGrid>
-        <Figure label="Distance" align="center" value={format.distance(ride?.distanceM ?? 0, 2)} />
-        <Figure label="Moving time" align="center" value={format.clock(ride?.movingS ?? 0)} />
-        <Figure label="Elevation" align="center" value={elevM === null ? null : format.elevation(elevM)} />
-        <Figure label="Elapsed time" align="center" value={format.clock(ride ? elapsedS(ride, nowMs) : 0)} />
-      </FigureGrid>
+      <Speed ride={ride} nowMs={nowMs} />
+      {fitsOneRow && figures}
+      <FollowPanel />
+      {!fitsOneRow && figures}
     </>
+  );
+}
+
+/** A dash without GPS, never a stale number. */
+function Speed({ ride, nowMs }: FiguresProps): ReactElement {
+  const format = useFormat();
+  const isKnown = !ride || (ride.state !== 'paused' && signalOf(ride, nowMs) === 'good');
+  return (
+    <Figure
+      label="Speed"
+      size="hero"
+      align="center"
+      value={isKnown ? format.speed(ride?.speedMps ?? 0) : null}
+    />
+  );
+}
+
+function Figures({ ride, nowMs, inOneRow }: FiguresProps & { inOneRow: boolean }): ReactElement {
+  const format = useFormat();
+  const elevM = ride && signalOf(ride, nowMs) === 'good' ? (ride.lastFix?.elevM ?? null) : null;
+  const look = { align: 'center', size: inOneRow ? 'small' : 'regular' } as const;
+  return (
+    <FigureGrid columns={inOneRow ? 4 : 2}>
+      <Figure {...look} label="Distance" value={format.distance(ride?.distanceM ?? 0, inOneRow ? 1 : 2)} />
+      <Figure {...look} label="Moving time" value={format.clock(ride?.movingS ?? 0)} />
+      <Figure {...look} label="Elevation" value={elevM === null ? null : format.elevation(elevM)} />
+      <Figure {...look} label="Elapsed time" value={format.clock(ride ? elapsedS(ride, nowMs) : 0)} />
+    </FigureGrid>
   );
 }

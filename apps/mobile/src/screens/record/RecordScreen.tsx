@@ -48,8 +48,7 @@ export function RecordScreen(): ReactElement {
         }
       >
         <Notices ride={ride} access={access} />
-        {(ride || !isRefused) && <Dashboard ride={ride} nowMs={nowMs} />}
-        <FollowPanel />
+        {isRefused && !ride ? <FollowPanel /> : <Dashboard ride={ride} nowMs={nowMs} />}
       </RecordLayout>
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && (
         <StopSheet stoppedAtMs={ride.elapsedUntilMs} />
