@@ -1,4 +1,5 @@
 import { renameSync, rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { MOBILE, PHONE_BUNDLES, WEB_APP } from '../lib/paths.ts';
 import { runExpo } from '../lib/tools.ts';
@@ -18,6 +19,9 @@ const PUBLIC_FILES = ['icons', 'index.html', 'manifest.webmanifest'].map(
   (name) => `apps/mobile/public/${name}`,
 );
 
+// Left to itself, Metro uses one core of two.
+const EXPORT = ['export', `--max-workers=${Math.min(availableParallelism(), 8)}`];
+
 const publicSettings = Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
   .sort();
@@ -32,7 +36,7 @@ export async function ensureWebApp(): Promise<void> {
     async run() {
       // Built aside, so that a running server never hands out half an app.
       const draft = join(MOBILE, '.cache/web');
-      await runExpo(['export', '--platform', 'web', '--output-dir', draft], { EXPO_PUBLIC_DEMO_RIDE: '1' });
+      await runExpo([...EXPORT, '--platform', 'web', '--output-dir', draft], { EXPO_PUBLIC_DEMO_RIDE: '1' });
       await addServiceWorker(draft);
       rmSync(WEB_APP, { recursive: true, force: true });
       renameSync(draft, WEB_APP);
@@ -49,6 +53,6 @@ export async function ensurePhoneBundles(): Promise<void> {
     settings: publicSettings,
     output: PHONE_BUNDLES,
     run: () =>
-      runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', PHONE_BUNDLES]),
+      runExpo([...EXPORT, '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', PHONE_BUNDLES]),
   });
 }
