@@ -44,14 +44,16 @@ const ROUTES_LAYOUT: Columns = {
 
 const TRACK_PATH = /^(activities|routes)\/[^/\n]+$/i;
 const MEDIA_PATH = /^(media|photos)\/[^/\n]+\.\w+$/i;
-const ACTIVITY_ID = /^\d+$/;
+const NUMBER = /^\d[\d.,]*$/;
 
 /** Null where the columns cannot be recognised. Dates and figures are never read: the tracks have them. */
 export function readStravaTable(bytes: Uint8Array): Listing[] | null {
   const text = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' })).decode(bytes);
-  const parsed = Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' }).data;
+  const parsed = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { skipEmptyLines: 'greedy' }).data;
   const table = recognise(parsed.map((row) => row.map((cell) => cell.trim())));
-  return table && table.rows.map((row) => listingOf(row, table.columns));
+  return (
+    table && table.rows.map((row) => listingOf(row, table.columns)).filter(({ path, name }) => path || name)
+  );
 }
 
 function recognise(rows: readonly Row[]): { columns: Columns; rows: readonly Row[] } | null {
@@ -59,10 +61,13 @@ function recognise(rows: readonly Row[]): { columns: Columns; rows: readonly Row
   const headerAt = rows.findIndex((row) => row.some((cell) => ENGLISH_HEADERS.path.test(cell)));
   const named = headerAt >= 0 ? columnsNamedIn(rows[headerAt]) : null;
   // Some languages leave "Filename" in English and translate the rest.
-  if (named && named.name !== ABSENT && hasPaths(named))
+  if (named && (named.name !== ABSENT || named.sport !== ABSENT) && hasPaths(named))
     return { columns: named, rows: rows.slice(headerAt + 1) };
-  const activities = rows.filter((row) => ACTIVITY_ID.test(row[0]));
-  const layout = activities.length > 0 && LAYOUTS.find(hasPaths);
+  const activities = rows.filter((row) => NUMBER.test(row[0]));
+  // With a column taken out, the elapsed time would stand where the description belongs.
+  const layout = LAYOUTS.find(
+    (each) => hasPaths(each) && activities.some((row) => !NUMBER.test(row[each.description] ?? '')),
+  );
   if (layout) return { columns: layout, rows: activities };
   const routes = rows.filter((row) => row.length === 2 && TRACK_PATH.test(row[ROUTES_LAYOUT.path]));
   return routes.some(([, path]) => /^routes\//i.test(path)) ? { columns: ROUTES_LAYOUT, rows: routes } : null;
@@ -83,7 +88,7 @@ function listingOf(row: Row, columns: Columns): Listing {
     path: TRACK_PATH.test(cell('path')) ? cell('path') : '',
     name: cell('name'),
     sport: cell('sport'),
-    notes: [cell('description'), cell('privateNote')].filter(Boolean).join('\n\n').replace(/\r\n?/g, '\n'),
+    notes: [cell('description'), cell('privateNote')].filter(Boolean).join('\n\n'),
     gear: cell('gear'),
     mediaPaths: mediaCell?.split('|') ?? [],
   };

@@ -10,6 +10,8 @@ export interface ZipInput {
 }
 
 const DEFLATED = 8;
+/** `unzip` garbles the UTF-8 names of entries that claim to come from MS-DOS, as they do by default. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 * 2 ** 16 };
 /** Higher levels take far longer on a phone, and save little on a GPX file. */
 const FASTEST_LEVEL = 1;
 /** Each write crosses to native code. */
@@ -31,7 +33,7 @@ export async function* writeZip(inputs: Iterable<ZipInput> | AsyncIterable<ZipIn
 
   for await (const { name, content, isStored } of inputs) {
     const entry = isStored ? new ZipPassThrough(name) : new DeflatedEntry(name);
-    zip.add(entry);
+    zip.add(Object.assign(entry, UNIX_FILE));
     for await (const chunk of content) {
       entry.push(chunk);
       if (readyBytes >= PIECE_BYTES) yield drain();

@@ -56,7 +56,7 @@ export async function planStravaExport(
     const stems = new Set(tracks.map(({ name }) => stemOf(name)));
     listings.forEach((listing, index) => {
       if (stems.has(stemOf(listing.path))) return;
-      const title = listing.name || listing.path || 'Activity without a name';
+      const title = listing.name || listing.path;
       const key = `${table?.key}#${index}`;
       plan.tasks.push({
         type: 'settled',

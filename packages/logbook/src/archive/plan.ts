@@ -27,6 +27,8 @@ export interface PlanningTools {
 /** Archives hold personal files too, so an entry is opened only if its name allows it to be a track. */
 const MAY_BE_A_TRACK = /^[^.]+(\.gz)?$|^[^.].*\.(gpx|kml|kmz|fit|tcx|xml)(\.gz)?$/;
 
+const ENTRIES_PER_STEP = 500;
+
 class TooManyEntries extends RiderError {
   override message = `An import takes at most ${MAX_ENTRIES.toLocaleString('en')} files. Split the archive and import each part.`;
 }
@@ -49,7 +51,7 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
     for await (const entry of zipEntries(zip)) {
       if (++entryCount > MAX_ENTRIES) throw new TooManyEntries();
       entries.push(zippedEntry(`${key}/${entries.length}`, zip, entry));
-      await pace(0);
+      if (entryCount % ENTRIES_PER_STEP === 0) await pace(0);
     }
     if ((await planOwnArchive(plan, entries, pace)) || (await planStravaExport(plan, entries, pace, 'whole')))
       return;

@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawnSync } from 'node:child_process';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { skipUnless } from '@bike/core/testing/requires';
+import { RIDE_START_MS } from '@bike/core/testing/rides';
+import { readContent } from '@bike/core/testing/route-files';
+import { strFromU8, unzipSync } from 'fflate';
+import {
+  contentOf,
+  fillVariedLibrary,
+  importAll,
+  libraryOf,
+  offer,
+  offerContent,
+  tripsOf,
+} from '../support/archives.ts';
+import { openDevice, tripDraft } from '../support/device.ts';
+import { zipOf } from '../support/strava-archive.ts';
+
+async function exportVaried(t) {
+  const source = await openDevice(t);
+  await fillVariedLibrary(source.logbook);
+  const exported = await source.logbook.archive.exportEverything();
+  const entries = unzipSync(await contentOf(exported.file));
+  return { source, exported, entries, manifest: JSON.parse(strFromU8(entries['manifest.json'])) };
+}
+
+test('export everything, wipe, import gives an equal library, and importing again adds nothing', async (t) => {
+  const { source, exported } = await exportVaried(t);
+  const wiped = await openDevice(t);
+  wiped.clock.advance(86_400_000);
+  const { imported, total } = await importAll(wiped.logbook, [offer(exported.file)]);
+  assert.deepEqual([imported, total], [5, 5]);
+  assert.deepEqual(await libraryOf(wiped), await libraryOf(source));
+
+  assert.equal((await importAll(wiped.logbook, [offer(exported.file)])).skipped, 5);
+  assert.deepEqual(await libraryOf(wiped), await libraryOf(source));
+  assert.equal(wiped.ports.healthStore.samples.size, 0);
+});
+
+test('the archive holds a GPX file for each trip, each original once, and a versioned manifest', async (t) => {
+  const { source, entries, manifest } = await exportVaried(t);
+  assert.deepEqual([manifest.format, manifest.version], ['bike-trip-recorder-archive', 1]);
+  assert.deepEqual(Object.keys(entries).filter((name) => name.startsWith('media/')).length, 2);
+  assert.equal(Object.keys(entries).length, 5 * 2 + 2 + 1);
+  for (const { id, gpx } of manifest.trips) {
+    assert.match(gpx, /^trips\/\d{4}\/\d{4}-\d\d-\d\d [^/<>":]+\.gpx$/);
+    const { name, track } = await readContent(entries[gpx]);
+    const saved = await source.logbook.trips.whole(id);
+    assert.deepEqual([name, track.lat], [saved.name, saved.ride.track.lat]);
+  }
+});
+
+test(
+  'unzip finds no error in it',
+  { skip: skipUnless(spawnSync('unzip', ['-v']).status === 0, 'unzip') },
+  async (t) => {
+    const { exported } = await exportVaried(t);
+    assert.match(
+      execFileSync('unzip', ['-tq', fileURLToPath(exported.file.uri)], { encoding: 'utf8' }),
+      /^No errors/,
+    );
+  },
+);
+
+test('photos of the phone’s library are copied, and what cannot be read is named without stopping the rest', async (t) => {
+  const source = await openDevice(t);
+  const { trips, archive } = source.logbook;
+  const pin = (id, { assetId }) => ({
+    id,
+    assetId,
+    filePath: null,
+    kind: 'photo',
+    takenAtMs: RIDE_START_MS,
+    lat: 52,
+    lon: 13,
+    placedBy: 'exif',
+  });
+  const media = [
+    pin(crypto.randomUUID(), source.ports.mediaLibrary.add({})),
+    pin(crypto.randomUUID(), { assetId: 'deleted' }),
+  ];
+  await trips.add(tripDraft({ media }));
+  await trips.remove([(await trips.add(tripDraft())).id]);
+  const damaged = await trips.add(tripDraft({ name: 'Damaged' }));
+  await source.ports.sql.query("UPDATE track_chunks SET data = x'01ff' WHERE trip_id = ?", [damaged.id]);
+  assert.deepEqual(await archive.exportable(), { tripCount: 2, mediaCount: 2 });
+
+  const { file, tripCount, mediaCount, missingMediaCount, unreadableTripNames } =
+    await archive.exportEverything();
+  assert.deepEqual([tripCount, mediaCount, missingMediaCount, unreadableTripNames], [1, 1, 1, ['Damaged']]);
+  const wiped = await openDevice(t);
+  const { results } = await importAll(wiped.logbook, [offer(file)]);
+  assert.match(results[0].detail, /photo or video is missing/);
+  await trips.remove([damaged.id]);
+  assert.deepEqual(await libraryOf(wiped), await libraryOf(source));
+});
+
+test('a cancelled export leaves nothing behind', async (t) => {
+  const source = await openDevice(t);
+  await fillVariedLibrary(source.logbook);
+  await assert.rejects(source.logbook.archive.exportEverything({ signal: AbortSignal.abort() }), {
+    name: 'CancelledError',
+  });
+  assert.deepEqual(await source.ports.files.list('scratch'), []);
+});
+
+test('later edits and settings win over the archive, and a deleted trip comes back', async (t) => {
+  const { source, exported } = await exportVaried(t);
+  const { trips, settings } = source.logbook;
+  const [renamed, deleted] = await tripsOf(source);
+  await trips.edit(renamed.id, { name: 'Renamed' });
+  await trips.remove([deleted.id]);
+  await settings.update({ units: 'metric' });
+  assert.equal((await importAll(source.logbook, [offer(exported.file)])).imported, 1);
+  assert.deepEqual(
+    [(await trips.get(renamed.id)).name, (await trips.get(deleted.id)).deletedAtMs],
+    ['Renamed', null],
+  );
+  assert.equal(settings.current().units, 'metric');
+});
+
+test('settings stay out when the rider says so, and a ride that is here under another id is a duplicate', async (t) => {
+  const { exported, entries, manifest } = await exportVaried(t);
+  const other = await openDevice(t);
+  await importAll(other.logbook, [offerContent('a.gpx', entries[manifest.trips[0].gpx])]);
+  const { imported, skipped } = await importAll(other.logbook, [offer(exported.file)], { settings: false });
+  assert.deepEqual([imported, skipped, other.logbook.settings.entries()], [4, 1, []]);
+});
+
+test('where a record or the manifest cannot be used, the GPX files still bring the rides', async (t) => {
+  const { entries, manifest } = await exportVaried(t);
+  const importChanged = async (changes) =>
+    importAll((await openDevice(t)).logbook, [offerContent('a.zip', zipOf({ ...entries, ...changes }))]);
+
+  const badRecord = await importChanged({ [manifest.trips[0].record]: '{"version":1' });
+  assert.equal(badRecord.imported, 5);
+  assert.match(badRecord.results[0].detail, /from its GPX file alone/);
+  for (const [text, reason] of [
+    [JSON.stringify({ ...manifest, version: 2 }), /newer version/],
+    [JSON.stringify(manifest).slice(0, 90), /damaged/],
+  ]) {
+    const { results, imported } = await importChanged({ 'manifest.json': text });
+    assert.match(results[0].detail, reason);
+    assert.equal(imported, 4);
+  }
+});
