@@ -3,6 +3,9 @@ import { metresBetween, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { SLOW_MPS } from './thresholds.ts';
 
+/** How much of a step must lie along the direction of travel. */
+const MIN_STRAIGHTNESS = 0.8;
+
 /**
  * The sample at which standing turns into moving, between one inside a stop and one well away from it.
  * It serves an arrival (`moving` comes first) and a departure alike, from positions alone.
@@ -14,7 +17,8 @@ export function findEdgeOfStop(samples: Samples, still: number, moving: number):
   while (edge !== still) {
     const next = edge + inwards;
     const gainedM = metresBetween(samples, moving, next) - metresBetween(samples, moving, edge);
-    if (gainedM < SLOW_MPS * secondsBetween(samples, edge, next)) break;
+    const isJitter = gainedM < MIN_STRAIGHTNESS * metresBetween(samples, edge, next);
+    if (isJitter || gainedM < SLOW_MPS * secondsBetween(samples, edge, next)) break;
     edge = next;
   }
   return edge;

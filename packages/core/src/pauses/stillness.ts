@@ -32,7 +32,8 @@ export class Stillness {
     this.knowsSpeed = false;
   }
 
-  see(index: number): boolean {
+  /** `needsPositions` ends a stop's reliance on speed, since some receivers report 0 for a pushed bike too. */
+  see(index: number, needsPositions = false): boolean {
     const { timeMs, speedMps } = this.samples;
     const reportedMps = speedMps ? speedMps[index] : NaN;
     if (reportedMps > 0) this.knowsSpeed = true;
@@ -46,7 +47,7 @@ export class Stillness {
     this.windowStart = from;
     if (timeMs[from] > windowStartMs) return false;
 
-    if (this.reportedSlowSince !== null && this.reportedSlowSince <= from) {
+    if (!needsPositions && this.reportedSlowSince !== null && this.reportedSlowSince <= from) {
       if (metresBetween(this.samples, from, index) < LEFT_SPOT_M / 2) return true;
       this.distrustZero();
     }

@@ -56,7 +56,7 @@ export class StopFinder {
     ) {
       this.seeSilence(index);
     } else if (stillness) {
-      const isStill = stillness.see(index);
+      const isStill = stillness.see(index, this.stop !== null);
       if (this.stop) this.watchForDeparture(this.stop, index, isStill ? stillness.windowStart : null);
       else if (isStill) this.open(stillness, index);
     } else if (this.stop) {
@@ -82,7 +82,7 @@ export class StopFinder {
 
   private open({ reportedSlowSince, windowStart }: Stillness, index: number): void {
     const isReported = reportedSlowSince !== null && reportedSlowSince <= windowStart;
-    const first = isReported ? Math.max(reportedSlowSince, this.floor) : this.arrival(index);
+    const first = isReported ? this.firstSlow(reportedSlowSince) : this.arrival(index);
     const allowedDriftM = isReported ? ALLOWED_DRIFT_M.speed : ALLOWED_DRIFT_M.positions;
     if (!this.isStop(first, index, allowedDriftM)) return;
     this.stop = this.stopBetween(first, first, index, allowedDriftM);
@@ -92,6 +92,19 @@ export class StopFinder {
   private stopBetween(first: number, stillAt: number, index: number, allowedDriftM: number): OpenStop {
     const spot = meanPosition(this.samples, stillAt, index);
     return { first, allowedDriftM, spot, spotWeight: index - stillAt + 1, stillAt, movingSince: null };
+  }
+
+  /** A reported speed flickers around 1 km/h at a standstill, so this looks back past small blips. */
+  private firstSlow(slowSince: number): number {
+    let first = Math.max(slowSince, this.floor);
+    for (
+      let i = first - 1;
+      i >= this.floor && this.reportedMps(i) > 0 && this.reportedMps(i) < CREEP_MPS;
+      i--
+    ) {
+      if (this.reportedMps(i) < SLOW_MPS) first = i;
+    }
+    return first;
   }
 
   private arrival(index: number): number {

@@ -101,3 +101,10 @@ test('with a fix a minute, one minute of riding between two stops still counts',
   const trip = record(everySecond.filter((_, second) => second % 60 === 0));
   assert.deepEqual([trip.pauses.length, trip.movingS], [2, 300]);
 });
+
+test('pushing counts also when the receiver reports 0 for anything that slow', () => {
+  const fixes = generateFixes([ride(100), stand(60, 2), ride(200, 1), ride(100)], { memory: 0.9 });
+  const trip = record(fixes.map((fix) => (fix.speedMps < 2 ? { ...fix, speedMps: 0 } : fix)));
+  assert.equal(trip.pauses.length, 1);
+  assertNear(trip.movingS, 400, 5);
+});
