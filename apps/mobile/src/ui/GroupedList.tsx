@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LongList } from './LongList';
 import { Text } from './Text';
 import { radius, size, space, useTheme } from './theme';
 
@@ -27,7 +27,7 @@ interface GroupedListProps<Item> {
   onEndReached?: () => void;
 }
 
-/** Sections of any length. Only the rows in view exist, and they are reused. */
+/** Sections of any length. */
 export function GroupedList<Item extends { id: string }>(props: GroupedListProps<Item>): ReactElement {
   const { groups, renderRow, header, empty, onEndReached } = props;
   const { colors } = useTheme();
@@ -36,7 +36,7 @@ export function GroupedList<Item extends { id: string }>(props: GroupedListProps
     space.lg +
     Math.max(0, (useWindowDimensions().width - insets.left - insets.right - size.readableWidth) / 2);
   return (
-    <FlashList
+    <LongList
       data={groups.flatMap(linesOf)}
       keyExtractor={(line) => line.key}
       getItemType={(line) => line.type}
@@ -60,10 +60,9 @@ export function GroupedList<Item extends { id: string }>(props: GroupedListProps
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
-      // A trip that is added at the top should come into view, not push the list past it.
-      maintainVisibleContentPosition={{ disabled: true }}
+
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: insets.bottom }}
     />
   );

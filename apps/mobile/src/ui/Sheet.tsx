@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -15,6 +16,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const RISE = { animationName: { from: { transform: [{ translateY: space.xl }] } }, animationDuration: 140 };
+
 /** A card over the screen: within the thumb's reach on a phone, centred on a wide screen. */
 export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
   return visible ? <OpenSheet {...props} /> : null;
@@ -24,19 +27,12 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
   const { colors, shadow } = useTheme();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
-  const [rise] = useState(() => new Animated.Value(space.xl));
-  useEffect(() => {
-    const animation = Animated.timing(rise, { toValue: 0, duration: 140, useNativeDriver: false });
-    animation.start();
-    return () => animation.stop();
-  }, [rise]);
 
   const card = {
     backgroundColor: colors.raised,
     boxShadow: shadow,
     marginTop: insets.top + space.sm,
     marginBottom: Math.max(insets.bottom, space.sm),
-    transform: [{ translateY: rise }],
   };
   return (
     <Overlay label={title} onClose={onClose}>
@@ -45,7 +41,7 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
         style={[styles.window, wide && styles.centred, { backgroundColor: colors.scrim }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.card, card]}>
+        <Animated.View style={[styles.card, card, RISE]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}

@@ -9,10 +9,10 @@ import { createDateFormat } from '../../src/units/date-format.ts';
 const day = fc.integer({ min: 0, max: 40_000 }).map((days) => addDays('1969-01-01', days));
 const weekStart = fc.integer({ min: 0, max: 6 });
 
-test('a week has seven days from the chosen start, across New Year too', () => {
+test('a week has seven days from the chosen start, across New Year too', async () => {
   assert.deepEqual(weekAround('2027-01-03', 1), { from: '2026-12-28', to: '2027-01-03' });
   assert.deepEqual(weekAround('2027-01-03', 0), { from: '2027-01-03', to: '2027-01-09' });
-  fc.assert(
+  await fc.assert(
     fc.property(day, weekStart, (within, start) => {
       const week = weekAround(within, start);
       assert.ok(contains(week, within));
@@ -30,9 +30,9 @@ test('February follows the leap years', () => {
   );
 });
 
-test('bars cover their period without gap or overlap', () => {
+test('bars cover their period without gap or overlap', async () => {
   const division = fc.constantFrom(['month', 'week'], ['year', 'month'], ['year', 'week']);
-  fc.assert(
+  await fc.assert(
     fc.property(day, weekStart, division, (within, start, [span, unit]) => {
       const range = rangeAround(span, within, start);
       const bars = divide(range, unit, start);

@@ -29,14 +29,14 @@ function draw(trace, level, rides = 1) {
   );
 }
 
-test('the drawn line and the ride stay within a cell or two of each other, on the date line too', () => {
+test('the drawn line and the ride stay within a cell or two of each other, on the date line too', async () => {
   const start = fc.constantFrom(
     BERLIN,
     { lat: -16.8, lon: 179.999 },
     { lat: 0.001, lon: -0.001 },
     { lat: -45, lon: -70 },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(start, fc.integer({ min: 1, max: 1000 }), (from, seed) => {
       const ride = generateRide({ start: from, seed, points: 400 });
       const [{ paths }] = draw(traceOf(surveyRide(ride)), 0);

@@ -106,12 +106,12 @@ test('times that stand still or run backwards win no sprint', () => {
   assert.equal(efforts(ride.map((point) => ({ ...point, timeMs: -point.timeMs }))).fastest10Km, undefined);
 });
 
-test('no window that a search by small steps finds is faster than the fastest', () => {
+test('no window that a search by small steps finds is faster than the fastest', async () => {
   const legs = fc.array(fc.tuple(fc.integer({ min: 1, max: 9 }), fc.integer({ min: 1, max: 30 })), {
     minLength: 20,
     maxLength: 40,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(legs, (steps) => {
       const [metres, seconds] = [0, 1].map((column) =>
         steps.reduce((sums, step) => [...sums, sums.at(-1) + step[column]], [0]),

@@ -7,7 +7,7 @@ import { heatLayersOf } from '@bike/core/heatmap/layers';
 import type { CountedEdge, HeatLayer } from '@bike/core/heatmap/layers';
 import { decodeTrack } from '@bike/core/track/codec';
 import type { Track } from '@bike/core/track/track';
-import { eq, sql } from 'drizzle-orm';
+import { eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
 import { countsWithin } from '../library/conditions.ts';
@@ -17,20 +17,28 @@ import { heatEdges, rideSummaries } from './schema.ts';
 const MOST_CELLS_ACROSS = 700;
 const MOST_EDGES = 20_000;
 
+/** Every edge is counted for its year and for all time, so neither has to be added up when it is read. */
+const ALL_TIME = 0;
+const scopeOfYear = (day: Day): number => yearOf(day) + 1;
+
 // In a far year a row id passes 2^53, so ids are put together in SQL, which has 64 bits.
-const idOf = (year: number | SQL, key: SQL): SQL =>
-  sql`cast(${year} as integer) * ${sql.raw(String(EDGE_KEYS))} + ${key}`;
+function idOf(scope: number, key: number | SQL): SQL {
+  return sql`cast(${scope} as integer) * ${sql.raw(String(EDGE_KEYS))} + cast(${key} as integer)`;
+}
 
 /** Counts a ride in, or out again. */
 export async function changeHeat(tx: Transaction, day: Day, trace: Track, by: 1 | -1): Promise<void> {
-  const ids = sql`select ${idOf(yearOf(day), sql`value`)} as id from json_each(${JSON.stringify(edgesOf(trace))})`;
-  if (by > 0) {
-    await tx.run(
-      sql`insert into ${heatEdges} select id, 1 from (${ids}) order by id on conflict do update set rides = rides + 1`,
-    );
-  } else {
-    await tx.run(sql`delete from ${heatEdges} where rides = 1 and id in (${ids})`);
-    await tx.run(sql`update ${heatEdges} set rides = rides - 1 where id in (${ids})`);
+  const edges = JSON.stringify(edgesOf(trace));
+  for (const scope of [ALL_TIME, scopeOfYear(day)]) {
+    const ids = sql`select ${idOf(scope, sql`value`)} as id from json_each(${edges})`;
+    if (by > 0) {
+      await tx.run(
+        sql`insert into ${heatEdges} select id, 1 from (${ids}) where true on conflict do update set rides = rides + 1`,
+      );
+    } else {
+      await tx.run(sql`delete from ${heatEdges} where rides = 1 and id in (${ids})`);
+      await tx.run(sql`update ${heatEdges} set rides = rides - 1 where id in (${ids})`);
+    }
   }
 }
 
@@ -43,30 +51,30 @@ export async function readTraces(reader: Reader, range: DayRange): Promise<Track
   return rows.map(({ trace }) => decodeTrack([trace]));
 }
 
-/** What is in view, at the finest level that a map draws smoothly. */
-export async function readHeat(reader: Reader, years: readonly number[], view: Bounds): Promise<HeatLayer[]> {
+/** What is in view, at the finest level that a map draws smoothly. Without a day of some year, of all time. */
+export async function readHeat(reader: Reader, dayOfYear: Day | null, view: Bounds): Promise<HeatLayer[]> {
+  const scope = dayOfYear === null ? ALL_TIME : scopeOfYear(dayOfYear);
   for (let level = levelFor(view, MOST_CELLS_ACROSS); ; level++) {
     const window = windowOn(view, level);
-    const edges = await readEdges(reader, years, window);
+    const edges = await readEdges(reader, scope, window);
     if (edges.length <= MOST_EDGES || level === GRID_SIZES.length - 1) return heatLayersOf(edges, window);
   }
 }
 
 async function readEdges(
   reader: Reader,
-  years: readonly number[],
+  scope: number,
   { columns, rows }: GridWindow,
 ): Promise<CountedEdge[]> {
-  const ranges = years.flatMap((year) => columns.map((keys) => [year, ...keys]));
+  const inColumns = or(
+    ...columns.map(([first, last]) => sql`id between ${idOf(scope, first)} and ${idOf(scope, last)}`),
+  );
   // One JSON value crosses from SQLite to JavaScript far faster than thousands of rows do.
   const [[edges]] = await reader.values<[string]>(sql`
-    select json_group_array(json_array(edge, rides)) from (
-      select heat.id % ${EDGE_KEYS} as edge, sum(heat.rides) as rides
-      from json_each(${JSON.stringify(ranges)}) as keys cross join ${heatEdges} as heat
-      where heat.id between ${idOf(sql`keys.value ->> 0`, sql`(keys.value ->> 1)`)}
-          and ${idOf(sql`keys.value ->> 0`, sql`(keys.value ->> 2)`)}
-        and heat.id % ${KEYS_PER_COLUMN} between ${rows[0]} and ${rows[1]}
-      group by edge limit ${MOST_EDGES + 1}
+    select json_group_array(json_array(id - (${idOf(scope, 0)}), rides)) from (
+      select id, rides from ${heatEdges}
+      where ${inColumns} and id % ${KEYS_PER_COLUMN} between ${rows[0]} and ${rows[1]}
+      limit ${MOST_EDGES + 1}
     )`);
   return JSON.parse(edges) as CountedEdge[];
 }

@@ -1,4 +1,4 @@
-import { monthOf, yearOf } from '@bike/core/calendar/days';
+import { monthOf } from '@bike/core/calendar/days';
 import type { Day } from '@bike/core/calendar/days';
 import type { Span } from '@bike/core/calendar/periods';
 import type { Bounds } from '@bike/core/geo/bounds';
@@ -71,8 +71,7 @@ export function createOverview({ db, trips, settings, clock }: Context): Overvie
     },
     async heatmap(period, view) {
       if (!usesHeatGrid(period)) return { traces: await readTraces(db.read, period) };
-      const years = new Set(period.bars.filter((bar) => bar.trips > 0).map((bar) => yearOf(bar.from)));
-      return { layers: await readHeat(db.read, [...years], view) };
+      return { layers: await readHeat(db.read, period.span === 'all' ? null : period.from, view) };
     },
     async monthlyDistancesM() {
       const months = await readMonths(db.read);

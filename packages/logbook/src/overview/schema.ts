@@ -19,7 +19,7 @@ export const monthSummaries = sqliteTable('month_summaries', {
 });
 
 export const heatEdges = sqliteTable('heat_edges', {
-  /** The year times `EDGE_KEYS`, plus the edge's key. As the row id it needs no index. */
+  /** A scope (a year, or all time) times `EDGE_KEYS`, plus the edge's key. As the row id it needs no index. */
   id: integer().primaryKey(),
   rides: integer().notNull(),
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { space, useTheme } from '../../ui/theme';
+import { radius, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { barLabel } from './labels';
 
@@ -40,41 +40,41 @@ export function DistanceBars({
 
   const columns = bars.map((bar) => {
     const value = bar.distanceM / inSi;
-    const column = (
-      <>
-        <View style={styles.plot}>
-          {bar.trips > 0 && bars.length <= MOST_BARS_WITH_VALUES && (
-            <Text {...LABEL} color="text" weight="600">
-              {format.number(value, value < 10 ? 1 : 0)}
-            </Text>
-          )}
-          {bar.trips > 0 && (
-            <View
-              style={[styles.bar, { height: Math.max(3, heightOf(value)), backgroundColor: colors.graphic }]}
-            />
-          )}
+    return (
+      <View key={bar.from} style={scrolls ? styles.fixedColumn : styles.column}>
+        <View aria-hidden>
+          <View style={styles.plot}>
+            {bar.trips > 0 && bars.length <= MOST_BARS_WITH_VALUES && (
+              <Text {...LABEL} color="text" weight="600" style={{ backgroundColor: colors.surface }}>
+                {format.number(value, value < 10 ? 1 : 0)}
+              </Text>
+            )}
+            {bar.trips > 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  { height: Math.max(3, heightOf(value)), backgroundColor: colors.graphic },
+                ]}
+              />
+            )}
+          </View>
+          <Text {...LABEL} align="center" numberOfLines={1} style={styles.label}>
+            {barLabel(bar, period, format)}
+          </Text>
         </View>
-        <Text {...LABEL} align="center" numberOfLines={1} style={styles.label}>
-          {barLabel(bar, period, format)}
-        </Text>
-      </>
-    );
-    const style = scrolls ? styles.fixedColumn : styles.column;
-    return bar.trips === 0 ? (
-      <View key={bar.from} aria-hidden style={style}>
-        {column}
+        {bar.trips > 0 && (
+          <Pressable
+            role="button"
+            testID="bar"
+            aria-label={`${rangeLabel(bar, format)}: ${format.distance(bar.distanceM)}, ${format.count(bar.trips, 'trip')}`}
+            onPress={() => onPress(bar)}
+            style={({ pressed }) => [
+              StyleSheet.absoluteFill,
+              pressed && [styles.pressed, { backgroundColor: colors.muted }],
+            ]}
+          />
+        )}
       </View>
-    ) : (
-      <Pressable
-        key={bar.from}
-        role="button"
-        testID="bar"
-        aria-label={`${rangeLabel(bar, format)}: ${format.distance(bar.distanceM)}, ${format.count(bar.trips, 'trip')}`}
-        onPress={() => onPress(bar)}
-        style={({ pressed }) => [style, pressed && styles.pressed]}
-      >
-        {column}
-      </Pressable>
     );
   });
 
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   fixedColumn: { width: 28 },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: 0.25, borderRadius: radius.sm },
   plot: { height: HEADROOM + PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '64%', maxWidth: 44, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
   label: { marginTop: 6 },

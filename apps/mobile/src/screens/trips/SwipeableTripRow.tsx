@@ -40,6 +40,7 @@ export function SwipeableTripRow({
       overshootRight={false}
       renderRightActions={(progress) => <DeleteHint progress={progress} />}
       onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
+      onSwipeableClose={() => (wasDragged.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onDelete();
@@ -48,7 +49,7 @@ export function SwipeableTripRow({
       <TripRow
         trip={trip}
         showsClimb={showsClimb}
-        onPressIn={() => (wasDragged.current = false)}
+
         onPress={() => !wasDragged.current && onOpen()}
         onLongPress={() => !wasDragged.current && onSelect()}
         accessibilityActions={ACTIONS}

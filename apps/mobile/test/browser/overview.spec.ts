@@ -1,0 +1,71 @@
+import { tripDraft } from '@bike/logbook/testing/device';
+import { TEST_NOW_MS } from '@bike/logbook/testing/clock';
+import { fillLibrary } from '@bike/logbook/testing/library';
+import { themes } from '../../src/ui/palette';
+import { expect, test } from './support/fixtures';
+import { seedLibrary } from './support/library';
+import { countMapPixels } from './support/map';
+import { expectAccessibleInBothThemes } from './support/themes';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const rows = (page) => page.getByTestId('trip-row').filter({ visible: true });
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(TEST_NOW_MS));
+
+test('check 9: trips on three days of this week show their summed distance and three bars', async ({
+  page,
+}) => {
+  const [lastWeekM, ...thisWeekM] = await seedLibrary(page, async ({ trips }) => {
+    const distancesM = [];
+    for (const day of [14, 15, 16, 17]) {
+      const ride = { seed: day, points: 100 * day, startMs: Date.UTC(2026, 5, day, 8) };
+      distancesM.push((await trips.add(tripDraft({ name: `Ride ${day}`, ride }))).distanceM);
+    }
+    return distancesM;
+  });
+  const sumM = thisWeekM.reduce((sum, each) => sum + each);
+  const km = (metres) => `${(metres / 1000).toFixed(1)} km`;
+  await page.goto('/');
+  await button(page, 'Overview').click();
+  await expect(
+    page.getByRole('group', { name: `Distance: ${km(sumM)}, +${km(sumM - lastWeekM)}` }),
+  ).toBeVisible();
+  await expect(page.getByTestId('bar')).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^Longest ride, Ride 17/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Scale/ })).toBeAttached();
+  await expectAccessibleInBothThemes(page);
+
+  await test.step('a bar filters Trips, with a way back', async () => {
+    await button(page, `16 Jun 2026: ${km(thisWeekM[1])}, 1 trip`).click();
+    await expect(rows(page)).toHaveText([/Ride 16/]);
+    await page.goBack();
+    await button(page, 'Previous week').click();
+    await expect(page.getByRole('heading', { name: '8 Jun – 14 Jun 2026' })).toBeVisible();
+    await expect(button(page, 'Previous week')).toBeDisabled();
+    await page.reload();
+    await page.getByRole('button', { name: /^14 Jun 2026/ }).click();
+    await expect(rows(page)).toHaveText([/Ride 14/]);
+    await button(page, 'Show all trips').click();
+    await expect(rows(page)).toHaveCount(4);
+  });
+});
+
+test('the heatmap draws a month’s rides and all time’s busiest roads, and a record leads to its trip', async ({
+  page,
+}) => {
+  await seedLibrary(page, (logbook) => fillLibrary(logbook, 160, { years: 0.4 }));
+  await page.goto('/overview?span=month');
+  await expect.poll(() => countMapPixels(page, themes.light.heat[1])).toBeGreaterThan(20);
+
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(page.getByRole('heading', { name: 'Personal records' })).toBeVisible();
+  await button(page, 'Open the heatmap').click();
+  await expect(page).toHaveURL(/heatmap\?span=all/);
+  await expect(page.getByRole('heading', { name: 'All time', level: 1 })).toBeVisible();
+  await expect.poll(() => countMapPixels(page, themes.light.heat[2])).toBeGreaterThan(100);
+  await expectAccessibleInBothThemes(page);
+
+  await page.goBack();
+  await page.getByRole('button', { name: /^Fastest 40 km/ }).click();
+  await expect(page).toHaveURL(/\/trips\/[\w-]+$/);
+});

@@ -1,0 +1,77 @@
+import { openDevice, tripDraft } from '@bike/logbook/testing/device';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { NotesAndBike } from '../../src/screens/bikes/NotesAndBike';
+import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
+import { TripsScreen } from '../../src/screens/trips/TripsScreen';
+import { renderScreen } from './support/render';
+
+jest.mock('expo-network', () => jest.requireActual('./support/expo-network'));
+
+let device;
+beforeEach(async () => (device = await openDevice(null)));
+afterEach(() => device.dispose());
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const actOn = async (name, actionName) =>
+  fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+
+test('check 1: a fresh install shows "No trips yet" with Record and Import', async () => {
+  const { navigations } = await renderScreen(device.logbook, TripsScreen);
+  await screen.findByText('No trips yet');
+  await press('Record');
+  await press('Import');
+  expect(navigations.map(({ payload }) => payload.name)).toEqual(['Record', 'Import']);
+});
+
+test('a screen reader deletes a trip, is asked once however often it asks, and learns of a full disk', async () => {
+  await device.logbook.trips.add(tripDraft());
+  await renderScreen(device.logbook, TripsScreen);
+  device.ports.sql.failWrite(1);
+  await actOn(/^Morning ride/, 'delete');
+  await actOn(/^Morning ride/, 'delete');
+  await press('Delete');
+  await screen.findByText(/storage is full/);
+  expect(screen.queryByText('Delete “Morning ride”?')).toBeNull();
+
+  await actOn(/^Morning ride/, 'delete');
+  await press('Delete');
+  await screen.findByText('No trips yet');
+});
+
+test('selected trips go to Merge, and Back ends a selection', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const first = await device.logbook.trips.add(tripDraft({ name: 'First' }));
+  const second = await device.logbook.trips.add(tripDraft({ name: 'Second' }));
+  const { navigations } = await renderScreen(device.logbook, TripsScreen);
+  await actOn(/^First/, 'select');
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeDisabled();
+  await act(() => listen.mock.lastCall[1]());
+  expect(screen.queryByRole('checkbox')).toBeNull();
+
+  await actOn(/^First/, 'select');
+  await fireEvent.press(screen.getByRole('checkbox', { name: /^Second/ }));
+  await press('Merge');
+  expect(navigations[0].payload).toMatchObject({ name: 'Merge', params: { tripIds: [first.id, second.id] } });
+});
+
+test('notes that cannot be saved stay in their field', async () => {
+  const trip = await device.logbook.trips.add(tripDraft());
+  await renderScreen(device.logbook, () => <NotesAndBike trip={trip} />);
+  await press('Add notes');
+  await fireEvent.changeText(screen.getByLabelText('How was the ride?'), 'Headwind');
+  device.ports.sql.failWrite(1);
+  await press('Save');
+  await screen.findByText(/storage is full/);
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('How was the ride?')).toBeNull());
+  expect((await device.logbook.trips.get(trip.id)).notes).toBe('Headwind');
+});
+
+test('the phone’s own switch changes a setting', async () => {
+  await renderScreen(device.logbook, SettingsScreen);
+  await fireEvent(await screen.findByLabelText('Keep screen awake'), 'valueChange', true);
+  await waitFor(() => expect(device.logbook.settings.current().keepAwake).toBe(true));
+});
