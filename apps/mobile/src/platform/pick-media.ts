@@ -1,12 +1,12 @@
 import { RiderError } from '@bike/logbook/errors';
 import type { LocalFile } from '@bike/logbook/files/ports';
 import type { MediaSource } from '@bike/logbook/media/place-files';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { localFileOf } from './local-file';
 
-/** Lets the rider choose photos and videos without any permission. The files last until `use` settles. */
-export async function withPickedMedia(use: (sources: MediaSource[]) => Promise<void>): Promise<void> {
+/** Lets the rider choose photos and videos without any permission. The files last until `take` settles. */
+export async function withPickedMedia(take: (sources: MediaSource[]) => Promise<void>): Promise<void> {
   // Any scaling or compression would strip the EXIF, and `includeExtra` needs the access that was refused.
   const { assets = [], errorCode } = await launchImageLibrary({
     mediaType: 'mixed',
@@ -17,9 +17,10 @@ export async function withPickedMedia(use: (sources: MediaSource[]) => Promise<v
   const picked = assets.flatMap(({ uri, fileName }) => (uri ? [{ copy: new File(uri), fileName }] : []));
   if (picked.length === 0) return;
   try {
-    await use(picked.map(({ copy, fileName }) => mediaSourceOf(localFileOf(copy, fileName))));
+    await take(picked.map(({ copy, fileName }) => mediaSourceOf(localFileOf(copy, fileName))));
   } finally {
-    for (const { copy } of picked) if (copy.uri.startsWith('file:') && copy.exists) copy.delete();
+    // On Android a file manager may hand over the rider's own file, so only what is in the cache is deleted.
+    for (const { copy } of picked) if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
   }
 }
 

@@ -3,14 +3,14 @@ import type { MediaSource } from '@bike/logbook/media/place-files';
 import { getDocumentAsync } from 'expo-document-picker';
 import { blobFileOf, blobOf } from './blob-file';
 
-export async function withPickedMedia(use: (sources: MediaSource[]) => Promise<void>): Promise<void> {
+export async function withPickedMedia(take: (sources: MediaSource[]) => Promise<void>): Promise<void> {
   const { assets } = await getDocumentAsync({
     type: ['image/*', 'video/*', '.heic'],
     multiple: true,
     base64: false,
   });
   if (assets)
-    await use(assets.flatMap(({ file }) => (file ? [mediaSourceOf(blobFileOf(file, file.name))] : [])));
+    await take(assets.flatMap(({ file }) => (file ? [mediaSourceOf(blobFileOf(file, file.name))] : [])));
 }
 
 /** Some video formats hold no time, and a camera's file is last changed when its recording ends. */

@@ -30,7 +30,7 @@ export function momentOf({ kind, takenAtMs }: Pick<MediaItem, 'kind' | 'takenAtM
 }
 
 /** An item from a file or the cloud has no asset id here, so its asset is known by when it was taken. */
-function attachmentTest(items: readonly MediaItem[]): (asset: LibraryAsset) => boolean {
+function attachmentTest(items: readonly MediaItem[]): (asset: Omit<LibraryAsset, 'uri'>) => boolean {
   const known = new Set(items.map((item) => item.assetId ?? momentOf(item)));
   return (asset) => known.has(asset.assetId) || known.has(momentOf(asset));
 }
@@ -63,21 +63,18 @@ export function createLibraryMedia({ db, newId, trips }: Context, library: Media
     async attachAssets(tripId, assets) {
       const place = createPlacer(await trips.ride(tripId));
       const distinct = [...new Map(assets.map((asset) => [asset.assetId, asset])).values()];
-      const placed: { asset: LibraryAsset; item: MediaItem }[] = [];
-      for (const asset of distinct) {
-        const { assetId, kind, takenAtMs } = asset;
-        const placement = place({ takenAtMs, position: await library.positionOf(assetId).catch(() => null) });
-        if (placement)
-          placed.push({
-            asset,
-            item: { id: newId(), kind, takenAtMs, ...placement, assetId, filePath: null },
-          });
-      }
+      const positions = await Promise.all(
+        distinct.map(({ assetId }) => library.positionOf(assetId).catch(() => null)),
+      );
+      const placed = distinct.flatMap(({ assetId, kind, takenAtMs }, index) => {
+        const placement = place({ takenAtMs, position: positions[index] });
+        return placement ? [{ id: newId(), kind, takenAtMs, ...placement, assetId, filePath: null }] : [];
+      });
       return db.write(async (tx) => {
         const writer = trips.within(tx);
         // Judged inside the transaction, so that a double tap makes one pin.
         const isAttached = attachmentTest(await writer.media(tripId));
-        const attach = placed.filter(({ asset }) => !isAttached(asset)).map(({ item }) => item);
+        const attach = placed.filter((item) => !isAttached(item));
         if (attach.length > 0) await writer.edit(tripId, { attach });
         await closeOffer(tx, tripId);
         return { attached: attach.length, unplaced: distinct.length - placed.length };

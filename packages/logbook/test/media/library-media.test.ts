@@ -117,7 +117,9 @@ test('a deleted asset is unavailable and keeps its place', async (t) => {
   await media.attachAssets(trip.id, [asset]);
   const [item] = await trips.media(trip.id);
   assert.ok((await media.openOriginal(item)).sizeBytes > 0);
+  assert.equal((await media.unavailableIds(trip.id)).size, 0);
   library.assets.delete(asset.assetId);
+  assert.deepEqual([...(await media.unavailableIds(trip.id))], [item.id]);
   assert.deepEqual(await media.thumbnailOf(item), { isAvailable: false, uri: null });
   assert.deepEqual([await media.uriOf(item), await media.openOriginal(item)], [null, null]);
   assert.deepEqual(await trips.media(trip.id), [item]);

@@ -1,4 +1,3 @@
-import { explain } from '@bike/logbook/errors';
 import type { LibraryAccess } from '@bike/logbook/media/ports';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
@@ -11,8 +10,9 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
 import { LibraryPicker } from './LibraryPicker';
 import { LIBRARY_TOPIC, useLibraryAccess } from './queries';
 import { SkippedFiles } from './SkippedFiles';
@@ -64,9 +64,7 @@ export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string 
   });
   const openSettings = useAction(() => Linking.openSettings());
 
-  if (query.isError)
-    return <ErrorState message={explain(query.error)} onRetry={() => void query.refetch()} />;
-  if (!query.data) return <Loading />;
+  if (!query.data) return <QueryFallback query={query} />;
   const { trip, access, candidates } = query.data;
 
   const notices = (

@@ -3,26 +3,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
-import { useThumbnail } from './queries';
 import { ItemTile } from './Tile';
 
 export const PIN_SIDE = 44;
 
-/** A thumbnail whose tip, at the bottom, marks the place. `count` is how many items it stands for. */
-export function MediaPin({ item, count }: { item: MediaItem; count: number }): ReactElement {
+interface MediaPinProps {
+  item: MediaItem;
+  /** How many items the pin stands for. */
+  count: number;
+  isUnavailable: boolean;
+}
+
+/** A thumbnail whose tip, at the bottom, marks the place. */
+export function MediaPin({ item, count, isUnavailable }: MediaPinProps): ReactElement {
   const { colors } = useTheme();
-  const isUnavailable = useThumbnail(item).data?.isAvailable === false;
+  const frameColor = isUnavailable ? colors.raised : colors.knob;
   return (
-    <View style={styles.pin} testID="media-pin">
-      <View style={[styles.frame, { backgroundColor: colors.raised }]}>
+    <View aria-hidden style={styles.pin} testID="media-pin">
+      <View style={[styles.frame, { backgroundColor: frameColor }]}>
         <ItemTile item={item} side={PIN_SIDE} />
-        {isUnavailable && count === 1 && (
+        {isUnavailable && (
           <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2} style={styles.words}>
             Unavailable
           </Text>
         )}
       </View>
-      <View style={[styles.tip, { borderTopColor: colors.raised }]} />
+      <View style={[styles.tip, { borderTopColor: frameColor }]} />
       {count > 1 && (
         <View style={[styles.count, { backgroundColor: colors.accentFill }]}>
           <Text variant="caption" color="onAccent" weight="700" align="center" maxFontSizeMultiplier={1.2}>

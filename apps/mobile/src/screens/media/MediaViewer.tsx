@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useOriginalUri } from './queries';
 import { VideoPlayer } from './VideoPlayer';
@@ -28,6 +28,7 @@ interface MediaViewerProps {
 }
 
 export function MediaViewer({ trip, items, firstIndex, onDetach }: MediaViewerProps): ReactElement {
+  const { colors } = useTheme();
   const format = useFormat();
   const gallery = useRef<GalleryRefType>(null);
   const [stage, setStage] = useState<Size | null>(null);
@@ -92,7 +93,7 @@ export function MediaViewer({ trip, items, firstIndex, onDetach }: MediaViewerPr
           />
         )}
         {videoUri && (
-          <View style={styles.over}>
+          <View style={[styles.over, isPlaying && { backgroundColor: colors.background }]}>
             {isPlaying ? (
               <VideoPlayer uri={videoUri} />
             ) : (

@@ -1,4 +1,3 @@
-import { explain } from '@bike/logbook/errors';
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
@@ -7,7 +6,8 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useTrip } from '../../state/use-trip';
 import { useDialogs } from '../../ui/dialogs';
-import { EmptyState, ErrorState, Loading } from '../../ui/states';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { EmptyState } from '../../ui/states';
 import { MediaViewer } from './MediaViewer';
 import { useTripMedia } from './queries';
 import { useBackToTrip } from './use-back-to-trip';
@@ -38,15 +38,8 @@ export function MediaViewerScreen({
     else backToTrip();
   });
 
-  const error = trip.error ?? items.error;
-  if (error)
-    return (
-      <ErrorState
-        message={explain(error)}
-        onRetry={() => void Promise.all([trip.refetch(), items.refetch()])}
-      />
-    );
-  if (trip.data === undefined || !items.data) return <Loading />;
+  if (trip.data === undefined) return <QueryFallback query={trip} />;
+  if (!items.data) return <QueryFallback query={items} />;
   const all = items.data;
   if (!trip.data || all.length === 0) {
     return <EmptyState icon={Images} title="Nothing to show" message="This trip has no photos or videos." />;
