@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
@@ -40,8 +40,13 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
         behavior="padding"
         style={[styles.window, wide && styles.centred, { backgroundColor: colors.scrim }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.card, card, RISE]}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {/* The card takes the focus, so that a held Enter confirms nothing. */}
+        <Animated.View tabIndex={-1} style={[styles.card, card, RISE]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
@@ -66,7 +71,15 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: space.sm },
   centred: { justifyContent: 'center' },
-  card: { flexShrink: 1, width: '100%', maxWidth: 440, borderRadius: radius.xl, overflow: 'hidden' },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radius.xl,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   content: { padding: 20, gap: space.md },
   message: { marginTop: -space.sm },
 });
