@@ -18,7 +18,10 @@ const NODE = ban(
   `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/logbook/node/|(\\.\\.?/)+node/)`,
   'This code also runs on phones and in browsers. Node adapters live in packages/logbook/src/node.',
 );
-const SQL = ban('^(drizzle-orm|expo-sqlite)|^@bike/logbook/(db/|.*/schema$)', 'Screens ask the logbook.');
+const SQL = {
+  ...ban('^(drizzle-orm|expo-sqlite)|^@bike/logbook/(db/|.*/schema$)', 'Screens ask the logbook.'),
+  allowTypeImports: true,
+};
 const PLATFORM = {
   regex: '^react-native$',
   importNames: ['Platform'],
