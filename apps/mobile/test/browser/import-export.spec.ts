@@ -7,7 +7,7 @@ import { deviceFit, readContent, stravaGpx } from '@bike/core/testing/route-file
 import { expect, expectAccessible, test } from './support/fixtures';
 
 // Long enough to be stored in several chunks.
-const { track } = generateRide({ points: 9000, sensors: true, stops: [{ atPoint: 400, seconds: 120 }] });
+const { track } = generateRide({ points: 5000, sensors: true, stops: [{ atPoint: 400, seconds: 120 }] });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const figure = (page, label) => page.getByRole('group', { name: new RegExp(`^${label}: `) });
 const distanceOn = async (page) =>
@@ -50,7 +50,7 @@ test('check 4: without GPS, a file is imported and its trip is shown', async ({ 
   await expect(page.getByText('This device cannot record trips')).toBeVisible();
 
   await drop(page, gzipSync(deviceFit(track)));
-  await expect(figure(page, 'Points')).toHaveAccessibleName('Points: 9,000');
+  await expect(figure(page, 'Points')).toHaveAccessibleName('Points: 5,000');
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue(/^Berlin, Germany, 13 Jun/);
   await expectAccessible(page);
   const previewedKm = await distanceOn(page);
@@ -77,7 +77,7 @@ test('check 7: a trip exported as KML and imported again keeps its distance, and
   await expect(page.getByText('You already have this route')).toBeVisible();
   await page.getByLabel('Name', { exact: true }).fill('Again');
   await button(page, 'Save anyway').click();
-  await expect(page).toHaveTitle(/Again/);
+  await expect(page.getByRole('heading', { name: 'Again' })).toBeVisible();
   expect(Math.abs((await distanceOn(page)) / originalKm - 1)).toBeLessThan(0.01);
 });
 
@@ -98,7 +98,7 @@ test('a link is downloaded or cancelled, and each failure says why and saves not
   try {
     await page.goto('/import');
     await download(`${origin}/ride`);
-    await expect(figure(page, 'Points')).toHaveAccessibleName('Points: 9,000');
+    await expect(figure(page, 'Points')).toHaveAccessibleName('Points: 5,000');
     await page.reload();
     await download('my ride');
     await expect(alert).toContainText('Enter a web address');

@@ -30,6 +30,21 @@ export class PointCollector extends TrackBuilder {
     return false;
   }
 
+  /** As `add` for each `[lon, lat, elevM]`, with fewer calls, which are what an interpreter pays for. */
+  addTuples(tuples: readonly (readonly number[])[]): void {
+    const { length } = tuples;
+    const [lats, lons, elevationsM] = [0, 1, 2].map(() => new Float64Array(length));
+    let count = 0;
+    for (let i = 0; i < length; i++) {
+      const tuple = tuples[i];
+      if (!isPosition((lats[count] = tuple[1]), (lons[count] = tuple[0]))) continue;
+      const elevM = tuple[2];
+      elevationsM[count++] = elevM >= LOWEST_M && elevM <= HIGHEST_M ? elevM : NaN;
+    }
+    this.emptyPoints += length - count;
+    this.addPositions(lats.subarray(0, count), lons.subarray(0, count), elevationsM.subarray(0, count));
+  }
+
   setIfPlausible(column: OptionalColumn, value: number | undefined, index = this.length - 1): void {
     const range = PLAUSIBLE[column];
     if (value !== undefined && value >= range[0] && value <= range[1]) this.set(column, value, index);

@@ -32,11 +32,22 @@ export class TrackBuilder {
     this.length = index + 1;
   }
 
+  /** Adds many points at once, of which only the elevation is known besides. */
+  addPositions(lat: Float64Array, lon: Float64Array, elevM: Float64Array): void {
+    if (lat.length === 0) return;
+    const start = this.length;
+    this.addPosition(lat[0], lon[0]);
+    while (this.lat.length < start + lat.length) this.grow();
+    this.lat.set(lat, start);
+    this.lon.set(lon, start);
+    if (this.columns.elevM || elevM.some(Number.isFinite)) this.columnOf('elevM').set(elevM, start);
+    this.length = start + lat.length;
+  }
+
   /** Gives a point, by default the last, a value. Anything but a finite number leaves it unknown. */
   set(name: OptionalColumn, value: number | null | undefined, index = this.length - 1): void {
     if (typeof value !== 'number' || value - value !== 0) return;
-    const column = (this.columns[name] ??= new Float64Array(this.lat.length).fill(NaN));
-    column[index] = value;
+    (this.columns[name] ?? this.columnOf(name))[index] = value;
   }
 
   addPoint(point: TrackPoint): void {
@@ -62,6 +73,10 @@ export class TrackBuilder {
       segmentStarts: [...this.segmentStarts],
       ...mapOptionalColumns((name) => this.columns[name]?.subarray(0, length) ?? null),
     };
+  }
+
+  private columnOf(name: OptionalColumn): Float64Array {
+    return (this.columns[name] ??= new Float64Array(this.lat.length).fill(NaN));
   }
 
   private grow(): void {

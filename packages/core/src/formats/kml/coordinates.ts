@@ -32,39 +32,33 @@ export class CoordinatesReader {
   }
 
   private read(text: string): void {
-    const { collector } = this;
-    const plain = parsePlainTuples(text);
-    if (!plain) return this.readOddTuples(text);
-    for (let i = 0; i < plain.length; i++) {
-      const tuple = plain[i];
-      if (tuple.length > 3) this.readOddTuples(tuple.join());
-      else collector.add(tuple[1], tuple[0], tuple[2]);
-    }
-  }
-
-  private readOddTuples(text: string): void {
-    const { collector } = this;
-    for (const tuple of splitTuples(text)) {
-      const values = tuple.split(',');
-      // Google Earth starts a new tuple after the third value, with or without a space.
-      for (let i = 0; i < values.length; i += 3) {
-        if (values[i] === '' && i === values.length - 1) break;
-        collector.add(parseNumber(values[i + 1]), parseNumber(values[i]), parseNumber(values[i + 2]));
-      }
-    }
+    this.collector.addTuples(parsePlainTuples(text) ?? parseOddTuples(text));
   }
 }
 
-/** Evenly spaced tuples are nearly JSON, whose native parser is five times as fast as an interpreted loop. Else null. */
+/** Evenly spaced tuples are nearly JSON, whose native parser is far quicker than an interpreted loop. Else null. */
 function parsePlainTuples(text: string): number[][] | null {
   const trimmed = text.trim();
   const gap = /\s+/.exec(trimmed)?.[0];
   if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
   try {
-    return JSON.parse(`[[${trimmed.replaceAll(gap, '],[')}]]`) as number[][];
+    const tuples = JSON.parse(`[[${trimmed.replaceAll(gap, '],[')}]]`) as number[][];
+    for (let i = 0, { length } = tuples; i < length; i++) if (tuples[i].length > 3) return null;
+    return tuples;
   } catch {
     return null;
   }
+}
+
+function parseOddTuples(text: string): number[][] {
+  const tuples: number[][] = [];
+  for (const run of splitTuples(text)) {
+    const values = run.split(',');
+    if (values.at(-1) === '') values.pop();
+    // Google Earth starts a new tuple after the third value, with or without a space.
+    for (let i = 0; i < values.length; i += 3) tuples.push(values.slice(i, i + 3).map(parseNumber));
+  }
+  return tuples;
 }
 
 function splitTuples(text: string): string[] {
