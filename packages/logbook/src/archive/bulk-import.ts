@@ -4,9 +4,10 @@ import { RiderError } from '../errors.ts';
 import { pacer } from '../imports/pace.ts';
 import type { Job } from '../imports/pace.ts';
 import type { Media } from '../media/media.ts';
-import { BULK_IMPORT_TOPIC, bulkImports, bulkResults } from './schema.ts';
+import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult, ImportChoices } from './schema.ts';
 import type { ChosenFile, Contents } from './sources.ts';
+import { BULK_IMPORT_TOPIC } from './topic.ts';
 import { changeState, createWorker } from './worker.ts';
 
 /** Files that have been taken in and looked over. No trip is saved until `start`. */

@@ -8,10 +8,11 @@ import { unpackEntry } from './entry.ts';
 import { scratchFolderOf } from './folders.ts';
 import { readOwnTrip } from './read-own-trip.ts';
 import { readTrack } from './read-track.ts';
-import { BULK_IMPORT_TOPIC, bulkImports, bulkResults } from './schema.ts';
+import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
 import { verdictOfFailure } from './task.ts';
 import type { Plan, Task, Verdict, Workbench } from './task.ts';
+import { BULK_IMPORT_TOPIC } from './topic.ts';
 
 /** An entry that runs the phone out of memory would otherwise close the app at every launch. */
 const MAX_STRIKES = 3;

@@ -45,6 +45,3 @@ export const bulkResults = sqliteTable(
 
 export type BulkImportRow = Readonly<typeof bulkImports.$inferSelect>;
 export type BulkResult = Readonly<typeof bulkResults.$inferSelect>;
-
-/** Announced with every change to these tables. */
-export const BULK_IMPORT_TOPIC = 'bulk-import';

@@ -1,8 +1,9 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { pacer } from '../imports/pace.ts';
-import { BULK_IMPORT_TOPIC, bulkImports, bulkResults } from './schema.ts';
+import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
+import { BULK_IMPORT_TOPIC } from './topic.ts';
 
 /** A recording's fixes wait for each transaction. */
 const TRIPS_PER_TRANSACTION = 25;

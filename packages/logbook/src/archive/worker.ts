@@ -6,9 +6,10 @@ import { CancelledError, pacer } from '../imports/pace.ts';
 import type { Media } from '../media/media.ts';
 import type { Queue } from '../outbox/outbox.ts';
 import { keptFolderOf, scratchFolderOf } from './folders.ts';
-import { BULK_IMPORT_TOPIC, bulkImports } from './schema.ts';
+import { bulkImports } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
 import type { Plan } from './task.ts';
+import { BULK_IMPORT_TOPIC } from './topic.ts';
 
 type State = BulkImportRow['state'];
 

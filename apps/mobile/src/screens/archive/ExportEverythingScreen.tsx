@@ -28,14 +28,7 @@ export function ExportEverythingScreen(): ReactElement {
   }).data;
 
   const footer =
-    state.step === 'working' ? (
-      <ProgressBar
-        label="Making the archive"
-        detail="Keep this screen open"
-        fraction={state.fraction}
-        onCancel={cancel}
-      />
-    ) : state.step === 'ready' ? (
+    state.step === 'ready' ? (
       <Button
         label="Save the archive"
         icon={Share}
@@ -43,13 +36,23 @@ export function ExportEverythingScreen(): ReactElement {
         busy={share.isBusy}
       />
     ) : (
-      <Button label="Make the archive" onPress={start} />
+      <Button label="Make the archive" onPress={start} busy={state.step === 'working'} />
     );
 
   return (
     <Screen footer={footer}>
       {state.step === 'failed' && (
         <Banner tone="danger" title="The archive could not be made" message={state.message} />
+      )}
+      {state.step === 'working' && (
+        <Section padded>
+          <ProgressBar
+            label="Making the archive"
+            detail="Keep this screen open"
+            fraction={state.fraction}
+            onCancel={cancel}
+          />
+        </Section>
       )}
       {state.step === 'ready' && <Outcome exported={state.exported} />}
       <Section

@@ -125,7 +125,7 @@ function Choices({
         </Section>
       )}
       {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, detail }) => (
-        <Banner key={key} tone="warning" title={title} message={detail} />
+        <Banner key={key} tone="warning" title={`Can’t use “${title}”`} message={detail} />
       ))}
     </Screen>
   );

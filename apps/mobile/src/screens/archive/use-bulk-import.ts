@@ -1,5 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/archive/bulk-import';
-import { BULK_IMPORT_TOPIC } from '@bike/logbook/archive/schema';
+import { BULK_IMPORT_TOPIC } from '@bike/logbook/archive/topic';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 

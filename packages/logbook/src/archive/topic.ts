@@ -1,0 +1,2 @@
+/** Announced with every change to an import's state or report. */
+export const BULK_IMPORT_TOPIC = 'bulk-import';
