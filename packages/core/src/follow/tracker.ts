@@ -16,7 +16,9 @@ const CLOSE_M = 30;
 /** Beyond this the rider is away from the line. The band between the two keeps jitter from flipping the state. */
 const AWAY_M = 50;
 /** A new place is believed once the rider has ridden this far along it, which merely crossing it does not do. */
-const SETTLING_RUN_M = { fromAnotherPass: 30, afterLeaving: 60, farFromWhereLeft: 200 };
+const SETTLING_RUN_M = { near: 30, far: 100 };
+/** Rejoining takes a longer run, since a false "Back on the route" brings a second alarm. */
+const REJOINING_FACTOR = 2;
 const FAR_LEAP_M = 2000;
 const DOUBTFUL_RETREAT_M = 50;
 const DOUBT_BEFORE_SEARCH_MS = 3000;
@@ -123,9 +125,8 @@ export class Tracker {
   }
 
   private settlingRunM(): number {
-    const isAtEnd = this.placeM >= lengthOfM(this.line) - CLOSE_M;
-    if (!this.hasLeft || isAtEnd) return SETTLING_RUN_M.fromAnotherPass;
-    const isFar = Math.abs(this.placeM - this.runM - this.progressM) > FAR_LEAP_M;
-    return isFar ? SETTLING_RUN_M.farFromWhereLeft : SETTLING_RUN_M.afterLeaving;
+    if (this.placeM >= lengthOfM(this.line) - CLOSE_M) return SETTLING_RUN_M.near;
+    const isFar = this.progressM > 0 && Math.abs(this.placeM - this.runM - this.progressM) > FAR_LEAP_M;
+    return SETTLING_RUN_M[isFar ? 'far' : 'near'] * (this.hasLeft ? REJOINING_FACTOR : 1);
   }
 }

@@ -83,7 +83,9 @@ function gatherEvidence(legs: readonly Leg[], levelLimitMps: number, hasElevatio
 
 function evidenceWeight(speedMps: number, levelLimitMps: number, grade: number): number {
   if (Number.isNaN(grade)) return speedMps > BLIND.limitMps ? 1 : BLIND.weight;
-  return speedMps > Math.min(DESCENT_LIMIT_MPS, levelLimitMps - DESCENT_MPS_PER_GRADE * grade) ? 1 : 0;
+  return speedMps > Math.min(DESCENT_LIMIT_MPS, levelLimitMps - DESCENT_MPS_PER_GRADE * Math.min(grade, 0))
+    ? 1
+    : 0;
 }
 
 /** The steeper descent of the stretch that leads up to a leg and the one that goes on from it. */

@@ -39,7 +39,7 @@ function assertNear(actual, expected, tolerance, what = '') {
 }
 
 for (const [name, shape] of Object.entries(SHAPES)) {
-  test(`progress stays right on a route of the shape: ${name}`, () => {
+  test(`progress stays right on a route of the shape: ${name}`, async () => {
     const route = routeAlong(shape);
     const rides = fc.record({
       seed: fc.nat(),
@@ -52,7 +52,7 @@ for (const [name, shape] of Object.entries(SHAPES)) {
       assert.deepEqual(phases, ['on-route', 'finished']);
       statuses.forEach(({ doneM }, i) => assertNear(doneM, points[i].riddenM, 150));
     };
-    fc.assert(fc.property(rides, staysRight), { seed: 8, numRuns: 12 });
+    await fc.assert(fc.property(rides, staysRight), { seed: 8, numRuns: 12 });
   });
 
   test(`a route of the shape ${name} can be followed in reverse`, () => {
@@ -153,14 +153,14 @@ test('a loop ridden the wrong way round says so and does not finish', () => {
   assert.equal(last.isWrongWay, true);
 });
 
-test('a detour leaves the route once and rejoins it once', () => {
+test('a detour leaves the route once and rejoins it once', async () => {
   const route = routeAlong(SHAPES.straight);
   const detours = fc.record({ seed: fc.nat(), jitterM: fc.nat(12), outM: fc.integer({ min: 80, max: 900 }) });
   const alarmsOnce = ({ outM, ...options }) => {
     const { phases } = follow(route, along(`0,0 800,0 800,${outM} 1600,${outM} 1600,0 3000,0`, options));
     assert.deepEqual(phases, ['on-route', 'off-route', 'on-route', 'finished']);
   };
-  fc.assert(fc.property(detours, alarmsOnce), { seed: 8, numRuns: 25 });
+  await fc.assert(fc.property(detours, alarmsOnce), { seed: 8, numRuns: 25 });
 });
 
 test('a detour that crosses the route, or runs along the edge of the limit, is still one detour', () => {

@@ -84,7 +84,7 @@ for (const [what, phases, options] of [
   });
 }
 
-test('removing a spike leaves exactly the other points', () => {
+test('removing a spike leaves exactly the other points', async () => {
   const { track } = generateRide({ points: 200 });
   const spikes = [fc.nat(195), fc.integer({ min: 1, max: 5 }), fc.integer({ min: 250, max: 500_000 })];
   const isRemoved = (start, count, metres) => {
@@ -96,7 +96,7 @@ test('removing a spike leaves exactly the other points', () => {
     const rest = pointsOf(track).filter((_, i) => i < start || i >= start + count);
     assert.deepEqual(pointsOf(mended.track), rest);
   };
-  fc.assert(fc.property(...spikes, isRemoved), {
+  await fc.assert(fc.property(...spikes, isRemoved), {
     seed: 8,
     numRuns: 80,
     examples: [

@@ -28,7 +28,7 @@ function assertRejoins(whole, at) {
   assert.ok(Math.abs(first.distanceM + second.distanceM - computeFigures(whole).distanceM) < 1e-6);
 }
 
-test('split then merge gives back the same points, segments and pauses', () => {
+test('split then merge gives back the same points, segments and pauses', async () => {
   const points = fc.integer({ min: 1, max: 38 });
   const rejoins = (at, stopsAt, times) => {
     const stops = stopsAt.map((atPoint) => ({ atPoint, seconds: 30 }));
@@ -37,7 +37,10 @@ test('split then merge gives back the same points, segments and pauses', () => {
     assert.deepEqual(merged.track, whole.track);
     assert.deepEqual(computeFigures(merged), computeFigures(whole));
   };
-  fc.assert(fc.property(points, fc.uniqueArray(points), fc.boolean(), rejoins), { seed: 8, numRuns: 300 });
+  await fc.assert(fc.property(points, fc.uniqueArray(points), fc.boolean(), rejoins), {
+    seed: 8,
+    numRuns: 300,
+  });
 });
 
 test(

@@ -14,7 +14,7 @@ import { useDialogs } from '../../ui/dialogs';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useFollowedDigest } from './use-followed-digest';
 import { useFollowing } from './use-following';
@@ -25,9 +25,10 @@ const PROFILE_PT = 32;
 /** What remains of the followed trip, and how the race against it stands. */
 export function FollowPanel(): ReactElement | null {
   const following = useFollowing();
+  const { colors } = useTheme();
   return (
     following && (
-      <View testID="follow-panel" style={styles.panel}>
+      <View testID="follow-panel" style={[styles.panel, { borderColor: colors.separator }]}>
         <Header following={following} />
         <Standing following={following} />
         <Elevation following={following} />
@@ -113,7 +114,7 @@ function Elevation({
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.sm },
+  panel: { gap: space.sm, paddingTop: space.sm, borderTopWidth: StyleSheet.hairlineWidth },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
 });

@@ -37,12 +37,6 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
   return (
     <Section title="Same route">
       <Row icon={Trophy} title={summaryOf(route, format)} />
-      {shown.map(({ ride, place }) => (
-        <RideRow key={ride.id} ride={ride} place={place} isThisTrip={place === rank} />
-      ))}
-      {shown.length < rides.length && (
-        <Row tone="accent" title="Show more rides" onPress={() => setCount(count + PAGE)} />
-      )}
       <Row
         icon={Ghost}
         tone="accent"
@@ -51,6 +45,12 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
         busy={race.isBusy}
         onPress={() => race.run(best.id)}
       />
+      {shown.map(({ ride, place }) => (
+        <RideRow key={ride.id} ride={ride} place={place} isThisTrip={place === rank} />
+      ))}
+      {shown.length < rides.length && (
+        <Row tone="accent" title="Show more rides" onPress={() => setCount(count + PAGE)} />
+      )}
     </Section>
   );
 }

@@ -14,7 +14,7 @@ const FIGURES: readonly {
   { label: 'Distance', write: ({ distanceM }, format) => format.distance(distanceM) },
   { label: 'Moving time', needsTimes: true, write: ({ movingS }, format) => format.clock(movingS) },
   { label: 'Average speed', needsTimes: true, write: ({ avgSpeedMps }, format) => format.speed(avgSpeedMps) },
-  { label: 'Top speed', needsTimes: true, write: ({ maxSpeedMps }, format) => format.speed(maxSpeedMps) },
+  { label: 'Max speed', needsTimes: true, write: ({ maxSpeedMps }, format) => format.speed(maxSpeedMps) },
   { label: 'Total time', needsTimes: true, write: ({ totalS }, format) => format.clock(totalS) },
   { label: 'Elevation gain', write: ({ elevGainM }, format) => format.elevation(elevGainM) },
 ];
