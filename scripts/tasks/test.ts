@@ -49,6 +49,9 @@ if (!names.every((name) => Object.hasOwn(STAGES, name))) {
   process.exit(2);
 }
 
+// Exiting, unlike dying of the signal, also stops the stage's tool.
+process.on('SIGTERM', () => process.exit(143));
+
 await ensureGazetteer();
 const summary: string[] = [];
 for (const name of names) {
