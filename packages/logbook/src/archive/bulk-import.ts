@@ -94,7 +94,7 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
     prepare,
     async status() {
       const row = await db.read.select().from(bulkImports).get();
-      return row ? { ...row, problem: isUnderWay(row) ? worker.problem() : null } : null;
+      return row ? { ...row, problem: isUnderWay(row) ? worker.problemOf(row.id) : null } : null;
     },
     report: () =>
       db.read

@@ -8,7 +8,7 @@ import type { Entry } from './entry.ts';
 import { failedTask } from './task.ts';
 import type { Plan, Verdict } from './task.ts';
 
-const TRACK_NAME = /\.(gpx|fit|tcx)(\.gz)?$/i;
+const TRACK_NAME = /\.(gpx|fit|tcx|km[lz])(\.gz)?$/i;
 
 /**
  * Adds Strava's bulk export to the plan: the `whole` of it from a ZIP, or files `picked` from an unpacked one.

@@ -1,7 +1,7 @@
 import { FileError } from '@bike/core/formats/file-error';
 import { findKmlEntry } from '@bike/core/formats/kml/kmz';
 import type { ByteSource, OnProgress } from '@bike/core/formats/packing/bytes';
-import { isZip, zipEntries } from '@bike/core/formats/packing/zip';
+import { claimedEntryCount, isZip, zipEntries } from '@bike/core/formats/packing/zip';
 import { RiderError } from '../errors.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { baseNameOf, looseEntry, zippedEntry } from './entry.ts';
@@ -47,6 +47,7 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
   }
 
   async function addZip(key: string, zip: ByteSource, depth: number): Promise<void> {
+    if (entryCount + (await claimedEntryCount(zip)) > MAX_ENTRIES) throw new TooManyEntries();
     const entries: Entry[] = [];
     for await (const entry of zipEntries(zip)) {
       if (++entryCount > MAX_ENTRIES) throw new TooManyEntries();

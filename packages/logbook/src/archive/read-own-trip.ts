@@ -14,6 +14,8 @@ export async function readOwnTrip(task: OwnTripTask, bench: Workbench): Promise<
   const { context, pace } = bench;
   const known = await context.trips.find(task.tripId);
   if (known?.deletedAtMs === null) return { outcome: 'duplicate' };
+  if (known?.deletedBecause === 'repaired')
+    return { outcome: 'duplicate', detail: 'You have repaired it since' };
   const trip = await readRecord(task, bench);
   if (!trip) return readGpxInstead(task, bench);
 

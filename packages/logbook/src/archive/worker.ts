@@ -22,7 +22,7 @@ export interface Worker {
   /** The imports whose files this launch has taken in and still needs. The plan is null while it is being made. */
   readonly held: Map<string, Plan | null>;
   /** Why the work is waiting, such as a full disk. */
-  problem(): string | null;
+  problemOf(id: string): string | null;
   abort(): void;
 }
 
@@ -47,12 +47,17 @@ export function createWorker(context: Context, media: Media): Worker {
   const { db, files, outbox, changes } = context;
   const held = new Map<string, Plan | null>();
   let controller = new AbortController();
-  let problem: string | null = null;
+  const problems = new Map<string, string>();
 
-  function showProblem(next: string | null): void {
-    if (problem === next) return;
-    problem = next;
+  async function setStrikes(id: string, strikes: number): Promise<void> {
+    await db.write((tx) => tx.update(bulkImports).set({ strikes }).where(eq(bulkImports.id, id)));
+  }
+
+  async function putOnHold(id: string, error: unknown): Promise<void> {
+    problems.set(id, explain(error));
     changes.announce(BULK_IMPORT_TOPIC);
+    // The app did not close, so the next entry is not to blame. A full disk may refuse even this.
+    await setStrikes(id, 0).catch(() => undefined);
   }
 
   async function carryOn(row: BulkImportRow, signal: AbortSignal): Promise<void> {
@@ -60,12 +65,7 @@ export function createWorker(context: Context, media: Media): Worker {
     let plan = held.get(row.id);
     if (!plan) {
       plan = await planKept(context, row.id, row.fileNames, pacer({ signal }));
-      await db.write((tx) =>
-        tx
-          .update(bulkImports)
-          .set({ strikes: row.strikes + 1 })
-          .where(eq(bulkImports.id, row.id)),
-      );
+      await setStrikes(row.id, row.strikes + 1);
       held.set(row.id, plan);
     }
     await runImport(context, media, { row, plan, signal });
@@ -88,14 +88,14 @@ export function createWorker(context: Context, media: Media): Worker {
   }
 
   const jobs = outbox.queue('bulk-import', (id) => {
-    showProblem(null);
-    return work(id).catch((error: unknown) => {
+    if (problems.delete(id)) changes.announce(BULK_IMPORT_TOPIC);
+    return work(id).catch(async (error: unknown) => {
       // Cancelling queues the job afresh, to clear up.
       if (error instanceof CancelledError) held.delete(id);
-      else showProblem(explain(error));
-      return 'wait';
+      else await putOnHold(id, error);
+      return 'wait' as const;
     });
   });
 
-  return { jobs, held, problem: () => problem, abort: () => controller.abort() };
+  return { jobs, held, problemOf: (id) => problems.get(id) ?? null, abort: () => controller.abort() };
 }

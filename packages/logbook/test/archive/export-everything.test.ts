@@ -121,6 +121,14 @@ test('later edits and settings win over the archive, and a deleted trip comes ba
   assert.equal(settings.current().units, 'metric');
 });
 
+test('the original of a later repair does not come back beside its replacements', async (t) => {
+  const { source, exported } = await exportVaried(t);
+  const [{ id }] = await tripsOf(source);
+  await source.logbook.trips.remove([id]);
+  await source.ports.sql.query("UPDATE trips SET deleted_because = 'repaired' WHERE id = ?", [id]);
+  assert.equal((await importAll(source.logbook, [offer(exported.file)])).imported, 0);
+});
+
 test('settings stay out when the rider says so, and a ride that is here under another id is a duplicate', async (t) => {
   const { exported, entries, manifest } = await exportVaried(t);
   const other = await openDevice(t);

@@ -84,6 +84,21 @@ test('a full disk puts the import on hold at any write, and it goes on once ther
   }
 });
 
+test('no room for a photo holds the import launch after launch, and blames no ride', async (t) => {
+  const device = await openDevice(t);
+  const frozen = freezeAt(device, /select "key" from "bulk_results"/);
+  await startImport(device.logbook, STRAVA);
+  await frozen;
+  for (let launches = 0; launches < 4; launches++) {
+    await device.relaunch();
+    device.ports.files.create = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+    await device.logbook.resume();
+    assert.match((await statusOf(device)).problem, /storage is full/);
+  }
+  await relaunchToEnd(device);
+  await assertWholeExport(device);
+});
+
 test('cancelling keeps what has come so far, and the same files then bring the rest', async (t) => {
   const device = await openDevice(t);
   const { bulkImport } = device.logbook.archive;

@@ -94,12 +94,17 @@ test('an entry may pass 20 MB, but neither the limit nor the size that its ZIP c
   assert.equal((await tripsOf(device)).length, 1);
 });
 
-test('more entries than the limit are refused before anything is imported', async (t) => {
+test('a ZIP that claims more entries than the limit is refused at once', async (t) => {
   const device = await openDevice(t);
-  const count = 1000;
-  const entries = Array.from({ length: count }, (_, i) => [`${i}.txt`, '']);
-  const file = offerContent('part.zip', zipOf(Object.fromEntries(entries), { level: 0 }));
-  const files = Array.from({ length: MAX_ENTRIES / count + 1 }, () => file);
+  const zip = zipOf({ 'a.gpx': gpx(0) });
+  const zip64End = Buffer.alloc(56 + 20);
+  zip64End.write('PK\x06\x06');
+  zip64End.writeUInt32LE(MAX_ENTRIES + 1, 32);
+  zip64End.write('PK\x06\x07', 56);
+  zip64End.writeUInt32LE(zip.length - 22, 64);
+  const files = [
+    offerContent('crowded.zip', Buffer.concat([zip.subarray(0, -22), zip64End, zip.subarray(-22)])),
+  ];
   await assert.rejects(device.logbook.archive.bulkImport.prepare(files), /at most 200,000 files/);
   await device.logbook.outbox.idle();
   assert.deepEqual(await device.ports.files.list('imports'), []);

@@ -63,6 +63,11 @@ export async function* zipEntries(source: ByteSource): AsyncIterable<ZipEntry> {
   }
 }
 
+/** As the archive claims, folders included. It is known without reading the directory. */
+export async function claimedEntryCount(source: ByteSource): Promise<number> {
+  return (await findDirectory(source)).count;
+}
+
 /** An entry's content. It may be longer than the directory claims, so the caller counts it against its limit. */
 export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgress?: OnProgress): Chunks {
   if (entry.isEncrypted) throw new FileError('malformed', 'it is protected by a password');
@@ -79,7 +84,7 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgre
   yield* entry.method === STORED ? packed : unpack(packed, 'deflate');
 }
 
-async function findDirectory(source: ByteSource): Promise<{ start: number; end: number }> {
+async function findDirectory(source: ByteSource): Promise<{ start: number; end: number; count: number }> {
   const tailBytes = Math.min(source.sizeBytes, LOCATOR_BYTES + END_BYTES + LONGEST_FIELD);
   const tail = viewOf(await readExactly(source, source.sizeBytes - tailBytes, tailBytes));
   let at = tailBytes - END_BYTES;
@@ -87,10 +92,11 @@ async function findDirectory(source: ByteSource): Promise<{ start: number; end: 
   if (at < 0) throw new FileError('cut-off');
   if (at >= LOCATOR_BYTES && tail.getUint32(at - LOCATOR_BYTES, true) === SIGNATURE.end64Locator) {
     const end64 = viewOf(await readExactly(source, getUint64(tail, at - LOCATOR_BYTES + 8), 56));
-    return { start: getUint64(end64, 48), end: getUint64(end64, 48) + getUint64(end64, 40) };
+    const start = getUint64(end64, 48);
+    return { start, end: start + getUint64(end64, 40), count: getUint64(end64, 32) };
   }
   const start = tail.getUint32(at + 16, true);
-  return { start, end: start + tail.getUint32(at + 12, true) };
+  return { start, end: start + tail.getUint32(at + 12, true), count: tail.getUint16(at + 10, true) };
 }
 
 function zip64Values(extra: DataView): number[] {
