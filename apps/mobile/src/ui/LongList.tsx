@@ -5,12 +5,12 @@ export interface LongListProps<Item> extends Pick<
   FlashListProps<Item>,
   | 'keyExtractor'
   | 'getItemType'
-  | 'onEndReached'
   | 'onEndReachedThreshold'
   | 'keyboardShouldPersistTaps'
   | 'contentContainerStyle'
 > {
   data: readonly Item[];
+  onEndReached?: () => void;
   renderItem: (info: { item: Item }) => ReactElement;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent?: ReactElement;

@@ -71,8 +71,8 @@ function RowContent(props: RowProps): ReactElement {
   ) : null;
   return (
     <>
-      <Separator inset={icon ? space.lg + size.icon + space.md : space.lg} />
-      {icon && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
+      <Separator inset={icon && !cramped ? space.lg + size.icon + space.md : space.lg} />
+      {icon && !cramped && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.words}>
         <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>

@@ -25,21 +25,19 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
   if (query.error) return <QueryFallback query={query} />;
   if (!query.data?.length) return null;
 
-  const hasTrophy = (record: PersonalRecord): boolean => span !== 'all' && record.isAllTime;
   return (
-    <Section
-      title={span === 'all' ? 'Personal records' : `Best of the ${span}`}
-      footer={query.data.some(hasTrophy) ? 'A trophy marks a personal record of all time.' : undefined}
-    >
+    <Section title={span === 'all' ? 'Personal records' : `Best of the ${span}`}>
       {query.data.map((record) => {
         const { trip } = record;
         const look = lookOf(record, format);
+        const hasTrophy = span !== 'all' && record.isAllTime;
+        const date = format.date(trip.startedAtMs, trip.timeZone);
         return (
           <Row
             key={record.kind}
             {...look}
-            icon={hasTrophy(record) ? Trophy : look.icon}
-            subtitle={`${trip.name} · ${format.date(trip.startedAtMs, trip.timeZone)}`}
+            icon={hasTrophy ? Trophy : look.icon}
+            subtitle={`${date} · ${trip.name}${hasTrophy ? '\nPersonal record' : ''}`}
             chevron
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />
