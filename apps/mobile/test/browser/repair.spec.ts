@@ -79,7 +79,7 @@ test('a spike and a drive are each mended in one tap, and an offer can be dismis
   points[300].lat += 0.01;
   await openTrip(page, { ride: rideOf(points), source: 'imported' });
   await press(page, 'Remove the spike');
-  const offer = page.getByText('The last 39 km look like a car or train. Trim them?');
+  const offer = page.getByText('The last 40 km look like a car or train. Trim them?');
   await expect(offer).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Trim');

@@ -172,3 +172,19 @@ test('hints change nothing until they are taken, spikes first, and a dismissal o
   const [trimmed] = await repair.applyTo(mended.id, { type: 'cut', ranges: [{ start: 0, end: 20 }] });
   assert.deepEqual([await repair.hint(mended.id), await repair.hint(trimmed.id)], [null, null]);
 });
+
+test('trimming a drive hands its record back, and undoing it takes the record again', async (t) => {
+  const { trips, repair, overview } = (await openDevice(t)).logbook;
+  const longest = async () => {
+    const records = await overview.records((await overview.period('all')).summary);
+    return records.find(({ kind }) => kind === 'longestRide').trip.name;
+  };
+  await trips.add(tripDraft({ name: 'Honest', ride: { points: 2000 } }));
+  const driven = await trips.add(
+    tripDraft({ name: 'Driven', ride: rideOf(pointsOf(continued(RIDE.track, JOURNEYS.train))) }),
+  );
+  const [trimmed] = await repair.applyTo(driven.id, (await repair.hint(driven.id)).repair);
+  assert.equal(await longest(), 'Honest');
+  await repair.undo(trimmed.id);
+  assert.equal(await longest(), 'Driven');
+});
