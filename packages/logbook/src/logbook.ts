@@ -74,7 +74,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     health: createHealth(context, ports),
     follow: await createFollow(context, recording, ports),
     repair: createRepair(context),
-    sharing: createSharing(context),
+    sharing: createSharing(context, exports),
     async resume() {
       await recording.stopOrphanedUpdates();
       await trips.eraseExpired();

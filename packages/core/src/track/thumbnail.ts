@@ -3,22 +3,31 @@ import { RADIANS_PER_DEGREE } from '../geo/distance.ts';
 import { pickPoints } from './edit.ts';
 import { mostSignificant } from './simplify.ts';
 import type { Survey } from './survey.ts';
+import type { Track } from './track.ts';
 
-export const THUMBNAIL_SIZE = 100;
+const THUMBNAIL_BOX = { width: 100, height: 100 };
 const THUMBNAIL_POINTS = 64;
 
-/** The route as an SVG path, centred in a square and north up. Gaps are bridged: at this size they are noise. */
+/** The route for lists. Gaps are bridged: at this size they are noise. */
 export function thumbnailPath({ track, significanceM }: Pick<Survey, 'track' | 'significanceM'>): string {
-  const { lat, lon } = pickPoints(track, mostSignificant(significanceM, THUMBNAIL_POINTS));
+  const corners = pickPoints(track, mostSignificant(significanceM, THUMBNAIL_POINTS));
+  return svgPathOf({ ...corners, segmentStarts: [0] }, THUMBNAIL_BOX);
+}
+
+/** A track as an SVG path, north up, centred in a box and as large as fits. */
+export function svgPathOf(
+  { lat, lon, segmentStarts }: Track,
+  { width, height }: { width: number; height: number },
+): string {
   const [south, north] = extent(lat);
   const middleLat = (south + north) / 2;
   const x = unwrapLons(lon).map((value) => value * Math.cos(middleLat * RADIANS_PER_DEGREE));
   const [left, right] = extent(x);
-  const scale = THUMBNAIL_SIZE / (Math.max(right - left, north - south) || Infinity);
-  const place = (fromMiddle: number): number => Math.round(THUMBNAIL_SIZE / 2 + fromMiddle * scale);
-  const corners = Array.from(
-    x,
-    (value, i) => `${place(value - (left + right) / 2)} ${place(middleLat - lat[i])}`,
-  );
-  return `M${corners.join('L')}`;
+  const scale = 1 / (Math.max((right - left) / width, (north - south) / height) || Infinity);
+  const starts = new Set(segmentStarts);
+  return Array.from(x, (value, i) => {
+    const across = Math.round(width / 2 + (value - (left + right) / 2) * scale);
+    const down = Math.round(height / 2 + (middleLat - lat[i]) * scale);
+    return `${starts.has(i) ? 'M' : 'L'}${across} ${down}`;
+  }).join('');
 }

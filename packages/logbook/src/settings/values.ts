@@ -1,13 +1,12 @@
-import type { LatLon } from '@bike/core/geo/distance';
+import type { Circle } from '@bike/core/privacy/hidden-area';
 import type { UnitSystem } from '@bike/core/units/units';
 
 export const MAP_PROVIDERS = ['apple', 'google', 'openfreemap', 'versatiles'] as const;
 export const LINE_WIDTHS = { min: 2, max: 10 } as const;
 
 /** A circle that shared rides leave out. */
-export interface HiddenArea extends LatLon {
+export interface HiddenArea extends Circle {
   readonly id: string;
-  readonly radiusM: number;
 }
 
 export interface SettingValues {

@@ -1,0 +1,93 @@
+import type { LatLon } from '@bike/core/geo/distance';
+import { covers } from '@bike/core/privacy/hidden-area';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useMemo, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { contentBounds } from '../../map/content-bounds';
+import { MapView } from '../../map/MapView';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useSettings } from '../../state/use-settings';
+import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
+import { MapLayout } from '../../ui/MapLayout';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { showToast } from '../../ui/toast';
+import { AreaRow } from './AreaRow';
+import { useAreaCircles } from './use-area-circles';
+
+/** Enough round an area, or round the last start, to find one's bearings. */
+const SURROUNDINGS_M = 2200;
+
+export function HiddenAreasScreen(): ReactElement {
+  const { sharing } = useLogbook();
+  const dialogs = useDialogs();
+  const { hiddenAreas } = useSettings();
+  const [chosenId, setChosenId] = useState<string>();
+  const middle = useRef<LatLon | null>(null);
+  const circles = useAreaCircles(hiddenAreas, chosenId);
+  const { data: lastStart } = useLogbookQuery({
+    key: ['last start'],
+    topics: ['trips'],
+    read: () => sharing.lastStart(),
+  });
+
+  const { lat, lon } = hiddenAreas.find(({ id }) => id === chosenId) ?? hiddenAreas.at(0) ?? lastStart ?? {};
+  const fit = useMemo(
+    () =>
+      lat === undefined || lon === undefined
+        ? null
+        : contentBounds([], [{ id: '', centre: { lat, lon }, radiusM: SURROUNDINGS_M, color: '' }]),
+    [lat, lon],
+  );
+
+  const add = useAction(async (place: LatLon) => {
+    const message = 'Shared rides will leave out a circle around it. Its centre is shifted at random.';
+    if (await dialogs.confirm({ title: 'Hide this place?', message, confirmLabel: 'Hide it' }))
+      setChosenId((await sharing.areas.hide(place)).id);
+  });
+  function press(place: LatLon): void {
+    const area = hiddenAreas.find((each) => covers(each, place));
+    if (area) setChosenId(area.id);
+    else add.run(place);
+  }
+  function hideMiddle(): void {
+    if (middle.current) add.run(middle.current);
+    else showToast('Move the map to the place first.');
+  }
+
+  return (
+    <MapLayout
+      mapShare={0.42}
+      map={
+        <MapView
+          label="Map of hidden areas"
+          circles={circles}
+          fit={fit}
+          onPress={press}
+          onCameraSettled={({ centre }) => (middle.current = centre)}
+        />
+      }
+      footer={<Button label="Hide the map’s middle" icon={MapPinPlus} onPress={hideMiddle} />}
+    >
+      <Text variant="callout" color="secondary">
+        {hiddenAreas.length === 0 ? 'No hidden areas yet. ' : ''}Shared rides leave out whatever lies inside a
+        hidden area. Sharing makes one at the start and the end by itself; tap the map to add another.
+      </Text>
+      {hiddenAreas.length > 0 && (
+        <Section>
+          {hiddenAreas.map((area) => (
+            <AreaRow
+              key={area.id}
+              area={area}
+              isChosen={area.id === chosenId}
+              onChoose={() => setChosenId(area.id)}
+            />
+          ))}
+        </Section>
+      )}
+    </MapLayout>
+  );
+}

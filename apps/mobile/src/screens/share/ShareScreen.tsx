@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { ShareEditor } from './ShareEditor';
+
+export function ShareScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
+  const { tripId } = route.params;
+  const [showsEnds, setShowsEnds] = useState(false);
+  const query = useLogbookQuery({
+    key: ['share', tripId, showsEnds],
+    topics: ['trips', 'settings'],
+    read: ({ sharing }) => sharing.preview(tripId, showsEnds),
+    // Under Hidden areas, a preview would at once make again the area that the rider has just removed.
+    enabled: useIsFocused(),
+    keepPrevious: true,
+  });
+  if (!query.data || query.isError) return <QueryFallback query={query} />;
+  const isCurrent = !query.isPlaceholderData && !query.isStale;
+  return (
+    <ShareEditor preview={query.data} isCurrent={isCurrent} showsEnds={showsEnds} onShowEnds={setShowsEnds} />
+  );
+}

@@ -1,0 +1,40 @@
+import type { LatLon } from '../geo/distance.ts';
+import { TrackBuilder } from '../track/builder.ts';
+import type { Track } from '../track/track.ts';
+import { covers } from './hidden-area.ts';
+import type { Circle } from './hidden-area.ts';
+
+/** What every hidden stretch seems to have taken. Its real time would tell how far in the rider went. */
+const HIDDEN_STRETCH_MS = 1000;
+
+export function isVisible(place: LatLon, areas: readonly Circle[]): boolean {
+  return !areas.some((area) => covers(area, place));
+}
+
+/** A track without its points inside any area, and with only position, elevation and time. It may be empty. */
+export function visiblePart(track: Track, areas: readonly Circle[]): Track {
+  const visible = new TrackBuilder(track.length);
+  const segmentStarts = new Set(track.segmentStarts);
+  let lastShownMs = NaN;
+  let removedMs = 0;
+  let hasSkipped = false;
+  for (let i = 0; i < track.length; i++) {
+    const place = { lat: track.lat[i], lon: track.lon[i] };
+    const isShown = isVisible(place, areas);
+    if (!isShown || segmentStarts.has(i)) visible.startSegment();
+    if (!isShown) {
+      hasSkipped = true;
+      continue;
+    }
+    const timeMs = track.timeMs?.[i] ?? NaN;
+    if (!Number.isNaN(timeMs)) {
+      if (hasSkipped && !Number.isNaN(lastShownMs)) removedMs = timeMs - lastShownMs - HIDDEN_STRETCH_MS;
+      hasSkipped = false;
+      lastShownMs = timeMs - removedMs;
+    }
+    visible.addPosition(place.lat, place.lon);
+    visible.set('elevM', track.elevM?.[i]);
+    visible.set('timeMs', timeMs - removedMs);
+  }
+  return visible.build();
+}

@@ -1,0 +1,100 @@
+import { profileOf } from '@bike/core/digest/profile';
+import type { Profile } from '@bike/core/digest/profile';
+import { computeFigures } from '@bike/core/figures/figures';
+import { safeFileName } from '@bike/core/formats/file-name';
+import type { LatLon } from '@bike/core/geo/distance';
+import type { TripDocument } from '@bike/core/formats/trip-document';
+import { findPauses } from '@bike/core/pauses/find-pauses';
+import { covers } from '@bike/core/privacy/hidden-area';
+import { isVisible, visiblePart } from '@bike/core/privacy/visible-part';
+import { pickPoints } from '@bike/core/track/edit';
+import type { Figures } from '@bike/core/track/ride';
+import { mostSignificant } from '@bike/core/track/simplify';
+import { surveyRide } from '@bike/core/track/survey';
+import { pointAt } from '@bike/core/track/track';
+import type { Track } from '@bike/core/track/track';
+import base64 from 'base64-js';
+import { desc, isNull } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import type { ExportedFile, Exports } from '../exports/exports.ts';
+import { SCRATCH_FOLDER } from '../files/ports.ts';
+import { writeFile } from '../files/transfer.ts';
+import { trips } from '../trips/schema.ts';
+import type { HiddenArea } from '../settings/values.ts';
+import { createHiddenAreas } from './areas.ts';
+import type { HiddenAreas } from './areas.ts';
+
+const OUTLINE_POINTS = 1500;
+
+/** All that a friend gets. Each part is worked out from the visible points alone. */
+export interface SharedRide {
+  readonly document: TripDocument;
+  readonly figures: Figures;
+  readonly profile: Profile;
+  /** The track simplified for drawing. */
+  readonly outline: Track;
+}
+
+export interface SharePreview {
+  /** Null when the whole ride lies in hidden areas. */
+  readonly ride: SharedRide | null;
+  /** The areas that take something out of this ride. They are for the rider's eyes only. */
+  readonly areas: readonly HiddenArea[];
+}
+
+export interface Sharing {
+  readonly areas: HiddenAreas;
+  /** Where the latest trip began, as a place for the map of areas to open at. */
+  lastStart(): Promise<LatLon | null>;
+  /** Saves a drawn PNG for the share sheet. */
+  writePicture(name: string, pngBase64: string): Promise<ExportedFile>;
+  /** With `showsEnds`, only the areas that hold neither the start nor the end are left out. */
+  preview(tripId: string, showsEnds: boolean): Promise<SharePreview>;
+}
+
+export function createSharing(context: Context, exports: Pick<Exports, 'documentOf'>): Sharing {
+  const hiddenAreas = createHiddenAreas(context);
+  return {
+    areas: hiddenAreas,
+    async lastStart() {
+      const start = await context.db.read
+        .select({ lat: trips.startLat, lon: trips.startLon })
+        .from(trips)
+        .where(isNull(trips.deletedAtMs))
+        .orderBy(desc(trips.startedAtMs))
+        .limit(1)
+        .get();
+      return start ?? null;
+    },
+    async writePicture(name, pngBase64) {
+      const path = `${SCRATCH_FOLDER}/${context.newId()}/${safeFileName(name, 'png')}`;
+      return {
+        file: await writeFile(context.files, path, [base64.toByteArray(pngBase64)]),
+        mimeType: 'image/png',
+      };
+    },
+    async preview(tripId, showsEnds) {
+      // The rider's notes stay behind: they are private, and may name the door.
+      const { name, line, track: whole, media = [] } = await exports.documentOf(tripId);
+      const ends = [pointAt(whole, 0), pointAt(whole, whole.length - 1)];
+      for (const end of showsEnds ? [] : ends) await hiddenAreas.hide(end);
+      const applied = context.settings
+        .current()
+        .hiddenAreas.filter((area) => !(showsEnds && ends.some((end) => covers(area, end))));
+      const areas = applied.filter((area) =>
+        whole.lat.some((lat, i) => covers(area, { lat, lon: whole.lon[i] })),
+      );
+      const track = visiblePart(whole, areas);
+      if (track.length === track.segmentStarts.length) return { ride: null, areas };
+
+      const survey = surveyRide({ track, pauses: findPauses(track) });
+      const ride = {
+        document: { name, line, track, media: media.filter((pin) => isVisible(pin, applied)) },
+        figures: computeFigures(survey),
+        profile: profileOf(survey),
+        outline: pickPoints(track, mostSignificant(survey.significanceM, OUTLINE_POINTS)),
+      };
+      return { ride, areas };
+    },
+  };
+}

@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { readRouteFile } from '@bike/core/formats/read';
+import { distanceBetweenM, offsetByM } from '@bike/core/geo/distance';
+import { findPauses } from '@bike/core/pauses/find-pauses';
+import { circleAround, hidesWell } from '@bike/core/privacy/hidden-area';
+import { corpusFiles, skipWithoutCorpus } from '@bike/core/testing/corpus';
+import { seededRandom } from '@bike/core/testing/random';
+import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
+import { trackOf } from '@bike/core/track/builder';
+import { pointAt } from '@bike/core/track/track';
+import * as fc from 'fast-check';
+import { openNodeFile } from '../../src/node/files.ts';
+import { openDevice, tripDraft } from '../support/device.ts';
+
+const textOf = ({ file }) => readFileSync(fileURLToPath(file.uri), 'utf8');
+
+/** Every coordinate in a file, found without the app's own readers. */
+function coordinatesIn(text) {
+  const gpx = [...text.matchAll(/lat="([^"]+)" lon="([^"]+)"/g)].map(([, lat, lon]) => ({
+    lat: +lat,
+    lon: +lon,
+  }));
+  return [
+    ...gpx,
+    ...[...text.matchAll(/(-?\d+\.\d+),(-?\d+\.\d+)/g)].map(([, lon, lat]) => ({ lat: +lat, lon: +lon })),
+  ];
+}
+
+async function assertHidden(logbook, tripId) {
+  const { ride } = await logbook.sharing.preview(tripId, false);
+  const { hiddenAreas } = logbook.settings.current();
+  const { track } = await logbook.trips.ride(tripId);
+  const points = Array.from({ length: track.length }, (_, i) => pointAt(track, i));
+  for (const end of [points[0], points.at(-1)]) assert.ok(hiddenAreas.some((area) => hidesWell(area, end)));
+  const outside = (marginM) => (place) =>
+    hiddenAreas.every((area) => distanceBetweenM(area, place) > area.radiusM + marginM);
+  for (const format of ride ? ['gpx', 'kml'] : []) {
+    const shared = coordinatesIn(textOf(await logbook.exports.write(ride.document, format)));
+    assert.ok(shared.every(outside(0)));
+    assert.ok(shared.length >= points.filter(outside(2)).length);
+  }
+  return ride;
+}
+
+/** Due east at 5 m/s from `fromM` to `toM`, then on to each further turning point. */
+function straightRide(...turnsM) {
+  const eastM = [turnsM[0]];
+  for (const toM of turnsM.slice(1))
+    while (eastM.at(-1) !== toM) eastM.push(eastM.at(-1) + 5 * Math.sign(toM - eastM.at(-1)));
+  return {
+    track: trackOf([eastM.map((m, i) => ({ ...offsetByM(BERLIN, m, 0), timeMs: RIDE_START_MS + i * 1000 }))]),
+    pauses: [],
+  };
+}
+
+test('no shared file holds a coordinate inside a hidden area, and all else is kept', async (t) => {
+  const { logbook, ports } = await openDevice(t);
+  const start = fc.constantFrom(BERLIN, { lat: -16.8, lon: 179.999 }, { lat: 78.2, lon: 15.6 });
+  const spots = fc.array(fc.record({ at: fc.nat(1199), radiusM: fc.integer({ min: 300, max: 900 }) }), {
+    maxLength: 3,
+  });
+  let sharedRides = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.nat(), start, spots, async (seed, from, hidden) => {
+      const ride = generateRide({ seed, start: from, points: 1200, stops: [{ atPoint: 500, seconds: 60 }] });
+      const at = (index) => ({ lat: ride.track.lat[index], lon: ride.track.lon[index] });
+      await logbook.settings.update({
+        hiddenAreas: hidden.map(({ at: index, radiusM }, i) => ({ id: `${i}`, ...at(index), radiusM })),
+      });
+      const media = [0, 600, 1199, ...hidden.map((spot) => spot.at)].map((index) => ({
+        ...at(index),
+        id: ports.newId(),
+        kind: 'photo',
+        takenAtMs: RIDE_START_MS,
+        placedBy: 'exif',
+        assetId: 'asset',
+        filePath: null,
+      }));
+      if (await assertHidden(logbook, (await logbook.trips.add(tripDraft({ ride, media }))).id))
+        sharedRides++;
+    }),
+    { seed: 5, numRuns: 25 },
+  );
+  assert.ok(sharedRides > 15);
+});
+
+test('nor does the share of any real ride', { skip: skipWithoutCorpus }, async (t) => {
+  const { logbook } = await openDevice(t);
+  for (const { path } of corpusFiles().filter(({ isRide }) => isRide)) {
+    const { track } = await readRouteFile(await openNodeFile(path));
+    await assertHidden(
+      logbook,
+      (await logbook.trips.add(tripDraft({ ride: { track, pauses: findPauses(track) } }))).id,
+    );
+  }
+});
+
+test('an area has a radius of 500 m, is centred anywhere near the door, and is reused for rides from it', async (t) => {
+  const random = seededRandom(3);
+  const offsetsM = Array.from({ length: 400 }, () => distanceBetweenM(circleAround(BERLIN, random), BERLIN));
+  assert.ok(Math.max(...offsetsM) <= 251 && offsetsM.filter((m) => m > 125).length > 260);
+
+  const { logbook } = await openDevice(t);
+  const trips = [];
+  for (const doorM of [0, 30, -30])
+    trips.push(await logbook.trips.add(tripDraft({ ride: straightRide(doorM, 2000, -doorM) })));
+  await Promise.all(trips.map(({ id }) => logbook.sharing.preview(id, false)));
+  assert.deepEqual(
+    logbook.settings.current().hiddenAreas.map((area) => area.radiusM),
+    [500],
+  );
+});
+
+test('two rides that differ only inside a hidden area, and in their notes and sensors, give the same file', async (t) => {
+  const { logbook } = await openDevice(t);
+  await logbook.settings.update({ hiddenAreas: [{ id: 'home', ...BERLIN, radiusM: 500 }] });
+  const files = [];
+  for (const doorM of [400, -250]) {
+    const { track } = straightRide(0, 2000, doorM, 2000, Math.round(doorM / 50) * 5);
+    const ride = {
+      track: { ...track, heartRateBpm: new Float64Array(track.length).fill(100 + doorM / 10) },
+      pauses: [],
+    };
+    const { id } = await logbook.trips.add(tripDraft({ ride, notes: `Door at ${doorM}` }));
+    const { document, figures } = (await logbook.sharing.preview(id, false)).ride;
+    assert.equal(document.track.segmentStarts.length, 2);
+    files.push([textOf(await logbook.exports.write(document, 'gpx')), figures]);
+  }
+  assert.deepEqual(files[0], files[1]);
+});
+
+test('showing the ends makes no area and still hides one on the way; Export stays complete', async (t) => {
+  const { logbook } = await openDevice(t);
+  const home = { id: 'home', ...BERLIN, radiusM: 500 };
+  await logbook.settings.update({
+    hiddenAreas: [home, { id: 'start', ...offsetByM(BERLIN, -2000, 0), radiusM: 500 }],
+  });
+  const trip = await logbook.trips.add(tripDraft({ ride: straightRide(-2000, 2000) }));
+  const { ride, areas } = await logbook.sharing.preview(trip.id, true);
+  assert.deepEqual(
+    [areas, ride.document.track.length, logbook.settings.current().hiddenAreas.length],
+    [[home], 600, 2],
+  );
+  assert.equal(coordinatesIn(textOf(await logbook.exports.exportTrip(trip.id, 'gpx'))).length, 801);
+});
+
+test('a ride that lies wholly inside has nothing to share', async (t) => {
+  const { logbook } = await openDevice(t);
+  const { id } = await logbook.trips.add(tripDraft({ ride: straightRide(0, 200, 0) }));
+  assert.equal((await logbook.sharing.preview(id, false)).ride, null);
+});
