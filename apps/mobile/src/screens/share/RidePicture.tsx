@@ -19,8 +19,8 @@ const ROUTE_BOX = { width: INNER_WIDTH, height: PANEL_TOP - 2 * MARGIN };
 const PROFILE_HEIGHT = 130;
 /** So that a flat ride does not look like the Alps. */
 const LEAST_RELIEF_M = 100;
-/** The system's own on a phone, where an unknown name falls back to it. */
-const FONT = 'system-ui, sans-serif';
+/** Android has none of these by name, and takes its own. */
+const FONT = 'Helvetica, Arial, sans-serif';
 /** SVG does not measure text. A bold letter is at most about this wide for its size. */
 const LETTER_WIDTH = 0.6;
 
@@ -81,7 +81,7 @@ export function RidePicture({ ride, ref }: { ride: SharedRide; ref: Ref<Svg> }):
               <Text y={190} fontSize={32} fontWeight="400" fill={colors.secondary}>
                 {label}
               </Text>
-              <Text y={266} fontSize={fittedSize(value, 64, INNER_WIDTH / 3)}>
+              <Text y={266} fontSize={fittedSize(value, 64, INNER_WIDTH / 3 - MARGIN / 2)}>
                 {value}
               </Text>
             </G>
