@@ -173,18 +173,16 @@ test('hints change nothing until they are taken, spikes first, and a dismissal o
   assert.deepEqual([await repair.hint(mended.id), await repair.hint(trimmed.id)], [null, null]);
 });
 
-test('trimming a drive hands its record back, and undoing it takes the record again', async (t) => {
+test('a record follows a repair and its undo', async (t) => {
   const { trips, repair, overview } = (await openDevice(t)).logbook;
   const longest = async () => {
     const records = await overview.records((await overview.period('all')).summary);
-    return records.find(({ kind }) => kind === 'longestRide').trip.name;
+    return records.find(({ kind }) => kind === 'longestRide').trip.id;
   };
-  await trips.add(tripDraft({ name: 'Honest', ride: { points: 2000 } }));
-  const driven = await trips.add(
-    tripDraft({ name: 'Driven', ride: rideOf(pointsOf(continued(RIDE.track, JOURNEYS.train))) }),
-  );
-  const [trimmed] = await repair.applyTo(driven.id, (await repair.hint(driven.id)).repair);
-  assert.equal(await longest(), 'Honest');
+  const shorter = await trips.add(tripDraft({ ride: { points: 500 } }));
+  const longer = await trips.add(tripDraft({ ride: RIDE }));
+  const [trimmed] = await repair.applyTo(longer.id, TRIM);
+  assert.equal(await longest(), shorter.id);
   await repair.undo(trimmed.id);
-  assert.equal(await longest(), 'Driven');
+  assert.equal(await longest(), longer.id);
 });
