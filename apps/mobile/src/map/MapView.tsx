@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
 import { useMapColors } from './colors';
+import { EngineFailure } from './EngineFailure';
 import type { MapContent, Size } from './model';
 import { SizedMap } from './SizedMap';
 
@@ -23,7 +25,9 @@ export function MapView({ style, ...props }: MapViewProps): ReactElement {
       onLayout={measure}
       style={[styles.map, { backgroundColor: useMapColors().ground }, style]}
     >
-      {size && <SizedMap {...props} size={size} />}
+      <ErrorBoundary FallbackComponent={EngineFailure}>
+        {size && <SizedMap {...props} size={size} />}
+      </ErrorBoundary>
     </View>
   );
 }

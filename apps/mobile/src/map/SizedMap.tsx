@@ -31,6 +31,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
   const colors = useMapColors();
   const scheme = useTheme().dark ? 'dark' : 'light';
   const provider = resolveProvider(useSettings().mapProvider);
+  // The engine opens afresh for another theme too, since Google on Android reads it only once.
   const tiles = useTileHealth(`${provider.id} ${scheme}`);
 
   const fit = follow ? null : (props.fit ?? contentBounds(lines, circles));
@@ -45,7 +46,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
     .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))
     .map((marker): MapMarker => {
       const { position: centre, zoomOnPress: zoom } = marker;
-      return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomTo({ centre, zoom }) };
+      return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomIn({ centre, zoom }) };
     });
   // A live line is left out: names would hop about it, and a fix would cost more as it grew.
   const offline = useOfflineLayers(

@@ -47,7 +47,7 @@ export interface MapMarker {
   /** The part of the content that sits on the position; its centre by default. */
   readonly anchor?: Anchor;
   readonly onPress?: () => void;
-  /** Instead of `onPress`: a press moves the camera here, at this zoom. */
+  /** Instead of `onPress`: a press moves the camera here, at this zoom or closer. */
   readonly zoomOnPress?: number;
 }
 

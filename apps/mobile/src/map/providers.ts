@@ -49,9 +49,7 @@ export const availableProviders: readonly MapProvider[] = providersFor(
   Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
 );
 
-export const defaultProvider: MapProvider = availableProviders[0];
-
 /** A setting restored from another phone may name a provider that this build lacks. */
 export function resolveProvider(setting: ProviderId | null): MapProvider {
-  return availableProviders.find(({ id }) => id === setting) ?? defaultProvider;
+  return availableProviders.find(({ id }) => id === setting) ?? availableProviders[0];
 }

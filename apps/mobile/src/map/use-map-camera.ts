@@ -10,6 +10,7 @@ const WORLD: Camera = { centre: { lat: 30, lon: 0 }, zoom: 0 };
 const FOLLOW_ZOOM = 15;
 /** A zoom that the rider chose is kept after recentring, unless streets could not be told apart at it. */
 const FARTHEST_FOLLOW_ZOOM = 11;
+const LEAST_ZOOM_STEP = 1.4;
 const GLIDE_MS = 400;
 
 interface Aim {
@@ -32,7 +33,7 @@ export interface MapCamera {
   readonly release: () => void;
   readonly settle: (camera: Camera) => void;
   readonly recentre: () => void;
-  readonly zoomTo: (camera: Camera) => void;
+  readonly zoomIn: (camera: Camera) => void;
 }
 
 export function useMapCamera({ fit, follow, size, insets, margin }: Aim): MapCamera {
@@ -68,9 +69,9 @@ export function useMapCamera({ fit, follow, size, insets, margin }: Aim): MapCam
       setFollowZoom(current.zoom >= FARTHEST_FOLLOW_ZOOM ? current.zoom : FOLLOW_ZOOM);
       setFree(false);
     },
-    zoomTo(camera) {
+    zoomIn({ centre, zoom: wanted }) {
       setFree(true);
-      engine.current?.moveTo(camera, GLIDE_MS);
+      engine.current?.moveTo({ centre, zoom: Math.max(wanted, current.zoom + LEAST_ZOOM_STEP) }, GLIDE_MS);
     },
   };
 }

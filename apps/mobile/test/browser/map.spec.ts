@@ -76,3 +76,10 @@ test('with no provider in reach, a dashed route across the date line fills the m
   // Between dashes the casing shows, so the line covers less than a solid one would.
   expect(casing.length).toBeGreaterThan(line.length);
 });
+
+test('a browser without WebGL still shows the rest of a trip', async ({ page }) => {
+  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  await openTrip(page, {});
+  await expect(page.getByText('The map cannot be drawn here.')).toBeVisible();
+  await expect(page.getByRole('group', { name: /^Distance: [\d.]+ km$/ })).toBeVisible();
+});

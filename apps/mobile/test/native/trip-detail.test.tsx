@@ -1,5 +1,5 @@
 import { openDevice, tripDraft } from '@bike/logbook/testing/device';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LineChart } from 'react-native-wagmi-charts';
 import { TripDetailScreen } from '../../src/screens/trip-detail/TripDetailScreen';
 import { layOutMap } from './support/map-screen';
@@ -46,6 +46,16 @@ test('a screen reader scrubs a chart, which renders neither the map nor a path a
   expect(platformMap.props).toBe(before.map);
   expect(paths).toHaveBeenCalledTimes(before.paths);
   paths.mockRestore();
+});
+
+test('a long trip opens without its track, which is read for a finer line once the rider zooms in', async () => {
+  const { trip } = await openTrip({ ride: { points: 40_000 } });
+  const drawnPoints = () => platformMap.lines().at(-1).coordinates.length;
+  expect(device.ports.sql.statements.filter((sql) => /^select.*track_chunks/.test(sql))).toEqual([]);
+  expect(drawnPoints()).toBe(1500);
+  const street = { latitude: trip.startLat, longitude: trip.startLon, longitudeDelta: 0.003 };
+  await act(async () => platformMap.props.onRegionChangeComplete(street));
+  await waitFor(() => expect(drawnPoints()).toBeGreaterThan(1500), { timeout: 20_000 });
 });
 
 test('a route has no speed chart, splits or totals switch, and shows a dash for its times', async () => {

@@ -1,19 +1,12 @@
 import { fractionalIndexOf, interpolate } from '../track/survey.ts';
 import type { Survey } from '../track/survey.ts';
 
-export const PROFILE_SAMPLES = 360;
+const PROFILE_SAMPLES = 360;
 /** Over shorter stretches, receiver noise swamps speed and gradient. */
 const SPEED_WINDOW_M = 80;
 const GRADIENT_WINDOW_M = 120;
 
-export const PROFILE_SERIES = [
-  'speedMps',
-  'elevM',
-  'gradient',
-  'heartRateBpm',
-  'cadenceRpm',
-  'powerW',
-] as const;
+const PROFILE_SERIES = ['speedMps', 'elevM', 'gradient', 'heartRateBpm', 'cadenceRpm', 'powerW'] as const;
 export type ProfileSeries = (typeof PROFILE_SERIES)[number];
 
 /**

@@ -32,7 +32,9 @@ export function MapLibreEngine({
 }: EngineProps & { styleUrl: string }): ReactElement {
   const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed } = props;
   const camera = useRef<CameraRef>(null);
-  const [initialCamera, setInitialCamera] = useState(props.initialCamera);
+  const [initialCamera] = useState(props.initialCamera);
+  // Android drops a move that comes before the style has loaded, so it is made again then.
+  const repeatMove = useRef<() => void>(null);
   const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const blank = useMemo(() => blankStyle(groundColor) as StyleSpecification, [groundColor]);
   const overlays = useMemo(() => overlaysOf(lines, circles), [lines, circles]);
@@ -51,11 +53,11 @@ export function MapLibreEngine({
   }, [onTilesFailed]);
 
   useImperativeHandle(ref, () => ({
-    moveTo(target, duration) {
-      const { centre, zoom } = target;
-      // The camera is mounted only after the map's first layout.
-      if (camera.current) camera.current.easeTo({ center: [centre.lon, centre.lat], zoom, duration });
-      else setInitialCamera(target);
+    moveTo({ centre, zoom }, durationMs) {
+      const move = (duration: number): void =>
+        camera.current?.easeTo({ center: [centre.lon, centre.lat], zoom, duration });
+      repeatMove.current = () => move(0);
+      move(durationMs);
     },
   }));
 
@@ -77,6 +79,7 @@ export function MapLibreEngine({
         right: insets.right + ORNAMENT_MARGIN_PT,
       }}
       onDidFinishLoadingStyle={() => {
+        repeatMove.current?.();
         if (style === 'failed') return;
         setStyle('loaded');
         props.onTilesLoaded();

@@ -15,7 +15,7 @@ import type { PinProps } from './Markers';
 import { PlatformLines } from './PlatformLines';
 
 /** Google draws a marker as a picture. Time for a thumbnail to load into it before it is frozen. */
-const MARKER_SETTLE_MS = 1500;
+const MARKER_SETTLE_MS = 3000;
 
 /** Apple Maps and Google Maps, through react-native-maps. */
 export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
@@ -36,8 +36,6 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
 
   return (
     <NativeMap
-      // Google on Android reads the colour scheme only when the map is created.
-      key={props.scheme}
       ref={map}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.label}
@@ -92,11 +90,12 @@ function PlatformPin({
   order,
 }: PinProps): ReactElement {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const [frozenContent, setFrozenContent] = useState<ReactElement | null>(null);
+  const look = `${label} ${size.width}`;
+  const [frozenLook, freeze] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setFrozenContent(content), MARKER_SETTLE_MS);
+    const timer = setTimeout(() => freeze(look), MARKER_SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [content]);
+  }, [look]);
 
   const { x, y } = ANCHORS[anchor ?? 'center'];
   return (
@@ -105,7 +104,7 @@ function PlatformPin({
       zIndex={order}
       anchor={{ x, y }}
       centerOffset={{ x: (0.5 - x) * size.width, y: (0.5 - y) * size.height }}
-      tracksViewChanges={frozenContent !== content}
+      tracksViewChanges={frozenLook !== look}
       accessibilityLabel={label}
       onPress={onPress}
     >

@@ -23,10 +23,13 @@ export interface Obstacles {
   readonly markers: readonly MapMarker[];
 }
 
-/** The wider gap clears a pin that stands on the town, as a ride's start often does. */
-const PLACINGS = [1, 15].flatMap((gapPt) =>
-  (['bottom', 'top', 'left', 'right'] as const).map((anchor) => ({ anchor, gapPt })),
-);
+const placings = (...gapsPt: number[]): Omit<TownLabel, 'town'>[] =>
+  gapsPt.flatMap((gapPt) =>
+    (['bottom', 'top', 'left', 'right'] as const).map((anchor) => ({ anchor, gapPt })),
+  );
+const BESIDE = placings(1);
+/** The largest town tells where the ride is, so its name may stand off, clear of the pins on it, or lie across the route. */
+const BESIDE_OR_OFF = placings(1, 15, 30);
 export const DOT_PT = 7;
 const CHARACTER_PT = 7;
 const BETWEEN_TOWNS_PT = 16;
@@ -44,12 +47,12 @@ export function layOutTowns(towns: readonly Place[], view: Viewport, obstacles: 
   for (const town of towns) {
     if (labels.length === most) break;
     if (!isInside({ ...offsetOf(town, view), halfWidth: DOT_PT, halfHeight: DOT_PT }, view)) continue;
-    const free = PLACINGS.map((placing) => ({ ...placing, box: nameBox({ town, ...placing }, view) })).filter(
-      ({ box }) => isInside(box, view) && !taken.some((other) => overlap(box, other)),
-    );
-    // The largest town tells where the ride is, so it is named even across the route.
+    const isLargest = labels.length === 0;
+    const free = (isLargest ? BESIDE_OR_OFF : BESIDE)
+      .map((placing) => ({ ...placing, box: nameBox({ town, ...placing }, view) }))
+      .filter(({ box }) => isInside(box, view) && !taken.some((other) => overlap(box, other)));
     const spot =
-      free.find(({ box }) => !route.some((other) => overlap(box, other))) ?? (labels.length === 0 && free[0]);
+      free.find(({ box }) => !route.some((other) => overlap(box, other))) ?? (isLargest && free[0]);
     if (!spot) continue;
     labels.push({ town, anchor: spot.anchor, gapPt: spot.gapPt });
     taken.push({

@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
-import { useLayout } from '../../ui/use-layout';
 
 const LONGEST_LARGE_NAME = 22;
 
@@ -27,7 +26,7 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
       validate: nameProblem,
       save: (name) => trips.edit(trip.id, { name }),
     });
-  const isLong = !useLayout().wide && trip.name.length > LONGEST_LARGE_NAME;
+  const isLong = trip.name.length > LONGEST_LARGE_NAME;
 
   return (
     <View style={styles.title}>

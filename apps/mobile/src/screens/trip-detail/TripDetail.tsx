@@ -7,6 +7,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { Banner } from '../../ui/Banner';
 import { MapLayout } from '../../ui/MapLayout';
+import { useLayout } from '../../ui/use-layout';
 import { NotesAndBike } from '../bikes/NotesAndBike';
 import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
@@ -22,19 +23,20 @@ import { Splits } from './Splits';
 import { Title } from './Title';
 import { TripMap } from './TripMap';
 
-const LARGE_MAP_SHARE = 0.64;
+const MAP_SHARES = { enlarged: 0.64, besideLargeText: 0.28 };
 
 export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): ReactElement {
   const playhead = useMemo(() => createPlayhead(digest), [digest]);
   const { units } = useSettings();
   const [isMapLarge, setMapLarge] = useState(false);
+  const { cramped } = useLayout();
   const isKept = trip.deletedAtMs === null;
   // What lies below the first screenful is drawn after it.
   const isSettled = useDeferredValue(true, false);
 
   return (
     <MapLayout
-      mapShare={isMapLarge ? LARGE_MAP_SHARE : undefined}
+      mapShare={isMapLarge ? MAP_SHARES.enlarged : cramped ? MAP_SHARES.besideLargeText : undefined}
       map={
         <TripMap
           trip={trip}

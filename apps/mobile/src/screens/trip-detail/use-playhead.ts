@@ -4,6 +4,8 @@ import type { Playhead, PlayheadState } from './playhead';
 
 /** After the app was in the background, playback carries on from where it was. */
 const LONGEST_FRAME_S = 0.25;
+/** About 30 steps a second, however fast the display is. */
+const SHORTEST_STEP_MS = 30;
 
 /** Renders again only when what `select` gives has changed. */
 export function usePlayhead<Value>(playhead: Playhead, select: (state: PlayheadState) => Value): Value {
@@ -19,7 +21,9 @@ export function usePlaybackClock(playhead: Playhead): void {
     let lastMs: number | undefined;
     let frame = requestAnimationFrame(function step(nowMs) {
       frame = requestAnimationFrame(step);
-      playhead.tick(Math.min((nowMs - (lastMs ?? nowMs)) / 1000, LONGEST_FRAME_S));
+      lastMs ??= nowMs;
+      if (nowMs - lastMs < SHORTEST_STEP_MS) return;
+      playhead.tick(Math.min((nowMs - lastMs) / 1000, LONGEST_FRAME_S));
       lastMs = nowMs;
     });
     return () => cancelAnimationFrame(frame);

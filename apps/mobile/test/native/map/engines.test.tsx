@@ -145,6 +145,14 @@ test('MapLibre draws on a style of its own when the provider’s fails', async (
   expect(colorsOn(MAPLIBRE)).toEqual([GRID, CASING, PINK]);
 });
 
+test('MapLibre goes to a first fix that came before its style', async () => {
+  const update = await showMap('openfreemap', { follow: null });
+  await update({ follow: { lat: 52, lon: 13 } });
+  mapLibre.cameras.length = 0;
+  await MAPLIBRE.load();
+  expect(mapLibre.cameras).toMatchObject([{ center: [13, expect.closeTo(52)], zoom: 15 }]);
+});
+
 test('MapLibre takes failing tiles from its log', async () => {
   await showMap('openfreemap', { lines: [current] });
   await MAPLIBRE.load();
