@@ -90,5 +90,5 @@ export function LibraryPicker({
 const styles = StyleSheet.create({
   header: { gap: space.md, marginBottom: space.xs },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  count: { flexGrow: 1, flexShrink: 1 },
+  count: { flex: 1, minWidth: 160 },
 });
