@@ -3,14 +3,11 @@ import type { ReactElement } from 'react';
 
 export interface LongListProps<Item> extends Pick<
   FlashListProps<Item>,
-  | 'keyExtractor'
-  | 'getItemType'
-  | 'onEndReachedThreshold'
-  | 'keyboardShouldPersistTaps'
-  | 'contentContainerStyle'
+  'keyExtractor' | 'getItemType' | 'keyboardShouldPersistTaps' | 'contentContainerStyle'
 > {
   data: readonly Item[];
   onEndReached?: () => void;
+  onEndReachedThreshold?: number;
   renderItem: (info: { item: Item }) => ReactElement;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent?: ReactElement;

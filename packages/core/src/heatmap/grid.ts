@@ -11,11 +11,11 @@ import type { Track } from '../track/track.ts';
 export const GRID_SIZES = [18, 16, 14, 12, 10, 8].map((power) => 2 ** power);
 /** An edge belongs to its western, or else northern, cell. */
 const DIRECTIONS = [
-  [0, 1],
-  [1, -1],
-  [1, 0],
-  [1, 1],
-] as const;
+  { east: 0, south: 1 },
+  { east: 1, south: -1 },
+  { east: 1, south: 0 },
+  { east: 1, south: 1 },
+];
 export const KEYS_PER_COLUMN = GRID_SIZES[0] * DIRECTIONS.length;
 const KEYS_PER_LEVEL = GRID_SIZES[0] * KEYS_PER_COLUMN;
 export const EDGE_KEYS = GRID_SIZES.length * KEYS_PER_LEVEL;
@@ -23,7 +23,13 @@ export const EDGE_KEYS = GRID_SIZES.length * KEYS_PER_LEVEL;
 /** Over 4,000 km at the finest level. A longer line is left to the coarser ones. */
 const MOST_STEPS = 50_000;
 
-export type Cell = readonly [column: number, row: number];
+/** A cell, and the step to its neighbour. */
+export interface Edge {
+  readonly column: number;
+  readonly row: number;
+  readonly east: number;
+  readonly south: number;
+}
 
 function edgeKey(level: number, column: number, row: number, east: number, south: number): number {
   if (east < 0 || (east === 0 && south < 0)) return edgeKey(level, column + east, row + south, -east, -south);
@@ -32,14 +38,10 @@ function edgeKey(level: number, column: number, row: number, east: number, south
   return level * KEYS_PER_LEVEL + wrapped * KEYS_PER_COLUMN + row * DIRECTIONS.length + direction;
 }
 
-export function cellsOfEdge(key: number): [Cell, Cell] {
+export function edgeOfKey(key: number): Edge {
+  const { east, south } = DIRECTIONS[key % DIRECTIONS.length];
   const column = Math.floor((key % KEYS_PER_LEVEL) / KEYS_PER_COLUMN);
-  const row = Math.floor((key % KEYS_PER_COLUMN) / DIRECTIONS.length);
-  const [east, south] = DIRECTIONS[key % DIRECTIONS.length];
-  return [
-    [column, row],
-    [column + east, row + south],
-  ];
+  return { column, row: Math.floor((key % KEYS_PER_COLUMN) / DIRECTIONS.length), east, south };
 }
 
 /** The edges that a line passes at every level, each once however often it does. */

@@ -1,13 +1,15 @@
 import { latOfMercatorY } from '../geo/mercator.ts';
-import { cellsOfEdge, GRID_SIZES } from './grid.ts';
-import type { Cell, GridWindow } from './grid.ts';
+import { edgeOfKey, GRID_SIZES } from './grid.ts';
+import type { GridWindow } from './grid.ts';
+
+type Position = [lon: number, lat: number];
 
 export type CountedEdge = readonly [key: number, rides: number];
 
-/** Everything ridden at least `rides` times, as `[lon, lat]` lines. Each layer is drawn over the one before. */
+/** Everything ridden at least `rides` times. Each layer is drawn over the one before. */
 export interface HeatLayer {
   readonly rides: number;
-  readonly paths: [lon: number, lat: number][][];
+  readonly paths: Position[][];
 }
 
 export const HEAT_THRESHOLDS = [1, 3, 10, 30] as const;
@@ -22,47 +24,55 @@ interface Node {
   readonly column: number;
   readonly row: number;
   readonly links: Link[];
-  position: [lon: number, lat: number];
+  position: Position;
 }
 
 interface Link {
-  readonly ends: readonly [Node, Node];
+  readonly from: Node;
+  readonly to: Node;
   readonly rides: number;
   /** The threshold of the last layer that drew it. */
   drawnFor: number;
 }
 
 export function heatLayersOf(edges: readonly CountedEdge[], window: GridWindow): HeatLayer[] {
-  const nodes = networkOf(edges, window);
+  let links = networkOf(edges, window);
   return HEAT_THRESHOLDS.map((rides) => {
-    const paths = nodes.flatMap((node) => inPieces(walkFrom(node, rides)));
+    links = links.filter((link) => link.rides >= rides);
+    const paths: Position[][] = [];
+    links.forEach((link) => link.drawnFor !== rides && paths.push(...inPieces(walkFrom(link.from, rides))));
     return { rides, paths: paths.sort((a, b) => b.length - a.length).slice(0, MOST_PATHS_A_LAYER) };
   });
 }
 
-function networkOf(edges: readonly CountedEdge[], { level, firstColumn }: GridWindow): Node[] {
+function networkOf(edges: readonly CountedEdge[], { level, firstColumn }: GridWindow): Link[] {
   const size = GRID_SIZES[level];
   const byCell = new Map<number, Node>();
-  function nodeAt([column, row]: Cell, turn: number): Node {
-    const id = (column + turn) * size + row;
+  function nodeAt(column: number, row: number): Node {
+    const id = (column - firstColumn) * size + row;
     let node = byCell.get(id);
-    if (!node) byCell.set(id, (node = { column: column + turn, row, links: [], position: [0, 0] }));
+    if (!node) byCell.set(id, (node = { column, row, links: [], position: [0, 0] }));
     return node;
   }
-  for (const [key, rides] of edges) {
-    const [from, to] = cellsOfEdge(key);
+  const links = edges.map((edge) => {
+    const { column, row, east, south } = edgeOfKey(edge[0]);
     // Past the date line, longitudes carry on beyond 180.
-    const turn = from[0] < firstColumn ? size : 0;
-    const link: Link = { ends: [nodeAt(from, turn), nodeAt(to, turn)], rides, drawnFor: 0 };
-    link.ends[0].links.push(link);
-    link.ends[1].links.push(link);
-  }
-  const nodes = [...byCell.values()];
-  for (const node of nodes) node.position = smoothedPosition(node, size);
-  return nodes;
+    const unwrapped = column < firstColumn ? column + size : column;
+    const link = {
+      from: nodeAt(unwrapped, row),
+      to: nodeAt(unwrapped + east, row + south),
+      rides: edge[1],
+      drawnFor: 0,
+    };
+    link.from.links.push(link);
+    link.to.links.push(link);
+    return link;
+  });
+  byCell.forEach((node) => (node.position = smoothedPosition(node, size)));
+  return links;
 }
 
-function smoothedPosition(node: Node, size: number): [number, number] {
+function smoothedPosition(node: Node, size: number): Position {
   let east = 0;
   let south = 0;
   let rides = 0;
@@ -80,7 +90,7 @@ function smoothedPosition(node: Node, size: number): [number, number] {
 }
 
 /** One path over a whole connected network, going back along itself from dead ends, which an opaque line hides. */
-function walkFrom(start: Node, threshold: number): [number, number][] {
+function walkFrom(start: Node, threshold: number): Position[] {
   const path = [start.position];
   const trail = [start];
   let usefulLength = 1;
@@ -99,14 +109,14 @@ function walkFrom(start: Node, threshold: number): [number, number][] {
   return path.slice(0, usefulLength);
 }
 
-function inPieces<Point>(path: Point[]): Point[][] {
-  const pieces: Point[][] = [];
+function inPieces(path: Position[]): Position[][] {
+  const pieces: Position[][] = [];
   for (let start = 0; start < path.length - 1; start += MOST_STEPS_A_PATH) {
     pieces.push(path.slice(start, start + MOST_STEPS_A_PATH + 1));
   }
   return pieces;
 }
 
-function otherEnd({ ends }: Link, node: Node): Node {
-  return ends[0] === node ? ends[1] : ends[0];
+function otherEnd({ from, to }: Link, node: Node): Node {
+  return from === node ? to : from;
 }
