@@ -147,7 +147,7 @@ CREATE TABLE `cloud_accounts` (
 	`email` text NOT NULL,
 	`is_signed_in` integer NOT NULL,
 	`is_in_use` integer DEFAULT false NOT NULL,
-	`fetches_new` integer DEFAULT false NOT NULL,
+	`fetches_new` integer,
 	`backs_up_new` integer,
 	`settings_etag` text
 );
