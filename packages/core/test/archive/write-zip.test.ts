@@ -29,8 +29,7 @@ test('a large entry leaves in pieces before its end has been read', async () => 
   function* content() {
     for (; piecesRead < 1000; piecesRead++) yield new Uint8Array(65_536);
   }
-  await writeZip([{ name: 'video', content: content(), isStored: true }])
-    [Symbol.asyncIterator]()
-    .next();
+  const zip = writeZip([{ name: 'video', content: content(), isStored: true }]);
+  await zip[Symbol.asyncIterator]().next();
   assert.ok(piecesRead < 10);
 });
