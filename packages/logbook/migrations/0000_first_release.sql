@@ -33,6 +33,7 @@ CREATE TABLE `follow_plans` (
 	`trip_id` text PRIMARY KEY NOT NULL,
 	`direction` text NOT NULL,
 	`since_ms` integer NOT NULL,
+	`passes_skipped` integer DEFAULT 0 NOT NULL,
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
