@@ -5,7 +5,7 @@ import { encodeText } from './xml/text.ts';
 
 export interface MediaPin extends LatLon {
   readonly kind: 'photo' | 'video';
-  readonly takenAtMs: number;
+  readonly takenAtMs?: number;
 }
 
 /** What an exported file says. */

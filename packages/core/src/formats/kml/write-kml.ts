@@ -47,10 +47,11 @@ function tuple(track: Track, index: number): string {
 }
 
 function placemark({ kind, takenAtMs, lat, lon }: MediaPin, index: number): string {
+  const stamp =
+    takenAtMs === undefined ? '' : `      <TimeStamp><when>${formatTime(takenAtMs)}</when></TimeStamp>\n`;
   return `    <Placemark>
       <name>${kind === 'photo' ? 'Photo' : 'Video'} ${index + 1}</name>
-      <TimeStamp><when>${formatTime(takenAtMs)}</when></TimeStamp>
-      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
+${stamp}      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
     </Placemark>\n`;
 }
 
