@@ -30,15 +30,14 @@ export class PointCollector extends TrackBuilder {
     return false;
   }
 
-  /** As `add` for each `[lon, lat, elevM]`, with fewer calls, which are what an interpreter pays for. */
-  addTuples(tuples: readonly (readonly number[])[]): void {
-    const { length } = tuples;
+  /** As `add` for the `lon, lat, elevM` at every `stride`, with fewer calls, which are what an interpreter pays for. */
+  addTuples(values: readonly number[], stride: number): void {
+    const length = values.length / stride;
     const [lats, lons, elevationsM] = [0, 1, 2].map(() => new Float64Array(length));
     let count = 0;
-    for (let i = 0; i < length; i++) {
-      const tuple = tuples[i];
-      if (!isPosition((lats[count] = tuple[1]), (lons[count] = tuple[0]))) continue;
-      const elevM = tuple[2];
+    for (let i = 0, end = values.length; i < end; i += stride) {
+      if (!isPosition((lats[count] = values[i + 1]), (lons[count] = values[i]))) continue;
+      const elevM = values[i + 2];
       elevationsM[count++] = elevM >= LOWEST_M && elevM <= HIGHEST_M ? elevM : NaN;
     }
     this.emptyPoints += length - count;

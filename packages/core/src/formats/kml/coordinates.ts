@@ -1,10 +1,13 @@
 import type { PointCollector } from '../point-collector.ts';
 import { parseNumber } from '../values.ts';
+import { decodeText } from '../xml/text.ts';
 
 /** Far more than the longest tuple with its spacing. */
 const LONGEST_TUPLE = 1024;
 /** How every JSON value starts that is not a number. */
 const NOT_NUMBERS = ['[', '{', '"', 't', 'f', 'n'];
+/** Put after each tuple. Where it takes the place of an altitude, it is too low to be one. */
+const END_OF_TUPLE = -99_999;
 
 /** Reads the text of a `coordinates` element, `lon,lat[,alt]` tuples parted by white space, in pieces of any size. */
 export class CoordinatesReader {
@@ -32,37 +35,47 @@ export class CoordinatesReader {
   }
 
   private read(text: string): void {
-    this.collector.addTuples(parsePlainTuples(text) ?? parseOddTuples(text));
+    const plain = parsePlainTuples(text);
+    if (plain) this.collector.addTuples(plain.values, plain.stride);
+    else this.collector.addTuples(parseOddTuples(text), 3);
   }
 }
 
-/** Evenly spaced tuples are nearly JSON, whose native parser is far quicker than an interpreted loop. Else null. */
-function parsePlainTuples(text: string): number[][] | null {
+/** Evenly spaced tuples of one length are nearly JSON, whose native parser is far quicker than an interpreted loop. */
+function parsePlainTuples(text: string): { values: number[]; stride: number } | null {
   const trimmed = text.trim();
   const gap = /\s+/.exec(trimmed)?.[0];
   if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
+  const tuples = trimmed.split(gap);
+  let values: number[];
   try {
-    const tuples = JSON.parse(`[[${trimmed.replaceAll(gap, '],[')}]]`) as number[][];
-    for (let i = 0, { length } = tuples; i < length; i++) if (tuples[i].length > 3) return null;
-    return tuples;
+    values = JSON.parse(`[${tuples.join(`,${END_OF_TUPLE},`)},${END_OF_TUPLE}]`) as number[];
   } catch {
     return null;
   }
+  const { length } = values;
+  const stride = length / tuples.length;
+  if (stride !== 3 && stride !== 4) return null;
+  for (let i = stride - 1; i < length; i += stride) if (values[i] !== END_OF_TUPLE) return null;
+  return { values, stride };
 }
 
-function parseOddTuples(text: string): number[][] {
-  const tuples: number[][] = [];
+/** Three values for each tuple. */
+function parseOddTuples(text: string): number[] {
+  const values: number[] = [];
   for (const run of splitTuples(text)) {
-    const values = run.split(',');
-    if (values.at(-1) === '') values.pop();
+    const texts = run.split(',');
+    if (texts.at(-1) === '') texts.pop();
     // Google Earth starts a new tuple after the third value, with or without a space.
-    for (let i = 0; i < values.length; i += 3) tuples.push(values.slice(i, i + 3).map(parseNumber));
+    for (let i = 0; i < texts.length; i += 3) {
+      values.push(parseNumber(texts[i]), parseNumber(texts[i + 1]), parseNumber(texts[i + 2]));
+    }
   }
-  return tuples;
+  return values;
 }
 
 function splitTuples(text: string): string[] {
-  const spaced = text.replace(/&#\w+;/g, ' ').replace(/\s+/g, ' ');
+  const spaced = (decodeText(text) ?? '').replace(/\s+/g, ' ');
   if (!spaced.includes(', ') && !spaced.includes(' ,')) return spaced.split(' ');
   // "1,2, 3,4" is two tuples and a stray comma. Any other space beside a comma is within a tuple.
   return spaced

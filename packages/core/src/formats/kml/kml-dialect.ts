@@ -75,8 +75,8 @@ export class KmlDialect implements Dialect {
   close(name: string, parent: string, text: string): void {
     const { lists } = this;
     if (lists) {
-      if (name === 'when') lists.addWhen(text);
-      else if (name === 'coord') lists.addCoord(text);
+      if (name === 'when') lists.addWhen(decodeText(text) ?? '');
+      else if (name === 'coord') lists.addCoord(decodeText(text) ?? '');
       else if (name === 'value' && parent === 'SimpleArrayData') lists.addValue(text);
       else if (name === 'Track') {
         lists.end();

@@ -52,7 +52,7 @@ export class TrackLists {
   }
 
   addCoord(text: string): void {
-    const [lon, lat, elevM] = text.trim().split(/[\s,]+/, 3);
+    const [lon, lat, elevM] = text.split(/[\s,]+/, 3);
     this.addPosition(parseNumber(lat), parseNumber(lon), parseNumber(elevM));
   }
 

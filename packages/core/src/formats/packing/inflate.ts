@@ -10,17 +10,23 @@ export function isGzip(head: Uint8Array): boolean {
   return head[0] === 0x1f && head[1] === 0x8b;
 }
 
+/** Like gzip itself, passes over whatever follows the packed data, such as the zeros that fill a block. */
 export async function* unpack(packed: Chunks, kind: 'gzip' | 'deflate'): Chunks {
   const ready: Uint8Array[] = [];
-  const inflater = new (kind === 'gzip' ? Gunzip : Inflate)((bytes: Uint8Array) => void ready.push(bytes));
+  let hasBegun = false;
+  let isAtTrailingBytes = false;
+  const inflater = new (kind === 'gzip' ? Gunzip : Inflate)((bytes: Uint8Array) => {
+    hasBegun = true;
+    ready.push(bytes);
+  });
   function* push(bytes: Uint8Array, isLast: boolean): Iterable<Uint8Array> {
     try {
-      inflater.push(bytes, isLast);
+      if (!isAtTrailingBytes) inflater.push(bytes, isLast);
     } catch (error) {
-      const isCutOff = (error as { code?: number }).code === FlateErrorCode.UnexpectedEOF;
-      throw isCutOff
-        ? new FileError('cut-off')
-        : new FileError('malformed', 'its compressed data is damaged');
+      const { code } = error as { code?: number };
+      if (code === FlateErrorCode.UnexpectedEOF) throw new FileError('cut-off');
+      isAtTrailingBytes = hasBegun && code === FlateErrorCode.InvalidHeader;
+      if (!isAtTrailingBytes) throw new FileError('malformed', 'its compressed data is damaged');
     }
     for (const unpacked of ready.splice(0)) yield* split(unpacked, CHUNK_BYTES);
   }

@@ -37,7 +37,8 @@ interface Shape {
 
 const MAX_SHAPES = 24;
 const LONGEST_SAMPLE = 4096;
-const NOT_PLAIN = /&|<[!?]|>[^<]*>/;
+/** An entity, a comment, CDATA, a quoted >, or an attribute whose name only ends in lat or lon. */
+const NOT_PLAIN = /&|<[!?]|>[^<]*>|[^\w\s](?:lat|lon)\s*=/;
 
 /**
  * A program writes all of its points alike but for their values. So a point that the XML parser has accepted is
@@ -52,7 +53,7 @@ export class PointShapes {
     this.fields = fields;
   }
 
-  /** `sample` is one whole point element. One with a comment, CDATA, an entity or a quoted > is left to the parser. */
+  /** `sample` is one whole point element. One that is not plain is left to the parser. */
   learn(sample: string, collector: PointCollector): void {
     if (this.shapes.length === MAX_SHAPES || sample.length > LONGEST_SAMPLE || NOT_PLAIN.test(sample)) return;
     const captured: PointField[] = [];
@@ -72,7 +73,7 @@ export class PointShapes {
       const holdsValue =
         text.trim() !== '' && sample.startsWith(`</${name}`, index + tag.length + text.length);
       const field = this.fields.get(localName(name));
-      source += holdsValue ? capture(field, field ? '[^<&]+' : '[^<]*') : escapeRegExp(text);
+      source += holdsValue ? capture(field, field ? '\\s*[^\\s<&][^<&]*' : '[^<]*') : escapeRegExp(text);
     }
     const pattern = new RegExp(source, 'y');
     if (this.shapes.some((shape) => shape.pattern.source === pattern.source)) return;

@@ -3,7 +3,7 @@ import { escapeUTF8 } from 'entities/escape';
 
 /** Null when blank. HTML's named entities are decoded too, since web exporters write them without a definition. */
 export function decodeText(encoded: string | undefined): string | null {
-  return decodeHTMLStrict(encoded ?? '').trim() || null;
+  return decodeHTMLStrict(encoded?.replace(/\r\n?/g, '\n') ?? '').trim() || null;
 }
 
 /** What XML 1.0 cannot hold even when escaped: most controls, lone surrogates and two non-characters. */

@@ -6,6 +6,7 @@ import { RouteDocument } from './route-document.ts';
 import { countLines, endOfWholeTags, XmlStream } from './xml-stream.ts';
 
 const ANY_TAG = /</g;
+const WHITE_SPACE = [0x09, 0x0a, 0x0d, 0x20];
 
 /** Reads GPX, KML and TCX. */
 export class XmlReader implements RouteReader {
@@ -27,7 +28,9 @@ export class XmlReader implements RouteReader {
       this.document,
       () => this.firstLine + countLines(this.text.slice(0, this.at)),
     );
-    const encoding = getEncoding(head, { defaultEncoding: 'UTF-8' });
+    // A declaration is only looked for at the very start, and some writers put blank lines before it.
+    const start = head.findIndex((byte) => !WHITE_SPACE.includes(byte));
+    const encoding = getEncoding(head.subarray(start), { defaultEncoding: 'UTF-8' });
     try {
       this.decoder = new TextDecoder(encoding);
     } catch {

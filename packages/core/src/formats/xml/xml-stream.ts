@@ -18,7 +18,10 @@ const MAX_DEPTH = 100;
 const LONGEST_TAG = 4096;
 /** XML allows any letter in a name, and saxen only ASCII. No element that matters here has another. */
 const FOREIGN_NAME = /<\/?[\w:.-]*[\u00c0-\uffff][^\s/<>]*/g;
-const toAscii = (name: string): string => name.replace(/[\u0080-\uffff]/g, '_');
+const toAscii = (name: string): string => name.replace(/[\u0080-\uffff]/g, (c) => `_.${c.charCodeAt(0)}._`);
+/** In a CDATA section, what looked like a name was text. */
+const fromAscii = (text: string): string =>
+  text.replace(/_\.(\d{3,5})\._/g, (_, code) => String.fromCharCode(Number(code)));
 const WHOLE_TAG = /^<[^<>"']*(?:(?:"[^"<]*"|'[^'<]*')[^<>"']*)*>/;
 
 /**
@@ -53,18 +56,19 @@ export class XmlStream {
       .on('closeTag', () => this.close())
       .on('question', () => this.tagCount++)
       .on('text', (text) => events.text(text))
-      .on('cdata', (text) => events.text(text.replaceAll('&', '&amp;')))
+      .on('cdata', (text) => events.text(fromAscii(text).replaceAll('&', '&amp;')))
       .on('attention', (markup) => {
         if (/^<!doctype\s+html/i.test(markup)) throw new FileError('web-page');
       })
       .on('error', (error, getContext) => this.fail(error.message, getContext));
   }
 
-  write(piece: string): void {
+  write(text: string): void {
+    const hasTags = text.includes('<');
+    const piece = (this.piece = hasTags ? text.replace(FOREIGN_NAME, toAscii) : text);
     let restAt = 0;
-    const lastTagAt = piece.lastIndexOf('<');
-    this.piece = lastTagAt < 0 ? piece : piece.replace(FOREIGN_NAME, toAscii);
-    if (lastTagAt >= 0) {
+    if (hasTags) {
+      const lastTagAt = piece.lastIndexOf('<');
       // Text that the parser still holds goes first, or its lines would count towards the place of an error.
       const bodyAt = this.isBetweenTags ? 0 : piece.indexOf('<') + 1;
       if (bodyAt > 0) this.parse(0, bodyAt);
