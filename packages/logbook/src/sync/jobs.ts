@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { failedWith } from '../cloud/cloud-store.ts';
 import type { Transaction } from '../db/database.ts';
-import { findLink, hasUnsentChanges, linksOf, updateLink } from './links.ts';
+import { findLink, updateLink } from './links.ts';
 import type { CloudRider, Obstacle } from './links.ts';
 import { cloudAccounts } from './schema.ts';
-import type { SyncSession } from './session.ts';
+import { stopIfCancelled } from './session.ts';
+import type { SyncJob, SyncSession } from './session.ts';
 import { syncAll } from './sync-all.ts';
 import type { FetchProgress, SyncReport } from './sync-all.ts';
 import { looseMediaIds } from './sync-media.ts';
@@ -12,14 +13,9 @@ import { syncSettings } from './sync-settings.ts';
 import { pushTrip } from './sync-trip.ts';
 import { UnreadableObject } from './versioned.ts';
 
-export type SyncJob = { readonly userId: string } & (
-  { readonly type: 'trip'; readonly tripId: string } | { readonly type: 'all' | 'settings' }
-);
-
 /** What a job may ask of the sync that runs it. */
 export interface JobHost {
   readonly rider: CloudRider;
-  enqueue(tx: Transaction, job: SyncJob): Promise<void>;
   updateRider(tx: Transaction, change: Partial<CloudRider>): Promise<void>;
   onProgress(progress: FetchProgress): void;
   onReport(report: SyncReport): void;
@@ -27,12 +23,12 @@ export interface JobHost {
 
 /** Gives what holds a trip back. Throws what a later try may cure. */
 export async function runJob(job: SyncJob, session: SyncSession, host: JobHost): Promise<Obstacle | null> {
-  if (job.type === 'trip') return sendTrip(job.tripId, session, host);
+  if (job.type === 'trip') return sendTrip(job.tripId, session);
   await (job.type === 'all' ? fetchChanges(session, host) : exchangeSettings(session));
   return null;
 }
 
-async function sendTrip(tripId: string, session: SyncSession, host: JobHost): Promise<Obstacle | null> {
+async function sendTrip(tripId: string, session: SyncSession): Promise<Obstacle | null> {
   const { context, userId } = session;
   const id = { userId, tripId };
   const link = await findLink(context.db.read, id);
@@ -40,7 +36,7 @@ async function sendTrip(tripId: string, session: SyncSession, host: JobHost): Pr
   try {
     const obstacle = await pushTrip(session, tripId);
     const hasLooseMedia = (await looseMediaIds(session)).length > 0;
-    if (hasLooseMedia) await context.db.write((tx) => host.enqueue(tx, { type: 'all', userId }));
+    if (hasLooseMedia) await context.db.write((tx) => session.enqueue(tx, { type: 'all', userId }));
     return obstacle;
   } catch (error) {
     if (failedWith(error, 'quota_full', 'too_large')) return 'quota';
@@ -51,20 +47,17 @@ async function sendTrip(tripId: string, session: SyncSession, host: JobHost): Pr
 
 async function fetchChanges(session: SyncSession, host: JobHost): Promise<void> {
   const { context, userId } = session;
-  const { db } = context;
-  const { report, pulledIds, settingsEtag } = await syncAll(session, host.rider, host.onProgress);
-  const pulled = new Set(pulledIds);
-  const known = await db.read.select().from(cloudAccounts).where(eq(cloudAccounts.userId, userId)).get();
-  await db.write(async (tx) => {
-    for (const link of pulled.size > 0 ? await linksOf(tx, userId) : []) {
-      const hasWon = pulled.has(link.tripId) && link.wish === 'keep' && hasUnsentChanges(link);
-      if (hasWon) await host.enqueue(tx, { type: 'trip', userId, tripId: link.tripId });
-    }
-    if (settingsEtag !== known?.settingsEtag) await host.enqueue(tx, { type: 'settings', userId });
+  const { report, settingsEtag, failures } = await syncAll(session, host.rider, host.onProgress);
+  await context.db.write(async (tx) => {
+    const rider = await tx.select().from(cloudAccounts).where(eq(cloudAccounts.userId, userId)).get();
+    stopIfCancelled(session);
+    if (settingsEtag !== rider?.settingsEtag) await session.enqueue(tx, { type: 'settings', userId });
     // With nothing left to ask about, later trips from other devices arrive by themselves.
-    if (report.restorable === 0 && !host.rider.fetchesNew) await host.updateRider(tx, { fetchesNew: true });
+    if (report.restorable === 0 && rider?.fetchesNew === null)
+      await host.updateRider(tx, { fetchesNew: true });
   });
   host.onReport(report);
+  if (failures.length > 0) throw failures[0];
 }
 
 async function exchangeSettings(session: SyncSession): Promise<void> {

@@ -1,4 +1,5 @@
 import { mediaKey } from '@bike/protocol/keys';
+import { maxObjectBytes } from '@bike/protocol/objects';
 import { and, eq, isNull } from 'drizzle-orm';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
@@ -7,7 +8,7 @@ import { mediaItems } from '../trips/schema.ts';
 import { loosenMedia } from './links.ts';
 import type { SyncSession } from './session.ts';
 
-/** 'gone': the original is neither on this device nor, for a download, in the cloud. Its pin stays. */
+/** 'gone': there is no original to move, or it is larger than the cloud takes. Its pin stays. */
 export type TransferOutcome = 'moved' | 'gone' | 'wifi';
 
 /** Rows that came from the cloud, and whose file has not followed yet. */
@@ -18,9 +19,9 @@ export async function uploadMedia(
   item: MediaItem,
 ): Promise<TransferOutcome> {
   if (item.assetId === null && item.filePath === null) return 'gone';
-  if (item.kind === 'video' && !movesVideos) return 'wifi';
+  if (item.kind === 'video' && !(await movesVideos())) return 'wifi';
   const file = await media.openOriginal(item);
-  if (!file) return 'gone';
+  if (!file || file.sizeBytes > maxObjectBytes.media) return 'gone';
   // Loose until a trip object names it, so that a backup which ends here leaves no litter.
   await context.db.write((tx) => loosenMedia(tx, userId, [item.id]));
   await store.putObject(mediaKey(userId, item.id), file, { signal });
@@ -32,7 +33,7 @@ export async function downloadMedia(
   item: Pick<MediaItem, 'id' | 'kind'>,
 ): Promise<TransferOutcome> {
   const { context, media, store, userId, movesVideos, signal } = session;
-  if (item.kind === 'video' && !movesVideos) return 'wifi';
+  if (item.kind === 'video' && !(await movesVideos())) return 'wifi';
   const object = await store.getObject(mediaKey(userId, item.id), signal);
   if (!object) return 'gone';
   const draftPath = `${SCRATCH_FOLDER}/${item.id}`;

@@ -1,6 +1,9 @@
+import { and, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { inBatches } from '../db/batches.ts';
 import type { Transaction } from '../db/database.ts';
 import type { MediaItem } from '../trips/media-item.ts';
+import { mediaItems } from '../trips/schema.ts';
 import type { Trip, TripEdit, WholeTrip } from '../trips/trip.ts';
 import { findLink, hasUnsentChanges, isDeleted, newLink, updateLink } from './links.ts';
 import type { LinkId } from './links.ts';
@@ -9,7 +12,7 @@ import type { TripObject } from './trip-object.ts';
 /** What two copies of a trip can differ in, since a track never changes. */
 type Version = Required<TripEdit> & { readonly updatedAtMs: number; readonly media: readonly MediaItem[] };
 
-/** Brings the device and its link in line with an object from the cloud.  */
+/** Brings the device and its link in line with an object from the cloud. */
 export async function mergeObject(
   { trips }: Context,
   tx: Transaction,
@@ -21,7 +24,7 @@ export async function mergeObject(
   const known = await findLink(tx, id);
   const link = known ?? newLink(id);
   const local = await writer.find(id.tripId);
-  const theirs = remote.trip;
+  const theirs = remote.trip && { ...remote.trip, media: await withLocalFiles(tx, remote.trip.media) };
   let isAhead = link.lifeCount > remote.lifeCount;
 
   /** The losing version goes to Recently deleted as a trip of its own. */
@@ -34,9 +37,11 @@ export async function mergeObject(
   async function settle(trip: Trip, other: WholeTrip): Promise<boolean> {
     const ours: Version = { ...trip, media: await writer.media(trip.id) };
     const differs = !isSame(ours, other);
-    const isNewer = differs && link.lifeCount === remote.lifeCount && ours.updatedAtMs > other.updatedAtMs;
+    const isRival = differs && trip.deletedAtMs === null && link.lifeCount === remote.lifeCount;
+    const isNewer = isRival && ours.updatedAtMs > other.updatedAtMs;
     if (isAhead || isNewer) {
-      if (differs) await setAside({ ...other, media: withLocalFiles(other.media, ours.media) });
+      const media = other.media.map((item) => ours.media.find((own) => own.id === item.id) ?? item);
+      if (differs) await setAside({ ...other, media });
       return true;
     }
     if (differs && (!known || hasUnsentChanges(known))) await setAside(await writer.whole(trip.id));
@@ -74,6 +79,12 @@ function isSame(a: Version, b: Version): boolean {
   return content(a) === content(b);
 }
 
-function withLocalFiles(items: readonly MediaItem[], local: readonly MediaItem[]): MediaItem[] {
-  return items.map((item) => local.find(({ id }) => id === item.id) ?? item);
+/** Another trip here may hold an item's file already, as the original of a repair does. */
+async function withLocalFiles(tx: Transaction, items: readonly MediaItem[]): Promise<MediaItem[]> {
+  const paths = new Map<string, string | null>();
+  for (const ids of inBatches(items.map(({ id }) => id))) {
+    const hasCopy = and(inArray(mediaItems.id, ids), isNotNull(mediaItems.filePath));
+    for (const { id, filePath } of await tx.select().from(mediaItems).where(hasCopy)) paths.set(id, filePath);
+  }
+  return items.map((item) => ({ ...item, filePath: paths.get(item.id) ?? null }));
 }

@@ -4,11 +4,10 @@ import type { Connection, Network } from '../cloud/ports.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import { explain } from '../errors.ts';
-import type { SyncJob } from './jobs.ts';
 import { updateLink } from './links.ts';
 import type { Obstacle } from './links.ts';
 import type { Riders } from './riders.ts';
-import type { SyncSession } from './session.ts';
+import type { SyncJob, SyncSession } from './session.ts';
 import type { FetchProgress, SyncReport } from './sync-all.ts';
 
 export interface SyncNeeds {
@@ -22,7 +21,7 @@ export interface SyncActivity {
   readonly isOffline: boolean;
   readonly progress: FetchProgress | null;
   readonly report: SyncReport | null;
-  /** Why the last job failed. It is retried by itself. */
+  /** Why a job failed, until that job succeeds. It is retried by itself. */
   readonly problem: string | null;
   readonly needsSignIn: boolean;
 }
@@ -46,11 +45,18 @@ export function createRunner(
   const AT_REST = { progress: null, report: null, problem: null, needsSignIn: false };
   let activity: SyncActivity = { ...AT_REST, isOffline: false };
   let running = new AbortController();
+  const failures = new Map<string, unknown>();
 
   function show(change: Partial<SyncActivity>): void {
     if (Object.entries(change).every(([key, value]) => activity[key as keyof SyncActivity] === value)) return;
     activity = { ...activity, ...change };
     changes.announce('cloud');
+  }
+
+  function showFailures(): void {
+    const errors = [...failures.values()];
+    const needsSignIn = errors.some((error) => failedWith(error, 'session_ended'));
+    show({ problem: errors.length > 0 ? explain(errors[0]) : null, needsSignIn });
   }
 
   async function currentConnection(): Promise<Connection> {
@@ -59,13 +65,16 @@ export function createRunner(
     return connection;
   }
 
+  const movesVideos = async (): Promise<boolean> =>
+    settings.current().videosOnMobileData || (await currentConnection()) === 'unmetered';
+
   async function hold(job: SyncJob, obstacle: Obstacle): Promise<'done' | 'wait'> {
     if (job.type === 'trip') await db.write((tx) => updateLink(tx, job, { obstacle }));
     // A full quota and an unreadable object need the rider, so they do not retry by themselves.
     return obstacle === 'quota' || obstacle === 'unreadable' ? 'done' : 'wait';
   }
 
-  async function handle(_key: string, job: SyncJob): Promise<'done' | 'wait'> {
+  async function handle(key: string, job: SyncJob): Promise<'done' | 'wait'> {
     const { signal } = running;
     const connection = await currentConnection();
     const rider = riders.current();
@@ -73,24 +82,24 @@ export function createRunner(
     if (connection === 'offline') return hold(job, 'offline');
     try {
       const { runJob } = await import('./jobs.ts');
-      const movesVideos = connection === 'unmetered' || settings.current().videosOnMobileData;
-      const session = { context, media, store: await openStore(), userId: rider.userId, movesVideos, signal };
+      const store = await openStore();
+      const session = { context, media, store, userId: rider.userId, movesVideos, enqueue, signal };
       const obstacle = await runJob(job, session, {
         rider,
-        enqueue,
         updateRider: riders.update,
         onProgress: (progress) => show({ progress }),
         onReport: (report) => show({ report }),
       });
-      show({ problem: null, needsSignIn: false });
+      failures.delete(key);
       return obstacle ? await hold(job, obstacle) : 'done';
     } catch (error) {
       if (signal.aborted) return 'wait';
       if ((await currentConnection()) === 'offline') return await hold(job, 'offline');
-      show({ problem: explain(error), needsSignIn: failedWith(error, 'session_ended') });
+      failures.set(key, error);
       await hold(job, 'failed');
       throw error;
     } finally {
+      showFailures();
       show({ progress: null });
     }
   }
@@ -111,6 +120,7 @@ export function createRunner(
     abort() {
       running.abort();
       running = new AbortController();
+      failures.clear();
       show(AT_REST);
     },
   };

@@ -7,8 +7,8 @@ export const cloudAccounts = sqliteTable('cloud_accounts', {
   isSignedIn: integer({ mode: 'boolean' }).notNull(),
   /** Until the rider first backs up or restores, nothing leaves or changes the device. */
   isInUse: integer({ mode: 'boolean' }).notNull().default(false),
-  /** Whether trips that appear in the cloud are fetched unasked. */
-  fetchesNew: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Whether trips that appear in the cloud are fetched unasked. False after Cancel, which stops media too. */
+  fetchesNew: integer({ mode: 'boolean' }),
   /** Null until the rider has answered the offer. */
   backsUpNew: integer({ mode: 'boolean' }),
   settingsEtag: text(),

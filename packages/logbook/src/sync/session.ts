@@ -1,6 +1,11 @@
 import type { CloudStore } from '../cloud/cloud-store.ts';
 import type { Context } from '../context.ts';
+import type { Transaction } from '../db/database.ts';
 import type { Media } from '../media/media.ts';
+
+export type SyncJob = { readonly userId: string } & (
+  { readonly type: 'trip'; readonly tripId: string } | { readonly type: 'all' | 'settings' }
+);
 
 /** What one run of a sync job works with. */
 export interface SyncSession {
@@ -8,8 +13,9 @@ export interface SyncSession {
   readonly media: Pick<Media, 'openOriginal' | 'storeFile'>;
   readonly store: CloudStore;
   readonly userId: string;
-  /** False on mobile data, unless the rider allows it. */
-  readonly movesVideos: boolean;
+  /** False on mobile data, unless the rider allows it. Asked for each video, since a job can outlast the Wi-Fi. */
+  readonly movesVideos: () => Promise<boolean>;
+  readonly enqueue: (tx: Transaction, job: SyncJob) => Promise<void>;
   /** Aborted by Cancel and by signing out. */
   readonly signal: AbortSignal;
 }

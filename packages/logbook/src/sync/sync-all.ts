@@ -1,10 +1,11 @@
 import { parseKey, userPrefix } from '@bike/protocol/keys';
 import { trips } from '../trips/schema.ts';
-import { linksOf } from './links.ts';
+import { startAttempts } from './attempts.ts';
+import { findLink, hasUnsentChanges, linksOf } from './links.ts';
 import type { CloudRider } from './links.ts';
-import { stopIfCancelled } from './session.ts';
+import { downloadMedia } from './media-transfer.ts';
 import type { SyncSession } from './session.ts';
-import { deleteLooseMedia, fetchMissingMedia, looseMediaIds, replaceLostMedia } from './sync-media.ts';
+import { deleteLooseMedia, looseMediaIds, missingMedia, replaceLostMedia } from './sync-media.ts';
 import { fetchTripObject, pullTrip } from './sync-trip.ts';
 import { UnreadableObject } from './versioned.ts';
 
@@ -16,7 +17,10 @@ export interface SyncReport {
   readonly fetched: number;
   /** Trips in the cloud that wait for the rider to tap Restore. */
   readonly restorable: number;
+  readonly restorableMedia: number;
   readonly videosWaiting: number;
+  /** Items of backed-up trips whose files the cloud lacks, and this device cannot supply. */
+  readonly mediaLeftOut: number;
   readonly damaged: number;
   readonly newer: number;
 }
@@ -29,58 +33,85 @@ export interface FetchProgress {
 
 export interface SyncOutcome {
   readonly report: SyncReport;
-  /** Trips whose object was read. This device may now have a winning version to send. */
-  readonly pulledIds: readonly string[];
   readonly settingsEtag: string | null;
+  /** What was passed over, and needs another try. */
+  readonly failures: readonly unknown[];
 }
 
 /** Takes in whatever differs in the cloud. When nothing does, it costs one listing. */
 export async function syncAll(
   session: SyncSession,
-  rider: CloudRider,
+  { fetchesNew }: CloudRider,
   onProgress: (progress: FetchProgress) => void,
 ): Promise<SyncOutcome> {
-  const { db } = session.context;
+  const attempts = startAttempts(session);
   const loose = await looseMediaIds(session);
   const cloud = await listCloud(session);
-  const etags = new Map((await linksOf(db.read, session.userId)).map((link) => [link.tripId, link.etag]));
-  const onDevice = new Set((await db.read.select({ id: trips.id }).from(trips)).map(({ id }) => id));
+  const { outdated, strangers } = await compare(session, cloud);
 
-  const isStranger = (id: string): boolean => !onDevice.has(id) && !etags.has(id);
-  const changed = [...cloud.trips]
-    .filter(([id, { etag, isTombstone }]) => etag !== etags.get(id) && !(isTombstone && isStranger(id)))
-    .map(([id]) => id);
-  const vanished = [...etags].filter(([id, etag]) => etag !== null && !cloud.trips.has(id)).map(([id]) => id);
-  const restorable = rider.fetchesNew ? [] : changed.filter(isStranger);
+  const counts = { fetched: 0, damaged: 0, newer: 0, videosWaiting: 0 };
+  const restorable = fetchesNew ? [] : [...strangers];
   // Ids begin with the time of the ride, so this is newest first.
-  const pulledIds = [...changed.filter((id) => rider.fetchesNew || !isStranger(id)), ...vanished]
-    .sort()
-    .reverse();
-
-  const counts = { fetched: 0, damaged: 0, newer: 0 };
+  const pulledIds = [...outdated, ...(fetchesNew ? strangers : [])].sort().reverse();
   for (const [done, id] of pulledIds.entries()) {
-    stopIfCancelled(session);
     onProgress({ of: 'trips', done, total: pulledIds.length });
-    try {
-      await pullTrip(session, id);
-      if (isStranger(id)) counts.fetched++;
-    } catch (error) {
-      if (!(error instanceof UnreadableObject)) throw error;
-      counts[error.reason]++;
-    }
+    const outcome = await attempts.run(() => takeIn(session, id));
+    if (outcome instanceof UnreadableObject) counts[outcome.reason]++;
+    else if (outcome && strangers.has(id)) counts.fetched++;
+  }
+  // A trip that could not be read may name any of the media.
+  const knowsEveryTrip = attempts.failures.length === 0 && counts.newer === 0;
+
+  const missing = await missingMedia(session, cloud.media);
+  // After Cancel, only those that are about to leave the cloud.
+  const wanted = fetchesNew === false ? missing.filter(({ id }) => loose.includes(id)) : missing;
+  for (const [done, item] of wanted.entries()) {
+    onProgress({ of: 'media', done, total: wanted.length });
+    if ((await attempts.run(() => downloadMedia(session, item))) === 'wifi') counts.videosWaiting++;
   }
 
-  const videosWaiting = await fetchMissingMedia(session, cloud.media, (done, total) =>
-    onProgress({ of: 'media', done, total }),
-  );
-  await replaceLostMedia(session, cloud.media);
-  if (loose.length > 0)
-    await deleteLooseMedia(session, loose, cloud.media, await mediaNamedBy(session, restorable));
+  const mediaLeftOut = await replaceLostMedia(session, attempts, cloud.media);
+  if (loose.length > 0 && knowsEveryTrip)
+    await attempts.run(() =>
+      deleteLooseMedia(session, loose, cloud.media, () => namedBy(session, restorable)),
+    );
+  const restorableMedia = missing.length - wanted.length;
   return {
-    report: { ...counts, restorable: restorable.length, videosWaiting },
-    pulledIds,
+    report: { ...counts, restorable: restorable.length, restorableMedia, mediaLeftOut },
     settingsEtag: cloud.settingsEtag,
+    failures: attempts.failures,
   };
+}
+
+/** Strangers are the cloud's trips that this device has never had. Tombstones are always read, to be remembered. */
+async function compare(
+  { context: { db }, userId }: SyncSession,
+  cloud: Listing,
+): Promise<{ outdated: string[]; strangers: Set<string> }> {
+  const etags = new Map((await linksOf(db.read, userId)).map((link) => [link.tripId, link.etag]));
+  const onDevice = new Set((await db.read.select({ id: trips.id }).from(trips)).map(({ id }) => id));
+  const outdated = [...etags].filter(([id, etag]) => etag !== null && !cloud.trips.has(id)).map(([id]) => id);
+  const strangers = new Set<string>();
+  for (const [id, { etag, isTombstone }] of cloud.trips) {
+    if (!isTombstone && !onDevice.has(id) && !etags.has(id)) strangers.add(id);
+    else if (etag !== etags.get(id)) outdated.push(id);
+  }
+  return { outdated, strangers };
+}
+
+async function takeIn(session: SyncSession, tripId: string): Promise<'taken' | UnreadableObject> {
+  const id = { userId: session.userId, tripId };
+  try {
+    await pullTrip(session, tripId, async (tx) => {
+      const link = await findLink(tx, id);
+      const hasWon = link?.wish === 'keep' && hasUnsentChanges(link);
+      if (hasWon) await session.enqueue(tx, { type: 'trip', ...id });
+    });
+    return 'taken';
+  } catch (error) {
+    if (error instanceof UnreadableObject) return error;
+    throw error;
+  }
 }
 
 interface Listing {
@@ -101,12 +132,15 @@ async function listCloud({ store, userId }: SyncSession): Promise<Listing> {
   return listing;
 }
 
-async function mediaNamedBy(session: SyncSession, tripIds: readonly string[]): Promise<string[]> {
-  const mediaIds: string[] = [];
+async function namedBy(
+  session: SyncSession,
+  tripIds: readonly string[],
+): Promise<(mediaId: string) => boolean> {
+  const mediaIds = new Set<string>();
   for (const id of tripIds) {
     const content = (await fetchTripObject(session, id))?.content;
-    if (content && !(content instanceof UnreadableObject))
-      mediaIds.push(...(content.trip?.media.map((item) => item.id) ?? []));
+    if (!(content instanceof UnreadableObject)) content?.trip?.media.forEach((item) => mediaIds.add(item.id));
+    else if (content.reason === 'newer') return () => true;
   }
-  return mediaIds;
+  return (mediaId) => mediaIds.has(mediaId);
 }

@@ -1,47 +1,61 @@
 import { mediaKey } from '@bike/protocol/keys';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import { failedWith } from '../cloud/cloud-store.ts';
+import type { MediaItem } from '../trips/media-item.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
-import { linksOf, settleMedia } from './links.ts';
-import { downloadMedia, lacksFile, uploadMedia } from './media-transfer.ts';
+import type { Attempts } from './attempts.ts';
+import { linksOf, settleMedia, updateLink } from './links.ts';
+import type { Link } from './links.ts';
+import { lacksFile, uploadMedia } from './media-transfer.ts';
+import type { TransferOutcome } from './media-transfer.ts';
 import { cloudLinks, looseMedia } from './schema.ts';
 import { stopIfCancelled } from './session.ts';
 import type { SyncSession } from './session.ts';
 
-/** Fetches the files of restored items, newest first. Gives how many wait for Wi-Fi. */
-export async function fetchMissingMedia(
-  session: SyncSession,
+/** The items whose files the cloud has and this device lacks, newest first. */
+export async function missingMedia(
+  { context }: SyncSession,
   inCloud: ReadonlySet<string>,
-  onProgress: (done: number, total: number) => void,
-): Promise<number> {
-  const rows = await session.context.db.read
+): Promise<Pick<MediaItem, 'id' | 'kind'>[]> {
+  const rows = await context.db.read
     .select({ id: mediaItems.id, kind: mediaItems.kind })
     .from(mediaItems)
     .where(lacksFile)
     .groupBy(mediaItems.id)
     .orderBy(desc(mediaItems.takenAtMs));
-  const missing = rows.filter(({ id }) => inCloud.has(id));
-  let waiting = 0;
-  for (const [done, item] of missing.entries()) {
-    stopIfCancelled(session);
-    onProgress(done, missing.length);
-    if ((await downloadMedia(session, item)) === 'wifi') waiting++;
-  }
-  return waiting;
+  return rows.filter(({ id }) => inCloud.has(id));
 }
 
-/** Uploads again what a cloud trip names but the cloud lacks, as after a race with another device's deletion. */
-export async function replaceLostMedia(session: SyncSession, inCloud: ReadonlySet<string>): Promise<void> {
+/**
+ * Uploads what a cloud trip names but the cloud lacks, as after a race with another device's deletion. Gives how
+ * many this device cannot supply.
+ */
+export async function replaceLostMedia(
+  session: SyncSession,
+  attempts: Attempts,
+  inCloud: ReadonlySet<string>,
+): Promise<number> {
   const { context, userId } = session;
-  for (const link of await linksOf(context.db.read, userId)) {
-    const lost = link.wish === 'keep' ? link.mediaIds.filter((id) => !inCloud.has(id)) : [];
-    if (lost.length === 0) continue;
-    for (const item of (await context.trips.media(link.tripId)).filter(({ id }) => lost.includes(id))) {
-      await uploadMedia(session, item).catch((error: unknown) => {
+  const outcomes = new Map<string, TransferOutcome>();
+
+  async function replaceFor(link: Link, lost: readonly string[]): Promise<void> {
+    for (const item of await context.trips.media(link.tripId)) {
+      if (!lost.includes(item.id) || outcomes.get(item.id) === 'moved') continue;
+      try {
+        outcomes.set(item.id, await uploadMedia(session, item));
+      } catch (error) {
         if (!failedWith(error, 'quota_full', 'too_large')) throw error;
-      });
+        return context.db.write((tx) => updateLink(tx, link, { obstacle: 'quota' }));
+      }
     }
   }
+
+  for (const link of await linksOf(context.db.read, userId)) {
+    const isWanted = link.wish === 'keep' && link.obstacle !== 'quota';
+    const lost = isWanted ? link.mediaIds.filter((id) => !inCloud.has(id)) : [];
+    if (lost.length > 0) await attempts.run(() => replaceFor(link, lost));
+  }
+  return [...outcomes.values()].filter((outcome) => outcome === 'gone').length;
 }
 
 export async function looseMediaIds({ context, userId }: SyncSession): Promise<string[]> {
@@ -50,14 +64,14 @@ export async function looseMediaIds({ context, userId }: SyncSession): Promise<s
 }
 
 /**
- * Deletes the loose media that no cloud trip names, and no trip on its way there. `namedElsewhere` are those of the
- * cloud's trips that are not on this device.
+ * Deletes the loose media that no cloud trip names, and no trip on its way there. `namedElsewhere` reads all of the
+ * cloud's trips that are not on this device, so it is asked last, and once.
  */
 export async function deleteLooseMedia(
   session: SyncSession,
   loose: readonly string[],
   inCloud: ReadonlySet<string>,
-  namedElsewhere: readonly string[],
+  namedElsewhere: () => Promise<(mediaId: string) => boolean>,
 ): Promise<void> {
   const { context, store, userId } = session;
   const { db } = context;
@@ -69,22 +83,17 @@ export async function deleteLooseMedia(
       cloudLinks,
       and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId), eq(cloudLinks.wish, 'keep')),
     );
-  const linked = (await linksOf(db.read, userId)).flatMap((link) => link.mediaIds);
-  const named = new Set([...namedElsewhere, ...linked]);
-  const onTheWay = new Set(bound.map(({ id }) => id));
+  const named = new Set((await linksOf(db.read, userId)).flatMap((link) => link.mediaIds));
+  // The cloud may hold the only copy of what this device has yet to fetch.
+  const stillNeeded = new Set([...bound, ...(await missingMedia(session, inCloud))].map(({ id }) => id));
+  let isNamedElsewhere: ((mediaId: string) => boolean) | undefined;
 
   for (const mediaId of loose) {
     stopIfCancelled(session);
     if (inCloud.has(mediaId) && !named.has(mediaId)) {
-      if (onTheWay.has(mediaId)) continue;
-      // The cloud may hold the only copy of a video that still waits for Wi-Fi.
-      const unfetched = await db.read
-        .select()
-        .from(mediaItems)
-        .where(and(eq(mediaItems.id, mediaId), lacksFile))
-        .get();
-      if (unfetched && (await downloadMedia(session, unfetched)) === 'wifi') continue;
-      await store.delete(mediaKey(userId, mediaId));
+      if (stillNeeded.has(mediaId)) continue;
+      isNamedElsewhere ??= await namedElsewhere();
+      if (!isNamedElsewhere(mediaId)) await store.delete(mediaKey(userId, mediaId));
     }
     await db.write((tx) => settleMedia(tx, userId, [mediaId]));
   }

@@ -1,5 +1,6 @@
 import { mediaKey, tripKey } from '@bike/protocol/keys';
 import { failedWith, textOf } from '../cloud/cloud-store.ts';
+import type { Transaction } from '../db/database.ts';
 import { findLink, hasUnsentChanges, isDeleted, settleMedia, updateLink } from './links.ts';
 import type { Link, Obstacle } from './links.ts';
 import { uploadMedia } from './media-transfer.ts';
@@ -21,8 +22,15 @@ export async function fetchTripObject(
   return object && { etag: object.etag, content: decodeTripObject(tripId, await textOf(object.pieces)) };
 }
 
-/** Takes in what the cloud holds for a trip. Throws an `UnreadableObject` that this device cannot mend. */
-export async function pullTrip(session: SyncSession, tripId: string): Promise<void> {
+/**
+ * Takes in what the cloud holds for a trip, and runs `afterwards` in the same transaction. Throws an
+ * `UnreadableObject` that this device cannot mend.
+ */
+export async function pullTrip(
+  session: SyncSession,
+  tripId: string,
+  afterwards?: (tx: Transaction) => Promise<void>,
+): Promise<void> {
   const { context, userId } = session;
   const id = { userId, tripId };
   const object = await fetchTripObject(session, tripId);
@@ -39,6 +47,7 @@ export async function pullTrip(session: SyncSession, tripId: string): Promise<vo
     } else {
       throw object.content;
     }
+    await afterwards?.(tx);
   });
 }
 

@@ -21,8 +21,8 @@ export interface Sync {
   upload(tripId: string): Promise<void>;
   /** Every device keeps its copy. */
   removeFromCloud(tripId: string): Promise<void>;
-  /** Leaves out the trips that belong to another account. */
-  backUpAll(): Promise<void>;
+  /** Leaves out the trips that belong to another account, unless told otherwise. */
+  backUpAll(options?: { withOtherAccounts: boolean }): Promise<void>;
   cancelBackup(): Promise<void>;
   restore(): Promise<void>;
   cancelRestore(): Promise<void>;
@@ -59,6 +59,12 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
   // A failure here is the database's, and leaves every job queued for the next time.
   const syncSoon = (): void => void syncNow().catch(() => undefined);
 
+  /** The job that is broken off may not be the one cancelled, so it starts again on the new wishes. */
+  function restart(): void {
+    runner.abort();
+    runner.wake().catch(() => undefined);
+  }
+
   trips.observe(wishes.observer);
   settings.observe(async (tx) => {
     const rider = riders.current();
@@ -91,12 +97,11 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
         const link = await findLink(tx, { userId: userId(), tripId });
         if (link?.wish === 'keep' && !isDeleted(link)) await wishes.release(tx, link, 'remove');
       }),
-    async backUpAll() {
+    async backUpAll(options) {
       await db.write(putInUse);
       const all = await standings(db.read, userId()).list();
-      const wanted = all.filter(
-        ({ standing }) => !['synced', 'uploading', 'otherAccount'].includes(standing),
-      );
+      const leftOut = ['synced', 'uploading', ...(options?.withOtherAccounts ? [] : ['otherAccount'])];
+      const wanted = all.filter(({ standing }) => !leftOut.includes(standing));
       // In batches, so that a recording's fixes are committed in between.
       for (const batch of inBatches(wanted)) {
         await db.write(async (tx) => {
@@ -114,7 +119,7 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
             await wishes.release(tx, link, 'none');
         }
       });
-      runner.abort();
+      restart();
     },
     restore: () =>
       db.write(async (tx) => {
@@ -124,7 +129,7 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
       }),
     async cancelRestore() {
       await db.write((tx) => riders.update(tx, { fetchesNew: false }));
-      runner.abort();
+      restart();
     },
     setBacksUpNew: (backsUpNew) =>
       db.write(async (tx) => {

@@ -28,7 +28,10 @@ export function createWishes(riders: Riders, runner: Runner): Wishes {
     revised({ ...link, lifeCount: link.lifeCount + (isDeleted(link) === deleted ? 0 : 1) });
 
   async function keep(tx: Transaction, id: LinkId): Promise<void> {
-    await change(tx, { ...withLife((await findLink(tx, id)) ?? newLink(id), false), wish: 'keep' });
+    const link = (await findLink(tx, id)) ?? newLink(id);
+    // This device's removal may have landed, its reply lost, and would then pass for another device's.
+    const etag = link.wish === 'remove' ? null : link.etag;
+    await change(tx, { ...withLife(link, false), wish: 'keep', etag });
   }
 
   async function follow(tx: Transaction, link: Link, event: TripEvent): Promise<void> {
@@ -66,8 +69,10 @@ export function createWishes(riders: Riders, runner: Runner): Wishes {
       const tripId = event.trip.id;
       const links = await tx.select().from(cloudLinks).where(eq(cloudLinks.tripId, tripId));
       for (const link of links) await follow(tx, link, event);
-      if (event.type !== 'added' || links.length > 0) return;
-      for (const userId of await accountsFor(tx, event)) await keep(tx, { userId, tripId });
+      if (event.type !== 'added') return;
+      for (const userId of await accountsFor(tx, event)) {
+        if (links.every((link) => link.userId === userId)) await keep(tx, { userId, tripId });
+      }
     },
   };
 }

@@ -142,6 +142,21 @@ test('a trip belongs to the account that backed it up', async (t) => {
   );
 });
 
+test('on a new server, the trips of the old one are backed up together once the rider asks', async (t) => {
+  const device = await (await openCloud(t)).device();
+  const { account, sync } = device.logbook;
+  await upload(device);
+  await upload(device);
+  await account.signOut();
+  const next = await openCloud(t);
+  await account.setServerUrl(next.server.url);
+  await next.signIn(device);
+  assert.deepEqual(await sync.standings().counts(), { otherAccount: 2 });
+  await sync.backUpAll({ withOtherAccounts: true });
+  await settle(device);
+  assert.deepEqual(await sync.standings().counts(), { synced: 2 });
+});
+
 test('deleting the account keeps the trips here, free for a new account', async (t) => {
   const cloud = await openCloud(t);
   const device = await cloud.device();

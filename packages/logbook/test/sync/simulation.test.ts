@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -19,19 +18,30 @@ const STEPS = 70;
 const DAY_MS = 86_400_000;
 const USER_ID = '0a000000-0000-4000-8000-000000000001';
 
-/** A device's way to the cloud. While it is flaky, requests and replies get lost, and the app is killed mid-request. */
-function flakyLink(store, random, world, onKill) {
+/** Ids that repeat from run to run, since their order decides the order of requests. */
+function countingIds(source) {
+  let count = 0;
+  return () => `0000000${source}-0000-4000-8000-${String(++count).padStart(12, '0')}`;
+}
+
+/**
+ * A device's way to the cloud. While it is flaky, requests and replies get lost, the app is killed mid-request, and
+ * another device syncs between two of its requests.
+ */
+function flakyLink(store, random, world, { onKill, onRace }) {
   const lose = () => Promise.reject(new CloudError('unreachable', 'Lost.'));
   const through =
-    (call) =>
+    (name, call) =>
     async (...args) => {
       const luck = world.isFlaky ? random() : 1;
+      world.requests.push(`${name} ${args[0]} ${luck}`);
       if (luck < 0.06) return lose();
+      if (luck > 0.85 && world.isFlaky) await onRace();
       const result = await call(...args);
       if (luck < 0.1) await onKill();
       return luck < 0.2 ? lose() : result;
     };
-  return Object.fromEntries(Object.entries(store).map(([name, call]) => [name, through(call)]));
+  return Object.fromEntries(Object.entries(store).map(([name, call]) => [name, through(name, call)]));
 }
 
 async function simulate(t, seed) {
@@ -39,11 +49,25 @@ async function simulate(t, seed) {
   const pick = (items) => items[Math.floor(random() * items.length)];
   const dir = mkdtempSync(join(tmpdir(), 'bike-cloud-'));
   t.after(() => rmSync(dir, { recursive: true, force: true }));
-  const store = folderCloudStore(nodeFileStore(dir), randomUUID);
-  const world = { isFlaky: false };
+  const store = folderCloudStore(nodeFileStore(dir), countingIds(0));
+  const world = { isFlaky: false, isRacing: false, requests: [] };
   const devices = [];
+  const newId = countingIds(1);
+
+  async function race(device) {
+    if (world.isRacing) return;
+    world.isRacing = true;
+    const rival = pick(devices.filter((other) => other !== device));
+    await rival.logbook.sync.syncNow().catch(assertKilled);
+    await quiet(rival);
+    world.isRacing = false;
+  }
+
   for (const skewMs of [-DAY_MS, 0, DAY_MS]) {
-    const cloudStore = flakyLink(store, random, world, () => device.relaunch());
+    const cloudStore = flakyLink(store, random, world, {
+      onKill: () => device.relaunch(),
+      onRace: () => race(device),
+    });
     const device = await openDevice(t, { clock: testClock(TEST_NOW_MS + skewMs), cloudStore });
     await device.logbook.sync.begin({ userId: USER_ID, email: 'rider@example.com' });
     await device.logbook.sync.restore();
@@ -56,14 +80,14 @@ async function simulate(t, seed) {
   const actions = {
     async add({ logbook }) {
       const trip = await logbook.trips.add(
-        tripDraft({ ride: { points: 20, startMs: TEST_NOW_MS + fates.size * 1000 } }),
+        tripDraft({ id: newId(), ride: { points: 20, startMs: TEST_NOW_MS + fates.size * 1000 } }),
       );
       fates.set(trip.id, new Set());
       await logbook.sync.upload(trip.id);
     },
     rename: ({ logbook }, trip) => logbook.trips.edit(trip.id, { name: `Name ${random()}` }),
     async attach({ logbook, ports }, trip) {
-      const id = randomUUID();
+      const id = newId();
       const filePath = `media/${id}.jpg`;
       await writeFile(ports.files, filePath, [Uint8Array.of(1, 2, 3)]);
       const item = {
@@ -110,10 +134,7 @@ async function simulate(t, seed) {
       const trip = pick(await liveTrips(device));
       if (!trip && actions[name].length > 1) continue;
       if (actions[name].length > 1) fates.get(trip.id).add(name);
-      // A kill may strike the sync that an action waits for.
-      await Promise.resolve(actions[name](device, trip)).catch((error) =>
-        assert.match(String(error.cause ?? error), /killed/),
-      );
+      await Promise.resolve(actions[name](device, trip)).catch(assertKilled);
     }
     await quiet(device);
   }
@@ -121,8 +142,11 @@ async function simulate(t, seed) {
   world.isFlaky = false;
   for (const device of devices) device.ports.network.set('unmetered');
   for (let round = 0; round < 3; round++) await settle(...devices);
-  return { store, devices, fates };
+  return { store, devices, fates, requests: world.requests };
 }
+
+/** A kill may strike the sync that an action waits for. */
+const assertKilled = (error) => assert.match(String(error.cause ?? error), /killed/);
 
 async function quiet(device) {
   for (let logbook; logbook !== device.logbook;) {
@@ -141,6 +165,10 @@ async function viewOf({ logbook }, id) {
     media: (await logbook.trips.media(id)).map((item) => item.id),
   };
 }
+
+test('a seed makes the same requests every time', async (t) => {
+  assert.deepEqual((await simulate(t, SEEDS + 1)).requests, (await simulate(t, SEEDS + 1)).requests);
+});
 
 for (let seed = 1; seed <= SEEDS; seed++) {
   test(`three devices converge, and no trip is lost or revived (seed ${seed})`, async (t) => {

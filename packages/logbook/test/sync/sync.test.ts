@@ -1,52 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { tripKey, userPrefix } from '@bike/protocol/keys';
-import { connectBackend } from '../../src/cloud/backend.ts';
+import { tripKey } from '@bike/protocol/keys';
 import { textOf } from '../../src/cloud/cloud-store.ts';
-import { writeFile } from '../../src/files/transfer.ts';
 import { testClock, TEST_NOW_MS } from '../support/clock.ts';
 import { tripDraft } from '../support/device.ts';
 import { allTrips, liveTrips, openCloud, settle } from '../support/riders.ts';
+import { get, kindsInCloud, mediaItem, openPair, storeOf, userOf } from '../support/synced-pair.ts';
 
 const DAY_MS = 86_400_000;
-const storeOf = ({ ports }) => connectBackend(ports.defaultServerUrl, ports, ports.clock).store;
-const userOf = (device) => device.logbook.sync.rider().userId;
-const get = (device, trip) => device.logbook.trips.get(trip.id);
-
-async function kindsInCloud(device) {
-  return (await storeOf(device).list(userPrefix(userOf(device)))).map(({ key }) => key.split('/')[2]);
-}
-
-async function mediaItem({ ports }, kind = 'photo', sizeBytes = 2000) {
-  const id = ports.newId();
-  const filePath = `media/${id}.bin`;
-  await writeFile(ports.files, filePath, [new Uint8Array(sizeBytes).fill(7)]);
-  return {
-    id,
-    kind,
-    takenAtMs: TEST_NOW_MS,
-    lat: 52.5,
-    lon: 13.4,
-    placedBy: 'exif',
-    assetId: null,
-    filePath,
-  };
-}
-
-/** Two devices in step, holding one trip. */
-async function openPair(t, { kinds = [], second } = {}) {
-  const cloud = await openCloud(t);
-  const [a, b] = [await cloud.device(), await cloud.device(second)];
-  const media = await Promise.all(kinds.map((kind) => mediaItem(a, kind)));
-  const trip = await a.logbook.trips.add(
-    tripDraft({ media, notes: 'Headwind', ride: { sensors: true, stops: [{ atPoint: 200, seconds: 90 }] } }),
-  );
-  await a.logbook.sync.backUpAll();
-  await settle(a);
-  await b.logbook.sync.restore();
-  await settle(b);
-  return { cloud, a, b, trip, media };
-}
 
 test('a restored trip equals the original, and its photo opens', async (t) => {
   const { a, b, trip } = await openPair(t, { kinds: ['photo'] });
@@ -244,7 +205,9 @@ test('restore takes the newest first, and a damaged or newer object stops nothin
     damaged: 1,
     newer: 1,
     restorable: 0,
+    restorableMedia: 0,
     videosWaiting: 0,
+    mediaLeftOut: 0,
   });
 
   // The device that has the trips mends the damaged object, and never overwrites the newer one.

@@ -1,7 +1,7 @@
 import type { CloudRider } from '@bike/logbook/sync/links';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
@@ -43,7 +43,12 @@ export function Backup({
     if (synced === total)
       showToast(total === 0 ? 'There are no trips to back up yet.' : 'Every trip is backed up.');
   });
-  const restore = useAction(sync.restore);
+  const backUpOthers = useAction(() => sync.backUpAll({ withOtherAccounts: true }));
+  const [hasAskedToRestore, setAskedToRestore] = useState(false);
+  const restore = useAction(async () => {
+    await sync.restore();
+    setAskedToRestore(true);
+  });
   const cancelBackup = useAction(sync.cancelBackup);
   const cancelRestore = useAction(sync.cancelRestore);
   const setBacksUpNew = useAction(sync.setBacksUpNew);
@@ -55,7 +60,12 @@ export function Backup({
 
   return (
     <Screen>
-      <SyncNotices counts={counts} onSignInAgain={onSignInAgain} />
+      <SyncNotices
+        counts={counts}
+        hasAskedToRestore={hasAskedToRestore}
+        onSignInAgain={onSignInAgain}
+        onBackUpOthers={backUpOthers.run}
+      />
       {rider.backsUpNew === null && synced > 0 && (
         <Banner
           tone="accent"

@@ -68,7 +68,6 @@ function ServerRow(): ReactElement {
       label: 'Server address',
       initialValue: serverUrl ?? '',
       inputMode: 'url',
-
       validate: serverUrlProblem,
     });
     if (typed !== null) await account.setServerUrl(typed);

@@ -6,15 +6,26 @@ import { useSyncActivity } from './use-cloud';
 
 interface SyncNoticesProps {
   counts: Partial<Record<Standing, number>>;
+  hasAskedToRestore: boolean;
   onSignInAgain: () => void;
+  onBackUpOthers: () => void;
 }
 
 /** Whatever keeps the backup from being whole, and what to do about it. */
-export function SyncNotices({ counts, onSignInAgain }: SyncNoticesProps): ReactElement {
-  const { count } = useFormat();
-  const { isOffline, needsSignIn, problem, report } = useSyncActivity();
+export function SyncNotices({
+  counts,
+  hasAskedToRestore,
+  onSignInAgain,
+  onBackUpOthers,
+}: SyncNoticesProps): ReactElement {
+  const { count, number } = useFormat();
+  const { isOffline, needsSignIn, problem, progress, report } = useSyncActivity();
   const { quota = 0, wifi = 0, otherAccount = 0 } = counts;
   const { fetched = 0, restorable = 0, videosWaiting = 0, damaged = 0, newer = 0 } = report ?? {};
+  const { restorableMedia = 0, mediaLeftOut = 0 } = report ?? {};
+  const items = (n: number): string => (n === 1 ? '1 photo or video' : `${number(n)} photos and videos`);
+  const hasEverything =
+    report && !progress && !problem && !isOffline && Object.values(report).every((n) => n === 0);
   return (
     <>
       {isOffline ? (
@@ -45,10 +56,20 @@ export function SyncNotices({ counts, onSignInAgain }: SyncNoticesProps): ReactE
         />
       )}
       {fetched > 0 && <Banner tone="accent" title={`${count(fetched, 'trip')} restored`} />}
-      {restorable > 0 && (
+      {hasAskedToRestore && hasEverything && (
+        <Banner tone="accent" title="Every trip in your cloud is on this device" />
+      )}
+      {restorable + restorableMedia > 0 && (
         <Banner
-          title={`${count(restorable, 'trip')} only in the cloud`}
+          title={`${restorable > 0 ? count(restorable, 'trip') : items(restorableMedia)} only in the cloud`}
           message="Tap Restore to bring them to this device."
+        />
+      )}
+      {mediaLeftOut > 0 && (
+        <Banner
+          tone="warning"
+          title={`${items(mediaLeftOut)} not backed up`}
+          message="An original that is gone, out of the app’s reach or over 4 GB is left out. Check that the app may use your photos."
         />
       )}
       {damaged > 0 && (
@@ -68,7 +89,8 @@ export function SyncNotices({ counts, onSignInAgain }: SyncNoticesProps): ReactE
       {otherAccount > 0 && (
         <Banner
           title={`${count(otherAccount, 'trip')} from another account`}
-          message="Back up all leaves these out. Open one to upload it here too."
+          message="Back up all leaves these out."
+          action={{ label: 'Back up here too', onPress: onBackUpOthers }}
         />
       )}
     </>
