@@ -5,6 +5,9 @@ import { SLOW_MPS } from './thresholds.ts';
 
 /** How much of a step must lie along the direction of travel. */
 const MIN_STRAIGHTNESS = 0.8;
+/** The fit spans this many times as long as the rider took for the outermost `PACE_M`. */
+const FIT_PACES = 3;
+const PACE_M = 30;
 
 /**
  * The sample at which standing turns into moving, between one inside a stop and one well away from it.
@@ -12,7 +15,7 @@ const MIN_STRAIGHTNESS = 0.8;
  */
 export function findEdgeOfStop(samples: Samples, still: number, moving: number): number {
   const inwards = still < moving ? -1 : 1;
-  let edge = fitHinge(samples, still, moving, inwards);
+  let edge = fitHinge(samples, innerEnd(samples, still, moving, inwards), moving, inwards);
   // The fit assumes an even speed, so it leaves the last of the braking, or the first pedal strokes, inside.
   while (edge !== still) {
     const next = edge + inwards;
@@ -22,6 +25,15 @@ export function findEdgeOfStop(samples: Samples, still: number, moving: number):
     edge = next;
   }
   return edge;
+}
+
+/** A fit that reached deep into a long stop would take the wander of its positions for slow movement. */
+function innerEnd(samples: Samples, still: number, moving: number, inwards: number): number {
+  let end = moving;
+  while (end !== still && metresBetween(samples, moving, end) < PACE_M) end += inwards;
+  const spanS = FIT_PACES * secondsBetween(samples, moving, end);
+  while (end !== still && secondsBetween(samples, moving, end) < spanS) end += inwards;
+  return end;
 }
 
 /**

@@ -37,3 +37,13 @@ export function driftM(samples: Samples, first: number, last: number): number {
   const middle = (first + last) >> 1;
   return distanceBetweenM(meanPosition(samples, first, middle), meanPosition(samples, middle, last));
 }
+
+/** How far the step to a sample typically differs from the step before: next to nothing along a clean line. */
+export function jitterM({ lat, lon }: Samples, first: number, last: number): number {
+  let sumM = 0;
+  for (let i = first + 2; i <= last; i++) {
+    const expectedLon = lon[i - 1] + wrapLon(lon[i - 1] - lon[i - 2]);
+    sumM += haversineM(2 * lat[i - 1] - lat[i - 2], expectedLon, lat[i], lon[i]);
+  }
+  return sumM / Math.max(last - first - 1, 1);
+}

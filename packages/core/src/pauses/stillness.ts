@@ -1,7 +1,7 @@
 import { METRES_PER_DEGREE } from '../geo/distance.ts';
-import { metresBetween } from './samples.ts';
+import { jitterM, metresBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
-import { CREEP_MPS, LEFT_SPOT_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
+import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
 
 /** Tells whether the last ten seconds were slow: by reported speed where credible, else by net displacement. */
 export class Stillness {
@@ -53,15 +53,18 @@ export class Stillness {
     }
     // Heavy jitter seldom gives one short displacement, so a window twice as long gets a say too.
     const twiceAsFar = 2 * from - index;
-    const isSlow = this.isSlow(from, index) || (twiceAsFar >= this.first && this.isSlow(twiceAsFar, index));
+    const isSlow =
+      this.isSlow(from, index, 0) ||
+      (twiceAsFar >= this.first && this.isSlow(twiceAsFar, index, MAX_JITTER_M));
     return isSlow && this.meanReportedMps(from, index) < CREEP_MPS;
   }
 
-  private isSlow(from: number, to: number): boolean {
+  private isSlow(from: number, to: number, maxJitterM: number): boolean {
     const { timeMs, lat } = this.samples;
     const limitM = (SLOW_MPS * (timeMs[to] - timeMs[from])) / 1000;
-    const northM = (lat[to] - lat[from]) * METRES_PER_DEGREE;
-    return northM < limitM && northM > -limitM && metresBetween(this.samples, from, to) < limitM;
+    if (Math.abs(lat[to] - lat[from]) * METRES_PER_DEGREE >= limitM + maxJitterM) return false;
+    const excessM = metresBetween(this.samples, from, to) - limitM;
+    return excessM < 0 || (excessM < maxJitterM && excessM < jitterM(this.samples, from, to));
   }
 
   private meanReportedMps(from: number, to: number): number {

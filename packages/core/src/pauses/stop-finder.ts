@@ -1,10 +1,10 @@
 import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { findEdgeOfStop } from './edge-of-stop.ts';
-import { driftM, meanPosition, metresBetween, positionOf, secondsBetween } from './samples.ts';
+import { driftM, jitterM, meanPosition, metresBetween, positionOf, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { Stillness } from './stillness.ts';
-import { CREEP_MPS, LEFT_SPOT_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
+import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
 
 /** Movement must last this long to end a stop, so that one wild fix does not. */
 const MOVING_CONFIRMED_MS = 2_000;
@@ -25,7 +25,7 @@ interface OpenStop {
   spot: LatLon;
   spotWeight: number;
   /** The stop lasted at least until this sample. */
-  stillAt: number;
+  readonly stillAt: number;
   movingSince: number | null;
 }
 
@@ -57,7 +57,7 @@ export class StopFinder {
       this.seeSilence(index);
     } else if (stillness) {
       const isStill = stillness.see(index, this.stop !== null);
-      if (this.stop) this.watchForDeparture(this.stop, index, isStill ? stillness.windowStart : null);
+      if (this.stop) this.watchForDeparture(this.stop, index, isStill);
       else if (isStill) this.open(stillness, index);
     } else if (this.stop) {
       this.close(this.stop, index - 1);
@@ -118,12 +118,9 @@ export class StopFinder {
     return findEdgeOfStop(samples, index, from);
   }
 
-  private watchForDeparture(stop: OpenStop, index: number, stillSince: number | null): void {
+  private watchForDeparture(stop: OpenStop, index: number, isStill: boolean): void {
     const { samples } = this;
-    if (stillSince !== null) {
-      stop.stillAt = Math.max(stop.stillAt, stillSince);
-      stop.spot = towards(stop.spot, positionOf(samples, index), 1 / ++stop.spotWeight);
-    }
+    if (isStill) stop.spot = towards(stop.spot, positionOf(samples, index), 1 / ++stop.spotWeight);
     const isMoving = this.reportedMps(index) >= MOVING_MPS || this.hasLeft(stop, index);
     stop.movingSince = isMoving ? (stop.movingSince ?? index) : null;
     if (stop.movingSince === null) return;
@@ -151,9 +148,15 @@ export class StopFinder {
 
   /** Jitter can make ten seconds of pushing look still; the stretch as a whole tells. */
   private isStop(first: number, last: number, allowedDriftM: number): boolean {
-    const durationS = secondsBetween(this.samples, first, last);
-    if (durationS * 1000 < MIN_PAUSE_MS) return false;
-    return driftM(this.samples, first, last) < allowedDriftM + (CREEP_MPS * durationS) / 2;
+    const { samples } = this;
+    const durationS = secondsBetween(samples, first, last);
+    // Positions that are seconds apart do not tell within a second where a stop began and ended.
+    const unsureS = allowedDriftM > 0 ? 0 : Math.max(durationS / (last - first) - 1, 0);
+    if (first === last || (durationS - unsureS) * 1000 < MIN_PAUSE_MS) return false;
+    const excessM = driftM(samples, first, last) - (CREEP_MPS * durationS) / 2;
+    if (excessM < allowedDriftM) return true;
+    const mayBeJitter = durationS * 1000 >= 2 * MIN_PAUSE_MS && excessM < MAX_JITTER_M;
+    return mayBeJitter && excessM < jitterM(samples, first, last);
   }
 
   private hasLeft({ spot }: OpenStop, index: number): boolean {

@@ -7,3 +7,5 @@ export const CREEP_MPS = 0.5;
 export const MOVING_MPS = 1;
 /** Jitter alone reaches 15 m and more, so only this far from the spot has the rider surely left. */
 export const LEFT_SPOT_M = 40;
+/** The most that a standstill may drift on account of its jitter. */
+export const MAX_JITTER_M = 5;

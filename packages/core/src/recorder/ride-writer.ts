@@ -53,6 +53,8 @@ export class RideWriter {
     const { series, kept } = this;
     for (; this.nextFix <= to; this.nextFix++) {
       const index = this.nextFix;
+      // Without the last fix before it, a silence would look longer in the track than it was.
+      if (series.timeMs[index] - series.timeMs[index - 1] > POINT_EVERY_MS) this.keepOnce(index - 1);
       const previous = kept[kept.length - 1] ?? index;
       const stepM = metresBetween(series, previous, index);
       const isDue =
@@ -65,8 +67,7 @@ export class RideWriter {
   endAt(index: number): void {
     this.rideTo(index);
     this.takeBackAfter(index);
-    const previous = this.kept[this.kept.length - 1];
-    if (previous < index) this.keep(index, metresBetween(this.series, previous, index));
+    this.keepOnce(index);
   }
 
   pauseAt(index: number, kind: Pause['kind']): void {
@@ -105,6 +106,11 @@ export class RideWriter {
   private pauseUntil({ first, kind }: OpenPause, last: number): Pause {
     const { timeMs } = this.series;
     return { ...positionOf(this.series, first), startMs: timeMs[first], endMs: timeMs[last], kind };
+  }
+
+  private keepOnce(index: number): void {
+    const previous = this.kept[this.kept.length - 1];
+    if (previous < index) this.keep(index, metresBetween(this.series, previous, index));
   }
 
   private keep(index: number, stepM: number): void {

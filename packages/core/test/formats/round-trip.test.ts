@@ -59,6 +59,20 @@ function logOf({ seed, reportsSpeed, phases, last }) {
   return log;
 }
 
+/** Stops just short of a pause, which thinning must not lengthen into one. */
+const borderline = ['stand', 'stand-unheard'].flatMap((kind) =>
+  [8, 9, 10].flatMap((stopS) =>
+    [60, 61].flatMap((beforeS) =>
+      [1, 2, 3].map((seed) => {
+        const leg = { kind: 'ride', seconds: beforeS, speedMps: 2 };
+        return [
+          { seed, reportsSpeed: false, phases: [leg, { kind, seconds: stopS, speedMps: 0 }], last: leg },
+        ];
+      }),
+    ),
+  ),
+);
+
 test('recording, exporting as GPX and importing keeps points, segments, distance and moving time', async () => {
   await fc.assert(
     fc.asyncProperty(outings, async (outing) => {
@@ -74,6 +88,6 @@ test('recording, exporting as GPX and importing keeps points, segments, distance
         `${before.movingS} s became ${after.movingS} s`,
       );
     }),
-    { seed: 11, numRuns: Number(process.env.PROPERTY_RUNS ?? 100) },
+    { seed: 11, numRuns: Number(process.env.PROPERTY_RUNS ?? 100) + borderline.length, examples: borderline },
   );
 });

@@ -108,3 +108,30 @@ test('pushing counts also when the receiver reports 0 for anything that slow', (
   assert.equal(trip.pauses.length, 1);
   assertNear(trip.movingS, 400, 5);
 });
+
+test('a slow ride’s ten-minute stop does not lose its edges to 5 m of wander', () => {
+  for (let seed = 0; seed < 150; seed++) {
+    const legs = [ride(30, 5), stand(600, 5), ride(30, 5)];
+    const trip = record(generateFixes(legs, { seed, reports: 'nothing', memory: 0.8 }));
+    assert.equal(trip.pauses.length, 1, `seed ${seed}`);
+    assertNear(trip.distanceM, 300, 60, `with seed ${seed}`);
+  }
+});
+
+test('a 30 s stop under 5 m of wander, without speed, is found 19 times in 20', () => {
+  for (const memory of [0.7, 0.9]) {
+    const found = Array.from({ length: 200 }, (_, seed) =>
+      record(generateFixes([ride(30), stand(30, 5), ride(30)], { seed, reports: 'nothing', memory })),
+    ).filter(({ pauses }) => pauses.length === 1);
+    assert.ok(found.length >= 190, `${found.length} of 200`);
+  }
+});
+
+test('jitter does not hide the first minute of pushing in the pause before it', () => {
+  for (let seed = 0; seed < 20; seed++) {
+    const legs = [ride(30), stand(120, 2), { seconds: 200, speedMps: 0.8, jitterM: 2 }, ride(30)];
+    const { pauses } = record(generateFixes(legs, { seed, reports: 'nothing' }));
+    assert.equal(pauses.length, 1, `seed ${seed}`);
+    assertNear(pauses[0].endMs, at(150), 10_000, `with seed ${seed}`);
+  }
+});
