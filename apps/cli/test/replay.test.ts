@@ -41,6 +41,8 @@ function replay(...args) {
 test('replay prints a line a file, whatever the order of its rows or a cached first fix', () => {
   const cached = { ...FIXES[0], lat: 52.5, timeMs: FIXES[0].timeMs - 600_000 };
   const files = [FIXES, [...FIXES.slice(90), ...FIXES.slice(0, 120)], [cached, ...FIXES]];
+  const early = (seconds) => ({ ...FIXES[0], lat: 52.518, timeMs: FIXES[0].timeMs - seconds * 1000 });
+  files.push([early(15), ...FIXES], [early(602), early(601), early(600), ...FIXES]);
   const { status, lines } = replay('--json', ...files.map((fixes, i) => file(`${i}.csv`, csvOf(fixes))));
   assert.equal(status, 0);
   const [line] = lines;
