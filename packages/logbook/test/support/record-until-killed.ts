@@ -1,7 +1,6 @@
 // A process that records into the database of its first argument, carrying on from what is there. After each
 // batch it prints how many fixes it has been told are committed.
 import { writeSync } from 'node:fs';
-import { flushCompileCache } from 'node:module';
 import { tmpdir } from 'node:os';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { openContext } from '../../src/context.ts';
@@ -9,9 +8,6 @@ import { nodePorts } from '../../src/node/ports.ts';
 import { noReceiver } from '../../src/recording/no-receiver.ts';
 import { createRecording } from '../../src/recording/recording.ts';
 import { testClock } from './clock.ts';
-
-// Node saves its cache on exit, which this process never reaches.
-flushCompileCache();
 
 const [databasePath, alreadyCommitted] = process.argv.slice(2);
 const ports = { ...nodePorts(databasePath, tmpdir()), clock: testClock(RIDE_START_MS) };
