@@ -24,6 +24,10 @@ for (const platform of PHONES) {
         (!path.includes('node_modules') && /demo|\/test\/|\.web\./i.test(path)),
     );
     assert.deepEqual(strays, []);
+    assert.ok(
+      !/Try a demo ride|demo, sped up/.test(textOf([bundle])),
+      'the demo ride’s words are in the bundle',
+    );
   });
 }
 

@@ -94,3 +94,17 @@ test('without permission the browser explains itself, and the labelled demo ride
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: /^Demo ride, / }).first()).toBeVisible();
 });
+
+test('on a phone on its side, every figure and both controls are in view', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const deliver = await installReceiver(page);
+  await page.goto('/record');
+  await button(page, 'Start').click();
+  await expect(button(page, 'Pause')).toBeEnabled();
+  await deliver(generateFixes([ride(20)], { startMs: Date.now() }));
+  const figures = ['Speed', 'Distance', 'Moving time', 'Elevation', 'Elapsed time'].map((label) =>
+    figure(page, label),
+  );
+  for (const part of [...figures, button(page, 'Pause'), button(page, 'Stop')])
+    await expect(part).toBeInViewport({ ratio: 1 });
+});

@@ -1,15 +1,18 @@
+import { isUsable } from '@bike/core/recorder/fix';
 import type { Clock } from '../clock.ts';
 import type { StorageProblem } from './journal.ts';
 import type { LiveRide } from './live-ride.ts';
-import type { Haptic, Notice, RecordingPorts } from './ports.ts';
+import type { Haptic, Notice, Position, RecordingPorts } from './ports.ts';
 
 const WATCHDOG_AHEAD_S = 180;
 const WATCHDOG_PUSH_EVERY_MS = 30_000;
+/** A roof makes a fix poor, but only approximate location or a mast alone makes it this poor. */
+const APPROXIMATE_M = 500;
 
 const WATCHDOG: Notice = {
   id: 'recording-watchdog',
   title: 'Recording may have stopped',
-  body: 'No position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
+  body: 'No good position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
 };
 
 export const RIDING_WHILE_PAUSED: Notice = {
@@ -39,6 +42,12 @@ export interface Alerts {
   /** Pushes back a notification that the system holds, and shows if the app dies. */
   feedWatchdog(): Promise<void>;
   stopWatchdog(): Promise<void>;
+}
+
+/** Fixes that are all dropped record no more than none, though a pause indoors is no cause for alarm. */
+export function showsLife(fixes: readonly Position[], state: LiveRide['state']): boolean {
+  if (state === 'stopping') return false;
+  return fixes.some((fix) => (state === 'recording' ? isUsable(fix) : (fix.accuracyM ?? 0) < APPROXIMATE_M));
 }
 
 /** Nothing here fails: a refused notification must not stop a recording. */

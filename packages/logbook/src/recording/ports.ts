@@ -60,8 +60,18 @@ export interface Haptics {
   play(haptic: Haptic): void;
 }
 
+/** They come with the demo ride, so that a build without one holds none of them. */
+export interface DemoWords {
+  readonly offer: string;
+  /** Follows the state's word. */
+  readonly status: string;
+  /** Stands for the place in the trip's name. */
+  readonly place: string;
+}
+
 /** Generated fixes, which come faster than their times say. */
 export interface DemoRide {
+  readonly words: DemoWords;
   readonly durationMs: number;
   /** Plays from `fromMs` on. Gives a function that stops it. */
   play(

@@ -6,12 +6,12 @@ import type { Transaction } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
 import type { Trip } from '../trips/trip.ts';
 import { ActiveRide } from './active-ride.ts';
-import { createAlerts } from './alerts.ts';
+import { createAlerts, showsLife } from './alerts.ts';
 import { createFeed } from './feed.ts';
 import { openFollowedTrip } from './followed-trip.ts';
 import { toLoggedFixes } from './intake.ts';
 import type { LiveRide } from './live-ride.ts';
-import type { DeviceFix, RecordingPorts } from './ports.ts';
+import type { DemoWords, DeviceFix, RecordingPorts } from './ports.ts';
 import { createReadiness } from './readiness.ts';
 import type { Readiness } from './readiness.ts';
 import { prepareRecordedTrip, summariseRide } from './summary.ts';
@@ -20,7 +20,8 @@ import type { RideSummary } from './summary.ts';
 /** A ride from Start to a saved trip. Calls run one after the other, and one that is already done does nothing. */
 export interface Recording {
   readonly readiness: Readiness;
-  readonly offersDemo: boolean;
+  /** Null in a build without a demo ride. */
+  readonly demoWords: DemoWords | null;
   readonly current: () => LiveRide | null;
   /** Fires after every batch of fixes and every press, also while no screen exists. */
   readonly subscribe: (listener: (ride: LiveRide | null) => void) => () => void;
@@ -46,6 +47,8 @@ export interface Recording {
 
 export async function createRecording(context: Context, ports: RecordingPorts): Promise<Recording> {
   const { db, clock, settings, trips, changes } = context;
+  const demoWords = ports.demoRide?.words ?? null;
+  const naming = { ...context, demoWords };
   const mutex = new Mutex();
   const listeners = new Set<(ride: LiveRide | null) => void>();
   const arrived: (readonly (DeviceFix | Fix)[])[] = [];
@@ -105,7 +108,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       if (!active) return fallSilent();
       if (fixes.length === 0) return;
       await active.add(await toLoggedFixes(fixes));
-      if (live?.state !== 'stopping') await alerts.feedWatchdog();
+      if (live && showsLife(fixes, live.state)) await alerts.feedWatchdog();
       await publish();
     });
   }
@@ -125,7 +128,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   return {
     ...{ receive, stop },
     readiness: createReadiness(ports),
-    offersDemo: ports.demoRide !== undefined,
+    demoWords,
     current: () => live,
     subscribe(listener) {
       listeners.add(listener);
@@ -156,10 +159,10 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
         await listen(ride);
       }),
     summary: () =>
-      withRide(async (ride) => summariseRide(await ride.finished(), ride.journal.session, context)),
+      withRide(async (ride) => summariseRide(await ride.finished(), ride.journal.session, naming)),
     save: (name) =>
       withRide(async (ride) => {
-        const prepared = await prepareRecordedTrip(ride, { name, followedTripId: followed.id() }, context);
+        const prepared = await prepareRecordedTrip(ride, { name, followedTripId: followed.id() }, naming);
         if (!prepared) throw new RiderError(`A ride under ${MIN_TRIP_DISTANCE_M} m is too short to save.`);
         await end(ride, (tx) => trips.within(tx).add(prepared));
         ports.haptics.play('success');
@@ -167,7 +170,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       }),
     discard: () =>
       change(async (ride) => {
-        const prepared = await prepareRecordedTrip(ride, { followedTripId: followed.id() }, context);
+        const prepared = await prepareRecordedTrip(ride, { followedTripId: followed.id() }, naming);
         await end(ride, async (tx) => {
           if (!prepared) return;
           await trips.within(tx).add(prepared);

@@ -5,7 +5,10 @@ import type { Context } from '../context.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
 import type { ActiveRide } from './active-ride.ts';
+import type { DemoWords } from './ports.ts';
 import type { Session } from './schema.ts';
+
+type NamingContext = Context & { readonly demoWords: DemoWords | null };
 
 /** What Stop shows before the ride is saved. */
 export interface RideSummary {
@@ -17,15 +20,16 @@ export interface RideSummary {
 export async function summariseRide(
   ride: Ride,
   { startedAtMs, timeZone, isDemo }: Session,
-  { placeNamer, locale }: Context,
+  { placeNamer, locale, demoWords }: NamingContext,
 ): Promise<RideSummary> {
   const figures = computeFigures(ride);
   const isTooShort = isTooShortToSave(ride.track.length, figures.distanceM);
-  const place = isDemo
-    ? 'Demo ride'
-    : isTooShort
-      ? null
-      : await placeLabelAt(placeNamer, pointAt(ride.track, 0));
+  const place =
+    isDemo && demoWords
+      ? demoWords.place
+      : isTooShort
+        ? null
+        : await placeLabelAt(placeNamer, pointAt(ride.track, 0));
   return { figures, isTooShort, defaultName: defaultTripName(place, startedAtMs, timeZone, locale) };
 }
 
@@ -33,7 +37,7 @@ export async function summariseRide(
 export async function prepareRecordedTrip(
   active: ActiveRide,
   { name, followedTripId }: { readonly name?: string; readonly followedTripId: string | null },
-  context: Context,
+  context: NamingContext,
 ): Promise<PreparedTrip | null> {
   const { session } = active.journal;
   const ride = await active.finished();

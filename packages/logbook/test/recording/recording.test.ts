@@ -140,6 +140,22 @@ test('the watchdog stays minutes ahead of the fixes, and is still scheduled afte
   assert.deepEqual(notifier.shown, []);
 });
 
+test('fixes too poor to record do not hold the watchdog back, except those of a pause indoors', async (t) => {
+  const { device, recording, notifier } = await startRide(t);
+  const [fix] = await rideOn(device, [ride(10)]);
+  const schedule = t.mock.method(notifier, 'schedule');
+  async function pushesBack(accuracyM) {
+    schedule.mock.resetCalls();
+    device.clock.advance(60_000);
+    await recording.receive([{ ...fix, timeMs: device.clock.nowMs(), accuracyM }]);
+    return schedule.mock.callCount() > 0;
+  }
+  assert.equal(await pushesBack(65), false);
+  await recording.pause();
+  assert.equal(await pushesBack(65), true);
+  assert.equal(await pushesBack(2000), false);
+});
+
 test('a rider who rides off while paused is told once', async (t) => {
   const { device, recording, notifier } = await startRide(t);
   await rideOn(device, [ride(30)]);

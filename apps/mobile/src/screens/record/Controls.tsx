@@ -34,9 +34,9 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
   if (!state) {
     return (
       <>
-        {recording.offersDemo && (
+        {recording.demoWords && (
           <Button
-            label="Try a demo ride"
+            label={recording.demoWords.offer}
             variant="tinted"
             size="small"
             disabled={isBusy}

@@ -7,9 +7,12 @@ import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 import { FollowPanel } from '../follow/FollowPanel';
 import { useFollowing } from '../follow/use-following';
+import { usePanelWidth } from './use-panel-width';
 
 /** From this width on, four small figures fit one row with hours on the clock. */
 const ONE_ROW_WIDTH = 375;
+/** Under this, as on a phone on its side, the largest speed would push the other figures out of view. */
+const TALL_HEIGHT = 480;
 
 interface FiguresProps {
   ride: LiveRide | null;
@@ -20,12 +23,14 @@ interface FiguresProps {
 export function Dashboard({ ride, nowMs }: FiguresProps): ReactElement {
   const isFollowing = useFollowing() !== null;
   const { textScale } = useLayout();
-  const fitsOneRow = useWindowDimensions().width / textScale >= ONE_ROW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const fitsOneRow = (usePanelWidth() ?? width) / textScale >= ONE_ROW_WIDTH;
+  const isLow = height < TALL_HEIGHT;
   if (isFollowing && !ride) return <FollowPanel />;
-  const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={isFollowing && fitsOneRow} />;
+  const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={(isFollowing || isLow) && fitsOneRow} />;
   return (
     <>
-      <Speed ride={ride} nowMs={nowMs} />
+      <Speed ride={ride} nowMs={nowMs} size={isLow && !(ride && fitsOneRow) ? 'large' : 'hero'} />
       {fitsOneRow && figures}
       <FollowPanel />
       {!fitsOneRow && figures}
@@ -34,13 +39,13 @@ export function Dashboard({ ride, nowMs }: FiguresProps): ReactElement {
 }
 
 /** A dash without GPS, never a stale number. */
-function Speed({ ride, nowMs }: FiguresProps): ReactElement {
+function Speed({ ride, nowMs, size }: FiguresProps & { size: 'large' | 'hero' }): ReactElement {
   const format = useFormat();
   const isKnown = !ride || (ride.state !== 'paused' && signalOf(ride, nowMs) === 'good');
   return (
     <Figure
       label="Speed"
-      size="hero"
+      size={size}
       align="center"
       value={isKnown ? format.speed(ride?.speedMps ?? 0) : null}
     />

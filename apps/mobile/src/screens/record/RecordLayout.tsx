@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useTheme } from '../../ui/theme';
-import { useLayout } from '../../ui/use-layout';
+import { usePanelWidth } from './use-panel-width';
 
 interface RecordLayoutProps {
   map: ReactNode;
@@ -11,18 +11,16 @@ interface RecordLayoutProps {
   children: ReactNode;
 }
 
-const PANEL_WIDTH = 420;
 const MIN_MAP_SHARE = 0.2;
 
 /** The figures take the room that they need and the map the rest. State and controls never scroll away. */
 export function RecordLayout({ map, status, controls, children }: RecordLayoutProps): ReactElement {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const beside = useLayout().wide || width > height;
-  const panel = beside
-    ? { width: Math.min(PANEL_WIDTH, width * 0.55), paddingLeft: insets.left }
-    : styles.shrinks;
+  const panelWidth = usePanelWidth();
+  const beside = panelWidth !== null;
+  const panel = beside ? { width: panelWidth + insets.left, paddingLeft: insets.left } : styles.shrinks;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.surface }]}>
       <View style={[styles.fill, { minHeight: height * MIN_MAP_SHARE }]}>{map}</View>

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../platform/keep-awake';
+import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { FollowPanel } from '../follow/FollowPanel';
 import { Controls } from './Controls';
@@ -19,6 +20,7 @@ import { usePermissions } from './use-permissions';
 import { usePosition } from './use-position';
 
 export function RecordScreen(): ReactElement {
+  const { demoWords } = useLogbook().recording;
   const ride = useLiveRide();
   const nowMs = useNowMs();
   const isFocused = useIsFocused();
@@ -40,7 +42,7 @@ export function RecordScreen(): ReactElement {
         status={
           <StatusBand
             {...(ride ? rideStatus(ride, nowMs) : idleStatus(location, position))}
-            isDemo={ride?.isDemo}
+            note={ride?.isDemo ? demoWords?.status : undefined}
           />
         }
         controls={

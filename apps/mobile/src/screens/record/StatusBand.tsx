@@ -12,7 +12,7 @@ const LOOKS = {
 } as const;
 
 /** As wide as the panel, so that its colour tells the state from arm's length. */
-export function StatusBand({ word, tone, isDemo }: Status & { isDemo?: boolean }): ReactElement {
+export function StatusBand({ word, tone, note }: Status & { note?: string }): ReactElement {
   const { ground, ink } = LOOKS[tone];
   return (
     <View
@@ -21,7 +21,7 @@ export function StatusBand({ word, tone, isDemo }: Status & { isDemo?: boolean }
       style={[styles.band, { backgroundColor: useTheme().colors[ground] }]}
     >
       <Text variant="headline" weight="700" color={ink} align="center">
-        {isDemo ? `${word} · demo, sped up` : word}
+        {note ? `${word} · ${note}` : word}
       </Text>
     </View>
   );
