@@ -1,6 +1,8 @@
 import type { LatLon } from '../geo/distance.ts';
+import { Joining } from './joining.ts';
+import type { PassGuess } from './joining.ts';
 import { lengthOfM } from './line.ts';
-import { distanceToLineM } from './matching.ts';
+import { distanceToLineM, passesAt } from './matching.ts';
 import { Race } from './race.ts';
 import { standingAt } from './route.ts';
 import type { Route, Standing } from './route.ts';
@@ -15,6 +17,8 @@ export interface FollowStatus extends Standing {
   readonly awayM: number | null;
   /** The rider has gone a good way along the route against its direction. */
   readonly isWrongWay: boolean;
+  /** Set for a while after joining a road that the route covers more than once. */
+  readonly guess: PassGuess | null;
   readonly hasGhost: boolean;
   /** Negative when behind. Null without times, and until the rider has joined the route. */
   readonly aheadS: number | null;
@@ -23,6 +27,8 @@ export interface FollowStatus extends Standing {
 
 const AWAY_BEFORE_ALARM_MS = 10_000;
 const FINISH_ZONE_M = 30;
+/** Whoever joins this early is on the first lap. */
+const START_STRETCH_M = 100;
 const RUN_BEFORE_FINISH_M = 15;
 /** Riding on this far after the finish is another lap, or the rest of a loop that was joined part-way. */
 const RUN_BEFORE_RESTART_M = 300;
@@ -37,10 +43,13 @@ export class Follower {
   private readonly route: Route;
   private readonly tracker: Tracker;
   private race: Race | null = null;
-  private joinedAtM = 0;
+  private readonly passesSkipped: number;
+  private joining: Joining | null = null;
   private last: RiderFix | null = null;
 
-  constructor(route: Route) {
+  /** `passesSkipped` is the rider's word that they joined on a later pass than the one guessed. */
+  constructor(route: Route, passesSkipped = 0) {
+    this.passesSkipped = passesSkipped;
     this.route = route;
     this.tracker = new Tracker(route.line, route.index);
   }
@@ -49,8 +58,10 @@ export class Follower {
   advance(fix: RiderFix, movingS: number): void {
     const { tracker } = this;
     this.last = fix;
+    const beforeM = tracker.progressM;
     tracker.advance(fix);
 
+    if (this.joining?.correctBy(tracker.progressM - beforeM)) this.raceFrom(this.joining);
     if (this.shouldJoin()) this.join(movingS);
     if (this.phase === 'off-route' && tracker.isOnLine) this.phase = 'on-route';
     if (this.phase === 'approaching' || this.phase === 'finished') return;
@@ -74,6 +85,7 @@ export class Follower {
       phase,
       awayM: isAway && last ? distanceToLineM(route.line, route.index, last) : null,
       isWrongWay: tracker.isOnLine && tracker.runM <= WRONG_WAY_RUN_M,
+      guess: (phase === 'on-route' && this.joining?.openGuessAt(tracker.progressM)) || null,
       hasGhost: route.pace !== null,
       aheadS: race?.aheadS ?? null,
       ghost: race && phase !== 'finished' ? race.ghost() : null,
@@ -94,13 +106,22 @@ export class Follower {
     if (!isOnLine) return false;
     if (this.phase === 'approaching') return runM >= 0 || progressM <= FINISH_ZONE_M;
     if (this.phase === 'finished') return runM >= RUN_BEFORE_RESTART_M && !this.isAtEnd();
-    return progressM < this.joinedAtM - RESTART_RETREAT_M && runM > 0;
+    return progressM < (this.joining?.alongM ?? 0) - RESTART_RETREAT_M && runM > 0;
   }
 
   private join(movingS: number): void {
-    const { line, pace } = this.route;
+    const { route, tracker } = this;
+    const { progressM } = tracker;
+    const isPartWay = this.phase === 'approaching' && progressM > START_STRETCH_M;
+    const passesM = isPartWay ? passesAt(route.line, route.index, progressM) : [progressM];
+    this.joining = new Joining(passesM, passesM.indexOf(progressM) + this.passesSkipped, movingS);
+    if (this.joining.alongM !== progressM) tracker.switchTo(this.joining.alongM);
     this.phase = 'on-route';
-    this.joinedAtM = this.tracker.progressM;
-    this.race = pace && new Race(line, pace, { alongM: this.joinedAtM, movingS });
+    this.raceFrom(this.joining);
+  }
+
+  private raceFrom({ alongM, movingS }: Joining): void {
+    const { line, pace } = this.route;
+    this.race = pace && new Race(line, pace, { alongM, movingS });
   }
 }

@@ -24,6 +24,9 @@ const LEAP_COST = 12;
 const LEAP_SCALE_M = 100;
 /** Between equal passes, the one ahead wins. */
 const BACKWARD_LEAP_FACTOR = 3;
+/** Two passes share a road when they are this close and within 45° of each other over this span. */
+const SHARED_ROAD = { offsetM: 20, disagreement: 0.15, spanM: 25 };
+const LEAST_BETWEEN_PASSES_M = 100;
 
 /**
  * The rider's place after moving `stepM` from `fromM`. Only that stretch of the line is looked at, so crossings and
@@ -61,6 +64,24 @@ export function matchAnywhere(line: Line, index: LineIndex, search: Search): Mat
   });
 }
 
+/** Each place at which the line runs the same way along the road at `alongM`, in order, that one included. */
+export function passesAt(line: Line, index: LineIndex, alongM: number): number[] {
+  const position = placeAt(line, alongM);
+  const cameFrom = placeAt(line, alongM - SHARED_ROAD.spanM);
+  const others = matchesOn(line, index.runsWithin(position, SHARED_ROAD.offsetM), position)
+    .filter(({ offsetM }) => offsetM <= SHARED_ROAD.offsetM)
+    .filter(
+      (match) => headingDisagreement(line, match.alongM, cameFrom, position) <= SHARED_ROAD.disagreement,
+    )
+    .sort((a, b) => a.offsetM - b.offsetM);
+  const passesM = [alongM];
+  for (const other of others) {
+    if (passesM.every((m) => Math.abs(m - other.alongM) >= LEAST_BETWEEN_PASSES_M))
+      passesM.push(other.alongM);
+  }
+  return passesM.sort((a, b) => a - b);
+}
+
 export function distanceToLineM(line: Line, index: LineIndex, position: LatLon): number {
   return cheapest(matchesOn(line, index.nearestRuns(position), position), ({ offsetM }) => offsetM).offsetM;
 }
@@ -90,8 +111,12 @@ function cheapest(matches: readonly Match[], cost: Cost): Match {
 function headingDisagreement(line: Line, alongM: number, cameFrom: LatLon, position: LatLon): number {
   const spanM = distanceBetweenM(cameFrom, position);
   const fromM = Math.max(0, alongM - spanM);
-  const at = (metres: number): LatLon => positionAt(line, fractionalIndexOf(line.alongM, metres));
-  return (1 - Math.cos(headingOf(at(fromM), at(fromM + spanM)) - headingOf(cameFrom, position))) / 2;
+  const heading = headingOf(placeAt(line, fromM), placeAt(line, fromM + spanM));
+  return (1 - Math.cos(heading - headingOf(cameFrom, position))) / 2;
+}
+
+function placeAt(line: Line, alongM: number): LatLon {
+  return positionAt(line, fractionalIndexOf(line.alongM, alongM));
 }
 
 function headingOf(from: LatLon, to: LatLon): number {

@@ -1,5 +1,4 @@
 import type { LatLon } from '../geo/distance.ts';
-import { LEFT_SPOT_M } from '../pauses/thresholds.ts';
 import { fractionalIndexOf, interpolate, positionAt } from '../track/survey.ts';
 import type { Line } from './line.ts';
 
@@ -7,7 +6,8 @@ import type { Line } from './line.ts';
 const LEVEL_M = 6;
 /** The ghost stays beside the rider this far, so that waiting at the start costs nothing. */
 const START_ZONE_M = 20;
-const RIDING_MPS = 2;
+/** Slowing down may yet turn out to be part of a pause, so lost time only shows once the rider is this far on. */
+const LOSS_SHOWS_AFTER_M = 28;
 
 interface Mark {
   readonly alongM: number;
@@ -26,16 +26,15 @@ export class Race {
   /** The ghost's clock minus the rider's. */
   private headStartS = 0;
   private movingS: number;
-  private recent: Mark;
-  private measuredAtM: number;
+  /** The leads measured nearby that no later one has equalled, the best first. */
+  private leads: { alongM: number; aheadS: number }[] = [];
 
   /** The ghost sets off beside the rider, wherever that is. */
   constructor(line: Line, pace: Float64Array, start: Mark) {
     this.line = line;
     this.pace = pace;
-    this.start = this.recent = start;
+    this.start = start;
     this.movingS = start.movingS;
-    this.measuredAtM = start.alongM;
     this.keepBeside(start);
   }
 
@@ -45,12 +44,8 @@ export class Race {
     if (alongM === null) return;
     const now = { alongM, movingS };
     this.hasSetOff ||= alongM > this.start.alongM + START_ZONE_M;
-    if (!this.hasSetOff) {
-      this.keepBeside(now);
-    } else if (this.isUnderWay(now)) {
-      this.measuredAtM = alongM;
-      this.aheadS = this.leadOver(movingS + this.headStartS, alongM);
-    }
+    if (this.hasSetOff) this.measure(now);
+    else this.keepBeside(now);
   }
 
   ghost(): LatLon {
@@ -62,15 +57,13 @@ export class Race {
     this.headStartS = atStartS + this.leadOver(movingS + atStartS, alongM);
   }
 
-  /** Dawdling may yet turn out to be a pause. Measuring only on the move keeps its seconds out of the lead. */
-  private isUnderWay(now: Mark): boolean {
-    const gainedM = now.alongM - this.recent.alongM;
-    const tookS = now.movingS - this.recent.movingS;
-    if (Math.abs(gainedM) < LEVEL_M) return false;
-    this.recent = now;
-    return (
-      (tookS > 0 && gainedM >= RIDING_MPS * tookS) || Math.abs(now.alongM - this.measuredAtM) >= LEFT_SPOT_M
+  private measure({ alongM, movingS }: Mark): void {
+    const aheadS = this.leadOver(movingS + this.headStartS, alongM);
+    const better = this.leads.filter(
+      (lead) => lead.aheadS > aheadS && Math.abs(lead.alongM - alongM) < LOSS_SHOWS_AFTER_M,
     );
+    this.leads = [...better, { alongM, aheadS }];
+    this.aheadS = this.leads[0].aheadS;
   }
 
   private leadOver(ghostS: number, alongM: number): number {

@@ -81,6 +81,11 @@ export class Tracker {
     this.hasLeft = true;
   }
 
+  /** Believes that the rider is on another pass of the same road. */
+  switchTo(alongM: number): void {
+    this.progressM = this.placeM = this.furthestM = alongM;
+  }
+
   private noteHeading(position: LatLon): void {
     if (this.headingMark && distanceBetweenM(this.headingMark, position) < HEADING_SPAN_M) return;
     this.cameFrom = this.headingMark;

@@ -5,7 +5,7 @@ import { computeFigures } from '../../src/figures/figures.ts';
 import { Follower } from '../../src/follow/follower.ts';
 import { routeOf } from '../../src/follow/route.ts';
 import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
-import { cumulativeMovingS } from '../../src/track/survey.ts';
+import { cumulativeDistancesM, cumulativeMovingS } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { corners, pointsOf, pointsThrough, realRides, rideOf } from '../support/journeys.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
@@ -24,8 +24,8 @@ const along = (shape, options) => pointsThrough(corners(shape), options);
 const routeAlong = (shape, direction = 'forward', options) =>
   routeOf(rideOf(along(shape, options)), direction);
 
-function follow(route, points, movingS = points.map((_, i) => i)) {
-  const follower = new Follower(route);
+function follow(route, points, movingS = points.map((_, i) => i), passesSkipped = 0) {
+  const follower = new Follower(route, passesSkipped);
   const statuses = points.map((point, i) => {
     follower.advance(point, movingS[i]);
     return follower.status();
@@ -123,6 +123,35 @@ test('an out-and-back joined part-way takes the leg that the rider is heading al
   const route = routeAlong(SHAPES['out-and-back']);
   assertNear(follow(route, along('700,0 1000,0')).last.doneM, 1000, 10);
   assertNear(follow(route, along('700,0 400,0')).last.doneM, 3600, 10);
+});
+
+const TWO_LAPS_AND_AWAY = '0,0 1000,0 1000,800 0,800 0,0 1000,0 1000,800 0,800 -900,800';
+
+test('a rider who joined on a later pass is found out where the passes part, and keeps the race', () => {
+  const ridden = along('500,0 1000,0 1000,800 -600,800', { speedMps: 8 });
+  const { statuses, phases, last } = follow(routeAlong(TWO_LAPS_AND_AWAY), ridden);
+  assert.deepEqual(phases, ['approaching', 'on-route']);
+  assert.deepEqual([statuses[20].guess, last.guess], [{ pass: 1, passCount: 2 }, null]);
+  assertNear(last.remainingM, 300, 10);
+  assertNear(last.aheadS, 2870 / 6 - 2870 / 8, 4);
+});
+
+test('the rider can say which pass they joined, and is only asked where the route repeats itself', () => {
+  const joined = (shape, ridden, passesSkipped) => {
+    const { guess, doneM, aheadS } = follow(routeAlong(shape), along(ridden), undefined, passesSkipped).last;
+    return [guess?.pass, Math.round(doneM / 50) * 50, aheadS];
+  };
+  assert.deepEqual(
+    [0, 1, 2, 3].map((skipped) => joined(SHAPES['three laps'], '400,100 400,300 300,300', skipped)),
+    [
+      [1, 800, 0],
+      [2, 2200, 0],
+      [3, 3600, 0],
+      [1, 800, 0],
+    ],
+  );
+  assert.deepEqual(joined(SHAPES['three laps'], '0,0 300,0', 0), [undefined, 300, 0]);
+  assert.deepEqual(joined(SHAPES['out-and-back'], '700,0 1000,0', 0), [undefined, 1000, 0]);
 });
 
 test('turning early on an out-and-back moves to the way home without an alarm', () => {
@@ -238,6 +267,20 @@ test('real rides', { skip: skipWithoutCorpus }, async (t) => {
       const rest = points.slice(turn).map((point) => ({ ...point, timeMs: point.timeMs + 3_000_000 }));
       const { phases } = follow(route, [...points.slice(0, turn), ...detour, ...rest]);
       assert.deepEqual(phases, ['on-route', 'off-route', 'on-route', 'finished']);
+    });
+
+    await t.test(`${file} joined at 80% ends level, and on the right pass is right throughout`, () => {
+      const from = Math.floor(0.8 * points.length);
+      const [movingS, doneM] = [cumulativeMovingS(ride), cumulativeDistancesM(ride.track)];
+      const join = (skipped) => follow(route, points.slice(from), movingS.slice(from), skipped);
+      const isRight = ({ statuses }) =>
+        statuses.every(
+          (status, i) => status.phase === 'approaching' || Math.abs(status.doneM - doneM[from + i]) < 150,
+        );
+      const guessed = join(0);
+      assert.equal(guessed.last.phase, 'finished');
+      assertNear(guessed.last.aheadS, 0, 2);
+      assert.ok(isRight(guessed) || isRight(join(1)));
     });
 
     await t.test(`${file} in reverse raises no alarm`, () => {

@@ -9,6 +9,7 @@ export interface FollowPlan {
   readonly tripId: string;
   readonly direction: Direction;
   readonly sinceMs: number;
+  readonly passesSkipped: number;
 }
 
 export type RouteAlarm = 'left' | 'rejoined';
@@ -21,7 +22,7 @@ export class Companion {
 
   constructor(plan: FollowPlan, route: Route) {
     this.plan = plan;
-    this.follower = new Follower(route);
+    this.follower = new Follower(route, plan.passesSkipped);
     this.seenUntilMs = plan.sinceMs;
   }
 

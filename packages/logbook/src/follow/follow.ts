@@ -28,6 +28,8 @@ export interface Follow {
   start(tripId: string, direction?: Direction): Promise<void>;
   /** Judges the ride so far afresh, so a rider who set off the other way round loses nothing. */
   setDirection(direction: Direction): Promise<void>;
+  /** Puts a rider who joined part-way on the next pass of that road, and after the last on the first. */
+  skipPass(): Promise<void>;
   stop(): Promise<void>;
   sameRoute(tripId: string): Promise<SameRoute | null>;
 }
@@ -79,7 +81,7 @@ export async function createFollow(
 
   async function recover(tripId: string): Promise<void> {
     const plan = await db.read.select().from(followPlans).where(eq(followPlans.tripId, tripId)).get();
-    adopt(await prepare(plan ?? { tripId, direction: 'forward', sinceMs: 0 }));
+    adopt(await prepare(plan ?? { tripId, direction: 'forward', sinceMs: 0, passesSkipped: 0 }));
   }
 
   trips.observe(fileUnderRoute);
@@ -106,11 +108,15 @@ export async function createFollow(
     },
     start: (tripId, direction = 'forward') =>
       mutex.runExclusive(() =>
-        begin({ tripId, direction, sinceMs: recording.current()?.lastFix?.timeMs ?? 0 }),
+        begin({ tripId, direction, sinceMs: recording.current()?.lastFix?.timeMs ?? 0, passesSkipped: 0 }),
       ),
     setDirection: (direction) =>
       mutex.runExclusive(async () => {
-        if (companion) await begin({ ...companion.plan, direction });
+        if (companion) await begin({ ...companion.plan, direction, passesSkipped: 0 });
+      }),
+    skipPass: () =>
+      mutex.runExclusive(async () => {
+        if (companion) await begin({ ...companion.plan, passesSkipped: companion.plan.passesSkipped + 1 });
       }),
     stop: () => mutex.runExclusive(() => recording.follow(null)),
     sameRoute: (tripId) => findSameRoute(db.read, tripId),

@@ -9,6 +9,8 @@ export const followPlans = sqliteTable('follow_plans', {
   direction: text({ enum: DIRECTIONS }).notNull(),
   /** Points up to this time were ridden before the following began. */
   sinceMs: integer().notNull(),
+  /** How many passes later than the guessed one the rider joined. */
+  passesSkipped: integer().notNull().default(0),
 });
 
 /** Each distinct route, as it was first ridden. */

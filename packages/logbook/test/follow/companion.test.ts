@@ -12,7 +12,10 @@ import { Companion } from '../../src/follow/companion.ts';
 function assertLevelWithItself(fixes) {
   const startedAtMs = fixes[0].timeMs;
   const route = routeOf(recorderOf({ startedAtMs, fixes, marks: [] }).finish(), 'forward');
-  const companion = new Companion({ tripId: 'earlier', direction: 'forward', sinceMs: 0 }, route);
+  const companion = new Companion(
+    { tripId: 'earlier', direction: 'forward', sinceMs: 0, passesSkipped: 0 },
+    route,
+  );
   const recorder = new Recorder(startedAtMs);
   fixes.forEach((fix, i) => {
     recorder.addFix(fix);
@@ -35,6 +38,10 @@ test(
     for (const { file, ride: real } of await realRides()) {
       await t.test(`${file} keeps the ghost within 2 s and raises no alarm`, () =>
         assertLevelWithItself(pointsOf(real.track)),
+      );
+      if (!real.track.speedMps) continue;
+      await t.test(`${file} does so without its reported speeds`, () =>
+        assertLevelWithItself(pointsOf({ ...real.track, speedMps: null })),
       );
     }
   },

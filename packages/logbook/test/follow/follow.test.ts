@@ -7,9 +7,11 @@ const ROAD = '0,0 2000,0';
 const LEFT = 'You have left the route';
 const BACK = 'Back on the route';
 
-async function rideBehind(t, shape, direction) {
+async function rideBehind(t, shape, direction, followed = ROAD) {
   const device = await openDevice(t);
-  const earlier = await device.logbook.trips.add(tripDraft({ ride: rideOf(pointsThrough(corners(ROAD))) }));
+  const earlier = await device.logbook.trips.add(
+    tripDraft({ ride: rideOf(pointsThrough(corners(followed))) }),
+  );
   await device.logbook.follow.start(earlier.id, direction);
   await device.logbook.recording.start();
   const fixes = pointsThrough(corners(shape), { speedMps: 8, startMs: device.clock.nowMs() + 1000 }).map(
@@ -67,6 +69,15 @@ test('reversing a route that is being ridden the other way picks up the ride so 
     [phase, Math.round(doneM / 10), Math.round(aheadS / 5), alarms()],
     ['on-route', 47, 4, []],
   );
+});
+
+test('the pass that the rider chose outlasts a relaunch', async (t) => {
+  const laps = '0,0 900,0 900,300 0,300 0,0 900,0 900,300';
+  const { device, rideFor } = await rideBehind(t, '300,0 900,0', 'forward', laps);
+  await rideFor(30);
+  await device.logbook.follow.skipPass();
+  const { guess, doneM } = (await device.relaunch()).follow.current();
+  assert.deepEqual([guess, Math.round(doneM / 100)], [{ pass: 2, passCount: 2 }, 29]);
 });
 
 test('following begun during a ride takes no account of what came before', async (t) => {

@@ -1,4 +1,5 @@
 import { elevationAhead } from '@bike/core/follow/direction';
+import type { PassGuess } from '@bike/core/follow/joining';
 import type { Following } from '@bike/logbook/follow/follow';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import X from 'lucide-react-native/icons/x';
@@ -10,6 +11,7 @@ import { ProfileMarker } from '../../charts/ProfileMarker';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useTrip } from '../../state/use-trip';
+import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { IconButton } from '../../ui/IconButton';
@@ -30,6 +32,7 @@ export function FollowPanel(): ReactElement | null {
     following && (
       <View testID="follow-panel" style={[styles.panel, { borderColor: colors.separator }]}>
         <Header following={following} />
+        {following.guess && <PassChoice {...following.guess} />}
         <Standing following={following} />
         <Elevation following={following} />
       </View>
@@ -71,6 +74,19 @@ function Header({ following }: { following: Following }): ReactElement {
         onPress={reverse.run}
       />
       <IconButton label="Stop following" icon={X} variant="secondary" onPress={stop.run} />
+    </View>
+  );
+}
+
+function PassChoice({ pass, passCount }: PassGuess): ReactElement {
+  const { follow } = useLogbook();
+  const skip = useAction(() => follow.skipPass());
+  return (
+    <View style={styles.header}>
+      <Text variant="footnote" color="secondary" style={styles.words}>
+        Pass {pass} of {passCount} along this road
+      </Text>
+      <Button label="Next pass" variant="secondary" size="small" busy={skip.isBusy} onPress={skip.run} />
     </View>
   );
 }
