@@ -5,14 +5,14 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 
-async function share(page) {
+async function share(page, button = 'Share') {
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share', exact: true }).last().click();
+  await page.getByRole('button', { name: button, exact: true }).last().click();
   return { name: (await download).suggestedFilename(), bytes: readFileSync(await (await download).path()) };
 }
 
-async function nearestToStartM(page) {
-  const points = [...String((await share(page)).bytes).matchAll(/lat="([^"]+)" lon="([^"]+)"/g)];
+async function nearestToStartM(page, button) {
+  const points = [...String((await share(page, button)).bytes).matchAll(/lat="([^"]+)" lon="([^"]+)"/g)];
   return Math.min(...points.map(([, lat, lon]) => distanceBetweenM(BERLIN, { lat: +lat, lon: +lon })));
 }
 
@@ -39,7 +39,7 @@ test('Share hides the start, shows it on request, and draws a picture', async ({
 
   await page.getByRole('radio', { name: 'GPX' }).click();
   await page.getByRole('switch', { name: 'Show start and end' }).click();
-  expect(await nearestToStartM(page)).toBeLessThan(0.1);
+  expect(await nearestToStartM(page, 'Share with start and end')).toBeLessThan(0.1);
 });
 
 test('a ride inside an area says so until the area is made smaller, and areas are added and removed', async ({

@@ -1,3 +1,4 @@
+import { spacedIndices } from '../follow/line.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import type { Track } from '../track/track.ts';
@@ -6,6 +7,16 @@ import type { Circle } from './hidden-area.ts';
 
 /** What every hidden stretch seems to have taken. Its real time would tell how far in the rider went. */
 const HIDDEN_STRETCH_MS = 1000;
+const SAMPLE_SPACING_M = 200;
+
+/** The areas that hold a point of the track. Samples rule most out first, since a rider gathers areas for years. */
+export function areasOn<Area extends Circle>(track: Track, areas: readonly Area[]): Area[] {
+  const placeAt = (i: number): LatLon => ({ lat: track.lat[i], lon: track.lon[i] });
+  const samples = spacedIndices(track, SAMPLE_SPACING_M).map(placeAt);
+  return areas
+    .filter((area) => samples.some((sample) => covers(area, sample, 2 * SAMPLE_SPACING_M)))
+    .filter((area) => track.lat.some((_, i) => covers(area, placeAt(i))));
+}
 
 export function isVisible(place: LatLon, areas: readonly Circle[]): boolean {
   return !areas.some((area) => covers(area, place));

@@ -5,13 +5,14 @@ import { safeFileName } from '@bike/core/formats/file-name';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { TripDocument } from '@bike/core/formats/trip-document';
 import { findPauses } from '@bike/core/pauses/find-pauses';
+import { doorsOf } from '@bike/core/privacy/doors';
 import { covers } from '@bike/core/privacy/hidden-area';
-import { isVisible, visiblePart } from '@bike/core/privacy/visible-part';
+import { sharedName } from '@bike/core/privacy/shared-name';
+import { areasOn, isVisible, visiblePart } from '@bike/core/privacy/visible-part';
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
 import { mostSignificant } from '@bike/core/track/simplify';
 import { surveyRide } from '@bike/core/track/survey';
-import { pointAt } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
 import { desc, isNull } from 'drizzle-orm';
@@ -76,20 +77,22 @@ export function createSharing(context: Context, exports: Pick<Exports, 'document
     async preview(tripId, showsEnds) {
       // The rider's notes stay behind: they are private, and may name the door.
       const { name, line, track: whole, media = [] } = await exports.documentOf(tripId);
-      const ends = [pointAt(whole, 0), pointAt(whole, whole.length - 1)];
-      for (const end of showsEnds ? [] : ends) await hiddenAreas.hide(end);
+      const { ends, stays } = doorsOf(whole);
+      await hiddenAreas.hide(showsEnds ? stays : [...ends, ...stays]);
       const applied = context.settings
         .current()
         .hiddenAreas.filter((area) => !(showsEnds && ends.some((end) => covers(area, end))));
-      const areas = applied.filter((area) =>
-        whole.lat.some((lat, i) => covers(area, { lat, lon: whole.lon[i] })),
-      );
+      const areas = areasOn(whole, applied);
       const track = visiblePart(whole, areas);
       if (track.length === track.segmentStarts.length) return { ride: null, areas };
 
       const survey = surveyRide({ track, pauses: findPauses(track) });
+      // Without their times, which would tell how long a hidden stretch really took.
+      const pins = media
+        .filter((pin) => isVisible(pin, applied))
+        .map(({ kind, lat, lon }) => ({ kind, lat, lon }));
       const ride = {
-        document: { name, line, track, media: media.filter((pin) => isVisible(pin, applied)) },
+        document: { name: sharedName(name), line, track, media: pins },
         figures: computeFigures(survey),
         profile: profileOf(survey),
         outline: pickPoints(track, mostSignificant(survey.significanceM, OUTLINE_POINTS)),

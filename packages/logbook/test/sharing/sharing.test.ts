@@ -6,9 +6,11 @@ import { readRouteFile } from '@bike/core/formats/read';
 import { distanceBetweenM, offsetByM } from '@bike/core/geo/distance';
 import { findPauses } from '@bike/core/pauses/find-pauses';
 import { circleAround, hidesWell } from '@bike/core/privacy/hidden-area';
+import { sharedName } from '@bike/core/privacy/shared-name';
 import { corpusFiles, skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { seededRandom } from '@bike/core/testing/random';
 import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
+import { pointsOf } from '@bike/core/testing/journeys';
 import { trackOf } from '@bike/core/track/builder';
 import { pointAt } from '@bike/core/track/track';
 import * as fc from 'fast-check';
@@ -32,15 +34,15 @@ function coordinatesIn(text) {
 async function assertHidden(logbook, tripId) {
   const { ride } = await logbook.sharing.preview(tripId, false);
   const { hiddenAreas } = logbook.settings.current();
-  const { track } = await logbook.trips.ride(tripId);
-  const points = Array.from({ length: track.length }, (_, i) => pointAt(track, i));
+  const points = pointsOf((await logbook.trips.ride(tripId)).track);
   for (const end of [points[0], points.at(-1)]) assert.ok(hiddenAreas.some((area) => hidesWell(area, end)));
   const outside = (marginM) => (place) =>
     hiddenAreas.every((area) => distanceBetweenM(area, place) > area.radiusM + marginM);
+  const keptCount = points.filter(outside(2)).length;
   for (const format of ride ? ['gpx', 'kml'] : []) {
     const shared = coordinatesIn(textOf(await logbook.exports.write(ride.document, format)));
     assert.ok(shared.every(outside(0)));
-    assert.ok(shared.length >= points.filter(outside(2)).length);
+    assert.ok(shared.length >= keptCount);
   }
   return ride;
 }
@@ -100,7 +102,9 @@ test('nor does the share of any real ride', { skip: skipWithoutCorpus }, async (
 
 test('an area has a radius of 500 m, is centred anywhere near the door, and is reused for rides from it', async (t) => {
   const random = seededRandom(3);
-  const offsetsM = Array.from({ length: 400 }, () => distanceBetweenM(circleAround(BERLIN, random), BERLIN));
+  const offsetsM = Array.from({ length: 400 }, () =>
+    distanceBetweenM(circleAround(BERLIN, [random(), random()]), BERLIN),
+  );
   assert.ok(Math.max(...offsetsM) <= 251 && offsetsM.filter((m) => m > 125).length > 260);
 
   const { logbook } = await openDevice(t);
@@ -114,7 +118,7 @@ test('an area has a radius of 500 m, is centred anywhere near the door, and is r
   );
 });
 
-test('two rides that differ only inside a hidden area, and in their notes and sensors, give the same file', async (t) => {
+test('two rides that differ only inside a hidden area, and in their notes and sensors, give the same files', async (t) => {
   const { logbook } = await openDevice(t);
   await logbook.settings.update({ hiddenAreas: [{ id: 'home', ...BERLIN, radiusM: 500 }] });
   const files = [];
@@ -124,10 +128,27 @@ test('two rides that differ only inside a hidden area, and in their notes and se
       track: { ...track, heartRateBpm: new Float64Array(track.length).fill(100 + doorM / 10) },
       pauses: [],
     };
-    const { id } = await logbook.trips.add(tripDraft({ ride, notes: `Door at ${doorM}` }));
+    const { lat, lon, timeMs: takenAtMs } = pointAt(track, track.lon.lastIndexOf(track.lon[400]));
+    const media = [
+      {
+        id: `${doorM}`,
+        kind: 'photo',
+        takenAtMs,
+        lat,
+        lon,
+        placedBy: 'exif',
+        assetId: 'asset',
+        filePath: null,
+      },
+    ];
+    const { id } = await logbook.trips.add(tripDraft({ ride, media, notes: `Door at ${doorM}` }));
     const { document, figures } = (await logbook.sharing.preview(id, false)).ride;
     assert.equal(document.track.segmentStarts.length, 2);
-    files.push([textOf(await logbook.exports.write(document, 'gpx')), figures]);
+    const [gpx, kml] = await Promise.all(
+      ['gpx', 'kml'].map((format) => logbook.exports.write(document, format)),
+    );
+    assert.match(textOf(kml), /Photo 1/);
+    files.push([textOf(gpx), textOf(kml), figures]);
   }
   assert.deepEqual(files[0], files[1]);
 });
@@ -151,4 +172,79 @@ test('a ride that lies wholly inside has nothing to share', async (t) => {
   const { logbook } = await openDevice(t);
   const { id } = await logbook.trips.add(tripDraft({ ride: straightRide(0, 200, 0) }));
   assert.equal((await logbook.sharing.preview(id, false)).ride, null);
+});
+
+test('resizing makes no second circle, and a large one places the door less closely', async (t) => {
+  const { sharing, settings } = (await openDevice(t)).logbook;
+  const doors = Array.from({ length: 30 }, (_, i) => offsetByM(BERLIN, 10_000 * i, 0));
+  const offsetsM = [];
+  for (const [i, usual] of (await sharing.areas.hide(doors)).entries()) {
+    const resize = async (radiusM) => {
+      await sharing.areas.resize(usual.id, radiusM);
+      const [area] = await sharing.areas.hide([doors[i]]);
+      assert.equal(area.id, usual.id);
+      return area;
+    };
+    const smallest = await resize(0);
+    assert.ok(distanceBetweenM(smallest, doors[i]) <= smallest.radiusM - 149);
+    const largest = await resize(2000);
+    assert.ok(distanceBetweenM(largest, usual) + usual.radiusM <= largest.radiusM);
+    offsetsM.push(distanceBetweenM(largest, doors[i]));
+    assert.ok(distanceBetweenM(await resize(500), usual) < 1);
+  }
+  assert.equal(settings.current().hiddenAreas.length, doors.length);
+  assert.ok(offsetsM.filter((m) => m > 300).length > doors.length / 2);
+});
+
+async function nearestSharedM({ sharing }, tripId, place, showsEnds = false) {
+  const { track } = (await sharing.preview(tripId, showsEnds)).ride.document;
+  return Math.min(...pointsOf(track).map((point) => distanceBetweenM(point, place)));
+}
+
+test('a GPS spike at either end does not take the place of the door', async (t) => {
+  const { logbook } = await openDevice(t);
+  const points = pointsOf(straightRide(0, 3000).track);
+  for (const end of [points[0], points.at(-1)]) end.lat += 0.05;
+  const { id } = await logbook.trips.add(tripDraft({ ride: { track: trackOf([points]), pauses: [] } }));
+  for (const door of [points[1], points.at(-2)]) assert.ok((await nearestSharedM(logbook, id, door)) > 200);
+});
+
+test('merging the ways to work and home does not show the workplace', async (t) => {
+  const { logbook } = await openDevice(t);
+  const home = straightRide(3000, 0);
+  const evening = {
+    ...home,
+    track: { ...home.track, timeMs: home.track.timeMs.map((ms) => ms + 8 * 3_600_000) },
+  };
+  const ids = [];
+  for (const ride of [straightRide(0, 3000), evening])
+    ids.push((await logbook.trips.add(tripDraft({ ride }))).id);
+  const [{ id }] = await logbook.repair.apply(await logbook.repair.planMerge(ids));
+  for (const showsEnds of [true, false])
+    assert.ok((await nearestSharedM(logbook, id, offsetByM(BERLIN, 3000, 0), showsEnds)) > 249);
+});
+
+test('a name does not tell the starting time', async (t) => {
+  const { logbook } = await openDevice(t);
+  const { id } = await logbook.trips.add(
+    tripDraft({ name: '2024-05-01T08:12:33Z', ride: straightRide(0, 3000) }),
+  );
+  assert.equal((await logbook.sharing.preview(id, false)).ride.document.name, '2024-05-01');
+  for (const [name, shared] of [
+    ['2024-05-01_08-12_Wed', '2024-05-01_Wed'],
+    ['Track 20240501081233', 'Track 20240501'],
+    ['Cycling 5/1/24, 8:12 AM', 'Cycling 5/1/24'],
+    ['08:12:33', 'Ride'],
+    ['Berlin, Germany, 6 Jan 2027', 'Berlin, Germany, 6 Jan 2027'],
+    ['2024-05-01 100 km', '2024-05-01 100 km'],
+  ])
+    assert.equal(sharedName(name), shared);
+});
+
+test('a disk too full to keep the area shares nothing', async (t) => {
+  const { logbook, ports } = await openDevice(t);
+  const { id } = await logbook.trips.add(tripDraft({ ride: straightRide(0, 3000) }));
+  await logbook.outbox.idle();
+  ports.sql.failWrite(1);
+  await assert.rejects(logbook.sharing.preview(id, false), /disk is full/);
 });

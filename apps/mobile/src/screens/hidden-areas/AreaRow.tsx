@@ -32,6 +32,7 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
     key: ['place', lat, lon],
     topics: [],
     read: () => placeNamer.nearest(lat, lon),
+    keepPrevious: true,
   });
   const resize = useAction((stepM: number) => sharing.areas.resize(id, radiusM + stepM));
   const remove = useAction(async () => {

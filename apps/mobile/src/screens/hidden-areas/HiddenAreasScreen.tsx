@@ -46,7 +46,7 @@ export function HiddenAreasScreen(): ReactElement {
   const add = useAction(async (place: LatLon) => {
     const message = 'Shared rides will leave out a circle around it. Its centre is shifted at random.';
     if (await dialogs.confirm({ title: 'Hide this place?', message, confirmLabel: 'Hide it' }))
-      setChosenId((await sharing.areas.hide(place)).id);
+      setChosenId((await sharing.areas.hide([place]))[0].id);
   });
   function press(place: LatLon): void {
     const area = hiddenAreas.find((each) => covers(each, place));

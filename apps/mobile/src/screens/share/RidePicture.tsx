@@ -1,6 +1,7 @@
 import { withoutGaps } from '@bike/core/digest/profile';
 import { extent } from '@bike/core/geo/bounds';
 import { svgPathOf } from '@bike/core/track/thumbnail';
+import { RiderError } from '@bike/logbook/errors';
 import type { SharedRide } from '@bike/logbook/sharing/sharing';
 import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
@@ -8,10 +9,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { casingFor, useMapColors } from '../../map/colors';
 import { useLineStyle } from '../../map/use-line-style';
+import { captureOf } from '../../platform/svg-picture';
 import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 
 const SIZE = { width: 1080, height: 1350 };
+const CAPTURE = captureOf(SIZE);
 const MARGIN = 72;
 const INNER_WIDTH = SIZE.width - 2 * MARGIN;
 const PANEL_TOP = 860;
@@ -46,48 +49,45 @@ export function RidePicture({ ride, ref }: { ride: SharedRide; ref: Ref<Svg> }):
       aria-label={`Picture of ${document.name}: ${amounts.map((amount) => amount.join(' ')).join(', ')}`}
       style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) =>
-        setScale(Math.min(layout.width / SIZE.width, layout.height / SIZE.height))
+        setScale(Math.min(layout.width / CAPTURE.layout.width, layout.height / CAPTURE.layout.height))
       }
     >
-      <Svg
-        ref={ref}
-        width={SIZE.width * scale}
-        height={SIZE.height * scale}
-        viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
-      >
-        <Rect {...SIZE} fill={mapColors.ground} />
-        <Rect y={PANEL_TOP} width={SIZE.width} height={SIZE.height - PANEL_TOP} fill={colors.surface} />
-        <G
-          transform={`translate(${MARGIN} ${MARGIN})`}
-          fill="none"
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          <Path d={route} stroke={casingFor(color, mapColors)} strokeWidth={22} />
-          <Path d={route} stroke={color} strokeWidth={12} />
-        </G>
-        {profile.elevM && <Path d={profilePath(profile.elevM)} fill={colors.graphic} />}
-        <G
-          transform={`translate(${MARGIN} ${PANEL_TOP})`}
-          fontFamily={FONT}
-          fontWeight="700"
-          fill={colors.text}
-        >
-          <Text y={104} fontSize={fittedSize(document.name, 60, INNER_WIDTH)}>
-            {document.name}
-          </Text>
-          {amounts.map(([label, value], i) => (
-            <G key={label} transform={`translate(${(i * INNER_WIDTH) / 3} 0)`}>
-              <Text y={190} fontSize={32} fontWeight="400" fill={colors.secondary}>
-                {label}
-              </Text>
-              <Text y={266} fontSize={fittedSize(value, 64, INNER_WIDTH / 3 - MARGIN / 2)}>
-                {value}
-              </Text>
-            </G>
-          ))}
-        </G>
-      </Svg>
+      <View style={[styles.sheet, CAPTURE.layout, { transform: [{ scale }] }]}>
+        <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
+          <Rect {...SIZE} fill={mapColors.ground} />
+          <Rect y={PANEL_TOP} width={SIZE.width} height={SIZE.height - PANEL_TOP} fill={colors.surface} />
+          <G
+            transform={`translate(${MARGIN} ${MARGIN})`}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            <Path d={route} stroke={casingFor(color, mapColors)} strokeWidth={22} />
+            <Path d={route} stroke={color} strokeWidth={12} />
+          </G>
+          {profile.elevM && <Path d={profilePath(profile.elevM)} fill={colors.graphic} />}
+          <G
+            transform={`translate(${MARGIN} ${PANEL_TOP})`}
+            fontFamily={FONT}
+            fontWeight="700"
+            fill={colors.text}
+          >
+            <Text y={104} fontSize={fittedSize(document.name, 60, INNER_WIDTH)}>
+              {document.name}
+            </Text>
+            {amounts.map(([label, value], i) => (
+              <G key={label} transform={`translate(${(i * INNER_WIDTH) / 3} 0)`}>
+                <Text y={190} fontSize={32} fontWeight="400" fill={colors.secondary}>
+                  {label}
+                </Text>
+                <Text y={266} fontSize={fittedSize(value, 64, INNER_WIDTH / 3 - MARGIN / 2)}>
+                  {value}
+                </Text>
+              </G>
+            ))}
+          </G>
+        </Svg>
+      </View>
     </View>
   );
 }
@@ -96,8 +96,8 @@ export function RidePicture({ ride, ref }: { ride: SharedRide; ref: Ref<Svg> }):
 export function pngOf(picture: Svg | null): Promise<string> {
   return new Promise((resolve, reject) => {
     const settle = (png?: string): void =>
-      png ? resolve(png) : reject(new Error('The picture could not be drawn'));
-    if (picture) picture.toDataURL(settle, SIZE);
+      png ? resolve(png) : reject(new RiderError('The picture could not be drawn. Try again.'));
+    if (picture) picture.toDataURL(settle, CAPTURE.options);
     else settle();
   });
 }
@@ -120,5 +120,6 @@ function profilePath(elevM: Float64Array): string {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, margin: space.md, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1, margin: space.md, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  sheet: { position: 'absolute' },
 });

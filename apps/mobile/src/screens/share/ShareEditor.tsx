@@ -1,15 +1,18 @@
 import type { ExportFormat } from '@bike/core/formats/write';
 import type { SharedRide, SharePreview } from '@bike/logbook/sharing/sharing';
+import { nameProblem } from '@bike/logbook/trips/labels';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import type Svg from 'react-native-svg';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/dialogs';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { MapLayout } from '../../ui/MapLayout';
 import { Row } from '../../ui/Row';
@@ -49,7 +52,13 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
   const navigation = useNavigation();
   const [form, setForm] = useState<Form>('gpx');
   const picture = useRef<Svg>(null);
-  const { ride, areas } = preview;
+  const dialogs = useDialogs();
+  const [name, setName] = useState<string>();
+  const ride = useMemo(() => preview.ride && named(preview.ride, name), [preview, name]);
+  const rename = useAction(async (initialValue: string) => {
+    const question = { title: 'Share it as', label: 'Name', initialValue, validate: nameProblem };
+    setName((await dialogs.prompt(question)) ?? name);
+  });
   const send = useAction(async ({ document }: SharedRide) => {
     const file =
       form === 'picture'
@@ -70,7 +79,8 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
       mapShare={0.4}
       footer={
         <Button
-          label="Share"
+          label={showsEnds ? 'Share with start and end' : 'Share'}
+          variant={showsEnds ? 'warning' : 'primary'}
           icon={Share}
           disabled={!ride || !isCurrent}
           busy={send.isBusy}
@@ -97,9 +107,18 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
       )}
       <Section footer="The circles are for your eyes only. Export, on the trip, always gives all of it.">
         <SwitchRow title="Show start and end" value={showsEnds} onChange={onShowEnds} />
+        {ride && (
+          <Row
+            title="Shared name"
+            subtitle={ride.document.name}
+            icon={Pencil}
+            chevron
+            onPress={() => rename.run(ride.document.name)}
+          />
+        )}
         <Row
           title="Hidden areas"
-          value={`${areas.length} on this ride`}
+          value={`${preview.areas.length} on this ride`}
           icon={EyeOff}
           chevron
           onPress={() => navigation.navigate('HiddenAreas')}
@@ -107,6 +126,10 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
       </Section>
     </MapLayout>
   );
+}
+
+function named(ride: SharedRide, name = ride.document.name): SharedRide {
+  return { ...ride, document: { ...ride.document, name } };
 }
 
 function SharedFigures({

@@ -7,7 +7,11 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { ShareEditor } from './ShareEditor';
 
 export function ShareScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
-  const { tripId } = route.params;
+  // Another trip starts with its ends hidden again.
+  return <TripShare key={route.params.tripId} tripId={route.params.tripId} />;
+}
+
+function TripShare({ tripId }: { tripId: string }): ReactElement {
   const [showsEnds, setShowsEnds] = useState(false);
   const query = useLogbookQuery({
     key: ['share', tripId, showsEnds],
