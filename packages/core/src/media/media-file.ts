@@ -3,7 +3,6 @@ import { v5 as uuidV5 } from 'uuid';
 import type { ByteSource } from '../formats/packing/bytes.ts';
 import type { Capture } from './capture.ts';
 import { readPhotoCapture } from './photo-capture.ts';
-import { readVideoCapture } from './video-capture.ts';
 
 export interface MediaFormat {
   readonly kind: 'photo' | 'video';
@@ -22,10 +21,10 @@ export async function mediaFormatOf(file: ByteSource): Promise<MediaFormat | nul
   return VIDEO_EXTENSIONS.includes(extension) ? { kind: 'video', extension } : null;
 }
 
-export function readCapture(file: ByteSource, format: MediaFormat, timeZone: string): Promise<Capture> {
-  return format.kind === 'photo'
-    ? readPhotoCapture(file, format.extension, timeZone)
-    : readVideoCapture(file);
+export async function readCapture(file: ByteSource, format: MediaFormat, timeZone: string): Promise<Capture> {
+  if (format.kind === 'photo') return readPhotoCapture(file, format.extension, timeZone);
+  // The video library is large, so photos do not wait for it.
+  return (await import('./video-capture.ts')).readVideoCapture(file);
 }
 
 const CONTENT_NAMESPACE = 'b7f3c1de-52a4-4c0e-9d61-0a8e4f27c935';

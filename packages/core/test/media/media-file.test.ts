@@ -47,12 +47,29 @@ test('a video gives its time and position, as Android and iOS write them', async
     position: { lat: 52.52, lon: 13.405 },
   });
   assert.deepEqual(
-    await captureOf(generateMp4({ iso6709: '-33.4500-070.6600+520.1/', locationBox: 'meta' })),
+    await captureOf(generateMp4({ appleTags: { 'location.ISO6709': '-33.4500-070.6600+520.1/' } })),
     {
       takenAtMs: null,
       position: { lat: -33.45, lon: -70.66 },
     },
   );
+});
+
+test('a video that an iPhone has shared gives when it was shot, not when it was shared', async () => {
+  const shared = generateMp4({
+    createdMs: Date.UTC(2026, 5, 20),
+    appleTags: { creationdate: '2026-06-13T10:15:00+0200' },
+  });
+  assert.equal((await captureOf(shared)).takenAtMs, Date.UTC(2026, 5, 13, 8, 15));
+});
+
+test("a video's frames are not read", async () => {
+  const video = generateMp4({ createdMs: 1.78e12, frameBytes: 8_000_000 });
+  let bytesRead = 0;
+  const read = (offset, length) => ((bytesRead += length), sourceOf(video).read(offset, length));
+  const { takenAtMs } = await readCapture({ sizeBytes: video.length, read }, { kind: 'video' }, 'UTC');
+  assert.equal(takenAtMs, 1.78e12);
+  assert.ok(bytesRead < 4096, `${bytesRead} bytes`);
 });
 
 test('the kind of a file is told by its content', async () => {

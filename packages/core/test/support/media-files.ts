@@ -51,19 +51,38 @@ export function cameraTime(instantMs, offsetHours = 0) {
     .replace('T', ' ');
 }
 
-/** The headers of an MP4 as a phone writes them, after the frames. It does not play. */
-export function generateMp4({ createdMs, iso6709, locationBox = 'udta' } = {}) {
+/**
+ * The headers of an MP4, after the frames. It does not play. `iso6709` is the location as Android writes it,
+ * and `appleTags` are written as by iOS, without their `com.apple.quicktime.`.
+ */
+export function generateMp4({ createdMs, iso6709, appleTags = {}, frameBytes = 5000 } = {}) {
+  const uint32 = (value) => Buffer.from(value.toString(16).padStart(8, '0'), 'hex');
   const box = (type, ...parts) => {
-    const bytes = Buffer.concat([Buffer.from(`\0\0\0\0${type}`, 'latin1'), ...parts]);
-    bytes.writeUInt32BE(bytes.length);
-    return bytes;
+    const content = Buffer.concat([type, ...parts].map((part) => Buffer.from(part, 'latin1')));
+    return Buffer.concat([uint32(content.length + 4), content]);
   };
   const header = Buffer.alloc(100);
   if (createdMs) header.writeUInt32BE(Math.floor((createdMs - Date.UTC(1904, 0, 1)) / 1000), 4);
-  const location = iso6709 ? [box(locationBox, box('©xyz', Buffer.from(`\0\x12\x15\x47${iso6709}`)))] : [];
+  header.writeUInt32BE(1000, 12);
+  const userData = iso6709 ? [box('udta', box('©xyz', [0, iso6709.length, 0x15, 0xc7], iso6709))] : [];
+  const tags = Object.entries(appleTags);
+  const metadata = box(
+    'meta',
+    box('hdlr', Buffer.alloc(8), 'mdta', Buffer.alloc(14)),
+    box(
+      'keys',
+      uint32(0),
+      uint32(tags.length),
+      ...tags.map(([key]) => box('mdta', `com.apple.quicktime.${key}`)),
+    ),
+    box(
+      'ilst',
+      ...tags.map(([, text], index) => box(uint32(index + 1), box('data', uint32(1), uint32(0), text))),
+    ),
+  );
   return Buffer.concat([
-    box('ftyp', Buffer.from('mp42\0\0\0\0isommp42')),
-    box('mdat', Buffer.alloc(5000, 7)),
-    box('moov', box('mvhd', header), ...location),
+    box('ftyp', 'mp42\0\0\0\0isommp42'),
+    box('mdat', Buffer.alloc(frameBytes, 7)),
+    box('moov', box('mvhd', header), ...userData, ...(tags.length > 0 ? [metadata] : [])),
   ]);
 }
