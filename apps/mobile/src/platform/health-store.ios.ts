@@ -10,6 +10,8 @@ import {
 import { Linking } from 'react-native';
 
 const CYCLING_DISTANCE = 'HKQuantityTypeIdentifierDistanceCycling';
+/** HealthKit raises an exception for a longer sample, which the library lets end the app. */
+const LONGEST_SAMPLE_MS = 4 * 24 * 3_600_000;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 async function write({ tripId, version, startMs, endMs, distanceM }: CyclingSample): Promise<string> {
@@ -17,7 +19,7 @@ async function write({ tripId, version, startMs, endMs, distanceM }: CyclingSamp
     CYCLING_DISTANCE,
     'm',
     distanceM,
-    new Date(startMs),
+    new Date(Math.max(startMs, endMs - LONGEST_SAMPLE_MS)),
     new Date(endMs),
     {
       HKSyncIdentifier: tripId,

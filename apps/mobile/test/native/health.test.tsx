@@ -122,7 +122,7 @@ test('a sample that the store never confirmed is still removed, and no other wit
   expect(store.records[0].id).toBe(kept.id);
 });
 
-test('a tour of more than 1,000 km is written in full, and removed whatever its receipt says', async () => {
+test('a tour of ten days and 2,400 km is written in full, and removed whatever its receipt says', async () => {
   await launch();
   const tour = { tripId: draft.id, version: 1, startMs: 1e12, endMs: 1e12 + 9e8, distanceM: 2_400_000 };
   await healthStore.write(tour);

@@ -63,6 +63,7 @@ const healthKit = {
   ) {
     ensure(identifier === CYCLING && unit === 'm', 'Incompatible type or unit');
     ensure(start instanceof Date && end instanceof Date && start <= end, 'Invalid dates');
+    ensure(end - start <= 345_600_000, 'The dates exceed the maximum allowed duration for this sample type');
     ensure(
       (typeof id === 'string') === (typeof version === 'number'),
       'A sync identifier and version go together',
