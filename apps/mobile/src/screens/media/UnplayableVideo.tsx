@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../../ui/states';
+import { ViewerProblem } from './ViewerProblem';
+import { UNDECODABLE } from './wording';
 
 export function UnplayableVideo(): ReactElement {
-  return (
-    <ErrorState
-      title="This video cannot be played"
-      message="This device does not know its format, or could not download it."
-    />
-  );
+  return <ViewerProblem title="This video cannot be played" message={UNDECODABLE} />;
 }

@@ -1,57 +1,39 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
-import { Image } from 'expo-image';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { fitContainer } from 'react-native-zoom-toolkit';
 import type { Size } from '../../map/model';
-import { EmptyState } from '../../ui/states';
 import { useOriginalUri, useThumbnail } from './queries';
+import { ViewerProblem } from './ViewerProblem';
+import { UNDECODABLE, whyUnavailable } from './wording';
+import { ZoomablePicture } from './ZoomablePicture';
 
-/** A photo in full, or the still of a video. */
-export function ViewerPage({
-  item,
-  label,
-  stage,
-}: {
+interface ViewerPageProps {
   item: MediaItem;
   label: string;
   stage: Size;
-}): ReactElement {
+}
+
+/** A photo in full, or the still of a video. */
+export function ViewerPage({ item, label, stage }: ViewerPageProps): ReactElement {
   const original = useOriginalUri(item);
-  const thumbnailUri = useThumbnail(item).data?.uri;
-  const [aspectRatio, setAspectRatio] = useState(stage.width / stage.height);
+  const thumbnail = useThumbnail(item);
   const [hasFailed, setFailed] = useState(false);
   const isPhoto = item.kind === 'photo';
 
-  const problem =
-    original.data === null || original.isError
-      ? {
-          title: 'Unavailable',
-          message: `This ${item.kind} was deleted, or the app no longer has access to it.`,
-        }
-      : hasFailed &&
-        isPhoto && {
-          title: 'This photo cannot be shown',
-          message: 'This device does not know its format, or could not download it.',
-        };
-  if (problem) {
+  if (original.data === null || original.isError) {
     return (
       <View style={stage}>
-        <EmptyState icon={ImageOff} tone="warning" {...problem} />
+        <ViewerProblem title="Unavailable" message={whyUnavailable(item)} />
       </View>
     );
   }
-  // The gallery keeps a zoomed page within its own edges, so the page takes the picture's shape.
-  return (
-    <Image
-      source={isPhoto ? original.data : thumbnailUri}
-      accessibilityLabel={label}
-      contentFit="contain"
-      allowDownscaling={false}
-      onLoad={({ source }) => source.height > 0 && setAspectRatio(source.width / source.height)}
-      onError={() => setFailed(true)}
-      style={fitContainer(aspectRatio, stage)}
-    />
-  );
+  if (hasFailed) {
+    return (
+      <View style={stage}>
+        {isPhoto && <ViewerProblem title="This photo cannot be shown" message={UNDECODABLE} />}
+      </View>
+    );
+  }
+  const uri = isPhoto ? original.data : thumbnail.data?.uri;
+  return <ZoomablePicture uri={uri} label={label} stage={stage} onError={() => setFailed(true)} />;
 }

@@ -4,7 +4,7 @@ import type { Format } from '../../ui/use-format';
 
 type Shot = Pick<MediaItem, 'kind' | 'takenAtMs'>;
 
-export const KIND_NAMES = { photo: 'Photo', video: 'Video' } as const;
+const KIND_NAMES = { photo: 'Photo', video: 'Video' } as const;
 
 export const SKIP_REASONS: Record<SkippedFile['reason'], string> = {
   unreadable: 'could not be read',
@@ -13,6 +13,14 @@ export const SKIP_REASONS: Record<SkippedFile['reason'], string> = {
   unknown: 'has no location and no time, so it cannot be placed',
   duplicate: 'is already attached',
 };
+
+export const UNDECODABLE = 'This device does not know its format, or could not download it.';
+
+export function whyUnavailable({ kind, assetId, filePath }: MediaItem): string {
+  return assetId === null && filePath === null
+    ? `This ${kind} is not on this device. If your backup holds it, it arrives with a later sync.`
+    : `This ${kind} was deleted, or the app no longer has access to it.`;
+}
 
 /** "Photo taken at 10:15" */
 export function labelOf({ kind, takenAtMs }: Shot, timeZone: string, format: Format): string {

@@ -1,4 +1,7 @@
 // Stands in for expo-media-library, and refuses what its Swift and Kotlin sources refuse.
+import { RIDE_START_MS } from '@bike/core/testing/rides';
+import { Platform } from 'react-native';
+
 export const AssetField = { CREATION_TIME: 'creationTime', MEDIA_TYPE: 'mediaType' };
 export const MediaType = { IMAGE: 'image', VIDEO: 'video', AUDIO: 'audio' };
 
@@ -78,4 +81,12 @@ export class Asset {
     phone.downloads++;
     return this.find().fileUri;
   }
+}
+
+/** Adds a photo that was taken `seconds` into the generated ride, and gives its id. */
+export function shoot(seconds, fields = {}) {
+  const id =
+    Platform.OS === 'ios' ? `ph://${seconds}/L0/001` : `content://media/external/images/media/${seconds}`;
+  phone.assets.push({ id, mediaType: 'image', creationTime: RIDE_START_MS + seconds * 1000, ...fields });
+  return id;
 }
