@@ -51,7 +51,7 @@ export function createFileMedia(
   return {
     async attachFiles(tripId, sources, progress) {
       const target = { ...(await trips.get(tripId)), ride: await trips.ride(tripId) };
-      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources);
+      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources, progress);
       const attached = await trips.media(tripId);
       const fresh: PlacedFile[] = [];
       for (const each of placed) {

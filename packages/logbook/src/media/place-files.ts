@@ -5,7 +5,7 @@ import type { Ride } from '@bike/core/track/ride';
 import { valueAt } from '@bike/core/track/track';
 import type { LocalFile } from '../files/ports.ts';
 import type { MediaItem } from '../trips/media-item.ts';
-import { copyPathOf } from './copies.ts';
+import { copyPathOf, type Progress } from './copies.ts';
 
 export interface MediaSource {
   readonly file: LocalFile;
@@ -34,6 +34,7 @@ export interface PlacedFile {
 export async function placeFiles(
   { ride, timeZone, startedAtMs }: PlacementTarget,
   sources: readonly MediaSource[],
+  { signal }: Progress = {},
 ): Promise<{ placed: PlacedFile[]; skipped: SkippedFile[] }> {
   const place = createPlacer(ride);
   const placed = new Map<string, PlacedFile>();
@@ -64,6 +65,7 @@ export async function placeFiles(
   }
 
   for (const source of sources) {
+    if (signal?.aborted) break;
     const item = await itemOf(source).catch(() => 'unreadable' as const);
     if (typeof item === 'string') skipped.push({ name: source.file.name, reason: item });
     else placed.set(item.id, { item, file: source.file });

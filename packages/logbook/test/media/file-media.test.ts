@@ -101,6 +101,17 @@ test('cancelling attaches nothing and leaves no file', async (t) => {
   assert.equal(await storedFiles(), 0);
 });
 
+test('cancelling while files are read leaves the rest unread', async (t) => {
+  const { media, trip } = await setUp(t);
+  const cancelling = new AbortController();
+  const { file } = photoAt(10);
+  const first = { ...file, read: (...range) => (cancelling.abort(), file.read(...range)) };
+  const second = { ...file, read: t.mock.fn(file.read) };
+  const sources = [{ file: first }, { file: second }];
+  assert.equal(await media.attachFiles(trip.id, sources, { signal: cancelling.signal }), null);
+  assert.equal(second.read.mock.callCount(), 0);
+});
+
 test('a full disk at any write leaves all files attached, or none and no copy', async (t) => {
   for (let write = 1, hasFailed = true; hasFailed; write++) {
     const { device, media, trip, storedFiles } = await setUp(t);

@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
+import { useLayout } from '../../ui/use-layout';
 import { AssetGrid } from './AssetGrid';
 import { useAttachAssets } from './use-attach-assets';
 import { countOf } from './wording';
@@ -29,6 +30,7 @@ export function LibraryPicker({
   onDone,
 }: LibraryPickerProps): ReactElement {
   const format = useFormat();
+  const { cramped } = useLayout();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const attach = useAttachAssets(trip.id, onDone);
   const selectable = candidates.filter(({ isAttached }) => !isAttached);
@@ -66,7 +68,7 @@ export function LibraryPicker({
   const footer = (
     <>
       <Button
-        label={`Attach ${countOf(selected, format)}`.trim()}
+        label={`Attach ${cramped ? selected.length || '' : countOf(selected, format)}`.trim()}
         disabled={selected.length === 0}
         busy={attach.isBusy}
         onPress={() => attach.run(selected)}

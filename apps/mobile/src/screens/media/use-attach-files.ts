@@ -32,6 +32,7 @@ export function useAttachFiles(tripId: string, onDone: () => void): FileAttachin
   const [isHovering, setHovering] = useState(false);
 
   async function attach(sources: MediaSource[]): Promise<void> {
+    if (sources.length === 0) return;
     const cancelling = new AbortController();
     const onProgress = (done: number, total: number): void =>
       setProgress({ done, total, cancel: () => cancelling.abort() });
