@@ -239,7 +239,7 @@ CREATE TABLE `trips` (
 );
 --> statement-breakpoint
 CREATE INDEX `trips_by_start` ON `trips` (`deleted_at_ms`,`started_at_ms`,`id`);--> statement-breakpoint
-CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`);--> statement-breakpoint
-CREATE INDEX `trips_by_distance` ON `trips` (`deleted_at_ms`,`distance_m`,`id`);--> statement-breakpoint
-CREATE INDEX `trips_by_moving_time` ON `trips` (`deleted_at_ms`,`moving_s`,`id`);--> statement-breakpoint
-CREATE INDEX `trips_by_climb` ON `trips` (`deleted_at_ms`,`elev_gain_m`,`id`);
+CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `trips_by_distance` ON `trips` (`deleted_at_ms`,`distance_m`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `trips_by_moving_time` ON `trips` (`deleted_at_ms`,`moving_s`,`id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `trips_by_climb` ON `trips` (`deleted_at_ms`,`elev_gain_m`,`id`,`search_text`);
