@@ -1,6 +1,13 @@
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { join, sep } from 'node:path';
+import { createRequire } from 'node:module';
+import { dirname, join, sep } from 'node:path';
 import { openDevice } from '@bike/logbook/testing/device';
+
+const require = createRequire(import.meta.url);
+const SCRIPT_FOLDERS = {
+  support: dirname(require.resolve('./seed-worker.js')),
+  sqlite: join(dirname(require.resolve('expo-sqlite/package.json')), 'web/wa-sqlite'),
+};
 
 /**
  * Fills a logbook in Node with `fill(logbook, device)` and makes it the browser's own. Gives what `fill` returns.
@@ -31,41 +38,23 @@ export async function buildLibrary(fill, ports = {}) {
 }
 
 export async function installLibrary(page, contents) {
-  // The app makes its pool of database files, and lets go of them when the page is left.
-  await page.goto('/');
-  await page.getByRole('heading', { name: 'Trips' }).first().waitFor();
   await page.route('**/seed/**', (route) => {
     const path = decodeURIComponent(new URL(route.request().url()).pathname.slice('/seed/'.length));
-    return route.fulfill({ contentType: 'text/html', body: contents.get(path) ?? '' });
+    const [folder, name] = path.split('/');
+    return folder in SCRIPT_FOLDERS
+      ? route.fulfill({ path: join(SCRIPT_FOLDERS[folder], name) })
+      : route.fulfill({ contentType: 'text/html', body: contents.get(path) ?? '' });
   });
   await page.goto('/seed/');
-  await page.evaluate(writeIntoOrigin, [...contents.keys()]);
+  await page.evaluate(runSeedWorker, [...contents.keys()]);
   await page.unroute('**/seed/**');
 }
 
-async function writeIntoOrigin(paths) {
-  // Each file of the pool begins with a header that names the SQLite file it holds.
-  const HEADER_BYTES = 4096;
-  const root = await navigator.storage.getDirectory();
-  const download = async (path) => (await fetch(`/seed/${path}`)).blob();
-
-  async function write(handle, blob) {
-    for (;;) {
-      const stream = await handle.createWritable().catch(() => null);
-      if (stream) return blob.stream().pipeTo(stream);
-    }
-  }
-
-  for await (const handle of (await root.getDirectoryHandle('expo-sqlite')).values()) {
-    const header = await (await handle.getFile()).slice(0, HEADER_BYTES).arrayBuffer();
-    const [name] = new TextDecoder().decode(header).split('\0');
-    if (name.endsWith('logbook.db')) await write(handle, new Blob([header, await download('database')]));
-    if (name.endsWith('logbook.db-wal')) await write(handle, new Blob([header]));
-  }
-  for (const path of paths.filter((each) => each !== 'database')) {
-    const names = path.split('/');
-    let folder = root;
-    for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name, { create: true });
-    await write(await folder.getFileHandle(names.at(-1), { create: true }), await download(path));
-  }
+function runSeedWorker(paths) {
+  return new Promise((resolve, reject) => {
+    const worker = new Worker('/seed/support/seed-worker.js', { type: 'module' });
+    worker.onmessage = ({ data: failure }) => (failure ? reject(new Error(failure)) : resolve(null));
+    worker.onerror = () => reject(new Error('The seed worker did not load.'));
+    worker.postMessage(paths);
+  });
 }

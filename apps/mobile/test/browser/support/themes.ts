@@ -1,6 +1,8 @@
 import { expect, expectAccessible } from './fixtures';
 
-/** Runs axe on what the page shows now, dark and then light. */
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
+/** Runs axe on what the page shows now, dark and then light. The themes differ only in colour. */
 export async function expectAccessibleInBothThemes(page) {
   const title = page.locator('h1').filter({ visible: true }).first();
   for (const [colorScheme, ink] of [
@@ -9,6 +11,6 @@ export async function expectAccessibleInBothThemes(page) {
   ]) {
     await page.emulateMedia({ colorScheme });
     await expect(title).toHaveCSS('color', ink);
-    await expectAccessible(page);
+    await expectAccessible(page, colorScheme === 'dark' ? COLOUR_RULES : undefined);
   }
 }
