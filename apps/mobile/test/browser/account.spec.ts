@@ -113,6 +113,8 @@ test('Back up all shows a full cloud, offers automatic backup, and the account c
   await page.getByRole('button', { name: 'Turn on' }).click();
   await expect(page.getByRole('switch', { name: 'Back up new trips' })).toBeChecked();
   await expect(page.getByText(/KB of 98 KB/)).toBeVisible();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await expect(page.getByText('Every trip in your cloud is on this device')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Delete account' }).click();

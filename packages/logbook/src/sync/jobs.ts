@@ -3,6 +3,7 @@ import { failedWith } from '../cloud/cloud-store.ts';
 import type { Transaction } from '../db/database.ts';
 import { findLink, updateLink } from './links.ts';
 import type { CloudRider, Obstacle } from './links.ts';
+import { restoreOriginals } from './restore-originals.ts';
 import { cloudAccounts } from './schema.ts';
 import { stopIfCancelled } from './session.ts';
 import type { SyncJob, SyncSession } from './session.ts';
@@ -24,6 +25,8 @@ export interface JobHost {
 /** Gives what holds a trip back. Throws what a later try may cure. */
 export async function runJob(job: SyncJob, session: SyncSession, host: JobHost): Promise<Obstacle | null> {
   if (job.type === 'trip') return sendTrip(job.tripId, session);
+  if (job.type === 'originals')
+    return host.rider.fetchesNew ? restoreOriginals(session, host.onProgress) : null;
   await (job.type === 'all' ? fetchChanges(session, host) : exchangeSettings(session));
   return null;
 }

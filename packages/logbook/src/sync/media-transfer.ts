@@ -43,7 +43,7 @@ export async function downloadMedia(
       await tx
         .update(mediaItems)
         .set({ filePath })
-        .where(and(eq(mediaItems.id, item.id), lacksFile));
+        .where(and(eq(mediaItems.id, item.id), isNull(mediaItems.filePath)));
       tx.changed('trips');
     });
   } finally {

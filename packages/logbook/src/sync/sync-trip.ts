@@ -72,10 +72,13 @@ async function writeObject(session: SyncSession, link: Link): Promise<Obstacle |
   const { context, store, userId, signal } = session;
   const trip = isDeleted(link) ? null : await context.trips.whole(link.tripId);
   const media = trip?.media ?? [];
+  let hasLeftOut = false;
   for (const item of media.filter(({ id }) => !link.mediaIds.includes(id))) {
     stopIfCancelled(session);
     const [alreadyThere] = await store.list(mediaKey(userId, item.id));
-    if (!alreadyThere && (await uploadMedia(session, item)) === 'wifi') return 'wifi';
+    const outcome = alreadyThere ? 'moved' : await uploadMedia(session, item);
+    if (outcome === 'wifi') return 'wifi';
+    hasLeftOut ||= outcome === 'gone';
   }
   const body = encodeTripObject({ lifeCount: link.lifeCount, trip });
   const etag = await store.putObject(tripKey(userId, link.tripId), body, { ifMatch: link.etag, signal });
@@ -83,6 +86,8 @@ async function writeObject(session: SyncSession, link: Link): Promise<Obstacle |
   await context.db.write(async (tx) => {
     await updateLink(tx, link, sent);
     await settleMedia(tx, userId, sent.mediaIds);
+    // That job counts what is left out, for the rider.
+    if (hasLeftOut) await session.enqueue(tx, { type: 'all', userId });
   });
   return null;
 }

@@ -125,7 +125,8 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
       db.write(async (tx) => {
         await putInUse(tx);
         await riders.update(tx, { fetchesNew: true });
-        await runner.enqueue(tx, { type: 'all', userId: userId() });
+        for (const type of ['all', 'originals'] as const)
+          await runner.enqueue(tx, { type, userId: userId() });
       }),
     async cancelRestore() {
       await db.write((tx) => riders.update(tx, { fetchesNew: false }));

@@ -189,7 +189,7 @@ test('an original that is out of reach or too large is reported, and goes up onc
     kind === 'photo' ? null : { sizeBytes: 5 * 2 ** 30 },
   );
   await device.logbook.sync.upload(trip.id);
-  await settle(device, device);
+  await device.logbook.outbox.idle();
   assert.deepEqual([await kindsInCloud(device), reportOf(device).mediaLeftOut], [['trips'], 2]);
   spoiled.mock.restore();
   await settle(device);
@@ -210,4 +210,23 @@ test('an original that turns up and does not fit is sent only once', async (t) =
   await settle(device, device, device);
   assert.equal(device.ports.http.requests.filter((line) => line.includes('/media/')).length, 1);
   assert.equal(await device.logbook.sync.standings().of(trip.id), 'quota');
+});
+
+test('Restore brings back a photo that was deleted from the library, and copies no other', async (t) => {
+  const device = await (await openCloud(t)).device();
+  const { trips, media, sync } = device.logbook;
+  const { mediaLibrary } = device.ports;
+  const trip = await trips.add(tripDraft());
+  const assets = [1, 2].map((minute) => mediaLibrary.add({ takenAtMs: trip.startedAtMs + minute * 60_000 }));
+  const attach = await Promise.all(
+    assets.map(async (asset) => ({ ...(await mediaItem(device)), assetId: asset.assetId, filePath: null })),
+  );
+  await trips.edit(trip.id, { attach });
+  await sync.upload(trip.id);
+  await settle(device);
+  mediaLibrary.assets.delete(assets[0].assetId);
+  assert.deepEqual([...(await media.unavailableIds(trip.id))], [attach[0].id]);
+  await sync.restore();
+  await settle(device);
+  assert.deepEqual([(await media.unavailableIds(trip.id)).size, await filesOn(device)], [0, 1]);
 });
