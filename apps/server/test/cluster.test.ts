@@ -49,10 +49,16 @@ describe('two instances on PostgreSQL and S3', { skip }, async () => {
   test('instances outlive dropped database connections', async () => {
     const admin = new pg.Client(postgres.url);
     await admin.connect();
+    const healthy = () =>
+      Promise.all(
+        instances.map(({ url }) => until('health', async () => (await fetch(url + paths.health)).ok)),
+      );
+    // The pools have closed their idle connections if the tests before took long.
+    await healthy();
     await admin.query(`select pg_terminate_backend(pid, 10000) from pg_stat_activity
       where pid <> pg_backend_pid() and backend_type = 'client backend'`);
     await admin.end();
-    for (const { url } of instances) await until('health', async () => (await fetch(url + paths.health)).ok);
+    await healthy();
     assert.match(d.logs(), /A database connection broke/);
   });
 

@@ -22,7 +22,12 @@ export async function openS3({
     region,
     endpoint,
     credentials,
-    forcePathStyle: endpoint !== undefined,
+    // Many other S3 services refuse the checksum headers that the SDK sends by default.
+    ...(endpoint && {
+      forcePathStyle: true,
+      requestChecksumCalculation: 'WHEN_REQUIRED',
+      responseChecksumValidation: 'WHEN_REQUIRED',
+    }),
     // A slow download holds its connection throughout, so the default pool of 50 would stall the rest.
     requestHandler: {
       connectionTimeout: 10_000,

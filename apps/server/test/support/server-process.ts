@@ -1,10 +1,15 @@
 import { spawn } from 'node:child_process';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { SessionReply } from '@bike/protocol/auth';
 import { signIn } from './client.ts';
 import { type Output, outputOf, stop } from './processes.ts';
 
 export const SERVER_MAIN = fileURLToPath(new URL('./server-main.ts', import.meta.url));
+
+/** Much of a start is compiling, and the tests start many. */
+const NODE_COMPILE_CACHE = join(tmpdir(), 'bike-compile-cache');
 
 export interface ServerProcess {
   url: string;
@@ -20,7 +25,7 @@ export async function startServerProcess(
   args: string[],
   env: Record<string, string> = {},
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, args, { env });
+  const child = spawn(process.execPath, args, { env: { NODE_COMPILE_CACHE, ...env } });
   const output = outputOf(child);
   const [, url] = await output.waitFor(/is at (http:\S+)\n/);
   return {
