@@ -1,5 +1,7 @@
 import { haversineM } from '../geo/distance.ts';
 import type { Figures, Pause, Ride } from '../track/ride.ts';
+import { finish, inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { ClimbMeter } from './climb.ts';
@@ -17,7 +19,11 @@ export function isTooShortToSave(pointCount: number, distanceM: number): boolean
 }
 
 export function computeFigures(ride: Ride): Figures {
-  const { distanceM, maxSpeedMps } = measurePath(ride);
+  return finish(figureSteps(ride));
+}
+
+export function* figureSteps(ride: Ride): Steps<Figures> {
+  const { distanceM, maxSpeedMps } = yield* measurePath(ride);
   const times = extentOf(ride.track.timeMs);
   const totalMs = times ? times.max - times.min : 0;
   const movingMs = times ? Math.max(totalMs - pausedMsWithin(ride.pauses, times), 0) : 0;
@@ -28,7 +34,7 @@ export function computeFigures(ride: Ride): Figures {
     movingS,
     avgSpeedMps: movingS > 0 ? distanceM / movingS : 0,
     maxSpeedMps,
-    ...measureElevation(ride.track),
+    ...(yield* measureElevation(ride.track)),
   };
 }
 
@@ -53,7 +59,7 @@ function pausedMsWithin(pauses: readonly Pause[], times: Extent): number {
 }
 
 /** One pass for both figures, since the haversine is most of the cost of either. */
-function measurePath({ track, pauses }: Ride): Pick<Figures, 'distanceM' | 'maxSpeedMps'> {
+function* measurePath({ track, pauses }: Ride): Steps<Pick<Figures, 'distanceM' | 'maxSpeedMps'>> {
   const { lat, lon, timeMs, speedMps } = track;
   const topSpeed = new TopSpeedMeter();
   let distanceM = 0;
@@ -62,33 +68,39 @@ function measurePath({ track, pauses }: Ride): Pick<Figures, 'distanceM' | 'maxS
   for (const { start, end } of segmentsOf(track)) {
     let lastTimeMs = timeMs ? timeMs[start] : NaN;
     let lastTimedAtM = distanceM;
-    for (let i = start + 1; i < end; i++) {
-      distanceM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
-      const nowMs = timeMs ? timeMs[i] : NaN;
-      if (nowMs !== nowMs || nowMs === lastTimeMs) continue;
-      while (pause && pause.endMs < nowMs) pause = pauses[++nextPause];
-      const isPaused = pause && pause.startMs < nowMs;
-      if (nowMs > lastTimeMs && !isPaused) {
-        // A reported 0 may mean "unknown".
-        const reportedMps = speedMps ? speedMps[i] : 0;
-        topSpeed.add(
-          reportedMps > 0 ? reportedMps : ((distanceM - lastTimedAtM) * 1000) / (nowMs - lastTimeMs),
-        );
+    yield* inSteps({ start: start + 1, end }, (from, to) => {
+      for (let i = from; i < to; i++) {
+        distanceM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
+        const nowMs = timeMs ? timeMs[i] : NaN;
+        if (nowMs !== nowMs || nowMs === lastTimeMs) continue;
+        while (pause && pause.endMs < nowMs) pause = pauses[++nextPause];
+        const isPaused = pause && pause.startMs < nowMs;
+        if (nowMs > lastTimeMs && !isPaused) {
+          // A reported 0 may mean "unknown".
+          const reportedMps = speedMps ? speedMps[i] : 0;
+          topSpeed.add(
+            reportedMps > 0 ? reportedMps : ((distanceM - lastTimedAtM) * 1000) / (nowMs - lastTimeMs),
+          );
+        }
+        lastTimeMs = nowMs;
+        lastTimedAtM = distanceM;
       }
-      lastTimeMs = nowMs;
-      lastTimedAtM = distanceM;
-    }
+    });
   }
   return { distanceM, maxSpeedMps: topSpeed.topSpeedMps };
 }
 
-function measureElevation(track: Track): Pick<Figures, 'elevGainM' | 'elevLossM' | 'minElevM' | 'maxElevM'> {
+function* measureElevation(
+  track: Track,
+): Steps<Pick<Figures, 'elevGainM' | 'elevLossM' | 'minElevM' | 'maxElevM'>> {
   const { elevM } = track;
   const extent = extentOf(elevM);
   if (!elevM || !extent) return { elevGainM: null, elevLossM: null, minElevM: null, maxElevM: null };
   const climb = new ClimbMeter();
-  for (const { start, end } of segmentsOf(track)) {
-    for (let i = start; i < end; i++) climb.add(elevM[i]);
+  for (const segment of segmentsOf(track)) {
+    yield* inSteps(segment, (from, to) => {
+      for (let i = from; i < to; i++) climb.add(elevM[i]);
+    });
     climb.endSegment();
   }
   return { elevGainM: climb.gainM, elevLossM: climb.lossM, minElevM: extent.min, maxElevM: extent.max };

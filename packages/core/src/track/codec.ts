@@ -1,4 +1,6 @@
 import { PbfReader, PbfWriter } from 'pbf';
+import { finish } from './steps.ts';
+import type { Steps } from './steps.ts';
 import { mapOptionalColumns, OPTIONAL_COLUMNS } from './track.ts';
 import type { OptionalColumn, Track } from './track.ts';
 
@@ -22,9 +24,14 @@ const STEPS_PER_UNIT: Record<OptionalColumn, number> = {
 const LARGEST_STEP = 2 ** 50;
 
 export function encodeTrack(track: Track): Uint8Array[] {
+  return finish(encodeSteps(track));
+}
+
+export function* encodeSteps(track: Track): Steps<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
   for (let start = 0; start < track.length; start += POINTS_PER_CHUNK) {
     chunks.push(encodeChunk(track, start, Math.min(start + POINTS_PER_CHUNK, track.length)));
+    yield;
   }
   return chunks;
 }
@@ -62,6 +69,10 @@ export function writeColumn(writer: PbfWriter, values: Float64Array, stepsPerUni
 
 /** Throws when a chunk is damaged or comes from a newer release. */
 export function decodeTrack(chunks: readonly Uint8Array[]): Track {
+  return finish(decodeSteps(chunks));
+}
+
+export function* decodeSteps(chunks: readonly Uint8Array[]): Steps<Track> {
   const opened = chunks.map(openChunk);
   const length = opened.reduce((sum, chunk) => sum + chunk.count, 0);
   const lat = new Float64Array(length);
@@ -80,6 +91,7 @@ export function decodeTrack(chunks: readonly Uint8Array[]): Track {
     }
     if (reader.pos !== reader.length) throw damaged();
     start = end;
+    yield;
   }
   if (length > 0 && segmentStarts[0] !== 0) throw damaged();
   return { length, lat, lon, segmentStarts, ...mapOptionalColumns((name) => columns[name] ?? null) };

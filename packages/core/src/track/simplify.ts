@@ -1,5 +1,7 @@
 import { extent, unwrapLons } from '../geo/bounds.ts';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { finish, POINTS_PER_STEP } from './steps.ts';
+import type { Steps } from './steps.ts';
 import { segmentsOf } from './track.ts';
 import type { Track } from './track.ts';
 
@@ -13,11 +15,19 @@ const DEEPEST_FREE_SPLIT = 40;
  * Filtering by one tolerance then serves any zoom without simplifying again.
  */
 export function significanceM(track: Track): Float64Array {
+  return finish(significanceSteps(track));
+}
+
+export function* significanceSteps(track: Track): Steps<Float64Array> {
   const [south, north] = extent(track.lat);
   const widthOfDegree = Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
-  const x = unwrapLons(track.lon).map((lon) => lon * widthOfDegree);
+  const unwrapped = unwrapLons(track.lon);
+  yield;
+  const x = unwrapped.map((lon) => lon * widthOfDegree);
   const y = track.lat;
   const significance = new Float64Array(track.length);
+  const waiting: Parameters<typeof rank>[] = [];
+  const rankLater: typeof rank = (...range) => void waiting.push(range);
 
   const rank = (first: number, last: number, ceilingM: number, depth: number): void => {
     const x0 = x[first];
@@ -45,13 +55,18 @@ export function significanceM(track: Track): Float64Array {
     if (offM < FINEST_M) return;
     const split = depth < DEEPEST_FREE_SPLIT ? farthest : (first + last) >>> 1;
     significance[split] = offM;
-    if (split - first > 1) rank(first, split, offM, depth + 1);
-    if (last - split > 1) rank(split, last, offM, depth + 1);
+    const rankPart = last - first > POINTS_PER_STEP ? rankLater : rank;
+    if (split - first > 1) rankPart(first, split, offM, depth + 1);
+    if (last - split > 1) rankPart(split, last, offM, depth + 1);
   };
 
   for (const { start, end } of segmentsOf(track)) {
     significance[start] = significance[end - 1] = Infinity;
-    rank(start, end - 1, Infinity, 0);
+    rankLater(start, end - 1, Infinity, 0);
+  }
+  for (let range = waiting.pop(); range; range = waiting.pop()) {
+    yield;
+    rank(...range);
   }
   return significance;
 }

@@ -1,7 +1,9 @@
 import { haversineM, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import type { Ride } from './ride.ts';
-import { significanceM } from './simplify.ts';
+import { significanceSteps } from './simplify.ts';
+import { finish, inSteps } from './steps.ts';
+import type { Steps } from './steps.ts';
 import { segmentsOf } from './track.ts';
 import type { Track } from './track.ts';
 
@@ -12,26 +14,35 @@ export interface Survey extends Ride {
   readonly significanceM: Float64Array;
 }
 
-export function surveyRide({ track, pauses }: Ride): Survey {
+export function surveyRide(ride: Ride): Survey {
+  return finish(surveySteps(ride));
+}
+
+export function* surveySteps({ track, pauses }: Ride): Steps<Survey> {
   return {
     track,
     pauses,
-    distancesM: cumulativeDistancesM(track),
+    distancesM: yield* distanceSteps(track),
     movingS: cumulativeMovingS({ track, pauses }),
-    significanceM: significanceM(track),
+    significanceM: yield* significanceSteps(track),
   };
 }
 
 /** The distance ridden up to each point. Gaps between segments add nothing. */
 export function cumulativeDistancesM(track: Track): Float64Array {
+  return finish(distanceSteps(track));
+}
+
+export function* distanceSteps(track: Track): Steps<Float64Array> {
   const { lat, lon } = track;
   const distancesM = new Float64Array(track.length);
-  let totalM = 0;
   for (const { start, end } of segmentsOf(track)) {
-    distancesM[start] = totalM;
-    for (let i = start + 1; i < end; i++) {
-      distancesM[i] = totalM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
-    }
+    distancesM[start] = distancesM[start - 1] ?? 0;
+    yield* inSteps({ start: start + 1, end }, (from, to) => {
+      let totalM = distancesM[from - 1];
+      for (let i = from; i < to; i++)
+        distancesM[i] = totalM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
+    });
   }
   return distancesM;
 }

@@ -1,7 +1,9 @@
 import { extentOf } from '@bike/core/figures/figures';
 import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
-import { cumulativeDistancesM } from '@bike/core/track/survey';
+import { finishResting } from '@bike/core/track/steps';
+import type { Rest } from '@bike/core/track/steps';
+import { distanceSteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
 import { and, between, eq, gte, isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -21,11 +23,15 @@ const MOST_TRACKS_TO_READ = 5;
 export async function findDuplicate(
   context: Pick<Context, 'db' | 'trips'>,
   { kind, ride: { track } }: Pick<TripDraft, 'kind' | 'ride'>,
+  rest?: Rest,
 ): Promise<Trip | null> {
   const times = kind === 'route' ? null : extentOf(track.timeMs);
-  const candidates = await (times ? ridesDuring(context, times.min, times.max) : tripsAsLong(context, track));
+  const candidates = await (times
+    ? ridesDuring(context, times.min, times.max)
+    : tripsAsLong(context, track, rest));
   for (const trip of candidates.slice(0, MOST_TRACKS_TO_READ)) {
     const known = (await context.trips.ride(trip.id)).track;
+    await rest?.();
     if (times ? isRiddenIn(track, known) : isSameLine(track, known)) return trip;
   }
   return null;
@@ -47,8 +53,8 @@ async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: 
 }
 
 /** Those that start at the same place, the closest in length first. */
-async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track): Promise<Trip[]> {
-  const distanceM = cumulativeDistancesM(track)[track.length - 1];
+async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, rest?: Rest): Promise<Trip[]> {
+  const distanceM = (await finishResting(distanceSteps(track), rest))[track.length - 1];
   const isAsLong = between(trips.distanceM, distanceM * (1 - SAME_LENGTH), distanceM * (1 + SAME_LENGTH));
   const found = await db.read
     .select()

@@ -1,9 +1,10 @@
-import { computeFigures, isTooShortToSave } from '@bike/core/figures/figures';
+import { figureSteps, isTooShortToSave } from '@bike/core/figures/figures';
 import type { ByteSource } from '@bike/core/formats/packing/bytes';
 import { readRouteFile } from '@bike/core/formats/read';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
+import { finishResting } from '@bike/core/track/steps';
 import { segmentsOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
@@ -33,10 +34,9 @@ export async function previewFile(context: Context, source: ByteSource, job: Job
   const file = await readRouteFile(source, { onProgress: (fraction) => pace(fraction * SHARE_OF_READING) });
   const draft = { ...(await draftOf(file, context)), id: context.newId() };
   await pace(0.9);
-  const figures = computeFigures(draft.ride);
-  await pace(0.95);
+  const figures = await finishResting(figureSteps(draft.ride), () => pace(0.9));
   const isTooShort = isTooShortToSave(file.track.length, figures.distanceM);
-  const duplicateOf = isTooShort ? null : await findDuplicate(context, draft);
+  const duplicateOf = isTooShort ? null : await findDuplicate(context, draft, () => pace(0.95));
   await pace(1);
   return { file, draft, outline: outlineOf(file.track), figures, isTooShort, duplicateOf };
 }

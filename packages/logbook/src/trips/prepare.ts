@@ -1,8 +1,10 @@
-import { computeFigures } from '@bike/core/figures/figures';
+import { figureSteps } from '@bike/core/figures/figures';
 import { extent } from '@bike/core/geo/bounds';
 import { localDateOf } from '@bike/core/time/local-time';
-import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
-import { surveyRide } from '@bike/core/track/survey';
+import { decodeSteps, encodeSteps } from '@bike/core/track/codec';
+import { finishResting } from '@bike/core/track/steps';
+import type { Rest } from '@bike/core/track/steps';
+import { surveySteps } from '@bike/core/track/survey';
 import type { Survey } from '@bike/core/track/survey';
 import { thumbnailPath } from '@bike/core/track/thumbnail';
 import { placeLabelAt } from '../places/default-name.ts';
@@ -20,24 +22,17 @@ export interface PreparedTrip {
   readonly media: readonly MediaItem[];
 }
 
-/** Awaited between the steps of a long computation, to let the screen draw. Never inside a transaction. */
-export type Rest = () => Promise<void> | void;
-
 export async function prepareTrip(
   draft: TripDraft,
   { clock, newId, placeNamer }: Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'>,
   rest?: Rest,
 ): Promise<PreparedTrip> {
-  const chunks = encodeTrack(draft.ride.track);
-  await rest?.();
+  const chunks = await finishResting(encodeSteps(draft.ride.track), rest);
   // Figures come from the track as stored, so that every device that loads it computes the same ones.
-  const track = decodeTrack(chunks);
+  const track = await finishResting(decodeSteps(chunks), rest);
   const { pauses } = draft.ride;
-  await rest?.();
-  const survey = surveyRide({ track, pauses });
-  await rest?.();
-  const figures = computeFigures(survey);
-  await rest?.();
+  const survey = await finishResting(surveySteps({ track, pauses }), rest);
+  const figures = await finishResting(figureSteps(survey), rest);
   const start = { lat: track.lat[0], lon: track.lon[0] };
   const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
   const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
@@ -72,5 +67,6 @@ export async function prepareTrip(
     cloudState: 'local',
     healthWritten: false,
   };
+  await rest?.();
   return { trip, survey, chunks, media: draft.media ?? [] };
 }

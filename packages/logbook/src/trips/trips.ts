@@ -1,8 +1,9 @@
+import type { Rest } from '@bike/core/track/steps';
 import { lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database.ts';
 import type { BasePorts } from '../ports.ts';
 import { prepareTrip } from './prepare.ts';
-import type { PreparedTrip, Rest } from './prepare.ts';
+import type { PreparedTrip } from './prepare.ts';
 import { tripReader } from './reader.ts';
 import type { TripReader } from './reader.ts';
 import { trips } from './schema.ts';

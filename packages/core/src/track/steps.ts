@@ -1,0 +1,35 @@
+import type { IndexRange } from './track.ts';
+
+/** A long computation that yields wherever the screen may have a turn. */
+export type Steps<Result> = Generator<void, Result, void>;
+
+/** Awaited between the steps of a long computation, to let the screen draw. Never inside a transaction. */
+export type Rest = () => Promise<void> | void;
+
+/** A few milliseconds of work for an interpreter. */
+export const POINTS_PER_STEP = 4096;
+
+export function finish<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+export async function finishResting<Result>(steps: Steps<Result>, rest?: Rest): Promise<Result> {
+  for (;;) {
+    const step = steps.next();
+    await rest?.();
+    if (step.done) return step.value;
+  }
+}
+
+/** Calls `work` for one short part of `range` after another. Its loop stays outside the generator, where it is quicker. */
+export function* inSteps(
+  { start, end }: IndexRange,
+  work: (start: number, end: number) => void,
+): Steps<void> {
+  for (let from = start; from < end; from += POINTS_PER_STEP) {
+    work(from, Math.min(from + POINTS_PER_STEP, end));
+    yield;
+  }
+}
