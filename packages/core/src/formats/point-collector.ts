@@ -34,11 +34,13 @@ export class PointCollector extends TrackBuilder {
   addTuples(values: readonly number[], stride: number): void {
     const length = values.length / stride;
     const [lats, lons, elevationsM] = [0, 1, 2].map(() => new Float64Array(length));
+    // An interpreter reaches local names sooner than those of a module.
+    const [isValid, lowestM, highestM] = [isPosition, LOWEST_M, HIGHEST_M];
     let count = 0;
     for (let i = 0, end = values.length; i < end; i += stride) {
-      if (!isPosition((lats[count] = values[i + 1]), (lons[count] = values[i]))) continue;
+      if (!isValid((lats[count] = values[i + 1]), (lons[count] = values[i]))) continue;
       const elevM = values[i + 2];
-      elevationsM[count++] = elevM >= LOWEST_M && elevM <= HIGHEST_M ? elevM : NaN;
+      elevationsM[count++] = elevM >= lowestM && elevM <= highestM ? elevM : NaN;
     }
     this.emptyPoints += length - count;
     this.addPositions(lats.subarray(0, count), lons.subarray(0, count), elevationsM.subarray(0, count));

@@ -7,7 +7,7 @@ const LONGEST_TUPLE = 1024;
 /** How every JSON value starts that is not a number. */
 const NOT_NUMBERS = ['[', '{', '"', 't', 'f', 'n'];
 /** Put after each tuple. Where it takes the place of an altitude, it is too low to be one. */
-const END_OF_TUPLE = -99_999;
+const END_OF_TUPLE = -9999;
 
 /** Reads the text of a `coordinates` element, `lon,lat[,alt]` tuples parted by white space, in pieces of any size. */
 export class CoordinatesReader {
@@ -46,15 +46,17 @@ function parsePlainTuples(text: string): { values: number[]; stride: number } | 
   const trimmed = text.trim();
   const gap = /\s+/.exec(trimmed)?.[0];
   if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
-  const tuples = trimmed.split(gap);
+  const mark = `,${END_OF_TUPLE},`;
+  const marked = trimmed.replaceAll(gap, mark + gap);
+  const tupleCount = (marked.length - trimmed.length) / mark.length + 1;
   let values: number[];
   try {
-    values = JSON.parse(`[${tuples.join(`,${END_OF_TUPLE},`)},${END_OF_TUPLE}]`) as number[];
+    values = JSON.parse(`[${marked},${END_OF_TUPLE}]`) as number[];
   } catch {
     return null;
   }
   const { length } = values;
-  const stride = length / tuples.length;
+  const stride = length / tupleCount;
   if (stride !== 3 && stride !== 4) return null;
   for (let i = stride - 1; i < length; i += stride) if (values[i] !== END_OF_TUPLE) return null;
   return { values, stride };

@@ -138,11 +138,12 @@ export function tagLength(text: string, at: number): number {
 
 /** Where `text` can be cut without parting a tag. */
 export function endOfWholeTags(text: string): number {
-  const lastTagAt = text.lastIndexOf('<');
-  const mayBeUnfinished = lastTagAt >= 0 && text.length - lastTagAt < LONGEST_TAG;
-  return mayBeUnfinished && tagLength(text, lastTagAt) === 0 ? lastTagAt : text.length;
+  const tail = text.slice(1 - LONGEST_TAG);
+  const lastTagAt = tail.lastIndexOf('<');
+  const isUnfinished = lastTagAt >= 0 && tagLength(tail, lastTagAt) === 0;
+  return isUnfinished ? text.length - tail.length + lastTagAt : text.length;
 }
 
 export function countLines(text: string): number {
-  return text.split('\n').length - 1;
+  return text.length - text.replace(/\n/g, '').length;
 }
