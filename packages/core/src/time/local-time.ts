@@ -2,11 +2,12 @@ const DAY_MS = 86_400_000;
 
 /** What a clock in `timeZone` shows at an instant, as if that reading were UTC. */
 export function wallClockMs(instantMs: number, timeZone: string): number {
-  const parts = wallClockFormat(timeZone).formatToParts(instantMs);
-  const part = (type: string): number => Number(parts.find((each) => each.type === type)?.value);
-  const wholeSecondMs = new Date(0).setUTCFullYear(part('year'), part('month') - 1, part('day'));
-  const secondOfDay = (part('hour') % 24) * 3600 + part('minute') * 60 + part('second');
-  return wholeSecondMs + secondOfDay * 1000 + (instantMs - Math.floor(instantMs / 1000) * 1000);
+  // On iOS, Hermes only guesses the types of `formatToParts`. American English has a fixed order.
+  const text = wallClockFormat(timeZone).format(instantMs);
+  const [month, day, year, hour, minute, second] = Array.from(text.match(/\d+/g) ?? [], Number);
+  const dayMs = new Date(0).setUTCFullYear(year, month - 1, day);
+  const secondOfDay = (hour % 24) * 3600 + minute * 60 + second;
+  return dayMs + secondOfDay * 1000 + (instantMs - Math.floor(instantMs / 1000) * 1000);
 }
 
 /** The instant at which a clock in `timeZone` shows a reading. Of a repeated hour, the first. */
@@ -25,11 +26,16 @@ export function localDateOf(instantMs: number, timeZone: string): string {
 
 export function isTimeZone(name: string): boolean {
   try {
-    wallClockFormat(name);
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
     return true;
   } catch {
     return false;
   }
+}
+
+/** A trip from a newer phone can name a zone that this one lacks, such as Europe/Kyiv. It is shown in the device's. */
+export function knownZone(name: string | undefined): string | undefined {
+  return name !== undefined && isTimeZone(name) ? name : undefined;
 }
 
 // Making a formatter costs as much as a hundred uses of it.
@@ -39,7 +45,7 @@ function wallClockFormat(timeZone: string): Intl.DateTimeFormat {
   let format = formats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: knownZone(timeZone),
       hour12: false,
       year: 'numeric',
       month: 'numeric',

@@ -1,3 +1,5 @@
+import { knownZone } from '../time/local-time.ts';
+
 const STYLES = {
   /** "6 Jan 2027" */
   date: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -19,6 +21,9 @@ const STYLES = {
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Trips are grouped by Gregorian months, which a locale's own calendar, such as the Persian, would misname. */
+const CALENDAR = 'gregory';
+
 /** Each takes a moment and an IANA time zone, which is the device's when left out. */
 export type DateFormat = Readonly<Record<keyof typeof STYLES, (ms: number, timeZone?: string) => string>>;
 
@@ -26,7 +31,9 @@ export function createDateFormat(locale: string): DateFormat {
   const entries = Object.entries(STYLES).map(([name, style]) => {
     const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
     const format = (ms: number, timeZone?: string): string => {
-      const formatter = byZone.get(timeZone) ?? new Intl.DateTimeFormat(locale, { ...style, timeZone });
+      const formatter =
+        byZone.get(timeZone) ??
+        new Intl.DateTimeFormat(locale, { ...style, calendar: CALENDAR, timeZone: knownZone(timeZone) });
       byZone.set(timeZone, formatter);
       return formatter.format(ms);
     };

@@ -21,3 +21,14 @@ test('a clock reading becomes an instant on both sides of a daylight-saving chan
 test('an unknown zone is told from a real one', () => {
   assert.deepEqual(['Asia/Kathmandu', 'Nowhere/Land'].map(isTimeZone), [true, false]);
 });
+
+test('a zone that the device lacks gives the date in the device’s own', () => {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  const instantMs = at('2026-06-01T23:30');
+  assert.equal(localDateOf(instantMs, 'Europe/Renamed'), localDateOf(instantMs, timeZone));
+});
+
+test('the local date does without formatToParts, which is unreliable on iOS', (t) => {
+  t.mock.method(Intl.DateTimeFormat.prototype, 'formatToParts', () => []);
+  assert.equal(localDateOf(at('2026-03-04T18:15'), 'Asia/Kathmandu'), '2026-03-05');
+});

@@ -84,3 +84,13 @@ test('a date is shown in the time zone that is asked for', () => {
   );
   assert.equal(time(newYearsEveMs, 'Europe/Berlin'), '21:30');
 });
+
+test('a date in a zone that the device lacks is shown in the device’s own', () => {
+  const { dateTime } = createDateFormat('en-GB');
+  assert.equal(dateTime(0, 'Europe/Renamed'), dateTime(0));
+});
+
+test('a month has one name in a locale with another calendar', () => {
+  const { monthYear } = createDateFormat('fa-IR');
+  assert.equal(monthYear(Date.UTC(2026, 5, 1), 'UTC'), monthYear(Date.UTC(2026, 5, 30), 'UTC'));
+});

@@ -1,4 +1,3 @@
-import { isTimeZone } from '@bike/core/time/local-time';
 import { PAUSE_KINDS } from '@bike/core/track/ride';
 import { z } from 'zod';
 import { MAX_NOTES_LENGTH, nameProblem } from './labels.ts';
@@ -19,7 +18,8 @@ export const portableFields = z.object({
   kind: z.enum(trips.kind.enumValues),
   source: z.enum(trips.source.enumValues),
   followedTripId: z.string().nullable(),
-  timeZone: z.string().refine(isTimeZone),
+  // Any IANA name: another device may know zones that this one does not.
+  timeZone: z.string().regex(/^[\w+\-/:]{1,64}$/),
   startedAtMs: instantMs,
   startPlace: z.string().nullable(),
   updatedAtMs: instantMs,
