@@ -1,3 +1,5 @@
+import { DrizzleQueryError } from 'drizzle-orm/errors';
+
 /** A failure whose message is written for the rider: what happened, and what to do. */
 export class RiderError extends Error {
   override name = 'RiderError';
@@ -12,8 +14,14 @@ export function isDiskFull(error: unknown): boolean {
   );
 }
 
+/** Drizzle's wrapper replaces SQLite's message with the statement and the rider's data. */
+export function withoutStatement(error: unknown): unknown {
+  return error instanceof DrizzleQueryError && error.cause ? error.cause : error;
+}
+
 /** A sentence to show for any failure. */
-export function explain(error: unknown): string {
+export function explain(failure: unknown): string {
+  const error = withoutStatement(failure);
   if (isDiskFull(error)) return 'This device’s storage is full. Free some space and try again.';
   if (error instanceof RiderError) return error.message;
   return `Something went wrong (${error instanceof Error ? error.message : String(error)}). Please try again.`;

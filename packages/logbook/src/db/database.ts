@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { DrizzleQueryError } from 'drizzle-orm/errors';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { Changes, Topic } from '../changes.ts';
+import { withoutStatement } from '../errors.ts';
 import type { SqlConnection, SqlValue } from './connection.ts';
 
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values'>;
@@ -59,8 +59,7 @@ export async function atomically<Result>(
   } catch (error) {
     // After a full disk SQLite has already rolled back, and the first error is the one that explains.
     await connection.query('ROLLBACK', []).catch(() => undefined);
-    // Drizzle's wrapper only adds the statement and the rider's data to the message.
-    throw error instanceof DrizzleQueryError && error.cause ? error.cause : error;
+    throw withoutStatement(error);
   }
 }
 

@@ -23,6 +23,18 @@ export interface Bikes {
   rename(from: string, to: string | null): Promise<void>;
 }
 
+/** The bike that a new recording gets. Null when the last recorded ride had none. */
+export async function lastRecordedBike(reader: Reader): Promise<string | null> {
+  const last = await reader
+    .select({ bike: tripTable.bike })
+    .from(tripTable)
+    .where(and(isKept, eq(tripTable.source, 'recorded')))
+    .orderBy(desc(tripTable.startedAtMs))
+    .limit(1)
+    .get();
+  return last?.bike ?? null;
+}
+
 export function createBikes({ db, trips }: Context): Bikes {
   const { id, bike, distanceM, inTotals, startedAtMs } = tripTable;
 

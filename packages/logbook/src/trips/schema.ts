@@ -51,10 +51,11 @@ export const trips = sqliteTable(
   },
   (trip) => [
     index('trips_by_start').on(trip.deletedAtMs, trip.startedAtMs, trip.id),
-    index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id),
-    index('trips_by_distance').on(trip.deletedAtMs, trip.distanceM, trip.id),
-    index('trips_by_moving_time').on(trip.deletedAtMs, trip.movingS, trip.id),
-    index('trips_by_climb').on(trip.deletedAtMs, trip.elevGainM, trip.id),
+    // With the search text at the end of each order's index, a search reads only the rows that match.
+    index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),
+    index('trips_by_distance').on(trip.deletedAtMs, trip.distanceM, trip.id, trip.searchText),
+    index('trips_by_moving_time').on(trip.deletedAtMs, trip.movingS, trip.id, trip.searchText),
+    index('trips_by_climb').on(trip.deletedAtMs, trip.elevGainM, trip.id, trip.searchText),
   ],
 );
 

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { ride } from '@bike/core/testing/fixes';
+import { explain } from '../../src/errors.ts';
+import { portableFields } from '../../src/trips/portable.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
+import { rideOn } from '../support/recording.ts';
 
 const DAY_MS = 86_400_000;
 const onDay = (day, fields, ride = {}) =>
@@ -61,6 +65,17 @@ test('trips sort five ways, each along an index', async (t) => {
     [(await library.list({ limit: 2 })).hasMore, (await library.list({ limit: 3 })).hasMore],
     [true, false],
   );
+});
+
+test('a search in any order tells a match from the index alone', async (t) => {
+  const { library, device } = await libraryOf(t, []);
+  const { sql } = device.ports;
+  for (const order of ['newest', 'oldest', 'distance', 'movingTime', 'climb']) {
+    await library.list({ order, search: 'tailwind', limit: 30 });
+    const forIds = sql.statements.at(-1).replace(/^select .*? from/, 'select id from');
+    const plan = await sql.query(`explain query plan ${forIds}`, ['tailwind', 30]);
+    assert.match(plan.join(), /COVERING INDEX/, order);
+  }
 });
 
 test('a range of days lists the trips that its bar counts', async (t) => {
@@ -131,4 +146,38 @@ test('a rename that fails part-way changes no trip', async (t) => {
     (await library.bikes.list()).map(({ name, trips }) => [name, trips]),
     [['Gravel', 3]],
   );
+});
+
+test('a new recording gets the bike of the last recorded ride, or none if that had none', async (t) => {
+  const { recording, trips, ids, device } = await libraryOf(t, [
+    onDay(2, { source: 'recorded', bike: 'Gravel' }),
+    onDay(1, { source: 'recorded', bike: 'Road' }),
+    onDay(3, { source: 'imported', bike: 'A friend’s' }),
+    onDay(4, { source: 'recorded', bike: 'Hired' }),
+  ]);
+  await trips.remove([ids[3]]);
+  async function record() {
+    await recording.start();
+    await rideOn(device, [ride(60)]);
+    await recording.stop();
+    return recording.save('Ride');
+  }
+  const first = await record();
+  assert.equal(first.bike, 'Gravel');
+  await trips.edit(first.id, { bike: null });
+  assert.equal((await record()).bike, null);
+});
+
+test('a read that fails is explained by its cause, not its statement', async (t) => {
+  const { names, device } = await libraryOf(t, []);
+  await device.ports.sql.query('alter table trips rename to lost', []);
+  assert.match(await names({}).catch(explain), /^Something went wrong \(no such table: trips\)/);
+});
+
+test('a trip from a device that knows newer time zones is taken in and listed', async (t) => {
+  const { trips, ids, names } = await libraryOf(t, [
+    onDay(1, { name: 'Dnipro', timeZone: 'Europe/Renamed' }),
+  ]);
+  assert.equal(portableFields.parse(await trips.whole(ids[0])).timeZone, 'Europe/Renamed');
+  assert.deepEqual(await names({}), ['Dnipro']);
 });
