@@ -30,20 +30,25 @@ export class PointCollector extends TrackBuilder {
     return false;
   }
 
-  /** As `add` for the `lon, lat, elevM` at every `stride`, with fewer calls, which are what an interpreter pays for. */
-  addTuples(values: readonly number[], stride: number): void {
-    const length = values.length / stride;
-    const [lats, lons, elevationsM] = [0, 1, 2].map(() => new Float64Array(length));
+  /**
+   * Adds the `lon, lat` at every third value, or the `lon, lat, elevM` at every fourth, with fewer calls than `add`.
+   * False, with nothing added, when any of them would have to be left out.
+   */
+  addIfAllSound(values: readonly number[], stride: 3 | 4): boolean {
+    const length = Math.ceil(values.length / stride);
+    const lats = new Float64Array(length);
+    const lons = new Float64Array(length);
+    const elevationsM = stride === 4 ? new Float64Array(length) : null;
     // An interpreter reaches local names sooner than those of a module.
     const [isValid, lowestM, highestM] = [isPosition, LOWEST_M, HIGHEST_M];
-    let count = 0;
-    for (let i = 0, end = values.length; i < end; i += stride) {
-      if (!isValid((lats[count] = values[i + 1]), (lons[count] = values[i]))) continue;
-      const elevM = values[i + 2];
-      elevationsM[count++] = elevM >= lowestM && elevM <= highestM ? elevM : NaN;
+    for (let i = 0, at = 0; i < length; i++, at += stride) {
+      if (!isValid((lats[i] = values[at + 1]), (lons[i] = values[at]))) return false;
+      if (!elevationsM) continue;
+      const elevM = (elevationsM[i] = values[at + 2]);
+      if (elevM < lowestM || elevM > highestM) return false;
     }
-    this.emptyPoints += length - count;
-    this.addPositions(lats.subarray(0, count), lons.subarray(0, count), elevationsM.subarray(0, count));
+    this.addPositions(lats, lons, elevationsM);
+    return true;
   }
 
   setIfPlausible(column: OptionalColumn, value: number | undefined, index = this.length - 1): void {

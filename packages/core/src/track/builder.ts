@@ -33,14 +33,14 @@ export class TrackBuilder {
   }
 
   /** Adds many points at once, of which only the elevation is known besides. */
-  addPositions(lat: Float64Array, lon: Float64Array, elevM: Float64Array): void {
+  addPositions(lat: Float64Array, lon: Float64Array, elevM: Float64Array | null): void {
     if (lat.length === 0) return;
     const start = this.length;
     this.addPosition(lat[0], lon[0]);
     while (this.lat.length < start + lat.length) this.grow();
     this.lat.set(lat, start);
     this.lon.set(lon, start);
-    if (this.columns.elevM || elevM.some(Number.isFinite)) this.columnOf('elevM').set(elevM, start);
+    if (elevM) this.columnOf('elevM').set(elevM, start);
     this.length = start + lat.length;
   }
 

@@ -43,7 +43,16 @@ test('what looks like a tag in CDATA stays text', async () => {
 });
 
 test('KML coordinates give the same on the quick way as on the tolerant one', async () => {
-  const tuple = fc.constantFrom('8.5,50,1', '9,-51,2e1', '9,51', '0,0,0', '8,50,-9999', '7', '8,50,1,9,51,2');
+  const tuple = fc.constantFrom(
+    '8.5,50,1',
+    '9,-51,2e1',
+    '9,51',
+    '0,0,0',
+    '8,50,-9999',
+    '7',
+    '8,50,1,9',
+    '8,50,1,9,51,2',
+  );
   const gap = fc.constantFrom(' ', '  ', '\n', '\n\n', '\r\n', ' \n\t');
   const lineOf = (text) =>
     readContent(`<kml><LineString><coordinates>${text}</coordinates></LineString></kml>`);

@@ -6,8 +6,8 @@ import { decodeText } from '../xml/text.ts';
 const LONGEST_TUPLE = 1024;
 /** How every JSON value starts that is not a number. */
 const NOT_NUMBERS = ['[', '{', '"', 't', 'f', 'n'];
-/** Put after each tuple. Where it takes the place of an altitude, it is too low to be one. */
-const END_OF_TUPLE = -9999;
+/** Put after each tuple. No coordinate or altitude is so low, so it gives away a tuple of another length. */
+const END_OF_TUPLE = ',-9999,';
 
 /** Reads the text of a `coordinates` element, `lon,lat[,alt]` tuples parted by white space, in pieces of any size. */
 export class CoordinatesReader {
@@ -36,44 +36,32 @@ export class CoordinatesReader {
 
   private read(text: string): void {
     const plain = parsePlainTuples(text);
-    if (plain) this.collector.addTuples(plain.values, plain.stride);
-    else this.collector.addTuples(parseOddTuples(text), 3);
+    if (plain && this.collector.addIfAllSound(plain.values, plain.stride)) return;
+    for (const run of splitTuples(text)) {
+      const texts = run.split(',');
+      if (texts.at(-1) === '') texts.pop();
+      // Google Earth starts a new tuple after the third value, with or without a space.
+      for (let i = 0; i < texts.length; i += 3) {
+        this.collector.add(parseNumber(texts[i + 1]), parseNumber(texts[i]), parseNumber(texts[i + 2]));
+      }
+    }
   }
 }
 
-/** Evenly spaced tuples of one length are nearly JSON, whose native parser is far quicker than an interpreted loop. */
-function parsePlainTuples(text: string): { values: number[]; stride: number } | null {
+/** Evenly spaced tuples are nearly JSON, whose native parser is far quicker than an interpreted loop. Else null. */
+function parsePlainTuples(text: string): { values: number[]; stride: 3 | 4 } | null {
   const trimmed = text.trim();
   const gap = /\s+/.exec(trimmed)?.[0];
   if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
-  const mark = `,${END_OF_TUPLE},`;
-  const marked = trimmed.replaceAll(gap, mark + gap);
-  const tupleCount = (marked.length - trimmed.length) / mark.length + 1;
-  let values: number[];
+  const marked = trimmed.replaceAll(gap, END_OF_TUPLE + gap);
+  const tupleCount = (marked.length - trimmed.length) / END_OF_TUPLE.length + 1;
   try {
-    values = JSON.parse(`[${marked},${END_OF_TUPLE}]`) as number[];
+    const values = JSON.parse(`[${marked}]`) as number[];
+    const stride = (values.length + 1) / tupleCount;
+    return stride === 3 || stride === 4 ? { values, stride } : null;
   } catch {
     return null;
   }
-  const { length } = values;
-  const stride = length / tupleCount;
-  if (stride !== 3 && stride !== 4) return null;
-  for (let i = stride - 1; i < length; i += stride) if (values[i] !== END_OF_TUPLE) return null;
-  return { values, stride };
-}
-
-/** Three values for each tuple. */
-function parseOddTuples(text: string): number[] {
-  const values: number[] = [];
-  for (const run of splitTuples(text)) {
-    const texts = run.split(',');
-    if (texts.at(-1) === '') texts.pop();
-    // Google Earth starts a new tuple after the third value, with or without a space.
-    for (let i = 0; i < texts.length; i += 3) {
-      values.push(parseNumber(texts[i]), parseNumber(texts[i + 1]), parseNumber(texts[i + 2]));
-    }
-  }
-  return values;
 }
 
 function splitTuples(text: string): string[] {
