@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent, StyleProp, ViewStyle } from 'react-native';
 import { useMapColors } from './colors';
-import { EngineFailure } from './EngineFailure';
 import type { MapContent, Size } from './model';
 import { SizedMap } from './SizedMap';
 
@@ -25,9 +23,7 @@ export function MapView({ style, ...props }: MapViewProps): ReactElement {
       onLayout={measure}
       style={[styles.map, { backgroundColor: useMapColors().ground }, style]}
     >
-      <ErrorBoundary FallbackComponent={EngineFailure}>
-        {size && <SizedMap {...props} size={size} />}
-      </ErrorBoundary>
+      {size && <SizedMap {...props} size={size} />}
     </View>
   );
 }

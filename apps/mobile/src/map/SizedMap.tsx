@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
-import { lazy, Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../state/use-settings';
@@ -8,14 +8,13 @@ import { IconButton } from '../ui/IconButton';
 import { space, useTheme } from '../ui/theme';
 import { casingFor, useMapColors } from './colors';
 import { contentBounds } from './content-bounds';
+import { EngineHost } from './EngineHost';
 import type { MapContent, MapMarker, Size } from './model';
 import { useOfflineLayers } from './offline/use-offline-layers';
 import { useTileHealth } from './offline/use-tile-health';
 import { resolveProvider } from './providers';
 import { ScaleBar } from './ScaleBar';
 import { useMapCamera } from './use-map-camera';
-
-const Engine = lazy(() => import('./engines/Engine'));
 
 const NONE: never[] = [];
 /** Room around a fitted route for its pins and the scale. */
@@ -68,28 +67,27 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
     insets.bottom + space.md + (provider.styleUrls && tiles.unavailable ? 0 : CREDITS_HEIGHT);
   return (
     <>
-      <Suspense>
-        <Engine
-          key={tiles.attempt}
-          ref={camera.engine}
-          {...{ provider, scheme, size, insets, interactive, circles }}
-          label={props.label}
-          groundColor={colors.ground}
-          initialCamera={camera.initial}
-          offline={tiles.offline}
-          lines={drawnLines}
-          markers={[...offline.markers, ...ownMarkers]}
-          moving={props.moving}
-          onPress={props.onPress}
-          onGesture={camera.release}
-          onCameraSettled={(settled) => {
-            camera.settle(settled);
-            props.onCameraSettled?.(settled);
-          }}
-          onTilesLoaded={tiles.onTilesLoaded}
-          onTilesFailed={tiles.onTilesFailed}
-        />
-      </Suspense>
+      <EngineHost
+        key={tiles.attempt}
+        ref={camera.engine}
+        {...{ provider, scheme, size, insets, interactive, circles }}
+        label={props.label}
+        groundColor={colors.ground}
+        camera={camera.current}
+        initialCamera={camera.initial}
+        offline={tiles.offline}
+        lines={drawnLines}
+        markers={[...offline.markers, ...ownMarkers]}
+        moving={props.moving}
+        onPress={props.onPress}
+        onGesture={camera.release}
+        onCameraSettled={(settled) => {
+          camera.settle(settled);
+          props.onCameraSettled?.(settled);
+        }}
+        onTilesLoaded={tiles.onTilesLoaded}
+        onTilesFailed={tiles.onTilesFailed}
+      />
       {(follow ?? fit) && (
         <View style={[styles.scale, { left: insets.left + space.lg, bottom: scaleBottom }]}>
           <ScaleBar camera={camera.current} />

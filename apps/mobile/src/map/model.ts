@@ -46,6 +46,8 @@ export interface MapMarker {
   readonly content: ReactElement;
   /** The part of the content that sits on the position; its centre by default. */
   readonly anchor?: Anchor;
+  /** Roughly what the content covers, where that differs from the usual pins. Town names keep clear of it. */
+  readonly size?: Size;
   readonly onPress?: () => void;
   /** Instead of `onPress`: a press moves the camera here, at this zoom or closer. */
   readonly zoomOnPress?: number;

@@ -4,7 +4,7 @@ import { pickPoints } from '@bike/core/track/edit';
 import { mostSignificant, significanceM } from '@bike/core/track/simplify';
 import { segmentsOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
-import type { Path } from './model';
+import type { MapLine, Path } from './model';
 
 const MOST_POINTS = 5000;
 
@@ -25,6 +25,10 @@ export function exactPathsOf(track: Pick<Track, 'length' | 'lat' | 'lon' | 'segm
     .map(({ start, end }) =>
       Array.from({ length: end - start }, (_, i) => [lons[start + i], track.lat[start + i]]),
     );
+}
+
+export function countPoints(lines: readonly MapLine[]): number {
+  return lines.flatMap(({ paths }) => paths).reduce((points, path) => points + path.length, 0);
 }
 
 /** For engines that only take longitudes within ±180. The pieces meet on the date line. */

@@ -2,7 +2,7 @@ import { generateRide } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { countMapPixels, mapPixels, serveTiles, TILE_COLORS } from './support/map';
+import { countMapPixels, leaveMapsOut, mapPixels, pixelsOf, serveTiles, TILE_COLORS } from './support/map';
 
 const [LINE, GROUND, GRID] = ['#0000ff', '#edf1ea', '#d9e0d6'];
 const POTSDAM = { lat: 52.4, lon: 13.06 };
@@ -12,19 +12,32 @@ async function openTrip(page, ride, settings = {}) {
     await logbook.settings.update({ lineColor: LINE, ...settings });
     return logbook.trips.add(tripDraft({ ride }));
   });
-  await page.goto(`/trips/${trip.id}`);
+  await page.goto(`/trips/${trip.id}`, { waitUntil: 'commit' });
 }
+
+const sketchPixels = async (page) => (await pixelsOf(page.getByTestId('line-sketch'), LINE))[0];
 
 const expectPixels = (page, color, least) =>
   expect.poll(() => countMapPixels(page, color)).toBeGreaterThan(least);
 
-test('the route is drawn over tiles, and stays when the provider is switched on Trip Detail', async ({
+test('a trip is shown before the engine starts, then over tiles, and stays when the provider is switched', async ({
   page,
 }) => {
   using tiles = await serveTiles(page);
+  const engineMayLoad = Promise.withResolvers();
+  await page.route('**/maplibre/*.css', (route) => engineMayLoad.promise.then(() => route.continue()));
   await openTrip(page, { points: 2000 });
+  await expect(page.getByRole('slider', { name: 'Speed chart' })).toBeAttached();
+  const sketched = await sketchPixels(page);
+  expect(sketched.length).toBeGreaterThan(1000);
+  await expect(page.locator('canvas')).toHaveCount(0);
+
+  engineMayLoad.resolve();
   await expectPixels(page, TILE_COLORS.openfreemap, 50_000);
-  await expectPixels(page, LINE, 1000);
+  const [drawn] = await mapPixels(page, LINE);
+  const inSketch = new Set(sketched.map(({ x, y }) => `${x} ${y}`));
+  expect(drawn.length).toBeGreaterThan(1000);
+  expect(drawn.filter(({ x, y }) => inSketch.has(`${x} ${y}`)).length).toBeGreaterThan(0.9 * drawn.length);
   await expect(page.getByText('© openfreemap contributors')).toBeVisible();
 
   await page.getByRole('button', { name: 'Map options' }).click();
@@ -33,7 +46,7 @@ test('the route is drawn over tiles, and stays when the provider is switched on 
   await expectPixels(page, TILE_COLORS.versatiles, 50_000);
   await expectPixels(page, LINE, 1000);
   await expect(page.getByText('Map unavailable')).toBeHidden();
-  expect(tiles.served).toBeGreaterThan(1);
+  expect([...tiles.served].sort()).toEqual(['glyphs', 'sprites', 'tiles']);
 });
 
 test('when tiles fail, the route is drawn over a grid with a scale and towns, and the toast comes once', async ({
@@ -77,9 +90,10 @@ test('with no provider in reach, a dashed route across the date line fills the m
   expect(casing.length).toBeGreaterThan(line.length);
 });
 
-test('a browser without WebGL still shows the rest of a trip', async ({ page }) => {
-  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+test('a browser without WebGL still shows the route and the rest of a trip', async ({ page }) => {
+  await leaveMapsOut(page);
   await openTrip(page, {});
   await expect(page.getByText('The map cannot be drawn here.')).toBeVisible();
+  expect((await sketchPixels(page)).length).toBeGreaterThan(500);
   await expect(page.getByRole('group', { name: /^Distance: [\d.]+ km$/ })).toBeVisible();
 });

@@ -1,14 +1,13 @@
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { countMapPixels, countRedraws } from './support/map';
+import { countMapPixels, countRedraws, leaveMapsOut } from './support/map';
 
 const CITY_STOPS = Array.from({ length: 50 }, (_, i) => ({ atPoint: 30 + i * 58, seconds: 60 }));
 
 async function openTrip(page, draft) {
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft(draft)));
   await page.goto(`/trips/${trip.id}`);
-  await expect(page.getByRole('img', { name: /^Start/ })).toBeVisible();
   return trip;
 }
 
@@ -70,6 +69,7 @@ test('a city ride has tidy pause markers and can be coloured by speed, accessibl
   page,
 }) => {
   await openTrip(page, { ride: { points: 3000, stops: CITY_STOPS } });
+  await expect(page.getByRole('img', { name: /^Start/ })).toBeVisible();
   const pins = page.getByRole('button', { name: /^(Pause|Pauses: \d+), \d+ min$/ });
   const labels = await pins.evaluateAll((all) => all.map((pin) => pin.ariaLabel));
   expect(labels.length).toBeLessThan(12);
@@ -100,6 +100,7 @@ test('a city ride has tidy pause markers and can be coloured by speed, accessibl
 });
 
 test('a trip is renamed, taken out of the totals, and deleted after a confirmation', async ({ page }) => {
+  await leaveMapsOut(page);
   const trip = await openTrip(page, {});
   await button(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('  ');

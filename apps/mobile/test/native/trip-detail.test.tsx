@@ -2,7 +2,7 @@ import { openDevice, tripDraft } from '@bike/logbook/testing/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LineChart } from 'react-native-wagmi-charts';
 import { TripDetailScreen } from '../../src/screens/trip-detail/TripDetailScreen';
-import { layOutMap } from './support/map-screen';
+import { startMap } from './support/map-screen';
 import { renderScreen } from './support/render';
 import { platformMap } from './support/react-native-maps';
 
@@ -21,8 +21,7 @@ afterEach(() => device.dispose());
 async function openTrip(draft) {
   const trip = await device.logbook.trips.add(tripDraft(draft));
   const rendered = await renderScreen(device.logbook, TripDetailScreen, { tripId: trip.id });
-  await layOutMap();
-  await screen.findByTestId('platform-map');
+  await startMap();
   for (const chart of await screen.findAllByTestId('profile-chart')) {
     await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300, height: 100 } } });
   }

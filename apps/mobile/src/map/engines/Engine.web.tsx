@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { wrapLon } from '@bike/core/geo/distance';
-import { Map as GlMap, setWorkerUrl } from 'maplibre-gl';
+import { Map as GlMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { MAX_ZOOM, MIN_ZOOM } from './contract';
+import { useElapsed } from '../use-elapsed';
+import { MAX_ZOOM, MIN_ZOOM, STYLE_RETRY_MS } from './contract';
 import type { EngineProps } from './contract';
 import { GlPainter } from './gl-painter';
 import { GlMapContext, GlPin } from './GlPin';
@@ -12,6 +13,11 @@ import { blankStyle, isOverlay, overlaysOf } from './maplibre-overlays';
 import { Markers } from './Markers';
 
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+// Keeps the worker running between maps, so that only the first waits for it.
+prewarm();
+
+/** After this the map opens on a blank style, and changes to the provider's if that still comes. */
+const STYLE_WAIT_MS = 2000;
 
 /** The browser's engine, maplibre-gl. */
 export default function Engine({ ref, ...props }: EngineProps): ReactElement {
@@ -29,16 +35,19 @@ export default function Engine({ ref, ...props }: EngineProps): ReactElement {
     return () => opened.map.remove();
   }, []);
 
-  // Fetched here rather than by the map, so that the route is drawn without waiting for it.
+  // Fetched here rather than by the map, so that later maps have it at once, and a failure can be mended.
   const styleUrl = provider.styleUrls?.[scheme] ?? '';
   const style = useQuery({
     queryKey: ['map-style', styleUrl],
     queryFn: ({ signal }) => fetchStyle(styleUrl, signal),
-    staleTime: Infinity,
-    networkMode: 'always',
-    retry: false,
+    gcTime: Infinity,
+    refetchInterval: ({ state }) => !state.data && STYLE_RETRY_MS,
   });
-  useEffect(() => gl?.painter.setStyle(style.data ?? blankStyle(groundColor)), [gl, style.data, groundColor]);
+  const hasGivenUp = useElapsed(STYLE_WAIT_MS) || style.errorUpdateCount > 0;
+  const shown = style.data ?? (hasGivenUp ? 'blank' : null);
+  useEffect(() => {
+    if (shown) gl?.painter.setStyle(shown === 'blank' ? blankStyle(groundColor) : shown);
+  }, [gl, shown, groundColor]);
   useEffect(() => {
     if (style.isError) onTilesFailed();
   }, [style.isError, onTilesFailed]);
@@ -95,6 +104,11 @@ function openMap(
   map.keyboard.disableRotation();
   const painter = new GlPainter(map);
 
+  const frames = map.on('render', () => {
+    if (!painter.isComplete) return;
+    frames.unsubscribe();
+    props().onDrawn();
+  });
   map.on('click', ({ lngLat, originalEvent }) => {
     if (originalEvent.target === map.getCanvas())
       props().onPress?.({ lat: lngLat.lat, lon: wrapLon(lngLat.lng) });

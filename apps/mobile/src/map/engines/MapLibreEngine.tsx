@@ -1,11 +1,12 @@
 import { wrapLon } from '@bike/core/geo/distance';
-import { Camera, GeoJSONSource, Layer, LogManager, Map, Marker } from '@maplibre/maplibre-react-native';
+import { Camera, GeoJSONSource, Layer, Map, Marker } from '@maplibre/maplibre-react-native';
 import type { CameraRef, LayerProps, StyleSpecification } from '@maplibre/maplibre-react-native';
 import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM } from './contract';
+import { MAX_ZOOM, MIN_ZOOM, STYLE_RETRY_MS } from './contract';
 import type { EngineProps } from './contract';
+import { watchTiles } from './maplibre-log';
 import { blankStyle, haveSameLayers, overlaysOf } from './maplibre-overlays';
 import type { Overlay } from './maplibre-overlays';
 import { Markers } from './Markers';
@@ -17,20 +18,12 @@ const ORNAMENT_MARGIN_PT = 8;
 /** The layer that the lowest overlay is placed after. */
 const FLOOR = 'overlay-floor';
 
-// The log is the only place where a failed tile shows, and it takes one handler for all maps.
-const tileFailureListeners = new Set<() => void>();
-LogManager.onLog(({ message }) => {
-  const tilesFailed = /^Failed to load (tile|source)/.test(message);
-  if (tilesFailed) tileFailureListeners.forEach((listener) => listener());
-  return tilesFailed;
-});
-
 export function MapLibreEngine({
   ref,
   styleUrl,
   ...props
 }: EngineProps & { styleUrl: string }): ReactElement {
-  const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed } = props;
+  const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed, onTilesLoaded } = props;
   const camera = useRef<CameraRef>(null);
   const [initialCamera] = useState(props.initialCamera);
   // Android drops a move that comes before the style has loaded, so it is made again then.
@@ -47,10 +40,18 @@ export function MapLibreEngine({
     return () => clearTimeout(timer);
   }, [style, offline, onTilesFailed]);
 
+  const hasFailed = style === 'failed';
   useEffect(() => {
-    tileFailureListeners.add(onTilesFailed);
-    return () => void tileFailureListeners.delete(onTilesFailed);
-  }, [onTilesFailed]);
+    if (!hasFailed) return watchTiles(onTilesFailed, onTilesLoaded);
+    // Asked for here first, since the map takes the route away while it waits for a style.
+    const timer = setInterval(() => {
+      fetch(styleUrl).then(
+        ({ ok }) => ok && setStyle('loading'),
+        () => undefined,
+      );
+    }, STYLE_RETRY_MS);
+    return () => clearInterval(timer);
+  }, [hasFailed, styleUrl, onTilesFailed, onTilesLoaded]);
 
   useImperativeHandle(ref, () => ({
     moveTo({ centre, zoom }, durationMs) {
@@ -65,7 +66,7 @@ export function MapLibreEngine({
     <Map
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.label}
-      mapStyle={style === 'failed' ? blank : styleUrl}
+      mapStyle={hasFailed ? blank : styleUrl}
       dragPan={interactive}
       touchZoom={interactive}
       doubleTapZoom={interactive}
@@ -80,9 +81,10 @@ export function MapLibreEngine({
       }}
       onDidFinishLoadingStyle={() => {
         repeatMove.current?.();
-        if (style === 'failed') return;
+        props.onDrawn();
+        if (hasFailed) return;
         setStyle('loaded');
-        props.onTilesLoaded();
+        onTilesLoaded();
       }}
       onDidFailLoadingMap={() => setStyle('failed')}
       onPress={({ nativeEvent: { lngLat } }) => props.onPress?.({ lat: lngLat[1], lon: wrapLon(lngLat[0]) })}

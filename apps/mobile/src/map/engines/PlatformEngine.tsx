@@ -51,6 +51,7 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
       legalLabelInsets={{ ...insets, top: 0, left: 0, right: insets.right + 8, bottom: insets.bottom + 8 }}
       onMapReady={() => {
         isReady.current = true;
+        props.onDrawn();
         if (awaitedCamera.current) map.current?.animateToRegion(regionOf(awaitedCamera.current, size), 1);
         awaitedCamera.current = null;
         // Apple says nothing of its tiles, so only being offline counts against them.

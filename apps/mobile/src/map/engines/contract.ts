@@ -32,12 +32,16 @@ export interface EngineProps {
   readonly markers: readonly MapMarker[];
   readonly moving?: MovingMarker;
   readonly onPress?: (position: LatLon) => void;
+  /** The engine is showing its lines, with or without tiles. */
+  readonly onDrawn: () => void;
   readonly onGesture: () => void;
   readonly onCameraSettled: (camera: Camera) => void;
   readonly onTilesLoaded: () => void;
   readonly onTilesFailed: () => void;
 }
 
+/** How often a provider whose style did not come is asked again. */
+export const STYLE_RETRY_MS = 60_000;
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 19;
 /** How far the casing shows on each side of a line. */

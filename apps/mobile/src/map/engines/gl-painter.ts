@@ -19,6 +19,11 @@ export class GlPainter {
     });
   }
 
+  /** Whether the last frame showed every overlay. */
+  get isComplete(): boolean {
+    return this.styleIsLoaded && this.wanted.every(({ id }) => this.map.isSourceLoaded(id));
+  }
+
   /** Starts from a clean style, since a diff against the overlays would remove them behind our back. */
   setStyle(style: Parameters<GlMap['setStyle']>[0]): void {
     this.styleIsLoaded = false;

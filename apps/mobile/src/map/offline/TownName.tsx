@@ -8,13 +8,19 @@ import { DOT_PT } from './town-layout';
 import type { TownLabel } from './town-layout';
 
 const CITY_POPULATION = 100_000;
-const DIRECTIONS = { bottom: 'column', top: 'column-reverse', left: 'row-reverse', right: 'row' } as const;
+const DIRECTIONS = {
+  center: 'column',
+  bottom: 'column',
+  top: 'column-reverse',
+  left: 'row-reverse',
+  right: 'row',
+} as const;
 
-export const TownName = memo(function TownName({ town, anchor, gapPt }: TownLabel): ReactElement {
+export const TownName = memo(function TownName({ town, anchor }: Omit<TownLabel, 'position'>): ReactElement {
   const colors = useMapColors();
   const isCity = town.population >= CITY_POPULATION;
   return (
-    <View style={[styles.label, { flexDirection: DIRECTIONS[anchor], gap: gapPt }]}>
+    <View style={[styles.label, { flexDirection: DIRECTIONS[anchor] }]}>
       <Text
         variant={isCity ? 'footnote' : 'caption'}
         weight={isCity ? '700' : '500'}
@@ -24,12 +30,14 @@ export const TownName = memo(function TownName({ town, anchor, gapPt }: TownLabe
       >
         {town.name}
       </Text>
-      <View
-        style={[
-          styles.dot,
-          { borderColor: colors.town, backgroundColor: isCity ? colors.town : colors.ground },
-        ]}
-      />
+      {anchor !== 'center' && (
+        <View
+          style={[
+            styles.dot,
+            { borderColor: colors.town, backgroundColor: isCity ? colors.town : colors.ground },
+          ]}
+        />
+      )}
     </View>
   );
 });

@@ -1,20 +1,17 @@
+import { wrapLon } from '@bike/core/geo/distance';
+import type { LatLon } from '@bike/core/geo/distance';
 import type { Place } from '@bike/logbook/places/ports';
 import { ANCHORS } from '../model';
 import type { Anchor, MapLine, MapMarker, Viewport } from '../model';
-import { offsetOf } from '../projection';
-import type { ScreenPoint } from '../projection';
+import { offsetOf, positionAt } from '../projection';
+import { crosses, isInside, markerBox, overlap, strokesOf } from './boxes';
+import type { Box } from './boxes';
 
-/** In points from the middle of the map. */
-interface Box extends ScreenPoint {
-  readonly halfWidth: number;
-  readonly halfHeight: number;
-}
-
+/** A name beside its town's dot, or with the anchor `center`, a name alone. */
 export interface TownLabel {
   readonly town: Place;
-  readonly anchor: Exclude<Anchor, 'center'>;
-  /** Between the dot and the name. */
-  readonly gapPt: number;
+  readonly position: LatLon;
+  readonly anchor: Anchor;
 }
 
 /** What town names keep clear of. */
@@ -23,65 +20,64 @@ export interface Obstacles {
   readonly markers: readonly MapMarker[];
 }
 
-const placings = (...gapsPt: number[]): Omit<TownLabel, 'town'>[] =>
-  gapsPt.flatMap((gapPt) =>
-    (['bottom', 'top', 'left', 'right'] as const).map((anchor) => ({ anchor, gapPt })),
-  );
-const BESIDE = placings(1);
-/** The largest town tells where the ride is, so its name may stand off, clear of the pins on it, or lie across the route. */
-const BESIDE_OR_OFF = placings(1, 15, 30);
 export const DOT_PT = 7;
-const CHARACTER_PT = 7;
+const SIDES = ['bottom', 'top', 'left', 'right'] as const;
+/** Offsets on widening rings, nearest first. */
+const NEARBY = [16, 32, 48, 64, 80].flatMap((radiusPt) =>
+  Array.from({ length: 12 }, (_, hour) => ({
+    x: radiusPt * Math.sin((hour * Math.PI) / 6),
+    y: radiusPt * Math.cos((hour * Math.PI) / 6),
+  })),
+);
+const CHARACTER_PT = 7.5;
+const NAME_HEIGHT_PT = 17;
 const BETWEEN_TOWNS_PT = 16;
 const SQUARE_POINTS_PER_TOWN = 14_000;
-const LINE_STEP_PT = 10;
-/** More than this is a heatmap, which covers every town worth naming. */
-const MOST_LINE_POINTS = 6000;
 
-/** Places as many names as fit, the largest town first, each on a side of its dot where nothing else is. */
+/**
+ * Places as many names as fit, the largest town first, each where no line, pin or other name is. The largest tells
+ * where the ride is, so if its dot has no room, its name stands alone at the nearest free spot.
+ */
 export function layOutTowns(towns: readonly Place[], view: Viewport, obstacles: Obstacles): TownLabel[] {
   const most = Math.ceil((view.width * view.height) / SQUARE_POINTS_PER_TOWN);
   const taken = [...cornerBoxes(view), ...obstacles.markers.map((marker) => markerBox(marker, view))];
-  const route = lineBoxes(obstacles.lines, view);
+  const strokes = strokesOf(obstacles.lines, view);
+  const isFree = (box: Box): boolean =>
+    isInside(box, view) &&
+    !taken.some((other) => overlap(box, other)) &&
+    !strokes.some((stroke) => crosses(stroke, box));
+
   const labels: TownLabel[] = [];
   for (const town of towns) {
     if (labels.length === most) break;
-    if (!isInside({ ...offsetOf(town, view), halfWidth: DOT_PT, halfHeight: DOT_PT }, view)) continue;
-    const isLargest = labels.length === 0;
-    const free = (isLargest ? BESIDE_OR_OFF : BESIDE)
-      .map((placing) => ({ ...placing, box: nameBox({ town, ...placing }, view) }))
-      .filter(({ box }) => isInside(box, view) && !taken.some((other) => overlap(box, other)));
-    const spot =
-      free.find(({ box }) => !route.some((other) => overlap(box, other))) ?? (isLargest && free[0]);
-    if (!spot) continue;
-    labels.push({ town, anchor: spot.anchor, gapPt: spot.gapPt });
+    const { x, y } = offsetOf(town, view);
+    if (!isInside({ x, y, halfWidth: DOT_PT, halfHeight: DOT_PT }, view)) continue;
+    const label = [
+      ...SIDES.map((anchor): TownLabel => ({ town, position: town, anchor })),
+      ...(labels.length === 0 ? NEARBY : []).map((by): TownLabel => {
+        const { lat, lon } = positionAt({ x: x + by.x, y: y + by.y }, view);
+        return { town, position: { lat, lon: wrapLon(lon) }, anchor: 'center' };
+      }),
+    ].find((candidate) => isFree(labelBox(candidate, view)));
+    if (!label) continue;
+    labels.push(label);
+    const box = labelBox(label, view);
     taken.push({
-      ...spot.box,
-      halfWidth: spot.box.halfWidth + BETWEEN_TOWNS_PT,
-      halfHeight: spot.box.halfHeight + BETWEEN_TOWNS_PT,
+      ...box,
+      halfWidth: box.halfWidth + BETWEEN_TOWNS_PT,
+      halfHeight: box.halfHeight + BETWEEN_TOWNS_PT,
     });
   }
   return labels;
 }
 
-function nameBox({ town, anchor, gapPt }: TownLabel, view: Viewport): Box {
-  const { x, y } = offsetOf(town, view);
-  const halfWidth = (town.name.length * CHARACTER_PT) / 2 + 2;
-  const halfHeight = 7;
-  const [awayX, awayY] = [1 - 2 * ANCHORS[anchor].x, 1 - 2 * ANCHORS[anchor].y];
-  return {
-    x: x + awayX * (halfWidth + DOT_PT + gapPt),
-    y: y + awayY * (halfHeight + DOT_PT + gapPt),
-    halfWidth,
-    halfHeight,
+function labelBox({ town, position, anchor }: TownLabel, view: Viewport): Box {
+  const { x, y } = ANCHORS[anchor];
+  const size = {
+    width: town.name.length * CHARACTER_PT + 6 + (x === 0.5 ? 0 : DOT_PT),
+    height: NAME_HEIGHT_PT + (y === 0.5 ? 0 : DOT_PT),
   };
-}
-
-function markerBox({ position, anchor }: MapMarker, view: Viewport): Box {
-  const { x, y } = offsetOf(position, view);
-  return anchor === 'bottom'
-    ? { x, y: y - 22, halfWidth: 36, halfHeight: 22 }
-    : { x, y, halfWidth: 14, halfHeight: 14 };
+  return markerBox({ position, anchor, size }, view);
 }
 
 /** The buttons at the top right, and the scale at the bottom left. */
@@ -90,34 +86,4 @@ function cornerBoxes({ width, height }: Viewport): Box[] {
     { x: width / 2, y: -height / 2, halfWidth: 62, halfHeight: 116 },
     { x: -width / 2, y: height / 2, halfWidth: 116, halfHeight: 38 },
   ];
-}
-
-function lineBoxes(lines: readonly MapLine[], view: Viewport): Box[] {
-  const paths = lines.flatMap((line) => line.paths);
-  if (paths.reduce((points, path) => points + path.length, 0) > MOST_LINE_POINTS) return [];
-  const boxes: Box[] = [];
-  for (const path of paths) {
-    let last: ScreenPoint | undefined;
-    for (const [lon, lat] of path) {
-      const to = offsetOf({ lat, lon }, view);
-      const from = last ?? to;
-      const steps = last
-        ? Math.min(Math.floor(Math.hypot(to.x - from.x, to.y - from.y) / LINE_STEP_PT), 100)
-        : 1;
-      for (let step = 1; step <= steps; step++) {
-        const [x, y] = [from.x + ((to.x - from.x) * step) / steps, from.y + ((to.y - from.y) * step) / steps];
-        boxes.push({ x, y, halfWidth: 4, halfHeight: 4 });
-      }
-      if (steps > 0) last = to;
-    }
-  }
-  return boxes.filter((box) => isInside(box, view));
-}
-
-function isInside({ x, y, halfWidth, halfHeight }: Box, { width, height }: Viewport): boolean {
-  return Math.abs(x) + halfWidth < width / 2 && Math.abs(y) + halfHeight < height / 2;
-}
-
-function overlap(a: Box, b: Box): boolean {
-  return Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth && Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight;
 }

@@ -43,12 +43,12 @@ export function useOfflineLayers(viewport: Viewport, obstacles: Obstacles, enabl
   });
   if (!enabled || !towns?.length) return { lines, markers: NONE };
 
-  const markers = layOutTowns(towns, viewport, obstacles).map(({ town, anchor, gapPt }): MapMarker => ({
-    id: `town ${town.lat} ${town.lon} ${anchor} ${gapPt}`,
-    position: town,
+  const markers = layOutTowns(towns, viewport, obstacles).map(({ town, position, anchor }): MapMarker => ({
+    id: `town ${town.lat} ${town.lon} ${anchor}`,
+    position,
     label: town.name,
     anchor,
-    content: <TownName town={town} anchor={anchor} gapPt={gapPt} />,
+    content: <TownName town={town} anchor={anchor} />,
   }));
   return { lines, markers };
 }

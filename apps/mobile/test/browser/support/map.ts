@@ -1,12 +1,22 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { extname } from 'node:path';
+import { expect } from '@playwright/test';
+import { PbfWriter } from 'pbf';
 import { PNG } from 'pngjs';
 
 const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
-/** Where the map on screen shows each of `colors` (#rrggbb), as lists of `{ x, y }`. */
+/** Where the map's engine shows each of `colors` (#rrggbb), as lists of `{ x, y }`. */
 export async function mapPixels(page, ...colors) {
-  const { data, width } = PNG.sync.read(await page.getByTestId('map').filter({ visible: true }).screenshot());
+  const map = page.getByTestId('map').filter({ visible: true });
+  await expect(map.locator('canvas')).toBeVisible({ timeout: 30_000 });
+  await expect(map.getByTestId('line-sketch')).toHaveCount(0, { timeout: 30_000 });
+  return pixelsOf(map, ...colors);
+}
+
+export async function pixelsOf(element, ...colors) {
+  const { data, width } = PNG.sync.read(await element.screenshot());
   return colors.map(channelsOf).map((channels) => {
     const found = [];
     for (let i = 0; i < data.length / 4; i++) {
@@ -22,28 +32,63 @@ export const countMapPixels = async (page, color) => (await mapPixels(page, colo
 /** The one colour of each provider's tiles. */
 export const TILE_COLORS = { openfreemap: '#c8e6fa', versatiles: '#fae6b4' };
 
-/** Answers the providers' style URLs with styles whose tiles come from a server on loopback. Set `failing` to break it. */
+/** A vector tile whose layer `land` is one square that covers it. */
+function landTile() {
+  const square = (_, feature) => {
+    feature.writeVarintField(3, 3);
+    feature.writePackedVarint(4, [9, 0, 0, 26, 8192, 0, 0, 8192, 8191, 0, 15]);
+  };
+  const tile = new PbfWriter();
+  tile.writeMessage(3, (_, layer) => {
+    layer.writeVarintField(15, 2);
+    layer.writeStringField(1, 'land');
+    layer.writeMessage(2, square);
+  });
+  return tile.finish();
+}
+
+const ANSWERS = {
+  '.mvt': landTile(),
+  '.pbf': '',
+  '.json': '{}',
+  '.png': PNG.sync.write(new PNG({ width: 1, height: 1 })),
+};
+
+/**
+ * Answers the providers' style URLs with styles like theirs: vector tiles, glyphs and sprites, from another origin on
+ * loopback. `served` holds the folders asked for. Set `failing` to break that server.
+ */
 export async function serveTiles(page) {
-  const server = createServer((request, response) => {
-    const png = new PNG({ width: 4, height: 4 });
-    png.data.fill(Buffer.from([...channelsOf(TILE_COLORS[request.url.split('/')[1]]), 255]));
-    tiles.served++;
+  const server = createServer(({ url }, response) => {
+    tiles.served.add(url.split('/')[1]);
     response.writeHead(tiles.failing ? 503 : 200, { 'Access-Control-Allow-Origin': '*' });
-    response.end(tiles.failing ? undefined : PNG.sync.write(png));
+    response.end(tiles.failing ? undefined : ANSWERS[extname(url)]);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const tiles = { failing: false, served: 0, [Symbol.dispose]: () => server.close().closeAllConnections() };
+  const origin = `http://127.0.0.1:${server.address().port}`;
+  const tiles = {
+    failing: false,
+    served: new Set(),
+    [Symbol.dispose]: () => server.close().closeAllConnections(),
+  };
 
-  for (const provider of Object.keys(TILE_COLORS)) {
-    const source = {
-      type: 'raster',
-      tiles: [`http://127.0.0.1:${server.address().port}/${provider}/{z}/{x}/{y}.png`],
-      attribution: `© ${provider} contributors`,
-    };
+  for (const [provider, color] of Object.entries(TILE_COLORS)) {
+    const land = { source: 'world', 'source-layer': 'land' };
     const json = {
       version: 8,
-      sources: { source },
-      layers: [{ id: 'tiles', type: 'raster', source: 'source' }],
+      glyphs: `${origin}/glyphs/{fontstack}/{range}.pbf`,
+      sprite: `${origin}/sprites/basics`,
+      sources: {
+        world: {
+          type: 'vector',
+          tiles: [`${origin}/tiles/{z}/{x}/{y}.mvt`],
+          attribution: `© ${provider} contributors`,
+        },
+      },
+      layers: [
+        { id: 'ground', type: 'fill', ...land, paint: { 'fill-color': color } },
+        { id: 'names', type: 'symbol', ...land, layout: { 'text-field': 'Land' } },
+      ],
     };
     await page.route(`https://tiles.${provider}.org/**`, (route) => route.fulfill({ json }));
   }
@@ -62,5 +107,15 @@ export function countRedraws(page) {
     new MutationObserver((records) => {
       redraws.charts += records.filter(({ target }) => target.closest?.('[data-testid="curve"]')).length;
     }).observe(document, { subtree: true, childList: true, attributes: true });
+  });
+}
+
+/** For a test that never looks at a map: its engine, which is slow without a GPU, does not start. */
+export function leaveMapsOut(page) {
+  return page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
+      return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
+    };
   });
 }

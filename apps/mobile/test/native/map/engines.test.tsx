@@ -56,6 +56,7 @@ const wait = (ms) => act(async () => jest.advanceTimersByTime(ms));
 beforeEach(() => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   setConnected(true);
+  mapLibre.providerAnswers = false;
 });
 afterEach(() => jest.useRealTimers());
 
@@ -107,6 +108,14 @@ describe.each(ENGINES)('the %s map', (provider, engine) => {
     expect(colorsOn(engine)).toEqual([GRID, CASING, PINK]);
   });
 
+  test('sketches the route until the engine is ready', async () => {
+    const sketch = () => screen.queryByTestId('line-sketch', { includeHiddenElements: true });
+    await showMap(provider, { lines: [current] });
+    expect(sketch()).toBeTruthy();
+    await engine.load();
+    expect(sketch()).toBeNull();
+  });
+
   test('follows the rider until dragged, and again after Recentre', async () => {
     const update = await showMap(provider, { follow: { lat: 52, lon: 13 } });
     await engine.load();
@@ -135,7 +144,7 @@ describe.each(ENGINES)('the %s map', (provider, engine) => {
   });
 });
 
-test('MapLibre draws on a style of its own when the provider’s fails', async () => {
+test('MapLibre draws on a style of its own until the provider’s answers', async () => {
   await showMap('versatiles', { lines: [current] });
   expect(mapLibre.props.mapStyle).toMatch(/^https:\/\/tiles\.versatiles\.org\//);
   await act(async () => mapLibre.props.onDidFailLoadingMap());
@@ -143,6 +152,14 @@ test('MapLibre draws on a style of its own when the provider’s fails', async (
   await wait(1000);
   expect(mapLibre.props.mapStyle).toMatchObject({ version: 8, sources: {} });
   expect(colorsOn(MAPLIBRE)).toEqual([GRID, CASING, PINK]);
+
+  await wait(60_000);
+  expect(mapLibre.props.mapStyle).toMatchObject({ sources: {} });
+  mapLibre.providerAnswers = true;
+  await wait(60_000);
+  expect(mapLibre.props.mapStyle).toMatch(/^https:/);
+  await MAPLIBRE.load();
+  expect(colorsOn(MAPLIBRE)).toEqual([CASING, PINK]);
 });
 
 test('MapLibre goes to a first fix that came before its style', async () => {
@@ -153,16 +170,41 @@ test('MapLibre goes to a first fix that came before its style', async () => {
   expect(mapLibre.cameras).toMatchObject([{ center: [13, expect.closeTo(52)], zoom: 15 }]);
 });
 
-test('MapLibre takes failing tiles from its log', async () => {
-  await showMap('openfreemap', { lines: [current] });
-  await MAPLIBRE.load();
-  await act(async () =>
-    mapLibre.log({
-      message: 'Failed to load tile 10/549/336=>10 for source openmaptiles: HTTP status code 503',
-    }),
-  );
-  await wait(1000);
-  expect(colorsOn(MAPLIBRE)).toContain(GRID);
+describe('MapLibre’s log', () => {
+  const prefix = Platform.OS === 'ios' ? '[event]:Style [code]:-1 [message]:' : '{RenderThread}[Style]: ';
+  const log = (words) => act(async () => mapLibre.log({ message: prefix + words }));
+  const failTile = () => log('Failed to load tile 10/549/336=>10 for source openmaptiles: timeout');
+  const showsGrid = () => colorsOn(MAPLIBRE).includes(GRID);
+  beforeEach(async () => {
+    await showMap('openfreemap', { lines: [current] });
+    await MAPLIBRE.load();
+  });
+
+  test('brings no grid for a tile that fails once, or for a font', async () => {
+    await failTile();
+    await log('Failed to load glyph range 0-255 for font stack Noto Sans: timeout');
+    await wait(1000);
+    expect(showsGrid()).toBe(false);
+  });
+
+  test('brings the grid while a tile keeps failing, at ever longer intervals, and no longer', async () => {
+    await failTile();
+    for (const seconds of [1, 2, 4, 8, 16, 32]) {
+      await wait(seconds * 1000);
+      expect(showsGrid()).toBe(seconds > 1);
+      await failTile();
+    }
+    await wait(1000);
+    await wait(140_000);
+    expect(showsGrid()).toBe(false);
+  });
+
+  test('keeps the grid after a refusal, which is never tried again', async () => {
+    await log('Failed to load source openmaptiles: HTTP status code 403');
+    await wait(1000);
+    await wait(600_000);
+    expect(showsGrid()).toBe(true);
+  });
 });
 
 test('MapLibre is sent only the geometry that changed', async () => {

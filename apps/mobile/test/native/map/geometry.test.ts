@@ -5,6 +5,8 @@ import * as fc from 'fast-check';
 import { clustered } from '../../../src/map/cluster';
 import { contentBounds } from '../../../src/map/content-bounds';
 import { LiveLine } from '../../../src/map/live-line';
+import { layOutTowns } from '../../../src/map/offline/town-layout';
+import { exactPathsOf } from '../../../src/map/paths';
 import { cameraFitting, metresPerPoint, offsetOf } from '../../../src/map/projection';
 import { providersFor } from '../../../src/map/providers';
 import { scaleLengthM } from '../../../src/map/scale';
@@ -61,6 +63,33 @@ test('crowded items share a marker until the zoom parts them, across the date li
   expect(pair.position).toBe(items[0]);
   expect(at(pair.zoomToSplit).map(({ members }) => members.length)).toEqual([1, 1]);
 });
+
+test.each([0, 4])(
+  'town names keep off the route and the pins, %i zoom steps closer than the whole',
+  (closer) => {
+    const { track } = generateRide({ points: 12_000 });
+    const lines = [{ paths: exactPathsOf(track), width: 4 }];
+    const points = Array.from(track.lat, (lat, i) => ({ lat, lon: track.lon[i] }));
+    const whole = cameraFitting(contentBounds(lines, []), SIZE, { top: 40, right: 40, bottom: 40, left: 40 });
+    const view = { centre: points[6000], zoom: whole.zoom + closer, ...SIZE };
+    const pin = { position: view.centre, anchor: 'bottom', size: { width: 160, height: 44 } };
+    const towns = [
+      { ...view.centre, name: 'Potsdam' },
+      ...points.filter((_, i) => i % 80 === 0).map((point) => ({ ...point, name: 'Werder' })),
+    ];
+
+    const labels = layOutTowns(towns, view, { lines, markers: [pin] });
+    expect(labels[0]).toMatchObject({ town: { name: 'Potsdam' }, anchor: 'center' });
+    for (const { position } of labels) {
+      const { x, y } = offsetOf(position, view);
+      const covered = points
+        .map((point) => offsetOf(point, view))
+        .filter((on) => Math.abs(on.x - x) < 22 && Math.abs(on.y - y) < 8);
+      expect(covered).toEqual([]);
+      expect(Math.abs(x) > 80 + 22 || Math.abs(y + 22) > 22 + 8).toBe(true);
+    }
+  },
+);
 
 describe('the live line', () => {
   const { track } = generateRide({ points: 6200 });

@@ -16,8 +16,11 @@ export const POTSDAM_ROAD = [
 const devices = [];
 afterEach(() => Promise.all(devices.splice(0).map((device) => device.dispose())));
 
-export const layOutMap = async () =>
-  fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+/** Gives the map its size, and waits for its engine, which the first test has to compile. */
+export async function startMap() {
+  await fireEvent(await screen.findByTestId('map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+  await screen.findByTestId(/^(maplibre|platform-map)$/, {}, { timeout: 50_000 });
+}
 
 /** Shows a map with a provider. Gives a function that changes its props. */
 export async function showMap(mapProvider, initialProps) {
@@ -31,7 +34,6 @@ export async function showMap(mapProvider, initialProps) {
     return <MapView label="Map" {...props} />;
   }
   await renderScreen(device.logbook, MapScreen);
-  await layOutMap();
-  await screen.findByTestId(/^(maplibre|platform-map)$/);
+  await startMap();
   return (props) => act(async () => handle.current((before) => ({ ...before, ...props })));
 }

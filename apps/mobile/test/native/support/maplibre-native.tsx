@@ -11,7 +11,13 @@ export const mapLibre = {
   /** The id of each source, each time that its geometry was sent. */
   sent: [],
   log: () => false,
+  providerAnswers: false,
 };
+
+// No test reaches a provider.
+const { fetch } = globalThis;
+globalThis.fetch = async (url, ...rest) =>
+  String(url).startsWith('https://tiles.') ? { ok: mapLibre.providerAnswers } : fetch(url, ...rest);
 
 export const LogManager = { onLog: (handler) => void (mapLibre.log = handler) };
 
