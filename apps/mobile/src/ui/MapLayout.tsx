@@ -15,11 +15,17 @@ interface MapLayoutProps {
 
 const DETAILS_WIDTH = 440;
 
+/** Whether a screen's map stands beside its details rather than above them. */
+export function useIsMapBeside(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useLayout().wide || width > height;
+}
+
 /** A map that stays in view while the details scroll: under it on a phone, beside it on a wide screen. */
 export function MapLayout({ map, children, footer, mapShare = 0.36 }: MapLayoutProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const beside = useLayout().wide || width > height;
+  const beside = useIsMapBeside();
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.fill }]}>
       <View style={beside ? styles.fill : { height: Math.round(height * mapShare) }}>{map}</View>

@@ -1,9 +1,8 @@
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
-import { useLayout } from '../../ui/use-layout';
+import { useIsMapBeside } from '../../ui/MapLayout';
 
 interface EnlargeButtonProps {
   readonly isLarge: boolean;
@@ -12,8 +11,7 @@ interface EnlargeButtonProps {
 
 /** Gives the map most of an upright phone's screen. Beside the details it has the full height already. */
 export function EnlargeButton({ isLarge, onChange }: EnlargeButtonProps): ReactElement | null {
-  const { width, height } = useWindowDimensions();
-  if (useLayout().wide || width > height) return null;
+  if (useIsMapBeside()) return null;
   return (
     <IconButton
       variant="floating"

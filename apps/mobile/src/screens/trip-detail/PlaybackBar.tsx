@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProfileChart } from '../../charts/ProfileChart';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { TextScaleLimit } from '../../ui/Text';
 import { size, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
@@ -15,6 +16,8 @@ import { Scrubber } from './Scrubber';
 import { usePlaybackClock, usePlayhead } from './use-playhead';
 
 const DIGIT_PT = 10;
+/** The bar is pinned, so at full size large text would leave no room for the charts. */
+const TEXT_SCALE = 1.3;
 
 /** Play, pause and speed, around a seek bar in the shape of the ride. */
 export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead: Playhead }): ReactElement {
@@ -22,13 +25,14 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
   const { colors } = useTheme();
   const isPlaying = usePlayhead(playhead, (state) => state.isPlaying);
   const format = useFormat();
+  const textScale = Math.min(useLayout().textScale, TEXT_SCALE);
   // As wide as its longest label, or the seek bar would change width with the speed.
   const fastestLabelPt =
-    (format.number(playhead.fastestRate).length + 1) * DIGIT_PT * useLayout().textScale + 2 * space.md;
+    (format.number(playhead.fastestRate).length + 1) * DIGIT_PT * textScale + 2 * space.md;
   const rate = format.number(usePlayhead(playhead, (state) => state.rate));
   const series = profile.elevM ? 'elevM' : 'speedMps';
   return (
-    <>
+    <TextScaleLimit value={TEXT_SCALE}>
       <Readout profile={profile} playhead={playhead} />
       <View style={styles.bar}>
         <IconButton
@@ -53,7 +57,7 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
           onPress={playhead.nextRate}
         />
       </View>
-    </>
+    </TextScaleLimit>
   );
 }
 

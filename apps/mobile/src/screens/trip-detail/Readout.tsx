@@ -9,9 +9,7 @@ import { useLayout } from '../../ui/use-layout';
 import type { Playhead } from './playhead';
 import { usePlayhead } from './use-playhead';
 
-const COLUMN_PT = 52;
-/** The read-out is pinned, so at full size large text would leave no room for the charts. */
-const TEXT_SCALE = 1.4;
+const ONE_ROW_TEXT_SCALE = 1.1;
 
 /** Where the playhead is: distance, time, speed, elevation and gradient, as far as the trip has them. */
 export function Readout({
@@ -22,7 +20,8 @@ export function Readout({
   playhead: Playhead;
 }): ReactElement | null {
   const format = useFormat();
-  const minWidth = COLUMN_PT * Math.min(useLayout().textScale, TEXT_SCALE);
+  const { cramped, textScale } = useLayout();
+  const needsTwoRows = cramped || textScale > ONE_ROW_TEXT_SCALE;
   const moment = usePlayhead(playhead, (state) => state.moment);
   if (!moment) return null;
 
@@ -45,15 +44,15 @@ export function Readout({
             accessible
             role="group"
             aria-label={`${label}: ${value}`}
-            style={{ minWidth, flex: label === 'Speed' ? 1.25 : 1 }}
+            style={needsTwoRows ? styles.third : { flex: label === 'Speed' ? 1.25 : 1 }}
           >
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={TEXT_SCALE}>
+            <Text variant="caption" color="secondary">
               {label}
             </Text>
-            <Text variant="callout" weight="700" maxFontSizeMultiplier={TEXT_SCALE} numberOfLines={1}>
+            <Text variant="callout" weight="700" numberOfLines={1}>
               {number}
               {unit && (
-                <Text variant="caption" color="secondary" maxFontSizeMultiplier={TEXT_SCALE}>
+                <Text variant="caption" color="secondary">
                   {` ${unit}`}
                 </Text>
               )}
@@ -65,4 +64,7 @@ export function Readout({
   );
 }
 
-const styles = StyleSheet.create({ readout: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs } });
+const styles = StyleSheet.create({
+  readout: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
+  third: { width: '33.3%' },
+});

@@ -11,7 +11,9 @@ import { Text } from '../../ui/Text';
 import { radius, size, useTheme } from '../../ui/theme';
 import type { Format } from '../../ui/use-format';
 
-const CLUSTER_RADIUS_PT = 64;
+const CLUSTER_RADIUS_PT = 72;
+/** A pin's width: its icon and padding, and each character of its words at their largest. */
+const PIN_PT = { frame: 36, character: 8 };
 
 /** Pauses with their durations. Those that crowd share a pin, which a press zooms in on. */
 export function pauseMarkers(
@@ -23,10 +25,13 @@ export function pauseMarkers(
     const duration = format.duration(totalDurationS(members));
     const wasInterrupted = members.length === 1 && members[0].kind === 'interrupted';
     const what = members.length > 1 ? `Pauses: ${members.length}` : wasInterrupted ? 'Not recorded' : 'Pause';
+    const words = wasInterrupted ? `${what}, ${duration}` : duration;
+    const characters = words.length + (members.length > 1 ? String(members.length).length : 0);
     return {
       label: `${what}, ${duration}`,
       anchor: 'bottom',
-      content: <PausePin duration={duration} count={members.length} wasInterrupted={wasInterrupted} />,
+      size: { width: PIN_PT.frame + characters * PIN_PT.character, height: size.touch },
+      content: <PausePin words={words} count={members.length} wasInterrupted={wasInterrupted} />,
       onPress: () => onPress(members[0]),
       zoomOnPress: zoomToSplit ?? undefined,
     };
@@ -34,11 +39,11 @@ export function pauseMarkers(
 }
 
 function PausePin({
-  duration,
+  words,
   count,
   wasInterrupted,
 }: {
-  duration: string;
+  words: string;
   count: number;
   wasInterrupted: boolean;
 }): ReactElement {
@@ -47,24 +52,21 @@ function PausePin({
   return (
     <View style={styles.pin}>
       <View style={[styles.pill, ground]}>
-        {count > 1 ? (
-          <View style={[styles.count, { backgroundColor: colors.warningFill }]}>
+        <View style={[styles.count, count > 1 && { backgroundColor: colors.warningFill }]}>
+          <Icon
+            icon={wasInterrupted ? PowerOff : Pause}
+            size={11}
+            color={count > 1 ? 'onWarning' : 'warning'}
+            filled={!wasInterrupted}
+          />
+          {count > 1 && (
             <Text variant="caption" weight="700" color="onWarning" maxFontSizeMultiplier={1.3}>
               {count}
             </Text>
-          </View>
-        ) : (
-          <View style={styles.count}>
-            <Icon
-              icon={wasInterrupted ? PowerOff : Pause}
-              size={11}
-              color="warning"
-              filled={!wasInterrupted}
-            />
-          </View>
-        )}
+          )}
+        </View>
         <Text variant="caption" weight="600" maxFontSizeMultiplier={1.3} numberOfLines={1}>
-          {wasInterrupted ? `Not recorded, ${duration}` : duration}
+          {words}
         </Text>
       </View>
       <View style={[styles.stem, { backgroundColor: colors.secondary }]} />
@@ -84,6 +86,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     boxShadow: '0 1px 4px rgba(0, 0, 0, 0.3)',
   },
-  count: { minWidth: 16, alignItems: 'center', paddingHorizontal: 3, borderRadius: radius.full },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    paddingHorizontal: 4,
+    borderRadius: radius.full,
+  },
   stem: { width: 1.5, height: 12 },
 });
