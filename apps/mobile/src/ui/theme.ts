@@ -1,5 +1,6 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { themes, type Theme } from './palette';
+import { useDark } from './use-dark';
 
 export { themes, type Colors, type Ink, type Theme } from './palette';
 
@@ -28,5 +29,5 @@ export const typeScale = {
 } as const satisfies Record<string, TextStyle>;
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useDark() ? themes.dark : themes.light;
 }

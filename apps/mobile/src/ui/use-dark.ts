@@ -1,0 +1,5 @@
+import { useColorScheme } from 'react-native';
+
+export function useDark(): boolean {
+  return useColorScheme() === 'dark';
+}
