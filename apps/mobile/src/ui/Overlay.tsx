@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { useBrowserBack } from './use-browser-back';
 
 export interface OverlayProps {
   label: string;
@@ -10,6 +11,7 @@ export interface OverlayProps {
 
 /** Covers the whole window. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  useBrowserBack(onClose);
   return (
     <Modal
       transparent

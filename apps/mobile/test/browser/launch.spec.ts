@@ -36,7 +36,7 @@ test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
   await seedLibrary(page, async ({ trips }, device) => {
     await trips.add(tripDraft());
     await device.ports.sql.query(
-      "update trips set time_zone = 'Nowhere/Land', deleted_at_ms = ?, deleted_because = 'deleted'",
+      "update trips set started_at_ms = 9e15, deleted_at_ms = ?, deleted_because = 'deleted'",
       [Date.now()],
     );
   });
@@ -45,4 +45,12 @@ test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
   await page.getByRole('button', { name: 'Go back' }).last().click();
   await expect(page.getByText('No trips yet')).toBeVisible();
   pageErrors.length = 0;
+});
+
+test('an unknown or garbled address opens Trips', async ({ page }) => {
+  await page.goto('/no/such/screen');
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  await expect(page).toHaveURL('/');
+  await page.goto('/?bike=a&bike=b&from=yesterday');
+  await expect(page.getByText('No trips yet')).toBeVisible();
 });

@@ -64,7 +64,10 @@ test('a swipe deletes a trip after a question, and Recently deleted restores or 
   await answer(page, 'Erase');
   await expect(page.getByRole('heading', { name: 'Nothing deleted' })).toBeVisible();
   await page.goBack();
+  await page.getByRole('button', { name: /^Week starts on/ }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
+  await expect(page.getByRole('dialog'), 'a question does not outlast its screen').toHaveCount(0);
   await expect(rows(page)).toHaveText([/Evening spin/, /Commute/]);
 });
 

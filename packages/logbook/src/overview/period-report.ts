@@ -36,7 +36,7 @@ export async function reportPeriod(
   { span, day, today, weekStart }: PeriodChoice,
 ): Promise<PeriodReport> {
   const history = await readHistory(reader, today);
-  const range = span === 'all' ? wholeUnits(history) : rangeAround(span, day, weekStart);
+  const range = span === 'all' ? wholeUnits(history) : rangeAround(span, nearestDay(history, day), weekStart);
   const read = span === 'week' || span === 'month' ? readRides : readMonths;
   const parts = await read(reader, range);
   const barUnit = barUnitOf(span, range);
@@ -71,6 +71,12 @@ async function readHistory(reader: Reader, today: Day): Promise<DayRange> {
   };
   const [first, last] = [await endOf(asc), await endOf(desc)];
   return { from: first < today ? first : today, to: last > today ? last : today };
+}
+
+/** A typed address can name any day. */
+function nearestDay({ from, to }: DayRange, day: Day): Day {
+  if (day < from) return from;
+  return day > to ? to : day;
 }
 
 function wholeUnits(history: DayRange): DayRange {

@@ -161,3 +161,10 @@ test('the heatmap holds the rides of the period that are in view, and nothing re
     [],
   );
 });
+
+test('a day outside the rider’s history gives the nearest period within it', async (t) => {
+  const { trips, overview } = (await openDevice(t)).logbook;
+  await trips.add(rideAt('2026-04-10T10:00Z'));
+  assert.equal((await overview.period('month', '0000-01-01')).from, '2026-04-01');
+  assert.equal((await overview.period('month', '9999-12-31')).from, '2026-06-01');
+});

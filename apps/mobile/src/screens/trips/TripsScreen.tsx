@@ -22,7 +22,7 @@ import { useSelection } from './use-selection';
 import { useTripGroups } from './use-trip-groups';
 import { useTripsHeader } from './use-trips-header';
 
-/** `from` and `to` are days as YYYY-MM-DD. */
+/** `from` and `to` are days as YYYY-MM-DD. All may come from a typed address. */
 type TripsParams = { from?: string; to?: string; bike?: string } | undefined;
 
 export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactElement {
@@ -33,7 +33,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
   const filter: TripFilter = {
     search: search.trim(),
     days: isDay(from) && isDay(to) ? { from, to } : undefined,
-    bike,
+    bike: typeof bike === 'string' ? bike : undefined,
   };
   const { groups, isLibraryEmpty, query, showMore } = useTripGroups(filter, order);
   const selection = useSelection();

@@ -1,0 +1,3 @@
+export function useBrowserBack(_onBack: () => void): void {
+  // Only a browser has such a button.
+}
