@@ -22,7 +22,8 @@ export function RouteThumbnail({ path, size = 60 }: RouteThumbnailProps): ReactE
     >
       <Svg width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${BOX} ${BOX}`}>
         <Path
-          d={path}
+          // A last step of no length makes a trip of one point a dot.
+          d={`${path}h0`}
           fill="none"
           stroke={colors.graphic}
           strokeWidth={(STROKE_PT * BOX) / size}

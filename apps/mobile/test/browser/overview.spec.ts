@@ -57,6 +57,13 @@ test('the heatmap draws a month’s rides and all time’s busiest roads, and a 
   await page.goto('/overview?span=month');
   await expect.poll(() => countMapPixels(page, themes.light.heat[1])).toBeGreaterThan(20);
 
+  await test.step('a month’s bar is wide enough to tap on the smallest phone', async () => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.getByRole('radio', { name: 'Year' }).click();
+    const { width } = await page.getByRole('button', { name: /^April 2026/ }).boundingBox();
+    expect(width).toBeGreaterThanOrEqual(24);
+  });
+
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(page.getByRole('heading', { name: 'Personal records' })).toBeVisible();
   await button(page, 'Open the heatmap').click();

@@ -1,8 +1,15 @@
 import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { Bar, PeriodReport } from '@bike/logbook/overview/period-report';
 import { nice, ticks } from 'd3-array';
-import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
@@ -16,6 +23,9 @@ const TICKS = 3;
 const MOST_BARS_WITH_VALUES = 7;
 /** More bars than this keep their width, and scroll. */
 const MOST_FITTED_BARS = 12;
+/** In a narrower window, so many bars are 24 pt wide only without the axis and padding beside them. */
+const ROOMY_WINDOW = 390;
+const MOST_BARS_BESIDE_AXIS = 9;
 /** Labels stand in narrow columns; a screen reader gets each bar's in full. */
 const LABEL = { variant: 'caption', color: 'secondary', maxFontSizeMultiplier: 1.2 } as const;
 
@@ -37,6 +47,9 @@ export function DistanceBars({
     top: HEADROOM + PLOT_HEIGHT - heightOf(value),
   }));
   const scrolls = bars.length > MOST_FITTED_BARS;
+  const scroller = useRef<ScrollViewInstance>(null);
+  const isTight =
+    useWindowDimensions().width < ROOMY_WINDOW && bars.length > MOST_BARS_BESIDE_AXIS && !scrolls;
 
   const columns = bars.map((bar) => {
     const value = bar.distanceM / inSi;
@@ -80,7 +93,7 @@ export function DistanceBars({
 
   return (
     <Section title={`Distance per ${barUnit} (${symbol})`} footer="Tap a bar to see its trips.">
-      <View style={styles.chart}>
+      <View style={[styles.chart, isTight && styles.tightChart]}>
         <View style={styles.column}>
           {levels.map((level) => (
             <View
@@ -89,21 +102,33 @@ export function DistanceBars({
             />
           ))}
           {scrolls ? (
-            <ScrollView horizontal>{columns}</ScrollView>
+            <ScrollView
+              ref={scroller}
+              horizontal
+              onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+            >
+              {columns}
+            </ScrollView>
           ) : (
             <View style={styles.columns}>{columns}</View>
           )}
         </View>
-        <View aria-hidden>
-          <Text {...LABEL} style={styles.axisSpacer}>
-            {format.number(top)}
+        {isTight ? (
+          <Text aria-hidden {...LABEL} style={styles.topTick}>
+            {format.number(top)} {symbol}
           </Text>
-          {levels.map((level) => (
-            <Text key={level.value} {...LABEL} style={[styles.tick, { top: level.top - space.sm }]}>
-              {format.number(level.value)}
+        ) : (
+          <View aria-hidden>
+            <Text {...LABEL} style={styles.axisSpacer}>
+              {format.number(top)}
             </Text>
-          ))}
-        </View>
+            {levels.map((level) => (
+              <Text key={level.value} {...LABEL} style={[styles.tick, { top: level.top - space.sm }]}>
+                {format.number(level.value)}
+              </Text>
+            ))}
+          </View>
+        )}
       </View>
     </Section>
   );
@@ -111,6 +136,8 @@ export function DistanceBars({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.xs, padding: space.md },
+  tightChart: { paddingHorizontal: 0 },
+  topTick: { position: 'absolute', top: space.md, right: space.md },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   fixedColumn: { width: 28 },

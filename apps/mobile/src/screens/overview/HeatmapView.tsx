@@ -9,7 +9,7 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
-import { heatLinesOf } from './heat-lines';
+import { heatLinesOf, isFarView } from './heat-lines';
 import { HeatLegend } from './HeatLegend';
 import { periodLabel } from './labels';
 
@@ -28,14 +28,19 @@ export function HeatmapView({ period, ...map }: HeatmapViewProps): ReactElement 
   const [camera, setCamera] = useState<Camera | null>(null);
   const { bounds } = period.summary;
   const isGrid = usesHeatGrid(period);
-  const view = isGrid && camera && size ? boundsInView({ ...camera, ...size }, READ_AHEAD) : bounds;
+  const shown = camera && size ? boundsInView({ ...camera, ...size }, READ_AHEAD) : bounds;
+  const view = isGrid ? shown : bounds;
+  const isFar = shown !== null && isFarView(shown);
   const query = useLogbookQuery({
     key: ['heatmap', period.from, period.to, period.summary.trips, view],
     topics: ['trips'],
     read: async ({ overview }) => view && overview.heatmap(period, view),
     keepPrevious: true,
   });
-  const lines = useMemo(() => (query.data ? heatLinesOf(query.data, theme) : []), [query.data, theme]);
+  const lines = useMemo(
+    () => (query.data ? heatLinesOf(query.data, theme, isFar) : []),
+    [query.data, theme, isFar],
+  );
 
   if (query.error) return <QueryFallback query={query} />;
   return (

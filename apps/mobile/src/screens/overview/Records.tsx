@@ -32,12 +32,14 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
         const look = lookOf(record, format);
         const hasTrophy = span !== 'all' && record.isAllTime;
         const date = format.date(trip.startedAtMs, trip.timeZone);
+        // A default name ends in the date.
+        const ride = trip.name.endsWith(date) ? trip.name : `${date} · ${trip.name}`;
         return (
           <Row
             key={record.kind}
             {...look}
             icon={hasTrophy ? Trophy : look.icon}
-            subtitle={`${date} · ${trip.name}${hasTrophy ? '\nPersonal record' : ''}`}
+            subtitle={hasTrophy ? `${ride}\nPersonal record` : ride}
             chevron
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />

@@ -1,3 +1,4 @@
+import type { Bounds } from '@bike/core/geo/bounds';
 import type { Heatmap } from '@bike/logbook/overview/overview';
 import type { MapLine } from '../../map/model';
 import { exactPathsOf } from '../../map/paths';
@@ -8,7 +9,20 @@ const TRACE = { width: 2.5, opacity: 0.55 };
 const THINNEST_LAYER = 1.5;
 const WIDTH_PER_LAYER = 0.6;
 
-export function heatLinesOf(heatmap: Heatmap, { heat }: Theme): MapLine[] {
+/** In a view of a continent or more, a holiday's rides are a speck unless they are drawn as a blot. */
+const FAR_VIEW_DEGREES = 20;
+const FAR_EXTRA_WIDTH = 6;
+
+export function isFarView({ west, east }: Bounds): boolean {
+  return east - west > FAR_VIEW_DEGREES;
+}
+
+export function heatLinesOf(heatmap: Heatmap, theme: Theme, isFar: boolean): MapLine[] {
+  const lines = thinLinesOf(heatmap, theme);
+  return isFar ? lines.map((line) => ({ ...line, width: line.width + FAR_EXTRA_WIDTH })) : lines;
+}
+
+function thinLinesOf(heatmap: Heatmap, { heat }: Theme): MapLine[] {
   if ('traces' in heatmap) {
     return [
       { id: 'traces', paths: heatmap.traces.flatMap(exactPathsOf), color: heat[1], casing: false, ...TRACE },
