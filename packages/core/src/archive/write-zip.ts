@@ -1,19 +1,18 @@
-import { Deflate, Zip, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Zip } from 'fflate';
+import type { ZipInputFile } from 'fflate';
 import { concatBytes } from '../formats/packing/bytes.ts';
 import type { Chunks } from '../formats/packing/bytes.ts';
 
 export interface ZipInput {
   readonly name: string;
   readonly content: Iterable<Uint8Array> | Chunks;
-  /** For photos and videos, which deflating would not shrink. */
-  readonly isStored?: boolean;
 }
 
-const DEFLATED = 8;
+/** Without a JIT, even the lightest deflating takes several times as long as all the rest of an export. */
+const STORED = 0;
 /** `unzip` garbles the UTF-8 names of entries that claim to come from MS-DOS, as they do by default. */
 const UNIX_FILE = { os: 3, attrs: 0o100644 * 2 ** 16 };
-/** Higher levels take far longer on a phone, and save little on a GPX file. */
-const FASTEST_LEVEL = 1;
 /** Each write crosses to native code. */
 const PIECE_BYTES = 256 * 1024;
 
@@ -31,29 +30,18 @@ export async function* writeZip(inputs: Iterable<ZipInput> | AsyncIterable<ZipIn
     return concatBytes(ready.splice(0));
   }
 
-  for await (const { name, content, isStored } of inputs) {
-    const entry = isStored ? new ZipPassThrough(name) : new DeflatedEntry(name);
-    zip.add(Object.assign(entry, UNIX_FILE));
+  for await (const { name, content } of inputs) {
+    // fflate's own `ZipPassThrough` has a slower checksum, which is most of the work.
+    const entry: ZipInputFile = { filename: name, size: 0, crc: 0, compression: STORED, ...UNIX_FILE };
+    zip.add(entry);
     for await (const chunk of content) {
-      entry.push(chunk);
+      entry.size += chunk.length;
+      entry.crc = CRC32.buf(chunk, entry.crc);
+      entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
       if (readyBytes >= PIECE_BYTES) yield drain();
     }
-    entry.push(new Uint8Array(0), true);
+    entry.ondata?.(null, new Uint8Array(0), true);
   }
   zip.end();
   yield drain();
-}
-
-/** fflate keeps every entry until the end. Its own `ZipDeflate` would keep a deflater's buffers with each. */
-class DeflatedEntry extends ZipPassThrough {
-  override compression = DEFLATED;
-  private deflater: Deflate | null = null;
-
-  protected override process(chunk: Uint8Array, isLast: boolean): void {
-    this.deflater ??= new Deflate({ level: FASTEST_LEVEL }, (bytes, isEnd) =>
-      this.ondata(null, bytes, isEnd),
-    );
-    this.deflater.push(chunk, isLast);
-    if (isLast) this.deflater = null;
-  }
 }

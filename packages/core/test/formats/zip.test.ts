@@ -60,3 +60,12 @@ test('a password and an unknown compression are named', async () => {
     await assert.rejects(unzip(zip), message);
   }
 });
+
+test('one changed bit in an entry is found, stored or deflated', async () => {
+  const noise = Uint8Array.from({ length: 40 }, (_, i) => (i * 167) % 251);
+  for (const level of [0, 6]) {
+    const zip = Buffer.from(zipSync({ a: [noise, { level }] }));
+    zip[zip.indexOf('PK\x01\x02') - 10] ^= 1;
+    await assert.rejects(unzip(zip), /damaged inside its ZIP/);
+  }
+});

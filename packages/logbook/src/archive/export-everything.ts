@@ -1,6 +1,5 @@
 import { writeZip } from '@bike/core/archive/write-zip';
 import type { ZipInput } from '@bike/core/archive/write-zip';
-import { safeFileName } from '@bike/core/formats/file-name';
 import { chunksOf, CHUNK_BYTES, split } from '@bike/core/formats/packing/bytes';
 import type { Chunks } from '@bike/core/formats/packing/bytes';
 import type { TripDocument } from '@bike/core/formats/trip-document';
@@ -20,6 +19,7 @@ import { trips } from '../trips/schema.ts';
 import type { Trip, WholeTrip } from '../trips/trip.ts';
 import { encodeManifest, MANIFEST_NAME } from './manifest.ts';
 import type { Manifest } from './manifest.ts';
+import { uniquePaths } from './unique-paths.ts';
 
 export interface ExportedLibrary extends ExportedFile {
   readonly tripCount: number;
@@ -69,11 +69,22 @@ export async function exportEverything(
 
   async function* mediaInputs(trip: WholeTrip, row: Listed): AsyncIterable<ZipInput> {
     for (const item of trip.media.filter(({ id }) => !isMediaWritten.get(id))) {
+      isMediaWritten.set(item.id, false);
       const file = await media.openOriginal(item).catch(() => null);
-      isMediaWritten.set(item.id, file !== null);
       if (!file) continue;
-      const name = pathOf('media', row, (await mediaFormatOf(file))?.extension ?? 'bin');
-      yield { name, content: paced(chunksOf(file)), isStored: true };
+      const format = await mediaFormatOf(file).catch(() => null);
+      const name = pathOf('media', row, format?.extension ?? 'bin');
+      let writtenShare = 0;
+      // An original that stops being readable must not cost the whole archive. The manifest leaves its stump out.
+      const read = (offset: number, length: number): Promise<Uint8Array> =>
+        file.read(offset, length).catch(() => new Uint8Array(0));
+      const content = chunksOf(
+        { sizeBytes: file.sizeBytes, read },
+        (fraction) => void (writtenShare = fraction),
+      );
+      yield { name, content: paced(content) };
+      if (writtenShare < 1) continue;
+      isMediaWritten.set(item.id, true);
       manifest.media.push({ id: item.id, file: name });
     }
   }
@@ -103,18 +114,5 @@ export async function exportEverything(
     mediaCount: manifest.media.length,
     missingMediaCount: isMediaWritten.size - manifest.media.length,
     unreadableTripNames,
-  };
-}
-
-/** Names such as `trips/2026/2026-06-13 Morning ride (2).gpx`, which differ even where case does not count. */
-function uniquePaths(): (folder: string, trip: Listed, extension: string) => string {
-  const taken = new Set<string>();
-  return (folder, { name, localDate }, extension) => {
-    const first = `${folder}/${localDate.slice(0, 4)}/${safeFileName(`${localDate} ${name}`, extension)}`;
-    let path = first;
-    for (let number = 2; taken.has(path.toLowerCase()); number++)
-      path = first.replace(/\.\w+$/, ` (${number})$&`);
-    taken.add(path.toLowerCase());
-    return path;
   };
 }

@@ -12,23 +12,25 @@ const TRACK_NAME = /\.(gpx|fit|tcx|km[lz])(\.gz)?$/i;
 
 /**
  * Adds Strava's bulk export to the plan: the `whole` of it from a ZIP, or files `picked` from an unpacked one.
- * False when it is no such export. Only the two tables, the tracks and the listed media are ever opened.
+ * Gives the entries that lie outside it. Only the two tables, the tracks and the listed media are ever opened.
  */
 export async function planStravaExport(
   plan: Plan,
   entries: readonly Entry[],
   pace: OnProgress,
   extent: 'whole' | 'picked',
-): Promise<boolean> {
+): Promise<readonly Entry[]> {
   const activitiesTable = entries.find(({ name }) => baseNameOf(name) === 'activities.csv');
-  if (!activitiesTable) return false;
+  if (!activitiesTable) return entries;
   const root = folderOf(activitiesTable.name);
   const tracksIn = (folder: string): Entry[] =>
     entries.filter(({ name }) => name.startsWith(root + folder) && !baseNameOf(name).startsWith('.'));
   const activities =
     extent === 'whole' ? tracksIn('activities/') : entries.filter(({ name }) => TRACK_NAME.test(name));
-  if (activities.length === 0) return false;
-  const byBaseName = new Map(entries.map((entry) => [baseNameOf(entry.name), entry]));
+  if (activities.length === 0) return entries;
+  const byBaseName = new Map(
+    entries.filter(({ name }) => name.startsWith(root)).map((entry) => [baseNameOf(entry.name), entry]),
+  );
 
   async function addTracks(
     tracks: readonly Entry[],
@@ -70,7 +72,7 @@ export async function planStravaExport(
 
   await addTracks(activities, activitiesTable, false);
   await addTracks(tracksIn('routes/'), byBaseName.get('routes.csv'), true);
-  return true;
+  return entries.filter(({ name }) => !name.startsWith(root));
 }
 
 /** A table that cannot be used gets a line in the report, and its tracks are imported without it. */

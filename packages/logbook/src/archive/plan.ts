@@ -7,7 +7,7 @@ import type { LocalFile } from '../files/ports.ts';
 import { baseNameOf, looseEntry, zippedEntry } from './entry.ts';
 import type { Entry } from './entry.ts';
 import { MAX_ENTRIES, MAX_ZIP_DEPTH } from './limits.ts';
-import { planOwnArchive } from './plan-own-archive.ts';
+import { planOwnArchives } from './plan-own-archive.ts';
 import { planStravaExport } from './plan-strava.ts';
 import { failedTask } from './task.ts';
 import type { Plan, TrackTask } from './task.ts';
@@ -54,9 +54,8 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
       entries.push(zippedEntry(`${key}/${entries.length}`, zip, entry));
       if (entryCount % ENTRIES_PER_STEP === 0) await pace(0);
     }
-    if ((await planOwnArchive(plan, entries, pace)) || (await planStravaExport(plan, entries, pace, 'whole')))
-      return;
-    for (const entry of entries) {
+    const notOwn = await planOwnArchives(plan, entries, pace);
+    for (const entry of await planStravaExport(plan, notOwn, pace, 'whole')) {
       const name = baseNameOf(entry.name);
       if (MAY_BE_A_TRACK.test(name)) plan.tasks.push(plainTask(entry));
       else if (/^[^.].*\.zip$/.test(name))
@@ -79,8 +78,7 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
     });
     await pace(index / sources.length);
   }
-  if (!(await planStravaExport(plan, loose, pace, 'picked')))
-    loose.forEach((entry) => plan.tasks.push(plainTask(entry)));
+  for (const entry of await planStravaExport(plan, loose, pace, 'picked')) plan.tasks.push(plainTask(entry));
   return plan;
 }
 

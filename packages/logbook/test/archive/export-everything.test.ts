@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { skipUnless } from '@bike/core/testing/requires';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
-import { readContent } from '@bike/core/testing/route-files';
+import { readContent, stravaGpx } from '@bike/core/testing/route-files';
 import { strFromU8, unzipSync } from 'fflate';
+import { uniquePaths } from '../../src/archive/unique-paths.ts';
 import {
   contentOf,
   fillVariedLibrary,
@@ -16,7 +17,7 @@ import {
   tripsOf,
 } from '../support/archives.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
-import { zipOf } from '../support/strava-archive.ts';
+import { STRAVA_OUTCOME, stravaEntries, trackOfDay, zipOf } from '../support/strava-archive.ts';
 
 async function exportVaried(t) {
   const source = await openDevice(t);
@@ -153,4 +154,58 @@ test('where a record or the manifest cannot be used, the GPX files still bring t
     assert.match(results[0].detail, reason);
     assert.equal(imported, 4);
   }
+});
+
+test('a photo or a record that was damaged in the archive is never taken for whole', async (t) => {
+  const { exported, entries, manifest } = await exportVaried(t);
+  const zip = Buffer.from(await contentOf(exported.file));
+  const photo = entries[manifest.media[0].file];
+  zip[zip.indexOf(photo) + photo.length - 10] ^= 1;
+  zip.write('B', zip.indexOf('"name":"Auckland","notes"') + '"name":"'.length);
+  const wiped = await openDevice(t);
+  const { results } = await importAll(wiped.logbook, [offerContent('a.zip', zip)]);
+  assert.deepEqual(results.map(({ detail }) => detail).filter(Boolean), [
+    'Its record is unreadable, so it comes from its GPX file alone',
+    'A photo or video is missing or unreadable',
+    'A photo or video is missing or unreadable',
+  ]);
+  assert.equal((await tripsOf(wiped))[0].name, 'Auckland');
+});
+
+test('an original that stops being readable is counted as missing, and the archive is made', async (t) => {
+  const source = await openDevice(t);
+  await fillVariedLibrary(source.logbook);
+  const { open } = source.ports.files;
+  source.ports.files.open = async (path) => {
+    const file = await open(path);
+    return path.endsWith('.mp4') ? { ...file, read: () => Promise.reject(new Error('I/O error')) } : file;
+  };
+  const { file, mediaCount, missingMediaCount } = await source.logbook.archive.exportEverything();
+  assert.deepEqual([mediaCount, missingMediaCount], [1, 1]);
+  assert.equal((await importAll((await openDevice(t)).logbook, [offer(file)])).imported, 5);
+});
+
+test('rides that were packed beside an archive or a Strava export come in with it', async (t) => {
+  const { entries } = await exportVaried(t);
+  const inFolder = (folder, files) => Object.entries(files).map(([name, file]) => [folder + name, file]);
+  const zip = zipOf({
+    'another app/manifest.json': '{}',
+    ...Object.fromEntries([...inFolder('backup/', entries), ...inFolder('strava/', stravaEntries())]),
+    'backup/trips/added.gpx': stravaGpx(trackOfDay(20)),
+    'beside.gpx': stravaGpx(trackOfDay(21)),
+  });
+  const { imported, skipped } = await importAll((await openDevice(t)).logbook, [
+    offerContent('all.zip', zip),
+  ]);
+  assert.deepEqual([imported, skipped], [5 + STRAVA_OUTCOME.names.length + 2, STRAVA_OUTCOME.skipped]);
+});
+
+test('paths differ even where case and the spelling of accents do not count', () => {
+  const pathOf = uniquePaths();
+  const names = ['Café', 'Café (2)', 'CAFÉ', 'Cafe\u0301'];
+  const paths = names.map((name) => pathOf('trips', { name, localDate: '2026-06-13' }, 'gpx').normalize());
+  assert.deepEqual(
+    paths,
+    ['Café', 'Café (2)', 'CAFÉ (3)', 'Café (4)'].map((name) => `trips/2026/2026-06-13 ${name}.gpx`),
+  );
 });

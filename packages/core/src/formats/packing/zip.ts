@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { FileError } from '../file-error.ts';
 import { chunksOf, viewOf } from './bytes.ts';
 import type { ByteSource, Chunks, OnProgress } from './bytes.ts';
@@ -14,6 +15,8 @@ export interface ZipEntry {
   readonly packedBytes: number;
   readonly headerOffset: number;
   readonly method: number;
+  /** The CRC-32 of the unpacked content, signed. */
+  readonly checksum: number;
   readonly isEncrypted: boolean;
 }
 
@@ -53,9 +56,10 @@ export async function* zipEntries(source: ByteSource): AsyncIterable<ZipEntry> {
         .map((field) => view.getUint32(at + field, true))
         .map((value) => (value === SEE_ZIP64 ? (zip64.shift() ?? value) : value));
       const method = view.getUint16(at + 10, true);
+      const checksum = view.getInt32(at + 16, true);
       const isEncrypted = (view.getUint16(at + 8, true) & 1) === 1;
       if (!/\/$|^__MACOSX\//.test(name))
-        yield { name, sizeBytes, packedBytes, headerOffset, method, isEncrypted };
+        yield { name, sizeBytes, packedBytes, headerOffset, method, checksum, isEncrypted };
       at = next;
     }
     if (at === 0) throw damaged();
@@ -68,7 +72,10 @@ export async function claimedEntryCount(source: ByteSource): Promise<number> {
   return (await findDirectory(source)).count;
 }
 
-/** An entry's content. It may be longer than the directory claims, so the caller counts it against its limit. */
+/**
+ * An entry's content. It may be longer than the directory claims, so the caller counts it against its limit. Damage
+ * shows only after the last chunk, so the caller keeps nothing until then.
+ */
 export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgress?: OnProgress): Chunks {
   if (entry.isEncrypted) throw new FileError('malformed', 'it is protected by a password');
   if (entry.method !== STORED && entry.method !== DEFLATED) {
@@ -81,7 +88,12 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgre
     { sizeBytes: entry.packedBytes, read: (offset, length) => readExactly(source, start + offset, length) },
     onProgress,
   );
-  yield* entry.method === STORED ? packed : unpack(packed, 'deflate');
+  let checksum = 0;
+  for await (const chunk of entry.method === STORED ? packed : unpack(packed, 'deflate')) {
+    checksum = CRC32.buf(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.checksum) throw new FileError('malformed', 'it was damaged inside its ZIP');
 }
 
 async function findDirectory(source: ByteSource): Promise<{ start: number; end: number; count: number }> {
