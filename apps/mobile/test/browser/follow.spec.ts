@@ -4,31 +4,15 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { mapPixels, serveTiles, TILE_COLORS } from './support/map';
+import { installReceiver } from './support/receiver';
 
 const [LINE, GREY] = ['#0000ff', '#85858b'];
 const ROAD = '0,0 2000,0';
 
-test.use({ permissions: ['geolocation'] });
-
-// The browser's own override stamps each position with the real time, and these rides last minutes.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    const watchers = [];
-    navigator.geolocation.watchPosition = (watcher) => watchers.push(watcher);
-    navigator.geolocation.clearWatch = (id) => delete watchers[id - 1];
-    window.report = ({ lat, lon, timeMs }) => {
-      const coords = {
-        latitude: lat,
-        longitude: lon,
-        accuracy: 5,
-        speed: 10,
-        altitude: null,
-        altitudeAccuracy: null,
-      };
-      watchers.forEach((watcher) => watcher({ coords, timestamp: timeMs }));
-    };
-  }),
-);
+let deliver;
+test.beforeEach(async ({ page }) => {
+  deliver = await installReceiver(page);
+});
 
 function addRide(logbook, speedMps, day = 0) {
   const options = { speedMps, startMs: RIDE_START_MS + day * 86_400_000, elevAt: (m) => 100 + m / 20 };
@@ -47,7 +31,7 @@ async function startRiding(page, shape) {
   return async (untilM) => {
     const due = ahead.filter(({ riddenM }) => riddenM <= untilM);
     ahead = ahead.slice(due.length);
-    await page.evaluate((fixes) => fixes.forEach(window.report), due);
+    await deliver(due.map((point) => ({ ...point, speedMps: 10, accuracyM: 5 })));
   };
 }
 

@@ -2,12 +2,14 @@ import { continued, corners, JOURNEYS, pointsOf, pointsThrough, rideOf } from '@
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { leaveMapsOut } from './support/map';
 
 const TEN_KM = rideOf(
   pointsThrough(corners('0,0 6000,0 6000,4000'), { speedMps: 5, elevAt: (m) => m / 100 }),
 );
 
 async function openTrip(page, draft) {
+  await leaveMapsOut(page);
   const trip = await seedLibrary(page, (logbook) => logbook.trips.add(tripDraft(draft)));
   await page.goto(`/trips/${trip.id}`);
 }
@@ -16,7 +18,9 @@ const shown = (locator) => locator.filter({ visible: true });
 const press = (page, name) => shown(page.getByRole('button', { name, exact: true })).click();
 const expectFigure = (page, label) => expect(shown(page.getByLabel(label))).toBeVisible();
 
-test('a rider trims on the chart, cuts a stretch out, and undoes it', async ({ page }) => {
+test('a rider trims on the chart, cuts a stretch out, undoes both, splits the trip and merges it again', async ({
+  page,
+}) => {
   await openTrip(page, { ride: TEN_KM });
   await page.getByRole('button', { name: /^Repair/ }).click();
   await expect(page.getByRole('button', { name: 'Trim the trip' })).toBeDisabled();
@@ -43,15 +47,14 @@ test('a rider trims on the chart, cuts a stretch out, and undoes it', async ({ p
   await page.getByRole('button', { name: /^Repair/ }).click();
   await page.getByRole('radio', { name: 'Cut out' }).click();
   await expectFigure(page, 'Distance: 6.3 km, was 7.9 km');
-  await press(page, 'Cut the stretch out');
+  await press(page, 'Cut it out');
   await expect(page.getByRole('radio', { name: 'Cut out' })).toBeHidden();
   await expectFigure(page, 'Distance: 6.3 km');
   await press(page, 'Undo');
   await expectFigure(page, 'Distance: 7.9 km');
-});
+  await press(page, 'Undo');
+  await expectFigure(page, 'Distance: 10.0 km');
 
-test('a rider splits a trip and merges the parts again', async ({ page }) => {
-  await openTrip(page, { ride: TEN_KM });
   await page.getByRole('button', { name: /^Repair/ }).click();
   await page.getByRole('radio', { name: 'Split' }).click();
   const handle = page.getByRole('slider', { name: 'Where to split' });

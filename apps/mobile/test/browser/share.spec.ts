@@ -4,6 +4,7 @@ import { BERLIN } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { leaveMapsOut } from './support/map';
 
 async function share(page, button = 'Share') {
   const download = page.waitForEvent('download');
@@ -17,6 +18,7 @@ async function nearestToStartM(page, button) {
 }
 
 test('Share hides the start, shows it on request, and draws a picture', async ({ page }) => {
+  await leaveMapsOut(page);
   const name = '100% “hills” & <lakes> #1';
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ name, ride: { points: 3000 } })));
   await page.goto(`/trips/${trip.id}/share`);

@@ -35,7 +35,8 @@ function follow(route, points, movingS = points.map((_, i) => i), passesSkipped 
 }
 
 function assertNear(actual, expected, tolerance, what = '') {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${what} ${actual} is not ${expected} ± ${tolerance}`);
+  if (!(Math.abs(actual - expected) <= tolerance))
+    assert.fail(`${what} ${actual} is not ${expected} ± ${tolerance}`);
 }
 
 for (const [name, shape] of Object.entries(SHAPES)) {

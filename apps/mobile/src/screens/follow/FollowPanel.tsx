@@ -84,7 +84,7 @@ function PassChoice({ pass, passCount }: PassGuess): ReactElement {
   return (
     <View style={styles.header}>
       <Text variant="footnote" color="secondary" style={styles.words}>
-        Pass {pass} of {passCount} along this road
+        Pass {pass} of {passCount} here
       </Text>
       <Button label="Next pass" variant="secondary" size="small" busy={skip.isBusy} onPress={skip.run} />
     </View>

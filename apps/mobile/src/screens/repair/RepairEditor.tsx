@@ -38,7 +38,7 @@ const TOOLS = [
 ] as const;
 const SAVE_LABELS: Record<Tool, string> = {
   trim: 'Trim the trip',
-  cut: 'Cut the stretch out',
+  cut: 'Cut it out',
   split: 'Split in two',
 };
 /** Figures take a pass over every point, so they wait for a drag to rest. */

@@ -116,12 +116,14 @@ function HandleRow({ trip, track, distancesM, name, atM, limitsM, onMove }: Hand
           <IconButton
             label={`${name}: earlier`}
             icon={Minus}
+            variant="secondary"
             disabled={atM <= leastM}
             onPress={() => onMove(Math.max(leastM, atM - NUDGE_M))}
           />
           <IconButton
             label={`${name}: later`}
             icon={Plus}
+            variant="secondary"
             disabled={atM >= mostM}
             onPress={() => onMove(Math.min(mostM, atM + NUDGE_M))}
           />
@@ -133,5 +135,5 @@ function HandleRow({ trip, track, distancesM, name, atM, limitsM, onMove }: Hand
 
 const styles = StyleSheet.create({
   chart: { padding: space.lg, paddingBottom: space.sm, gap: space.md },
-  nudges: { flexDirection: 'row', marginVertical: -space.sm, marginRight: -space.sm },
+  nudges: { flexDirection: 'row', gap: space.sm, marginVertical: -space.xs },
 });

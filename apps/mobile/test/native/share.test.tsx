@@ -1,0 +1,101 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { distanceBetweenM } from '@bike/core/geo/distance';
+import { BERLIN } from '@bike/core/testing/rides';
+import { openDevice, tripDraft } from '@bike/logbook/testing/device';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { PixelRatio } from 'react-native';
+import svgModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
+import { HiddenAreasScreen } from '../../src/screens/hidden-areas/HiddenAreasScreen';
+import { ShareScreen } from '../../src/screens/share/ShareScreen';
+import { renderScreen } from './support/render';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
+  __esModule: true,
+  default: { toDataURL: jest.fn() },
+}));
+jest.mock('../../src/map/MapView', () => ({ MapView: () => null }));
+
+const SLOW = { timeout: 30_000 };
+let device;
+beforeEach(async () => {
+  jest.clearAllMocks();
+  device = await openDevice(null);
+  await device.logbook.settings.update({ units: 'metric' });
+});
+afterEach(() => device.dispose());
+
+async function openShare() {
+  const trip = await device.logbook.trips.add(tripDraft({ ride: { points: 1500 } }));
+  await renderScreen(device.logbook, ShareScreen, { tripId: trip.id });
+}
+
+async function pressWhenReady(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false, busy: false }, SLOW));
+}
+
+async function share(button = 'Share') {
+  jest.mocked(shareAsync).mockClear();
+  await pressWhenReady(button);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1), SLOW);
+  const [uri, options] = jest.mocked(shareAsync).mock.calls[0];
+  return { ...options, content: readFileSync(fileURLToPath(uri), 'utf8') };
+}
+
+function nearestToStartM({ content }) {
+  const points = [...content.matchAll(/lat="([^"]+)" lon="([^"]+)"/g)];
+  return Math.min(...points.map(([, lat, lon]) => distanceBetweenM(BERLIN, { lat: +lat, lon: +lon })));
+}
+
+test('the start goes out only while the switch is on and the button says so', async () => {
+  await openShare();
+  expect(nearestToStartM(await share())).toBeGreaterThan(249);
+  const flip = (isOn) => fireEvent(screen.getByLabelText('Show start and end'), 'valueChange', isOn);
+  await flip(true);
+  expect(nearestToStartM(await share('Share with start and end'))).toBeLessThan(0.1);
+  await flip(false);
+  expect(nearestToStartM(await share())).toBeGreaterThan(249);
+});
+
+test('the picture is laid out at its size in pixels, under the chosen name, and a failure to draw it is shown', async () => {
+  await openShare();
+  await pressWhenReady(/^Shared name/);
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Lakes');
+  await pressWhenReady('Save');
+  await fireEvent.press(screen.getByLabelText('Picture'));
+  // Both phones draw the view as it is laid out when they are given no size.
+  expect(screen.getByLabelText(/^Picture of Lakes/).children[0]).toHaveStyle({
+    width: 1080 / PixelRatio.get(),
+    height: 1350 / PixelRatio.get(),
+  });
+
+  // iOS answers with no argument when it cannot draw.
+  jest.mocked(svgModule.toDataURL).mockImplementationOnce((_view, _size, answer) => answer());
+  await pressWhenReady('Share');
+  await screen.findByText('The picture could not be drawn. Try again.');
+
+  jest
+    .mocked(svgModule.toDataURL)
+    .mockImplementationOnce((_view, size, answer) => answer(btoa(`size ${size}`)));
+  expect(await share()).toEqual({
+    dialogTitle: 'Lakes.png',
+    mimeType: 'image/png',
+    content: 'size undefined',
+  });
+});
+
+test('an area is resized, and removed after a question', async () => {
+  const { sharing, settings } = device.logbook;
+  await sharing.areas.hide([BERLIN]);
+  await renderScreen(device.logbook, HiddenAreasScreen);
+  await pressWhenReady(/500 m radius/);
+  await pressWhenReady('Larger area');
+  await screen.findByText('600 m radius');
+  await pressWhenReady('Remove area');
+  expect(settings.current().hiddenAreas).toMatchObject([{ radiusM: 600 }]);
+  await pressWhenReady('Remove');
+  await screen.findByText(/No hidden areas yet/);
+  expect(settings.current().hiddenAreas).toEqual([]);
+});
