@@ -27,7 +27,7 @@ export async function runJob(job: SyncJob, session: SyncSession, host: JobHost):
   if (job.type === 'trip') return sendTrip(job.tripId, session);
   if (job.type === 'originals')
     return host.rider.fetchesNew ? restoreOriginals(session, host.onProgress) : null;
-  await (job.type === 'all' ? fetchChanges(session, host) : exchangeSettings(session));
+  await (job.type === 'all' ? fetchChanges(session, host) : syncSettings(session));
   return null;
 }
 
@@ -50,27 +50,14 @@ async function sendTrip(tripId: string, session: SyncSession): Promise<Obstacle 
 
 async function fetchChanges(session: SyncSession, host: JobHost): Promise<void> {
   const { context, userId } = session;
-  const { report, settingsEtag, failures } = await syncAll(session, host.rider, host.onProgress);
+  const { report, failures } = await syncAll(session, host.rider, host.onProgress);
   await context.db.write(async (tx) => {
     const rider = await tx.select().from(cloudAccounts).where(eq(cloudAccounts.userId, userId)).get();
     stopIfCancelled(session);
-    if (settingsEtag !== rider?.settingsEtag) await session.enqueue(tx, { type: 'settings', userId });
     // With nothing left to ask about, later trips from other devices arrive by themselves.
     if (report.restorable === 0 && rider?.fetchesNew === null)
       await host.updateRider(tx, { fetchesNew: true });
   });
   host.onReport(report);
   if (failures.length > 0) throw failures[0];
-}
-
-async function exchangeSettings(session: SyncSession): Promise<void> {
-  try {
-    const settingsEtag = await syncSettings(session);
-    await session.context.db.write((tx) =>
-      tx.update(cloudAccounts).set({ settingsEtag }).where(eq(cloudAccounts.userId, session.userId)),
-    );
-  } catch (error) {
-    // Neither is cured by trying again. The next change of a setting does try.
-    if (!(error instanceof UnreadableObject) && !failedWith(error, 'quota_full')) throw error;
-  }
 }

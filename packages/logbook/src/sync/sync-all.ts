@@ -6,6 +6,7 @@ import type { CloudRider } from './links.ts';
 import { downloadMedia } from './media-transfer.ts';
 import type { SyncSession } from './session.ts';
 import { deleteLooseMedia, looseMediaIds, missingMedia, replaceLostMedia } from './sync-media.ts';
+import { syncSettings } from './sync-settings.ts';
 import { fetchTripObject, pullTrip } from './sync-trip.ts';
 import { UnreadableObject } from './versioned.ts';
 
@@ -33,7 +34,6 @@ export interface FetchProgress {
 
 export interface SyncOutcome {
   readonly report: SyncReport;
-  readonly settingsEtag: string | null;
   /** What was passed over, and needs another try. */
   readonly failures: readonly unknown[];
 }
@@ -47,6 +47,8 @@ export async function syncAll(
   const attempts = startAttempts(session);
   const loose = await looseMediaIds(session);
   const cloud = await listCloud(session);
+  // First, so that a ride shared during a long restore already respects the hidden areas.
+  await attempts.run(() => syncSettings(session, cloud.settingsEtag));
   const { outdated, strangers } = await compare(session, cloud);
 
   const counts = { fetched: 0, damaged: 0, newer: 0, videosWaiting: 0 };
@@ -78,7 +80,6 @@ export async function syncAll(
   const restorableMedia = missing.length - wanted.length;
   return {
     report: { ...counts, restorable: restorable.length, restorableMedia, mediaLeftOut },
-    settingsEtag: cloud.settingsEtag,
     failures: attempts.failures,
   };
 }

@@ -1,16 +1,33 @@
 import { settingsKey } from '@bike/protocol/keys';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { textOf } from '../cloud/cloud-store.ts';
+import { failedWith, textOf } from '../cloud/cloud-store.ts';
 import { isNewer } from '../settings/entries.ts';
 import { portableEntries, settingEntriesSchema } from '../settings/portable.ts';
+import { cloudAccounts } from './schema.ts';
 import type { SyncSession } from './session.ts';
 import { decodeVersioned, encodeVersioned, UnreadableObject } from './versioned.ts';
 
 const FORMAT_VERSION = 1;
 const storedSettings = z.object({ entries: settingEntriesSchema });
 
-/** Merges the settings both ways, entry by entry. Gives the ETag of the object that then holds them. */
-export async function syncSettings({ context, store, userId, signal }: SyncSession): Promise<string | null> {
+/** Merges the settings both ways, entry by entry. Does nothing if `listedEtag` is that of the last exchange. */
+export async function syncSettings(session: SyncSession, listedEtag?: string | null): Promise<void> {
+  const { db } = session.context;
+  const ofRider = eq(cloudAccounts.userId, session.userId);
+  const rider = await db.read.select().from(cloudAccounts).where(ofRider).get();
+  if (listedEtag === rider?.settingsEtag) return;
+  try {
+    const settingsEtag = await exchange(session);
+    await db.write((tx) => tx.update(cloudAccounts).set({ settingsEtag }).where(ofRider));
+  } catch (error) {
+    // Neither is cured by trying again. The next change of a setting does try.
+    if (!(error instanceof UnreadableObject) && !failedWith(error, 'quota_full')) throw error;
+  }
+}
+
+/** Gives the ETag of the object that then holds the settings. */
+async function exchange({ context, store, userId, signal }: SyncSession): Promise<string | null> {
   const { settings } = context;
   const key = settingsKey(userId);
   const object = await store.getObject(key, signal);

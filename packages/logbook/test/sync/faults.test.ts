@@ -230,3 +230,15 @@ test('Restore brings back a photo that was deleted from the library, and copies 
   await settle(device);
   assert.deepEqual([(await media.unavailableIds(trip.id)).size, await filesOn(device)], [0, 1]);
 });
+
+test('hidden areas reach a new phone before any trip', async (t) => {
+  const { a, b } = await openBackup(t, 1);
+  const hiddenAreas = [{ id: 'home', lat: 52.5, lon: 13.4, radiusM: 500 }];
+  await a.logbook.settings.update({ hiddenAreas });
+  await settle(a);
+  const seen = [];
+  b.logbook.trips.observe(async () => void seen.push(b.logbook.settings.current().hiddenAreas));
+  await b.logbook.sync.restore();
+  await settle(b);
+  assert.deepEqual(seen, [hiddenAreas]);
+});
