@@ -1,6 +1,7 @@
 import { sampleIndexAt, withoutGaps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import { extent } from '@bike/core/geo/bounds';
+import { clamp } from '@bike/core/math/clamp';
 import { interpolate } from '@bike/core/track/survey';
 import { nice, ticks } from 'd3-array';
 import { createContext, use } from 'react';
@@ -48,11 +49,11 @@ export function curveOf(profile: Profile, series: ChartSeries, format: Format): 
 }
 
 export function xAt({ profile, width }: Plot, distanceM: number): number {
-  return Math.min(Math.max(distanceM / profile.distanceM || 0, 0), 1) * width;
+  return clamp(distanceM / profile.distanceM || 0, 0, 1) * width;
 }
 
 export function distanceAtM({ profile, width }: Plot, x: number): number {
-  return Math.min(Math.max(x / width, 0), 1) * profile.distanceM;
+  return clamp(x / width, 0, 1) * profile.distanceM;
 }
 
 export function yOf({ min, max }: Curve, value: number, height: number): number {

@@ -1,3 +1,4 @@
+import { clamp } from '@bike/core/math/clamp';
 import type { ViewProps } from 'react-native';
 
 const STEPS = 100;
@@ -23,8 +24,7 @@ interface DistanceSlider {
 
 /** Lets a keyboard or a screen reader move what others drag along a chart. */
 export function sliderProps({ label, distanceM, totalM, spoken, onChange }: DistanceSlider): ViewProps {
-  const move = (steps: number): void =>
-    onChange(Math.min(Math.max(distanceM + (steps * totalM) / STEPS, 0), totalM));
+  const move = (steps: number): void => onChange(clamp(distanceM + (steps * totalM) / STEPS, 0, totalM));
   return {
     accessible: true,
     tabIndex: 0,

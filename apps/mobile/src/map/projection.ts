@@ -2,6 +2,7 @@ import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLon } from '@bike/core/geo/dist
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Bounds } from '@bike/core/geo/bounds';
 import { latOfMercatorY, mercatorY } from '@bike/core/geo/mercator';
+import { clamp } from '@bike/core/math/clamp';
 import type { Camera, Insets, Size, Viewport } from './model';
 
 /** Web Mercator, which every provider uses with north up. */
@@ -26,7 +27,7 @@ export function offsetOf(position: LatLon, { centre, zoom }: Camera): ScreenPoin
 
 /** The reverse of `offsetOf`. Its longitude is not wrapped. */
 export function positionAt({ x, y }: ScreenPoint, { centre, zoom }: Camera): LatLon {
-  const fromNorth = Math.min(Math.max(mercatorY(centre.lat) + y / worldPt(zoom), 0), 1);
+  const fromNorth = clamp(mercatorY(centre.lat) + y / worldPt(zoom), 0, 1);
   return { lat: latOfMercatorY(fromNorth), lon: centre.lon + (x / worldPt(zoom)) * 360 };
 }
 

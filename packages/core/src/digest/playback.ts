@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp.ts';
 import { fractionalIndexOf, interpolate } from '../track/survey.ts';
 import { sampleDistanceM, sampleIndexAt } from './profile.ts';
 import type { Profile } from './profile.ts';
@@ -40,12 +41,12 @@ export class Timeline {
   /** Three speeds, as multiples of real time. The middle one plays the ride in about a minute. */
   get rates(): number[] {
     const fitting = RATES.findIndex((rate) => this.movingTotalS / rate <= USUAL_LENGTH_S);
-    const middle = fitting < 0 ? RATES.length - 2 : Math.min(Math.max(fitting, 1), RATES.length - 2);
+    const middle = fitting < 0 ? RATES.length - 2 : clamp(fitting, 1, RATES.length - 2);
     return RATES.slice(middle - 1, middle + 2);
   }
 
   atDistance(wantedM: number): Moment {
-    const distanceM = Math.min(Math.max(wantedM, 0), this.profile.distanceM);
+    const distanceM = clamp(wantedM, 0, this.profile.distanceM);
     if (distanceM === this.profile.distanceM) return { distanceM, elapsedS: this.totalS, stop: null };
     const movingS = this.movingAt(distanceM);
     const passed = this.countStops((i) => this.stops[i].movingS < movingS);

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp.ts';
 import { fractionalIndexOf, interpolate } from '../track/survey.ts';
 import type { Survey } from '../track/survey.ts';
 
@@ -45,7 +46,7 @@ export function profileOf({
 
 /** Where a distance falls among the samples, as an index with a fraction. */
 export function sampleIndexAt(profile: Profile, distanceM: number): number {
-  return Math.min(Math.max(distanceM / profile.distanceM || 0, 0), 1) * (PROFILE_SAMPLES - 1);
+  return clamp(distanceM / profile.distanceM || 0, 0, 1) * (PROFILE_SAMPLES - 1);
 }
 
 export function sampleDistanceM(profile: Profile, sampleIndex: number): number {
