@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
+import { onForeground } from './foreground';
 
 /** Keeps the screen on until the returned function is called. A device may refuse, as on low battery. */
 export function keepAwake(): () => void {
@@ -8,11 +8,9 @@ export function keepAwake(): () => void {
   const activate = (): Promise<void> => activateKeepAwakeAsync(tag).catch(() => undefined);
   let activation = activate();
   // A browser drops the lock whenever its page is hidden.
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') activation = activate();
-  });
+  const stopWatching = onForeground(() => (activation = activate()));
   return () => {
-    subscription.remove();
+    stopWatching();
     activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
   };
 }

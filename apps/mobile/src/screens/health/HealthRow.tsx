@@ -1,7 +1,7 @@
 import type { HealthAccess } from '@bike/logbook/health/ports';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { type ReactElement, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../../platform/foreground';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -30,8 +30,7 @@ export function HealthRow(): ReactElement {
   // Permission is given and withdrawn outside the app.
   useEffect(() => {
     void refetch({ cancelRefetch: false });
-    const returns = AppState.addEventListener('change', (state) => state === 'active' && void refetch());
-    return () => returns.remove();
+    return onForeground(() => void refetch());
   }, [refetch]);
 
   const toggle = useAction(async (isOn: boolean) => {

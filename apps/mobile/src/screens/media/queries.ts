@@ -3,7 +3,7 @@ import type { LibraryAccess } from '@bike/logbook/media/ports';
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../../platform/foreground';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 
@@ -53,11 +53,9 @@ export function useLibraryAccess(): UseQueryResult<LibraryAccess> {
     [canRead, changes, media],
   );
   useEffect(() => {
-    const returns = AppState.addEventListener('change', (state) => {
-      if (state === 'active') changes.announce(LIBRARY_TOPIC);
-    });
+    const stopWatching = onForeground(() => changes.announce(LIBRARY_TOPIC));
     return () => {
-      returns.remove();
+      stopWatching();
       // Nobody watches from here on, so what was read cannot be trusted later.
       changes.announce(LIBRARY_TOPIC);
     };

@@ -2,7 +2,7 @@ import { signalOf } from '@bike/logbook/recording/live-ride';
 import { allowsRecording } from '@bike/logbook/recording/readiness';
 import type { Permissions } from '@bike/logbook/recording/readiness';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../../platform/foreground';
 import { useLogbook } from '../../state/use-logbook';
 
 export interface PermissionState {
@@ -36,8 +36,7 @@ export function usePermissions(): PermissionState {
   );
   useEffect(() => {
     check();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && check());
-    return () => subscription.remove();
+    return onForeground(() => check());
   }, []);
 
   return {
