@@ -1,3 +1,4 @@
+import { allowsReading } from '@bike/logbook/media/ports';
 import type { LibraryAsset, MediaLibrary } from '@bike/logbook/media/ports';
 import { File } from 'expo-file-system';
 import {
@@ -56,7 +57,7 @@ export const mediaLibrary: MediaLibrary = {
 
   async uriOf(assetId) {
     // Looking an asset up before the rider has answered would make iOS ask.
-    if (!['full', 'limited'].includes(await mediaLibrary.access())) return null;
+    if (!allowsReading(await mediaLibrary.access())) return null;
     // The cheapest call that fails for a missing asset on both phones.
     return new Asset(assetId).getFilename().then(
       () => assetId,

@@ -2,7 +2,7 @@ import type { HealthStore } from './ports.ts';
 
 const refuse = (): Promise<never> => Promise.reject(new Error('This device has no health store'));
 
-/** For the browser and the command line. */
+/** For the browser. */
 export const noHealthStore: HealthStore = {
   name: 'Health',
   access: async () => 'absent',

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import type { MediaItem } from '../trips/media-item.ts';
+import { allowsReading } from './ports.ts';
 import type { LibraryAsset, MediaLibrary } from './ports.ts';
 import { answeredMediaOffers } from './schema.ts';
 
@@ -38,7 +39,7 @@ function attachmentTest(items: readonly MediaItem[]): (asset: Omit<LibraryAsset,
 export function createLibraryMedia({ db, newId, trips }: Context, library: MediaLibrary): LibraryMedia {
   async function candidates(tripId: string): Promise<Candidate[]> {
     const { kind, startedAtMs, endedAtMs } = await trips.get(tripId);
-    if (kind === 'route' || !['full', 'limited'].includes(await library.access())) return [];
+    if (kind === 'route' || !allowsReading(await library.access())) return [];
     const isAttached = attachmentTest(await trips.media(tripId));
     const assets = await library.takenBetween(startedAtMs, endedAtMs);
     return assets.map((asset) => ({ ...asset, isAttached: isAttached(asset) }));

@@ -2,7 +2,7 @@ import type { MediaLibrary } from './ports.ts';
 
 const refuse = (): Promise<never> => Promise.reject(new Error('This device has no photo library'));
 
-/** For the browser and the command line. */
+/** For the browser. */
 export const noMediaLibrary: MediaLibrary = {
   access: async () => 'absent',
   requestAccess: refuse,

@@ -5,6 +5,10 @@ import type { LocalFile } from '../files/ports.ts';
 /** `limited`: only what the rider has picked. `absent`: this device has no library. */
 export type LibraryAccess = 'full' | 'limited' | 'unasked' | 'refused' | 'absent';
 
+export function allowsReading(access: LibraryAccess | undefined): boolean {
+  return access === 'full' || access === 'limited';
+}
+
 export interface LibraryAsset {
   readonly assetId: string;
   readonly kind: MediaFormat['kind'];

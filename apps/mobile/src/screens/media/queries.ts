@@ -1,4 +1,5 @@
 import type { Thumbnail } from '@bike/logbook/media/media';
+import { allowsReading } from '@bike/logbook/media/ports';
 import type { LibraryAccess } from '@bike/logbook/media/ports';
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -45,7 +46,7 @@ export function useLibraryAccess(): UseQueryResult<LibraryAccess> {
     topics: [LIBRARY_TOPIC],
     read: () => media.library.access(),
   });
-  const canRead = access.data === 'full' || access.data === 'limited';
+  const canRead = allowsReading(access.data);
 
   // Watching the library without access would make iOS ask for it.
   useEffect(
