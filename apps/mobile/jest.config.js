@@ -25,7 +25,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test/native'],
-    testMatch: ['**/*.test.ts?(x)', `**/*.test.${platform}.ts?(x)`],
+    testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/setup.ts'],
     transform: { [SCRIPTS]: babel, '\\.mjs$': babel },

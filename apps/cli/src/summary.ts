@@ -1,5 +1,6 @@
 import { computeFigures, extentOf } from '@bike/core/figures/figures';
 import type { Figures, Ride } from '@bike/core/track/ride';
+import { DASH } from '@bike/core/units/number-format';
 
 /** One file's line. `points`, `segments` and `pauses` are counts. */
 export interface Summary extends Figures {
@@ -54,7 +55,6 @@ interface Column {
   readonly isText?: boolean;
 }
 
-const DASH = '–';
 const clock = (seconds: number): string =>
   `${Math.floor(seconds / 3600)}${new Date(seconds * 1000).toISOString().slice(-11, -5)}`;
 const kmh = (speedMps: number): string => (speedMps > 0 ? (speedMps * 3.6).toFixed(1) : DASH);

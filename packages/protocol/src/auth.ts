@@ -10,7 +10,7 @@ export const emailAddress = z
   .max(254, { error: 'That e-mail address is too long.', abort: true })
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as name@example.com.');
 
-export const signInCode = z
+const signInCode = z
   .string()
   .trim()
   .regex(new RegExp(`^[0-9]{${CODE_LENGTH}}$`), 'Enter the six digits from the e-mail.');

@@ -9,7 +9,7 @@ export const maxObjectBytes: Record<ObjectKind, number> = {
   media: 4096 * MIB,
 };
 
-export const MAX_PAGE_SIZE = 5000;
+const MAX_PAGE_SIZE = 5000;
 
 /** One row of a list, and the reply to PUT. */
 export const objectInfo = z.object({

@@ -1,7 +1,7 @@
 import { isPosition } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 
 /** One reading of the receiver. Null is unknown, and a fix of unknown accuracy is taken to be good. */
 export interface Fix extends LatLon {

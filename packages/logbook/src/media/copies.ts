@@ -8,7 +8,7 @@ import type { MediaItem } from '../trips/media-item.ts';
 import { mediaItems } from '../trips/schema.ts';
 import type { Thumbnailer } from './ports.ts';
 
-export const THUMBNAIL_PX = 384;
+const THUMBNAIL_PX = 384;
 
 export interface Copy {
   readonly id: string;

@@ -39,7 +39,7 @@ export function linksOf(db: Reader, userId: string): Promise<Link[]> {
   return db.select().from(cloudLinks).where(eq(cloudLinks.userId, userId));
 }
 
-export function cloudStateOf(link: Link): CloudState {
+function cloudStateOf(link: Link): CloudState {
   if (link.wish !== 'keep' || isDeleted(link)) return 'local';
   if (link.obstacle === 'offline' || link.obstacle === 'wifi') return 'local';
   if (link.obstacle !== null) return 'error';

@@ -132,7 +132,7 @@ export function localName(qualifiedName: string): string {
 }
 
 /** 0 when no whole tag starts there. */
-export function tagLength(text: string, at: number): number {
+function tagLength(text: string, at: number): number {
   return WHOLE_TAG.exec(text.slice(at, at + LONGEST_TAG))?.[0].length ?? 0;
 }
 
