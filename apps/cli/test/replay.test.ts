@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { corpusFixFiles, median, skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
-import { assertNear } from '@bike/core/testing/record';
+import { assertNear } from '@bike/core/testing/near';
 import { readFixesCsv } from '../src/replay/fixes-csv.ts';
 
 const dir = mkdtempSync(join(tmpdir(), 'bike-replay-'));

@@ -11,12 +11,11 @@ import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
 import { trackOf } from '../../src/track/builder.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { pointAt } from '../../src/track/track.ts';
+import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide, RIDE_START_MS } from '../support/rides.ts';
 
 const digest = (options) => digestOf(surveyRide(generateRide(options)));
 const digestOfPoints = (points) => digestOf(surveyRide({ track: trackOf([points]), pauses: [] }));
-const near = (actual, expected, tolerance) =>
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
 
 /** Due north: 2 km up a 5% slope at 4 m/s and 160 bpm, then 1.5 km on the flat at 10 m/s and 120 bpm. */
 function hillPoints() {
@@ -34,13 +33,13 @@ function hillPoints() {
 test('the profile reads the speed, elevation, gradient and pulse of a known hill', () => {
   const { profile } = digestOfPoints(hillPoints());
   const [climb, flat] = [readingAt(profile, 1000), readingAt(profile, 3000)];
-  near(climb.speedMps, 4, 0.01);
-  near(climb.elevM, 150, 0.5);
-  near(climb.gradient, 0.05, 0.005);
-  near(flat.speedMps, 10, 0.01);
-  near(flat.gradient, 0, 1e-6);
+  assertNear(climb.speedMps, 4, 0.01);
+  assertNear(climb.elevM, 150, 0.5);
+  assertNear(climb.gradient, 0.05, 0.005);
+  assertNear(flat.speedMps, 10, 0.01);
+  assertNear(flat.gradient, 0, 1e-6);
   assert.deepEqual([climb.heartRateBpm, flat.heartRateBpm, flat.powerW], [160, 120, null]);
-  near(averageOf(profile, 'heartRateBpm'), (160 * 500 + 120 * 150) / 650, 0.3);
+  assertNear(averageOf(profile, 'heartRateBpm'), (160 * 500 + 120 * 150) / 650, 0.3);
 });
 
 test('a pause does not slow the speed profile', () => {
@@ -116,7 +115,7 @@ test('a position along a line that crosses the date line stays beside it', () =>
     { lat: -16.8, lon: 179.99 },
     { lat: -16.8, lon: -179.99 },
   ]);
-  near(positionAlong(line, profile.distanceM * 0.75).lon, -179.995, 1e-6);
+  assertNear(positionAlong(line, profile.distanceM * 0.75).lon, -179.995, 1e-6);
 });
 
 test('part of a line is cut at the distances asked for, and keeps its gaps', () => {
@@ -165,7 +164,7 @@ test('any track, however odd, gives a digest that survives storage and reads as 
         const [before, after] = [made, stored].map(({ profile }) => readingAt(profile, distanceM));
         for (const [name, value] of Object.entries(before)) {
           if (value === null) assert.equal(after[name], null);
-          else near(after[name], value, 0.51);
+          else assertNear(after[name], value, 0.51);
         }
         assert.ok(Number.isFinite(positionAlong(stored.line, distanceM).lon));
       }

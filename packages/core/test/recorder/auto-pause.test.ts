@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateFixes, ride, stand } from '../support/fixes.ts';
-import { assertNear, at, record } from '../support/record.ts';
+import { assertNear } from '../support/near.ts';
+import { at, record } from '../support/record.ts';
 
 const REPORTS = ['speed', 'nothing', 'zero'];
 

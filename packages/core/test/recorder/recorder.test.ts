@@ -5,7 +5,8 @@ import { computeFigures } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { recorderOf } from '../../src/recorder/ride-log.ts';
 import { generateFixes, ride, stand } from '../support/fixes.ts';
-import { assertNear, at, record } from '../support/record.ts';
+import { assertNear } from '../support/near.ts';
+import { at, record } from '../support/record.ts';
 
 const displaced = (fixes, from, to, northM) =>
   fixes.map((fix, i) => (i >= from && i < to ? { ...fix, ...offsetByM(fix, 0, northM) } : fix));

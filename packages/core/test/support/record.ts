@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { recorderOf } from '../../src/recorder/ride-log.ts';
 import { RIDE_START_MS } from './rides.ts';
@@ -9,8 +8,4 @@ export const at = (second) => RIDE_START_MS + second * 1000;
 export function record(fixes, marks = []) {
   const ride = recorderOf({ startedAtMs: RIDE_START_MS, fixes, marks }).finish();
   return { ...ride, ...computeFigures(ride), segments: ride.track.segmentStarts.length };
-}
-
-export function assertNear(actual, expected, tolerance, label = '') {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not ${expected} ± ${tolerance} ${label}`);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
-import { assertNear } from '@bike/core/testing/record';
+import { assertNear } from '@bike/core/testing/near';
 import { seededRandom } from '@bike/core/testing/random';
 import { signalOf } from '../../src/recording/live-ride.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
