@@ -3,7 +3,7 @@ import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { mapPixels, serveTiles, TILE_COLORS } from './support/map';
+import { countMapPixels, mapPixels, serveTiles, TILE_COLORS } from './support/map';
 import { installReceiver } from './support/receiver';
 
 const [LINE, GREY] = ['#0000ff', '#85858b'];
@@ -50,30 +50,38 @@ async function isNewLineOnTop(page) {
   );
 }
 
-for (const provider of [...Object.keys(TILE_COLORS), 'failing tiles']) {
-  test(`check 10: following an old trip draws both lines, the new one on top, with ${provider}`, async ({
-    page,
-  }) => {
-    using tiles = await serveTiles(page);
-    tiles.failing = !(provider in TILE_COLORS);
-    const old = await seedLibrary(page, async (logbook) => {
-      await logbook.settings.update({ lineColor: LINE, ...(tiles.failing ? {} : { mapProvider: provider }) });
-      return addRide(logbook, 2.5);
-    });
-    await page.goto(`/trips/${old.id}`);
-    await page.getByRole('button', { name: 'Follow', exact: true }).click();
-    const rideTo = await startRiding(page, ROAD);
-    await rideTo(600);
-    await expect(page.getByLabel('To go: 1.4 km')).toBeVisible();
-    await expect.poll(() => isNewLineOnTop(page)).toBe(true);
-
-    if (!tiles.failing) return;
-    await page.reload();
-    await page.getByRole('button', { name: 'Continue' }).click();
-    await expect(page.getByLabel('To go: 1.4 km')).toBeVisible();
-    await expect.poll(() => isNewLineOnTop(page)).toBe(true);
+test('check 10: following an old trip draws both lines, the new one on top, with each provider and with none', async ({
+  page,
+}) => {
+  using tiles = await serveTiles(page);
+  const old = await seedLibrary(page, async (logbook) => {
+    await logbook.settings.update({ lineColor: LINE });
+    return addRide(logbook, 2.5);
   });
-}
+  async function expectBothLines(ground) {
+    await expect(page.getByLabel('To go: 1.4 km')).toBeVisible();
+    if (ground) await expect.poll(() => countMapPixels(page, ground)).toBeGreaterThan(10_000);
+    await expect.poll(() => isNewLineOnTop(page)).toBe(true);
+  }
+
+  await page.goto(`/trips/${old.id}`);
+  await page.getByRole('button', { name: 'Follow', exact: true }).click();
+  const rideTo = await startRiding(page, ROAD);
+  await rideTo(600);
+  await expectBothLines(TILE_COLORS.openfreemap);
+
+  await page.goBack();
+  await page.getByRole('button', { name: 'Map options' }).click();
+  await page.getByRole('radio', { name: 'VersaTiles' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.goForward();
+  await expectBothLines(TILE_COLORS.versatiles);
+
+  tiles.failing = true;
+  await page.reload();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expectBothLines();
+});
 
 test('a rider finds the same route, races the best ride, strays, returns and finishes ahead', async ({
   page,
