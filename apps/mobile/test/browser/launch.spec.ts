@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { leaveMapsOut } from './support/map';
 
 test('a second tab explains itself, and opens once the first is closed', async ({ page, context }) => {
   await page.goto('/');
@@ -24,6 +25,7 @@ test('a database from a newer release is refused and kept', async ({ page }) => 
 });
 
 test('a track of many chunks is read back whole', async ({ page }) => {
+  await leaveMapsOut(page);
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ ride: { points: 20_000 } })));
   await page.goto(`/trips/${trip.id}`);
   const download = page.waitForEvent('download');

@@ -34,11 +34,11 @@ async function writeFile(path) {
   await (await download(path)).body.pipeTo(await file.createWritable());
 }
 
-self.onmessage = async ({ data: paths }) => {
+globalThis.onmessage = async ({ data: paths }) => {
   try {
     for (const path of paths) await (path === 'database' ? writeDatabase() : writeFile(path));
-    self.postMessage(null);
+    globalThis.postMessage(null);
   } catch (error) {
-    self.postMessage(String(error));
+    globalThis.postMessage(String(error));
   }
 };
