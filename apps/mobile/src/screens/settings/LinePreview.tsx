@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { casingFor, useMapColors } from '../../map/colors';
+import { CASING_PT, DASH_PATTERN } from '../../map/engines/contract';
 import { useLineStyle } from '../../map/use-line-style';
 import { radius } from '../../ui/theme';
 
@@ -9,7 +10,6 @@ const HEIGHT = 96;
 const STREETS =
   'M0 26L640 8M0 62L640 88M90 0L70 96M200 0L228 96M292 0L280 96M380 0L404 96M470 0L452 96M560 0L580 96';
 const ROUTE = 'M212 70C240 70 240 26 272 26S300 70 332 70S352 34 380 34S410 48 428 26';
-const CASING_PT = 3;
 
 /** The rider's line over a sketch of a map. */
 export function LinePreview(): ReactElement {
@@ -33,7 +33,7 @@ export function LinePreview(): ReactElement {
         <Path
           d={ROUTE}
           stroke={casingFor(color, colors)}
-          strokeWidth={width + CASING_PT}
+          strokeWidth={width + 2 * CASING_PT}
           strokeLinecap="round"
         />
         <Path
@@ -42,7 +42,7 @@ export function LinePreview(): ReactElement {
           stroke={color}
           strokeWidth={width}
           strokeLinecap={dashed ? 'butt' : 'round'}
-          strokeDasharray={dashed ? [2 * width, 1.5 * width] : undefined}
+          strokeDasharray={dashed ? DASH_PATTERN.map((widths) => widths * width) : undefined}
         />
       </Svg>
     </View>
