@@ -3,7 +3,7 @@ import { isFit } from './fit/fit-slicer.ts';
 import { findKmlEntry } from './kml/kmz.ts';
 import { bytesSource, chunksOf, collectBytes, concatBytes } from './packing/bytes.ts';
 import type { ByteSource, Chunks, OnProgress } from './packing/bytes.ts';
-import { isGzip, unpack } from './packing/inflate.ts';
+import { gunzip, isGzip } from './packing/inflate.ts';
 import { entryChunks, isZip } from './packing/zip.ts';
 import type { RouteFile, RouteReader } from './route-file.ts';
 import { XmlReader } from './xml/xml-reader.ts';
@@ -44,7 +44,7 @@ async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile>
   const { maxBytes, expectedBytes, wrappings } = reading;
   if (wrappings > MAX_WRAPPINGS) throw new FileError('malformed', 'it is packed too many times over');
   const { head, content } = await peek(limited(chunks, maxBytes));
-  if (isGzip(head)) return readWrapped(unpack(content, 'gzip'), { ...reading, wrappings: wrappings + 1 });
+  if (isGzip(head)) return readWrapped(gunzip(content), { ...reading, wrappings: wrappings + 1 });
   if (isZip(head)) return readKmz(bytesSource(await collectBytes(content)), reading);
   const reader = isFit(head) ? await fitReader() : new XmlReader(head, expectedBytes);
   for await (const chunk of content) reader.write(chunk);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 import { viewOf } from '@bike/core/formats/packing/bytes';
 import { deviceFit, garminTcx, stravaGpx, trackKml } from '@bike/core/testing/route-files';
 import { MAX_ENTRIES, MAX_ENTRY_BYTES } from '../../src/archive/limits.ts';
@@ -45,6 +46,25 @@ test('files of every format are told by content, and a bad one never stops the r
     'withdrawn.fit: failed',
   ]);
   assert.deepEqual([report.imported, report.skipped, report.failed], [4, 2, 3]);
+});
+
+test('a track with one changed digit fails by its checksum, in a ZIP and in a gzip', async (t) => {
+  const damage = (packed) => {
+    const bytes = Buffer.from(packed);
+    bytes[bytes.indexOf('lat="52.') + 10] ^= 1;
+    return bytes;
+  };
+  const { results } = await importAll((await openDevice(t)).logbook, [
+    offerContent('a.zip', damage(zipOf({ 'a.gpx': gpx(0) }, { level: 0 }))),
+    offerContent('b.gpx.gz', damage(gzipSync(gpx(1), { level: 0 }))),
+  ]);
+  assert.deepEqual(
+    results.map(({ detail }) => detail),
+    [
+      'The file is malformed (it was damaged inside its ZIP)',
+      'The file is malformed (its compressed data is damaged)',
+    ],
+  );
 });
 
 test('a ZIP in a ZIP is read, as Garmin exports them, and one level deeper is refused', async (t) => {

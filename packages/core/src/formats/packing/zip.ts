@@ -2,7 +2,7 @@ import CRC32 from 'crc-32';
 import { FileError } from '../file-error.ts';
 import { chunksOf, viewOf } from './bytes.ts';
 import type { ByteSource, Chunks, OnProgress } from './bytes.ts';
-import { unpack } from './inflate.ts';
+import { inflate } from './inflate.ts';
 
 // Reads a ZIP by its central directory, ZIP64 included, after PKWARE's APPNOTE.TXT. fflate's own readers need either
 // the whole archive in memory or to pass over every entry.
@@ -89,7 +89,7 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgre
     onProgress,
   );
   let checksum = 0;
-  for await (const chunk of entry.method === STORED ? packed : unpack(packed, 'deflate')) {
+  for await (const chunk of entry.method === STORED ? packed : inflate(packed)) {
     checksum = CRC32.buf(chunk, checksum);
     yield chunk;
   }
