@@ -1,4 +1,5 @@
-import { computeFigures, extentOf } from '@bike/core/figures/figures';
+import { computeFigures } from '@bike/core/figures/figures';
+import { extentOf } from '@bike/core/math/extent';
 import type { Figures, Ride } from '@bike/core/track/ride';
 import { DASH } from '@bike/core/units/number-format';
 

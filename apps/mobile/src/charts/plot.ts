@@ -1,7 +1,7 @@
 import { sampleIndexAt, withoutGaps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
-import { extent } from '@bike/core/geo/bounds';
 import { clamp } from '@bike/core/math/clamp';
+import { extent } from '@bike/core/math/extent';
 import { interpolate } from '@bike/core/track/survey';
 import { nice, ticks } from 'd3-array';
 import { createContext, use } from 'react';

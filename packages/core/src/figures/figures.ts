@@ -1,4 +1,6 @@
 import { haversineM } from '../geo/distance.ts';
+import { extentOf } from '../math/extent.ts';
+import type { Extent } from '../math/extent.ts';
 import type { Figures, Pause, Ride } from '../track/ride.ts';
 import { finish, inSteps } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
@@ -8,11 +10,6 @@ import { ClimbMeter } from './climb.ts';
 import { TopSpeedMeter } from './top-speed.ts';
 
 export const MIN_TRIP_DISTANCE_M = 50;
-
-export interface Extent {
-  readonly min: number;
-  readonly max: number;
-}
 
 export function isTooShortToSave(pointCount: number, distanceM: number): boolean {
   return pointCount < 2 || distanceM < MIN_TRIP_DISTANCE_M;
@@ -36,19 +33,6 @@ export function* figureSteps(ride: Ride): Steps<Figures> {
     maxSpeedMps,
     ...(yield* measureElevation(ride.track)),
   };
-}
-
-/** The lowest and highest known value of a column, or null when it has none. */
-export function extentOf(column: Float64Array | null): Extent | null {
-  if (!column) return null;
-  let min = Infinity;
-  let max = -Infinity;
-  for (let i = 0, { length } = column; i < length; i++) {
-    const value = column[i];
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  return min <= max ? { min, max } : null;
 }
 
 function pausedMsWithin(pauses: readonly Pause[], times: Extent): number {

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
-import { extent } from '../geo/bounds.ts';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { extent } from '../math/extent.ts';
 import type { IndexRange } from '../track/track.ts';
 import type { Line } from './line.ts';
 

@@ -1,4 +1,4 @@
-import { extentOf } from '../figures/figures.ts';
+import { extentOf } from '../math/extent.ts';
 import type { Track } from '../track/track.ts';
 
 export type FileFormat = 'gpx' | 'kml' | 'kmz' | 'fit' | 'tcx';

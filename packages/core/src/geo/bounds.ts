@@ -1,3 +1,4 @@
+import { extent } from '../math/extent.ts';
 import { wrapLon } from './distance.ts';
 
 /** `west` is within -180..180. Across the date line `east` goes on past 180, so it is never below `west`. */
@@ -24,16 +25,4 @@ export function boundsOf({ lat, lon }: { lat: ArrayLike<number>; lon: ArrayLike<
   const [west, east] = extent(unwrapLons(lon));
   const turns = wrapLon(west) - west;
   return { south, north, west: west + turns, east: east + turns };
-}
-
-/** The least and greatest value, passing over NaN. */
-export function extent(values: ArrayLike<number>): [min: number, max: number] {
-  let min = Infinity;
-  let max = -Infinity;
-  for (let i = 0; i < values.length; i++) {
-    const value = values[i];
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  return [min, max];
 }

@@ -1,5 +1,5 @@
-import { extentOf } from '../figures/figures.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { extentOf } from '../math/extent.ts';
 import type { Pause } from '../track/ride.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { IndexRange, Track } from '../track/track.ts';

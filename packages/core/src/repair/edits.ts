@@ -1,6 +1,6 @@
+import { extent } from '../math/extent.ts';
 import { joinTracks, pickPoints, sliceTrack } from '../track/edit.ts';
 import type { Pause, Ride } from '../track/ride.ts';
-import { extent } from '../geo/bounds.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 
 /** The first and last time of a track; `[Infinity, -Infinity]` when it has none. */

@@ -1,5 +1,6 @@
-import { extent, unwrapLons } from '../geo/bounds.ts';
+import { unwrapLons } from '../geo/bounds.ts';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { extent } from '../math/extent.ts';
 import { finish, POINTS_PER_STEP } from './steps.ts';
 import type { Steps } from './steps.ts';
 import { segmentsOf } from './track.ts';

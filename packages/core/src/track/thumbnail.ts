@@ -1,5 +1,6 @@
-import { extent, unwrapLons } from '../geo/bounds.ts';
+import { unwrapLons } from '../geo/bounds.ts';
 import { RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { extent } from '../math/extent.ts';
 import { pickPoints } from './edit.ts';
 import { mostSignificant } from './simplify.ts';
 import type { Survey } from './survey.ts';

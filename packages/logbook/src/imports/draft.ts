@@ -1,6 +1,6 @@
-import { extentOf } from '@bike/core/figures/figures';
 import { isPlannedRoute } from '@bike/core/formats/route-file';
 import type { RouteFile } from '@bike/core/formats/route-file';
+import { extentOf } from '@bike/core/math/extent';
 import { findPauses } from '@bike/core/pauses/find-pauses';
 import { isTimeZone } from '@bike/core/time/local-time';
 import lookUpTimeZone from '@photostructure/tz-lookup';

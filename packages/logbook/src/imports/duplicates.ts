@@ -1,6 +1,6 @@
-import { extentOf } from '@bike/core/figures/figures';
 import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
+import { extentOf } from '@bike/core/math/extent';
 import { finishResting } from '@bike/core/track/steps';
 import type { Rest } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';

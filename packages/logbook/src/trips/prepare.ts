@@ -1,5 +1,5 @@
 import { figureSteps } from '@bike/core/figures/figures';
-import { extent } from '@bike/core/geo/bounds';
+import { extent } from '@bike/core/math/extent';
 import { localDateOf } from '@bike/core/time/local-time';
 import { decodeSteps, encodeSteps } from '@bike/core/track/codec';
 import { finishResting } from '@bike/core/track/steps';

@@ -1,4 +1,4 @@
-import { extentOf } from '@bike/core/figures/figures';
+import { extentOf } from '@bike/core/math/extent';
 import type { ImportPreview } from '@bike/logbook/imports/preview';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { withoutGaps } from '@bike/core/digest/profile';
-import { extent } from '@bike/core/geo/bounds';
+import { extent } from '@bike/core/math/extent';
 import { svgPathOf } from '@bike/core/track/thumbnail';
 import { RiderError } from '@bike/logbook/errors';
 import type { SharedRide } from '@bike/logbook/sharing/sharing';
