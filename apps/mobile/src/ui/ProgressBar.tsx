@@ -1,8 +1,10 @@
+import { clamp } from '@bike/core/math/clamp';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
+import { useLayout } from './use-layout';
 
 interface ProgressBarProps {
   label: string;
@@ -15,7 +17,9 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, fraction, detail, onCancel }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percent = fraction === null ? null : Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
+  const { cramped } = useLayout();
+  const cancel = onCancel && <Button label="Cancel" variant="plain" size="small" onPress={onCancel} />;
+  const percent = fraction === null ? null : Math.round(clamp(fraction || 0, 0, 1) * 100);
   return (
     <View style={styles.progress}>
       <View style={styles.line}>
@@ -30,7 +34,7 @@ export function ProgressBar({ label, fraction, detail, onCancel }: ProgressBarPr
             </Text>
           ) : null}
         </View>
-        {onCancel && <Button label="Cancel" variant="plain" size="small" onPress={onCancel} />}
+        {!cramped && cancel}
       </View>
       {percent !== null && (
         <View
@@ -45,6 +49,7 @@ export function ProgressBar({ label, fraction, detail, onCancel }: ProgressBarPr
           <View style={[styles.track, { width: `${percent}%`, backgroundColor: colors.graphic }]} />
         </View>
       )}
+      {cramped && cancel}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/distance.ts';
+import { clamp } from '../math/clamp.ts';
 import { fractionalIndexOf, interpolate, positionAt } from '../track/survey.ts';
 import type { Line } from './line.ts';
 
@@ -69,7 +70,7 @@ export class Race {
   private leadOver(ghostS: number, alongM: number): number {
     const arrivalS = this.paceAt(alongM - LEVEL_M);
     const departureS = this.paceAt(alongM + LEVEL_M);
-    return Math.min(departureS, Math.max(arrivalS, ghostS)) - ghostS;
+    return clamp(ghostS, arrivalS, departureS) - ghostS;
   }
 
   private paceAt(alongM: number): number {

@@ -1,5 +1,6 @@
 import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { clamp } from '../math/clamp.ts';
 import { lengthOfM } from './line.ts';
 import type { Line } from './line.ts';
 import type { LineIndex } from './line-index.ts';
@@ -115,10 +116,10 @@ export class Tracker {
   private moveTo({ alongM, offsetM }: Match): void {
     const isClose = offsetM <= CLOSE_M;
     const runM = isClose || this.isSettled ? this.runM + alongM - this.placeM : 0;
-    this.runM = Math.min(RUN_LIMITS_M.forward, Math.max(RUN_LIMITS_M.backward, runM));
+    this.runM = clamp(runM, RUN_LIMITS_M.backward, RUN_LIMITS_M.forward);
     this.placeM = alongM;
     // The mark trails a retreating rider, so that the doubt ends soon after they turn round again.
-    this.furthestM = Math.min(Math.max(this.furthestM, alongM), alongM + DOUBTFUL_RETREAT_M);
+    this.furthestM = clamp(this.furthestM, alongM, alongM + DOUBTFUL_RETREAT_M);
     this.awaySinceMs = null;
 
     const isWaitingAtStart = this.progressM === 0 && alongM <= CLOSE_M;

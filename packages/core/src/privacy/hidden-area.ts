@@ -1,5 +1,6 @@
 import { distanceBetweenM, METRES_PER_DEGREE, offsetByM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { clamp } from '../math/clamp.ts';
 
 export interface Circle extends LatLon {
   readonly radiusM: number;
@@ -31,7 +32,7 @@ export function circleAround(place: LatLon, lots: Lots): Circle {
  */
 export function resized(area: Circle, wantedM: number, lots: Lots): Circle {
   const { usual, min, max } = HIDDEN_RADIUS_M;
-  const radiusM = Math.min(Math.max(wantedM, min), max);
+  const radiusM = clamp(wantedM, min, max);
   const growthM = Math.max(radiusM, usual) - Math.max(area.radiusM, usual);
   return { ...shifted(area, LARGEST_DRIFT * growthM, lots), radiusM };
 }
