@@ -1,6 +1,7 @@
 import type { LatLon } from '../geo/distance.ts';
 import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
 import { fractionalIndexOf, positionAt } from '../track/survey.ts';
+import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { lengthOfM, lineThrough, projectOntoEdge, spacedIndices } from './line.ts';
 
@@ -53,7 +54,7 @@ export function landmarkOf({ lat, lon }: Outline): LatLon {
 /** The same roads, in the same order and direction, from about the same start to about the same finish. */
 export function isSameRoute(a: Outline, b: Outline): boolean {
   const leewayM = Math.min(leewayOfM(a), leewayOfM(b));
-  const apartM = (i: number): number => distanceBetweenM(sampleOf(a, i), sampleOf(b, i));
+  const apartM = (i: number): number => distanceBetweenM(positionOf(a, i), positionOf(b, i));
   return (
     Math.abs(a.lengthM - b.lengthM) <= leewayM &&
     Math.max(apartM(0), apartM(SAMPLES - 1)) <= leewayM &&
@@ -62,16 +63,12 @@ export function isSameRoute(a: Outline, b: Outline): boolean {
   );
 }
 
-function sampleOf({ lat, lon }: Outline, index: number): LatLon {
-  return { lat: lat[index], lon: lon[index] };
-}
-
 function staysBeside(ride: Outline, other: Outline): boolean {
   // A straight edge between samples can cut a corner by up to half their spacing.
   const corridorM = Math.max(LEAST_CORRIDOR_M, other.lengthM / SAMPLES / 2);
   let strays = 0;
   for (let i = 0; i < SAMPLES && strays <= STRAY_SAMPLES; i++) {
-    if (!passesNear(other, i, sampleOf(ride, i), corridorM)) strays++;
+    if (!passesNear(other, i, positionOf(ride, i), corridorM)) strays++;
   }
   return strays <= STRAY_SAMPLES;
 }

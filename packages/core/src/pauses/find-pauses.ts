@@ -1,9 +1,8 @@
 import type { LatLon } from '../geo/distance.ts';
 import { extentOf } from '../math/extent.ts';
 import type { Pause } from '../track/ride.ts';
-import { segmentsOf } from '../track/track.ts';
+import { positionOf, segmentsOf } from '../track/track.ts';
 import type { IndexRange, Track } from '../track/track.ts';
-import { positionOf } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { StopFinder } from './stop-finder.ts';
 
@@ -27,7 +26,7 @@ export function findPauses(track: Track): Pause[] {
 
   const pauses: Pause[] = [];
   const earliest = timeMs.indexOf(times.min);
-  let latest = { endMs: times.min, end: { lat: track.lat[earliest], lon: track.lon[earliest] } };
+  let latest = { endMs: times.min, end: positionOf(track, earliest) };
   const pauseUntil = (endMs: number): void => {
     if (endMs > latest.endMs) pauses.push({ ...latest.end, startMs: latest.endMs, endMs, kind: 'auto' });
   };

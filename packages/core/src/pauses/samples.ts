@@ -9,10 +9,6 @@ export interface Samples {
   readonly speedMps: ArrayLike<number> | null;
 }
 
-export function positionOf({ lat, lon }: Samples, index: number): LatLon {
-  return { lat: lat[index], lon: lon[index] };
-}
-
 export function metresBetween({ lat, lon }: Samples, from: number, to: number): number {
   return haversineM(lat[from], lon[from], lat[to], lon[to]);
 }

@@ -1,6 +1,7 @@
 import { spacedIndices } from '../follow/line.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { TrackBuilder } from '../track/builder.ts';
+import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { covers } from './hidden-area.ts';
 import type { Circle } from './hidden-area.ts';
@@ -11,7 +12,7 @@ const SAMPLE_SPACING_M = 200;
 
 /** The areas that hold a point of the track. Samples rule most out first, since a rider gathers areas for years. */
 export function areasOn<Area extends Circle>(track: Track, areas: readonly Area[]): Area[] {
-  const placeAt = (i: number): LatLon => ({ lat: track.lat[i], lon: track.lon[i] });
+  const placeAt = (i: number): LatLon => positionOf(track, i);
   const samples = spacedIndices(track, SAMPLE_SPACING_M).map(placeAt);
   return areas
     .filter((area) => samples.some((sample) => covers(area, sample, 2 * SAMPLE_SPACING_M)))

@@ -1,7 +1,8 @@
-import { metresBetween, positionOf } from '../pauses/samples.ts';
+import { metresBetween } from '../pauses/samples.ts';
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import type { Pause, Ride } from '../track/ride.ts';
+import { positionOf } from '../track/track.ts';
 import type { FixSeries } from './fix-series.ts';
 
 const POINT_EVERY_M = 5;

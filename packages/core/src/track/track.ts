@@ -44,6 +44,13 @@ export function mapOptionalColumns(make: (name: OptionalColumn) => Float64Array 
   return Object.fromEntries(OPTIONAL_COLUMNS.map((name) => [name, make(name)])) as OptionalColumns;
 }
 
+export function positionOf(
+  { lat, lon }: { readonly lat: ArrayLike<number>; readonly lon: ArrayLike<number> },
+  index: number,
+): LatLon {
+  return { lat: lat[index], lon: lon[index] };
+}
+
 export function pointAt(track: Track, index: number): Required<TrackPoint> {
   const values = OPTIONAL_COLUMNS.map((name) => [name, valueAt(track[name], index)]);
   return {

@@ -3,6 +3,7 @@ import type { RouteFile } from '@bike/core/formats/route-file';
 import { extentOf } from '@bike/core/math/extent';
 import { findPauses } from '@bike/core/pauses/find-pauses';
 import { isTimeZone } from '@bike/core/time/local-time';
+import { positionOf } from '@bike/core/track/track';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
@@ -17,7 +18,7 @@ export async function draftOf(
   { placeNamer, clock, locale }: Pick<BasePorts, 'placeNamer' | 'clock' | 'locale'>,
 ): Promise<ImportedDraft> {
   const { track } = file;
-  const start = { lat: track.lat[0], lon: track.lon[0] };
+  const start = positionOf(track, 0);
   const zoneAtStart = lookUpTimeZone(start.lat, start.lon);
   // A phone's own list of zones may be older than the lookup's.
   const timeZone = isTimeZone(zoneAtStart) ? zoneAtStart : clock.timeZone();

@@ -4,6 +4,7 @@ import { extentOf } from '@bike/core/math/extent';
 import { finishResting } from '@bike/core/track/steps';
 import type { Rest } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
+import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import { and, between, eq, gte, isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -60,7 +61,7 @@ async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, rest?: Res
     .select()
     .from(trips)
     .where(and(isNull(trips.deletedAtMs), isAsLong));
-  const start = { lat: track.lat[0], lon: track.lon[0] };
+  const start = positionOf(track, 0);
   return found
     .filter((trip) => distanceBetweenM(start, { lat: trip.startLat, lon: trip.startLon }) <= SAME_START_M)
     .sort((a, b) => Math.abs(a.distanceM - distanceM) - Math.abs(b.distanceM - distanceM));

@@ -7,6 +7,7 @@ import type { Rest } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Survey } from '@bike/core/track/survey';
 import { thumbnailPath } from '@bike/core/track/thumbnail';
+import { positionOf } from '@bike/core/track/track';
 import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { labelColumns } from './labels.ts';
@@ -33,7 +34,7 @@ export async function prepareTrip(
   const { pauses } = draft.ride;
   const survey = await finishResting(surveySteps({ track, pauses }), rest);
   const figures = await finishResting(figureSteps(survey), rest);
-  const start = { lat: track.lat[0], lon: track.lon[0] };
+  const start = positionOf(track, 0);
   const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
   const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
   const startedAtMs =
