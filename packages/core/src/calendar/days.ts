@@ -1,3 +1,5 @@
+import { DAY_MS } from '../time/durations.ts';
+
 /** A calendar day as YYYY-MM-DD. It has no time zone, so daylight saving cannot touch its arithmetic. */
 export type Day = string;
 
@@ -6,8 +8,6 @@ export interface DayRange {
   readonly from: Day;
   readonly to: Day;
 }
-
-const DAY_MS = 86_400_000;
 
 /** The day's midnight in UTC, for formatting in that zone. */
 export function utcMsOf(day: Day): number {

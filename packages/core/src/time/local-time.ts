@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './durations.ts';
 
 /** What a clock in `timeZone` shows at an instant, as if that reading were UTC. */
 export function wallClockMs(instantMs: number, timeZone: string): number {

@@ -5,6 +5,7 @@ import { computeFigures } from '../../src/figures/figures.ts';
 import { chainRides, splitRide } from '../../src/repair/edits.ts';
 import { applyRepair, shareMedia } from '../../src/repair/repair.ts';
 import { repairFor } from '../../src/repair/selection.ts';
+import { DAY_MS } from '../../src/time/durations.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
 import { pointAt } from '../../src/track/track.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
@@ -80,7 +81,7 @@ test('a selection that removes nothing is no repair', () => {
 test('a merged tour counts the night as a pause and the transfer as no distance', () => {
   const nextDay = generateRide({
     start: { lat: 53, lon: 14 },
-    startMs: RIDE_START_MS + 86_400_000,
+    startMs: RIDE_START_MS + DAY_MS,
     elevation: false,
   });
   const [first, second, tour] = [ride, nextDay, chainRides([ride, nextDay])].map(computeFigures);

@@ -1,6 +1,7 @@
 import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import { extentOf } from '@bike/core/math/extent';
+import { DAY_MS } from '@bike/core/time/durations';
 import { finishResting } from '@bike/core/track/steps';
 import type { Rest } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
@@ -12,7 +13,7 @@ import { trips } from '../trips/schema.ts';
 import type { Trip, TripDraft } from '../trips/trip.ts';
 
 /** Bounds the search, so that it reads a short run of the index however many years there are. */
-const LONGEST_TRIP_MS = 30 * 86_400_000;
+const LONGEST_TRIP_MS = 30 * DAY_MS;
 const SAME_LENGTH = 0.002;
 const SAME_START_M = 50;
 const MOST_TRACKS_TO_READ = 5;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@bike/core/time/durations';
 import { desc, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { trips } from '../trips/schema.ts';
@@ -7,8 +8,6 @@ import { createBikes } from './bikes.ts';
 import type { Bikes } from './bikes.ts';
 import { conditionOf, LISTED_COLUMNS, listTrips, pageOf } from './list.ts';
 import type { ListedTrip, Page, TripFilter, TripQuery } from './list.ts';
-
-const DAY_MS = 86_400_000;
 
 export interface DeletedTrip extends ListedTrip {
   readonly because: DeletionReason;

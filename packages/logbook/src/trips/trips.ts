@@ -1,3 +1,4 @@
+import { DAY_MS } from '@bike/core/time/durations';
 import type { Rest } from '@bike/core/track/steps';
 import { lte } from 'drizzle-orm';
 import type { Database, Transaction } from '../db/database.ts';
@@ -11,7 +12,7 @@ import type { Origin, Trip, TripDraft, TripObserver } from './trip.ts';
 import { tripWriter } from './writer.ts';
 import type { TripChange, TripWriter } from './writer.ts';
 
-export const RECENTLY_DELETED_MS = 30 * 86_400_000;
+export const RECENTLY_DELETED_MS = 30 * DAY_MS;
 
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader {

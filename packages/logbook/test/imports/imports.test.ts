@@ -4,6 +4,7 @@ import { bytesSource } from '@bike/core/formats/packing/bytes';
 import { offsetByM } from '@bike/core/geo/distance';
 import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { bytesOf, deviceFit, exported, segmentPoints, stravaGpx } from '@bike/core/testing/route-files';
+import { DAY_MS } from '@bike/core/time/durations';
 import { trackOf } from '@bike/core/track/builder';
 import { openDevice, tripDraft } from '../support/device.ts';
 
@@ -73,7 +74,7 @@ test('a ride that is there is pointed out by time and geometry, and can be saved
     'trimmed and thinned',
   );
   assert.ok(await duplicateIn(exported('kml', { track })), 'the same line without times');
-  assert.ok(!(await duplicateIn(changed((p) => ({ timeMs: p.timeMs + 86_400_000 })))), 'the next day');
+  assert.ok(!(await duplicateIn(changed((p) => ({ timeMs: p.timeMs + DAY_MS })))), 'the next day');
   assert.ok(!(await duplicateIn(changed((p) => offsetByM(p, 2000, 0)))), 'elsewhere');
   assert.ok(
     !(await duplicateIn(exported('kml', { track: trackOf([points.toReversed()]) }))),

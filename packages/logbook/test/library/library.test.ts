@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ride } from '@bike/core/testing/fixes';
+import { DAY_MS } from '@bike/core/time/durations';
 import { explain } from '../../src/errors.ts';
 import { portableFields } from '../../src/trips/portable.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { rideOn } from '../support/recording.ts';
 
-const DAY_MS = 86_400_000;
 const onDay = (day, fields, ride = {}) =>
   tripDraft({
     ride: { points: 100, startMs: Date.UTC(2026, 5, day, 8), ...ride },

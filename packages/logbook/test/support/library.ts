@@ -1,10 +1,10 @@
 import { offsetByM } from '@bike/core/geo/distance';
 import { seededRandom } from '@bike/core/testing/random';
 import { BERLIN, generateRide } from '@bike/core/testing/rides';
+import { DAY_MS } from '@bike/core/time/durations';
 import { pickPoints } from '@bike/core/track/edit';
 import { TEST_NOW_MS } from './clock.ts';
 
-const DAY_MS = 86_400_000;
 const YEAR_MS = 365.25 * DAY_MS;
 const NAMES = [
   'Morning commute',

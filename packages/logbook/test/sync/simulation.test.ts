@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { seededRandom } from '@bike/core/testing/random';
+import { DAY_MS } from '@bike/core/time/durations';
 import { mediaKey, mediaPrefix, tripKey } from '@bike/protocol/keys';
 import { CloudError, textOf } from '../../src/cloud/cloud-store.ts';
 import { folderCloudStore } from '../../src/cloud/folder-store.ts';
@@ -15,7 +16,6 @@ import { liveTrips, settle } from '../support/riders.ts';
 
 const SEEDS = Number(process.env.SYNC_SEEDS ?? 6);
 const STEPS = 70;
-const DAY_MS = 86_400_000;
 const USER_ID = '0a000000-0000-4000-8000-000000000001';
 
 /** Ids that repeat from run to run, since their order decides the order of requests. */

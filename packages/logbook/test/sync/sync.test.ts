@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@bike/core/time/durations';
 import { tripKey } from '@bike/protocol/keys';
 import { textOf } from '../../src/cloud/cloud-store.ts';
 import { testClock, TEST_NOW_MS } from '../support/clock.ts';
 import { tripDraft } from '../support/device.ts';
 import { allTrips, liveTrips, openCloud, settle } from '../support/riders.ts';
 import { get, kindsInCloud, mediaItem, openPair, storeOf, userOf } from '../support/synced-pair.ts';
-
-const DAY_MS = 86_400_000;
 
 test('a restored trip equals the original, and its photo opens', async (t) => {
   const { a, b, trip } = await openPair(t, { kinds: ['photo'] });

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
+import { DAY_MS } from '@bike/core/time/durations';
 import { explain } from '../../src/errors.ts';
 import { fitName } from '../../src/trips/labels.ts';
 import { TEST_NOW_MS } from '../support/clock.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
-
-const DAY_MS = 86_400_000;
 
 test('a saved trip has its figures, place and local date, and its words stay text', async (t) => {
   const { logbook } = await openDevice(t);
