@@ -49,6 +49,8 @@ export const availableProviders: readonly MapProvider[] = providersFor(
   Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
 );
 
+export const providerOptions = availableProviders.map(({ id, label }) => ({ value: id, label }));
+
 /** A setting restored from another phone may name a provider that this build lacks. */
 export function resolveProvider(setting: ProviderId | null): MapProvider {
   return availableProviders.find(({ id }) => id === setting) ?? availableProviders[0];

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSettings } from '../../state/use-settings';
+import { useUpdateSettings } from '../../state/use-update-settings';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -11,7 +12,6 @@ import { pressedBySpace } from '../../ui/space-key';
 import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
 import { LinePreview } from './LinePreview';
-import { useUpdateSettings } from './use-update-settings';
 
 const COLORS = {
   Magenta: '#e6197a',

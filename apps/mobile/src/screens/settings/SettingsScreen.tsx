@@ -11,8 +11,9 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { availableProviders, resolveProvider } from '../../map/providers';
+import { providerOptions, resolveProvider } from '../../map/providers';
 import { useSettings } from '../../state/use-settings';
+import { useUpdateSettings } from '../../state/use-update-settings';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -21,7 +22,6 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { HealthRow } from '../health/HealthRow';
 import { ChoiceRow } from './ChoiceRow';
 import { LineSection } from './LineSection';
-import { useUpdateSettings } from './use-update-settings';
 
 const UNITS = [
   { value: 'metric', label: 'km/h' },
@@ -35,7 +35,6 @@ const WEEK_STARTS = [
   { value: 6, label: 'Saturday' },
   { value: 5, label: 'Friday' },
 ];
-const PROVIDERS = availableProviders.map(({ id, label }) => ({ value: id, label }));
 
 export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
@@ -77,7 +76,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
         <ChoiceRow
           icon={MapIcon}
           title="Map provider"
-          options={PROVIDERS}
+          options={providerOptions}
           value={resolveProvider(settings.mapProvider).id}
           onChange={(mapProvider) => update({ mapProvider })}
         />

@@ -3,14 +3,14 @@ import type { ShadedSeries } from '@bike/core/digest/shading';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { availableProviders, resolveProvider } from '../../map/providers';
+import { providerOptions, resolveProvider } from '../../map/providers';
 import { useSettings } from '../../state/use-settings';
+import { useUpdateSettings } from '../../state/use-update-settings';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useUpdateSettings } from '../settings/use-update-settings';
 
 export type Colouring = ShadedSeries | 'plain';
 
@@ -25,7 +25,6 @@ const COLOURINGS = [
   { value: 'speedMps', label: 'Speed' },
   { value: 'gradient', label: 'Gradient' },
 ] as const;
-const PROVIDERS = availableProviders.map(({ id, label }) => ({ value: id, label }));
 
 /** A button on the map, and its sheet for the line's colour and the map's provider. */
 export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps): ReactElement {
@@ -51,7 +50,7 @@ export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps)
         <Caption text="Map provider" />
         <SegmentedControl
           label="Map provider"
-          options={PROVIDERS}
+          options={providerOptions}
           value={provider.id}
           onChange={(mapProvider) => updateSettings({ mapProvider })}
         />

@@ -1,7 +1,7 @@
 import { explain } from '@bike/logbook/errors';
 import type { SettingValues } from '@bike/logbook/settings/values';
-import { useLogbook } from '../../state/use-logbook';
-import { showToast } from '../../ui/toast';
+import { showToast } from '../ui/toast';
+import { useLogbook } from './use-logbook';
 
 /** Unlike an action, it drops no second change that follows the first at once. */
 export function useUpdateSettings(): (patch: Partial<SettingValues>) => void {
