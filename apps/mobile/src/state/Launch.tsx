@@ -2,7 +2,7 @@ import { explain } from '@bike/logbook/errors';
 import type { Logbook } from '@bike/logbook/logbook';
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../platform/foreground';
 import { ErrorState, Loading } from '../ui/states';
 import { showToast } from '../ui/toast';
 import { getLogbook } from './logbook-instance';
@@ -21,8 +21,7 @@ export function Launch({ children }: { children: ReactNode }): ReactElement {
     if (!logbook) return;
     const resume = (): void => void logbook.resume().catch((error: unknown) => showToast(explain(error)));
     resume();
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
-    return () => subscription.remove();
+    return onForeground(resume);
   }, [logbook]);
 
   if (logbook) return <LogbookProvider logbook={logbook}>{children}</LogbookProvider>;

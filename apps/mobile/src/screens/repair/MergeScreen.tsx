@@ -8,6 +8,7 @@ import { MapView } from '../../map/MapView';
 import { pathsOf } from '../../map/paths';
 import { endMarkers } from '../../map/pins';
 import { useLineStyle } from '../../map/use-line-style';
+import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -19,7 +20,6 @@ import { Section } from '../../ui/Section';
 import { ErrorState, Loading } from '../../ui/states';
 import { useFormat } from '../../ui/use-format';
 import { NewFigures } from './NewFigures';
-import { useShowTrip } from './use-show-trip';
 
 export function MergeScreen({ route }: StaticScreenProps<{ tripIds: string[] }>): ReactElement {
   // A typed URL may come without any.

@@ -10,6 +10,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
+import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
@@ -21,7 +22,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { NewFigures } from './NewFigures';
 import { SelectionChart } from './SelectionChart';
 import { SelectionMap } from './SelectionMap';
-import { useShowTrip } from './use-show-trip';
 import { useUndo } from './use-undo';
 
 interface RepairEditorProps {

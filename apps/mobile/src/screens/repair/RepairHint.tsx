@@ -6,6 +6,7 @@ import Car from 'lucide-react-native/icons/car';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -13,7 +14,6 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
-import { useShowTrip } from './use-show-trip';
 import { useUndo } from './use-undo';
 import { noticeOf, offerFor } from './wording';
 

@@ -1,11 +1,11 @@
 import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
 import type { PastRepair } from '@bike/logbook/repair/repair';
+import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import type { Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { showToast } from '../../ui/toast';
-import { useShowTrip } from './use-show-trip';
 
 /** The repair that made a trip, while it can be undone. */
 export function useUndo(tripId: string): { past: PastRepair | null; undo: Action<[]> } {

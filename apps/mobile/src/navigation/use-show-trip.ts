@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-/** Puts a trip in the place of the one that it replaced, so that Back never leads to a deleted trip. */
+/** Goes back to Trip Detail and shows this trip there, so that Back never leads to one that was replaced. */
 export function useShowTrip(): (tripId: string) => void {
   const navigation = useNavigation();
   return (tripId) => navigation.dispatch(StackActions.popTo('TripDetail', { tripId }));
