@@ -2,7 +2,7 @@ import { clamp } from '../math/clamp.ts';
 import { RADIANS_PER_DEGREE } from './distance.ts';
 
 /** Where the square world of web maps ends. */
-export const MAX_MERCATOR_LAT = 85.0511;
+const MAX_MERCATOR_LAT = 85.0511;
 
 /** From 0 at the north edge of the world to 1 at the south. */
 export function mercatorY(lat: number): number {

@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import type { SqlConnection } from '../db/connection.ts';
 
-export function openNodeSqlite(path: string, options: { readonly?: boolean } = {}): SqlConnection {
-  const database = new Sqlite(path, options);
+export function openNodeSqlite(path: string): SqlConnection {
+  const database = new Sqlite(path);
   return {
     async query(sql, params) {
       const statement = database.prepare(sql);

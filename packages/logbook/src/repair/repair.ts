@@ -12,7 +12,7 @@ import { planMerge, planRepair } from './plans.ts';
 import type { RepairPlan } from './plans.ts';
 import { repairs } from './schema.ts';
 
-export const MAX_MERGED_POINTS = 1_000_000;
+const MAX_MERGED_POINTS = 1_000_000;
 
 export type PastRepair = Readonly<typeof repairs.$inferSelect>;
 

@@ -1,3 +1,4 @@
+import { UNIT_SYSTEMS } from '@bike/core/units/units';
 import { z } from 'zod';
 import { AREA_KEY_PREFIX } from './entries.ts';
 import type { SettingEntry } from './entries.ts';
@@ -7,7 +8,7 @@ import type { SettingValues } from './values.ts';
 /** The settings that follow a rider to a new phone. The rest depend on this device and its permissions. */
 const PORTABLE = new Map<string, z.ZodType>(
   Object.entries({
-    units: z.enum(['metric', 'imperial']),
+    units: z.enum(UNIT_SYSTEMS),
     weekStart: z.int().min(0).max(6),
     lineColor: z.string().regex(/^#[0-9a-f]{6}$/i),
     lineWidth: z.int().min(LINE_WIDTHS.min).max(LINE_WIDTHS.max),
