@@ -4,8 +4,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { corpusFixFiles, median, skipWithoutCorpus } from '@bike/core/testing/corpus';
+import { corpusFixFiles, skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
+import { median } from '@bike/core/testing/median';
 import { assertNear } from '@bike/core/testing/near';
 import { readFixesCsv } from '../src/replay/fixes-csv.ts';
 

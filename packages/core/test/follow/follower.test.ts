@@ -8,6 +8,7 @@ import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
 import { cumulativeDistancesM, cumulativeMovingS } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { corners, pointsOf, pointsThrough, realRides, rideOf } from '../support/journeys.ts';
+import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
 
 const SHAPES = {
@@ -32,11 +33,6 @@ function follow(route, points, movingS = points.map((_, i) => i), passesSkipped 
   });
   const phases = statuses.map(({ phase }) => phase).filter((phase, i, all) => phase !== all[i - 1]);
   return { statuses, phases, last: statuses.at(-1) };
-}
-
-function assertNear(actual, expected, tolerance, what = '') {
-  if (!(Math.abs(actual - expected) <= tolerance))
-    assert.fail(`${what} ${actual} is not ${expected} ± ${tolerance}`);
 }
 
 for (const [name, shape] of Object.entries(SHAPES)) {

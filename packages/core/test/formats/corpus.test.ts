@@ -5,7 +5,8 @@ import { gzipSync } from 'node:zlib';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { isRiddenIn } from '../../src/formats/same-ride.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { corpusFiles, median, skipWithoutCorpus } from '../support/corpus.ts';
+import { corpusFiles, skipWithoutCorpus } from '../support/corpus.ts';
+import { median } from '../support/median.ts';
 import { readContent } from '../support/route-files.ts';
 
 const reads = new Map();

@@ -8,6 +8,7 @@ import { fastestS } from '../../src/records/stretches.ts';
 import { combineSummaries } from '../../src/records/summary.ts';
 import { trackOf } from '../../src/track/builder.ts';
 import { fractionalIndexOf, interpolate, surveyRide } from '../../src/track/survey.ts';
+import { assertNear } from '../support/near.ts';
 import { seededRandom } from '../support/random.ts';
 import { BERLIN } from '../support/rides.ts';
 
@@ -24,9 +25,6 @@ function efforts(...segments) {
   const survey = surveyRide({ track: trackOf(segments), pauses: [] });
   return effortsOf(survey, computeFigures(survey));
 }
-
-const assertNear = (actual, expected, within) =>
-  assert.ok(Math.abs(actual - expected) <= within, `${actual} is not within ${within} of ${expected}`);
 
 test('the fastest 10 km is found in the middle of a ride, and distances not reached have no record', () => {
   const found = efforts([

@@ -25,8 +25,3 @@ export function corpusFixFiles() {
     path: join(CORPUS_DIR, 'fixes', name),
   }));
 }
-
-export function median(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
-}

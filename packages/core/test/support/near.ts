@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
 export function assertNear(actual, expected, tolerance, label = '') {
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not ${expected} ± ${tolerance} ${label}`);
+  if (Math.abs(actual - expected) <= tolerance) return;
+  assert.fail(`${actual} is not ${expected} ± ${tolerance} ${label}`);
 }

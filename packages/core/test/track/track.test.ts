@@ -10,6 +10,7 @@ import { indicesAbove, mostSignificant, significanceM } from '../../src/track/si
 import { cumulativeMovingS, fractionalIndexOf, positionAt, surveyRide } from '../../src/track/survey.ts';
 import { thumbnailPath } from '../../src/track/thumbnail.ts';
 import { pointAt } from '../../src/track/track.ts';
+import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
 
 const SEEDED = { seed: 7, numRuns: 100 };
@@ -24,13 +25,11 @@ const anyPoint = fc.record({
 });
 const anyTrack = fc.array(fc.array(anyPoint, { maxLength: 8 }), { maxLength: 5 }).map(trackOf);
 const pointsOf = (track) => Array.from({ length: track.length }, (_, i) => pointAt(track, i));
-const near = (actual, expected, tolerance) =>
-  assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not ${expected}`);
 
 test('haversine gives a degree of the equator, also across the date line, and half the globe to the antipode', () => {
-  near(haversineM(0, 10, 0, 11), 111_195.08, 0.01);
-  near(haversineM(0, 179.5, 0, -179.5), 111_195.08, 0.01);
-  near(haversineM(40, 20, -40, -160), 20_015_114.44, 1);
+  assertNear(haversineM(0, 10, 0, 11), 111_195.08, 0.01);
+  assertNear(haversineM(0, 179.5, 0, -179.5), 111_195.08, 0.01);
+  assertNear(haversineM(40, 20, -40, -160), 20_015_114.44, 1);
 });
 
 test('a stored track comes back with its points, gaps and segments', async () => {
@@ -47,7 +46,7 @@ test('a track of several chunks keeps its segments, and storing it again changes
   });
   const stored = decodeTrack(encodeTrack(track));
   assert.deepEqual(stored.segmentStarts, [0, 4095, 4096, 8999]);
-  near(stored.lat[8999], track.lat[8999], 1e-7);
+  assertNear(stored.lat[8999], track.lat[8999], 1e-7);
   assert.deepEqual(decodeTrack(encodeTrack(stored)), stored);
 });
 
