@@ -5,11 +5,10 @@ import { gzipSync } from 'node:zlib';
 import { generateRide } from '@bike/core/testing/rides';
 import { deviceFit, readContent, stravaGpx } from '@bike/core/testing/route-files';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, figure } from './support/locators';
 
 // Long enough to be stored in several chunks.
 const { track } = generateRide({ points: 5000, sensors: true, stops: [{ atPoint: 400, seconds: 120 }] });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const figure = (page, label) => page.getByRole('group', { name: new RegExp(`^${label}: `) });
 const distanceOn = async (page) =>
   parseFloat((await figure(page, 'Distance').first().getAttribute('aria-label')).split(': ')[1]);
 

@@ -6,12 +6,12 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { memoryFile } from '@bike/logbook/testing/media-ports';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button } from './support/locators';
 
 const ride = generateRide({ points: 900 });
 const at = (seconds) => RIDE_START_MS + seconds * 1000;
 const jpeg = (exif) => generateJpeg({ width: 800, height: 600, ...exif });
 const upload = (name, buffer) => ({ name, mimeType: 'image/jpeg', buffer });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const pinsOf = (page) => page.getByRole('button', { name: /, on the map$/ });
 
 async function openTrip(page, fill = async () => undefined) {

@@ -4,11 +4,9 @@ import { fillLibrary } from '@bike/logbook/testing/library';
 import { themes } from '../../src/ui/palette';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button, tripRows } from './support/locators';
 import { countMapPixels } from './support/map';
 import { expectAccessibleInBothThemes } from './support/themes';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const rows = (page) => page.getByTestId('trip-row').filter({ visible: true });
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(TEST_NOW_MS));
 
@@ -37,16 +35,16 @@ test('check 9: trips on three days of this week show their summed distance and t
 
   await test.step('a bar filters Trips, with a way back', async () => {
     await button(page, `16 Jun 2026: ${km(thisWeekM[1])}, 1 trip`).click();
-    await expect(rows(page)).toHaveText([/Ride 16/]);
+    await expect(tripRows(page)).toHaveText([/Ride 16/]);
     await page.goBack();
     await button(page, 'Previous week').click();
     await expect(page.getByRole('heading', { name: '8 Jun – 14 Jun 2026' })).toBeVisible();
     await expect(button(page, 'Previous week')).toBeDisabled();
     await page.reload();
     await page.getByRole('button', { name: /^14 Jun 2026/ }).click();
-    await expect(rows(page)).toHaveText([/Ride 14/]);
+    await expect(tripRows(page)).toHaveText([/Ride 14/]);
     await button(page, 'Show all trips').click();
-    await expect(rows(page)).toHaveCount(4);
+    await expect(tripRows(page)).toHaveCount(4);
   });
 });
 

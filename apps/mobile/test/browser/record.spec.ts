@@ -1,9 +1,8 @@
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button, figure } from './support/locators';
 import { installReceiver } from './support/receiver';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const figure = (page, label) => page.getByRole('group', { name: new RegExp(`^${label}: `) });
 const status = (page, word) => page.getByRole('status').filter({ hasText: word });
 
 async function metresShown(page) {

@@ -1,10 +1,10 @@
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button } from './support/locators';
 import { countMapPixels } from './support/map';
 import { expectAccessibleInBothThemes } from './support/themes';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 test('check 5: choosing mph shows miles and mph in the list and the details', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button } from './support/locators';
 import { countMapPixels, countRedraws, leaveMapsOut } from './support/map';
 
 const CITY_STOPS = Array.from({ length: 50 }, (_, i) => ({ atPoint: 30 + i * 58, seconds: 60 }));
@@ -11,7 +12,6 @@ async function openTrip(page, draft) {
   return trip;
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 const metresOn = async (slider) => Number(await slider.getAttribute('aria-valuenow'));
 

@@ -2,10 +2,9 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { fillLibrary } from '@bike/logbook/testing/library';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button, tripRows } from './support/locators';
 import { expectAccessibleInBothThemes } from './support/themes';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const rows = (page) => page.getByTestId('trip-row').filter({ visible: true });
 const answer = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 const ride = (name, month, points, fields = {}) =>
   tripDraft({ name, ride: { points, startMs: Date.UTC(2026, month - 1, 10, 8) }, ...fields });
@@ -17,7 +16,7 @@ async function openThreeTrips(page) {
     await trips.add(ride('Evening spin', 6, 1200));
   });
   await page.goto('/');
-  await expect(rows(page)).toHaveText([/Evening spin/, /Commute/, /Müggelsee/]);
+  await expect(tripRows(page)).toHaveText([/Evening spin/, /Commute/, /Müggelsee/]);
 }
 
 test('check 1: a fresh install shows "No trips yet" with Record and Import', async ({ page }) => {
@@ -36,7 +35,7 @@ test('a swipe deletes a trip after a question, and Recently deleted restores or 
 }) => {
   await openThreeTrips(page);
   async function swipe(name) {
-    const { x, y, width } = await rows(page).filter({ hasText: name }).boundingBox();
+    const { x, y, width } = await tripRows(page).filter({ hasText: name }).boundingBox();
     await page.mouse.move(x + width - 30, y + 30);
     await page.mouse.down();
     await page.mouse.move(x + 40, y + 30, { steps: 6 });
@@ -49,17 +48,17 @@ test('a swipe deletes a trip after a question, and Recently deleted restores or 
   for (const name of ['Müggelsee', 'Commute']) {
     await swipe(name);
     await answer(page, 'Delete');
-    await expect(rows(page).filter({ hasText: name })).toHaveCount(0);
+    await expect(tripRows(page).filter({ hasText: name })).toHaveCount(0);
   }
-  await expect(rows(page)).toHaveText([/Evening spin/]);
+  await expect(tripRows(page)).toHaveText([/Evening spin/]);
 
   await button(page, 'Settings').click();
   await button(page, 'Recently deleted').click();
-  await expect(rows(page)).toHaveText([/Commute.*Deleted · 30 days left/, /Müggelsee/]);
+  await expect(tripRows(page)).toHaveText([/Commute.*Deleted · 30 days left/, /Müggelsee/]);
   await expectAccessibleInBothThemes(page);
-  await rows(page).first().click();
+  await tripRows(page).first().click();
   await answer(page, 'Restore');
-  await expect(rows(page)).toHaveText([/Müggelsee/]);
+  await expect(tripRows(page)).toHaveText([/Müggelsee/]);
   await button(page, 'Erase all').click();
   await answer(page, 'Erase');
   await expect(page.getByRole('heading', { name: 'Nothing deleted' })).toBeVisible();
@@ -68,7 +67,7 @@ test('a swipe deletes a trip after a question, and Recently deleted restores or 
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.goBack();
   await expect(page.getByRole('dialog'), 'a question does not outlast its screen').toHaveCount(0);
-  await expect(rows(page)).toHaveText([/Evening spin/, /Commute/]);
+  await expect(tripRows(page)).toHaveText([/Evening spin/, /Commute/]);
 });
 
 test('trips are searched, sorted and selected, and a bike adds up its distance', async ({ page }) => {
@@ -76,14 +75,14 @@ test('trips are searched, sorted and selected, and a bike adds up its distance',
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['June 2026', 'May 2026', 'April 2026']);
   await expectAccessibleInBothThemes(page);
   await page.getByRole('textbox').pressSequentially('CREPES');
-  await expect(rows(page)).toHaveText([/Müggelsee/]);
+  await expect(tripRows(page)).toHaveText([/Müggelsee/]);
   await page.keyboard.type('x');
   await expect(page.getByRole('heading', { name: 'No trips found' })).toBeVisible();
   await button(page, 'Clear search').click();
 
   await button(page, 'Sort trips').click();
   await page.getByRole('radio', { name: 'Longest distance' }).click();
-  await expect(rows(page)).toHaveText([/Müggelsee/, /Evening spin/, /Commute/]);
+  await expect(tripRows(page)).toHaveText([/Müggelsee/, /Evening spin/, /Commute/]);
 
   await button(page, 'Select trips').click();
   await button(page, 'Select all').click();
@@ -105,7 +104,7 @@ test('trips are searched, sorted and selected, and a bike adds up its distance',
   await expectAccessibleInBothThemes(page);
   await renamed.click();
   await answer(page, 'Show its trips');
-  await expect(rows(page)).toHaveText([/Evening spin/, /Müggelsee/]);
+  await expect(tripRows(page)).toHaveText([/Evening spin/, /Müggelsee/]);
 });
 
 test('a long list reads on as it scrolls, and keeps few rows', async ({ page }) => {
@@ -114,10 +113,10 @@ test('a long list reads on as it scrolls, and keeps few rows', async ({ page }) 
     await fillLibrary(logbook, 70, { years: 1 });
   });
   await page.goto('/');
-  await rows(page).first().hover();
+  await tripRows(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 4000);
     await expect(page.getByText('The very first')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  expect(await rows(page).count()).toBeLessThan(40);
+  expect(await tripRows(page).count()).toBeLessThan(40);
 });
