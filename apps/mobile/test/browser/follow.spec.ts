@@ -1,5 +1,6 @@
 import { corners, pointsThrough, rideOf } from '@bike/core/testing/journeys';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
+import { DAY_MS } from '@bike/core/time/durations';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
@@ -15,7 +16,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 function addRide(logbook, speedMps, day = 0) {
-  const options = { speedMps, startMs: RIDE_START_MS + day * 86_400_000, elevAt: (m) => 100 + m / 20 };
+  const options = { speedMps, startMs: RIDE_START_MS + day * DAY_MS, elevAt: (m) => 100 + m / 20 };
   return logbook.trips.add(
     tripDraft({ name: `Hill on day ${day}`, ride: rideOf(pointsThrough(corners(ROAD), options)) }),
   );

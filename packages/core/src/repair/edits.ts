@@ -9,7 +9,7 @@ export function timeSpanOf(track: Track): [startMs: number, endMs: number] {
 }
 
 /** Keeps the points of `range`, and as much of each pause as lies between them. */
-export function trimRide(ride: Ride, range: IndexRange): Ride {
+function trimRide(ride: Ride, range: IndexRange): Ride {
   const track = sliceTrack(ride.track, range);
   return { track, pauses: pausesDuring(track, ride.pauses) };
 }

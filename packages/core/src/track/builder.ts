@@ -94,12 +94,3 @@ function doubled(column: Float64Array): Float64Array {
   larger.set(column);
   return larger;
 }
-
-export function trackOf(segments: readonly (readonly TrackPoint[])[]): Track {
-  const builder = new TrackBuilder();
-  for (const points of segments) {
-    builder.startSegment();
-    for (const point of points) builder.addPoint(point);
-  }
-  return builder.build();
-}

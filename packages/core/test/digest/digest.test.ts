@@ -8,11 +8,11 @@ import { lineBetween, positionAlong } from '../../src/digest/route-line.ts';
 import { SHADE_COUNT, shadingOf } from '../../src/digest/shading.ts';
 import { splitSpeedMps } from '../../src/digest/splits.ts';
 import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { pointAt } from '../../src/track/track.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide, RIDE_START_MS } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const digest = (options) => digestOf(surveyRide(generateRide(options)));
 const digestOfPoints = (points) => digestOf(surveyRide({ track: trackOf([points]), pauses: [] }));

@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 import { computeFigures, isTooShortToSave } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { generateFixes, ride, stand } from '../support/fixes.ts';
 import { BERLIN } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const north = (metres, values = {}) => ({ ...offsetByM(BERLIN, 0, metres), ...values });
 const line = (count, valuesAt) => Array.from({ length: count }, (_, i) => north(5 * i, valuesAt(i)));

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '../../src/follow/same-route.ts';
 import { distanceBetweenM } from '../../src/geo/distance.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { corners, pointsOf, pointsThrough, realRides } from '../support/journeys.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const LOOP = '0,0 3000,0 3000,2000 0,2000 0,0';
 const outlineThrough = (shape, options) => outlineOf(trackOf([pointsThrough(corners(shape), options)]));

@@ -4,12 +4,12 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { safeFileName } from '../../src/formats/file-name.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { decodeTrack, encodeTrack } from '../../src/track/codec.ts';
 import { CORPUS_DIR, skipWithoutCorpus } from '../support/corpus.ts';
 import { skipUnless } from '../support/requires.ts';
 import { generateRide, RIDE_START_MS } from '../support/rides.ts';
 import { exported, readContent } from '../support/route-files.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const needs = (tool, flag) => skipUnless(!spawnSync(tool, [flag]).error, tool);
 const ride = generateRide({ points: 2500, sensors: true, stops: [{ atPoint: 1000, seconds: 60 }] }).track;

@@ -6,9 +6,9 @@ import { haversineM, offsetByM } from '../../src/geo/distance.ts';
 import { edgesOf, GRID_SIZES, KEYS_PER_COLUMN, windowOn } from '../../src/heatmap/grid.ts';
 import { heatLayersOf } from '../../src/heatmap/layers.ts';
 import { traceOf } from '../../src/heatmap/trace.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const traceOfSegments = (...segments) => traceOf(surveyRide({ track: trackOf(segments), pauses: [] }));
 const east = (fromM, toM) =>

@@ -6,11 +6,11 @@ import { offsetByM } from '../../src/geo/distance.ts';
 import { effortsOf } from '../../src/records/records.ts';
 import { fastestS } from '../../src/records/stretches.ts';
 import { combineSummaries } from '../../src/records/summary.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { fractionalIndexOf, interpolate, surveyRide } from '../../src/track/survey.ts';
 import { assertNear } from '../support/near.ts';
 import { seededRandom } from '../support/random.ts';
 import { BERLIN } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 /** Due north, at a point a second. */
 function north(lengthM, speedMps, { fromM = 0, atS = 0 } = {}) {

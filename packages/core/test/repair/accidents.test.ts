@@ -4,11 +4,11 @@ import * as fc from 'fast-check';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { findAccidents } from '../../src/repair/accidents.ts';
 import { applyRepair } from '../../src/repair/repair.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { continued, corners, JOURNEYS, pointsOf, pointsThrough, realRides } from '../support/journeys.ts';
 import { generateRide } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const accidentsOf = (track, isImported = true) =>
   findAccidents({ track, distancesM: cumulativeDistancesM(track) }, isImported);

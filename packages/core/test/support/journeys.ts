@@ -3,12 +3,12 @@ import { bytesSource } from '../../src/formats/packing/bytes.ts';
 import { readRouteFile } from '../../src/formats/read.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { joinTracks } from '../../src/track/edit.ts';
 import { pointAt } from '../../src/track/track.ts';
 import { corpusFiles } from './corpus.ts';
 import { seededRandom } from './random.ts';
 import { BERLIN, RIDE_START_MS } from './rides.ts';
+import { trackOf } from './tracks.ts';
 
 export const pointsOf = (track) => Array.from({ length: track.length }, (_, i) => pointAt(track, i));
 

@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { boundsOf } from '../../src/geo/bounds.ts';
 import { haversineM, offsetByM } from '../../src/geo/distance.ts';
-import { trackOf } from '../../src/track/builder.ts';
 import { decodeTrack, encodeTrack } from '../../src/track/codec.ts';
 import { joinTracks, pickPoints, sliceTrack } from '../../src/track/edit.ts';
 import { indicesAbove, mostSignificant, significanceM } from '../../src/track/simplify.ts';
@@ -12,6 +11,7 @@ import { thumbnailPath } from '../../src/track/thumbnail.ts';
 import { pointAt } from '../../src/track/track.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const SEEDED = { seed: 7, numRuns: 100 };
 const steps = (min, max, perUnit) =>

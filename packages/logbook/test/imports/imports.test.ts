@@ -4,8 +4,8 @@ import { bytesSource } from '@bike/core/formats/packing/bytes';
 import { offsetByM } from '@bike/core/geo/distance';
 import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { bytesOf, deviceFit, exported, segmentPoints, stravaGpx } from '@bike/core/testing/route-files';
+import { trackOf } from '@bike/core/testing/tracks';
 import { DAY_MS } from '@bike/core/time/durations';
-import { trackOf } from '@bike/core/track/builder';
 import { openDevice, tripDraft } from '../support/device.ts';
 
 const previewOf = ({ imports }, content, job) => imports.preview(bytesSource(bytesOf(content)), job);

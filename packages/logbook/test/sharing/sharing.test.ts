@@ -11,7 +11,7 @@ import { corpusFiles, skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { seededRandom } from '@bike/core/testing/random';
 import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { pointsOf } from '@bike/core/testing/journeys';
-import { trackOf } from '@bike/core/track/builder';
+import { trackOf } from '@bike/core/testing/tracks';
 import { pointAt } from '@bike/core/track/track';
 import * as fc from 'fast-check';
 import { openNodeFile } from '../../src/node/files.ts';

@@ -19,8 +19,7 @@ export async function seedLibrary(page, fill, ports = {}) {
   return result;
 }
 
-/** With `installLibrary`, for a large library that several pages share. */
-export async function buildLibrary(fill, ports = {}) {
+async function buildLibrary(fill, ports = {}) {
   const device = await openDevice(null, ports);
   try {
     const result = await fill(device.logbook, device);
@@ -37,7 +36,7 @@ export async function buildLibrary(fill, ports = {}) {
   }
 }
 
-export async function installLibrary(page, contents) {
+async function installLibrary(page, contents) {
   await page.route('**/seed/**', (route) => {
     const path = decodeURIComponent(new URL(route.request().url()).pathname.slice('/seed/'.length));
     const [folder, name] = path.split('/');
