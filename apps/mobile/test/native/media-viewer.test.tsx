@@ -8,7 +8,7 @@ import { mediaLibrary } from '../../src/platform/media-library';
 import { MediaViewerScreen } from '../../src/screens/media/MediaViewerScreen';
 import { phone, shoot } from './support/expo-media-library';
 import { players } from './support/expo-video';
-import { renderScreen } from './support/render';
+import { press, renderScreen } from './support/render';
 
 jest.mock('expo-media-library', () => require('./support/expo-media-library'));
 jest.mock('expo-video/build/ExpoVideo', () => require('./support/expo-video'));
@@ -40,7 +40,6 @@ async function openViewer() {
   await fireEvent(screen.getByTestId('root'), 'layout', STAGE);
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 /** Lets the animation that follows it run out. */
 async function gesture(name, events) {
   await act(async () => fireGestureHandler(getByGestureTestId(name), events));

@@ -12,7 +12,7 @@ import { AttachMediaScreen } from '../../src/screens/media/AttachMediaScreen';
 import { MediaStrip } from '../../src/screens/media/MediaStrip';
 import { phone, presentPermissionsPicker, shoot } from './support/expo-media-library';
 import { players } from './support/expo-video';
-import { renderScreen } from './support/render';
+import { press, renderScreen } from './support/render';
 
 jest.mock('expo-file-system', () => require('./support/expo-file-system'));
 jest.mock('expo-media-library', () => require('./support/expo-media-library'));
@@ -43,7 +43,6 @@ afterEach(async () => {
 });
 
 const attached = () => device.logbook.trips.media(trip.id);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const openAttach = () => renderScreen(device.logbook, AttachMediaScreen, { tripId: trip.id });
 const openStrip = () => renderScreen(device.logbook, () => <MediaStrip trip={trip} />);
 const changeLibrary = (change) =>

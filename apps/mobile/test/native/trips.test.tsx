@@ -4,7 +4,7 @@ import { BackHandler } from 'react-native';
 import { NotesAndBike } from '../../src/screens/bikes/NotesAndBike';
 import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
 import { TripsScreen } from '../../src/screens/trips/TripsScreen';
-import { renderScreen } from './support/render';
+import { press, renderScreen } from './support/render';
 
 jest.mock('expo-network', () => jest.requireActual('./support/expo-network'));
 
@@ -12,7 +12,6 @@ let device;
 beforeEach(async () => (device = await openDevice(null)));
 afterEach(() => device.dispose());
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const actOn = async (name, actionName) =>
   fireEvent(await screen.findByRole('button', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LogbookProvider } from '../../../src/state/LogbookProvider';
 import { DialogProvider } from '../../../src/ui/dialogs';
@@ -27,3 +27,5 @@ export async function renderScreen(logbook, Screen, params) {
   );
   return { navigations };
 }
+
+export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
