@@ -95,6 +95,10 @@ test('export everything, wipe, import gives an equal library', async ({ page }) 
   await choose(page, { 'Bike trips.zip': archive });
   await button(page, 'Import').click();
   await expect(heading(page, `${original.trips.length} trips imported`)).toBeVisible(SLOW);
+  // Trips lies underneath, and catches up only when it is shown.
+  await expect(page.getByTestId('trip-row')).toHaveCount(0);
+  await button(page, 'Done').click();
+  await expect(page.getByTestId('trip-row')).toHaveCount(original.trips.length);
 
   // The browser's library is compared through a second export, since its database cannot be opened from here.
   const device = await openDevice(null);

@@ -109,7 +109,7 @@ function Choices({
           {hasTrackFiles && (
             <SwitchRow
               title="Other sports"
-              subtitle={`Runs, hikes and the like${otherSportCount > 0 ? `, ${format.number(otherSportCount)} of these tracks` : ''}. They stay out of your totals.`}
+              subtitle={`Runs, hikes and the like${otherSportCount > 0 ? ` (${format.count(otherSportCount, 'track')})` : ''}. They stay out of your totals.`}
               value={otherSports}
               onChange={setOtherSports}
             />

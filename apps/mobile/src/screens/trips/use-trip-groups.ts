@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import type { Group } from '../../ui/GroupedList';
 import { useFormat } from '../../ui/use-format';
+import { useIsImportInFront } from '../archive/use-is-import-in-front';
 import { groupTrips } from './groups';
 import { useGrowingLimit } from './use-growing-limit';
 
@@ -19,9 +20,11 @@ export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups 
   const format = useFormat();
   const [limit, growPast] = useGrowingLimit(JSON.stringify([filter, order]));
   const isWhole = !filter.search && !filter.days && filter.bike === undefined;
+  const enabled = !useIsImportInFront();
   const query = useLogbookQuery({
     key: ['trip-list', filter, order, limit],
     topics: ['trips'],
+    enabled,
     // The rows of the last read stay until the next, so it remembers what it was asked.
     read: async ({ library }) => ({ ...(await library.list({ ...filter, order, limit })), order, isWhole }),
     keepPrevious: true,
@@ -30,6 +33,7 @@ export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups 
   const months = useLogbookQuery({
     key: ['monthly-distances'],
     topics: ['trips'],
+    enabled,
     read: ({ overview }) => overview.monthlyDistancesM(),
   });
   return {
