@@ -1,8 +1,8 @@
 import { count, countDistinct, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Exports } from '../exports/exports.ts';
-import type { Job } from '../imports/pace.ts';
 import type { Media } from '../media/media.ts';
+import type { Job } from '../pace.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
 import { createBulkImport } from './bulk-import.ts';
 import type { BulkImport } from './bulk-import.ts';

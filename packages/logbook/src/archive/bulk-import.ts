@@ -1,9 +1,9 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
-import { pacer } from '../imports/pace.ts';
-import type { Job } from '../imports/pace.ts';
 import type { Media } from '../media/media.ts';
+import { pacer } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult, ImportChoices } from './schema.ts';
 import type { ChosenFile, Contents } from './sources.ts';

@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
-import { CancelledError, pacer } from '../imports/pace.ts';
 import type { Media } from '../media/media.ts';
+import { CancelledError, pacer } from '../pace.ts';
 import { fitName } from '../trips/labels.ts';
 import { unpackEntry } from './entry.ts';
 import { scratchFolderOf } from './folders.ts';

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { pacer } from '../imports/pace.ts';
+import { pacer } from '../pace.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
 import { BULK_IMPORT_TOPIC } from './topic.ts';

@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
-import { pacer } from '../imports/pace.ts';
+import { pacer } from '../pace.ts';
 
 /** A file for the share sheet. It is deleted at the next launch. */
 export interface ExportedFile {

@@ -3,8 +3,8 @@ import type { Context } from '../context.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
-import { CancelledError } from './pace.ts';
-import type { Job } from './pace.ts';
+import { CancelledError } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { Downloader } from './ports.ts';
 import { DownloadError } from './problems.ts';
 

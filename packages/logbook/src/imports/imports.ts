@@ -3,10 +3,10 @@ import type { ByteSource } from '@bike/core/formats/packing/bytes';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import type { LocalFile } from '../files/ports.ts';
+import { pacer } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { Trip } from '../trips/trip.ts';
 import { download } from './download.ts';
-import { pacer } from './pace.ts';
-import type { Job } from './pace.ts';
 import type { ImportPorts } from './ports.ts';
 import type { ImportPreview } from './preview.ts';
 

@@ -8,12 +8,12 @@ import { finishResting } from '@bike/core/track/steps';
 import { segmentsOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
+import { pacer } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { Trip } from '../trips/trip.ts';
 import { draftOf } from './draft.ts';
 import type { ImportedDraft } from './draft.ts';
 import { findDuplicate } from './duplicates.ts';
-import { pacer } from './pace.ts';
-import type { Job } from './pace.ts';
 
 /** A file that has been read, and of which nothing is saved yet. */
 export interface ImportPreview {

@@ -1,9 +1,9 @@
 import { FileError } from '@bike/core/formats/file-error';
-import type { Job } from '@bike/logbook/imports/pace';
 import type { ImportPreview } from '@bike/logbook/imports/preview';
 import { explainImportFailure } from '@bike/logbook/imports/problems';
 import type { Explanation } from '@bike/logbook/imports/problems';
 import type { Logbook } from '@bike/logbook/logbook';
+import type { Job } from '@bike/logbook/pace';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { offerOf } from '../../platform/offered-file';
 import type { OfferedFile } from '../../platform/offered-file';
