@@ -5,9 +5,9 @@ import { openDevice } from '@bike/logbook/testing/device';
 import { STRAVA_OUTCOME, stravaEntries, trackOfDay, zipOf } from '@bike/logbook/testing/strava-archive';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
+import { button } from './support/locators';
 
 const SLOW = { timeout: 60_000 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function choose(page, contents) {

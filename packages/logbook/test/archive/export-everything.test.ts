@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { skipUnless } from '@bike/core/testing/requires';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { readContent, stravaGpx } from '@bike/core/testing/route-files';
+import { DAY_MS } from '@bike/core/time/durations';
 import { strFromU8, unzipSync } from 'fflate';
 import { uniquePaths } from '../../src/archive/unique-paths.ts';
 import {
@@ -30,7 +31,7 @@ async function exportVaried(t) {
 test('export everything, wipe, import gives an equal library, and importing again adds nothing', async (t) => {
   const { source, exported } = await exportVaried(t);
   const wiped = await openDevice(t);
-  wiped.clock.advance(86_400_000);
+  wiped.clock.advance(DAY_MS);
   const { imported, total } = await importAll(wiped.logbook, [offer(exported.file)]);
   assert.deepEqual([imported, total], [5, 5]);
   assert.deepEqual(await libraryOf(wiped), await libraryOf(source));

@@ -2,11 +2,10 @@ import { collectBytes } from '@bike/core/formats/packing/bytes';
 import { generateJpeg, generateMp4 } from '@bike/core/testing/media-files';
 import { generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { bytesOf } from '@bike/core/testing/route-files';
+import { DAY_MS } from '@bike/core/time/durations';
 import { piecesOf } from '../../src/files/transfer.ts';
 import { tripDraft } from './device.ts';
 import { memoryFile } from './media-ports.ts';
-
-const DAY_MS = 86_400_000;
 
 export const offer = (file) => ({ name: file.name, open: async () => file });
 export const offerContent = (name, content) => offer(memoryFile(name, bytesOf(content)));

@@ -1,11 +1,11 @@
 import { generateJpeg, generateMp4, cameraTime } from '@bike/core/testing/media-files';
 import { generateRide } from '@bike/core/testing/rides';
 import { bytesOf, deviceFit, garminTcx, stravaGpx } from '@bike/core/testing/route-files';
+import { DAY_MS } from '@bike/core/time/durations';
 import { gzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
 const FIRST_RIDE_MS = Date.UTC(2016, 4, 2, 7);
-const DAY_MS = 86_400_000;
 
 const HEADERS = {
   en: 'Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance,Max Heart Rate,Relative Effort,Commute,Activity Private Note,Activity Gear,Filename,Athlete Weight,Bike Weight,Elapsed Time,Moving Time,Distance,Media,Total Steps',
