@@ -1,6 +1,6 @@
 import type { Fix } from '@bike/core/recorder/fix';
+import { decodeText } from '@bike/core/text/decode';
 import { RiderError } from '@bike/logbook/errors';
-import { getEncoding } from 'encoding-sniffer/sniffer';
 import Papa from 'papaparse';
 
 const COLUMNS = ['timeMs', 'lat', 'lon', 'elevM', 'speedMps', 'accuracyM'] as const;
@@ -13,7 +13,7 @@ type Column = (typeof COLUMNS)[number];
 
 /** The rows in the file's order. Columns are found by name; a row without a position is no fix. */
 export function readFixesCsv(bytes: Uint8Array): Fix[] {
-  const text = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+  const text = decodeText(bytes);
   // The header alone decides the delimiter, since a title above it or decimal commas below would mislead.
   const headerAt = text.search(/^.*\btimeMs\b/im);
   if (headerAt < 0) throw new RiderError(`No header row. It must name ${REQUIRED.join(', ')}.`);
