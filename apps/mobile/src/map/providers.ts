@@ -44,7 +44,7 @@ export function providersFor(os: typeof Platform.OS, hasGoogleMapsKey: boolean):
   ];
 }
 
-export const availableProviders: readonly MapProvider[] = providersFor(
+const availableProviders: readonly MapProvider[] = providersFor(
   Platform.OS,
   Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
 );
