@@ -1,9 +1,7 @@
 import { backendProvider, createAccount } from './account/account.ts';
+import { createArchive } from './archive/archive.ts';
 import type { CloudStore } from './cloud/cloud-store.ts';
 import type { CloudPorts } from './cloud/ports.ts';
-import type { ImportPorts } from './imports/ports.ts';
-import { openSync } from './sync/sync.ts';
-import { createArchive } from './archive/archive.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
 import { createDigests } from './digests/digests.ts';
@@ -13,6 +11,7 @@ import { createFollow } from './follow/follow.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import { createImports } from './imports/imports.ts';
+import type { ImportPorts } from './imports/ports.ts';
 import { createLibrary } from './library/library.ts';
 import { createMedia } from './media/media.ts';
 import type { MediaPorts } from './media/ports.ts';
@@ -22,6 +21,7 @@ import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
+import { openSync } from './sync/sync.ts';
 
 export interface Ports extends BasePorts, RecordingPorts, ImportPorts, MediaPorts, HealthPorts, CloudPorts {}
 
