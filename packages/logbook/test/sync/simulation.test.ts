@@ -140,7 +140,11 @@ async function simulate(t, seed) {
   }
 
   world.isFlaky = false;
-  for (const device of devices) device.ports.network.set('unmetered');
+  // One at a time, since reconnecting starts a sync and the disk would decide whose requests come first.
+  for (const device of devices) {
+    device.ports.network.set('unmetered');
+    await quiet(device);
+  }
   for (let round = 0; round < 3; round++) await settle(...devices);
   return { store, devices, fates, requests: world.requests };
 }
