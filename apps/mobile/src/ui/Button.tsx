@@ -42,8 +42,6 @@ export function Button({
   const ink = inkOf(variant);
   return (
     <Pressable
-      // In a browser, Pressable learns of being enabled only after the paint, and would drop a press in between.
-      key={String(disabled)}
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={busy}
