@@ -27,6 +27,11 @@ const PLATFORM = {
   importNames: ['Platform'],
   message: 'What differs between platforms goes in an adapter under src/platform.',
 };
+const PRESSABLE = {
+  regex: '^react-native$',
+  importNames: ['Pressable'],
+  message: 'The one in src/ui is safe from double taps.',
+};
 
 const importsOf = (folder, ...patterns) => ({
   files: [`${folder}/**`],
@@ -34,7 +39,7 @@ const importsOf = (folder, ...patterns) => ({
 });
 
 const LOGBOOK = [onlyWorkspaces('core', 'protocol'), REACT];
-const APP = [onlyWorkspaces('core', 'logbook'), NODE];
+const APP = [onlyWorkspaces('core', 'logbook'), NODE, PRESSABLE];
 
 export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),

@@ -5,10 +5,11 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
 

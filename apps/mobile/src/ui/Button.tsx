@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from './Pressable';
 import { groundOf, inkOf, type ButtonVariant } from './button-look';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';

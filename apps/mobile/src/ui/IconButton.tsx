@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ButtonProps } from './Button';
+import { Pressable } from './Pressable';
 import { groundOf, inkOf } from './button-look';
 import { Icon, type Glyph } from './Icon';
 import { radius, size as sizes, useTheme } from './theme';

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { Pressable } from './Pressable';
 import { Separator } from './Separator';
 import { pressedBySpace } from './space-key';
 import { Text } from './Text';

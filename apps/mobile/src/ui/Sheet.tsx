@@ -6,6 +6,7 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
 import { useLayout } from './use-layout';
+import { useTap } from './use-tap';
 
 interface SheetProps {
   title: string;
@@ -28,6 +29,7 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
 
+  const onTapOutside = useTap(() => onClose());
   const card = {
     backgroundColor: colors.raised,
     boxShadow: shadow,
@@ -42,7 +44,7 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
       >
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={onTapOutside}
           style={StyleSheet.absoluteFill}
         />
         {/* The card takes the focus, so that a held Enter confirms nothing. */}

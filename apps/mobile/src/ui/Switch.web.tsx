@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from './Pressable';
 import { pressedBySpace } from './space-key';
 import type { SwitchProps } from './Switch';
 import { radius, size, useTheme } from './theme';

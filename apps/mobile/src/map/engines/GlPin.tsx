@@ -3,7 +3,8 @@ import type { Map as GlMap } from 'maplibre-gl';
 import { createContext, use, useLayoutEffect, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { Pressable } from '../../ui/Pressable';
 import type { PinProps } from './Markers';
 
 export const GlMapContext = createContext<GlMap | null>(null);

@@ -66,7 +66,10 @@ function RideRow({
 }): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
-  const open = (): void => navigation.dispatch(StackActions.push('TripDetail', { tripId: ride.id }));
+  function open(): void {
+    // A phone still takes taps here while the next screen slides in.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.push('TripDetail', { tripId: ride.id }));
+  }
   return (
     <Row
       title={isThisTrip ? 'This ride' : format.date(ride.startedAtMs, ride.timeZone)}

@@ -1,9 +1,10 @@
 import type { Candidate } from '@bike/logbook/media/library-media';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { FlatList, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../ui/Icon';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';

@@ -2,14 +2,8 @@ import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { Bar, PeriodReport } from '@bike/logbook/overview/period-report';
 import { nice, ticks } from 'd3-array';
 import { useRef, type ReactElement } from 'react';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollViewInstance,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import { Pressable } from '../../ui/Pressable';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';

@@ -1,7 +1,8 @@
 import type { ListedTrip } from '@bike/logbook/library/list';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 import { Amount } from '../../ui/Figure';
+import { Pressable } from '../../ui/Pressable';
 import { RouteThumbnail } from '../../ui/RouteThumbnail';
 import { Separator } from '../../ui/Separator';
 import { Text } from '../../ui/Text';
