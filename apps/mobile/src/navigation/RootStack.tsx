@@ -1,51 +1,47 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy } from 'react';
 import { IncomingFiles } from '../screens/import/IncomingFiles';
 import { RecoveryPrompt } from '../screens/record/RecoveryPrompt';
 import { TripsScreen } from '../screens/trips/TripsScreen';
+import { lazyComponent } from '../ui/lazy-component';
 import { ScreenBoundary } from './ScreenBoundary';
 
 // Every screen but the first loads when it is opened, which keeps maps, charts and importers out of start-up.
-const Record = lazy(async () => ({ default: (await import('../screens/record/RecordScreen')).RecordScreen }));
-const TripDetail = lazy(async () => ({
-  default: (await import('../screens/trip-detail/TripDetailScreen')).TripDetailScreen,
-}));
-const AttachMedia = lazy(async () => ({
-  default: (await import('../screens/media/AttachMediaScreen')).AttachMediaScreen,
-}));
-const MediaViewer = lazy(async () => ({
-  default: (await import('../screens/media/MediaViewerScreen')).MediaViewerScreen,
-}));
-const Repair = lazy(async () => ({ default: (await import('../screens/repair/RepairScreen')).RepairScreen }));
-const Share = lazy(async () => ({ default: (await import('../screens/share/ShareScreen')).ShareScreen }));
-const Merge = lazy(async () => ({ default: (await import('../screens/repair/MergeScreen')).MergeScreen }));
-const Import = lazy(async () => ({ default: (await import('../screens/import/ImportScreen')).ImportScreen }));
-const BulkImport = lazy(async () => ({
-  default: (await import('../screens/archive/BulkImportScreen')).BulkImportScreen,
-}));
-const Overview = lazy(async () => ({
-  default: (await import('../screens/overview/OverviewScreen')).OverviewScreen,
-}));
-const Heatmap = lazy(async () => ({
-  default: (await import('../screens/overview/HeatmapScreen')).HeatmapScreen,
-}));
-const Settings = lazy(async () => ({
-  default: (await import('../screens/settings/SettingsScreen')).SettingsScreen,
-}));
-const Account = lazy(async () => ({
-  default: (await import('../screens/account/AccountScreen')).AccountScreen,
-}));
-const Bikes = lazy(async () => ({ default: (await import('../screens/bikes/BikesScreen')).BikesScreen }));
-const HiddenAreas = lazy(async () => ({
-  default: (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
-}));
-const ExportEverything = lazy(async () => ({
-  default: (await import('../screens/archive/ExportEverythingScreen')).ExportEverythingScreen,
-}));
-const RecentlyDeleted = lazy(async () => ({
-  default: (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,
-}));
-const About = lazy(async () => ({ default: (await import('../screens/about/AboutScreen')).AboutScreen }));
+const Record = lazyComponent(async () => (await import('../screens/record/RecordScreen')).RecordScreen);
+const TripDetail = lazyComponent(
+  async () => (await import('../screens/trip-detail/TripDetailScreen')).TripDetailScreen,
+);
+const AttachMedia = lazyComponent(
+  async () => (await import('../screens/media/AttachMediaScreen')).AttachMediaScreen,
+);
+const MediaViewer = lazyComponent(
+  async () => (await import('../screens/media/MediaViewerScreen')).MediaViewerScreen,
+);
+const Repair = lazyComponent(async () => (await import('../screens/repair/RepairScreen')).RepairScreen);
+const Share = lazyComponent(async () => (await import('../screens/share/ShareScreen')).ShareScreen);
+const Merge = lazyComponent(async () => (await import('../screens/repair/MergeScreen')).MergeScreen);
+const Import = lazyComponent(async () => (await import('../screens/import/ImportScreen')).ImportScreen);
+const BulkImport = lazyComponent(
+  async () => (await import('../screens/archive/BulkImportScreen')).BulkImportScreen,
+);
+const Overview = lazyComponent(
+  async () => (await import('../screens/overview/OverviewScreen')).OverviewScreen,
+);
+const Heatmap = lazyComponent(async () => (await import('../screens/overview/HeatmapScreen')).HeatmapScreen);
+const Settings = lazyComponent(
+  async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen,
+);
+const Account = lazyComponent(async () => (await import('../screens/account/AccountScreen')).AccountScreen);
+const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
+const HiddenAreas = lazyComponent(
+  async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
+);
+const ExportEverything = lazyComponent(
+  async () => (await import('../screens/archive/ExportEverythingScreen')).ExportEverythingScreen,
+);
+const RecentlyDeleted = lazyComponent(
+  async () => (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,
+);
+const About = lazyComponent(async () => (await import('../screens/about/AboutScreen')).AboutScreen);
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Trips',

@@ -5,12 +5,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../ui/Button';
+import { forgetFailedLoads } from '../ui/lazy-component';
 import { EmptyState, Loading } from '../ui/states';
 
 /** Keeps a screen that throws from taking the app with it. A recording runs outside React, and goes on. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ErrorBoundary FallbackComponent={BrokenScreen}>
+    <ErrorBoundary FallbackComponent={BrokenScreen} onError={forgetFailedLoads}>
       <Suspense fallback={<Loading />}>{children}</Suspense>
     </ErrorBoundary>
   );

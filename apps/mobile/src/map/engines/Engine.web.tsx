@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { wrapLon } from '@bike/core/geo/distance';
-import { Map as GlMap, prewarm, setWorkerUrl } from 'maplibre-gl';
+import { Map as GlMap } from 'maplibre-gl';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -11,16 +11,17 @@ import { GlPainter } from './gl-painter';
 import { GlMapContext, GlPin } from './GlPin';
 import { blankStyle, isOverlay, overlaysOf } from './maplibre-overlays';
 import { Markers } from './Markers';
-
-setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
-// Keeps the worker running between maps, so that only the first waits for it.
-prewarm();
+import { useGlFiles } from './use-gl-files';
 
 /** After this the map opens on a blank style, and changes to the provider's if that still comes. */
 const STYLE_WAIT_MS = 2000;
 
 /** The browser's engine, maplibre-gl. */
-export default function Engine({ ref, ...props }: EngineProps): ReactElement {
+export default function Engine(props: EngineProps): ReactElement | null {
+  return useGlFiles() ? <GlEngine {...props} /> : null;
+}
+
+function GlEngine({ ref, ...props }: EngineProps): ReactElement {
   const { provider, scheme, groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<GlMap>(null);
@@ -67,8 +68,6 @@ export default function Engine({ ref, ...props }: EngineProps): ReactElement {
 
   return (
     <>
-      {/* React waits for it. Metro would not load a stylesheet that a lazy module imports. */}
-      <link rel="stylesheet" href="/maplibre/maplibre-gl.css" precedence="default" />
       <div ref={container} style={{ position: 'absolute', inset: 0, zIndex: 0 }} />
       <GlMapContext value={gl?.map ?? null}>
         <Markers Pin={GlPin} markers={markers} moving={moving} />
