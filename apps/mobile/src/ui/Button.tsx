@@ -1,24 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Pressable } from './Pressable';
-import { groundOf, inkOf, type ButtonVariant } from './button-look';
-import { Icon, type Glyph } from './Icon';
+import { StyleSheet } from 'react-native';
+import { ButtonBase, inkOf, type CommonButtonProps } from './ButtonBase';
 import { Text } from './Text';
-import { radius, size as sizes, space, useTheme } from './theme';
+import { size as sizes, space } from './theme';
 
-export interface ButtonProps {
+interface ButtonProps extends CommonButtonProps {
   /** Shown, and read by screen readers unless `accessibilityLabel` says more. */
   label: string;
-  onPress: () => void;
   accessibilityLabel?: string;
-  icon?: Glyph;
-  variant?: ButtonVariant;
   size?: 'small' | 'regular' | 'glove';
-  /** Shows a spinner and ignores presses. */
-  busy?: boolean;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 const LABELS = {
@@ -29,52 +19,35 @@ const LABELS = {
 
 export function Button({
   label,
-  onPress,
   accessibilityLabel = label,
-  icon,
   variant = 'primary',
   size = 'regular',
-  busy = false,
-  disabled = false,
   style,
-  testID,
+  ...rest
 }: ButtonProps): ReactElement {
-  const theme = useTheme();
-  const ink = inkOf(variant);
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => onPress()}
-      testID={testID}
-      style={({ pressed }) => [
-        styles.button,
-        styles[size],
-        groundOf(variant, theme, { pressed, disabled }),
-        style,
-      ]}
+    <ButtonBase
+      {...rest}
+      accessibilityLabel={accessibilityLabel}
+      variant={variant}
+      iconSize={LABELS[size].iconSize}
+      style={[styles.button, styles[size], style]}
     >
-      {busy && <ActivityIndicator aria-hidden color={theme.colors[ink]} />}
-      {!busy && icon && <Icon icon={icon} color={ink} size={LABELS[size].iconSize} />}
-      <Text variant={LABELS[size].variant} weight="600" color={ink} align="center" style={styles.label}>
+      <Text
+        variant={LABELS[size].variant}
+        weight="600"
+        color={inkOf(variant)}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
-    </Pressable>
+    </ButtonBase>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.full,
-  },
+  button: { gap: space.sm, paddingVertical: space.sm, paddingHorizontal: space.lg },
   small: { minHeight: sizes.touch, paddingHorizontal: space.md, gap: 6 },
   regular: { minHeight: 50 },
   glove: { minHeight: sizes.glove },
