@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE } from '../geo/distance.ts';
-import { jitterM, metresBetween } from './samples.ts';
+import { jitterM, metresBetween, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
 
@@ -64,7 +64,16 @@ export class Stillness {
     const limitM = (SLOW_MPS * (timeMs[to] - timeMs[from])) / 1000;
     if (Math.abs(lat[to] - lat[from]) * METRES_PER_DEGREE >= limitM + maxJitterM) return false;
     const excessM = metresBetween(this.samples, from, to) - limitM;
-    return excessM < 0 || (excessM < maxJitterM && excessM < jitterM(this.samples, from, to));
+    const isNear = excessM < 0 || (excessM < maxJitterM && excessM < jitterM(this.samples, from, to));
+    return isNear && !this.turnsBack(from, to);
+  }
+
+  /** A hairpin bend ends where it began too, but its middle lies elsewhere. */
+  private turnsBack(from: number, to: number): boolean {
+    const { samples } = this;
+    const middle = (from + to) >> 1;
+    const excessM = metresBetween(samples, middle, to) - CREEP_MPS * secondsBetween(samples, middle, to);
+    return excessM > 0 && excessM > jitterM(samples, from, to);
   }
 
   private meanReportedMps(from: number, to: number): number {

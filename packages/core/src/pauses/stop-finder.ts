@@ -10,6 +10,7 @@ import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MP
 /** Movement must last this long to end a stop, so that one wild fix does not. */
 const MOVING_CONFIRMED_MS = 2_000;
 const MAX_BACKDATING_MS = 180_000;
+const MAX_USUAL_GAP_MS = 20_000;
 
 /** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
 const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
@@ -50,11 +51,7 @@ export class StopFinder {
   /** Call with each index after the first, in order. */
   see(index: number): void {
     const { samples, stillness } = this;
-    const silentMs = samples.timeMs[index] - samples.timeMs[index - 1];
-    if (
-      silentMs >= MIN_PAUSE_MS &&
-      metresBetween(samples, index - 1, index) < (MOVING_MPS * silentMs) / 1000
-    ) {
+    if (endsSilenceInPlace(samples, index)) {
       this.seeSilence(index);
     } else if (stillness) {
       const isStill = stillness.see(index, this.stop !== null);
@@ -74,11 +71,13 @@ export class StopFinder {
   private seeSilence(index: number): void {
     // Where fixes are minutes apart, a whole move can lie between two silences.
     if (this.stop && this.hasLeft(this.stop, index - 1)) this.finish(index - 1);
-    const wasStopped = this.stop !== null;
-    const first = this.stop?.first ?? index - 1;
-    this.stop = this.stopBetween(first, index, index, ALLOWED_DRIFT_M.silence);
+    const earlier = this.stop;
+    const stop = this.stopBetween(earlier?.first ?? index - 1, index, index, ALLOWED_DRIFT_M.silence);
+    // Under a roof one fix is a poor guess at the spot, so what is known of it stays.
+    const isSameSpot = earlier && !this.hasLeft(earlier, index);
+    this.stop = isSameSpot ? { ...stop, spot: earlier.spot, spotWeight: earlier.spotWeight } : stop;
     this.stillness?.restartAt(index);
-    if (!wasStopped) this.listener.onStop(first);
+    if (!earlier) this.listener.onStop(stop.first);
   }
 
   private open({ reportedSlowSince, windowStart }: Stillness, index: number): void {
@@ -167,6 +166,15 @@ export class StopFinder {
   private reportedMps(index: number): number {
     return this.samples.speedMps?.[index] ?? NaN;
   }
+}
+
+/** Where samples come that seldom anyway, a short gap is no silence, or all pushing would be a pause. */
+function endsSilenceInPlace(samples: Samples, index: number): boolean {
+  const { timeMs } = samples;
+  const gapMs = timeMs[index] - timeMs[index - 1];
+  if (gapMs < MIN_PAUSE_MS) return false;
+  const isUsual = gapMs <= MAX_USUAL_GAP_MS && gapMs < 2 * (timeMs[index - 1] - timeMs[index - 2]);
+  return !isUsual && metresBetween(samples, index - 1, index) < (MOVING_MPS * gapMs) / 1000;
 }
 
 function towards(from: LatLon, to: LatLon, share: number): LatLon {

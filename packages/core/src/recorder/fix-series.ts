@@ -28,6 +28,11 @@ export class FixSeries implements Samples {
     this.accuracyM.push(fix.accuracyM ?? NaN);
   }
 
+  dropAfter(index: number): void {
+    const { timeMs, lat, lon, speedMps, elevM, accuracyM } = this;
+    for (const column of [timeMs, lat, lon, speedMps, elevM, accuracyM]) column.length = index + 1;
+  }
+
   pointAt(index: number): TrackPoint {
     return {
       lat: this.lat[index],

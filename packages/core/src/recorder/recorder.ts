@@ -5,6 +5,7 @@ import { FixSeries } from './fix-series.ts';
 import { isUsable } from './fix.ts';
 import type { Fix } from './fix.ts';
 import { JumpFilter } from './jump-filter.ts';
+import type { Outvote } from './jump-filter.ts';
 import { RideOffWatch } from './ride-off.ts';
 import { RideWriter } from './ride-writer.ts';
 
@@ -59,7 +60,7 @@ export class Recorder {
     }
     const verdict = this.jumps.judge(fix);
     if (verdict === 'accept') this.accept(fix);
-    else if (verdict !== 'reject') this.leap(verdict.leapTo);
+    else if (verdict !== 'reject') this.yieldTo(verdict);
   }
 
   addMark(mark: Mark): void {
@@ -121,11 +122,18 @@ export class Recorder {
     writer.rideTo(series.last);
   }
 
-  private leap(fixes: readonly Fix[]): void {
+  private yieldTo({ fixes, spikeLength }: Outvote): void {
+    const { run } = this;
+    const beforeSpike = this.series.last - spikeLength;
     if (this.isOpening()) {
       this.series = new FixSeries();
       this.writer = new RideWriter(this.series);
       this.run = null;
+    } else if (run && spikeLength > 0 && beforeSpike >= run.first) {
+      run.stops.finish(this.series.last);
+      this.writer.rewindTo(beforeSpike);
+      this.series.dropAfter(beforeSpike);
+      this.beginRun();
     } else {
       this.breakOff(this.series.timeMs[this.series.last] <= this.deadUntilMs ? 'interrupted' : 'auto');
     }

@@ -7,6 +7,8 @@ import type { FixSeries } from './fix-series.ts';
 
 const POINT_EVERY_M = 5;
 const POINT_EVERY_MS = 2_000;
+/** At a reported speed under this, 5 m before the 2 s are up can only be jitter. */
+const BY_TIME_UNDER_MPS = POINT_EVERY_M / (POINT_EVERY_MS / 1000);
 
 interface OpenPause {
   readonly first: number;
@@ -58,9 +60,10 @@ export class RideWriter {
       if (series.timeMs[index] - series.timeMs[index - 1] > POINT_EVERY_MS) this.keepOnce(index - 1);
       const previous = kept[kept.length - 1] ?? index;
       const stepM = metresBetween(series, previous, index);
-      const isDue =
-        stepM >= POINT_EVERY_M || series.timeMs[index] - series.timeMs[previous] >= POINT_EVERY_MS;
-      if (isDue || kept.length === 0) this.keep(index, stepM);
+      const isJitter = series.speedMps[index] > 0 && series.speedMps[index] < BY_TIME_UNDER_MPS;
+      const isFar = stepM >= POINT_EVERY_M && !isJitter;
+      const isLate = series.timeMs[index] - series.timeMs[previous] >= POINT_EVERY_MS;
+      if (isFar || isLate || kept.length === 0) this.keep(index, stepM);
     }
   }
 
@@ -79,11 +82,19 @@ export class RideWriter {
       return;
     }
     // Nothing was ridden since the last pause, so that one goes on.
-    this.pauses.pop();
-    this.closedPausesMs -= previous.endMs - previous.startMs;
-    this.takeBackAfter(index - 1);
     const keepsKind = kind === 'auto' || previous.kind === 'manual';
-    this.open = { first: this.kept[this.kept.length - 1], kind: keepsKind ? previous.kind : kind };
+    this.reopen(previous, keepsKind ? previous.kind : kind);
+  }
+
+  /** Forgets the fixes after `index`. A pause that reached past it ends there. */
+  rewindTo(index: number): void {
+    const previous = this.pauses.at(-1);
+    if (previous && previous.endMs > this.series.timeMs[index]) {
+      this.reopen(previous, previous.kind);
+      this.resumeAt(index);
+    }
+    this.endAt(index);
+    this.nextFix = index + 1;
   }
 
   /** Resuming at the fix where the pause began leaves no trace of it. */
@@ -102,6 +113,14 @@ export class RideWriter {
     }
     this.builder.startSegment();
     this.keep(index, 0);
+  }
+
+  private reopen(latest: Pause, kind: Pause['kind']): void {
+    this.pauses.pop();
+    this.closedPausesMs -= latest.endMs - latest.startMs;
+    const first = this.series.timeMs.lastIndexOf(latest.startMs);
+    this.takeBackAfter(first);
+    this.open = { first, kind };
   }
 
   private pauseUntil({ first, kind }: OpenPause, last: number): Pause {

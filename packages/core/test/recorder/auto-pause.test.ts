@@ -136,3 +136,42 @@ test('jitter does not hide the first minute of pushing in the pause before it', 
     assertNear(pauses[0].endMs, at(150), 10_000, `with seed ${seed}`);
   }
 });
+
+test('pushing is no pause where fixes come 10 or 15 s apart, and standing still is one', () => {
+  for (let seed = 0; seed < 30; seed++) {
+    const legs = [ride(60), { seconds: 300, speedMps: 0.8, jitterM: 2 }, stand(120, 2), ride(60)];
+    const fixes = generateFixes(legs, { seed, reports: REPORTS[seed % 3], memory: 0.9 });
+    const trip = record(fixes.filter((_, second) => second % (seed < 15 ? 10 : 15) === 0));
+    assert.equal(trip.pauses.length, 1, `seed ${seed}`);
+    assertNear(trip.movingS, 420, 30, `with seed ${seed}`);
+  }
+});
+
+test('hairpin bends 60 m apart are no pause without a reported speed', () => {
+  const leg = (speedMps) => ({ seconds: 20, speedMps, jitterM: 1.5 });
+  const legs = [ride(30), ...[3, -3, 3, -3, 3, -3, 3].map(leg), ride(30)];
+  for (let seed = 0; seed < 20; seed++) {
+    assert.deepEqual(record(generateFixes(legs, { seed, reports: 'nothing', memory: 0.9 })).pauses, []);
+  }
+});
+
+test('a stay indoors, where wild fixes and silences take turns, is one pause', () => {
+  const indoors = Array(10).fill([{ ...stand(30), isSilent: true }, stand(10, 10)]);
+  for (let seed = 0; seed < 60; seed++) {
+    const trip = record(generateFixes([ride(30), stand(20, 3), ...indoors.flat(), ride(30)], { seed }));
+    assert.equal(trip.pauses.length, 1, `seed ${seed}`);
+    assertNear(trip.distanceM, 360, 60, `with seed ${seed}`);
+  }
+});
+
+test('a stop under 5 m of jitter adds under 60 m also when its speed reads half a metre a second off', () => {
+  for (let seed = 0; seed < 100; seed++) {
+    const legs = [ride(30), stand(600, 5), ride(30)];
+    assertNear(
+      record(generateFixes(legs, { seed, speedErrorMps: 0.5 })).distanceM,
+      360,
+      60,
+      `with seed ${seed}`,
+    );
+  }
+});

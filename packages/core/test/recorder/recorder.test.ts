@@ -17,6 +17,10 @@ test('a point is taken every 5 m or every 2 s', () => {
   assert.equal(record(generateFixes([ride(100, 2)])).track.length, 51);
 });
 
+test('jitter of 5 m takes no extra points while the receiver reports a walking pace', () => {
+  assert.equal(record(generateFixes([{ ...ride(100, 1.5), jitterM: 3 }])).track.length, 51);
+});
+
 test('a fix at 0,0, of poor or impossible accuracy, or from before Start is dropped', () => {
   const good = generateFixes([ride(60)]);
   const faults = [
@@ -63,6 +67,30 @@ test('a spike of up to four fixes adds nothing', () => {
     assertNear(trip.distanceM, 720, 1);
     assertNear(trip.maxSpeedMps, 6, 0.3);
   }
+});
+
+test('a spike at either end of a tunnel adds nothing and loses nothing', () => {
+  for (const seconds of [12, 45]) {
+    const fixes = generateFixes([ride(60), { ...ride(seconds), isSilent: true }, ride(60)], { heading: 0 });
+    for (const [from, to] of [
+      [59, 61],
+      [61, 62],
+      [61, 65],
+    ]) {
+      for (const northM of [-300, -100, 100, 250, 1000]) {
+        const trip = record(displaced(fixes, from, to, northM));
+        assert.deepEqual([trip.segments, trip.movingS], [1, 120 + seconds], `${northM} m at ${from}`);
+        assertNear(trip.distanceM, 6 * (120 + seconds), 3, `with ${northM} m at ${from}`);
+      }
+    }
+  }
+});
+
+test('a spike as the receiver wakes does not turn a silent stop into riding', () => {
+  const fixes = generateFixes([ride(60), { ...stand(120), isSilent: true }, stand(30), ride(60)]);
+  const trip = record(displaced(fixes, 61, 62, 200));
+  assert.deepEqual(spans(trip), [['auto', at(60), at(210)]]);
+  assertNear(trip.distanceM, 720, 1);
 });
 
 test('five jumped fixes that agree are trusted, and the leap counts no distance', () => {
@@ -133,7 +161,9 @@ test('any log gives a sound ride: live as saved, each pause a gap, whatever the 
     reports,
     fc.nat(),
     (legs, marks, reports, seed) => {
-      const fixes = generateFixes(legs, { seed, reports, memory: 0.7 });
+      const fixes = generateFixes(legs, { seed, reports, memory: 0.7 }).map((fix, i, all) =>
+        fix.timeMs - all[i - 1]?.timeMs > 1000 ? { ...fix, ...offsetByM(fix, 0, (seed % 3) * 150) } : fix,
+      );
       const trip = record(fixes, marks);
       const { timeMs, segmentStarts } = trip.track;
       assert.ok((timeMs ?? []).every((time, i) => i === 0 || time > timeMs[i - 1]));

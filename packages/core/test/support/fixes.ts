@@ -9,7 +9,15 @@ import { BERLIN, RIDE_START_MS } from './rides.ts';
  */
 export function generateFixes(
   legs,
-  { seed = 1, start = BERLIN, startMs = RIDE_START_MS, reports = 'speed', memory = 0, heading = 1.2 } = {},
+  {
+    seed = 1,
+    start = BERLIN,
+    startMs = RIDE_START_MS,
+    reports = 'speed',
+    memory = 0,
+    heading = 1.2,
+    speedErrorMps = 0.08,
+  } = {},
 ) {
   const random = seededRandom(seed);
   const gauss = () => Math.sqrt(-2 * Math.log(random())) * Math.cos(2 * Math.PI * random());
@@ -25,7 +33,7 @@ export function generateFixes(
       if (second > 0)
         position = offsetByM(position, speedMps * Math.sin(bearing), speedMps * Math.cos(bearing));
       noise = noise.map(wander);
-      const reported = { speed: Math.abs(speedMps + 0.08 * gauss()), nothing: null, zero: 0 };
+      const reported = { speed: Math.abs(speedMps + speedErrorMps * gauss()), nothing: null, zero: 0 };
       if (isSilent) continue;
       fixes.push({
         ...offsetByM(position, noise[0] * jitterM, noise[1] * jitterM),
