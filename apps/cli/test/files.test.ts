@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -61,6 +69,25 @@ test('convert writes the format that the extension names', async () => {
     const file = await readContent(readFileSync(join(dir, name)));
     assert.deepEqual([file.format, file.track.length, file.track.segmentStarts], [format, 600, [0, 300]]);
   }
+});
+
+test('a file that cannot be read or written is explained in plain words', () => {
+  mkdirSync(join(dir, 'folder.gpx'));
+  for (const command of ['inspect', 'replay']) {
+    assert.equal(
+      cli(command, 'missing.gpx', 'folder.gpx').stderr,
+      'missing.gpx: The file cannot be read: there is no such file or folder.\n' +
+        'folder.gpx: The file cannot be read: it is a folder.\n',
+    );
+  }
+  assert.equal(
+    cli('convert', 'ride.gpx', 'folder.gpx').stderr,
+    'error: folder.gpx: The file cannot be written: it is a folder.\n',
+  );
+  assert.deepEqual(
+    readdirSync(dir).filter((name) => name.endsWith('.part')),
+    [],
+  );
 });
 
 test('convert writes nothing for an unknown extension or a bad file', () => {

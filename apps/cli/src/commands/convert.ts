@@ -1,6 +1,7 @@
-import { writeFile } from 'node:fs/promises';
+import { rename, rm, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { Command } from 'commander';
+import { explainFailure } from '../explain-failure.ts';
 
 const OUTPUT_NAME = /\.(gpx|kml|kmz)(\.gz)?$/;
 
@@ -25,5 +26,17 @@ async function convert(inPath: string, outPath: string): Promise<void> {
   const document = { ...file, name: file.name ?? draft.name };
   const xml = Buffer.concat([...writeRouteFile(extension === 'gpx' ? 'gpx' : 'kml', document)]);
   const bytes = extension === 'kmz' ? packKmz(xml) : xml;
-  await writeFile(outPath, gzip ? gzipSync(bytes) : bytes);
+  await replaceFile(outPath, gzip ? gzipSync(bytes) : bytes);
+}
+
+/** Written aside first, so that a full disk does not cost the file that is there, which may be the input. */
+async function replaceFile(path: string, bytes: Uint8Array): Promise<void> {
+  const draft = `${path}.${process.pid}.part`;
+  try {
+    await writeFile(draft, bytes);
+    await rename(draft, path);
+  } catch (error) {
+    await rm(draft).catch(() => undefined);
+    throw new Error(`${path}: ${explainFailure(error, 'written')}`, { cause: error });
+  }
 }

@@ -1,14 +1,15 @@
-import { readFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
 import { tmpdir } from 'node:os';
+import { buffer } from 'node:stream/consumers';
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { Fix } from '@bike/core/recorder/fix';
 import { systemClock } from '@bike/logbook/clock';
 import { openContext } from '@bike/logbook/context';
 import { inBatches } from '@bike/logbook/db/batches';
-import { RiderError } from '@bike/logbook/errors';
 import { nodePorts } from '@bike/logbook/node/ports';
 import { noReceiver } from '@bike/logbook/recording/no-receiver';
 import { createRecording } from '@bike/logbook/recording/recording';
+import { explainFailure } from '../explain-failure.ts';
 import { summarise } from '../summary.ts';
 import type { Failure, Summary } from '../summary.ts';
 import { readFixesCsv } from './fixes-csv.ts';
@@ -19,17 +20,16 @@ const MAX_MIB = 64;
 
 export async function replayFile(file: string): Promise<Summary | Failure> {
   try {
-    if ((await stat(file)).size > MAX_MIB * 2 ** 20) {
+    // `end` is inclusive. A pipe has no size to ask for.
+    const bytes = await buffer(createReadStream(file, { end: MAX_MIB * 2 ** 20 }));
+    if (bytes.length > MAX_MIB * 2 ** 20) {
       return { file, error: 'too-large', message: `The file is over ${MAX_MIB} MB.` };
     }
-    const fixes = readFixesCsv(await readFile(file));
+    const fixes = readFixesCsv(bytes);
     if (fixes.length === 0) return { file, error: 'no-route', message: 'The file holds no fixes.' };
     return await record(file, fixes);
   } catch (error) {
-    if (!(error instanceof Error)) throw error;
-    const message =
-      error instanceof RiderError ? error.message : `The file cannot be read (${error.message}).`;
-    return { file, error: 'invalid', message };
+    return { file, error: 'invalid', message: explainFailure(error, 'read') };
   }
 }
 
