@@ -1,3 +1,4 @@
+import { CancelledError, type Job } from '@bike/logbook/pace';
 import { createContext, Fragment, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ChooseSheet,
@@ -7,6 +8,7 @@ import {
   type ConfirmOptions,
   type PromptOptions,
 } from './dialog-sheets';
+import { ProgressSheet, type Progress } from './ProgressSheet';
 
 export interface Dialogs {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
@@ -14,6 +16,8 @@ export interface Dialogs {
   prompt: (options: PromptOptions) => Promise<string | null>;
   /** The chosen value, or null when cancelled. */
   choose: <Value>(options: ChooseOptions<Value>) => Promise<Value | null>;
+  /** Shows progress and Cancel once `work` turns out to be long, over any other dialog. False when cancelled. */
+  showProgress: (title: string, work: (job: Job) => Promise<unknown>) => Promise<boolean>;
 }
 
 interface OpenDialog {
@@ -24,7 +28,10 @@ interface OpenDialog {
 const DialogContext = createContext<Dialogs | null>(null);
 
 /** Dialogs show one at a time, in the order asked. */
-function createDialogs(show: (dialog: OpenDialog | undefined) => void): Dialogs {
+function createDialogs(
+  show: (dialog: OpenDialog | undefined) => void,
+  setProgress: (progress: Progress | undefined) => void,
+): Dialogs {
   let queue: OpenDialog[] = [];
   let asked = 0;
 
@@ -54,16 +61,34 @@ function createDialogs(show: (dialog: OpenDialog | undefined) => void): Dialogs 
       ask<string | null>(options.title, null, (onAnswer) => <PromptSheet {...options} onAnswer={onAnswer} />),
     choose: <Value,>(options: ChooseOptions<Value>) =>
       ask<Value | null>(options.title, null, (onAnswer) => <ChooseSheet {...options} onAnswer={onAnswer} />),
+    async showProgress(title, work) {
+      const controller = new AbortController();
+      const onCancel = (): void => controller.abort();
+      try {
+        await work({
+          signal: controller.signal,
+          onProgress: (fraction) => setProgress({ title, fraction, onCancel }),
+        });
+        return true;
+      } catch (error) {
+        if (error instanceof CancelledError) return false;
+        throw error;
+      } finally {
+        setProgress(undefined);
+      }
+    },
   };
 }
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [open, setOpen] = useState<OpenDialog>();
-  const dialogs = useMemo(() => createDialogs(setOpen), []);
+  const [progress, setProgress] = useState<Progress>();
+  const dialogs = useMemo(() => createDialogs(setOpen, setProgress), []);
   return (
     <DialogContext value={dialogs}>
       {children}
       {open?.sheet}
+      {progress && <ProgressSheet {...progress} />}
     </DialogContext>
   );
 }

@@ -1,12 +1,10 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { pacer } from '../pace.ts';
+import { TRIPS_PER_TRANSACTION } from '../trips/trips.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
 import { BULK_IMPORT_TOPIC } from './topic.ts';
-
-/** A recording's fixes wait for each transaction. */
-const TRIPS_PER_TRANSACTION = 25;
 
 /** Moves the trips that an import added to Recently deleted, from where it had got to. */
 export async function undoImport({ db, trips }: Context, row: BulkImportRow): Promise<void> {

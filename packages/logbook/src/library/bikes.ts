@@ -2,6 +2,7 @@ import { foldText } from '@bike/core/text/fold';
 import { and, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
+import type { Job } from '../pace.ts';
 import { fitName } from '../trips/labels.ts';
 import { trips as tripTable } from '../trips/schema.ts';
 import { isKept } from './conditions.ts';
@@ -18,9 +19,9 @@ export interface Bikes {
   /** The most recently ridden first. */
   list(): Promise<Bike[]>;
   /** Null takes the bike off the trips. */
-  assign(tripIds: readonly string[], name: string | null): Promise<void>;
+  assign(tripIds: readonly string[], name: string | null, job?: Job): Promise<void>;
   /** Also in Recently deleted. Another bike's name merges the two; null takes the bike off its trips. */
-  rename(from: string, to: string | null): Promise<void>;
+  rename(from: string, to: string | null, job?: Job): Promise<void>;
 }
 
 /** The bike that a new recording gets. Null when the last recorded ride had none. */
@@ -38,8 +39,8 @@ export async function lastRecordedBike(reader: Reader): Promise<string | null> {
 export function createBikes({ db, trips }: Context): Bikes {
   const { id, bike, distanceM, inTotals, startedAtMs } = tripTable;
 
-  const list = (reader: Reader): Promise<Bike[]> =>
-    reader
+  const list = (): Promise<Bike[]> =>
+    db.read
       .select({
         name: sql<string>`${bike}`,
         trips: count(),
@@ -51,29 +52,30 @@ export function createBikes({ db, trips }: Context): Bikes {
       .orderBy(desc(max(startedAtMs)));
 
   /** Typing "gravel" when there is a "Gravel" means that bike. */
-  async function spellingOf(reader: Reader, typed: string | null, except?: string): Promise<string | null> {
+  async function spellingOf(typed: string | null, except?: string): Promise<string | null> {
     if (typed === null) return null;
     const folded = foldText(fitName(typed));
-    const alike = (await list(reader))
+    const alike = (await list())
       .map(({ name }) => name)
       .filter((name) => name !== except && foldText(name) === folded);
     return alike.includes(typed) ? typed : (alike[0] ?? typed);
   }
 
+  const put = (tripIds: readonly string[], name: string | null, job?: Job): Promise<void> =>
+    trips.changeEach(tripIds, (writer, tripId) => writer.edit(tripId, { bike: name }), job);
+
   return {
-    list: () => list(db.read),
-    assign: (tripIds, name) =>
-      db.write(async (tx) => {
-        const change = { bike: await spellingOf(tx, name) };
-        for (const tripId of tripIds) await trips.within(tx).edit(tripId, change);
-      }),
-    rename: (from, to) =>
-      db.write(async (tx) => {
-        const change = { bike: await spellingOf(tx, to, from) };
-        if (change.bike === from) return;
-        for (const trip of await tx.select({ id }).from(tripTable).where(eq(bike, from))) {
-          await trips.within(tx).edit(trip.id, change);
-        }
-      }),
+    list,
+    assign: async (tripIds, name, job) => put(tripIds, await spellingOf(name), job),
+    async rename(from, to, job) {
+      const name = await spellingOf(to, from);
+      if (name === from) return;
+      const ridden = await db.read.select({ id }).from(tripTable).where(eq(bike, from));
+      await put(
+        ridden.map((trip) => trip.id),
+        name,
+        job,
+      );
+    },
   };
 }

@@ -1,7 +1,10 @@
 import { DAY_MS } from '@bike/core/time/durations';
 import type { Rest } from '@bike/core/track/steps';
 import { lte } from 'drizzle-orm';
+import { inBatches } from '../db/batches.ts';
 import type { Database, Transaction } from '../db/database.ts';
+import { pacer } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { BasePorts } from '../ports.ts';
 import { prepareTrip } from './prepare.ts';
 import type { PreparedTrip } from './prepare.ts';
@@ -13,14 +16,22 @@ import { tripWriter } from './writer.ts';
 import type { TripChange, TripWriter } from './writer.ts';
 
 export const RECENTLY_DELETED_MS = 30 * DAY_MS;
+/** A recording's fixes, and every screen's reads, wait for each transaction. */
+export const TRIPS_PER_TRANSACTION = 25;
 
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader {
   add(draft: TripDraft, rest?: Rest): Promise<Trip>;
   edit(id: string, change: TripChange): Promise<Trip>;
-  remove(ids: readonly string[]): Promise<void>;
-  restore(ids: readonly string[]): Promise<void>;
-  erase(ids: readonly string[]): Promise<void>;
+  remove(ids: readonly string[], job?: Job): Promise<void>;
+  restore(ids: readonly string[], job?: Job): Promise<void>;
+  erase(ids: readonly string[], job?: Job): Promise<void>;
+  /** Commits a few trips at a time, so a failure or Cancel keeps what is done. The three above work this way. */
+  changeEach(
+    ids: readonly string[],
+    change: (writer: TripWriter, id: string) => Promise<unknown>,
+    job?: Job,
+  ): Promise<void>;
   /** Erases what has been in Recently deleted for 30 days. */
   eraseExpired(): Promise<void>;
   /** With `within`, for changes that must commit together with others. */
@@ -32,10 +43,16 @@ export interface Trips extends TripReader {
 export function createTrips(db: Database, ports: BasePorts): Trips {
   const observers: TripObserver[] = [];
   const within: Trips['within'] = (tx, origin = 'rider') => tripWriter(tx, origin, ports.clock, observers);
-  const each = (action: 'remove' | 'restore' | 'erase', ids: readonly string[]): Promise<void> =>
-    db.write(async (tx) => {
-      for (const id of ids) await within(tx)[action](id);
-    });
+  const changeEach: Trips['changeEach'] = async (ids, change, job) => {
+    const pace = pacer(job);
+    for (const [index, batch] of inBatches(ids, TRIPS_PER_TRANSACTION).entries()) {
+      if (index > 0) await pace((index * TRIPS_PER_TRANSACTION) / ids.length);
+      await db.write(async (tx) => {
+        for (const id of batch) await change(within(tx), id);
+      });
+    }
+  };
+  const erase: Trips['erase'] = (ids, job) => changeEach(ids, (writer, id) => writer.erase(id), job);
 
   return {
     ...tripReader(db.read),
@@ -44,17 +61,14 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
       return db.write((tx) => within(tx).add(prepared));
     },
     edit: (id, change) => db.write((tx) => within(tx).edit(id, change)),
-    remove: (ids) => each('remove', ids),
-    restore: (ids) => each('restore', ids),
-    erase: (ids) => each('erase', ids),
+    remove: (ids, job) => changeEach(ids, (writer, id) => writer.remove(id), job),
+    restore: (ids, job) => changeEach(ids, (writer, id) => writer.restore(id), job),
+    erase,
+    changeEach,
     async eraseExpired() {
       const isExpired = lte(trips.deletedAtMs, ports.clock.nowMs() - RECENTLY_DELETED_MS);
       const expired = await db.read.select({ id: trips.id }).from(trips).where(isExpired);
-      if (expired.length > 0)
-        await each(
-          'erase',
-          expired.map(({ id }) => id),
-        );
+      await erase(expired.map(({ id }) => id));
     },
     prepare: (draft, rest) => prepareTrip(draft, ports, rest),
     within,

@@ -54,20 +54,20 @@ function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
 
   async function rename(): Promise<void> {
     const message = 'Giving it the name of another bike makes the two one.';
-    const typed = await dialogs.prompt({
+    await dialogs.prompt({
       title: 'Rename bike',
       message,
       label: 'Name',
       initialValue: name,
       validate: nameProblem,
+      save: (typed) => dialogs.showProgress(`Renaming “${name}”`, (job) => bikes.rename(name, typed, job)),
     });
-    if (typed !== null) await bikes.rename(name, typed);
   }
 
   async function remove(): Promise<void> {
     const question = { title: `Remove “${name}”?`, message: 'Its trips stay, without a bike.' };
     if (await dialogs.confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
-      await bikes.rename(name, null);
+      await dialogs.showProgress(`Removing “${name}”`, (job) => bikes.rename(name, null, job));
   }
 
   const offer = useAction(async () => {

@@ -35,17 +35,21 @@ export function useChooseBike(
   }
 
   return useAction(async (tripIds, current) => {
-    let choice = await choose(current);
+    async function assign(name: string | null): Promise<void> {
+      if (await dialogs.showProgress('Changing the bike', (job) => bikes.assign(tripIds, name, job)))
+        onAssigned?.();
+    }
+    const choice = await choose(current);
     if (choice === NEW_BIKE) {
-      choice = await dialogs.prompt({
+      await dialogs.prompt({
         title: 'New bike',
         label: 'Name',
         placeholder: 'Gravel bike',
         validate: nameProblem,
+        save: assign,
       });
+    } else if (choice !== null) {
+      await assign(typeof choice === 'string' ? choice : null);
     }
-    if (choice === null) return;
-    await bikes.assign(tripIds, typeof choice === 'string' ? choice : null);
-    onAssigned?.();
   });
 }

@@ -20,14 +20,14 @@ export function useDeletedActions(): DeletedActions {
   const format = useFormat();
 
   async function restore(ids: readonly string[], what: string): Promise<void> {
-    await trips.restore(ids);
-    showToast(`Restored ${what}`);
+    if (await dialogs.showProgress(`Restoring ${what}`, (job) => trips.restore(ids, job)))
+      showToast(`Restored ${what}`);
   }
 
   async function erase(ids: readonly string[], what: string): Promise<void> {
     const question = { title: `Erase ${what} for good?`, message: 'This cannot be undone.' };
     if (await dialogs.confirm({ ...question, confirmLabel: 'Erase', destructive: true }))
-      await trips.erase(ids);
+      await dialogs.showProgress(`Erasing ${what}`, (job) => trips.erase(ids, job));
   }
 
   return {

@@ -15,8 +15,8 @@ export function useDeleteTrips(onDeleted?: () => void): Action<[tripIds: readonl
       destructive: true,
     });
     if (!isSure) return;
-    await trips.remove(tripIds);
-    showToast('Moved to Recently deleted');
+    const isDone = await dialogs.showProgress(`Deleting ${what}`, (job) => trips.remove(tripIds, job));
+    showToast(isDone ? 'Moved to Recently deleted' : 'Stopped. Some are in Recently deleted.');
     onDeleted?.();
   });
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ProgressBar } from './ProgressBar';
+import { Sheet } from './Sheet';
+
+export interface Progress {
+  readonly title: string;
+  readonly fraction: number | null;
+  readonly onCancel: () => void;
+}
+
+export function ProgressSheet({ title, fraction, onCancel }: Progress): ReactElement {
+  return (
+    // A stray tap must not leave the work half done.
+    <Sheet title={title} onClose={() => undefined}>
+      <ProgressBar label="Cancel keeps what is done" fraction={fraction} onCancel={onCancel} />
+    </Sheet>
+  );
+}
