@@ -19,7 +19,7 @@ import { HeatmapView } from './HeatmapView';
 import { PeriodPager } from './PeriodPager';
 import { PeriodTotals } from './PeriodTotals';
 import { Records } from './Records';
-import { spanOf, usePeriod, type PeriodParams } from './use-period';
+import { spanOf, useNeighbour, usePeriod, type PeriodParams } from './use-period';
 
 const SPAN_OPTIONS: { value: Span; label: string }[] = [
   { value: 'week', label: 'Week' },
@@ -33,6 +33,7 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
   const { wide } = useLayout();
   const query = usePeriod(route.params);
   const period = query.data;
+  const neighbour = useNeighbour(route.params, query);
 
   const details = (
     <>
@@ -43,7 +44,9 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
           value={spanOf(route.params)}
           onChange={(span) => navigation.setParams({ span })}
         />
-        {period && <PeriodPager period={period} onPage={(day) => navigation.setParams({ day })} />}
+        {period && (
+          <PeriodPager period={period} onPage={(side) => navigation.setParams({ day: neighbour(side) })} />
+        )}
         {period && <PeriodTotals period={period} />}
       </View>
       {!period && <QueryFallback query={query} />}

@@ -1,4 +1,3 @@
-import type { Day } from '@bike/core/calendar/days';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -15,7 +14,7 @@ export function PeriodPager({
   onPage,
 }: {
   period: PeriodReport;
-  onPage: (day: Day) => void;
+  onPage: (side: 'earlier' | 'later') => void;
 }): ReactElement {
   const format = useFormat();
   const { span, earlier, later } = period;
@@ -31,14 +30,14 @@ export function PeriodPager({
             label={`Previous ${span}`}
             variant="secondary"
             disabled={!earlier}
-            onPress={() => earlier && onPage(earlier)}
+            onPress={() => onPage('earlier')}
           />
           <IconButton
             icon={ChevronRight}
             label={`Next ${span}`}
             variant="secondary"
             disabled={!later}
-            onPress={() => later && onPage(later)}
+            onPress={() => onPage('later')}
           />
         </>
       )}
