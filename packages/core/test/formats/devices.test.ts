@@ -151,6 +151,8 @@ test('words for a sport are sorted into cycling, other and unknown', () => {
   const expected = [
     [true, ['cycling', 'Biking', 'road_biking', 'e_biking', 'E-Bike Ride', 'Radfahrt', 'Rower', '1']],
     [false, ['running', 'trail_running', 'Hike', 'motorcycling', 'Rowing', 'Alpine Ski', '9']],
+    [true, ['Snow bike', 'Hill climb cycling', 'Jazda na rowerze górskim', 'Kolarstwo górskie']],
+    [false, ['Motorbike', 'Motociclismo', 'Horse ride', 'Freeride ski']],
     [null, [null, 'generic', 'Other', 'unknown', '17']],
   ];
   for (const [answer, words] of expected)
