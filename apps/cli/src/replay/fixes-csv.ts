@@ -1,5 +1,5 @@
 import type { Fix } from '@bike/core/recorder/fix';
-import { decodeText } from '@bike/core/text/decode';
+import { decodeTextFile } from '@bike/core/text/decode';
 import { RiderError } from '@bike/logbook/errors';
 import Papa from 'papaparse';
 
@@ -13,7 +13,7 @@ type Column = (typeof COLUMNS)[number];
 
 /** The rows in the file's order. Columns are found by name; a row without a position is no fix. */
 export function readFixesCsv(bytes: Uint8Array): Fix[] {
-  const text = decodeText(bytes);
+  const text = decodeTextFile(bytes);
   // The header alone decides the delimiter, since a title above it or decimal commas below would mislead.
   const headerAt = text.search(/^.*\btimeMs\b/im);
   if (headerAt < 0) throw new RiderError(`No header row. It must name ${REQUIRED.join(', ')}.`);

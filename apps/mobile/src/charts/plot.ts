@@ -2,7 +2,7 @@ import { sampleIndexAt, withoutGaps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import { clamp } from '@bike/core/math/clamp';
 import { extent } from '@bike/core/math/extent';
-import { interpolate } from '@bike/core/track/survey';
+import { interpolate } from '@bike/core/track/interpolation';
 import { nice, ticks } from 'd3-array';
 import { createContext, use } from 'react';
 import type { Format } from '../ui/use-format';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { decodeText } from '../text/decode.ts';
+import { decodeTextFile } from '../text/decode.ts';
 
 /** What a row of Strava's `activities.csv` or `routes.csv` says. A text that is not there is empty. */
 export interface Listing {
@@ -48,7 +48,7 @@ const NUMBER = /^\d[\d.,]*$/;
 
 /** Null where the columns cannot be recognised. Dates and figures are never read: the tracks have them. */
 export function readStravaTable(bytes: Uint8Array): Listing[] | null {
-  const text = decodeText(bytes);
+  const text = decodeTextFile(bytes);
   const parsed = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { skipEmptyLines: 'greedy' }).data;
   const table = recognise(parsed.map((row) => row.map((cell) => cell.trim())));
   return (

@@ -1,4 +1,4 @@
-import { addDays, monthAround, weekAround, yearAround } from './days.ts';
+import { addDays, monthAround, weekAround, yearAround, yearOf } from './days.ts';
 import type { Day, DayRange } from './days.ts';
 
 export const SPANS = ['week', 'month', 'year', 'all'] as const;
@@ -33,6 +33,6 @@ export function divide(range: DayRange, unit: BarUnit, weekStart: number): DayRa
 
 export function barUnitOf(span: Span, range: DayRange): BarUnit {
   if (span !== 'all') return ({ week: 'day', month: 'week', year: 'month' } as const)[span];
-  const monthIndex = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  const monthIndex = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7));
   return monthIndex(range.to) - monthIndex(range.from) < MOST_MONTH_BARS ? 'month' : 'year';
 }

@@ -1,5 +1,5 @@
 import { clamp } from '../math/clamp.ts';
-import { fractionalIndexOf, interpolate } from '../track/survey.ts';
+import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import { sampleDistanceM, sampleIndexAt } from './profile.ts';
 import type { Profile } from './profile.ts';
 import { durationS } from './stops.ts';

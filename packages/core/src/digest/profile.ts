@@ -1,5 +1,5 @@
 import { clamp } from '../math/clamp.ts';
-import { fractionalIndexOf, interpolate } from '../track/survey.ts';
+import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import type { Survey } from '../track/survey.ts';
 
 const PROFILE_SAMPLES = 360;

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/distance.ts';
 import { pickPoints } from '../track/edit.ts';
+import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
 import { mostSignificant } from '../track/simplify.ts';
-import { fractionalIndexOf, positionAt } from '../track/survey.ts';
 import type { Survey } from '../track/survey.ts';
 import type { Track } from '../track/track.ts';
 

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp.ts';
 import { sampleDistanceM, withoutGaps } from './profile.ts';
 import type { Profile } from './profile.ts';
 
@@ -36,10 +37,7 @@ export function shadingOf(profile: Profile, by: ShadedSeries): Shading | null {
 
   const stretches: { fromM: number; toM: number; shade: number }[] = [];
   values.forEach((value, i) => {
-    const shade = Math.min(
-      Math.max(Math.floor(((value - low) / (high - low)) * SHADE_COUNT), 0),
-      SHADE_COUNT - 1,
-    );
+    const shade = clamp(Math.floor(((value - low) / (high - low)) * SHADE_COUNT), 0, SHADE_COUNT - 1);
     const toM = Math.min(sampleDistanceM(profile, i + 0.5), profile.distanceM);
     const last = stretches.at(-1);
     if (last?.shade === shade) last.toM = toM;

@@ -1,4 +1,4 @@
-import { fractionalIndexOf, interpolate } from '../track/survey.ts';
+import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import type { Survey } from '../track/survey.ts';
 
 /** A longer tour is split every 5, 25, ... units, which keeps the list readable and the digest small. */

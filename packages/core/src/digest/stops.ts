@@ -1,8 +1,6 @@
+import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import type { Pause } from '../track/ride.ts';
 import type { Survey } from '../track/survey.ts';
-
-/** Files often break a segment for a second or two, which is no stop that the rider would remember. */
-const SHORTEST_NOTICEABLE_S = 10;
 
 /** A pause, placed along the ride. */
 export interface Stop extends Pause {
@@ -36,8 +34,9 @@ export function durationS({ startMs, endMs }: Pause): number {
   return (endMs - startMs) / 1000;
 }
 
+/** Files often break a segment for a second or two, which is no stop that the rider would remember. */
 export function isNoticeable(pause: Pause): boolean {
-  return pause.kind !== 'auto' || durationS(pause) >= SHORTEST_NOTICEABLE_S;
+  return pause.kind !== 'auto' || durationS(pause) >= MIN_PAUSE_MS / 1000;
 }
 
 export function totalDurationS(pauses: readonly Pause[]): number {

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon } from '../geo/distance.ts';
+import { lonScaleAt, METRES_PER_DEGREE, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { extent } from '../math/extent.ts';
 import type { IndexRange } from '../track/track.ts';
@@ -22,8 +22,8 @@ export function indexLine({ lat, lon }: Line): LineIndex {
   const [south, north] = extent(lat);
   const [west, east] = extent(lon);
   const middleLon = (west + east) / 2;
-  const widthOfDegree = Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
-  const xOf = (position: LatLon): number => (middleLon + wrapLon(position.lon - middleLon)) * widthOfDegree;
+  const lonScale = lonScaleAt((south + north) / 2);
+  const xOf = (position: LatLon): number => (middleLon + wrapLon(position.lon - middleLon)) * lonScale;
   const edgesOf = (run: number): IndexRange => ({
     start: run * EDGES_PER_RUN,
     end: Math.min((run + 1) * EDGES_PER_RUN, edgeCount),
@@ -34,7 +34,7 @@ export function indexLine({ lat, lon }: Line): LineIndex {
     const { start, end } = edgesOf(run);
     const [minLon, maxLon] = extent(lon.subarray(start, end + 1));
     const [minLat, maxLat] = extent(lat.subarray(start, end + 1));
-    boxes.add(minLon * widthOfDegree, minLat, maxLon * widthOfDegree, maxLat);
+    boxes.add(minLon * lonScale, minLat, maxLon * lonScale, maxLat);
   }
   boxes.finish();
 
@@ -42,7 +42,7 @@ export function indexLine({ lat, lon }: Line): LineIndex {
     runsWithin(position, radiusM) {
       const x = xOf(position);
       const dy = radiusM / METRES_PER_DEGREE;
-      const dx = (dy / Math.cos(position.lat * RADIANS_PER_DEGREE)) * widthOfDegree;
+      const dx = (dy / lonScaleAt(position.lat)) * lonScale;
       return boxes.search(x - dx, position.lat - dy, x + dx, position.lat + dy).map(edgesOf);
     },
     nearestRuns: (position) => boxes.neighbors(xOf(position), position.lat, NEAREST_RUNS).map(edgesOf),

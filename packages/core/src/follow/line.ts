@@ -1,12 +1,8 @@
 import { unwrapLons } from '../geo/bounds.ts';
-import { haversineM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon } from '../geo/distance.ts';
+import { haversineM, lonScaleAt, METRES_PER_DEGREE, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import type { Positions } from '../geo/positions.ts';
 import type { Track } from '../track/track.ts';
-
-export interface Vertices {
-  readonly lat: ArrayLike<number>;
-  readonly lon: ArrayLike<number>;
-}
 
 /** One unbroken line. Longitudes run on across the date line. */
 export interface Line {
@@ -20,26 +16,6 @@ export interface Projection {
   /** How far along the edge the nearest point lies, from 0 to 1. */
   readonly fraction: number;
   readonly offsetM: number;
-}
-
-/**
- * The first point, the last, and each that lies `spacingM` from the one kept before it. This caps a line's
- * density and collapses the scribble of a standstill.
- */
-export function spacedIndices({ lat, lon, length }: Track, spacingM: number): number[] {
-  const leastSquared = (spacingM / METRES_PER_DEGREE) ** 2;
-  const indices = [0];
-  let kept = 0;
-  let widthOfDegree = Math.cos(lat[0] * RADIANS_PER_DEGREE);
-  for (let i = 1; i < length - 1; i++) {
-    const east = (lon[i] - lon[kept]) * widthOfDegree;
-    const north = lat[i] - lat[kept];
-    if (east * east + north * north < leastSquared) continue;
-    indices.push((kept = i));
-    widthOfDegree = Math.cos(lat[i] * RADIANS_PER_DEGREE);
-  }
-  indices.push(length - 1);
-  return indices;
 }
 
 export function lineThrough(track: Track, indices: readonly number[]): Line {
@@ -57,11 +33,11 @@ export function lengthOfM({ alongM }: Line): number {
 }
 
 /** Drops `position` onto the edge from vertex `edge` to the next, on a plane that touches the earth there. */
-export function projectOntoEdge({ lat, lon }: Vertices, edge: number, position: LatLon): Projection {
-  const widthOfDegree = Math.cos(position.lat * RADIANS_PER_DEGREE);
-  const east = wrapLon(position.lon - lon[edge]) * widthOfDegree;
+export function projectOntoEdge({ lat, lon }: Positions, edge: number, position: LatLon): Projection {
+  const lonScale = lonScaleAt(position.lat);
+  const east = wrapLon(position.lon - lon[edge]) * lonScale;
   const north = position.lat - lat[edge];
-  const edgeEast = wrapLon(lon[edge + 1] - lon[edge]) * widthOfDegree;
+  const edgeEast = wrapLon(lon[edge + 1] - lon[edge]) * lonScale;
   const edgeNorth = lat[edge + 1] - lat[edge];
   const edgeSquared = edgeEast * edgeEast + edgeNorth * edgeNorth || Infinity;
   const fraction = Math.min(1, Math.max(0, (east * edgeEast + north * edgeNorth) / edgeSquared));

@@ -1,6 +1,6 @@
-import { distanceBetweenM, RADIANS_PER_DEGREE, wrapLon } from '../geo/distance.ts';
+import { distanceBetweenM, lonScaleAt, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
-import { fractionalIndexOf, interpolate, positionAt } from '../track/survey.ts';
+import { fractionalIndexOf, interpolate, positionAt } from '../track/interpolation.ts';
 import type { IndexRange } from '../track/track.ts';
 import { projectOntoEdge } from './line.ts';
 import type { Line } from './line.ts';
@@ -120,5 +120,5 @@ function placeAt(line: Line, alongM: number): LatLon {
 }
 
 function headingOf(from: LatLon, to: LatLon): number {
-  return Math.atan2(wrapLon(to.lon - from.lon) * Math.cos(from.lat * RADIANS_PER_DEGREE), to.lat - from.lat);
+  return Math.atan2(wrapLon(to.lon - from.lon) * lonScaleAt(from.lat), to.lat - from.lat);
 }

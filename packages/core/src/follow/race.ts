@@ -1,6 +1,6 @@
 import type { LatLon } from '../geo/distance.ts';
 import { clamp } from '../math/clamp.ts';
-import { fractionalIndexOf, interpolate, positionAt } from '../track/survey.ts';
+import { fractionalIndexOf, interpolate, positionAt } from '../track/interpolation.ts';
 import type { Line } from './line.ts';
 
 /** GPS cannot tell places this close apart, so a rider within it of the ghost is level with it. */

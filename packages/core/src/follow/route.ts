@@ -1,10 +1,12 @@
 import { ClimbMeter } from '../figures/climb.ts';
+import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import type { Ride } from '../track/ride.ts';
-import { cumulativeDistancesM, cumulativeMovingS, fractionalIndexOf, interpolate } from '../track/survey.ts';
+import { spacedIndices } from '../track/simplify.ts';
+import { cumulativeDistancesM, cumulativeMovingS } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import type { Direction } from './direction.ts';
-import { lengthOfM, lineThrough, spacedIndices } from './line.ts';
+import { lengthOfM, lineThrough } from './line.ts';
 import type { Line } from './line.ts';
 import { indexLine } from './line-index.ts';
 import type { LineIndex } from './line-index.ts';

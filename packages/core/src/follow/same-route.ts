@@ -1,9 +1,11 @@
 import type { LatLon } from '../geo/distance.ts';
-import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
-import { fractionalIndexOf, positionAt } from '../track/survey.ts';
+import { distanceBetweenM } from '../geo/distance.ts';
+import { meanPosition } from '../geo/positions.ts';
+import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
+import { spacedIndices } from '../track/simplify.ts';
 import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
-import { lengthOfM, lineThrough, projectOntoEdge, spacedIndices } from './line.ts';
+import { lengthOfM, lineThrough, projectOntoEdge } from './line.ts';
 
 /** What a route is recognised by: evenly spaced samples, in riding order. */
 export interface Outline {
@@ -44,11 +46,8 @@ export function leewayOfM({ lengthM }: Outline): number {
 }
 
 /** The mean of the outline's first half. Unlike that of the whole, it tells a loop's two directions apart. */
-export function landmarkOf({ lat, lon }: Outline): LatLon {
-  const half = SAMPLES / 2;
-  const mean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / half;
-  const eastward = mean(lon.slice(0, half).map((value) => wrapLon(value - lon[0])));
-  return { lat: mean(lat.slice(0, half)), lon: wrapLon(lon[0] + eastward) };
+export function landmarkOf(outline: Outline): LatLon {
+  return meanPosition(outline, 0, SAMPLES / 2 - 1);
 }
 
 /** The same roads, in the same order and direction, from about the same start to about the same finish. */

@@ -1,5 +1,6 @@
 import { distanceBetweenM, haversineM } from '../geo/distance.ts';
-import { cumulativeDistancesM, fractionalIndexOf, positionAt } from '../track/survey.ts';
+import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
+import { cumulativeDistancesM } from '../track/survey.ts';
 import type { Track } from '../track/track.ts';
 
 const SAMPLES = 20;

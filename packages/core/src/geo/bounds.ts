@@ -1,5 +1,6 @@
 import { extent } from '../math/extent.ts';
 import { wrapLon } from './distance.ts';
+import type { Positions } from './positions.ts';
 
 /** `west` is within -180..180. Across the date line `east` goes on past 180, so it is never below `west`. */
 export interface Bounds {
@@ -20,7 +21,7 @@ export function unwrapLons(lon: ArrayLike<number>): Float64Array {
 }
 
 /** The box round a line of at least one point. */
-export function boundsOf({ lat, lon }: { lat: ArrayLike<number>; lon: ArrayLike<number> }): Bounds {
+export function boundsOf({ lat, lon }: Positions): Bounds {
   const [south, north] = extent(lat);
   const [west, east] = extent(unwrapLons(lon));
   const turns = wrapLon(west) - west;

@@ -25,11 +25,16 @@ export function wrapLon(lon: number): number {
   return lon >= -180 && lon <= 180 ? lon : lon - 360 * Math.round(lon / 360);
 }
 
+/** How long a degree of longitude is, as a share of a degree of latitude. */
+export function lonScaleAt(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** A flat-earth step, good for the few kilometres that callers need. */
 export function offsetByM(from: LatLon, eastM: number, northM: number): LatLon {
   return {
     lat: from.lat + northM / METRES_PER_DEGREE,
-    lon: wrapLon(from.lon + eastM / (METRES_PER_DEGREE * Math.cos(from.lat * RADIANS_PER_DEGREE))),
+    lon: wrapLon(from.lon + eastM / (METRES_PER_DEGREE * lonScaleAt(from.lat))),
   };
 }
 

@@ -1,4 +1,4 @@
-import { haversineM } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
 import { findSpikes } from '../repair/spikes.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import { pickPoints } from '../track/edit.ts';
@@ -23,7 +23,7 @@ export function traceOf(survey: Survey): Track {
   const { lat, lon } = picked;
   const trace = new TrackBuilder(picked.length);
   for (const { start, end } of segmentsOf(picked)) {
-    if (start > 0 && haversineM(lat[start - 1], lon[start - 1], lat[start], lon[start]) > BRIDGED_GAP_M) {
+    if (start > 0 && metresBetween(picked, start - 1, start) > BRIDGED_GAP_M) {
       trace.startSegment();
     }
     for (let i = start; i < end; i++) trace.addPosition(lat[i], lon[i]);

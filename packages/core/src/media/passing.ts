@@ -11,8 +11,8 @@ export interface Playhead {
 
 /**
  * The items that the playback's dot passes in one step, from null when it starts and to null when it stops.
- * One taken during the ride is passed at its time, which
- * tells the way out from the way back. Any other is passed when the dot comes near it.
+ * One taken during the ride is passed at its time, which tells the way out from the way back. Any other is passed
+ * when the dot comes near it.
  */
 export function passedItems<Item extends LatLon & { readonly takenAtMs: number }>(
   items: readonly Item[],

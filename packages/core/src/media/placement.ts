@@ -1,6 +1,6 @@
 import { haversineM, isPosition, type LatLon } from '../geo/distance.ts';
+import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
 import type { Ride } from '../track/ride.ts';
-import { fractionalIndexOf, positionAt } from '../track/survey.ts';
 import type { Track } from '../track/track.ts';
 import type { Capture } from './capture.ts';
 

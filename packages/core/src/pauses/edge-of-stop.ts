@@ -1,5 +1,6 @@
-import { RADIANS_PER_DEGREE, wrapLon } from '../geo/distance.ts';
-import { metresBetween, secondsBetween } from './samples.ts';
+import { lonScaleAt, wrapLon } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
+import { secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { SLOW_MPS } from './thresholds.ts';
 
@@ -42,7 +43,7 @@ function innerEnd(samples: Samples, still: number, moving: number, inwards: numb
  */
 function fitHinge(samples: Samples, still: number, moving: number, inwards: number): number {
   const { lat, lon } = samples;
-  const lonScale = Math.cos(lat[still] * RADIANS_PER_DEGREE);
+  const lonScale = lonScaleAt(lat[still]);
   const east = (i: number): number => wrapLon(lon[i] - lon[still]) * lonScale;
   const north = (i: number): number => lat[i] - lat[still];
   const total = Math.abs(moving - still) + 1;

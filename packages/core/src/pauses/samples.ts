@@ -1,31 +1,15 @@
 import { distanceBetweenM, haversineM, wrapLon } from '../geo/distance.ts';
-import type { LatLon } from '../geo/distance.ts';
+import { meanPosition } from '../geo/positions.ts';
+import type { Positions } from '../geo/positions.ts';
 
 /** Positions in time order, as columns. An unknown speed is NaN. A recorder appends to them as it goes. */
-export interface Samples {
+export interface Samples extends Positions {
   readonly timeMs: ArrayLike<number>;
-  readonly lat: ArrayLike<number>;
-  readonly lon: ArrayLike<number>;
   readonly speedMps: ArrayLike<number> | null;
-}
-
-export function metresBetween({ lat, lon }: Samples, from: number, to: number): number {
-  return haversineM(lat[from], lon[from], lat[to], lon[to]);
 }
 
 export function secondsBetween({ timeMs }: Samples, from: number, to: number): number {
   return Math.abs(timeMs[to] - timeMs[from]) / 1000;
-}
-
-export function meanPosition({ lat, lon }: Samples, first: number, last: number): LatLon {
-  let latSum = 0;
-  let lonOffsetSum = 0;
-  for (let i = first; i <= last; i++) {
-    latSum += lat[i];
-    lonOffsetSum += wrapLon(lon[i] - lon[first]);
-  }
-  const count = last - first + 1;
-  return { lat: latSum / count, lon: wrapLon(lon[first] + lonOffsetSum / count) };
 }
 
 /** How far the second half of a stretch lies from the first. Averaging each half takes the jitter out. */

@@ -1,5 +1,6 @@
 import { METRES_PER_DEGREE } from '../geo/distance.ts';
-import { jitterM, metresBetween, secondsBetween } from './samples.ts';
+import { metresBetween } from '../geo/positions.ts';
+import { jitterM, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';
 

@@ -1,8 +1,9 @@
 import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { meanPosition, metresBetween } from '../geo/positions.ts';
 import { positionOf } from '../track/track.ts';
 import { findEdgeOfStop } from './edge-of-stop.ts';
-import { driftM, jitterM, meanPosition, metresBetween, secondsBetween } from './samples.ts';
+import { driftM, jitterM, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
 import { Stillness } from './stillness.ts';
 import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MPS } from './thresholds.ts';

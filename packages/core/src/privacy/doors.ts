@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/distance.ts';
 import { findSpikes } from '../repair/spikes.ts';
 import { cumulativeDistancesM } from '../track/survey.ts';
-import { pointAt } from '../track/track.ts';
+import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 
 /** A break this long between two segments is a night or a working day. */
@@ -25,6 +25,6 @@ export function doorsOf(track: Track): Doors {
   const stays = segmentStarts
     .filter((i) => i > 0 && timeMs && timeMs[i] - timeMs[i - 1] >= STAY_MS)
     .flatMap((i) => [i - 1, i]);
-  const placeAt = (i: number): LatLon => pointAt(track, i);
+  const placeAt = (i: number): LatLon => positionOf(track, i);
   return { ends: ends.map(placeAt), stays: stays.map(placeAt) };
 }

@@ -1,6 +1,6 @@
-import { spacedIndices } from '../follow/line.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { TrackBuilder } from '../track/builder.ts';
+import { spacedIndices } from '../track/simplify.ts';
 import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { covers } from './hidden-area.ts';
@@ -31,7 +31,7 @@ export function visiblePart(track: Track, areas: readonly Circle[]): Track {
   let removedMs = 0;
   let hasSkipped = false;
   for (let i = 0; i < track.length; i++) {
-    const place = { lat: track.lat[i], lon: track.lon[i] };
+    const place = positionOf(track, i);
     const isShown = isVisible(place, areas);
     if (!isShown || segmentStarts.has(i)) visible.startSegment();
     if (!isShown) {

@@ -1,4 +1,5 @@
-import { metresBetween, secondsBetween } from '../pauses/samples.ts';
+import { metresBetween } from '../geo/positions.ts';
+import { secondsBetween } from '../pauses/samples.ts';
 import type { Samples } from '../pauses/samples.ts';
 import type { TrackPoint } from '../track/track.ts';
 import type { Fix } from './fix.ts';

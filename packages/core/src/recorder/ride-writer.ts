@@ -1,4 +1,4 @@
-import { metresBetween } from '../pauses/samples.ts';
+import { metresBetween } from '../geo/positions.ts';
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import type { Pause, Ride } from '../track/ride.ts';

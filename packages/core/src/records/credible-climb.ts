@@ -1,5 +1,5 @@
 import { ClimbMeter } from '../figures/climb.ts';
-import type { Measured } from '../repair/spikes.ts';
+import type { Measured } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { IndexRange } from '../track/track.ts';
 

@@ -1,6 +1,6 @@
-import type { Measured } from '../repair/spikes.ts';
 import { findVehicleStretches } from '../repair/vehicle.ts';
 import type { Figures } from '../track/ride.ts';
+import type { Measured } from '../track/survey.ts';
 import { credibleClimbM } from './credible-climb.ts';
 import { findStrayPoints } from './stray-points.ts';
 import { fastestS, stretchesOf } from './stretches.ts';

@@ -1,6 +1,6 @@
-import { haversineM } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
 import { findSpikes } from '../repair/spikes.ts';
-import type { Measured } from '../repair/spikes.ts';
+import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 
 /** No bicycle turns through more than a right angle at this speed. */
@@ -9,7 +9,7 @@ const TURNING_MPS = 15;
 /** Spikes, and the smaller kinks that are not worth a repair but would shave seconds off a record. In order. */
 export function findStrayPoints(ride: Measured): IndexRange[] {
   const { distancesM } = ride;
-  const { lat, lon, timeMs, length } = ride.track;
+  const { timeMs, length } = ride.track;
   const spikes = findSpikes(ride);
   if (!timeMs) return spikes;
   const strays: IndexRange[] = [];
@@ -21,10 +21,11 @@ export function findStrayPoints(ride: Measured): IndexRange[] {
       continue;
     }
     const inM = distancesM[i] - distancesM[i - 1];
+    // A quick way out for most points: under a second's ride at that speed is no kink worth finding.
     if (!(inM > TURNING_MPS)) continue;
     const outM = distancesM[i + 1] - distancesM[i];
     if (!(Math.min(inM, outM) > (TURNING_MPS * (timeMs[i + 1] - timeMs[i - 1])) / 2000)) continue;
-    const bypassM = haversineM(lat[i - 1], lon[i - 1], lat[i + 1], lon[i + 1]);
+    const bypassM = metresBetween(ride.track, i - 1, i + 1);
     if (bypassM < Math.hypot(inM, outM)) strays.push({ start: i, end: i + 1 });
   }
   return strays;

@@ -1,6 +1,6 @@
-import { haversineM } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
 import { legsOf } from '../repair/legs.ts';
-import type { Measured } from '../repair/spikes.ts';
+import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 
 /** Riding without a break in the line: distance and elapsed time so far, both rising from 0. */
@@ -23,8 +23,6 @@ export function stretchesOf(
   spikes: readonly IndexRange[],
   notRidden: readonly IndexRange[],
 ): Stretch[] {
-  const { lat, lon } = track;
-  const apartM = (a: number, b: number): number => haversineM(lat[a], lon[a], lat[b], lon[b]);
   const stretches: Stretch[] = [];
   let stretch: Stretch | null = null;
   let reached = 0;
@@ -32,9 +30,9 @@ export function stretchesOf(
     const isBreak =
       speedMps > FASTEST_MPS ||
       metres > LONGEST_SILENCE_M ||
-      (metres === 0 && apartM(from, to) > LONGEST_GAP_M) ||
+      (metres === 0 && metresBetween(track, from, to) > LONGEST_GAP_M) ||
       notRidden.some(({ start, end }) => from < end && to >= start);
-    if (isBreak || (from !== reached && apartM(reached, from) > LONGEST_GAP_M)) stretch = null;
+    if (isBreak || (from !== reached && metresBetween(track, reached, from) > LONGEST_GAP_M)) stretch = null;
     reached = to;
     if (isBreak) continue;
     if (!stretch) stretches.push((stretch = { metres: [0], seconds: [0] }));

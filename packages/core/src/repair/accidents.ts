@@ -1,7 +1,7 @@
+import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 import type { Repair } from './repair.ts';
 import { findSpikes } from './spikes.ts';
-import type { Measured } from './spikes.ts';
 import { findVehicleStretches } from './vehicle.ts';
 
 export type VehiclePlace = 'start' | 'middle' | 'end' | 'several';

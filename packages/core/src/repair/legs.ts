@@ -1,4 +1,4 @@
-import { haversineM } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 
 /** A stretch of ten seconds or more, measured as the crow flies so that jitter adds no speed. */
@@ -18,13 +18,13 @@ const IMPOSSIBLE_MPS = 120;
 
 /** The track in legs that pass over `skipped` points. A gap between segments is a leg of no length. */
 export function legsOf(track: Track, skipped: readonly IndexRange[]): Leg[] {
-  const { lat, lon, timeMs, elevM, segmentStarts } = track;
+  const { timeMs, elevM, segmentStarts } = track;
   if (!timeMs) return [];
   const legs: Leg[] = [];
   const close = (from: number, to: number, isGap: boolean): void => {
     const seconds = (timeMs[to] - timeMs[from]) / 1000;
     if (!(seconds > 0)) return;
-    const straightM = isGap ? 0 : haversineM(lat[from], lon[from], lat[to], lon[to]);
+    const straightM = isGap ? 0 : metresBetween(track, from, to);
     const metres = straightM / seconds < IMPOSSIBLE_MPS ? straightM : 0;
     const riseM = elevM ? elevM[to] - elevM[from] : NaN;
     legs.push({ from, to, metres, seconds, speedMps: metres / seconds, riseM });

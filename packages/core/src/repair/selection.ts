@@ -1,4 +1,4 @@
-import { fractionalIndexOf } from '../track/survey.ts';
+import { fractionalIndexOf } from '../track/interpolation.ts';
 import type { Accident } from './accidents.ts';
 import type { Repair } from './repair.ts';
 

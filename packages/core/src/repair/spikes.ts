@@ -1,9 +1,7 @@
-import { haversineM } from '../geo/distance.ts';
-import type { Survey } from '../track/survey.ts';
+import { metresBetween } from '../geo/positions.ts';
+import type { Measured } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { IndexRange } from '../track/track.ts';
-
-export type Measured = Pick<Survey, 'track' | 'distancesM'>;
 
 const LONGEST_SPIKE_POINTS = 10;
 const LEAST_LEAP = { metres: 60, speedMps: 25, usualSteps: 4 };
@@ -52,8 +50,7 @@ function isLeap(ride: Measured, segment: IndexRange, to: number, least: typeof L
 }
 
 function returnsAt(ride: Measured, leap: number, back: number): boolean {
-  const { lat, lon } = ride.track;
-  const bypassM = haversineM(lat[leap - 1], lon[leap - 1], lat[back], lon[back]);
+  const bypassM = metresBetween(ride.track, leap - 1, back);
   // The rider covers ground during a long spike, which the distance between its points shows.
   const riddenM = ride.distancesM[back - 1] - ride.distancesM[leap];
   const allowedM = BYPASS_SHARE * Math.min(stepM(ride, leap), stepM(ride, back)) + riddenM;

@@ -6,6 +6,9 @@ import type { Leg } from './legs.ts';
 const LEAST_LEVEL_LIMIT_MPS = 12.8;
 /** A racer's limit is higher: this multiple of their usual speed. */
 const USUAL_SPEED_FACTOR = 1.5;
+/** Next to a drive, this multiple of the usual speed is still the vehicle. */
+const BRISK_FACTOR = 1.3;
+const WALKING_MPS = 2;
 /** Each per cent of descent allows 2.5 m/s more, up to 110 km/h. */
 const DESCENT_MPS_PER_GRADE = 250;
 const DESCENT_LIMIT_MPS = 30.5;
@@ -56,7 +59,9 @@ export function findVehicleStretches(track: Track, spikes: readonly IndexRange[]
 
 /** The median over the legs that can be cycling. */
 function usualSpeedMps(legs: readonly Leg[]): number {
-  const speeds = legs.map((leg) => leg.speedMps).filter((mps) => mps > 2 && mps < LEAST_LEVEL_LIMIT_MPS);
+  const speeds = legs
+    .map((leg) => leg.speedMps)
+    .filter((mps) => mps > WALKING_MPS && mps < LEAST_LEVEL_LIMIT_MPS);
   return Float64Array.from(speeds).sort()[speeds.length >> 1] ?? 0;
 }
 
@@ -103,7 +108,8 @@ function gradeNear(legs: readonly Leg[], index: number): number {
  * for boarding, or up to the end of the track. Where neither comes soon, only those too fast for this rider.
  */
 function legsOnBoard(outward: readonly Leg[], usualMps: number, approachM: number): number {
-  const isBrisk = ({ speedMps }: Leg): boolean => speedMps > Math.min(1.3 * usualMps, LEAST_LEVEL_LIMIT_MPS);
+  const isBrisk = ({ speedMps }: Leg): boolean =>
+    speedMps > Math.min(BRISK_FACTOR * usualMps, LEAST_LEVEL_LIMIT_MPS);
   const briskLegs = Math.max(
     0,
     outward.findIndex((leg) => !isBrisk(leg)),

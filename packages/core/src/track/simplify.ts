@@ -1,5 +1,5 @@
 import { unwrapLons } from '../geo/bounds.ts';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { lonScaleAt, METRES_PER_DEGREE } from '../geo/distance.ts';
 import { extent } from '../math/extent.ts';
 import { finish, POINTS_PER_STEP } from './steps.ts';
 import type { Steps } from './steps.ts';
@@ -21,10 +21,10 @@ export function significanceM(track: Track): Float64Array {
 
 export function* significanceSteps(track: Track): Steps<Float64Array> {
   const [south, north] = extent(track.lat);
-  const widthOfDegree = Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
+  const lonScale = lonScaleAt((south + north) / 2);
   const unwrapped = unwrapLons(track.lon);
   yield;
-  const x = unwrapped.map((lon) => lon * widthOfDegree);
+  const x = unwrapped.map((lon) => lon * lonScale);
   const y = track.lat;
   const significance = new Float64Array(track.length);
   const waiting: Parameters<typeof rank>[] = [];
@@ -90,4 +90,24 @@ export function mostSignificant(significance: Float64Array, count: number): numb
   const places = count - kept.length;
   for (let i = 0; i < places; i++) kept.push(tied[Math.round((i * (tied.length - 1)) / (places - 1 || 1))]);
   return kept.sort((a, b) => a - b);
+}
+
+/**
+ * The first point, the last, and each that lies `spacingM` from the one kept before it. This caps a line's
+ * density and collapses the scribble of a standstill.
+ */
+export function spacedIndices({ lat, lon, length }: Track, spacingM: number): number[] {
+  const leastSquared = (spacingM / METRES_PER_DEGREE) ** 2;
+  const indices = [0];
+  let kept = 0;
+  let lonScale = lonScaleAt(lat[0]);
+  for (let i = 1; i < length - 1; i++) {
+    const east = (lon[i] - lon[kept]) * lonScale;
+    const north = lat[i] - lat[kept];
+    if (east * east + north * north < leastSquared) continue;
+    indices.push((kept = i));
+    lonScale = lonScaleAt(lat[i]);
+  }
+  indices.push(length - 1);
+  return indices;
 }

@@ -1,5 +1,5 @@
 import { unwrapLons } from '../geo/bounds.ts';
-import { RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { lonScaleAt } from '../geo/distance.ts';
 import { extent } from '../math/extent.ts';
 import { pickPoints } from './edit.ts';
 import { mostSignificant } from './simplify.ts';
@@ -22,7 +22,7 @@ export function svgPathOf(
 ): string {
   const [south, north] = extent(lat);
   const middleLat = (south + north) / 2;
-  const x = unwrapLons(lon).map((value) => value * Math.cos(middleLat * RADIANS_PER_DEGREE));
+  const x = unwrapLons(lon).map((value) => value * lonScaleAt(middleLat));
   const [left, right] = extent(x);
   const scale = 1 / (Math.max((right - left) / width, (north - south) / height) || Infinity);
   const starts = new Set(segmentStarts);

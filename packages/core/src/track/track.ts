@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/distance.ts';
+import type { Positions } from '../geo/positions.ts';
 
 export const OPTIONAL_COLUMNS = [
   'timeMs',
@@ -44,10 +45,7 @@ export function mapOptionalColumns(make: (name: OptionalColumn) => Float64Array 
   return Object.fromEntries(OPTIONAL_COLUMNS.map((name) => [name, make(name)])) as OptionalColumns;
 }
 
-export function positionOf(
-  { lat, lon }: { readonly lat: ArrayLike<number>; readonly lon: ArrayLike<number> },
-  index: number,
-): LatLon {
+export function positionOf({ lat, lon }: Positions, index: number): LatLon {
   return { lat: lat[index], lon: lon[index] };
 }
 

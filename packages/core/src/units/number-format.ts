@@ -31,6 +31,7 @@ export interface NumberFormat {
 }
 
 const BYTE_SYMBOLS = ['B', 'KB', 'MB', 'GB', 'TB'];
+const ROUNDS_TO_1000 = { whole: 999.5, withOneDecimal: 999.95 };
 
 const isKnown = (value: Measure): value is number => Number.isFinite(value);
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
@@ -55,7 +56,7 @@ export function createNumberFormat(locale: string, system: UnitSystem): NumberFo
   }
 
   function distance(metres: Measure, decimals?: number): string {
-    const isLong = (metres ?? 0) / units.distance.inSi >= 999.95;
+    const isLong = (metres ?? 0) / units.distance.inSi >= ROUNDS_TO_1000.withOneDecimal;
     return withUnit(metres, units.distance, decimals ?? (isLong ? 0 : 1));
   }
 
@@ -64,7 +65,7 @@ export function createNumberFormat(locale: string, system: UnitSystem): NumberFo
     number,
     distance,
     shortDistance: (metres) =>
-      Math.abs(metres ?? 0) / units.elevation.inSi < 999.5
+      Math.abs(metres ?? 0) / units.elevation.inSi < ROUNDS_TO_1000.whole
         ? withUnit(metres, units.elevation, 0)
         : distance(metres),
     speed: (mps, decimals = 1) => withUnit(mps, units.speed, decimals),

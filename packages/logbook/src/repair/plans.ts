@@ -1,7 +1,8 @@
 import { computeFigures, isTooShortToSave, MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import { chainRides, timeSpanOf } from '@bike/core/repair/edits';
-import { applyRepair, shareMedia } from '@bike/core/repair/repair';
+import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
+import { shareMedia } from '@bike/core/repair/share-media';
 import type { Figures } from '@bike/core/track/ride';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../trips/labels.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';

@@ -22,11 +22,13 @@ export interface ZipEntry {
 
 const SIGNATURE = { entry: 0x02014b50, local: 0x04034b50, end: 0x06054b50, end64Locator: 0x07064b50 };
 const END_BYTES = 22;
+const END_64_BYTES = 56;
 const LOCATOR_BYTES = 20;
 const ENTRY_BYTES = 46;
 const LOCAL_BYTES = 30;
 const LONGEST_FIELD = 0xffff;
 const SEE_ZIP64 = 0xffffffff;
+const ZIP64_FIELD = 1;
 const STORED = 0;
 const DEFLATED = 8;
 /** Room for the longest entry: its fixed part and three fields. */
@@ -103,7 +105,7 @@ async function findDirectory(source: ByteSource): Promise<{ start: number; end: 
   while (at >= 0 && tail.getUint32(at, true) !== SIGNATURE.end) at--;
   if (at < 0) throw new FileError('cut-off');
   if (at >= LOCATOR_BYTES && tail.getUint32(at - LOCATOR_BYTES, true) === SIGNATURE.end64Locator) {
-    const end64 = viewOf(await readExactly(source, getUint64(tail, at - LOCATOR_BYTES + 8), 56));
+    const end64 = viewOf(await readExactly(source, getUint64(tail, at - LOCATOR_BYTES + 8), END_64_BYTES));
     const start = getUint64(end64, 48);
     return { start, end: start + getUint64(end64, 40), count: getUint64(end64, 32) };
   }
@@ -113,7 +115,7 @@ async function findDirectory(source: ByteSource): Promise<{ start: number; end: 
 
 function zip64Values(extra: DataView): number[] {
   for (let at = 0; at + 4 <= extra.byteLength; at += 4 + extra.getUint16(at + 2, true)) {
-    if (extra.getUint16(at, true) !== 1) continue;
+    if (extra.getUint16(at, true) !== ZIP64_FIELD) continue;
     const length = Math.min(extra.getUint16(at + 2, true), extra.byteLength - at - 4) >> 3;
     return Array.from({ length }, (_, i) => getUint64(extra, at + 4 + 8 * i));
   }
