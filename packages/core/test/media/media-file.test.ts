@@ -1,18 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { bytesSource } from '../../src/formats/packing/bytes.ts';
 import { distanceBetweenM } from '../../src/geo/distance.ts';
 import { contentIdOf, mediaFormatOf, readCapture } from '../../src/media/media-file.ts';
 import { generateJpeg, generateMp4 } from '../support/media-files.ts';
 
-const sourceOf = (bytes) => ({
-  sizeBytes: bytes.length,
-  read: async (offset, length) => bytes.subarray(offset, offset + length),
-});
-
 async function captureOf(bytes, timeZone = 'Europe/Berlin') {
-  const format = await mediaFormatOf(sourceOf(bytes));
-  return format && readCapture(sourceOf(bytes), format, timeZone);
+  const format = await mediaFormatOf(bytesSource(bytes));
+  return format && readCapture(bytesSource(bytes), format, timeZone);
 }
 
 test('a photo gives its position in every hemisphere', async () => {
@@ -66,14 +62,14 @@ test('a video that an iPhone has shared gives when it was shot, not when it was 
 test("a video's frames are not read", async () => {
   const video = generateMp4({ createdMs: 1.78e12, frameBytes: 8_000_000 });
   let bytesRead = 0;
-  const read = (offset, length) => ((bytesRead += length), sourceOf(video).read(offset, length));
+  const read = (offset, length) => ((bytesRead += length), bytesSource(video).read(offset, length));
   const { takenAtMs } = await readCapture({ sizeBytes: video.length, read }, { kind: 'video' }, 'UTC');
   assert.equal(takenAtMs, 1.78e12);
   assert.ok(bytesRead < 4096, `${bytesRead} bytes`);
 });
 
 test('the kind of a file is told by its content', async () => {
-  const formatOf = (bytes) => mediaFormatOf(sourceOf(Buffer.from(bytes)));
+  const formatOf = (bytes) => mediaFormatOf(bytesSource(Buffer.from(bytes)));
   assert.deepEqual(await formatOf(generateJpeg()), { kind: 'photo', extension: 'jpg' });
   assert.deepEqual(await formatOf('\0\0\0\x18ftypheix\0\0\0\0mif1heix'), {
     kind: 'photo',
@@ -103,7 +99,7 @@ test('a damaged or cut-off file gives a usable time or none', async () => {
 });
 
 test('copies of a file share a content id, and other files do not', async () => {
-  const ids = await Promise.all([1, 1, 2].map((seed) => contentIdOf(sourceOf(generateJpeg({ seed })))));
+  const ids = await Promise.all([1, 1, 2].map((seed) => contentIdOf(bytesSource(generateJpeg({ seed })))));
   assert.equal(ids[0], ids[1]);
   assert.notEqual(ids[0], ids[2]);
 });

@@ -1,21 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPlacer } from '../../src/media/placement.ts';
-import { TrackBuilder } from '../../src/track/builder.ts';
+import { trackOf } from '../support/tracks.ts';
 
 const MINUTE_MS = 60_000;
 
 /** Each segment lists [lon, minute] along the tenth parallel. */
 function placerOf(segments, pauses = []) {
-  const builder = new TrackBuilder();
-  for (const segment of segments) {
-    builder.startSegment();
-    for (const [lon, minute] of segment) {
-      builder.addPosition(10, lon);
-      if (minute !== undefined) builder.set('timeMs', minute * MINUTE_MS);
-    }
-  }
-  return createPlacer({ track: builder.build(), pauses });
+  const pointOf = ([lon, minute]) => ({ lat: 10, lon, timeMs: minute * MINUTE_MS });
+  return createPlacer({ track: trackOf(segments.map((segment) => segment.map(pointOf))), pauses });
 }
 const lonAt = (place, minute) => place({ takenAtMs: minute * MINUTE_MS, position: null })?.lon ?? null;
 const straight = [

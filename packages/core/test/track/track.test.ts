@@ -9,7 +9,7 @@ import { fractionalIndexOf, positionAt } from '../../src/track/interpolation.ts'
 import { indicesAbove, mostSignificant, significanceM } from '../../src/track/simplify.ts';
 import { cumulativeMovingS, surveyRide } from '../../src/track/survey.ts';
 import { thumbnailPath } from '../../src/track/thumbnail.ts';
-import { pointAt } from '../../src/track/track.ts';
+import { pointsOf } from '../support/journeys.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
@@ -25,7 +25,6 @@ const anyPoint = fc.record({
   powerW: fc.option(steps(0, 2000, 1)),
 });
 const anyTrack = fc.array(fc.array(anyPoint, { maxLength: 8 }), { maxLength: 5 }).map(trackOf);
-const pointsOf = (track) => Array.from({ length: track.length }, (_, i) => pointAt(track, i));
 
 test('haversine gives a degree of the equator, also across the date line, and half the globe to the antipode', () => {
   assertNear(haversineM(0, 10, 0, 11), 111_195.08, 0.01);
