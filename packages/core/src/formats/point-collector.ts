@@ -31,23 +31,26 @@ export class PointCollector extends TrackBuilder {
   }
 
   /**
-   * Adds the `lon, lat` at every third value, or the `lon, lat, elevM` at every fourth, with fewer calls than `add`.
-   * False, with nothing added, when any of them would have to be left out.
+   * Adds the `lon, lat` at every third value, or the `lon, lat, elevM` at every fourth, without a call for each.
+   * False, with nothing added, when `add` might leave any of them out.
    */
   addIfAllSound(values: readonly number[], stride: 3 | 4): boolean {
     const length = Math.ceil(values.length / stride);
     const lats = new Float64Array(length);
     const lons = new Float64Array(length);
-    const elevationsM = stride === 4 ? new Float64Array(length) : null;
+    const elevationsM = new Float64Array(length);
     // An interpreter reaches local names sooner than those of a module.
-    const [isValid, lowestM, highestM] = [isPosition, LOWEST_M, HIGHEST_M];
+    const lowestM = stride === 4 ? LOWEST_M : -Infinity;
+    const highestM = HIGHEST_M;
     for (let i = 0, at = 0; i < length; i++, at += stride) {
-      if (!isValid((lats[i] = values[at + 1]), (lons[i] = values[at]))) return false;
-      if (!elevationsM) continue;
+      const lon = (lons[i] = values[at]);
+      const lat = (lats[i] = values[at + 1]);
       const elevM = (elevationsM[i] = values[at + 2]);
-      if (elevM < lowestM || elevM > highestM) return false;
+      if (lat < -90 || lat > 90 || lon < -180 || lon > 180 || elevM < lowestM || elevM > highestM)
+        return false;
     }
-    this.addPositions(lats, lons, elevationsM);
+    if (lats.includes(0)) return false;
+    this.addPositions(lats, lons, stride === 4 ? elevationsM : null);
     return true;
   }
 

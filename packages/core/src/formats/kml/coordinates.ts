@@ -53,7 +53,8 @@ function parsePlainTuples(text: string): { values: number[]; stride: 3 | 4 } | n
   const trimmed = text.trim();
   const gap = /\s+/.exec(trimmed)?.[0];
   if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
-  const marked = trimmed.replaceAll(gap, END_OF_TUPLE + gap);
+  // Given a string to look for, `replaceAll` would leave three small strings of garbage for each tuple.
+  const marked = trimmed.replace(new RegExp(gap, 'g'), END_OF_TUPLE + gap);
   const tupleCount = (marked.length - trimmed.length) / END_OF_TUPLE.length + 1;
   try {
     const values = JSON.parse(`[${marked}]`) as number[];

@@ -145,5 +145,5 @@ export function endOfWholeTags(text: string): number {
 }
 
 export function countLines(text: string): number {
-  return text.length - text.replace(/\n/g, '').length;
+  return text.match(/\n/g)?.length ?? 0;
 }
