@@ -1,12 +1,15 @@
 import type { LocationAccess, LocationSource } from '@bike/logbook/recording/ports';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { hasGpsReceiver } from './gps-receiver';
 
 export const LOCATION_TASK = 'record-ride';
 
 // Unfiltered, one a second: iOS ignores the time, Android needs both, and a distance would silence a standstill.
 const EVERY_FIX = { accuracy: Location.Accuracy.BestForNavigation, distanceInterval: 0, timeInterval: 1000 };
+
+// Android would otherwise ask for location from Wi-Fi and masts each time, and give nothing after a no.
+const WATCHING: Location.LocationOptions = { ...EVERY_FIX, mayShowUserSettingsDialog: false };
 
 const RECORDING: Location.LocationTaskOptions = {
   ...EVERY_FIX,
@@ -29,6 +32,15 @@ async function access(): Promise<LocationAccess> {
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'while-using';
 }
 
+/** iOS asks once, but after a relaunch claims that it can ask again. A prompt shows by taking the app out of front. */
+async function promptForAlways(): Promise<boolean> {
+  if (!(await Location.getBackgroundPermissionsAsync()).canAskAgain) return false;
+  let wasShown = false;
+  const watching = AppState.addEventListener('change', () => (wasShown = true));
+  const { granted } = await Location.requestBackgroundPermissionsAsync().finally(() => watching.remove());
+  return granted || wasShown;
+}
+
 export const location: LocationSource = {
   access,
   async requestAccess() {
@@ -36,8 +48,7 @@ export const location: LocationSource = {
     return access();
   },
   async requestAlways() {
-    const { canAskAgain } = await Location.getBackgroundPermissionsAsync();
-    await (canAskAgain ? Location.requestBackgroundPermissionsAsync() : Linking.openSettings());
+    if (!(await promptForAlways())) await Linking.openSettings();
   },
   openSettings: () => Linking.openSettings(),
   start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, RECORDING),
@@ -47,7 +58,7 @@ export const location: LocationSource = {
     }
   },
   watch(onPosition) {
-    const watching = Location.watchPositionAsync(EVERY_FIX, ({ coords }) =>
+    const watching = Location.watchPositionAsync(WATCHING, ({ coords }) =>
       onPosition({ lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy }),
     ).catch(() => null);
     return () => void watching.then((subscription) => subscription?.remove());

@@ -1,5 +1,5 @@
 // The native halves of expo-location, expo-task-manager and expo-notifications, as their sources behave.
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 const isIos = Platform.OS === 'ios';
 const tasks = new Map();
@@ -20,7 +20,12 @@ export const phone = {
       notices: 'undetermined',
       /** What the rider says when asked. */
       answer: 'granted',
+      /** iOS shows its prompt for "Always" once, and expo-location forgets that with the process. */
+      hasShownAlwaysPrompt: false,
+      /** Android's location from Wi-Fi and masts, which a rider may turn off. */
+      hasNetworkLocation: true,
       updates: null,
+      isWatched: false,
       channels: [],
       scheduled: new Map(),
       ...settings,
@@ -52,7 +57,7 @@ export const device = {
   __esModule: true,
   DeviceType: { PHONE: 1, TABLET: 2, DESKTOP: 3 },
   get modelId() {
-    return phone.hasGps ? 'iPad13,19' : 'iPad13,18';
+    return phone.hasGps ? 'iPad16,11' : 'iPad16,10';
   },
   hasPlatformFeatureAsync: async (feature) => feature === 'android.hardware.location.gps' && phone.hasGps,
 };
@@ -78,7 +83,12 @@ export const location = {
   }),
   getBackgroundPermissionsAsync: async () => response(phone.background),
   requestForegroundPermissionsAsync: async () => ask('foreground'),
-  requestBackgroundPermissionsAsync: async () => ask('background'),
+  async requestBackgroundPermissionsAsync() {
+    if (isIos && phone.hasShownAlwaysPrompt) return response('denied');
+    for (const [, onChange] of AppState.addEventListener.mock.calls)
+      onChange(isIos ? 'inactive' : 'background');
+    return ask('background');
+  },
   async startLocationUpdatesAsync(taskName, options) {
     if (phone.foreground !== 'granted') throw new Error('Not authorized to use location services');
     phone.updates = { taskName, options };
@@ -88,7 +98,13 @@ export const location = {
     if (!phone.updates) throw new Error('Task not found');
     phone.updates = null;
   },
-  watchPositionAsync: async () => ({ remove() {} }),
+  async watchPositionAsync({ mayShowUserSettingsDialog = true }) {
+    // Android first asks the rider to turn it on, and takes a no for a failure.
+    if (!isIos && !phone.hasNetworkLocation && mayShowUserSettingsDialog)
+      throw new Error('Unsatisfied settings');
+    phone.isWatched = true;
+    return { remove: () => (phone.isWatched = false) };
+  },
 };
 
 export const notifications = {
