@@ -17,7 +17,12 @@ async function openingFrameOf(uri: string, bounds: Bounds): Promise<VideoThumbna
   try {
     // Even a player that never plays would otherwise set up the audio session for itself.
     player.audioMixingMode = 'mixWithOthers';
+    // On iOS `replaceAsync` resolves before the player has the video.
+    const hasVideo = new Promise<void>((resolve) =>
+      player.addListener('sourceChange', ({ source }) => source && resolve()),
+    );
     await player.replaceAsync(uri);
+    await hasVideo;
     const [frame] = await player.generateThumbnailsAsync([0], bounds);
     if (!frame) throw new Error('The video has no frame');
     return frame;

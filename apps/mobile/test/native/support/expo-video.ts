@@ -1,5 +1,6 @@
 // The native half of expo-video, whose own JavaScript runs unchanged above it:
 // jest.mock('expo-video/build/ExpoVideo', () => require('./support/expo-video'))
+import { Platform } from 'react-native';
 
 /** Those that have not been released. */
 export const players = new Set();
@@ -18,7 +19,13 @@ class VideoPlayer {
     this.playing = true;
   }
   async replaceAsync({ uri }) {
-    this.uri = uri;
+    const load = () => {
+      this.uri = uri;
+      this.listeners.get('sourceChange')?.({ source: { uri } });
+    };
+    // iOS resolves first, and hands the video to the player later, on the main thread.
+    if (Platform.OS === 'ios') setTimeout(load);
+    else load();
   }
   async generateThumbnailsAsync() {
     return this.uri ? [{ release: jest.fn() }] : [];
