@@ -121,7 +121,7 @@ test('a link is fetched without cookies, and a failure is never blamed on CORS',
 });
 
 test('Export GPX hands a named file in the cache to the share sheet', async () => {
-  const trip = await device.logbook.trips.add(tripDraft({ name: '../50% up & #1' }));
+  const trip = await device.logbook.trips.add(tripDraft({ name: '../50% up & [#1]' }));
   await renderScreen(device.logbook, () => <ExportRows trip={trip} />);
   await fireEvent.press(screen.getByText('Export GPX'));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), SLOW);
@@ -131,5 +131,5 @@ test('Export GPX hands a named file in the cache to the share sheet', async () =
     true,
     '50 up & 1.gpx',
   ]);
-  expect(readFileSync(fileURLToPath(uri), 'utf8')).toContain('<name>../50% up &amp; #1</name>');
+  expect(readFileSync(fileURLToPath(uri), 'utf8')).toContain('<name>../50% up &amp; [#1]</name>');
 });

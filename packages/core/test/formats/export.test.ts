@@ -107,7 +107,7 @@ test('any name stays text in the XML', async () => {
 
 test('any name gives one safe file name', async () => {
   assert.deepEqual(
-    ['Zürich, 6 Jan 🚲', '../../etc/x', 'a:b?', ' . ', 'NUL', 'ride\u202egpj'].map((name) =>
+    ['Zürich, 6 Jan 🚲', '../../etc/x', 'a:[b]?', ' . ', 'NUL', 'ride\u202egpj'].map((name) =>
       safeFileName(name, 'gpx'),
     ),
     ['Zürich, 6 Jan 🚲.gpx', 'etc x.gpx', 'a b.gpx', 'Trip.gpx', 'NUL_.gpx', 'ride gpj.gpx'],

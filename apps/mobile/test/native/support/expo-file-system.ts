@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, dirname, extname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'bike-files-'));
 
@@ -19,6 +20,9 @@ class Entry {
     const uri = base.uri ?? base;
     this.path = uri.startsWith('content:') ? null : join(fileURLToPath(uri), ...names);
     this.uri = this.path === null ? uri : pathToFileURL(this.path).href;
+    // The library leaves brackets unescaped, and Java's URI then refuses them.
+    if (Platform.OS === 'android' && /[[\]|]/.test(names.join()))
+      throw new Error('Illegal character in path');
   }
   get name() {
     return basename(this.path ?? this.uri);
