@@ -7,10 +7,13 @@ const STEP_TIMEOUT_MS = 10_000;
 
 export function smtpMailer(url: string, from: string): Mailer {
   const { username, hostname } = new URL(url);
+  const isOnThisMachine = LOOPBACK.includes(hostname);
   const transport = createTransport({
     url,
     // STARTTLS is otherwise optional, and a password must not cross a network in the clear.
-    requireTLS: username !== '' && !LOOPBACK.includes(hostname),
+    requireTLS: username !== '' && !isOnThisMachine,
+    // A stock Postfix offers STARTTLS with a self-signed certificate.
+    ...(isOnThisMachine && { tls: { rejectUnauthorized: false } }),
     dnsTimeout: STEP_TIMEOUT_MS,
     connectionTimeout: STEP_TIMEOUT_MS,
     greetingTimeout: STEP_TIMEOUT_MS,

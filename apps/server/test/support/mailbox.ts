@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface Mail {
   to: string;
@@ -26,7 +26,7 @@ export function codeIn(rawMessage: string): string {
 }
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startMailbox(): Promise<Mailbox> {
+export async function startMailbox(host = '127.0.0.1', options: SMTPServerOptions = {}): Promise<Mailbox> {
   const arrivals = new EventEmitter<{ mail: [Mail] }>();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -43,11 +43,14 @@ export async function startMailbox(): Promise<Mailbox> {
         done();
       }, done);
     },
+    ...options,
   });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A client that turns the certificate down hangs up, which the server reports.
+  smtp.on('error', () => undefined);
+  await once(smtp.listen(0, host), 'listening');
 
   const mailbox: Mailbox = {
-    smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${host}:${(smtp.server.address() as AddressInfo).port}`,
     messages: [],
     refusing: false,
     lastCode(email) {
