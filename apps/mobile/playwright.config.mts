@@ -8,8 +8,6 @@ export default defineConfig({
   outputDir: (process.env.BROWSER_RESULTS_DIR ??= `test-results/${process.pid}`),
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only at its second try is reported as flaky. Outside CI it fails.
-  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   workers: 1,
   timeout: 120_000,

@@ -8,7 +8,7 @@ import { RepairEditor } from './RepairEditor';
 
 export function RepairScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
   const { tripId } = route.params;
-  const { data, error, refetch, isFetchedAfterMount, isStale } = useLogbookQuery({
+  const { data, error, refetch } = useLogbookQuery({
     key: ['repairable', tripId],
     topics: ['trips'],
     read: async ({ trips, digests, repair }) => ({
@@ -18,8 +18,7 @@ export function RepairScreen({ route }: StaticScreenProps<{ tripId: string }>): 
       accident: await repair.hint(tripId),
     }),
   });
-  // A copy from an earlier visit may predate an Undo, and a repair of it would be refused.
-  if (data && (isFetchedAfterMount || !isStale)) return <RepairEditor key={tripId} {...data} />;
+  if (data) return <RepairEditor key={tripId} {...data} />;
   return (
     <Screen>
       {error ? (
