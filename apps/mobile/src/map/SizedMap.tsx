@@ -9,6 +9,7 @@ import { space, useTheme } from '../ui/theme';
 import { casingFor, useMapColors } from './colors';
 import { contentBounds } from './content-bounds';
 import { EngineHost } from './EngineHost';
+import { NO_INSETS } from './model';
 import type { MapContent, MapMarker, Size } from './model';
 import { useOfflineLayers } from './offline/use-offline-layers';
 import { useTileHealth } from './offline/use-tile-health';
@@ -26,7 +27,7 @@ const CREDITS_HEIGHT = 28;
 /** A map whose size is known, so that its first frame is already in the right place. */
 export function SizedMap({ size, ...props }: MapContent & { size: Size }): ReactElement {
   const { lines = NONE, circles = NONE, markers = NONE, follow = null, interactive = true } = props;
-  const insets = { top: 0, right: 0, bottom: 0, left: 0, ...props.insets };
+  const insets = { ...NO_INSETS, ...props.insets };
   const colors = useMapColors();
   const scheme = useTheme().dark ? 'dark' : 'light';
   const provider = resolveProvider(useSettings().mapProvider);
@@ -47,10 +48,9 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
       const { position: centre, zoomOnPress: zoom } = marker;
       return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomIn({ centre, zoom }) };
     });
-  // A live line is left out: names would hop about it, and a fix would cost more as it grew.
   const offline = useOfflineLayers(
     viewport,
-    { lines: follow ? NONE : lines, markers: ownMarkers },
+    { lines, markers: ownMarkers, hasLegend: Boolean(props.legend) },
     tiles.unavailable,
   );
 
@@ -89,10 +89,13 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
         onTilesFailed={tiles.onTilesFailed}
       />
       {(follow ?? fit) && (
-        <View style={[styles.scale, { left: insets.left + space.lg, bottom: scaleBottom }]}>
+        <View style={[styles.overlay, { left: insets.left + space.lg, bottom: scaleBottom }]}>
           <ScaleBar camera={camera.current} />
         </View>
       )}
+      <View style={[styles.overlay, { top: insets.top + space.md, left: insets.left + space.md }]}>
+        {props.legend}
+      </View>
       <View style={[styles.controls, { top: insets.top + space.md, right: insets.right + space.md }]}>
         {props.controls}
         {camera.isFree && (follow ?? fit) && (
@@ -109,6 +112,6 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
 }
 
 const styles = StyleSheet.create({
-  scale: { position: 'absolute', pointerEvents: 'none' },
+  overlay: { position: 'absolute', pointerEvents: 'none' },
   controls: { position: 'absolute', gap: space.sm },
 });

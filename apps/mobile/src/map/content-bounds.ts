@@ -1,14 +1,14 @@
-import { boundsOf } from '@bike/core/geo/bounds';
 import type { Bounds } from '@bike/core/geo/bounds';
 import { offsetByM } from '@bike/core/geo/distance';
 import type { MapCircle, MapLine, Path } from './model';
+import { boundsOfPath } from './paths';
 
 const measured = new WeakMap<readonly Path[], Path>();
 
 /** The box round all that a map draws, or null when it draws nothing. */
 export function contentBounds(lines: readonly MapLine[], circles: readonly MapCircle[]): Bounds | null {
   const points = [...lines.flatMap(({ paths }) => outlineOf(paths)), ...circles.flatMap(cornersOf)];
-  return points.length > 0 ? boundsOfPoints(points) : null;
+  return points.length > 0 ? boundsOfPath(points) : null;
 }
 
 /** Corners, and a point between them that tells which way round the world they span. */
@@ -17,7 +17,7 @@ function outlineOf(paths: readonly Path[]): Path {
   if (known) return known;
   const points = paths.flat();
   if (points.length === 0) return [];
-  const { south, west, north, east } = boundsOfPoints(points);
+  const { south, west, north, east } = boundsOfPath(points);
   const middle = (west + east) / 2;
   const outline: Path = [
     [middle, south],
@@ -32,8 +32,4 @@ function outlineOf(paths: readonly Path[]): Path {
 
 function cornersOf({ centre, radiusM }: MapCircle): Path {
   return [-radiusM, radiusM].map((m) => offsetByM(centre, m, m)).map(({ lat, lon }) => [lon, lat]);
-}
-
-function boundsOfPoints(points: Path): Bounds {
-  return boundsOf({ lon: points.map(([lon]) => lon), lat: points.map(([, lat]) => lat) });
 }

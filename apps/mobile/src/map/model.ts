@@ -76,6 +76,8 @@ export interface Insets {
   readonly left: number;
 }
 
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
 /** A marker that moves many times a second. Only it is drawn again when it does. */
 export interface MovingMarker {
   readonly content: ReactElement;
@@ -99,6 +101,8 @@ export interface MapContent {
   /** Room above what is fitted, for markers that stand taller than the usual pins. */
   readonly headroomPt?: number;
   readonly interactive?: boolean;
+  /** A key to the colours, for the top left corner. */
+  readonly legend?: ReactNode;
   /** Buttons for the top right corner, above the one that recentres. */
   readonly controls?: ReactNode;
   readonly onPress?: (position: LatLon) => void;

@@ -1,4 +1,5 @@
-import { unwrapLons } from '@bike/core/geo/bounds';
+import { boundsOf, unwrapLons } from '@bike/core/geo/bounds';
+import type { Bounds } from '@bike/core/geo/bounds';
 import { wrapLon } from '@bike/core/geo/distance';
 import { pickPoints } from '@bike/core/track/edit';
 import { mostSignificant, significanceM } from '@bike/core/track/simplify';
@@ -7,6 +8,7 @@ import type { Track } from '@bike/core/track/track';
 import type { MapLine, Path } from './model';
 
 const MOST_POINTS = 5000;
+const measured = new WeakMap<Path, Bounds>();
 
 /** A track's segments, simplified to what a map draws smoothly. */
 export function pathsOf(track: Track): Path[] {
@@ -25,6 +27,14 @@ export function exactPathsOf(track: Pick<Track, 'length' | 'lat' | 'lon' | 'segm
     .map(({ start, end }) =>
       Array.from({ length: end - start }, (_, i) => [lons[start + i], track.lat[start + i]]),
     );
+}
+
+/** The box round a path of at least one point. A path is measured once. */
+export function boundsOfPath(path: Path): Bounds {
+  const bounds =
+    measured.get(path) ?? boundsOf({ lon: path.map(([lon]) => lon), lat: path.map(([, lat]) => lat) });
+  measured.set(path, bounds);
+  return bounds;
 }
 
 export function countPoints(lines: readonly MapLine[]): number {

@@ -3,6 +3,7 @@ import type { LatLon } from '@bike/core/geo/distance';
 import type { Bounds } from '@bike/core/geo/bounds';
 import { latOfMercatorY, mercatorY } from '@bike/core/geo/mercator';
 import { clamp } from '@bike/core/math/clamp';
+import { NO_INSETS } from './model';
 import type { Camera, Insets, Size, Viewport } from './model';
 
 /** Web Mercator, which every provider uses with north up. */
@@ -55,7 +56,11 @@ export function cameraOn(position: LatLon, zoom: number, insets: Insets): Camera
   return { centre: { lat, lon: wrapLon(lon) }, zoom };
 }
 
-export function cameraFitting({ south, west, north, east }: Bounds, size: Size, insets: Insets): Camera {
+export function cameraFitting(
+  { south, west, north, east }: Bounds,
+  size: Size,
+  insets: Insets = NO_INSETS,
+): Camera {
   const roomX = Math.max(size.width - insets.left - insets.right, MIN_ROOM_PT);
   const roomY = Math.max(size.height - insets.top - insets.bottom, MIN_ROOM_PT);
   const height = mercatorY(south) - mercatorY(north);

@@ -1,7 +1,7 @@
 import { CASING_PT } from '../engines/contract';
 import { ANCHORS } from '../model';
-import type { MapLine, MapMarker, Size, Viewport } from '../model';
-import { countPoints } from '../paths';
+import type { MapLine, MapMarker, Path, Size, Viewport } from '../model';
+import { boundsOfPath, countPoints } from '../paths';
 import { offsetOf } from '../projection';
 import type { ScreenPoint } from '../projection';
 
@@ -41,10 +41,14 @@ export function markerBox(
 
 /** The pieces of the lines that are in view. */
 export function strokesOf(lines: readonly MapLine[], view: Viewport): Stroke[] {
-  if (countPoints(lines) > MOST_LINE_POINTS) return [];
   const all = { x: 0, y: 0, halfWidth: view.width / 2, halfHeight: view.height / 2 };
+  const near = lines.map((line) => ({
+    ...line,
+    paths: line.paths.filter((path) => overlap(pathBox(path, view), all)),
+  }));
+  if (countPoints(near) > MOST_LINE_POINTS) return [];
   const strokes: Stroke[] = [];
-  for (const { paths, width } of lines) {
+  for (const { paths, width } of near) {
     const halfWidth = width / 2 + CASING_PT + SHORTEST_STROKE_PT;
     for (const path of paths) {
       let from: ScreenPoint | undefined;
@@ -58,6 +62,14 @@ export function strokesOf(lines: readonly MapLine[], view: Viewport): Stroke[] {
     }
   }
   return strokes;
+}
+
+function pathBox(path: Path, view: Viewport): Box {
+  const { south, west, north, east } = boundsOfPath(path);
+  const lon = (west + east) / 2;
+  const [top, bottom] = [north, south].map((lat) => offsetOf({ lat, lon }, view));
+  const halfWidth = offsetOf({ lat: south, lon: east }, { ...view, centre: { lat: south, lon } }).x;
+  return { x: top.x, y: (top.y + bottom.y) / 2, halfWidth, halfHeight: (bottom.y - top.y) / 2 };
 }
 
 /** They are apart if a gap shows across, upright, or square to the stroke. */

@@ -18,6 +18,7 @@ export interface TownLabel {
 export interface Obstacles {
   readonly lines: readonly MapLine[];
   readonly markers: readonly MapMarker[];
+  readonly hasLegend?: boolean;
 }
 
 export const DOT_PT = 7;
@@ -40,7 +41,10 @@ const SQUARE_POINTS_PER_TOWN = 14_000;
  */
 export function layOutTowns(towns: readonly Place[], view: Viewport, obstacles: Obstacles): TownLabel[] {
   const most = Math.ceil((view.width * view.height) / SQUARE_POINTS_PER_TOWN);
-  const taken = [...cornerBoxes(view), ...obstacles.markers.map((marker) => markerBox(marker, view))];
+  const taken = [
+    ...cornerBoxes(view, obstacles),
+    ...obstacles.markers.map((marker) => markerBox(marker, view)),
+  ];
   const strokes = strokesOf(obstacles.lines, view);
   const isFree = (box: Box): boolean =>
     isInside(box, view) &&
@@ -80,10 +84,11 @@ function labelBox({ town, position, anchor }: TownLabel, view: Viewport): Box {
   return markerBox({ position, anchor, size }, view);
 }
 
-/** The buttons at the top right, and the scale at the bottom left. */
-function cornerBoxes({ width, height }: Viewport): Box[] {
+/** The buttons at the top right, the scale at the bottom left, and any legend at the top left. */
+function cornerBoxes({ width, height }: Viewport, { hasLegend }: Obstacles): Box[] {
   return [
     { x: width / 2, y: -height / 2, halfWidth: 62, halfHeight: 116 },
     { x: -width / 2, y: height / 2, halfWidth: 116, halfHeight: 38 },
+    ...(hasLegend ? [{ x: -width / 2, y: -height / 2, halfWidth: 240, halfHeight: 46 }] : []),
   ];
 }

@@ -15,7 +15,11 @@ const VIEWS_SEARCHED = 1.4;
 const NONE: never[] = [];
 
 /** What stands in for tiles: a grid whose squares are as wide as the scale bar, and the nearby towns. */
-export function useOfflineLayers(viewport: Viewport, obstacles: Obstacles, enabled: boolean): Obstacles {
+export function useOfflineLayers(
+  viewport: Viewport,
+  obstacles: Obstacles,
+  enabled: boolean,
+): Pick<Obstacles, 'lines' | 'markers'> {
   const color = useMapColors().grid;
   const spacingM = scaleLengthM(viewport, useFormat().units);
   const {

@@ -1,38 +1,28 @@
 import { HEAT_THRESHOLDS } from '@bike/core/heatmap/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MapLegend } from '../../map/MapLegend';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
-
-const LABEL = { variant: 'caption', maxFontSizeMultiplier: 1.3 } as const;
+import { radius, useTheme } from '../../ui/theme';
 
 export function HeatLegend(): ReactElement {
-  const { colors, heat } = useTheme();
+  const { heat } = useTheme();
   return (
-    <View aria-hidden style={[styles.legend, { backgroundColor: colors.raised }]}>
-      <Text {...LABEL} color="secondary">
+    <MapLegend label="Line colours by number of rides">
+      <Text variant="caption" color="secondary">
         Rides
       </Text>
       {HEAT_THRESHOLDS.map((rides, i) => (
-        <View key={rides} style={[styles.step, { borderColor: heat[i] }]}>
-          <Text {...LABEL} align="center">{`${rides}+`}</Text>
+        <View key={rides} style={styles.step}>
+          <View style={[styles.swatch, { backgroundColor: heat[i] }]} />
+          <Text variant="caption">{`${rides}+`}</Text>
         </View>
       ))}
-    </View>
+    </MapLegend>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    position: 'absolute',
-    top: space.md,
-    left: space.md,
-    flexDirection: 'row',
-    gap: space.xs,
-    paddingVertical: 6,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.sm,
-    pointerEvents: 'none',
-  },
-  step: { minWidth: 26, borderBottomWidth: 3 },
+  step: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  swatch: { width: 8, height: 8, borderRadius: radius.full },
 });

@@ -4,12 +4,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapView } from '../../map/MapView';
 import type { Camera, MapContent, Size } from '../../map/model';
-import { boundsInView } from '../../map/projection';
+import { boundsInView, cameraFitting } from '../../map/projection';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
-import { heatLinesOf, isFarView } from './heat-lines';
+import { heatLinesOf } from './heat-lines';
 import { HeatLegend } from './HeatLegend';
 import { periodLabel } from './labels';
 
@@ -30,7 +30,7 @@ export function HeatmapView({ period, ...map }: HeatmapViewProps): ReactElement 
   const isGrid = usesHeatGrid(period);
   const shown = camera && size ? boundsInView({ ...camera, ...size }, READ_AHEAD) : bounds;
   const view = isGrid ? shown : bounds;
-  const isFar = shown !== null && isFarView(shown);
+  const zoom = Math.floor(camera?.zoom ?? (bounds && size ? cameraFitting(bounds, size).zoom : 0));
   const query = useLogbookQuery({
     key: ['heatmap', period.from, period.to, period.summary.trips, view],
     topics: ['trips'],
@@ -38,8 +38,8 @@ export function HeatmapView({ period, ...map }: HeatmapViewProps): ReactElement 
     keepPrevious: true,
   });
   const lines = useMemo(
-    () => (query.data ? heatLinesOf(query.data, theme, isFar) : []),
-    [query.data, theme, isFar],
+    () => (query.data ? heatLinesOf(query.data, theme, zoom) : []),
+    [query.data, theme, zoom],
   );
 
   if (query.error) return <QueryFallback query={query} />;
@@ -55,9 +55,9 @@ export function HeatmapView({ period, ...map }: HeatmapViewProps): ReactElement 
         label={`Heatmap: ${periodLabel(period, format)}`}
         lines={lines}
         fit={bounds}
+        legend={isGrid && <HeatLegend />}
         onCameraSettled={setCamera}
       />
-      {isGrid && <HeatLegend />}
     </View>
   );
 }

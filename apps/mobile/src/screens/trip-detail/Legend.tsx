@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MapLegend } from '../../map/MapLegend';
 import { Text } from '../../ui/Text';
-import { radius, space, useTheme } from '../../ui/theme';
+import { radius } from '../../ui/theme';
 
 interface LegendProps {
   readonly shades: readonly string[];
@@ -11,42 +12,20 @@ interface LegendProps {
 
 /** What the colours of a shaded line mean. */
 export function Legend({ shades, low, high }: LegendProps): ReactElement {
-  const { colors, shadow } = useTheme();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Line colours from ${low} to ${high}`}
-      style={[styles.legend, { backgroundColor: colors.raised, boxShadow: shadow }]}
-    >
-      <Text variant="caption" maxFontSizeMultiplier={1.2}>
-        {low}
-      </Text>
+    <MapLegend label={`Line colours from ${low} to ${high}`}>
+      <Text variant="caption">{low}</Text>
       <View style={styles.ramp}>
         {shades.map((backgroundColor) => (
           <View key={backgroundColor} style={[styles.shade, { backgroundColor }]} />
         ))}
       </View>
-      <Text variant="caption" maxFontSizeMultiplier={1.2}>
-        {high}
-      </Text>
-    </View>
+      <Text variant="caption">{high}</Text>
+    </MapLegend>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: {
-    position: 'absolute',
-    top: space.md,
-    left: space.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: 6,
-    paddingHorizontal: space.md,
-    borderRadius: radius.full,
-    pointerEvents: 'none',
-  },
   ramp: { flexDirection: 'row', borderRadius: radius.full, overflow: 'hidden' },
   shade: { width: 10, height: 8 },
 });

@@ -65,7 +65,8 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
       <MapView
         label={`Map of ${trip.name}`}
         {...{ lines, fit, moving, onCameraSettled }}
-        markers={[pauses, ...endMarkers(lines[0].paths), media]}
+        markers={[...endMarkers(lines[0].paths), pauses, media]}
+        legend={shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
         headroomPt={hasMedia ? MEDIA_PIN_HEADROOM_PT : 0}
         controls={
           <>
@@ -74,7 +75,7 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
           </>
         }
       />
-      {shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
+
       <View style={[styles.photo, shading && styles.belowLegend]}>
         <PhotoAtPlayhead trip={trip} playhead={playhead} dot={moving} />
       </View>

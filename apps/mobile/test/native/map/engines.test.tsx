@@ -239,3 +239,13 @@ test('the phone’s own map fits a route across the date line, and gets it in tw
     [-180, expect.closeTo(-179.7)],
   ]);
 });
+
+test('offline, a town’s name gives way to a line while the map follows a rider', async () => {
+  setConnected(false);
+  const rider = { lat: 52.3989, lon: 13.0657 };
+  const update = await showMap('openfreemap', { follow: rider });
+  expect(await screen.findByText('Potsdam')).toBeTruthy();
+  const road = [-0.1, 0.1].map((east) => [rider.lon + east, rider.lat]);
+  await update({ lines: [{ ...current, paths: [road], width: MAP_SIZE.height }] });
+  expect(screen.queryByText('Potsdam')).toBeNull();
+});
