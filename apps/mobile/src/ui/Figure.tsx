@@ -21,9 +21,17 @@ interface AmountProps {
 
 /** Large numbers with small units. */
 export function Amount({ value, size = 'regular', color }: AmountProps): ReactElement {
+  if (value === null || value === DASH) {
+    return (
+      <Text variant={SIZES[size].number} weight="300" color="secondary">
+        {DASH}
+      </Text>
+    );
+  }
   return (
     <Text variant={SIZES[size].number} color={color}>
-      {(value ?? DASH).split(' ').map((word, index) =>
+      {' '}
+      {value.split(' ').map((word, index) =>
         index % 2 === 0 ? (
           `${index > 0 ? ' ' : ''}${word}`
         ) : (

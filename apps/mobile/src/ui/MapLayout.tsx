@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from './Screen';
 import { useTheme } from './theme';
-import { useLayout } from './use-layout';
+import { PanelWidth, useLayout } from './use-layout';
 
 interface MapLayoutProps {
   /** Fills the space that it is given. */
@@ -14,23 +14,30 @@ interface MapLayoutProps {
 }
 
 const DETAILS_WIDTH = 440;
+const MOST_DETAILS_SHARE = 0.55;
 
-/** Whether a screen's map stands beside its details rather than above them. */
-export function useIsMapBeside(): boolean {
+/** The width of the details where a screen's map stands beside them, or null where it stands above. */
+export function useDetailsWidth(): number | null {
   const { width, height } = useWindowDimensions();
-  return useLayout().wide || width > height;
+  const { wide, textScale } = useLayout();
+  return wide || width > height
+    ? Math.min(DETAILS_WIDTH * Math.max(textScale, 1), width * MOST_DETAILS_SHARE)
+    : null;
 }
 
 /** A map that stays in view while the details scroll: under it on a phone, beside it on a wide screen. */
 export function MapLayout({ map, children, footer, mapShare = 0.36 }: MapLayoutProps): ReactElement {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const beside = useIsMapBeside();
+  const { height } = useWindowDimensions();
+  const width = useDetailsWidth();
+  const beside = width !== null;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.fill }]}>
       <View style={beside ? styles.fill : { height: Math.round(height * mapShare) }}>{map}</View>
-      <View style={beside ? { width: Math.min(DETAILS_WIDTH, width * 0.55) } : styles.fill}>
-        <Screen footer={footer}>{children}</Screen>
+      <View style={beside ? { width } : styles.fill}>
+        <PanelWidth value={width}>
+          <Screen footer={footer}>{children}</Screen>
+        </PanelWidth>
       </View>
     </View>
   );

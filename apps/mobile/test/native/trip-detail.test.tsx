@@ -57,11 +57,12 @@ test('a long trip opens without its track, which is read for a finer line once t
   await waitFor(() => expect(drawnPoints()).toBeGreaterThan(1500), { timeout: 20_000 });
 });
 
-test('a route has no speed chart, splits or totals switch, and shows a dash for its times', async () => {
+test('a route has no speed chart, splits or totals switch, and shows a dash for its time', async () => {
   await openTrip({ kind: 'route', ride: { times: false } });
   expect(screen.getByLabelText('Elevation chart')).toBeTruthy();
   expect(screen.getByLabelText('Moving time: not known')).toBeTruthy();
-  for (const text of ['Speed', 'Splits', 'Count in totals']) expect(screen.queryByText(text)).toBeNull();
+  for (const text of ['Speed', 'Average speed', 'Splits', 'Count in totals'])
+    expect(screen.queryByText(text)).toBeNull();
 });
 
 test('a rename that cannot be saved says so, and keeps the typed name', async () => {

@@ -7,7 +7,6 @@ import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 import { FollowPanel } from '../follow/FollowPanel';
 import { useFollowing } from '../follow/use-following';
-import { usePanelWidth } from './use-panel-width';
 
 /** From this width on, four small figures fit one row with hours on the clock. */
 const ONE_ROW_WIDTH = 375;
@@ -22,10 +21,8 @@ interface FiguresProps {
 /** The live figures. A followed trip's panel takes room from them, and all of it before Start. */
 export function Dashboard({ ride, nowMs }: FiguresProps): ReactElement {
   const isFollowing = useFollowing() !== null;
-  const { textScale } = useLayout();
-  const { width, height } = useWindowDimensions();
-  const fitsOneRow = (usePanelWidth() ?? width) / textScale >= ONE_ROW_WIDTH;
-  const isLow = height < TALL_HEIGHT;
+  const fitsOneRow = useLayout().textWidth >= ONE_ROW_WIDTH;
+  const isLow = useWindowDimensions().height < TALL_HEIGHT;
   if (isFollowing && !ride) return <FollowPanel />;
   const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={(isFollowing || isLow) && fitsOneRow} />;
   return (

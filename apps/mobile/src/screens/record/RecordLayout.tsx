@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDetailsWidth } from '../../ui/MapLayout';
 import { space, useTheme } from '../../ui/theme';
-import { usePanelWidth } from './use-panel-width';
+import { PanelWidth } from '../../ui/use-layout';
 
 interface RecordLayoutProps {
   map: ReactNode;
@@ -18,21 +19,23 @@ export function RecordLayout({ map, status, controls, children }: RecordLayoutPr
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const panelWidth = usePanelWidth();
+  const panelWidth = useDetailsWidth();
   const beside = panelWidth !== null;
   const panel = beside ? { width: panelWidth + insets.left, paddingLeft: insets.left } : styles.shrinks;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.surface }]}>
       <View style={[styles.fill, { minHeight: height * MIN_MAP_SHARE }]}>{map}</View>
-      <View style={panel}>
-        {status}
-        <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
-          {children}
-        </ScrollView>
-        <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
-          {controls}
+      <PanelWidth value={panelWidth}>
+        <View style={panel}>
+          {status}
+          <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
+            {children}
+          </ScrollView>
+          <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+            {controls}
+          </View>
         </View>
-      </View>
+      </PanelWidth>
     </View>
   );
 }

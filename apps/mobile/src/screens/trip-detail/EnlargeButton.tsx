@@ -2,7 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../ui/IconButton';
-import { useIsMapBeside } from '../../ui/MapLayout';
+import { useDetailsWidth } from '../../ui/MapLayout';
 
 interface EnlargeButtonProps {
   readonly isLarge: boolean;
@@ -11,7 +11,7 @@ interface EnlargeButtonProps {
 
 /** Gives the map most of an upright phone's screen. Beside the details it has the full height already. */
 export function EnlargeButton({ isLarge, onChange }: EnlargeButtonProps): ReactElement | null {
-  if (useIsMapBeside()) return null;
+  if (useDetailsWidth() !== null) return null;
   return (
     <IconButton
       variant="floating"

@@ -2,7 +2,7 @@ import { isNoticeable } from '@bike/core/digest/stops';
 import type { Stop } from '@bike/core/digest/stops';
 import type { Trip } from '@bike/logbook/trips/trip';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
 import { space, useTheme } from '../../ui/theme';
@@ -12,22 +12,40 @@ import { useLayout } from '../../ui/use-layout';
 /** The window width, at the usual text size, that three columns need. */
 const ROOMY_PT = 370;
 
+// Figures that belong together share a row.
+const ELEVATIONS = [
+  ['Elevation gain', 'Elevation loss'],
+  ['Max elevation', 'Min elevation'],
+] as const;
+const TWO_COLUMNS = [
+  ['Average speed', 'Max speed'],
+  ...ELEVATIONS,
+  ['Total time', 'Time paused'],
+  ['Pauses'],
+] as const;
+const THREE_COLUMNS = [
+  ['Average speed', 'Max speed', 'Total time'],
+  [...ELEVATIONS[0], 'Time paused'],
+  [...ELEVATIONS[1], 'Pauses'],
+] as const;
+
 export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] }): ReactElement {
   const format = useFormat();
   const { colors } = useTheme();
-  const isRoomy = useWindowDimensions().width / useLayout().textScale >= ROOMY_PT;
-  const timed = (value: number): number | null => (trip.totalS > 0 ? value : null);
-  const others = {
-    'Average speed': format.speed(timed(trip.avgSpeedMps)),
-    'Max speed': format.speed(timed(trip.maxSpeedMps)),
-    'Total time': format.clock(timed(trip.totalS)),
+  const isRoomy = useLayout().textWidth >= ROOMY_PT;
+  const isTimed = trip.totalS > 0;
+  const values = {
+    'Average speed': format.speed(trip.avgSpeedMps),
+    'Max speed': format.speed(trip.maxSpeedMps),
     'Elevation gain': format.elevation(trip.elevGainM),
     'Elevation loss': format.elevation(trip.elevLossM),
-    'Time paused': format.clock(timed(trip.totalS - trip.movingS)),
     'Max elevation': format.elevation(trip.maxElevM),
     'Min elevation': format.elevation(trip.minElevM),
-    Pauses: format.number(timed(stops.filter(isNoticeable).length)),
+    'Total time': format.clock(trip.totalS),
+    'Time paused': format.clock(trip.totalS - trip.movingS),
+    Pauses: format.number(stops.filter(isNoticeable).length),
   };
+  const rows = isTimed ? (isRoomy ? THREE_COLUMNS : TWO_COLUMNS) : ELEVATIONS;
   const size = isRoomy ? 'large' : 'regular';
   return (
     <Section padded>
@@ -42,13 +60,13 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
           size={size}
           style={styles.mainFigure}
           label="Moving time"
-          value={format.clock(timed(trip.movingS))}
+          value={format.clock(isTimed ? trip.movingS : null)}
         />
       </View>
       <View style={[styles.rule, { backgroundColor: colors.separator }]} />
-      <FigureGrid columns={isRoomy ? 3 : 2}>
-        {Object.entries(others).map(([label, value]) => (
-          <Figure key={label} size="small" label={label} value={value} />
+      <FigureGrid columns={rows[0].length}>
+        {rows.flat().map((label) => (
+          <Figure key={label} size="small" label={label} value={values[label]} />
         ))}
       </FigureGrid>
     </Section>

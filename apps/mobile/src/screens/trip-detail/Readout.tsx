@@ -9,7 +9,8 @@ import { useLayout } from '../../ui/use-layout';
 import type { Playhead } from './playhead';
 import { usePlayhead } from './use-playhead';
 
-const ONE_ROW_TEXT_SCALE = 1.1;
+/** The window width, at the usual text size, that five values need. */
+const ONE_ROW_PT = 355;
 
 /** Where the playhead is: distance, time, speed, elevation and gradient, as far as the trip has them. */
 export function Readout({
@@ -20,8 +21,7 @@ export function Readout({
   playhead: Playhead;
 }): ReactElement | null {
   const format = useFormat();
-  const { cramped, textScale } = useLayout();
-  const needsTwoRows = cramped || textScale > ONE_ROW_TEXT_SCALE;
+  const needsTwoRows = useLayout().textWidth < ONE_ROW_PT;
   const moment = usePlayhead(playhead, (state) => state.moment);
   if (!moment) return null;
 
