@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ButtonBase, inkOf, type CommonButtonProps } from './ButtonBase';
+import { ButtonBase, lookOf, type CommonButtonProps } from './ButtonBase';
 import { Text } from './Text';
 import { size as sizes, space } from './theme';
 
@@ -36,7 +36,7 @@ export function Button({
       <Text
         variant={LABELS[size].variant}
         weight="600"
-        color={inkOf(variant)}
+        color={lookOf(variant, rest.disabled).ink}
         align="center"
         style={styles.label}
       >

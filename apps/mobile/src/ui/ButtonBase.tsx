@@ -18,8 +18,9 @@ const VARIANTS = {
 
 type ButtonVariant = keyof typeof VARIANTS;
 
-export function inkOf(variant: ButtonVariant): Ink {
-  return VARIANTS[variant].ink;
+/** A coloured button turns grey while disabled, since faded colours look muddy on a dark ground. */
+export function lookOf(variant: ButtonVariant, disabled = false): (typeof VARIANTS)[ButtonVariant] {
+  return VARIANTS[disabled && VARIANTS[variant].ground ? 'secondary' : variant];
 }
 
 export interface CommonButtonProps {
@@ -45,7 +46,7 @@ interface ButtonBaseProps extends CommonButtonProps {
 export function ButtonBase(props: ButtonBaseProps): ReactElement {
   const { onPress, icon, variant, busy = false, disabled = false } = props;
   const { colors, shadow } = useTheme();
-  const { ground, ink } = VARIANTS[variant];
+  const { ground, ink } = lookOf(variant, disabled);
   return (
     <Pressable
       role="button"
@@ -58,7 +59,7 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
         styles.capsule,
         ground && { backgroundColor: colors[ground] },
         variant === 'floating' && { boxShadow: shadow },
-        { opacity: disabled ? 0.4 : pressed ? 0.65 : 1 },
+        { opacity: disabled ? 0.5 : pressed ? 0.65 : 1 },
         props.style,
       ]}
     >

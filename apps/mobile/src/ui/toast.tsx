@@ -5,7 +5,6 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
 
-const HEADER_HEIGHT = 64;
 const MIN_VISIBLE_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 
@@ -29,14 +28,15 @@ function Notice({ message }: { message?: string }): ReactElement {
 // The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
 const config: ToastConfig = { notice: ({ text1, isVisible }) => isVisible && <Notice message={text1} /> };
 
-/** Goes last in the app, so that it lies over every screen. */
+/** Goes last in the app, so that it lies over every screen. It covers the header, and leaves the map in view. */
 export function ToastHost(): ReactElement {
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />;
+  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + space.sm} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
     maxWidth: 440,
+    pointerEvents: 'none',
     marginHorizontal: space.lg,
     paddingVertical: space.md,
     paddingHorizontal: 20,

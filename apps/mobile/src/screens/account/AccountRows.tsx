@@ -1,6 +1,7 @@
 import type { CloudRider } from '@bike/logbook/sync/links';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
@@ -47,7 +48,8 @@ export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled
   return (
     <>
       <Section title="Signed in">
-        <Row title={rider.email} subtitle={account.serverUrl() ?? undefined} icon={User} />
+        <Row title="E-mail address" subtitle={rider.email} icon={User} />
+        <Row title="Server" subtitle={account.serverUrl() ?? undefined} icon={Server} />
         <Row
           title="Cloud usage"
           subtitle={

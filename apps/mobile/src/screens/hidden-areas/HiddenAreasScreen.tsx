@@ -1,8 +1,11 @@
 import type { LatLon } from '@bike/core/geo/distance';
 import { covers } from '@bike/core/privacy/hidden-area';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { contentBounds } from '../../map/content-bounds';
 import { MapView } from '../../map/MapView';
 import { useAction } from '../../state/use-action';
@@ -11,15 +14,18 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { useSettings } from '../../state/use-settings';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
+import { Icon } from '../../ui/Icon';
 import { MapLayout } from '../../ui/MapLayout';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { EmptyState } from '../../ui/states';
 import { showToast } from '../../ui/toast';
 import { AreaRow } from './AreaRow';
 import { useAreaCircles } from './use-area-circles';
 
 /** Enough round an area, or round the last start, to find one's bearings. */
 const SURROUNDINGS_M = 2200;
+const EXPLANATION =
+  'Shared rides leave out whatever lies inside a hidden area. Sharing makes one at the start and the end by itself; tap the map to add another.';
 
 export function HiddenAreasScreen(): ReactElement {
   const { sharing } = useLogbook();
@@ -62,22 +68,25 @@ export function HiddenAreasScreen(): ReactElement {
     <MapLayout
       mapShare={0.42}
       map={
-        <MapView
-          label="Map of hidden areas"
-          circles={circles}
-          fit={fit}
-          onPress={press}
-          onCameraSettled={({ centre }) => (middle.current = centre)}
-        />
+        <>
+          <MapView
+            label="Map of hidden areas"
+            circles={circles}
+            fit={fit}
+            onPress={press}
+            onCameraSettled={({ centre }) => (middle.current = centre)}
+          />
+          <View style={styles.crosshair}>
+            <Icon icon={Plus} color="secondary" size={24} />
+          </View>
+        </>
       }
       footer={<Button label="Hide the map’s middle" icon={MapPinPlus} onPress={hideMiddle} />}
     >
-      <Text variant="callout" color="secondary">
-        {hiddenAreas.length === 0 ? 'No hidden areas yet. ' : ''}Shared rides leave out whatever lies inside a
-        hidden area. Sharing makes one at the start and the end by itself; tap the map to add another.
-      </Text>
-      {hiddenAreas.length > 0 && (
-        <Section>
+      {hiddenAreas.length === 0 ? (
+        <EmptyState icon={EyeOff} title="No hidden areas yet" message={EXPLANATION} />
+      ) : (
+        <Section footer={EXPLANATION}>
           {hiddenAreas.map((area) => (
             <AreaRow
               key={area.id}
@@ -91,3 +100,13 @@ export function HiddenAreasScreen(): ReactElement {
     </MapLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  crosshair: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -47,7 +47,9 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
         {period && (
           <PeriodPager period={period} onPage={(side) => navigation.setParams({ day: neighbour(side) })} />
         )}
-        {period && <PeriodTotals period={period} />}
+        {period && (period.summary.trips > 0 || Boolean(period.previous?.trips)) && (
+          <PeriodTotals period={period} />
+        )}
       </View>
       {!period && <QueryFallback query={query} />}
       {period?.summary.trips === 0 && <NoRides period={period} />}

@@ -2,7 +2,7 @@ import type { ListedTrip } from '@bike/logbook/library/list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
@@ -49,19 +49,14 @@ export function SwipeableTripRow({
       <TripRow
         trip={trip}
         showsClimb={showsClimb}
-
         onPress={() => !wasDragged.current && onOpen()}
         onLongPress={() => !wasDragged.current && onSelect()}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? onDelete() : onSelect()
         }
-        trailing={
-          <View style={styles.trailing}>
-            <CloudBadge state={trip.cloudState} />
-            <Icon icon={ChevronRight} color="muted" size={18} />
-          </View>
-        }
+        badge={<CloudBadge state={trip.cloudState} />}
+        trailing={<Icon icon={ChevronRight} color="muted" size={18} />}
       />
     </Swipeable>
   );
@@ -78,6 +73,5 @@ function DeleteHint({ progress }: { progress: SharedValue<number> }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center' },
   hint: { width: 110, alignItems: 'center', justifyContent: 'center' },
 });

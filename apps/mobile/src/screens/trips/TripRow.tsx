@@ -18,6 +18,8 @@ interface TripRowProps extends Omit<PressableProps, 'children' | 'style'> {
   showsClimb?: boolean;
   /** A further line, such as why the trip was deleted. */
   note?: string;
+  /** After the date. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -26,6 +28,7 @@ export function TripRow({
   trip,
   showsClimb,
   note,
+  badge,
   leading,
   trailing,
   ...pressable
@@ -68,9 +71,12 @@ export function TripRow({
             </Text>
           ))}
         </View>
-        <Text variant="footnote" color="secondary">
-          {when}
-        </Text>
+        <View style={styles.when}>
+          <Text variant="footnote" color="secondary">
+            {when}
+          </Text>
+          {badge}
+        </View>
         {note ? (
           <Text variant="footnote" weight="600" color="warning">
             {note}
@@ -85,5 +91,6 @@ export function TripRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   words: { flex: 1 },
+  when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
 });
