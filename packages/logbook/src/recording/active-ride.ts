@@ -24,6 +24,8 @@ export class ActiveRide {
   private heardAtMs: number | null = null;
   /** After Stop the screen stands still, and fixes wait here for a Resume. */
   private readonly unshown: Fix[] = [];
+  /** Stop shows the ride and Save stores it, and going through a day's journal once is enough for both. */
+  private lastFinished: { readonly session: Session; readonly ride: Ride } | null = null;
 
   private constructor(journal: Journal, recorder: Recorder, clock: Clock) {
     this.journal = journal;
@@ -62,6 +64,7 @@ export class ActiveRide {
   }
 
   async add(fixes: readonly Fix[]): Promise<void> {
+    if (fixes.some(this.isBeforeStop)) this.lastFinished = null;
     await this.journal.commit(fixes);
     for (const fix of fixes) this.unshown.push(fix);
     this.catchUp();
@@ -87,9 +90,13 @@ export class ActiveRide {
 
   /** The ride up to Stop. */
   async finished(): Promise<Ride> {
-    const log = await this.journal.read();
-    const untilMs = this.journal.session.stoppedAtMs ?? Infinity;
-    return recorderOf({ ...log, fixes: log.fixes.filter(({ timeMs }) => timeMs <= untilMs) }).finish();
+    const { session } = this.journal;
+    if (this.lastFinished?.session !== session) {
+      const log = await this.journal.read();
+      const ride = recorderOf({ ...log, fixes: log.fixes.filter(this.isBeforeStop) }).finish();
+      this.lastFinished = { session, ride };
+    }
+    return this.lastFinished.ride;
   }
 
   live(followedTripId: string | null): LiveRide {
@@ -105,6 +112,9 @@ export class ActiveRide {
       storageProblem: this.journal.problem,
     };
   }
+
+  private readonly isBeforeStop = ({ timeMs }: Fix): boolean =>
+    timeMs <= (this.journal.session.stoppedAtMs ?? Infinity);
 
   private catchUp(): void {
     if (this.journal.session.stoppedAtMs !== null) return;

@@ -232,3 +232,24 @@ test('switching auto-pause off applies to the ride under way', async (t) => {
   const trip = await recording.save('Ride');
   assert.equal(trip.totalS - trip.movingS, 30);
 });
+
+test('Save reads the journal again only when a fix from before Stop has come since the summary', async (t) => {
+  for (const [lateCount, expectedReads] of [
+    [0, 1],
+    [30, 2],
+  ]) {
+    const { device, recording, trips, sql } = await startRide(t);
+    const fixes = generateFixes([ride(120)], { startMs: device.clock.nowMs() });
+    await recording.receive(fixes.slice(0, 100 - lateCount));
+    device.clock.advance(99_000);
+    await recording.stop();
+    await recording.summary();
+    await recording.receive(fixes.slice(100 - lateCount));
+    const { track } = await trips.ride((await recording.save('Late')).id);
+    assert.equal(track.timeMs.at(-1), fixes[99].timeMs);
+    assert.equal(
+      sql.statements.filter((text) => /^select .* from "recording_fixes"/.test(text)).length,
+      expectedReads,
+    );
+  }
+});
