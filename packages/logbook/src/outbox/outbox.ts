@@ -31,7 +31,7 @@ export interface Outbox {
 }
 
 export function createOutbox(db: Database, clock: Clock): Outbox {
-  const wakers: (() => Promise<void>)[] = [];
+  const wakers = new Map<string, () => Promise<void>>();
   const runs = new Set<Promise<void>>();
   const timers = new Map<string, () => void>();
   let isStopped = false;
@@ -109,7 +109,7 @@ export function createOutbox(db: Database, clock: Clock): Outbox {
       await run();
     }
 
-    wakers.push(wake);
+    wakers.set(kind, wake);
     return {
       wake,
       async add(tx, key, payload) {
@@ -133,7 +133,11 @@ export function createOutbox(db: Database, clock: Clock): Outbox {
   return {
     queue,
     idle,
-    wakeAll: async () => void (await Promise.all(wakers.map((wake) => wake()))),
+    async wakeAll() {
+      // Most launches have no job, and the rider's first taps would wait behind a transaction for each kind.
+      const waiting = await db.read.selectDistinct({ kind: outboxJobs.kind }).from(outboxJobs);
+      await Promise.all(waiting.map(async ({ kind }) => wakers.get(kind)?.()));
+    },
     async stop() {
       isStopped = true;
       timers.forEach((cancel) => cancel());

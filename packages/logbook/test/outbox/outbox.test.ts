@@ -58,3 +58,10 @@ test('a waiting job is taken up by the next launch', async () => {
   await next.wakeAll();
   assert.deepEqual(payloads, [{ tripId: 'a' }]);
 });
+
+test('a launch without jobs opens no transaction', async (t) => {
+  const { db, outbox } = await open(() => 'done');
+  const write = t.mock.method(db, 'write');
+  await outbox.wakeAll();
+  assert.equal(write.mock.callCount(), 0);
+});
