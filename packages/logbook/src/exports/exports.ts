@@ -21,7 +21,7 @@ export interface Exports {
 
 export function createExports({ trips, settings, files, newId }: Context): Exports {
   async function documentOf(tripId: string): Promise<TripDocument> {
-    const { name, notes, kind, ride, media } = await trips.whole(tripId);
+    const { name, notes, kind, ride, media } = await trips.whole(tripId, pacer());
     const { lineColor, lineWidth } = settings.current();
     // With the made-up times of a course, the file would come back as a ride.
     const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
@@ -35,7 +35,7 @@ export function createExports({ trips, settings, files, newId }: Context): Expor
     async function* pieces(): AsyncIterable<Uint8Array> {
       for (const piece of writeRouteFile(format, document)) {
         yield piece;
-        await pace(0);
+        await pace();
       }
     }
     const path = `${SCRATCH_FOLDER}/exports/${newId()}/${safeFileName(document.name, format)}`;

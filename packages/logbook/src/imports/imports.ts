@@ -29,8 +29,7 @@ export function createImports(context: Context, ports: ImportPorts): Imports {
     },
     async save({ draft, isTooShort }, name = draft.name) {
       if (isTooShort) throw new RiderError(`A trip needs at least 2 points and ${MIN_TRIP_DISTANCE_M} m.`);
-      const pace = pacer();
-      const prepared = await trips.prepare({ ...draft, name }, () => pace(0));
+      const prepared = await trips.prepare({ ...draft, name }, pacer());
       return db.write(async (tx) => {
         const writer = trips.within(tx);
         return (await writer.find(draft.id)) ?? writer.add(prepared);

@@ -1,6 +1,6 @@
 import { profileOf } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
-import { computeFigures } from '@bike/core/figures/figures';
+import { figureSteps } from '@bike/core/figures/figures';
 import { safeFileName } from '@bike/core/formats/file-name';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { TripDocument } from '@bike/core/formats/trip-document';
@@ -12,7 +12,8 @@ import { areasOn, isVisible, visiblePart } from '@bike/core/privacy/visible-part
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
 import { mostSignificant } from '@bike/core/track/simplify';
-import { surveyRide } from '@bike/core/track/survey';
+import { finishResting } from '@bike/core/track/steps';
+import { surveySteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
 import { desc, isNull } from 'drizzle-orm';
@@ -20,6 +21,7 @@ import type { Context } from '../context.ts';
 import type { ExportedFile, Exports } from '../exports/exports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
+import { pacer } from '../pace.ts';
 import { trips } from '../trips/schema.ts';
 import type { HiddenArea } from '../settings/values.ts';
 import { createHiddenAreas } from './areas.ts';
@@ -86,14 +88,15 @@ export function createSharing(context: Context, exports: Pick<Exports, 'document
       const track = visiblePart(whole, areas);
       if (track.length === track.segmentStarts.length) return { ride: null, areas };
 
-      const survey = surveyRide({ track, pauses: findPauses(track) });
+      const pace = pacer();
+      const survey = await finishResting(surveySteps({ track, pauses: findPauses(track) }), pace);
       // Without their times, which would tell how long a hidden stretch really took.
       const pins = media
         .filter((pin) => isVisible(pin, applied))
         .map(({ kind, lat, lon }) => ({ kind, lat, lon }));
       const ride = {
         document: { name: sharedName(name), line, track, media: pins },
-        figures: computeFigures(survey),
+        figures: await finishResting(figureSteps(survey), pace),
         profile: profileOf(survey),
         outline: pickPoints(track, mostSignificant(survey.significanceM, OUTLINE_POINTS)),
       };

@@ -1,5 +1,7 @@
-import { decodeTrack } from '@bike/core/track/codec';
+import { decodeSteps } from '@bike/core/track/codec';
 import type { Pause, Ride } from '@bike/core/track/ride';
+import { finishResting } from '@bike/core/track/steps';
+import type { Rest } from '@bike/core/track/steps';
 import { asc, eq } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
@@ -16,8 +18,8 @@ export interface TripReader {
   /** In the order in which they were taken. */
   media(id: string): Promise<MediaItem[]>;
   /** Reads the full track. */
-  ride(id: string): Promise<Ride>;
-  whole(id: string): Promise<WholeTrip>;
+  ride(id: string, rest?: Rest): Promise<Ride>;
+  whole(id: string, rest?: Rest): Promise<WholeTrip>;
 }
 
 export function tripReader(db: Reader): TripReader {
@@ -34,18 +36,17 @@ export function tripReader(db: Reader): TripReader {
         .where(eq(mediaItems.tripId, tripId))
         .orderBy(asc(takenAtMs), asc(id));
     },
-    async ride(id) {
+    async ride(id, rest) {
       const pauses = await reader.pauses(id);
       const chunks = await db
         .select({ data: trackChunks.data })
         .from(trackChunks)
         .where(eq(trackChunks.tripId, id))
         .orderBy(asc(trackChunks.position));
-      return chunks.length > 0
-        ? { track: decodeTrack(chunks.map(({ data }) => data)), pauses }
-        : failAsErased();
+      if (chunks.length === 0) failAsErased();
+      return { track: await finishResting(decodeSteps(chunks.map(({ data }) => data)), rest), pauses };
     },
-    async whole(id) {
+    async whole(id, rest) {
       const {
         name,
         notes,
@@ -63,7 +64,7 @@ export function tripReader(db: Reader): TripReader {
         ...{ id, name, notes, bike, inTotals, kind, source, followedTripId },
         ...{ timeZone, startedAtMs, startPlace, updatedAtMs },
         media: await reader.media(id),
-        ride: await reader.ride(id),
+        ride: await reader.ride(id, rest),
       };
     },
   };

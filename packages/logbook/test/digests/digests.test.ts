@@ -56,3 +56,13 @@ test('erasing a trip erases its digest', async (t) => {
   await trips.erase([trip.id]);
   await assert.rejects(digests.get(trip.id), /no longer on this device/);
 });
+
+test('the screen gets turns while the fine line is made', async (t) => {
+  const { trips, digests } = (await openDevice(t)).logbook;
+  const trip = await trips.add(tripDraft({ ride: { points: 20_000 } }));
+  let nowMs = 0;
+  t.mock.method(performance, 'now', () => (nowMs += 1000));
+  const rest = t.mock.method(globalThis, 'setTimeout', (resume) => resume());
+  await digests.fineLine(trip.id);
+  assert.ok(rest.mock.callCount() > 10);
+});
