@@ -1,7 +1,7 @@
 import { DASH } from '@bike/core/units/number-format';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from './Text';
+import { MAX_SCALE, Text } from './Text';
 import { space, type Ink } from './theme';
 import { useLayout } from './use-layout';
 
@@ -30,12 +30,18 @@ export function Amount({ value, size = 'regular', color }: AmountProps): ReactEl
   }
   return (
     <Text variant={SIZES[size].number} color={color}>
-      {' '}
       {value.split(' ').map((word, index) =>
         index % 2 === 0 ? (
           `${index > 0 ? ' ' : ''}${word}`
         ) : (
-          <Text key={index} variant={SIZES[size].unit} weight="600" color="secondary" style={styles.unit}>
+          <Text
+            key={index}
+            variant={SIZES[size].unit}
+            weight="600"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_SCALE[SIZES[size].number]}
+            style={styles.unit}
+          >
             {` ${word}`}
           </Text>
         ),

@@ -13,7 +13,15 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Type that is large already grows less, as the systems' own titles do. */
-const MAX_SCALE: Partial<Record<TextVariant, number>> = { hero: 1.1, display: 1.3, title: 1.5, heading: 1.7 };
+export const MAX_SCALE: Partial<Record<TextVariant, number>> = {
+  hero: 1.1,
+  display: 1.3,
+  title: 1.5,
+  heading: 1.7,
+};
+
+/** The limit for what is pinned over the content or must keep to one line: footers, segments and toasts. */
+export const CONTROL_TEXT_SCALE = 1.5;
 
 /** How far the rider's text size may enlarge the text inside. */
 export const TextScaleLimit = createContext(2.5);
