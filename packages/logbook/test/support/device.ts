@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { generateRide } from '@bike/core/testing/rides';
@@ -15,9 +15,11 @@ import { spyOnSql } from './sql-spy.ts';
 /**
  * A logbook on real SQLite and a real folder, with doubles for the phone. `overrides` replaces ports.
  * Given node:test's context `t`, it cleans up after the test; with null, call `dispose`.
+ * `copyOfDir` is the folder of an idle device whose data it starts with.
  */
-export async function openDevice(t, overrides = {}) {
+export async function openDevice(t, overrides = {}, copyOfDir = null) {
   const dir = mkdtempSync(join(tmpdir(), 'bike-device-'));
+  if (copyOfDir) cpSync(copyOfDir, dir, { recursive: true });
   const databasePath = join(dir, 'logbook.db');
   const lasting = {
     clock: testClock(),
