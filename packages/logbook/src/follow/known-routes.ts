@@ -1,12 +1,12 @@
 import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '@bike/core/follow/same-route';
 import type { Outline } from '@bike/core/follow/same-route';
 import { offsetByM, wrapLon } from '@bike/core/geo/distance';
-import { and, between, eq, notExists, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database.ts';
 import type { TripObserver } from '../trips/trip.ts';
 import { knownRoutes, tripRoutes } from './schema.ts';
 
-/** Only the likeliest routes are compared, so a save costs the same however many start from one door. */
+/** Only the likeliest routes are compared, so a save stays quick however many start from one door. */
 const MOST_CANDIDATES = 8;
 
 /** Files each trip under its route as it is saved, so that finding a route's rides is one lookup. */
@@ -25,20 +25,29 @@ async function routeIdFor(tx: Transaction, outline: Outline): Promise<number> {
   const leewayM = leewayOfM(outline);
   const landmark = landmarkOf(outline);
   const corner = offsetByM(landmark, leewayM, leewayM);
-  const northward = sql`abs(${knownRoutes.landmarkLat} - ${landmark.lat}) / ${corner.lat - landmark.lat}`;
+  const latLeeway = corner.lat - landmark.lat;
+  const northward = sql`abs(${knownRoutes.landmarkLat} - ${landmark.lat}) / ${latLeeway}`;
   const lonApart = sql`abs(${knownRoutes.landmarkLon} - ${landmark.lon})`;
   const eastward = sql`min(${lonApart}, 360 - ${lonApart}) / ${Math.abs(wrapLon(corner.lon - landmark.lon))}`;
-  const candidates = await tx
-    .select({ id: knownRoutes.id, outline: knownRoutes.outline })
+  const unlikeness = sql`${northward} + ${eastward} + abs(${knownRoutes.lengthM} - ${lengthM}) / ${leewayM}`;
+  // Ranked from the index alone, so that only the winners' outlines are read.
+  const likeliest = tx
+    .select({ id: knownRoutes.id })
     .from(knownRoutes)
     .where(
       and(
         between(knownRoutes.lengthM, lengthM - leewayM, lengthM + leewayM),
-        sql`max(${northward}, ${eastward}) <= 1`,
+        between(knownRoutes.landmarkLat, landmark.lat - latLeeway, corner.lat),
+        sql`${eastward} <= 1`,
       ),
     )
-    .orderBy(sql`${northward} + ${eastward} + abs(${knownRoutes.lengthM} - ${lengthM}) / ${leewayM}`)
+    .orderBy(unlikeness)
     .limit(MOST_CANDIDATES);
+  const candidates = await tx
+    .select({ id: knownRoutes.id, outline: knownRoutes.outline })
+    .from(knownRoutes)
+    .where(inArray(knownRoutes.id, likeliest))
+    .orderBy(unlikeness);
   const known = candidates.find((candidate) => isSameRoute(candidate.outline, outline));
   if (known) return known.id;
 
