@@ -1,7 +1,9 @@
 import { writeFile } from '@bike/logbook/files/transfer';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { openDatabase } from '../../src/platform/database';
 import { files } from '../../src/platform/files';
 import { deviceRegion } from '../../src/platform/region';
+import { connectionOf } from '../../src/platform/sqlite-connection';
 
 jest.mock('expo-sqlite', () => require('./support/expo-sqlite'));
 jest.mock('expo-file-system', () => require('./support/expo-file-system'));
@@ -23,6 +25,20 @@ test('the database is durable, and a failed statement keeps its own message', as
   await expect(sql.query('insert into rides values (?)', ['one'])).rejects.toThrow(
     'UNIQUE constraint failed',
   );
+  await sql.close();
+});
+
+test('a repeated statement is prepared once, and only so many are kept', async () => {
+  const database = await openDatabaseAsync('kept.db');
+  const prepare = jest.spyOn(database, 'prepareAsync');
+  const sql = connectionOf(database);
+  for (let i = 0; i < 100; i++) {
+    expect([await sql.query('select ?', [i]), await sql.query(`select ${i}`, [])]).toEqual([[[i]], [[i]]]);
+  }
+  expect(prepare).toHaveBeenCalledTimes(101);
+  await sql.query('select 99', []);
+  await sql.query('select 0', []);
+  expect(prepare).toHaveBeenCalledTimes(102);
   await sql.close();
 });
 
