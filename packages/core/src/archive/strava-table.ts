@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { FileError } from '../formats/file-error.ts';
 import { decodeTextFile } from '../text/decode.ts';
 
 /** What a row of Strava's `activities.csv` or `routes.csv` says. A text that is not there is empty. */
@@ -25,6 +26,8 @@ const ENGLISH_HEADERS = {
   gear: /^(activity )?gear$/i,
 };
 const ABSENT = -1;
+/** As many as an import has files. A row costs far more memory than its text. */
+const MAX_ROWS = 200_000;
 
 /** Headers are translated, but Strava's order is the same in every language. It is told by where the path stands. */
 const LAYOUTS: readonly Columns[] = [
@@ -49,7 +52,12 @@ const NUMBER = /^\d[\d.,]*$/;
 /** Null where the columns cannot be recognised. Dates and figures are never read: the tracks have them. */
 export function readStravaTable(bytes: Uint8Array): Listing[] | null {
   const text = decodeTextFile(bytes);
-  const parsed = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { skipEmptyLines: 'greedy' }).data;
+  const { data: parsed, meta } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+    skipEmptyLines: 'greedy',
+    preview: MAX_ROWS,
+    fastMode: false,
+  });
+  if (meta.truncated) throw new FileError('too-large', `over ${MAX_ROWS.toLocaleString('en')} rows`);
   const table = recognise(parsed.map((row) => row.map((cell) => cell.trim())));
   return (
     table && table.rows.map((row) => listingOf(row, table.columns)).filter(({ path, name }) => path || name)

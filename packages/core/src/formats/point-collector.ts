@@ -1,6 +1,7 @@
 import { isPosition } from '../geo/distance.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import type { OptionalColumn } from '../track/track.ts';
+import { FileError } from './file-error.ts';
 
 /** Outside these a value is a writer's mark for "unknown", such as year 1, a pulse of 0 or an elevation of 1e25. */
 const PLAUSIBLE: Record<OptionalColumn, readonly [number, number]> = {
@@ -15,6 +16,10 @@ const PLAUSIBLE: Record<OptionalColumn, readonly [number, number]> = {
 
 const [LOWEST_M, HIGHEST_M] = PLAUSIBLE.elevM;
 
+/** Three weeks at a point a second. KML can say a point in four bytes, so a file's size alone bounds too little. */
+const MAX_POINTS = 2_000_000;
+const tooManyPoints = (): FileError => new FileError('too-large', 'over two million points');
+
 /** Builds a track from a file's points, and counts those that have no position. */
 export class PointCollector extends TrackBuilder {
   emptyPoints = 0;
@@ -22,6 +27,7 @@ export class PointCollector extends TrackBuilder {
   /** False when this is no position. The point's other values must then be left out too. */
   add(lat: number, lon: number, elevM = NaN): boolean {
     if (isPosition(lat, lon)) {
+      if (this.length === MAX_POINTS) throw tooManyPoints();
       this.addPosition(lat, lon);
       if (elevM >= LOWEST_M && elevM <= HIGHEST_M) this.set('elevM', elevM);
       return true;
@@ -50,6 +56,7 @@ export class PointCollector extends TrackBuilder {
         return false;
     }
     if (lats.includes(0)) return false;
+    if (this.length + length > MAX_POINTS) throw tooManyPoints();
     this.addPositions(lats, lons, stride === 4 ? elevationsM : null);
     return true;
   }

@@ -94,3 +94,7 @@ test('the sport is told in the account’s language, else by the file, else take
     ['other-sport', 'ride'],
   );
 });
+
+test('a table with more rows than an import has files is refused', () => {
+  assert.throws(() => readStravaTable(Buffer.from('1,a\n'.repeat(200_001))), /over 200,000 rows/);
+});

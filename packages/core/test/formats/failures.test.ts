@@ -185,3 +185,12 @@ for (const [name, sample] of Object.entries(SAMPLES)) {
     assert.ok(problems.has('none') && problems.size > 1, [...problems].join());
   });
 }
+
+test('a small file of over two million points is refused', async () => {
+  const kmlOf = (tuples) =>
+    `<kml><Placemark><LineString><coordinates>${tuples}</coordinates></LineString></Placemark></kml>`;
+  const most = '1,1 '.repeat(2_000_000);
+  // An empty position takes the last points off the path that adds many at once.
+  for (const last of ['2,2', '0,0 2,2'])
+    await assert.rejects(readContent(kmlOf(most + last)), { message: /over two million points/ });
+});

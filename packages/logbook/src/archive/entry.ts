@@ -35,8 +35,12 @@ export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry): Entr
   return { key, name: entry.name, sizeBytes: entry.sizeBytes, chunks };
 }
 
-export async function readEntry(entry: Entry, onProgress: OnProgress): Promise<Uint8Array> {
-  refuseOver(MAX_ENTRY_BYTES, entry.sizeBytes);
+export async function readEntry(
+  entry: Entry,
+  onProgress: OnProgress,
+  maxBytes = MAX_ENTRY_BYTES,
+): Promise<Uint8Array> {
+  refuseOver(maxBytes, entry.sizeBytes);
   return collectBytes(entry.chunks(onProgress));
 }
 

@@ -5,6 +5,7 @@ import type { OnProgress } from '@bike/core/formats/packing/bytes';
 import { RiderError } from '../errors.ts';
 import { baseNameOf, folderOf, readEntry } from './entry.ts';
 import type { Entry } from './entry.ts';
+import { MAX_TABLE_BYTES } from './limits.ts';
 import { failedTask } from './task.ts';
 import type { Plan, Verdict } from './task.ts';
 
@@ -78,7 +79,7 @@ export async function planStravaExport(
 /** A table that cannot be used gets a line in the report, and its tracks are imported without it. */
 async function readTable(plan: Plan, table: Entry, pace: OnProgress): Promise<Listing[]> {
   try {
-    const listings = readStravaTable(await readEntry(table, pace));
+    const listings = readStravaTable(await readEntry(table, pace, MAX_TABLE_BYTES));
     if (listings) return listings;
     throw new RiderError(
       'Its columns were not recognised, so the rides come without their names, notes, bikes and photos',
