@@ -1,4 +1,5 @@
 import type { LatLon } from '@bike/core/geo/distance';
+import { createDateFormat } from '@bike/core/units/date-format';
 import type { PlaceNamer } from './ports.ts';
 
 const MAX_PLACE_LENGTH = 60;
@@ -14,14 +15,9 @@ export function defaultTripName(
   placeLabel: string | null,
   startMs: number,
   timeZone: string,
-  locale = 'en-GB',
+  locale: string,
 ): string {
-  const date = new Date(startMs).toLocaleDateString(locale, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    timeZone,
-  });
+  const date = createDateFormat(locale).date(startMs, timeZone);
   if (placeLabel === null) return date;
   const isLong = placeLabel.length > MAX_PLACE_LENGTH;
   return `${isLong ? `${placeLabel.slice(0, MAX_PLACE_LENGTH - 5)}…` : placeLabel}, ${date}`;

@@ -81,14 +81,18 @@ test('the largest towns of an area come first, and a city only once', async () =
 test('the default name is the place and the local date, or the date alone', async () => {
   const lateEvening = Date.UTC(2027, 0, 5, 23, 30);
   assert.equal(
-    defaultTripName('Berlin, Germany', lateEvening, 'Europe/Berlin'),
+    defaultTripName('Berlin, Germany', lateEvening, 'Europe/Berlin', 'en-GB'),
     'Berlin, Germany, 6 Jan 2027',
   );
   assert.equal(
-    defaultTripName(await placeLabelAt(namer, { lat: 30, lon: -40 }), lateEvening, 'UTC'),
+    defaultTripName(await placeLabelAt(namer, { lat: 30, lon: -40 }), lateEvening, 'UTC', 'en-GB'),
     '5 Jan 2027',
   );
   assert.ok(defaultTripName('x'.repeat(200), lateEvening, 'UTC', 'pt-PT').length <= 80);
+});
+
+test('the default name has the calendar of the list, also where the locale has its own', () => {
+  assert.match(defaultTripName(null, Date.UTC(2027, 0, 5), 'UTC', 'th-TH'), /2027$/);
 });
 
 test('a gazetteer that cannot be opened names no place, and is tried again', async () => {
