@@ -7,7 +7,7 @@ import { positionOf } from '@bike/core/track/track';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
-import { fitName, MAX_NOTES_LENGTH } from '../trips/labels.ts';
+import { fitName, fitNotes } from '../trips/labels.ts';
 import type { TripDraft } from '../trips/trip.ts';
 
 export type ImportedDraft = TripDraft & Required<Pick<TripDraft, 'kind' | 'notes'>>;
@@ -27,7 +27,7 @@ export async function draftOf(
   const ownName = fitName(file.name?.replace(/\.(gpx|km[lz]|fit|tcx)$/i, '') ?? '');
   return {
     name: ownName || defaultTripName(await placeLabelAt(placeNamer, start), startMs, timeZone, locale),
-    notes: (file.description ?? '').slice(0, MAX_NOTES_LENGTH).replace(/[\ud800-\udbff]$/, ''),
+    notes: fitNotes(file.description ?? ''),
     source: 'imported',
     kind: isRoute ? 'route' : 'ride',
     timeZone,

@@ -4,7 +4,7 @@ import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
 import { shareMedia } from '@bike/core/repair/share-media';
 import type { Figures } from '@bike/core/track/ride';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../trips/labels.ts';
+import { fitNotes, MAX_NAME_LENGTH } from '../trips/labels.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 
 /** What a repair would do. Making one changes nothing. */
@@ -36,7 +36,7 @@ export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
   const draft: TripDraft = {
     ...inheritedFrom(first, 0),
     name: originals.length > 1 ? first.name.replace(/ \(1\)$/, '') : first.name,
-    notes: notes.slice(0, MAX_NOTES_LENGTH),
+    notes: fitNotes(notes),
     bike: originals.find((trip) => trip.bike !== null)?.bike ?? null,
     inTotals: originals.some((trip) => trip.inTotals),
     source: originals.every((trip) => trip.source === 'recorded') ? 'recorded' : 'imported',

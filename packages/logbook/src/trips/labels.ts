@@ -20,6 +20,11 @@ export function fitName(name: string): string {
     : characters.join('');
 }
 
+/** Shortens notes that came from a file or a merge, without cutting a character in half. */
+export function fitNotes(notes: string): string {
+  return notes.slice(0, MAX_NOTES_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
+
 type Labels = Required<TripEdit> & Pick<Trip, 'startPlace'>;
 
 /** The columns that hold a trip's words, tidied. Throws when one breaks its limit. */

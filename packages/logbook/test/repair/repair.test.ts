@@ -69,6 +69,15 @@ for (const [what, ride] of [
   });
 }
 
+test('merged notes are cut to their limit between characters', async (t) => {
+  const { trips, repair } = (await openDevice(t)).logbook;
+  const { id } = await trips.add(tripDraft({ ride: RIDE, notes: 'x' }));
+  const parts = await repair.applyTo(id, SPLIT);
+  await trips.edit(parts[1].id, { notes: '🚲'.repeat(10_000) });
+  const [merged] = await repair.apply(await repair.planMerge(idsOf(parts)));
+  assert.ok(merged.notes === `x\n\n${'🚲'.repeat(9_998)}`);
+});
+
 test('a repair that was built on, or whose original is erased, offers no undo', async (t) => {
   const { trips, repair } = (await openDevice(t)).logbook;
   const original = await trips.add(tripDraft({ ride: RIDE }));
