@@ -1,4 +1,4 @@
-import { createChanges } from './changes.ts';
+import { createBroadcast } from './broadcast.ts';
 import type { Changes } from './changes.ts';
 import { createDatabase } from './db/database.ts';
 import type { Database } from './db/database.ts';
@@ -23,7 +23,7 @@ export interface Context extends Omit<BasePorts, 'sql' | 'region'> {
 export async function openContext(ports: BasePorts): Promise<Context> {
   const { sql, region, files, placeNamer, clock, locale, newId } = ports;
   await migrate(sql);
-  const changes = createChanges();
+  const changes: Changes = createBroadcast();
   const db = createDatabase(sql, changes);
   return {
     ...{ files, placeNamer, clock, locale, newId, db, changes },

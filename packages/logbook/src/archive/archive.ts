@@ -1,6 +1,7 @@
-import { count, countDistinct, eq, isNull } from 'drizzle-orm';
+import { count, countDistinct, eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Exports } from '../exports/exports.ts';
+import { isKept } from '../library/conditions.ts';
 import type { Media } from '../media/media.ts';
 import type { Job } from '../pace.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
@@ -21,7 +22,6 @@ export function createArchive(context: Context, features: { media: Media; export
   return {
     bulkImport: createBulkImport(context, features.media),
     async exportable() {
-      const isKept = isNull(trips.deletedAtMs);
       const [{ tripCount }] = await read.select({ tripCount: count() }).from(trips).where(isKept);
       const [{ mediaCount }] = await read
         .select({ mediaCount: countDistinct(mediaItems.id) })

@@ -6,11 +6,11 @@ import type { TripDocument } from '@bike/core/formats/trip-document';
 import { writeRouteFile } from '@bike/core/formats/write';
 import { mediaFormatOf } from '@bike/core/media/media-file';
 import { localDateOf } from '@bike/core/time/local-time';
-import { isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { ExportedFile, Exports } from '../exports/exports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
+import { isKept } from '../library/conditions.ts';
 import type { Media } from '../media/media.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
@@ -43,7 +43,7 @@ export async function exportEverything(
   const listed: Listed[] = await db.read
     .select({ id: trips.id, name: trips.name, localDate: trips.localDate })
     .from(trips)
-    .where(isNull(trips.deletedAtMs))
+    .where(isKept)
     .orderBy(trips.startedAtMs, trips.id);
   const exportedAt = new Date(clock.nowMs()).toISOString();
   const manifest: Manifest = { exportedAt, settings: settings.entries(), trips: [], media: [] };

@@ -3,6 +3,7 @@ import type { FollowStatus } from '@bike/core/follow/follower';
 import { routeOf } from '@bike/core/follow/route';
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
+import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import type { RecordingPorts } from '../recording/ports.ts';
@@ -42,7 +43,7 @@ export async function createFollow(
   const { db, trips } = context;
   const mutex = new Mutex();
   const alarms = createAlarms(ports);
-  const listeners = new Set<() => void>();
+  const updates = createBroadcast();
   let companion: Companion | null = null;
   let following: Following | null = null;
 
@@ -52,7 +53,7 @@ export async function createFollow(
       tripId: companion.plan.tripId,
       direction: companion.plan.direction,
     };
-    listeners.forEach((listener) => listener());
+    updates.announce();
   }
 
   async function prepare(plan: FollowPlan): Promise<Companion> {
@@ -102,10 +103,7 @@ export async function createFollow(
 
   return {
     current: () => following,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
     start: (tripId, direction = 'forward') =>
       mutex.runExclusive(() =>
         begin({ tripId, direction, sinceMs: recording.current()?.lastFix?.timeMs ?? 0, passesSkipped: 0 }),

@@ -1,5 +1,6 @@
-import { and, asc, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
+import { isKept } from '../library/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
 import { tripRoutes } from './schema.ts';
@@ -29,7 +30,7 @@ export async function findSameRoute(db: Reader, tripId: string): Promise<SameRou
       and(
         inArray(tripRoutes.routeId, itsRoute),
         eq(id, tripRoutes.tripId),
-        isNull(trips.deletedAtMs),
+        isKept,
         eq(trips.inTotals, true),
         gt(movingS, 0),
       ),

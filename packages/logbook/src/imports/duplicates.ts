@@ -7,8 +7,9 @@ import type { Rest } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
-import { and, between, eq, gte, isNull } from 'drizzle-orm';
+import { and, between, eq, gte } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { isKept } from '../library/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip, TripDraft } from '../trips/trip.ts';
 
@@ -48,7 +49,7 @@ async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: 
   const found = await db.read
     .select()
     .from(trips)
-    .where(and(isNull(trips.deletedAtMs), overlaps, eq(trips.kind, 'ride')));
+    .where(and(isKept, overlaps, eq(trips.kind, 'ride')));
   const apartMs = (trip: Trip): number =>
     Math.abs(trip.startedAtMs - startMs) + Math.abs(trip.endedAtMs - endMs);
   return found.sort((a, b) => apartMs(a) - apartMs(b));
@@ -58,10 +59,7 @@ async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: 
 async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, rest?: Rest): Promise<Trip[]> {
   const distanceM = (await finishResting(distanceSteps(track), rest))[track.length - 1];
   const isAsLong = between(trips.distanceM, distanceM * (1 - SAME_LENGTH), distanceM * (1 + SAME_LENGTH));
-  const found = await db.read
-    .select()
-    .from(trips)
-    .where(and(isNull(trips.deletedAtMs), isAsLong));
+  const found = await db.read.select().from(trips).where(and(isKept, isAsLong));
   const start = positionOf(track, 0);
   return found
     .filter((trip) => distanceBetweenM(start, { lat: trip.startLat, lon: trip.startLon }) <= SAME_START_M)

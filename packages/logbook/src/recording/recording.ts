@@ -1,6 +1,7 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { Fix } from '@bike/core/recorder/fix';
 import { Mutex } from 'async-mutex';
+import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
@@ -50,7 +51,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   const demoWords = ports.demoRide?.words ?? null;
   const naming = { ...context, demoWords };
   const mutex = new Mutex();
-  const listeners = new Set<(ride: LiveRide | null) => void>();
+  const updates = createBroadcast<LiveRide | null>();
   const arrived: (readonly (DeviceFix | Fix)[])[] = [];
   const alerts = createAlerts(ports, clock);
   const feed = createFeed(ports, { onFixes: (fixes) => void receive(fixes), onEnd: () => void stop() });
@@ -61,7 +62,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   function publish(): Promise<void> {
     const before = live;
     live = active?.live(followed.id()) ?? null;
-    listeners.forEach((listener) => listener(live));
+    updates.announce(live);
     return alerts.onChange(before, live);
   }
 
@@ -130,10 +131,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     readiness: createReadiness(ports),
     demoWords,
     current: () => live,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
     followedTripId: followed.id,
     follow: (tripId) => db.write((tx) => followed.set(tx, tripId)),
     start: ({ demo = false } = {}) =>

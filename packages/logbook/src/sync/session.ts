@@ -2,6 +2,7 @@ import type { CloudStore } from '../cloud/cloud-store.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import type { Media } from '../media/media.ts';
+import { CancelledError } from '../pace.ts';
 
 export type SyncJob = { readonly userId: string } & (
   { readonly type: 'trip'; readonly tripId: string } | { readonly type: 'all' | 'settings' | 'originals' }
@@ -21,5 +22,5 @@ export interface SyncSession {
 }
 
 export function stopIfCancelled({ signal }: SyncSession): void {
-  if (signal.aborted) throw new Error('Cancelled.');
+  if (signal.aborted) throw new CancelledError();
 }

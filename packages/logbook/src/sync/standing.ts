@@ -1,7 +1,8 @@
-import { and, count, desc, eq, exists, isNull, ne, sql } from 'drizzle-orm';
+import { and, count, desc, eq, exists, ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Reader } from '../db/database.ts';
+import { isKept } from '../library/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Obstacle } from './links.ts';
 import { cloudLinks } from './schema.ts';
@@ -38,13 +39,13 @@ export function standings(db: Reader, userId: string): Standings {
 
   return {
     of: async (tripId) => (await select(eq(trips.id, tripId))).at(0)?.standing ?? 'local',
-    list: () => select(isNull(trips.deletedAtMs)),
+    list: () => select(isKept),
     async counts() {
       const rows = await db
         .select({ standing, trips: count() })
         .from(trips)
         .leftJoin(cloudLinks, link)
-        .where(isNull(trips.deletedAtMs))
+        .where(isKept)
         .groupBy(sql`1`);
       return Object.fromEntries(rows.map((row) => [row.standing, row.trips]));
     },

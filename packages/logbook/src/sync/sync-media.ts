@@ -1,6 +1,7 @@
 import { mediaKey } from '@bike/protocol/keys';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { failedWith } from '../cloud/cloud-store.ts';
+import { isKept } from '../library/conditions.ts';
 import type { MediaItem } from '../trips/media-item.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
 import type { Attempts } from './attempts.ts';
@@ -78,7 +79,7 @@ export async function deleteLooseMedia(
   const bound = await db.read
     .select({ id: mediaItems.id })
     .from(mediaItems)
-    .innerJoin(trips, and(eq(trips.id, mediaItems.tripId), isNull(trips.deletedAtMs)))
+    .innerJoin(trips, and(eq(trips.id, mediaItems.tripId), isKept))
     .innerJoin(
       cloudLinks,
       and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId), eq(cloudLinks.wish, 'keep')),

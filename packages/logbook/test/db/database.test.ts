@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createChanges } from '../../src/changes.ts';
+import { createBroadcast } from '../../src/broadcast.ts';
 import { createDatabase } from '../../src/db/database.ts';
 import { migrate } from '../../src/db/migrate.ts';
 import { isDiskFull } from '../../src/errors.ts';
@@ -10,7 +10,7 @@ import { settingEntries } from '../../src/settings/schema.ts';
 async function open() {
   const connection = openNodeSqlite(':memory:');
   await migrate(connection);
-  const changes = createChanges();
+  const changes = createBroadcast();
   const topics = [];
   changes.subscribe((topic) => topics.push(topic));
   return { connection, topics, db: createDatabase(connection, changes) };
