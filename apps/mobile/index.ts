@@ -1,6 +1,10 @@
 // The system wakes the app for this task with no screen, so it must be defined before anything renders.
 import './src/platform/location-task';
+import { explain } from '@bike/logbook/errors';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
+import { surviveUncaughtErrors } from './src/platform/uncaught-errors';
+import { showToast } from './src/ui/toast';
 
+surviveUncaughtErrors((error) => showToast(explain(error)));
 registerRootComponent(App);

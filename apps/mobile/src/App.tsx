@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
+import { AppBoundary } from './navigation/ScreenBoundary';
 import { Launch } from './state/Launch';
 import { DialogProvider } from './ui/dialogs';
 import { useTheme } from './ui/theme';
@@ -16,9 +17,11 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <Launch>
-          <DialogProvider>
-            <Navigation />
-          </DialogProvider>
+          <AppBoundary>
+            <DialogProvider>
+              <Navigation />
+            </DialogProvider>
+          </AppBoundary>
         </Launch>
         <ToastHost />
       </SafeAreaProvider>

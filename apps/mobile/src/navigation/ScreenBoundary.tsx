@@ -17,8 +17,23 @@ export function ScreenBoundary({ children }: { children: ReactNode }): ReactElem
   );
 }
 
-function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+/** For what lies outside every screen: headers, dialogs and the navigator itself. */
+export function AppBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ErrorBoundary FallbackComponent={Broken}>{children}</ErrorBoundary>;
+}
+
+function BrokenScreen(props: FallbackProps): ReactElement {
   const navigation = useNavigation();
+  return (
+    <Broken {...props}>
+      {navigation.canGoBack() && (
+        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+      )}
+    </Broken>
+  );
+}
+
+function Broken({ resetErrorBoundary, children }: FallbackProps & { children?: ReactNode }): ReactElement {
   return (
     <EmptyState
       icon={TriangleAlert}
@@ -26,9 +41,7 @@ function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
       message="Your trips are safe, and a running recording goes on."
     >
       <Button label="Try again" onPress={() => resetErrorBoundary()} />
-      {navigation.canGoBack() && (
-        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-      )}
+      {children}
     </EmptyState>
   );
 }

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { DAY_MS } from '@bike/core/time/durations';
 import { explain } from '../../src/errors.ts';
+import { CancelledError } from '../../src/pace.ts';
 import { fitName } from '../../src/trips/labels.ts';
+import { TRIPS_PER_TRANSACTION } from '../../src/trips/trips.ts';
 import { TEST_NOW_MS } from '../support/clock.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 
@@ -97,4 +99,19 @@ test('a save that fails at any write says that the disk is full, and stores noth
       [[0], [0]],
     );
   }
+});
+
+test('many trips are changed a few at a time, and Cancel keeps what is done', async (t) => {
+  const { trips } = (await openDevice(t)).logbook;
+  const ids = [];
+  while (ids.length <= TRIPS_PER_TRANSACTION)
+    ids.push((await trips.add(tripDraft({ ride: { points: 20 } }))).id);
+  const controller = new AbortController();
+  trips.observe(async () => controller.abort());
+  await assert.rejects(trips.remove(ids, { signal: controller.signal }), CancelledError);
+  const kept = (await Promise.all(ids.map(trips.get))).filter((trip) => trip.deletedAtMs === null);
+  assert.deepEqual(
+    kept.map(({ id }) => id),
+    ids.slice(TRIPS_PER_TRANSACTION),
+  );
 });
