@@ -121,6 +121,17 @@ test('lost GPS says so instead of a stale speed, and coming to the front restart
   await waitFor(() => expect(phone.updates).not.toBeNull());
 });
 
+test('location that is switched off and on again with the app in front is explained, and restarts updates', async () => {
+  await openMidRide();
+  Object.assign(phone, { isSwitchedOn: false, updates: null });
+  await act(async () => device.clock.advance(11_000));
+  await screen.findByText('Location is switched off');
+  phone.isSwitchedOn = true;
+  await act(async () => device.clock.advance(3000));
+  await waitFor(() => expect(phone.updates).not.toBeNull());
+  expect(screen.queryByText('Location is switched off')).toBeNull();
+});
+
 test('a short ride is offered for discarding', async () => {
   await device.logbook.recording.start();
   await renderScreen(device.logbook, RecordScreen);

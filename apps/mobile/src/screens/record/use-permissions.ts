@@ -13,6 +13,9 @@ export interface PermissionState {
   readonly requestAlways: () => Promise<void>;
 }
 
+/** Android's quick settings and a browser's site settings change access while the app stays in front. */
+const CHECK_EVERY_MS = 3000;
+
 /** Checked again whenever the app comes to the front, since the rider may have been in the system's settings. */
 export function usePermissions(): PermissionState {
   const { recording, clock } = useLogbook();
@@ -28,16 +31,28 @@ export function usePermissions(): PermissionState {
   }
 
   const check = useEffectEvent(
-    () =>
+    (adoptWhen: 'always' | 'changed') =>
       void readiness
         .check()
-        .then(adopt)
+        .then(async (found) => {
+          if (adoptWhen === 'always' || found.location !== permissions?.location) await adopt(found);
+        })
         .catch(() => undefined),
   );
   useEffect(() => {
-    check();
-    return onForeground(() => check());
+    check('always');
+    return onForeground(() => check('always'));
   }, []);
+  useEffect(() => {
+    const tick = (): void => {
+      const ride = recording.current();
+      // Fixes that arrive are proof enough.
+      if (!ride || signalOf(ride, clock.nowMs()) !== 'good') check('changed');
+      cancel = clock.after(CHECK_EVERY_MS, tick);
+    };
+    let cancel = clock.after(CHECK_EVERY_MS, tick);
+    return () => cancel();
+  }, [clock, recording]);
 
   return {
     permissions,
