@@ -2,6 +2,7 @@ import type { Standing } from '@bike/logbook/sync/standing';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
+import { countMedia } from '../media/wording';
 import { useSyncActivity } from './use-cloud';
 
 interface SyncNoticesProps {
@@ -18,12 +19,12 @@ export function SyncNotices({
   onSignInAgain,
   onBackUpOthers,
 }: SyncNoticesProps): ReactElement {
-  const { count, number } = useFormat();
+  const format = useFormat();
+  const { count } = format;
   const { isOffline, needsSignIn, problem, progress, report } = useSyncActivity();
   const { quota = 0, wifi = 0, otherAccount = 0 } = counts;
   const { fetched = 0, restorable = 0, videosWaiting = 0, damaged = 0, newer = 0 } = report ?? {};
   const { restorableMedia = 0, mediaLeftOut = 0 } = report ?? {};
-  const items = (n: number): string => (n === 1 ? '1 photo or video' : `${number(n)} photos and videos`);
   const hasEverything =
     report && !progress && !problem && !isOffline && Object.values(report).every((n) => n === 0);
   return (
@@ -61,14 +62,14 @@ export function SyncNotices({
       )}
       {restorable + restorableMedia > 0 && (
         <Banner
-          title={`${restorable > 0 ? count(restorable, 'trip') : items(restorableMedia)} only in the cloud`}
+          title={`${restorable > 0 ? count(restorable, 'trip') : countMedia(restorableMedia, format)} only in the cloud`}
           message="Tap Restore to bring them to this device."
         />
       )}
       {mediaLeftOut > 0 && (
         <Banner
           tone="warning"
-          title={`${items(mediaLeftOut)} not backed up`}
+          title={`${countMedia(mediaLeftOut, format)} not backed up`}
           message="An original that is gone, out of the app’s reach or over 4 GB is left out. Check that the app may use your photos."
         />
       )}

@@ -1,4 +1,5 @@
 import type { ExportedLibrary } from '@bike/logbook/archive/export-everything';
+import { explain } from '@bike/logbook/errors';
 import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
@@ -14,8 +15,8 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import { shareExported } from '../export/share-exported';
+import { countMedia } from '../media/wording';
 import { useExportEverything } from './use-export-everything';
-import { countMedia } from './wording';
 
 export function ExportEverythingScreen(): ReactElement {
   const format = useFormat();
@@ -32,7 +33,7 @@ export function ExportEverythingScreen(): ReactElement {
       <Button
         label="Save the archive"
         icon={Share}
-        onPress={() => share.run(state.exported)}
+        onPress={() => share.run(state.result)}
         busy={share.isBusy}
       />
     ) : (
@@ -42,7 +43,7 @@ export function ExportEverythingScreen(): ReactElement {
   return (
     <Screen footer={footer}>
       {state.step === 'failed' && (
-        <Banner tone="danger" title="The archive could not be made" message={state.message} />
+        <Banner tone="danger" title="The archive could not be made" message={explain(state.error)} />
       )}
       {state.step === 'working' && (
         <Section padded>
@@ -54,7 +55,7 @@ export function ExportEverythingScreen(): ReactElement {
           />
         </Section>
       )}
-      {state.step === 'ready' && <Outcome exported={state.exported} />}
+      {state.step === 'ready' && <Outcome exported={state.result} />}
       <Section
         title="One ZIP file, no account needed"
         footer="Import it in this app to get the same library back. It holds your whole tracks, hidden areas included, so keep it to yourself. Recently deleted is left out."

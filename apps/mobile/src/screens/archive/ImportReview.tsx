@@ -1,4 +1,5 @@
 import type { PreparedImport } from '@bike/logbook/archive/bulk-import';
+import { explain } from '@bike/logbook/errors';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -30,8 +31,11 @@ const MOST_PROBLEMS_SHOWN = 3;
 export function ImportReview(props: ImportReviewProps): ReactElement {
   const navigation = useNavigation();
   const preparation = usePreparedImport(props.files);
-  if (preparation.step === 'working') {
-    const fraction = preparation.fraction === 1 ? null : preparation.fraction;
+  if (preparation.step === 'failed')
+    return <Refusal title="These files can’t be imported" message={explain(preparation.error)} />;
+  if (preparation.step !== 'ready') {
+    const fraction =
+      preparation.step === 'working' && preparation.fraction !== 1 ? preparation.fraction : null;
     return (
       <Screen>
         <Section padded>
@@ -44,10 +48,8 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
       </Screen>
     );
   }
-  if (preparation.step === 'failed')
-    return <Refusal title="These files can’t be imported" message={preparation.message} />;
-  const { trackCount, hasSettings, problems } = preparation.prepared.contents;
-  if (trackCount > 0 || hasSettings) return <Choices {...props} prepared={preparation.prepared} />;
+  const { trackCount, hasSettings, problems } = preparation.result.contents;
+  if (trackCount > 0 || hasSettings) return <Choices {...props} prepared={preparation.result} />;
   return (
     <Refusal
       title="No rides found"

@@ -1,39 +1,23 @@
 import type { PreparedImport } from '@bike/logbook/archive/bulk-import';
-import { explain } from '@bike/logbook/errors';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import type { OfferedFile } from '../../platform/offered-file';
+import { useJob } from '../../state/use-job';
+import type { JobState, Work } from '../../state/use-job';
 import { useLogbook } from '../../state/use-logbook';
 
-export type Preparation =
-  | { readonly step: 'working'; readonly fraction: number | null }
-  | { readonly step: 'failed'; readonly message: string }
-  | { readonly step: 'ready'; readonly prepared: PreparedImport };
-
 /** Looks the files over. Leaving the screen lets go of them, unless their import has started. */
-export function usePreparedImport(files: readonly OfferedFile[]): Preparation {
+export function usePreparedImport(files: readonly OfferedFile[]): JobState<PreparedImport> {
   const { bulkImport } = useLogbook().archive;
-  const [preparation, setPreparation] = useState<Preparation>({ step: 'working', fraction: null });
-
-  useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const show = (next: Preparation): void => {
-      if (!signal.aborted) setPreparation(next);
-    };
-    const preparing = bulkImport.prepare(files, {
-      signal,
-      onProgress: (fraction) => show({ step: 'working', fraction }),
-    });
-    preparing.then(
-      (prepared) => show({ step: 'ready', prepared }),
-      (error: unknown) => show({ step: 'failed', message: explain(error) }),
-    );
-    return () => {
-      controller.abort();
+  const prepare = useCallback<Work<PreparedImport>>(
+    (job) => {
+      const preparing = bulkImport.prepare(files, job);
       // What cannot be discarded now is deleted at the next launch.
-      preparing.then((prepared) => prepared.discard()).catch(() => undefined);
-    };
-  }, [bulkImport, files]);
-
-  return preparation;
+      const discard = (): void =>
+        void preparing.then((prepared) => prepared.discard()).catch(() => undefined);
+      job.signal.addEventListener('abort', discard);
+      return preparing;
+    },
+    [bulkImport, files],
+  );
+  return useJob(prepare);
 }

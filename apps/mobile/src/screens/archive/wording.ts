@@ -22,7 +22,3 @@ export function progressOf(status: BulkImportStatus, format: Format): { fraction
   const [done, all] = state === 'undoing' ? [undone, imported] : [imported + skipped + failed, total];
   return { fraction: done / all, detail: `${format.number(done)} of ${format.number(all)}` };
 }
-
-export function countMedia(count: number, format: Format): string {
-  return format.count(count, 'photo or video', 'photos and videos');
-}

@@ -1,11 +1,13 @@
+import { explainImportFailure } from '@bike/logbook/imports/problems';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Loading } from '../../ui/states';
 import { filesOf, handOver } from './handover';
 import { Preview } from './Preview';
 import { SourceChooser } from './SourceChooser';
@@ -26,19 +28,22 @@ function ImportSteps({ filesKey }: { filesKey: string | undefined }): ReactEleme
     return files.length > 0 ? { files } : null;
   });
   const startOver = (): void => setSource(null);
-  const state = useImport(source, (files) =>
-    navigation.dispatch(StackActions.replace('BulkImport', { files: handOver(files) })),
-  );
+  const { state, label } = useImport(source);
+  const { preview, many } = state.step === 'ready' ? state.result : {};
+  const failure = state.step === 'failed' && explainImportFailure(state.error);
 
-  if (state?.step === 'preview') return <Preview preview={state.preview} onChooseAnother={startOver} />;
+  useEffect(() => {
+    if (many) navigation.dispatch(StackActions.replace('BulkImport', { files: handOver(many) }));
+  }, [navigation, many]);
+
+  if (many) return <Loading />;
+  if (preview) return <Preview preview={preview} onChooseAnother={startOver} />;
   return (
     <Screen>
-      {state?.step === 'failed' && (
-        <Banner tone="danger" title={state.failure.title} message={state.failure.advice} />
-      )}
-      {state?.step === 'working' ? (
+      {failure && <Banner tone="danger" title={failure.title} message={failure.advice} />}
+      {state.step === 'working' ? (
         <Section padded>
-          <ProgressBar label={state.label} fraction={state.fraction} onCancel={startOver} />
+          <ProgressBar label={label} fraction={state.fraction} onCancel={startOver} />
         </Section>
       ) : (
         <SourceChooser link={link} onChangeLink={setLink} onChoose={setSource} />

@@ -2,6 +2,7 @@ import type { Candidate } from '@bike/logbook/media/library-media';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { toggled } from '../../state/toggled';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -36,14 +37,6 @@ export function LibraryPicker({
   const selectable = candidates.filter(({ isAttached }) => !isAttached);
   const selected = selectable.filter(({ assetId }) => selectedIds.has(assetId));
   const isAllSelected = selected.length === selectable.length;
-
-  function toggle(assetId: string): void {
-    setSelectedIds((before) => {
-      const after = new Set(before);
-      if (!after.delete(assetId)) after.add(assetId);
-      return after;
-    });
-  }
 
   const header = (
     <View style={styles.header}>
@@ -81,7 +74,7 @@ export function LibraryPicker({
       <AssetGrid
         candidates={candidates}
         selectedIds={selectedIds}
-        onToggle={toggle}
+        onToggle={(assetId) => setSelectedIds((before) => toggled(before, assetId))}
         timeZone={trip.timeZone}
         header={header}
       />

@@ -36,6 +36,11 @@ export function countOf(shots: readonly Pick<Shot, 'kind'>[], format: Format): s
     .join(' and ');
 }
 
+/** Where the kinds are not known. */
+export function countMedia(count: number, format: Format): string {
+  return format.count(count, 'photo or video', 'photos and videos');
+}
+
 export function attachedNotice(attached: number, unplaced: number, format: Format): string {
   const done = `${format.count(attached, 'item')} attached`;
   return unplaced === 0

@@ -5,6 +5,7 @@ import { Figure, FigureGrid } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
+import { countMedia } from '../media/wording';
 
 const FIGURES: readonly {
   label: string;
@@ -26,7 +27,7 @@ export function NewFigures({ before, plan }: { before?: Figures; plan: RepairPla
   const { results, originals, mediaLeftBehind } = plan;
   const isSplit = results.length > 1;
   const kept = `The ${originals.length > 1 ? 'originals go' : 'original goes'} to Recently deleted, so this can be undone.`;
-  const media = format.count(mediaLeftBehind, 'photo or video', 'photos and videos');
+  const media = countMedia(mediaLeftBehind, format);
   const footer = mediaLeftBehind > 0 ? `${kept} It takes ${media} from the removed part with it.` : kept;
   return (
     <>

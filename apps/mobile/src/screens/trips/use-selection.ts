@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useBackPress } from '../../platform/use-back-press';
+import { toggled } from '../../state/toggled';
 
 export interface Selection {
   /** Null while the rider is not selecting. */
@@ -16,12 +17,7 @@ export function useSelection(): Selection {
   return {
     ids,
     select: (chosen) => setIds(new Set(chosen)),
-    toggle: (id) =>
-      setIds((before) => {
-        const after = new Set(before);
-        if (!after.delete(id)) after.add(id);
-        return after;
-      }),
+    toggle: (id) => setIds((before) => toggled(before, id)),
     end,
   };
 }
