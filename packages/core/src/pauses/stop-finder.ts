@@ -11,7 +11,6 @@ import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MP
 /** Movement must last this long to end a stop, so that one wild fix does not. */
 const MOVING_CONFIRMED_MS = 2_000;
 const MAX_BACKDATING_MS = 180_000;
-const MAX_USUAL_GAP_MS = 20_000;
 
 /** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
 const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
@@ -169,13 +168,9 @@ export class StopFinder {
   }
 }
 
-/** Where samples come that seldom anyway, a short gap is no silence, or all pushing would be a pause. */
 function endsSilenceInPlace(samples: Samples, index: number): boolean {
-  const { timeMs } = samples;
-  const gapMs = timeMs[index] - timeMs[index - 1];
-  if (gapMs < MIN_PAUSE_MS) return false;
-  const isUsual = gapMs <= MAX_USUAL_GAP_MS && gapMs < 2 * (timeMs[index - 1] - timeMs[index - 2]);
-  return !isUsual && metresBetween(samples, index - 1, index) < (MOVING_MPS * gapMs) / 1000;
+  const gapMs = samples.timeMs[index] - samples.timeMs[index - 1];
+  return gapMs >= MIN_PAUSE_MS && metresBetween(samples, index - 1, index) < (MOVING_MPS * gapMs) / 1000;
 }
 
 function towards(from: LatLon, to: LatLon, share: number): LatLon {

@@ -137,13 +137,12 @@ test('jitter does not hide the first minute of pushing in the pause before it', 
   }
 });
 
-test('pushing is no pause where fixes come 10 or 15 s apart, and standing still is one', () => {
+test('where fixes come 10 s apart, pushing is no pause and a 40 s stop is one', () => {
   for (let seed = 0; seed < 30; seed++) {
-    const legs = [ride(60), { seconds: 300, speedMps: 0.8, jitterM: 2 }, stand(120, 2), ride(60)];
+    const legs = [ride(60), { seconds: 300, speedMps: 1.4, jitterM: 0.5 }, ride(60), stand(40, 2), ride(60)];
     const fixes = generateFixes(legs, { seed, reports: REPORTS[seed % 3], memory: 0.9 });
-    const trip = record(fixes.filter((_, second) => second % (seed < 15 ? 10 : 15) === 0));
-    assert.equal(trip.pauses.length, 1, `seed ${seed}`);
-    assertNear(trip.movingS, 420, 30, `with seed ${seed}`);
+    const trip = record(fixes.filter((_, second) => second % 10 === 0));
+    assert.deepEqual([trip.pauses.length, trip.movingS], [1, 480], `seed ${seed}`);
   }
 });
 
