@@ -1,7 +1,6 @@
 import type { OnProgress } from '@bike/core/formats/packing/bytes';
 import { baseNameOf, folderOf, readEntry } from './entry.ts';
 import type { Entry } from './entry.ts';
-import { MAX_TABLE_BYTES } from './limits.ts';
 import { decodeManifest, MANIFEST_NAME } from './manifest.ts';
 import type { Manifest } from './manifest.ts';
 import { failedTask } from './task.ts';
@@ -21,7 +20,7 @@ export async function planOwnArchives(
 
   for (const manifestEntry of manifestEntries) {
     const { key, name } = manifestEntry;
-    const manifest = await readEntry(manifestEntry, pace, MAX_TABLE_BYTES)
+    const manifest = await readEntry(manifestEntry, pace)
       .then(decodeManifest)
       .catch((error: unknown) => void plan.tasks.push(failedTask(key, name, error)));
     if (!manifest) continue;
