@@ -4,7 +4,7 @@ import type { Backend } from '../cloud/backend.ts';
 import { failedWith } from '../cloud/cloud-store.ts';
 import type { CloudPorts } from '../cloud/ports.ts';
 import type { Context } from '../context.ts';
-import { RiderError } from '../errors.ts';
+import { explain, RiderError } from '../errors.ts';
 import type { Sync } from '../sync/sync.ts';
 import { parseServerUrl } from './server-url.ts';
 
@@ -72,7 +72,11 @@ export function createAccount(
     usage: async () => (await backend()).usage(),
     async deleteAccount() {
       await (await backend()).deleteAccount();
-      await sync.end({ forget: true });
+      await sync.end({ forget: true }).catch((error: unknown) => {
+        throw new RiderError(
+          `Your account is deleted, but this device has yet to sign out. ${explain(error)}`,
+        );
+      });
     },
   };
 }

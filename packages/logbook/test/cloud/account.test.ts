@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseServerUrl } from '../../src/account/server-url.ts';
+import { explain } from '../../src/errors.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { EMAIL, liveTrips, openCloud, settle } from '../support/riders.ts';
 
@@ -155,6 +156,13 @@ test('on a new server, the trips of the old one are backed up together once the 
   await sync.backUpAll({ withOtherAccounts: true });
   await settle(device);
   assert.deepEqual(await sync.standings().counts(), { synced: 2 });
+});
+
+test('a full disk does not hide that the account has been deleted', async (t) => {
+  const device = await (await openCloud(t)).device();
+  device.ports.sql.failWrite(1);
+  const message = await device.logbook.account.deleteAccount().catch(explain);
+  assert.match(message, /account is deleted.*storage is full/);
 });
 
 test('deleting the account keeps the trips here, free for a new account', async (t) => {
