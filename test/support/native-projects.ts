@@ -5,8 +5,9 @@ import { CACHE, MOBILE, ROOT } from '../../scripts/lib/paths.ts';
 import { runExpo } from '../../scripts/lib/tools.ts';
 
 const require = createRequire(import.meta.url);
+const requireOfApp = createRequire(join(MOBILE, 'package.json'));
 const plist = require('@expo/plist').default;
-const { readAndroidManifestAsync } = require('expo/config-plugins').AndroidConfig.Manifest;
+const { readAndroidManifestAsync } = requireOfApp('expo/config-plugins').AndroidConfig.Manifest;
 
 /** What `expo prebuild` writes, in a copy of the app so that a developer's own ios/ and android/ stay as they are. */
 export async function generateNativeProjects(env) {
