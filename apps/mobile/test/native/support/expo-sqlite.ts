@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { Platform } from 'react-native';
 
 export const defaultDatabaseDirectory = mkdtempSync(join(tmpdir(), 'bike-sqlite-'));
 
@@ -24,7 +25,11 @@ function wrap(database) {
       const statement = database.prepare(sql);
       let hasFailed = false;
       return {
-        async executeForRawResultAsync(params) {
+        async executeForRawResultAsync(values) {
+          // Android binds a whole number as an integer, which changes how SQLite divides.
+          const params = values.map((value) =>
+            Platform.OS === 'android' && Number.isSafeInteger(value) ? BigInt(value) : value,
+          );
           try {
             const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
             return { getAllAsync: async () => rows };
