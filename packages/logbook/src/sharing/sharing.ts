@@ -16,11 +16,12 @@ import { finishResting } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
-import { desc, isNull } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { ExportedFile, Exports } from '../exports/exports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
+import { isKept } from '../library/conditions.ts';
 import { pacer } from '../pace.ts';
 import { trips } from '../trips/schema.ts';
 import type { HiddenArea } from '../settings/values.ts';
@@ -63,7 +64,7 @@ export function createSharing(context: Context, exports: Pick<Exports, 'document
       const start = await context.db.read
         .select({ lat: trips.startLat, lon: trips.startLon })
         .from(trips)
-        .where(isNull(trips.deletedAtMs))
+        .where(isKept)
         .orderBy(desc(trips.startedAtMs))
         .limit(1)
         .get();
