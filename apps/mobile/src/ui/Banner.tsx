@@ -12,6 +12,7 @@ import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
+import { useLayout } from './use-layout';
 
 const TONES = {
   info: { ground: 'fill', ink: 'text', icon: Info },
@@ -37,10 +38,11 @@ interface BannerProps {
 export function Banner(props: BannerProps): ReactElement {
   const { tone = 'info', icon, title, message, action, onDismiss, onPress, children, testID } = props;
   const look = TONES[tone];
+  const { cramped } = useLayout();
   const frame = [styles.banner, { backgroundColor: useTheme().colors[look.ground] }];
   const content = (
     <>
-      <Icon icon={icon ?? look.icon} color={look.ink} />
+      {!cramped && <Icon icon={icon ?? look.icon} color={look.ink} />}
       <View style={styles.words}>
         {title ? (
           <Text variant="callout" weight="600">

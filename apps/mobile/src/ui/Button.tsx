@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ButtonBase, lookOf, type CommonButtonProps } from './ButtonBase';
 import { Text } from './Text';
 import { size as sizes, space } from './theme';
+import { useLayout } from './use-layout';
 
 interface ButtonProps extends CommonButtonProps {
   /** Shown, and read by screen readers unless `accessibilityLabel` says more. */
@@ -22,14 +23,17 @@ export function Button({
   accessibilityLabel = label,
   variant = 'primary',
   size = 'regular',
+  icon,
   style,
   ...rest
 }: ButtonProps): ReactElement {
+  const { cramped } = useLayout();
   return (
     <ButtonBase
       {...rest}
       accessibilityLabel={accessibilityLabel}
       variant={variant}
+      icon={cramped ? undefined : icon}
       iconSize={LABELS[size].iconSize}
       style={[styles.button, styles[size], style]}
     >

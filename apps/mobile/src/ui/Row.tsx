@@ -13,6 +13,8 @@ import { useLayout } from './use-layout';
 export interface RowProps {
   title: string;
   subtitle?: string;
+  /** Cuts a long subtitle short, where it is not the row's point. */
+  subtitleLines?: number;
   /** Shown at the end of the row. */
   value?: string;
   icon?: Glyph;
@@ -78,7 +80,7 @@ function RowContent(props: RowProps): ReactElement {
       <View style={styles.words}>
         <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>
         {subtitle ? (
-          <Text variant="footnote" color="secondary">
+          <Text variant="footnote" color="secondary" numberOfLines={props.subtitleLines}>
             {subtitle}
           </Text>
         ) : null}

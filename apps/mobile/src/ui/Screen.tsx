@@ -2,6 +2,7 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTROL_TEXT_SCALE, TextScaleLimit } from './Text';
 import { size, space, useTheme } from './theme';
 
 interface ScreenProps {
@@ -43,7 +44,7 @@ export function Screen({ children, footer, scroll = true }: ScreenProps): ReactE
       {footer ? (
         <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
           <View style={[styles.column, styles.actions, { paddingBottom: Math.max(space.md, insets.bottom) }]}>
-            {footer}
+            <TextScaleLimit value={CONTROL_TEXT_SCALE}>{footer}</TextScaleLimit>
           </View>
         </View>
       ) : null}

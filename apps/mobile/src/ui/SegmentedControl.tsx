@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from './Pressable';
 import { pressedBySpace } from './space-key';
-import { Text } from './Text';
+import { CONTROL_TEXT_SCALE, Text } from './Text';
 import { radius, size, space, useTheme } from './theme';
 
 interface SegmentedControlProps<Value> {
@@ -35,7 +35,12 @@ export function SegmentedControl<Value extends string | number>({
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
             <View style={[styles.segment, chosen && { backgroundColor: colors.selected }]}>
-              <Text variant="callout" weight={chosen ? '600' : '400'} align="center">
+              <Text
+                variant="callout"
+                weight={chosen ? '600' : '400'}
+                align="center"
+                maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+              >
                 {option.label}
               </Text>
             </View>

@@ -26,7 +26,7 @@ export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | 
 
 function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElement {
   const { colors, shadow } = useTheme();
-  const { wide } = useLayout();
+  const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
 
   const onTapOutside = useTap(() => onClose());
@@ -52,7 +52,7 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, cramped && styles.tight]}
           >
             <Text role="heading" aria-level={2} variant="heading">
               {title}
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   content: { padding: 20, gap: space.md },
+  tight: { padding: space.lg },
   message: { marginTop: -space.sm },
 });

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
+import { useLayout } from './use-layout';
 
 interface EmptyStateProps {
   icon: Glyph;
@@ -23,11 +24,14 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { cramped } = useLayout();
   return (
-    <View style={styles.state}>
-      <View style={[styles.disc, { backgroundColor: colors[`${tone}Soft`] }]}>
-        <Icon icon={icon} color={tone} size={36} />
-      </View>
+    <View style={[styles.state, cramped && styles.tight]}>
+      {!cramped && (
+        <View style={[styles.disc, { backgroundColor: colors[`${tone}Soft`] }]}>
+          <Icon icon={icon} color={tone} size={36} />
+        </View>
+      )}
       <Text role="heading" aria-level={2} variant="heading" align="center" style={styles.column}>
         {title}
       </Text>
@@ -75,6 +79,7 @@ export function Loading({ label = 'Loading' }: { label?: string }): ReactElement
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
+  tight: { padding: space.sm },
   disc: { padding: 22, marginBottom: space.sm, borderRadius: radius.full },
   column: { width: '100%', maxWidth: 340 },
   actions: { marginTop: space.lg, gap: space.sm },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { Text } from './Text';
+import { CONTROL_TEXT_SCALE, Text } from './Text';
 import { radius, space, useTheme } from './theme';
 
 const MIN_VISIBLE_MS = 3000;
@@ -18,7 +18,13 @@ function Notice({ message }: { message?: string }): ReactElement {
   const { colors, shadow } = useTheme();
   return (
     <View role="alert" style={[styles.toast, { backgroundColor: colors.text, boxShadow: shadow }]}>
-      <Text variant="callout" weight="600" align="center" style={{ color: colors.surface }}>
+      <Text
+        variant="callout"
+        weight="600"
+        align="center"
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
+        style={{ color: colors.surface }}
+      >
         {message}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { TextScaleLimit } from './Text';
 import { useTextScale } from './text-scale';
 import { size } from './theme';
 
@@ -20,7 +21,7 @@ interface Layout {
 
 export function useLayout(): Layout {
   const { width } = useWindowDimensions();
-  const textScale = useTextScale();
+  const textScale = Math.min(useTextScale(), use(TextScaleLimit));
   const textWidth = (use(PanelWidth) ?? Math.min(width, size.readableWidth)) / textScale;
   return { wide: width >= size.wideWindow, textScale, textWidth, cramped: textWidth < CRAMPED_WIDTH };
 }

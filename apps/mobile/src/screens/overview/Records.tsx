@@ -39,7 +39,8 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
             key={record.kind}
             {...look}
             icon={hasTrophy ? Trophy : look.icon}
-            subtitle={hasTrophy ? `${ride}\nPersonal record` : ride}
+            subtitle={hasTrophy ? `Personal record\n${ride}` : ride}
+            subtitleLines={2}
             chevron
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />

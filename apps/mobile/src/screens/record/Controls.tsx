@@ -8,7 +8,6 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
-import { useLayout } from '../../ui/use-layout';
 
 /** A press puts another button under the finger, which the second half of a double tap must not hit. */
 const REST_MS = 400;
@@ -21,7 +20,6 @@ interface ControlsProps {
 
 export function Controls({ state, hasGps, requestAccess }: ControlsProps): ReactElement {
   const { recording } = useLogbook();
-  const { cramped } = useLayout();
   const { run, isBusy } = useAction(async (press: () => Promise<void>) => {
     await press();
     await new Promise((resolve) => setTimeout(resolve, REST_MS));
@@ -54,27 +52,20 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
     );
   }
   const shared = { size: 'glove', disabled: isBusy, style: styles.half } as const;
-  const iconOf = (icon: typeof Play): typeof Play | undefined => (cramped ? undefined : icon);
   return (
     <View style={styles.pair}>
       {state === 'paused' ? (
-        <Button {...shared} label="Resume" icon={iconOf(Play)} onPress={() => run(recording.resume)} />
+        <Button {...shared} label="Resume" icon={Play} onPress={() => run(recording.resume)} />
       ) : (
         <Button
           {...shared}
           label="Pause"
-          icon={iconOf(Pause)}
+          icon={Pause}
           variant="warning"
           onPress={() => run(recording.pause)}
         />
       )}
-      <Button
-        {...shared}
-        label="Stop"
-        icon={iconOf(Square)}
-        variant="danger"
-        onPress={() => run(recording.stop)}
-      />
+      <Button {...shared} label="Stop" icon={Square} variant="danger" onPress={() => run(recording.stop)} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Figure, FigureGrid } from '../../ui/Figure';
+import { TextScaleLimit } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 import { FollowPanel } from '../follow/FollowPanel';
@@ -12,14 +13,24 @@ import { useFollowing } from '../follow/use-following';
 const ONE_ROW_WIDTH = 375;
 /** Under this, as on a phone on its side, the largest speed would push the other figures out of view. */
 const TALL_HEIGHT = 480;
+const MOST_TEXT_SCALE = 1.3;
 
 interface FiguresProps {
   ride: LiveRide | null;
   nowMs: number;
 }
 
-/** The live figures. A followed trip's panel takes room from them, and all of it before Start. */
-export function Dashboard({ ride, nowMs }: FiguresProps): ReactElement {
+/** The live figures. A rider cannot scroll, so their text, which is large already, grows only a little. */
+export function Dashboard(props: FiguresProps): ReactElement {
+  return (
+    <TextScaleLimit value={MOST_TEXT_SCALE}>
+      <Readings {...props} />
+    </TextScaleLimit>
+  );
+}
+
+/** A followed trip's panel takes room from the figures, and all of it before Start. */
+function Readings({ ride, nowMs }: FiguresProps): ReactElement {
   const isFollowing = useFollowing() !== null;
   const fitsOneRow = useLayout().textWidth >= ONE_ROW_WIDTH;
   const isLow = useWindowDimensions().height < TALL_HEIGHT;

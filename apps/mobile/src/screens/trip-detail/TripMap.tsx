@@ -36,7 +36,7 @@ interface TripMapProps {
 
 /** The full track is read only once the digest's line would be off by this much on screen. */
 const VISIBLE_ERROR_PT = 1.5;
-const MEDIA_PIN_HEADROOM_PT = 28;
+const MEDIA_PIN_HEADROOM_PT = 40;
 
 export function TripMap({ trip, digest, playhead, controls }: TripMapProps): ReactElement {
   const format = useFormat();

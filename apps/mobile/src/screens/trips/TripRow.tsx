@@ -11,6 +11,8 @@ import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 
 const THUMBNAIL_SIZE = 64;
+/** With less room for text than this, names need the whole row. */
+const THUMBNAIL_ROOM_PT = 220;
 
 interface TripRowProps extends Omit<PressableProps, 'children' | 'style'> {
   trip: ListedTrip;
@@ -34,7 +36,8 @@ export function TripRow({
   ...pressable
 }: TripRowProps): ReactElement {
   const { colors } = useTheme();
-  const { cramped } = useLayout();
+  const { cramped, textWidth } = useLayout();
+  const hasThumbnail = leading ? !cramped : textWidth >= THUMBNAIL_ROOM_PT;
   const format = useFormat();
   const date = format.dateTime(trip.startedAtMs, trip.timeZone);
   const when =
@@ -56,9 +59,9 @@ export function TripRow({
       {...pressable}
       style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
     >
-      <Separator inset={leading ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
+      <Separator inset={leading || !hasThumbnail ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
       {leading}
-      {!(cramped && leading) && <RouteThumbnail path={trip.thumbnail} size={THUMBNAIL_SIZE} />}
+      {hasThumbnail && <RouteThumbnail path={trip.thumbnail} size={THUMBNAIL_SIZE} />}
       <View style={styles.words}>
         <Text variant="callout" weight="600" numberOfLines={cramped ? 3 : 1}>
           {trip.name}
