@@ -40,7 +40,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
     top: FIT_MARGIN.top + (props.headroomPt ?? 0),
     ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
   };
-  const camera = useMapCamera({ fit, follow, size, insets, margin });
+  const camera = useMapCamera({ fit, follow, size, insets, margin }, tiles.attempt);
   const viewport = { ...camera.current, ...size };
   const ownMarkers = markers
     .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))

@@ -36,17 +36,18 @@ export interface MapCamera {
   readonly zoomIn: (camera: Camera) => void;
 }
 
-export function useMapCamera({ fit, follow, size, insets, margin }: Aim): MapCamera {
+export function useMapCamera({ fit, follow, size, insets, margin }: Aim, engineKey: string): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
-  const [settled, settle] = useState<Camera | null>(null);
+  const [settled, setSettled] = useState<{ camera: Camera; engineKey: string } | null>(null);
   const [followZoom, setFollowZoom] = useState(FOLLOW_ZOOM);
   const target = follow
     ? cameraOn(follow, followZoom, insets)
     : fit
       ? cameraFitting(fit, size, added(insets, margin))
       : WORLD;
-  const current = settled ?? target;
+  // A new engine opens on the target, and may never say so.
+  const current = settled && (isFree || settled.engineKey === engineKey) ? settled.camera : target;
 
   const { lat, lon } = target.centre;
   const { zoom } = target;
@@ -64,7 +65,7 @@ export function useMapCamera({ fit, follow, size, insets, margin }: Aim): MapCam
     initial: isFree ? current : target,
     isFree,
     release: () => setFree(true),
-    settle,
+    settle: (camera) => setSettled({ camera, engineKey }),
     recentre() {
       setFollowZoom(current.zoom >= FARTHEST_FOLLOW_ZOOM ? current.zoom : FOLLOW_ZOOM);
       setFree(false);

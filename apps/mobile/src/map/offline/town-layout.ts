@@ -30,6 +30,8 @@ const NEARBY = [16, 32, 48, 64, 80].flatMap((radiusPt) =>
     y: radiusPt * Math.cos((hour * Math.PI) / 6),
   })),
 );
+/** From farther out, a name that is moved would land in another country. */
+const LEAST_NEARBY_ZOOM = 7;
 const CHARACTER_PT = 7.5;
 const NAME_HEIGHT_PT = 17;
 const BETWEEN_TOWNS_PT = 16;
@@ -58,7 +60,7 @@ export function layOutTowns(towns: readonly Place[], view: Viewport, obstacles: 
     if (!isInside({ x, y, halfWidth: DOT_PT, halfHeight: DOT_PT }, view)) continue;
     const label = [
       ...SIDES.map((anchor): TownLabel => ({ town, position: town, anchor })),
-      ...(labels.length === 0 ? NEARBY : []).map((by): TownLabel => {
+      ...(labels.length === 0 && view.zoom >= LEAST_NEARBY_ZOOM ? NEARBY : []).map((by): TownLabel => {
         const { lat, lon } = positionAt({ x: x + by.x, y: y + by.y }, view);
         return { town, position: { lat, lon: wrapLon(lon) }, anchor: 'center' };
       }),

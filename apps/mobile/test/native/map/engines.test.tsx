@@ -249,3 +249,14 @@ test('offline, a town’s name gives way to a line while the map follows a rider
   await update({ lines: [{ ...current, paths: [road], width: MAP_SIZE.height }] });
   expect(screen.queryByText('Potsdam')).toBeNull();
 });
+
+test('an engine that is reopened in the middle of a glide has the scale of the view that it opens on', async () => {
+  await showMap('openfreemap', { lines: [current] });
+  const scale = () => screen.getByLabelText(/^Scale/).props['aria-label'];
+  const fitted = scale();
+  await act(async () => mapLibre.props.onRegionDidChange({ nativeEvent: { center: [13, 52.4], zoom: 3 } }));
+  expect(scale()).not.toBe(fitted);
+  await act(async () => setConnected(false));
+  await act(async () => setConnected(true));
+  expect(scale()).toBe(fitted);
+});
