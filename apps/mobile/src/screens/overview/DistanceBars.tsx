@@ -99,6 +99,7 @@ export function DistanceBars({
             <ScrollView
               ref={scroller}
               horizontal
+              contentContainerStyle={styles.scrolled}
               onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
             >
               {columns}
@@ -134,7 +135,8 @@ const styles = StyleSheet.create({
   topTick: { position: 'absolute', top: space.md, right: space.md },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
-  fixedColumn: { width: 28 },
+  scrolled: { flexGrow: 1 },
+  fixedColumn: { flexGrow: 1, width: 28 },
   pressed: { opacity: 0.25, borderRadius: radius.sm },
   plot: { height: HEADROOM + PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '64%', maxWidth: 44, borderTopLeftRadius: 5, borderTopRightRadius: 5 },
