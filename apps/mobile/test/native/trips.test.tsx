@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { NotesAndBike } from '../../src/screens/bikes/NotesAndBike';
 import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
+import * as tripRow from '../../src/screens/trips/TripRow';
 import { TripsScreen } from '../../src/screens/trips/TripsScreen';
 import { press, renderScreen } from './support/render';
 
@@ -73,4 +74,18 @@ test('the phone’s own switch changes a setting', async () => {
   await renderScreen(device.logbook, SettingsScreen);
   await fireEvent(await screen.findByLabelText('Keep screen awake'), 'valueChange', true);
   await waitFor(() => expect(device.logbook.settings.current().keepAwake).toBe(true));
+});
+
+test('typing a search leaves the rows that still match as they are', async () => {
+  for (const name of ['Morning ride', 'Evening spin']) await device.logbook.trips.add(tripDraft({ name }));
+  const rendered = jest.spyOn(tripRow, 'TripRow');
+  await renderScreen(device.logbook, TripsScreen);
+  await screen.findByText('Morning ride');
+  expect(rendered).toHaveBeenCalled();
+  rendered.mockClear();
+  await fireEvent.changeText(screen.getByPlaceholderText('Search'), 'i');
+  expect(rendered).not.toHaveBeenCalled();
+  await fireEvent.changeText(screen.getByPlaceholderText('Search'), 'spin');
+  await waitFor(() => expect(screen.queryByText('Morning ride')).toBeNull());
+  rendered.mockRestore();
 });

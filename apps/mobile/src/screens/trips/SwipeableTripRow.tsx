@@ -1,7 +1,8 @@
 import type { ListedTrip } from '@bike/logbook/library/list';
+import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -13,9 +14,9 @@ import { TripRow } from './TripRow';
 interface SwipeableTripRowProps {
   trip: ListedTrip;
   showsClimb: boolean;
-  onOpen: () => void;
-  onSelect: () => void;
-  onDelete: () => void;
+  onOpen: (trip: ListedTrip) => void;
+  onSelect: (trip: ListedTrip) => void;
+  onDelete: (trip: ListedTrip) => void;
 }
 
 const ACTIONS = [
@@ -23,8 +24,11 @@ const ACTIONS = [
   { name: 'select', label: 'Select' },
 ];
 
-/** A swipe asks at once and the row slides back, so no reused row is ever left open. */
-export function SwipeableTripRow({
+/**
+ * A swipe asks at once and the row slides back, so no reused row is ever left open. Each letter of a search reads
+ * the trips afresh, so they are compared by value.
+ */
+export const SwipeableTripRow = memo(function SwipeableTripRow({
   trip,
   showsClimb,
   onOpen,
@@ -43,24 +47,24 @@ export function SwipeableTripRow({
       onSwipeableClose={() => (wasDragged.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
-        onDelete();
+        onDelete(trip);
       }}
     >
       <TripRow
         trip={trip}
         showsClimb={showsClimb}
-        onPress={() => !wasDragged.current && onOpen()}
-        onLongPress={() => !wasDragged.current && onSelect()}
+        onPress={() => !wasDragged.current && onOpen(trip)}
+        onLongPress={() => !wasDragged.current && onSelect(trip)}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' ? onDelete() : onSelect()
+          nativeEvent.actionName === 'delete' ? onDelete(trip) : onSelect(trip)
         }
         badge={<CloudBadge state={trip.cloudState} />}
         trailing={<Icon icon={ChevronRight} color="muted" size={18} />}
       />
     </Swipeable>
   );
-}
+}, isEqual);
 
 function DeleteHint({ progress }: { progress: SharedValue<number> }): ReactElement {
   // At rest it would show as a fringe round the group's corners.

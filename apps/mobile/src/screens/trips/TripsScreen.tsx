@@ -4,6 +4,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import Bike from 'lucide-react-native/icons/bike';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { GroupedList } from '../../ui/GroupedList';
 import { QueryFallback } from '../../ui/QueryFallback';
@@ -39,6 +40,11 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
   const selection = useSelection();
   const remove = useDeleteTrips();
   useTripsHeader(selection, filter);
+  const rowActions = {
+    onOpen: useLatestCallback(({ id }: ListedTrip) => navigation.navigate('TripDetail', { tripId: id })),
+    onSelect: useLatestCallback(({ id }: ListedTrip) => selection.select([id])),
+    onDelete: useLatestCallback(({ id, name }: ListedTrip) => remove.run([id], `“${name}”`)),
+  };
 
   if (isLibraryEmpty) return <NoTripsYet />;
 
@@ -51,12 +57,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
         onToggle={() => selection.toggle(trip.id)}
       />
     ) : (
-      <SwipeableTripRow
-        {...row}
-        onOpen={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-        onSelect={() => selection.select([trip.id])}
-        onDelete={() => remove.run([trip.id], `“${trip.name}”`)}
-      />
+      <SwipeableTripRow {...row} {...rowActions} />
     );
   }
 
