@@ -6,7 +6,8 @@ export class RiderError extends Error {
 }
 
 // SQLite reports an I/O error for a browser's quota, and for a WAL index that cannot grow.
-const DISK_FULL = /disk is full|SQLITE_FULL|disk I\/O error|ENOSPC|no space|enough space|QuotaExceeded/i;
+const DISK_FULL =
+  /disk is full|SQLITE_FULL|disk I\/O error|ENOSPC|no space|enough space|QuotaExceeded|its storage quota/i;
 
 /** SQLite, the phones' file systems and the browser each say it in their own words. */
 export function isDiskFull(error: unknown): boolean {

@@ -1,10 +1,14 @@
 import type { SqlConnection } from '@bike/logbook/db/connection';
 import { RiderError } from '@bike/logbook/errors';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { connectionOf } from './sqlite-connection';
 
 /** Long enough for a reloading page to let go of its lock. */
 const LOCK_WAIT_MS = 2000;
+/** A busy worker outlives its page by seconds, and holds the files until it ends. */
+const RETRY = { everyMs: 200, times: 40 };
+/** expo-sqlite never answers if its worker fails to download. */
+const START_WAIT_MS = 30_000;
 
 let tabLock: Promise<void> | undefined;
 
@@ -15,12 +19,29 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
     );
   }
   await (tabLock ??= claimForThisTab(name));
-  const database = await openDatabaseAsync(name);
+  const database = await Promise.race([openOnceFree(name), giveUpStarting()]);
   // The browser's file system has no shared memory, so WAL needs the exclusive mode.
   await database.execAsync(
     'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
   return connectionOf(database);
+}
+
+const wait = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
+async function openOnceFree(name: string, triesLeft = RETRY.times): Promise<SQLiteDatabase> {
+  try {
+    return await openDatabaseAsync(name);
+  } catch (error) {
+    if (triesLeft === 0) throw error;
+    await wait(RETRY.everyMs);
+    return openOnceFree(name, triesLeft - 1);
+  }
+}
+
+async function giveUpStarting(): Promise<never> {
+  await wait(START_WAIT_MS);
+  throw new RiderError('The app has not finished loading. Check your connection, and reload the page.');
 }
 
 function claimForThisTab(name: string): Promise<void> {

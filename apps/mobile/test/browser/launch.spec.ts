@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { leaveMapsOut } from './support/map';
+import { countMapPixels, leaveMapsOut } from './support/map';
 
 test('a second tab explains itself, and opens once the first is closed', async ({ page, context }) => {
   await page.goto('/');
@@ -14,6 +14,28 @@ test('a second tab explains itself, and opens once the first is closed', async (
   await page.close();
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByText('No trips yet')).toBeVisible();
+});
+
+test('the app waits for the worker of a page that has gone, which holds the files a while longer', async ({
+  page,
+  context,
+}) => {
+  const holder = await context.newPage();
+  await holder.addInitScript(() => (navigator.locks.request = (_name, _options, hold) => hold()));
+  await holder.goto('/');
+  await expect(holder.getByText('No trips yet')).toBeVisible();
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    window.opens = 0;
+    Worker.prototype.postMessage = function (message) {
+      if (message.type === 'open') window.opens++;
+      postMessage.call(this, message);
+    };
+  });
+  await page.goto('/');
+  await page.waitForFunction(() => window.opens > 1);
+  await holder.close();
+  await expect(page.getByText('No trips yet')).toBeVisible();
 });
 
 test('a database from a newer release is refused and kept', async ({ page }) => {
@@ -47,6 +69,35 @@ test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
   await page.getByRole('button', { name: 'Go back' }).last().click();
   await expect(page.getByText('No trips yet')).toBeVisible();
   pageErrors.length = 0;
+});
+
+test('a screen and a map that could not be downloaded come once they can', async ({
+  page,
+  context,
+  pageErrors,
+}) => {
+  await seedLibrary(page, ({ trips }) => trips.add(tripDraft()));
+  await page.route(/TripDetailScreen/, (route) => route.abort());
+  await context.route('**/maplibre-gl-worker.mjs', (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  await page.getByTestId('trip-row').click();
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  pageErrors.length = 0;
+  await page.unroute(/TripDetailScreen/);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect.poll(() => countMapPixels(page, '#e6197a')).toBeGreaterThan(0);
+});
+
+test('a browser that is out of quota says that the storage is full', async ({ page, context, baseURL }) => {
+  await seedLibrary(page, ({ trips }) => trips.add(tripDraft()));
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Select trips' }).click();
+  await page.getByTestId('trip-row').click();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('alert')).toContainText('storage is full');
 });
 
 test('an unknown or garbled address opens Trips', async ({ page }) => {
