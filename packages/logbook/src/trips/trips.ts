@@ -17,7 +17,7 @@ import type { TripChange, TripWriter } from './writer.ts';
 
 export const RECENTLY_DELETED_MS = 30 * DAY_MS;
 /** A recording's fixes, and every screen's reads, wait for each transaction. */
-export const TRIPS_PER_TRANSACTION = 25;
+export const TRIPS_PER_TRANSACTION = 10;
 
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader {
