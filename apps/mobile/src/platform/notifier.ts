@@ -41,12 +41,15 @@ export const notifier: Notifier = {
     return !granted && !canAskAgain;
   },
   show: (notice) => post(notice, { channelId: CHANNEL }),
-  schedule: (notice, seconds) =>
-    post(notice, {
+  async schedule(notice, seconds) {
+    await post(notice, {
       type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
       seconds,
       channelId: CHANNEL,
-    }),
+    });
+    // Scheduling replaces one that waits, but not one that is showing.
+    await Notifications.dismissNotificationAsync(notice.id);
+  },
   async cancel(id) {
     await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.dismissNotificationAsync(id);

@@ -28,6 +28,8 @@ export const phone = {
       isWatched: false,
       channels: [],
       scheduled: new Map(),
+      /** The ids of the notifications on the screen. Scheduling or cancelling one leaves it there. */
+      showing: new Set(),
       ...settings,
     });
   },
@@ -118,5 +120,5 @@ export const notifications = {
   requestPermissionsAsync: async () => ask('notices'),
   scheduleNotificationAsync: async (request) => void phone.scheduled.set(request.identifier, request),
   cancelScheduledNotificationAsync: async (id) => void phone.scheduled.delete(id),
-  dismissNotificationAsync: async () => {},
+  dismissNotificationAsync: async (id) => void phone.showing.delete(id),
 };
