@@ -1,3 +1,4 @@
+import { explain, isCodeMissing } from '@bike/logbook/errors';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Suspense } from 'react';
@@ -33,12 +34,18 @@ function BrokenScreen(props: FallbackProps): ReactElement {
   );
 }
 
-function Broken({ resetErrorBoundary, children }: FallbackProps & { children?: ReactNode }): ReactElement {
+function Broken({
+  error,
+  resetErrorBoundary,
+  children,
+}: FallbackProps & { children?: ReactNode }): ReactElement {
   return (
     <EmptyState
       icon={TriangleAlert}
       title="This screen could not be shown"
-      message="Your trips are safe, and a running recording goes on."
+      message={
+        isCodeMissing(error) ? explain(error) : 'Your trips are safe, and a running recording goes on.'
+      }
     >
       <Button label="Try again" onPress={() => resetErrorBoundary()} />
       {children}

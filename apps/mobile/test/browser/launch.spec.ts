@@ -71,18 +71,13 @@ test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
   pageErrors.length = 0;
 });
 
-test('a screen and a map that could not be downloaded come once they can', async ({
-  page,
-  context,
-  pageErrors,
-}) => {
+test('a screen and a map that could not be downloaded come once they can', async ({ page, context }) => {
   await seedLibrary(page, ({ trips }) => trips.add(tripDraft()));
   await page.route(/TripDetailScreen/, (route) => route.abort());
   await context.route('**/maplibre-gl-worker.mjs', (route) => route.abort(), { times: 1 });
   await page.goto('/');
   await page.getByTestId('trip-row').click();
   await expect(page.getByText('This screen could not be shown')).toBeVisible();
-  pageErrors.length = 0;
   await page.unroute(/TripDetailScreen/);
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect.poll(() => countMapPixels(page, '#e6197a')).toBeGreaterThan(0);

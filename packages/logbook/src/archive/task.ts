@@ -2,7 +2,7 @@ import type { Listing } from '@bike/core/archive/strava-table';
 import { FileError } from '@bike/core/formats/file-error';
 import type { OnProgress } from '@bike/core/formats/packing/bytes';
 import type { Context } from '../context.ts';
-import { isDiskFull, RiderError } from '../errors.ts';
+import { isCodeMissing, isDiskFull, RiderError } from '../errors.ts';
 import type { LocalFile } from '../files/ports.ts';
 import type { Media } from '../media/media.ts';
 import { CancelledError } from '../pace.ts';
@@ -82,7 +82,7 @@ export function verdictOfFailure(error: unknown): Verdict {
 
 /** Gives null for an entry that is bad. */
 export function rethrowUnlessEntrysFault(error: unknown): null {
-  if (error instanceof CancelledError || isDiskFull(error)) throw error;
+  if (error instanceof CancelledError || isDiskFull(error) || isCodeMissing(error)) throw error;
   return null;
 }
 

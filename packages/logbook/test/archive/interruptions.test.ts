@@ -84,6 +84,16 @@ test('a full disk puts the import on hold at any write, and it goes on once ther
   }
 });
 
+test('code that has yet to download holds the import, and blames no ride', async (t) => {
+  const missing = Object.assign(new Error('Loading module failed.'), { name: 'AsyncRequireError' });
+  const device = await openDevice(t);
+  t.mock.method(device.logbook.trips, 'prepare', () => Promise.reject(missing), { times: 1 });
+  const { problem, failed } = await importAll(device.logbook, ridesOf(1));
+  assert.deepEqual([/yet to download/.test(problem), failed], [true, 0]);
+  await device.logbook.archive.bulkImport.retry();
+  assert.equal((await statusOf(device)).imported, 1);
+});
+
 test('no room for a photo holds the import launch after launch, and blames no ride', async (t) => {
   const device = await openDevice(t);
   const frozen = freezeAt(device, /select "key" from "bulk_results"/);
