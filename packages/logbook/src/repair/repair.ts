@@ -3,6 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
+import { pacer } from '../pace.ts';
+import type { PreparedTrip } from '../trips/prepare.ts';
 import { tripReader } from '../trips/reader.ts';
 import type { TripReader } from '../trips/reader.ts';
 import type { Trip, WholeTrip } from '../trips/trip.ts';
@@ -33,7 +35,9 @@ export function createRepair(context: Context): Repairs {
 
   async function apply({ originals, results, problem }: RepairPlan): Promise<Trip[]> {
     if (problem) throw new RiderError(problem);
-    const prepared = await Promise.all(results.map(({ draft }) => trips.prepare(draft)));
+    const pace = pacer();
+    const prepared: PreparedTrip[] = [];
+    for (const { draft } of results) prepared.push(await trips.prepare(draft, pace));
     const originalIds = originals.map(({ id }) => id);
     const resultIds = prepared.map(({ trip }) => trip.id);
     return db.write(async (tx) => {
