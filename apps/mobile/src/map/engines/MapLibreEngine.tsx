@@ -2,7 +2,7 @@ import { wrapLon } from '@bike/core/geo/distance';
 import { Camera, GeoJSONSource, Layer, Map, Marker } from '@maplibre/maplibre-react-native';
 import type { CameraRef, LayerProps, StyleSpecification } from '@maplibre/maplibre-react-native';
 import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM, STYLE_RETRY_MS } from './contract';
 import type { EngineProps } from './contract';
@@ -25,7 +25,6 @@ export function MapLibreEngine({
 }: EngineProps & { styleUrl: string }): ReactElement {
   const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed, onTilesLoaded } = props;
   const camera = useRef<CameraRef>(null);
-  const [initialCamera] = useState(props.initialCamera);
   // Android drops a move that comes before the style has loaded, so it is made again then.
   const repeatMove = useRef<() => void>(null);
   const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>('loading');
@@ -64,6 +63,8 @@ export function MapLibreEngine({
 
   return (
     <Map
+      // Android loses the layers when an open map is given another style.
+      key={String(hasFailed)}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.label}
       mapStyle={hasFailed ? blank : styleUrl}
@@ -88,20 +89,16 @@ export function MapLibreEngine({
       }}
       onDidFailLoadingMap={() => setStyle('failed')}
       onPress={({ nativeEvent: { lngLat } }) => props.onPress?.({ lat: lngLat[1], lon: wrapLon(lngLat[0]) })}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && props.onGesture()}
+      onRegionWillChange={({ nativeEvent }) => {
+        if (!nativeEvent.userInteraction) return;
+        repeatMove.current = null;
+        props.onGesture();
+      }}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
         props.onCameraSettled({ centre: { lat: center[1], lon: wrapLon(center[0]) }, zoom })
       }
     >
-      <Camera
-        ref={camera}
-        minZoom={MIN_ZOOM}
-        maxZoom={MAX_ZOOM}
-        initialViewState={{
-          center: [initialCamera.centre.lon, initialCamera.centre.lat],
-          zoom: initialCamera.zoom,
-        }}
-      />
+      <OpeningCamera ref={camera} initialCamera={props.initialCamera} />
       <Layer id={FLOOR} type="background" paint={{ 'background-opacity': 0 }} />
       {overlays.map(({ id, data, layers }) => (
         <Source
@@ -117,19 +114,32 @@ export function MapLibreEngine({
   );
 }
 
+function OpeningCamera({
+  ref,
+  initialCamera,
+}: Pick<EngineProps, 'initialCamera'> & { ref: Ref<CameraRef> }): ReactElement {
+  const [{ centre, zoom }] = useState(initialCamera);
+  return (
+    <Camera
+      ref={ref}
+      minZoom={MIN_ZOOM}
+      maxZoom={MAX_ZOOM}
+      initialViewState={{ center: [centre.lon, centre.lat], zoom }}
+    />
+  );
+}
+
 /** Memoised, since the library serialises a source's geometry on every render. */
 const Source = memo(
   function Source({ id, data, layers, afterId }: Overlay & { afterId: string }): ReactElement {
     return (
       <GeoJSONSource id={id} data={data}>
-        {layers.map((layer, i) => (
-          // A paint property that is left out keeps its old value, so a change of dashes needs a new layer.
-          <Layer
-            key={`${layer.id}:${Object.keys(layer.paint ?? {}).length}`}
-            {...(layer as LayerProps)}
-            afterId={layers[i - 1]?.id ?? afterId}
-          />
-        ))}
+        {layers.map((layer, i) => {
+          const below = layers[i - 1]?.id ?? afterId;
+          // A paint property that is left out keeps its old value, and iOS drops a layer whose `afterId` changes.
+          const key = `${layer.id} ${Object.keys(layer.paint ?? {}).length} ${below}`;
+          return <Layer key={key} {...(layer as LayerProps)} afterId={below} />;
+        })}
       </GeoJSONSource>
     );
   },
@@ -142,7 +152,17 @@ function MapLibrePin({
   order,
 }: PinProps): ReactElement {
   return (
-    <Marker lngLat={[position.lon, position.lat]} anchor={anchor} onPress={onPress} style={{ zIndex: order }}>
+    <Marker
+      lngLat={[position.lon, position.lat]}
+      anchor={anchor}
+      onPress={(event) => {
+        if (!onPress) return;
+        // Or it would reach the map as well.
+        event.stopPropagation();
+        onPress();
+      }}
+      style={{ zIndex: order }}
+    >
       <View
         accessible={label !== undefined}
         accessibilityLabel={label}

@@ -1,21 +1,18 @@
-import type { LatLon } from '@bike/core/geo/distance';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { wrapLon } from '@bike/core/geo/distance';
+import { latOfMercatorY, mercatorY } from '@bike/core/geo/mercator';
+import { Fragment, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import NativeMap, { Circle, Marker, PROVIDER_GOOGLE } from 'react-native-maps';
-import type { LatLng, Region } from 'react-native-maps';
-import { ANCHORS } from '../model';
+import { Platform, StyleSheet } from 'react-native';
+import NativeMap, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
+import type { Region } from 'react-native-maps';
 import type { Camera, Size } from '../model';
 import { boundsInView, metresPerPoint, zoomShowing } from '../projection';
 import { withOpacity } from '../colors';
 import { CIRCLE_FILL_OPACITY, CIRCLE_OUTLINE_PT } from './contract';
 import type { EngineProps } from './contract';
 import { Markers } from './Markers';
-import type { PinProps } from './Markers';
 import { PlatformLines } from './PlatformLines';
-
-/** Google draws a marker as a picture. Time for a thumbnail to load into it before it is frozen. */
-const MARKER_SETTLE_MS = 3000;
+import { PlatformPin } from './PlatformPin';
 
 /** Apple Maps and Google Maps, through react-native-maps. */
 export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
@@ -25,14 +22,17 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
   const isReady = useRef(false);
   const awaitedCamera = useRef<Camera | null>(null);
   const [settled, setSettled] = useState(initialCamera);
+  const [reopenings, setReopenings] = useState(0);
+  // The phone's own map reports a drag even when it cannot be moved.
+  const onGesture = interactive ? props.onGesture : undefined;
 
-  useImperativeHandle(ref, () => ({
-    moveTo(camera, durationMs) {
-      // Android throws on a duration of 0.
-      if (isReady.current) map.current?.animateToRegion(regionOf(camera, size), Math.max(durationMs, 1));
-      else awaitedCamera.current = camera;
-    },
-  }));
+  function moveTo(camera: Camera, durationMs: number): void {
+    // Google on iOS drops a jump that comes during a glide.
+    const leastMs = isGoogle && Platform.OS === 'ios' ? 1 : 0;
+    if (isReady.current) map.current?.animateToRegion(regionOf(camera, size), Math.max(durationMs, leastMs));
+    else awaitedCamera.current = camera;
+  }
+  useImperativeHandle(ref, () => ({ moveTo }));
 
   return (
     <NativeMap
@@ -50,18 +50,21 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
       moveOnMarkerPress={false}
       legalLabelInsets={{ ...insets, top: 0, left: 0, right: insets.right + 8, bottom: insets.bottom + 8 }}
       onMapReady={() => {
+        if (isReady.current) setReopenings((count) => count + 1);
         isReady.current = true;
         props.onDrawn();
-        if (awaitedCamera.current) map.current?.animateToRegion(regionOf(awaitedCamera.current, size), 1);
+        if (awaitedCamera.current) moveTo(awaitedCamera.current, 0);
         awaitedCamera.current = null;
         // Apple says nothing of its tiles, so only being offline counts against them.
         if (!isGoogle) props.onTilesLoaded();
       }}
       onMapLoaded={props.onTilesLoaded}
-      onPanDrag={props.onGesture}
+      // Apple never sets `isGesture`.
+      onPanDrag={onGesture}
+      onDoublePress={onGesture}
       onRegionChangeStart={(_, { isGesture }) => isGesture && props.onGesture()}
       onRegionChangeComplete={(region) => {
-        const camera = cameraOf(region, size);
+        const camera = cameraOf(region, size, isGoogle);
         setSettled(camera);
         props.onCameraSettled(camera);
       }}
@@ -70,52 +73,23 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
           props.onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}
     >
-      {props.circles.map(({ id, centre, radiusM, color }) => (
-        <Circle
-          key={id}
-          center={latLngOf(centre)}
-          radius={radiusM}
-          fillColor={withOpacity(color, CIRCLE_FILL_OPACITY)}
-          strokeColor={color}
-          strokeWidth={CIRCLE_OUTLINE_PT}
-        />
-      ))}
-      <PlatformLines lines={props.lines} isGoogle={isGoogle} metresPerPoint={metresPerPoint(settled)} />
+      {/* Android reopens on return from another screen, with each shape as it was when first added. */}
+      <Fragment key={reopenings}>
+        {props.circles.map(({ id, centre, radiusM, color }) => (
+          <Circle
+            key={id}
+            center={{ latitude: centre.lat, longitude: centre.lon }}
+            radius={radiusM}
+            fillColor={withOpacity(color, CIRCLE_FILL_OPACITY)}
+            strokeColor={color}
+            strokeWidth={CIRCLE_OUTLINE_PT}
+          />
+        ))}
+        <PlatformLines lines={props.lines} isGoogle={isGoogle} metresPerPoint={metresPerPoint(settled)} />
+      </Fragment>
       <Markers Pin={PlatformPin} markers={props.markers} moving={props.moving} />
     </NativeMap>
   );
-}
-
-function PlatformPin({
-  marker: { position, anchor, label, content, onPress },
-  order,
-}: PinProps): ReactElement {
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const look = `${label} ${size.width}`;
-  const [frozenLook, freeze] = useState<string>();
-  useEffect(() => {
-    const timer = setTimeout(() => freeze(look), MARKER_SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [look]);
-
-  const { x, y } = ANCHORS[anchor ?? 'center'];
-  return (
-    <Marker
-      coordinate={latLngOf(position)}
-      zIndex={order}
-      anchor={{ x, y }}
-      centerOffset={{ x: (0.5 - x) * size.width, y: (0.5 - y) * size.height }}
-      tracksViewChanges={frozenLook !== look}
-      accessibilityLabel={label}
-      onPress={onPress}
-    >
-      <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>{content}</View>
-    </Marker>
-  );
-}
-
-function latLngOf({ lat, lon }: LatLon): LatLng {
-  return { latitude: lat, longitude: lon };
 }
 
 function regionOf(camera: Camera, size: Size): Region {
@@ -129,8 +103,15 @@ function regionOf(camera: Camera, size: Size): Region {
   };
 }
 
-function cameraOf({ latitude, longitude, longitudeDelta }: Region, size: Size): Camera {
+function cameraOf(
+  { latitude, longitude, latitudeDelta, longitudeDelta }: Region,
+  size: Size,
+  isGoogle: boolean,
+): Camera {
   // Android's span comes out negative across the date line.
   const lonSpan = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
-  return { centre: { lat: latitude, lon: longitude }, zoom: zoomShowing(lonSpan, size.width) };
+  // Google's latitude is the mean of the two edges, which is not the middle of a Mercator map.
+  const edgeY = (side: number): number => mercatorY(latitude + (side * latitudeDelta) / 2);
+  const lat = isGoogle ? latOfMercatorY((edgeY(1) + edgeY(-1)) / 2) : latitude;
+  return { centre: { lat, lon: wrapLon(longitude) }, zoom: zoomShowing(lonSpan, size.width) };
 }

@@ -16,6 +16,8 @@ jest.mock('expo-constants', () => ({
 const [GREY, PINK, CASING, GRID] = ['#85858B', '#E6197A', '#FFFFFF', '#D9E0D6'];
 const followed = () => ({ id: 'followed', paths: [...POTSDAM_ROAD], color: GREY, width: 12, casing: false });
 const current = { id: 'current', paths: POTSDAM_ROAD, color: PINK, width: 4 };
+const pinCalled = (id) => ({ id, label: id, position: { lat: 52.4, lon: 13.1 }, content: <View /> });
+const pinZIndexes = () => screen.getAllByTestId('marker').map(({ props }) => props.zIndex);
 
 const PLATFORM = {
   lines: () =>
@@ -129,18 +131,77 @@ describe.each(ENGINES)('the %s map', (provider, engine) => {
 
   test('reports a tap on the map and a press on a marker', async () => {
     const [onPress, onPin] = [jest.fn(), jest.fn()];
-    const pin = {
-      id: 'pin',
-      position: { lat: 52.4, lon: 13.1 },
-      label: 'Photo',
-      content: <View />,
-      onPress: onPin,
-    };
+    const pin = { ...pinCalled('Photo'), onPress: onPin };
     await showMap(provider, { lines: [current], markers: [pin], onPress });
     engine.tap(52.39, 13.05);
     await fireEvent.press(screen.getByLabelText('Photo'));
     expect(onPress.mock.calls).toEqual([[{ lat: 52.39, lon: 13.05 }]]);
     expect(onPin).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps a pin on top of those that arrive beneath it', async () => {
+    const update = await showMap(provider, { markers: [pinCalled('top')] });
+    await update({ markers: ['lowest', 'middle', 'top'].map(pinCalled) });
+    const [lowest, ...others] = pinZIndexes();
+    expect(others).toEqual([lowest + 1, lowest + 2]);
+  });
+});
+
+describe('the phone’s own map', () => {
+  const provider = Platform.OS === 'ios' ? 'apple' : 'google';
+  const canRecentre = () => screen.queryByLabelText('Recentre the map') !== null;
+
+  test('sorts every pin after every line', async () => {
+    await showMap(provider, { lines: [followed(), current], markers: [pinCalled('Start')] });
+    expect(pinZIndexes()[0]).toBeGreaterThan(Math.max(...platformMap.lines().map(({ zIndex }) => zIndex)));
+  });
+
+  test('jumps to a first fix, where any duration but 0 would glide', async () => {
+    const update = await showMap(provider, { follow: null });
+    await PLATFORM.load();
+    await update({ follow: { lat: 52, lon: 13 } });
+    expect(platformMap.regions.at(-1)).toMatchObject({ longitude: 13, durationMs: 0 });
+  });
+
+  test('stops following after a double tap, which zooms', async () => {
+    await showMap(provider, { follow: { lat: 52, lon: 13 } });
+    await act(async () => platformMap.props.onDoublePress?.());
+    expect(canRecentre()).toBe(true);
+  });
+
+  test('takes no drag for a gesture when it cannot be moved', async () => {
+    await showMap(provider, { follow: { lat: 52, lon: 13 }, interactive: false });
+    await act(async () => platformMap.props.onPanDrag?.());
+    expect(canRecentre()).toBe(false);
+  });
+
+  test('shows the latest geometry after it is reopened', async () => {
+    const update = await showMap('google', { lines: [{ ...current, paths: [POTSDAM_ROAD[0].slice(1)] }] });
+    await PLATFORM.load();
+    await update({ lines: [current] });
+    await act(async () => platformMap.reopen());
+    expect(platformMap.lines().map(({ coordinates }) => coordinates.length)).toEqual([3, 3]);
+  });
+
+  test('draws a new pin again until a thumbnail has had time to load, and then no more', async () => {
+    await showMap('google', { markers: [pinCalled('Photo')] });
+    const isRedrawnWithin = async (ms) => {
+      platformMap.redraws = 0;
+      await wait(ms);
+      return Platform.OS === 'ios'
+        ? screen.getByTestId('marker').props.tracksViewChanges
+        : platformMap.redraws > 0;
+    };
+    expect(await isRedrawnWithin(1000)).toBe(true);
+    await wait(3000);
+    expect(await isRedrawnWithin(1000)).toBe(false);
+  });
+
+  test('reads Google’s region, whose latitude is the mean of its edges, as the camera that it was made from', async () => {
+    const onCameraSettled = jest.fn();
+    await showMap('google', { follow: null, onCameraSettled });
+    await act(async () => platformMap.props.onRegionChangeComplete(platformMap.props.initialRegion));
+    expect(onCameraSettled.mock.lastCall[0].centre).toEqual({ lat: expect.closeTo(30), lon: 0 });
   });
 });
 
@@ -168,6 +229,15 @@ test('MapLibre goes to a first fix that came before its style', async () => {
   mapLibre.cameras.length = 0;
   await MAPLIBRE.load();
   expect(mapLibre.cameras).toMatchObject([{ center: [13, expect.closeTo(52)], zoom: 15 }]);
+});
+
+test('MapLibre stays where the rider dragged it when a style arrives', async () => {
+  const update = await showMap('openfreemap', { follow: null });
+  await update({ follow: { lat: 52, lon: 13 } });
+  await MAPLIBRE.drag();
+  mapLibre.cameras.length = 0;
+  await MAPLIBRE.load();
+  expect(mapLibre.cameras).toEqual([]);
 });
 
 describe('MapLibre’s log', () => {

@@ -1,6 +1,6 @@
 // A stand-in for @maplibre/maplibre-react-native that places layers as the native map does.
-import { useImperativeHandle, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { useImperativeHandle, useLayoutEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 export const mapLibre = {
   props: null,
@@ -23,7 +23,10 @@ export const LogManager = { onLog: (handler) => void (mapLibre.log = handler) };
 
 export function Map({ children, ...props }) {
   useLayoutEffect(() => void (mapLibre.props = props));
-  return <View testID="maplibre">{children}</View>;
+  // Android loses the layers when an open map is given another style.
+  const [firstStyle] = useState(props.mapStyle);
+  const hasLayers = Platform.OS === 'ios' || props.mapStyle === firstStyle;
+  return <View testID="maplibre">{hasLayers && children}</View>;
 }
 
 export function Camera({ ref, initialViewState }) {
@@ -40,7 +43,11 @@ export function GeoJSONSource({ id, data, children }) {
 }
 
 export function Layer({ id, afterId, source, paint, layout }) {
+  // iOS takes a layer off the map to move it, and never puts it back.
+  const [firstAfterId] = useState(afterId);
+  const isLost = Platform.OS === 'ios' && afterId !== firstAfterId;
   useLayoutEffect(() => {
+    if (isLost) return;
     const { layers } = mapLibre;
     const below = layers.findIndex((layer) => layer.id === afterId);
     if (afterId && below < 0) throw new Error(`Layer ${id} waits for ${afterId}, which is not there.`);
@@ -50,14 +57,20 @@ export function Layer({ id, afterId, source, paint, layout }) {
         layers.findIndex((layer) => layer.id === id),
         1,
       );
-  }, [id, afterId, source]);
+  }, [id, afterId, source, isLost]);
   // A property that is left out keeps its value.
   useLayoutEffect(
-    () => void Object.assign(mapLibre.layers.find((layer) => layer.id === id).style, paint, layout),
+    () => void Object.assign(mapLibre.layers.find((layer) => layer.id === id)?.style ?? {}, paint, layout),
   );
   return null;
 }
 
-export function Marker(props) {
-  return <View {...props} />;
+export function Marker({ onPress, ...props }) {
+  // The press bubbles up to the map.
+  function press() {
+    const event = { nativeEvent: { lngLat: props.lngLat }, stopPropagation: jest.fn() };
+    onPress?.(event);
+    if (event.stopPropagation.mock.calls.length === 0) mapLibre.props.onPress(event);
+  }
+  return <View testID="marker" {...props} zIndex={props.style.zIndex} onPress={press} />;
 }

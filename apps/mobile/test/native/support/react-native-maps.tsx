@@ -1,6 +1,6 @@
 // A stand-in for react-native-maps that stacks lines as the two native maps do.
 import { useImperativeHandle, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 export const PROVIDER_GOOGLE = 'google';
 
@@ -8,6 +8,12 @@ export const platformMap = {
   props: null,
   regions: [],
   overlays: [],
+  redraws: 0,
+  /** Android does this on return from another screen, and adds each line again as it was at first. */
+  reopen() {
+    for (const overlay of platformMap.overlays) Object.assign(overlay, { props: overlay.firstProps });
+    platformMap.props.onMapReady();
+  },
   /** Lowest first. Apple ignores zIndex: the line that was added or changed last is on top. */
   lines() {
     const lines = platformMap.overlays.map(({ props }) => props);
@@ -19,15 +25,14 @@ export default function MapView({ ref, children, ...props }) {
   useLayoutEffect(() => void (platformMap.props = props));
   useImperativeHandle(ref, () => ({
     animateToRegion(region, durationMs) {
-      if (!(durationMs > 0)) throw new Error('durationMs must be positive');
-      platformMap.regions.push(region);
+      platformMap.regions.push({ ...region, durationMs });
     },
   }));
   return <View testID="platform-map">{children}</View>;
 }
 
 export function Polyline(props) {
-  const [overlay] = useState(() => ({ props }));
+  const [overlay] = useState(() => ({ props, firstProps: props }));
   const signature = JSON.stringify(props);
   useLayoutEffect(() => {
     // Google keeps a pattern that is taken away.
@@ -45,6 +50,9 @@ export function Circle(props) {
   return <View testID="circle" {...props} />;
 }
 
-export function Marker(props) {
-  return <View accessible {...props} />;
+export function Marker({ ref, zIndex, ...props }) {
+  useImperativeHandle(ref, () => ({ redraw: () => void platformMap.redraws++ }));
+  // Android never changes a marker's zIndex.
+  const [firstZIndex] = useState(zIndex);
+  return <View testID="marker" {...props} zIndex={Platform.OS === 'android' ? firstZIndex : zIndex} />;
 }
