@@ -118,6 +118,9 @@ test('a rider finds the same route, races the best ride, strays, returns and fin
   await rideTo(760);
   await expect(panel.getByText('Off route by 140 m')).toBeVisible();
   await expectAccessible(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  for (const part of [panel.getByText('Off route by 140 m'), panel.getByLabel(/^To go/)])
+    await expect(part, 'on a phone on its side').toBeInViewport({ ratio: 1 });
   await rideTo(1100);
   await expect(panel.getByText('On route')).toBeVisible();
   await expect(panel.getByLabel(/Behind: 0:0\d/)).toBeVisible();

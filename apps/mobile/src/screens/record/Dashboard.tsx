@@ -36,12 +36,14 @@ function Readings({ ride, nowMs }: FiguresProps): ReactElement {
   const isLow = useWindowDimensions().height < TALL_HEIGHT;
   if (isFollowing && !ride) return <FollowPanel />;
   const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={(isFollowing || isLow) && fitsOneRow} />;
+  // Where not everything fits, being off route matters more than the figures.
+  const figuresLead = fitsOneRow && !(isLow && isFollowing);
   return (
     <>
-      <Speed ride={ride} nowMs={nowMs} size={isLow && !(ride && fitsOneRow) ? 'large' : 'hero'} />
-      {fitsOneRow && figures}
+      <Speed ride={ride} nowMs={nowMs} size={isLow && !(ride && figuresLead) ? 'large' : 'hero'} />
+      {figuresLead && figures}
       <FollowPanel />
-      {!fitsOneRow && figures}
+      {!figuresLead && figures}
     </>
   );
 }
