@@ -63,6 +63,12 @@ test('when tiles fail, the route is drawn over a grid with a scale and towns, an
   await expectPixels(page, LINE, 1000);
   await expectPixels(page, GRID, 100);
 
+  await test.step('one turn of the wheel frees the camera', async () => {
+    await page.mouse.move(20, 100);
+    await page.mouse.wheel(0, 100);
+    await page.getByRole('button', { name: 'Show the whole route' }).click();
+  });
+
   await page.getByRole('button', { name: 'Map options' }).click();
   await page.getByRole('radio', { name: 'VersaTiles' }).click();
   await page.getByRole('button', { name: 'Done' }).click();

@@ -115,6 +115,8 @@ function openMap(
   map.on('movestart', ({ originalEvent }) => {
     if (originalEvent) props().onGesture();
   });
+  // A lone turn of the wheel starts its move without the event.
+  if (interactive) map.on('wheel', () => props().onGesture());
   map.on('moveend', () => {
     const { lat, lng } = map.getCenter();
     props().onCameraSettled({ centre: { lat, lon: wrapLon(lng) }, zoom: map.getZoom() });
