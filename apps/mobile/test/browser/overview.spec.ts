@@ -29,7 +29,9 @@ test('check 9: trips on three days of this week show their summed distance and t
     page.getByRole('group', { name: `Distance: ${km(sumM)}, +${km(sumM - lastWeekM)}` }),
   ).toBeVisible();
   await expect(page.getByTestId('bar')).toHaveCount(3);
-  await expect(page.getByRole('button', { name: /^Longest ride, 17 Jun 2026 · Ride 17/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Longest ride, Personal record\s17 Jun 2026 · Ride 17/ }),
+  ).toBeVisible();
   await expect(page.getByRole('img', { name: /^Scale/ })).toBeAttached();
   await expectAccessibleInBothThemes(page);
 
