@@ -10,7 +10,8 @@ import { CREEP_MPS, LEFT_SPOT_M, MAX_JITTER_M, MIN_PAUSE_MS, MOVING_MPS, SLOW_MP
 
 /** Movement must last this long to end a stop, so that one wild fix does not. */
 const MOVING_CONFIRMED_MS = 2_000;
-const MAX_BACKDATING_MS = 180_000;
+/** Whoever has not left the spot in this time was under 1 km/h throughout. */
+const MAX_BACKDATING_MS = (1000 * LEFT_SPOT_M) / SLOW_MPS;
 
 /** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
 const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
@@ -111,8 +112,10 @@ export class StopFinder {
     const { samples, floor } = this;
     const earliestMs = samples.timeMs[index] - MAX_BACKDATING_MS;
     let from = index;
-    while (metresBetween(samples, from, index) < LEFT_SPOT_M && samples.timeMs[from] > earliestMs) {
-      if (from === floor) return this.isStop(floor, index, 0) ? floor : findEdgeOfStop(samples, index, floor);
+    while (metresBetween(samples, from, index) < LEFT_SPOT_M) {
+      if (from === floor || samples.timeMs[from] <= earliestMs) {
+        return this.isStop(from, index, 0) ? from : findEdgeOfStop(samples, index, from);
+      }
       from--;
     }
     return findEdgeOfStop(samples, index, from);
