@@ -136,7 +136,7 @@ test('a trip needs two points and 50 m', () => {
 
 test('a smooth drift that has left its spot is a pause again where it stays within 40 m', () => {
   const drift = Array.from({ length: 1200 }, (_, second) => north(0.1 * second, { timeMs: 1000 * second }));
-  const pauses = findPauses(trackOf(drift));
+  const pauses = findPauses(trackOf([drift]));
   assert.deepEqual(
     pauses.map(({ endMs }) => endMs),
     [1_199_000],
