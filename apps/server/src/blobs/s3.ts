@@ -5,12 +5,17 @@ import {
   GetObjectCommand,
   HeadBucketCommand,
   ListMultipartUploadsCommand,
-  NoSuchKey,
   S3Client,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
 import type { S3Settings } from '../settings.ts';
 import type { BlobStore } from './blob-store.ts';
+
+/** Google's store also refuses to delete what is not there, and an upload may be aborted by two instances. */
+function nullIfMissing(error: Error): null {
+  if (error.name === 'NoSuchKey' || error.name === 'NoSuchUpload') return null;
+  throw error;
+}
 
 export async function openS3({
   bucket: Bucket,
@@ -42,13 +47,16 @@ export async function openS3({
     await client.send(new HeadBucketCommand({ Bucket }));
   } catch (error) {
     client.destroy();
-    throw new Error(`The bucket "${Bucket}" cannot be opened. Check that it exists, and the keys.`, {
-      cause: error,
-    });
+    throw new Error(
+      `The bucket "${Bucket}" cannot be opened. Check that it exists, its region and the keys.`,
+      {
+        cause: error,
+      },
+    );
   }
 
   async function erase(id: string): Promise<void> {
-    await client.send(new DeleteObjectCommand(locate(id)));
+    await client.send(new DeleteObjectCommand(locate(id))).catch(nullIfMissing);
   }
 
   return {
@@ -61,12 +69,8 @@ export async function openS3({
       }).done();
     },
     async read(id) {
-      try {
-        return (await client.send(new GetObjectCommand(locate(id)))).Body as Readable;
-      } catch (error) {
-        if (error instanceof NoSuchKey) return null;
-        throw error;
-      }
+      const object = await client.send(new GetObjectCommand(locate(id))).catch(nullIfMissing);
+      return object && (object.Body as Readable);
     },
     erase,
     async eraseAbandoned(id) {
@@ -75,7 +79,7 @@ export async function openS3({
         new ListMultipartUploadsCommand({ Bucket, Prefix: locate(id).Key }),
       );
       for (const { Key, UploadId } of Uploads) {
-        await client.send(new AbortMultipartUploadCommand({ Bucket, Key, UploadId }));
+        await client.send(new AbortMultipartUploadCommand({ Bucket, Key, UploadId })).catch(nullIfMissing);
       }
     },
     close: () => Promise.resolve(client.destroy()),

@@ -28,5 +28,7 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
     await db.destroy();
     throw error;
   }
-  return { read: db, write: (work) => db.transaction().execute(work), close: () => db.destroy() };
+  // Under a stricter default, a writer that waited for a row's lock would fail instead of taking its turn.
+  const transaction = db.transaction().setIsolationLevel('read committed');
+  return { read: db, write: (work) => transaction.execute(work), close: () => db.destroy() };
 }

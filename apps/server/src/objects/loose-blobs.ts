@@ -22,6 +22,8 @@ export interface LooseBlobs {
   condemn(tx: Queries, id: string): Promise<void>;
   /** Never fails: what cannot be erased now is left for a sweep. */
   erase(ids: string[]): Promise<void>;
+  /** As `erase`, for an upload that failed part-way. */
+  abandon(id: string): Promise<void>;
   /** Erases what is condemned, and the uploads that should have ended by `time`. */
   sweep(time: number): Promise<void>;
 }
@@ -54,6 +56,8 @@ export function createLooseBlobs({
     }
   }
 
+  const leaveForSweep = (err: unknown): void => log.warn({ err }, 'A blob is left for the next sweep');
+
   return {
     async begin() {
       const id = randomUUID();
@@ -64,10 +68,8 @@ export function createLooseBlobs({
     async condemn(tx, id) {
       await add(tx, id, CONDEMNED);
     },
-    erase: (ids) =>
-      eraseAll(ids, (id) => blobs.erase(id)).catch((err: unknown) =>
-        log.warn({ err }, 'A blob is left for the next sweep'),
-      ),
+    erase: (ids) => eraseAll(ids, (id) => blobs.erase(id)).catch(leaveForSweep),
+    abandon: (id) => eraseAll([id], () => blobs.eraseAbandoned(id)).catch(leaveForSweep),
     async sweep(time) {
       const rows = await db.write((tx) =>
         tx

@@ -81,7 +81,7 @@ export function createUpload(
       await blobs.write(entry.blob_id, metered());
       return entry;
     } catch (error) {
-      await loose.erase([entry.blob_id]);
+      await loose.abandon(entry.blob_id);
       throw error;
     } finally {
       countArriving(userId, -entry.size_bytes);

@@ -27,6 +27,8 @@ export async function startPostgres(): Promise<{ url: string; close(): Promise<v
   );
   const port = await getPort({ host: '127.0.0.1' });
   const flags = ['-D', dir, '-h', '127.0.0.1', '-p', String(port), '-k', '', '-F'];
+  // An operator may have chosen this, and the server must not depend on the default.
+  flags.push('-c', 'default_transaction_isolation=serializable');
   const child = spawn(join(binDir, 'postgres'), flags, options);
   await outputOf(child).waitFor(/ready to accept connections/);
   return {
