@@ -22,6 +22,7 @@ export function IconButton({
   return (
     <ButtonBase
       {...rest}
+      repeats
       accessibilityLabel={label}
       variant={variant}
       iconSize={size === 'glove' ? 32 : 22}

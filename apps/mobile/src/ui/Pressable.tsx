@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { Pressable as PlainPressable, type PressableProps } from 'react-native';
 import { useTap } from './use-tap';
 
-/** React Native's own, but safe from a double tap that began on another control. */
-export function Pressable({ onPress, ...props }: PressableProps): ReactElement {
-  return <PlainPressable {...props} onPress={useTap(onPress)} />;
+/** React Native's own, but a double tap presses once. `repeats` is for a control that steps, such as Next. */
+export function Pressable({
+  onPress,
+  repeats,
+  ...props
+}: PressableProps & { repeats?: boolean }): ReactElement {
+  return <PlainPressable {...props} onPress={useTap(onPress, repeats)} />;
 }

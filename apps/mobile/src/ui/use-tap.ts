@@ -18,9 +18,9 @@ let last = { control: '', x: 0, y: 0, atMs: -Infinity };
 
 /**
  * A tap often puts another control under the finger: a screen's Start, a dialog's Erase, the ground that closes a
- * sheet. This ignores the second half of a double tap unless it meets the same control as the first.
+ * sheet. This ignores the second half of a double tap, unless both halves meet one control that `repeats`.
  */
-export function useTap(onTap: TapHandler | null | undefined): TapHandler {
+export function useTap(onTap: TapHandler | null | undefined, repeats = false): TapHandler {
   const control = useId();
   return (event) => {
     // A browser hands over a key press as it is, with no `nativeEvent`.
@@ -32,7 +32,7 @@ export function useTap(onTap: TapHandler | null | undefined): TapHandler {
           ? detail !== 1
           : timestamp - last.atMs < DOUBLE_TAP.withinMs &&
             Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.withinPt;
-      if (isDouble && control !== last.control) return;
+      if (isDouble && !(repeats && control === last.control)) return;
       last = { control, x, y, atMs: timestamp };
     }
     onTap?.(event);
