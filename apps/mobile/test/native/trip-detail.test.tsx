@@ -52,7 +52,12 @@ test('a long trip opens without its track, which is read for a finer line once t
   const drawnPoints = () => platformMap.lines().at(-1).coordinates.length;
   expect(device.ports.sql.statements.filter((sql) => /^select.*track_chunks/.test(sql))).toEqual([]);
   expect(drawnPoints()).toBe(1500);
-  const street = { latitude: trip.startLat, longitude: trip.startLon, longitudeDelta: 0.003 };
+  const street = {
+    latitude: trip.startLat,
+    longitude: trip.startLon,
+    latitudeDelta: 0.002,
+    longitudeDelta: 0.003,
+  };
   await act(async () => platformMap.props.onRegionChangeComplete(street));
   await waitFor(() => expect(drawnPoints()).toBeGreaterThan(1500), { timeout: 20_000 });
 });
