@@ -39,6 +39,7 @@ interface ButtonBaseProps extends CommonButtonProps {
   variant: ButtonVariant;
   iconSize: number;
   filled?: boolean;
+  repeats?: boolean;
   children?: ReactNode;
 }
 
@@ -54,6 +55,7 @@ export function ButtonBase(props: ButtonBaseProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
+      repeats={props.repeats}
       testID={props.testID}
       style={({ pressed }) => [
         styles.capsule,
