@@ -118,5 +118,5 @@ test('a long list reads on as it scrolls, and keeps few rows', async ({ page }) 
     await page.mouse.wheel(0, 4000);
     await expect(page.getByText('The very first')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  expect(await tripRows(page).count()).toBeLessThan(40);
+  await expect.poll(() => tripRows(page).count()).toBeLessThan(40);
 });
