@@ -2,12 +2,15 @@ import { DAY_MS } from '@bike/core/time/durations';
 import { TEST_NOW_MS } from '@bike/logbook/testing/clock';
 import { openDevice, tripDraft } from '@bike/logbook/testing/device';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Text } from 'react-native';
 import { AppBoundary, ScreenBoundary } from '../../src/navigation/ScreenBoundary';
 import { surviveUncaughtErrors } from '../../src/platform/uncaught-errors';
 import { BikesScreen } from '../../src/screens/bikes/BikesScreen';
 import { OverviewScreen } from '../../src/screens/overview/OverviewScreen';
 import { RecentlyDeletedScreen } from '../../src/screens/recently-deleted/RecentlyDeletedScreen';
+import { Button } from '../../src/ui/Button';
+import { IconButton } from '../../src/ui/IconButton';
 import { lazyComponent } from '../../src/ui/lazy-component';
 import { press, renderScreen } from './support/render';
 
@@ -23,19 +26,32 @@ afterEach(async () => {
 });
 
 const addTrip = (fields = {}) => device.logbook.trips.add(tripDraft({ ride: { points: 20 }, ...fields }));
+const tap = async (name, timestamp) =>
+  fireEvent.press(await screen.findByRole('button', { name }), {
+    nativeEvent: { pageX: 250, pageY: 700, timestamp },
+  });
+
+test('a double tap presses a button once, and an icon button, which may step, twice', async () => {
+  const [onSave, onNext] = [jest.fn(), jest.fn()];
+  await renderScreen(device.logbook, () => (
+    <>
+      <Button label="Save" onPress={onSave} />
+      <IconButton label="Next" icon={ChevronRight} onPress={onNext} />
+    </>
+  ));
+  for (const atMs of [1000, 1100]) await tap('Save', atMs);
+  for (const atMs of [2000, 2100]) await tap('Next', atMs);
+  expect([onSave.mock.calls.length, onNext.mock.calls.length]).toEqual([1, 2]);
+});
 
 test('the second half of a double tap does not answer the question that the first half asked', async () => {
   await device.logbook.trips.remove([(await addTrip()).id]);
   const erase = jest.spyOn(device.logbook.trips, 'erase');
   await renderScreen(device.logbook, RecentlyDeletedScreen);
-  const tap = async (name, timestamp) =>
-    fireEvent.press(await screen.findByRole('button', { name }), {
-      nativeEvent: { pageX: 250, pageY: 700, timestamp },
-    });
-  await tap('Erase all', 1000);
-  await tap('Erase', 1150);
+  await tap('Erase all', 3000);
+  await tap('Erase', 3150);
   expect(erase).not.toHaveBeenCalled();
-  await tap('Erase', 2000);
+  await tap('Erase', 4000);
   await screen.findByText('Nothing deleted');
 });
 
