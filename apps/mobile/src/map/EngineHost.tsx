@@ -1,16 +1,16 @@
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { Text } from '../ui/Text';
-import { forgetFailedLoads, lazyComponent } from '../ui/lazy-component';
+import { lazyComponent } from '../ui/lazy-component';
 import { space } from '../ui/theme';
 import type { EngineProps } from './engines/contract';
 import { LineSketch } from './LineSketch';
 import type { Camera } from './model';
 import { useElapsed } from './use-elapsed';
 
-const Engine = lazyComponent(async () => (await import('./engines/Engine')).default);
+const Engine = lazyComponent(async () => (await import('./engines/Engine')).default, null);
 
 /** An engine holds up the thread while it starts, so the rest of its screen is drawn first. */
 const HEAD_START_MS = 120;
@@ -22,14 +22,10 @@ export function EngineHost({
 }: Omit<EngineProps, 'onDrawn'> & { camera: Camera }): ReactElement {
   const mayStart = useElapsed(HEAD_START_MS);
   const [hasDrawn, setDrawn] = useState(false);
-  function fallBack(): void {
-    setDrawn(false);
-    forgetFailedLoads();
-  }
   return (
     <>
-      <ErrorBoundary FallbackComponent={EngineFailure} onError={fallBack}>
-        <Suspense>{mayStart && <Engine {...props} onDrawn={() => setDrawn(true)} />}</Suspense>
+      <ErrorBoundary FallbackComponent={EngineFailure} onError={() => setDrawn(false)}>
+        {mayStart && <Engine {...props} onDrawn={() => setDrawn(true)} />}
       </ErrorBoundary>
       {!hasDrawn && <LineSketch lines={props.lines} viewport={{ ...camera, ...props.size }} />}
     </>

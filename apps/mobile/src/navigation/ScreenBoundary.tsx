@@ -1,21 +1,15 @@
 import { explain, isCodeMissing } from '@bike/logbook/errors';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Suspense } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../ui/Button';
-import { forgetFailedLoads } from '../ui/lazy-component';
-import { EmptyState, Loading } from '../ui/states';
+import { EmptyState } from '../ui/states';
 
 /** Keeps a screen that throws from taking the app with it. A recording runs outside React, and goes on. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ErrorBoundary FallbackComponent={BrokenScreen} onError={forgetFailedLoads}>
-      <Suspense fallback={<Loading />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={BrokenScreen}>{children}</ErrorBoundary>;
 }
 
 /** For what lies outside every screen: headers, dialogs and the navigator itself. */
