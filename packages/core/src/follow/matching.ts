@@ -83,7 +83,9 @@ export function passesAt(line: Line, index: LineIndex, alongM: number): number[]
 }
 
 export function distanceToLineM(line: Line, index: LineIndex, position: LatLon): number {
-  return cheapest(matchesOn(line, index.nearestRuns(position), position), ({ offsetM }) => offsetM).offsetM;
+  const nearest = cheapest(matchesOn(line, index.nearestRuns(position), position), ({ offsetM }) => offsetM);
+  // An offset is measured on a plane, which is wrong from afar.
+  return distanceBetweenM(position, placeAt(line, nearest.alongM));
 }
 
 function matchesOn(line: Line, runs: readonly IndexRange[], position: LatLon): Match[] {

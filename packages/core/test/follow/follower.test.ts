@@ -109,6 +109,12 @@ test('the way to the start raises no alarm and costs no time', () => {
   assertNear(last.aheadS, 0, 1);
 });
 
+test('the distance to a route on another continent follows the globe', () => {
+  const shanghai = { ...along(SHAPES.straight)[0], lat: 31.23, lon: 121.47 };
+  const { last } = follow(routeAlong(SHAPES.straight), [shanghai]);
+  assertNear(last.awayM, distanceBetweenM(BERLIN, shanghai), 3000);
+});
+
 test('a route joined part-way starts the ghost there', () => {
   const { statuses, phases, last } = follow(routeAlong(SHAPES.straight), along('1000,-300 1000,0 3000,0'));
   assert.deepEqual(phases, ['approaching', 'on-route', 'finished']);
