@@ -30,6 +30,8 @@ export interface CommonButtonProps {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Takes both halves of a double tap, as a button that steps must. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -39,7 +41,6 @@ interface ButtonBaseProps extends CommonButtonProps {
   variant: ButtonVariant;
   iconSize: number;
   filled?: boolean;
-  repeats?: boolean;
   children?: ReactNode;
 }
 

@@ -25,11 +25,11 @@ export function useTap(onTap: TapHandler | null | undefined, repeats = false): T
   return (event) => {
     // A browser hands over a key press as it is, with no `nativeEvent`.
     const tap: Tap = event.nativeEvent ?? {};
-    const { pageX: x, pageY: y, timestamp = event.timeStamp, pointerType, detail } = tap;
+    const { pageX: x, pageY: y, timestamp = event.timeStamp, pointerType, detail = 0 } = tap;
     if (x && y) {
       const isDouble =
         pointerType === 'mouse'
-          ? detail !== 1
+          ? detail > 1
           : timestamp - last.atMs < DOUBLE_TAP.withinMs &&
             Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.withinPt;
       if (isDouble && !(repeats && control === last.control)) return;

@@ -70,6 +70,17 @@ test('a route has no speed chart, splits or totals switch, and shows a dash for 
     expect(screen.queryByText(text)).toBeNull();
 });
 
+test('two quick taps step the playback speed twice', async () => {
+  await openTrip({ ride: { points: 2000 } });
+  const speed = () => screen.getByRole('button', { name: /^Playback speed/ });
+  const seen = new Set([speed().props.accessibilityLabel]);
+  for (const timestamp of [1000, 1200]) {
+    await fireEvent.press(speed(), { nativeEvent: { pageX: 340, pageY: 800, timestamp } });
+    seen.add(speed().props.accessibilityLabel);
+  }
+  expect(seen.size).toBe(3);
+});
+
 test('a rename that cannot be saved says so, and keeps the typed name', async () => {
   await openTrip({});
   device.ports.sql.failWrite(1, { andLater: true });

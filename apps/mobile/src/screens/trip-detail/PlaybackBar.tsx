@@ -55,6 +55,7 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
           label={`${rate}×`}
           accessibilityLabel={`Playback speed: ${rate}×`}
           onPress={playhead.nextRate}
+          repeats
         />
       </View>
     </TextScaleLimit>

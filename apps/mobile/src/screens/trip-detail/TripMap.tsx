@@ -75,7 +75,6 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
           </>
         }
       />
-
       <View style={[styles.photo, shading && styles.belowLegend]}>
         <PhotoAtPlayhead trip={trip} playhead={playhead} dot={moving} />
       </View>
