@@ -1,4 +1,8 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { Platform } from 'react-native';
+
+// A toast would go on sliding after its test had ended.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 // The query cache's clean-up timers would keep Jest running for minutes after the last test.
 timeoutManager.setTimeoutProvider({
