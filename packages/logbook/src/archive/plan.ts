@@ -63,6 +63,13 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
     }
   }
 
+  async function addChosenZip(key: string, zip: ByteSource): Promise<void> {
+    const countPlanned = (): number => plan.tasks.length + plan.settings.length;
+    const before = countPlanned();
+    await addZip(key, zip, 1);
+    if (countPlanned() === before) throw new FileError('no-route');
+  }
+
   async function addInnerZip(entry: Entry, depth: number): Promise<void> {
     if (depth > MAX_ZIP_DEPTH) throw new FileError('archive');
     await addZip(entry.key, await unpack(entry), depth);
@@ -73,7 +80,7 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
     const key = String(index);
     await attempt(key, name, async () => {
       if (file instanceof Error) throw file;
-      if (await isArchive(file)) await addZip(key, file, 1);
+      if (await isArchive(file)) await addChosenZip(key, file);
       else loose.push(looseEntry(key, name, file));
     });
     await pace(index / sources.length);
