@@ -65,7 +65,7 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
       <MapView
         label={`Map of ${trip.name}`}
         {...{ lines, fit, moving, onCameraSettled }}
-        markers={[...endMarkers(lines[0].paths), pauses, media]}
+        markers={[pauses, ...endMarkers(lines[0].paths), media]}
         legend={shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
         headroomPt={hasMedia ? MEDIA_PIN_HEADROOM_PT : 0}
         controls={
