@@ -28,6 +28,8 @@ const ENGLISH_HEADERS = {
 const ABSENT = -1;
 /** As many as an import has files. A row costs far more memory than its text. */
 const MAX_ROWS = 200_000;
+/** Strava writes about a hundred to a row. */
+const MAX_CELLS = 8_000_000;
 
 /** Headers are translated, but Strava's order is the same in every language. It is told by where the path stands. */
 const LAYOUTS: readonly Columns[] = [
@@ -52,6 +54,7 @@ const NUMBER = /^\d[\d.,]*$/;
 /** Null where the columns cannot be recognised. Dates and figures are never read: the tracks have them. */
 export function readStravaTable(bytes: Uint8Array): Listing[] | null {
   const text = decodeTextFile(bytes);
+  if (hasTooManyCells(text)) throw new FileError('too-large', 'over eight million cells');
   const { data: parsed, meta } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     skipEmptyLines: 'greedy',
     preview: MAX_ROWS,
@@ -62,6 +65,13 @@ export function readStravaTable(bytes: Uint8Array): Listing[] | null {
   return (
     table && table.rows.map((row) => listingOf(row, table.columns)).filter(({ path, name }) => path || name)
   );
+}
+
+function hasTooManyCells(text: string): boolean {
+  const delimiter = /[,;|\t]/g;
+  let cells = 0;
+  while (cells <= MAX_CELLS && delimiter.test(text)) cells++;
+  return cells > MAX_CELLS;
 }
 
 function recognise(rows: readonly Row[]): { columns: Columns; rows: readonly Row[] } | null {
