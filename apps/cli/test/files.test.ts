@@ -14,13 +14,15 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { generateRide } from '@bike/core/testing/rides';
+import { skipUnless } from '@bike/core/testing/requires';
 import { deviceFit, garminTcx, readContent, stravaGpx } from '@bike/core/testing/route-files';
 
 const dir = mkdtempSync(join(tmpdir(), 'bike-cli-'));
 after(() => rmSync(dir, { recursive: true }));
 
+const MAIN = join(import.meta.dirname, '../src/main.ts');
 const cli = (...args) =>
-  spawnSync(process.execPath, [join(import.meta.dirname, '../src/main.ts'), ...args], {
+  spawnSync(process.execPath, [MAIN, ...args], {
     cwd: dir,
     encoding: 'utf8',
   });
@@ -100,3 +102,21 @@ test('convert writes nothing for an unknown extension or a bad file', () => {
     assert.deepEqual([status, existsSync(join(dir, output))], [1, false]);
   }
 });
+
+test(
+  'convert leaves the file that is there when the new one does not fit',
+  { skip: skipUnless(spawnSync('prlimit', ['--version']).status === 0, 'prlimit') },
+  () => {
+    const original = stravaGpx(generateRide({ points: 600 }).track);
+    writeFileSync(join(dir, 'only.gpx'), original);
+    const command = ['--fsize=1000', process.execPath, MAIN, 'convert', 'only.gpx', 'only.gpx'];
+    const { status, stderr } = spawnSync('prlimit', command, { cwd: dir, encoding: 'utf8' });
+    assert.equal(status, 1);
+    assert.match(stderr, /only\.gpx: The file cannot be written/);
+    assert.equal(readFileSync(join(dir, 'only.gpx'), 'utf8'), original);
+    assert.deepEqual(
+      readdirSync(dir).filter((name) => name.startsWith('only')),
+      ['only.gpx'],
+    );
+  },
+);
