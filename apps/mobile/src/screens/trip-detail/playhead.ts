@@ -1,6 +1,7 @@
 import type { Digest } from '@bike/core/digest/digest';
 import { Timeline } from '@bike/core/digest/playback';
 import type { Moment } from '@bike/core/digest/playback';
+import { createBroadcast } from '@bike/logbook/broadcast';
 
 export interface PlayheadState {
   /** Null until the rider scrubs or plays. */
@@ -25,21 +26,18 @@ export interface Playhead {
 export function createPlayhead({ profile, stops }: Digest): Playhead {
   const timeline = new Timeline(profile, stops);
   const { rates, totalS } = timeline;
-  const listeners = new Set<() => void>();
+  const updates = createBroadcast();
   let state: PlayheadState = { moment: null, isPlaying: false, rate: rates[1] };
 
   function update(change: Partial<PlayheadState>): void {
     state = { ...state, ...change };
-    listeners.forEach((listener) => listener());
+    updates.announce();
   }
 
   return {
     fastestRate: Math.max(...rates),
     current: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: updates.subscribe,
     scrubTo: (distanceM) => update({ moment: timeline.atDistance(distanceM), isPlaying: false }),
     play() {
       const { moment } = state;
