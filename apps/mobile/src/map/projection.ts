@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, RADIANS_PER_DEGREE, wrapLon } from '@bike/core/geo/distance';
+import { EARTH_RADIUS_M, lonScaleAt, wrapLon } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Bounds } from '@bike/core/geo/bounds';
 import { latOfMercatorY, mercatorY } from '@bike/core/geo/mercator';
@@ -33,7 +33,7 @@ export function positionAt({ x, y }: ScreenPoint, { centre, zoom }: Camera): Lat
 }
 
 export function metresPerPoint({ centre, zoom }: Camera): number {
-  return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(centre.lat * RADIANS_PER_DEGREE)) / worldPt(zoom);
+  return (2 * Math.PI * EARTH_RADIUS_M * lonScaleAt(centre.lat)) / worldPt(zoom);
 }
 
 export function zoomShowing(lonSpan: number, widthPt: number): number {

@@ -3,7 +3,7 @@ import {
   distanceBetweenM,
   type LatLon,
   METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
+  lonScaleAt,
   wrapLon,
 } from '@bike/core/geo/distance';
 import type { SqlConnection } from '../db/connection.ts';
@@ -71,7 +71,7 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
 function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
   const latReach = radiusM / METRES_PER_DEGREE;
   const polewardLat = Math.abs(lat) + latReach;
-  const lonReach = polewardLat >= 90 ? 180 : latReach / Math.cos(polewardLat * RADIANS_PER_DEGREE);
+  const lonReach = polewardLat >= 90 ? 180 : latReach / lonScaleAt(polewardLat);
   return { south: lat - latReach, north: lat + latReach, west: lon - lonReach, east: lon + lonReach };
 }
 

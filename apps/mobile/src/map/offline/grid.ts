@@ -1,5 +1,5 @@
 import type { Bounds } from '@bike/core/geo/bounds';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@bike/core/geo/distance';
+import { METRES_PER_DEGREE, lonScaleAt } from '@bike/core/geo/distance';
 import type { Path, Viewport } from '../model';
 import { boundsInView, offsetOf, positionAt } from '../projection';
 
@@ -23,7 +23,7 @@ export function gridPaths(view: Viewport, spacingM: number): Path[] {
   const { south, west, north, east }: Bounds = boundsInView(view, VIEWS_COVERED);
   const latStep = spacingM / METRES_PER_DEGREE;
   // By the whole degree, or the meridians would slide as the rider goes north.
-  const lonStep = latStep / Math.cos(Math.round(view.centre.lat) * RADIANS_PER_DEGREE);
+  const lonStep = latStep / lonScaleAt(Math.round(view.centre.lat));
   return [
     ...multiples(latStep, south, north).map((lat): Path =>
       PIECES.map((part) => [west + part * (east - west), lat]),
