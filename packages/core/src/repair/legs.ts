@@ -55,3 +55,12 @@ export function legsOf(track: Track, skipped: readonly IndexRange[]): Leg[] {
   close(from, previous, false);
   return legs;
 }
+
+export function totalOf(legs: readonly Leg[], measure: 'metres' | 'seconds' | 'riseM'): number {
+  return legs.reduce((sum, leg) => sum + leg[measure], 0);
+}
+
+/** Rise over length. NaN without elevation. */
+export function gradeOf(legs: readonly Leg[]): number {
+  return totalOf(legs, 'riseM') / totalOf(legs, 'metres');
+}

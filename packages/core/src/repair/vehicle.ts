@@ -1,6 +1,9 @@
 import type { IndexRange, Track } from '../track/track.ts';
-import { legsOf } from './legs.ts';
+import { hopsOf, standingLegs } from './hops.ts';
+import type { Hop } from './hops.ts';
+import { gradeOf, legsOf } from './legs.ts';
 import type { Leg } from './legs.ts';
+import { legsOnBoard } from './on-board.ts';
 
 /** 46 km/h, just past a speed pedelec. */
 const LEAST_LEVEL_LIMIT_MPS = 12.8;
@@ -21,9 +24,8 @@ const BLIND = { limitMps: 25, weight: 0.08 };
 const LEAST_EVIDENCE_M = { atAnEnd: 2000, inTheMiddle: 5000 };
 const LEAST_EVIDENCE_SHARE = 0.25;
 const TOWN_TRAFFIC_M = 3000;
-const STANDSTILL = { belowMps: 0.7, boardingS: 100 };
-/** How far a vehicle is taken to go at cycling speed between the boarding stop and the open road. */
-const SLOW_APPROACH_M = { before: 700, after: 1500 };
+/** Less than this between two stops is a sprint, even next to a drive. */
+const LEAST_HOP_EVIDENCE_M = 500;
 
 interface Stretch {
   first: number;
@@ -38,12 +40,18 @@ export function findVehicleStretches(track: Track, spikes: readonly IndexRange[]
   const usualMps = usualSpeedMps(legs);
   const levelLimitMps = Math.max(LEAST_LEVEL_LIMIT_MPS, USUAL_SPEED_FACTOR * usualMps);
   const hasElevation = track.elevM?.some((elevM) => Math.abs(elevM) > 0) ?? false;
+  const standing = standingLegs(track, legs);
+  const evidence = evidenceOf(legs, hopsOf(legs, standing), levelLimitMps, hasElevation);
+  const pace = {
+    briskMps: Math.min(BRISK_FACTOR * usualMps, LEAST_LEVEL_LIMIT_MPS),
+    fastMps: LEAST_LEVEL_LIMIT_MPS,
+  };
 
   const found: IndexRange[] = [];
-  for (const { first, last, evidenceM } of gatherEvidence(legs, levelLimitMps, hasElevation)) {
+  for (const { first, last, evidenceM } of gatherEvidence(legs, evidence, levelLimitMps)) {
     if (evidenceM < LEAST_EVIDENCE_M.atAnEnd) continue;
-    const from = first - legsOnBoard(legs.slice(0, first).reverse(), usualMps, SLOW_APPROACH_M.before);
-    const to = last + legsOnBoard(legs.slice(last + 1), usualMps, SLOW_APPROACH_M.after);
+    const from = first - legsOnBoard(hopsOf(legs.slice(0, first).reverse(), standing), pace, 'before');
+    const to = last + legsOnBoard(hopsOf(legs.slice(last + 1), standing), pace, 'after');
     const reachesStart = from === 0;
     const reachesEnd = to === legs.length - 1;
     if (reachesStart && reachesEnd) return [];
@@ -65,7 +73,29 @@ function usualSpeedMps(legs: readonly Leg[]): number {
   return Float64Array.from(speeds).sort()[speeds.length >> 1] ?? 0;
 }
 
-function gatherEvidence(legs: readonly Leg[], levelLimitMps: number, hasElevation: boolean): Stretch[] {
+/** The metres of evidence in each leg. */
+function evidenceOf(
+  legs: readonly Leg[],
+  hops: readonly Hop[],
+  levelLimitMps: number,
+  hasElevation: boolean,
+): number[] {
+  const evidence = legs.map(({ speedMps, metres }, i) =>
+    speedMps > levelLimitMps
+      ? metres * evidenceWeight(speedMps, levelLimitMps, hasElevation ? gradeNear(legs, i) : NaN)
+      : 0,
+  );
+  let end = 0;
+  for (const { stop, travel } of hops) {
+    const start = end;
+    end += stop.length + travel.length;
+    const hopM = evidence.slice(start, end).reduce((sum, metres) => sum + metres, 0);
+    if (hopM < LEAST_HOP_EVIDENCE_M) evidence.fill(0, start, end);
+  }
+  return evidence;
+}
+
+function gatherEvidence(legs: readonly Leg[], evidence: readonly number[], levelLimitMps: number): Stretch[] {
   const stretches: (Stretch & { slowM: number })[] = [];
   let slowSinceM = Infinity;
   legs.forEach(({ speedMps, metres }, i) => {
@@ -73,8 +103,7 @@ function gatherEvidence(legs: readonly Leg[], levelLimitMps: number, hasElevatio
       slowSinceM += metres;
       return;
     }
-    const evidenceM =
-      metres * evidenceWeight(speedMps, levelLimitMps, hasElevation ? gradeNear(legs, i) : NaN);
+    const evidenceM = evidence[i];
     if (evidenceM === 0) return;
     if (slowSinceM > TOWN_TRAFFIC_M) stretches.push({ first: i, last: i, evidenceM: 0, slowM: 0 });
     const stretch = stretches[stretches.length - 1];
@@ -95,36 +124,8 @@ function evidenceWeight(speedMps: number, levelLimitMps: number, grade: number):
 
 /** The steeper descent of the stretch that leads up to a leg and the one that goes on from it. */
 function gradeNear(legs: readonly Leg[], index: number): number {
-  const gradeOf = (span: readonly Leg[]): number =>
-    span.reduce((sum, leg) => sum + leg.riseM, 0) / span.reduce((sum, leg) => sum + leg.metres, 0);
   return Math.min(
     gradeOf(legs.slice(Math.max(0, index - SLOPE_REACH_LEGS), index + 1)),
     gradeOf(legs.slice(index, index + SLOPE_REACH_LEGS + 1)),
   );
-}
-
-/**
- * How many of the legs that lead away from a stretch of evidence were still on board: all up to and through the stop
- * for boarding, or up to the end of the track. Where neither comes soon, only those too fast for this rider.
- */
-function legsOnBoard(outward: readonly Leg[], usualMps: number, approachM: number): number {
-  const isBrisk = ({ speedMps }: Leg): boolean =>
-    speedMps > Math.min(BRISK_FACTOR * usualMps, LEAST_LEVEL_LIMIT_MPS);
-  const briskLegs = Math.max(
-    0,
-    outward.findIndex((leg) => !isBrisk(leg)),
-  );
-  let slowM = 0;
-  let standingS = 0;
-  for (const [i, leg] of outward.entries()) {
-    if (leg.speedMps < STANDSTILL.belowMps) {
-      standingS += leg.seconds;
-      continue;
-    }
-    if (standingS >= STANDSTILL.boardingS) return i;
-    standingS = 0;
-    if (i >= briskLegs && leg.speedMps < LEAST_LEVEL_LIMIT_MPS) slowM += leg.metres;
-    if (slowM > approachM) return briskLegs;
-  }
-  return outward.length;
 }

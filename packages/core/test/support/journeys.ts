@@ -103,3 +103,23 @@ export function continued(track, phases, { elevation = true, everyS = 1 } = {}) 
   }
   return { ...joinTracks([track, trackOf([points])]), segmentStarts: track.segmentStarts };
 }
+
+/** `metres` of streets at `kmh`, with a turn or a red light every few hundred metres. */
+export function townStreets(metres, kmh, random) {
+  const phases = [];
+  for (let leftM = metres; leftM > 0;) {
+    const blockM = Math.min(leftM, 200 + 500 * random());
+    phases.push({ kmh, seconds: Math.ceil((3.6 * blockM) / kmh) });
+    leftM -= blockM;
+    if (leftM > 0)
+      phases.push(random() < 0.5 ? { kmh: 15, seconds: 6 } : { kmh: 0, seconds: 10 + 50 * random() });
+  }
+  return phases;
+}
+
+/** The track with every point moved by up to `metres` either way. */
+export function jittered(track, metres, random) {
+  const shift = () => metres * (2 * random() - 1);
+  const points = pointsOf(track).map((point) => ({ ...point, ...offsetByM(point, shift(), shift()) }));
+  return { ...trackOf([points]), segmentStarts: track.segmentStarts };
+}
