@@ -1,3 +1,4 @@
+import { haversineM } from '../geo/distance.ts';
 import { createPlacer, nearestPointIndex } from '../media/placement.ts';
 import type { Placement } from '../media/placement.ts';
 import type { Ride } from '../track/ride.ts';
@@ -29,6 +30,21 @@ export function shareMedia<Item extends Pinned>(
   return repair.type === 'split'
     ? [where((point) => point < repair.at), where((point) => point >= repair.at)]
     : [where((point) => !repair.ranges.some(({ start, end }) => point >= start && point < end))];
+}
+
+/** The index of the ride that an item belongs to: the nearest in time, or else in space. */
+export function rideOfMedia(rides: readonly Ride[], item: Pinned): number {
+  const spans = rides.map(({ track }) => timeSpanOf(track));
+  const isDuring =
+    spans.some(([startMs]) => startMs <= item.takenAtMs) &&
+    spans.some(([, endMs]) => item.takenAtMs <= endMs);
+  const gaps = isDuring
+    ? spans.map(([startMs, endMs]) => Math.max(startMs - item.takenAtMs, item.takenAtMs - endMs))
+    : rides.map(({ track }) => {
+        const nearest = nearestPointIndex(track, item);
+        return haversineM(item.lat, item.lon, track.lat[nearest], track.lon[nearest]);
+      });
+  return gaps.indexOf(Math.min(...gaps));
 }
 
 /** By time where that can tell, since a ride may pass one place twice. */

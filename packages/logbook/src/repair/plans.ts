@@ -4,8 +4,8 @@ import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
 import { shareMedia } from '@bike/core/repair/share-media';
 import type { Figures } from '@bike/core/track/ride';
-import { fitNotes, MAX_NAME_LENGTH } from '../trips/labels.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
+import { labelsAfterRepair } from './labels.ts';
 
 /** What a repair would do. Making one changes nothing. */
 export interface RepairPlan {
@@ -20,9 +20,10 @@ export interface RepairPlan {
 export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
   const rides = applyRepair(original.ride, repair);
   const media = shareMedia(original.ride, repair, rides, original.media);
+  const labels = labelsAfterRepair([original], rides.length);
   const drafts = rides.map((ride, i) => ({
     ...inheritedFrom(original, i),
-    name: rides.length > 1 ? numbered(original.name, i + 1) : original.name,
+    ...labels[i],
     ride,
     media: media[i],
   }));
@@ -31,14 +32,9 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
 
 export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
   const originals = [...trips].sort((a, b) => a.startedAtMs - b.startedAtMs);
-  const [first] = originals;
-  const notes = [...new Set(originals.map((trip) => trip.notes).filter(Boolean))].join('\n\n');
   const draft: TripDraft = {
-    ...inheritedFrom(first, 0),
-    name: originals.length > 1 ? first.name.replace(/ \(1\)$/, '') : first.name,
-    notes: fitNotes(notes),
-    bike: originals.find((trip) => trip.bike !== null)?.bike ?? null,
-    inTotals: originals.some((trip) => trip.inTotals),
+    ...inheritedFrom(originals[0], 0),
+    ...labelsAfterRepair(originals, 1)[0],
     source: originals.every((trip) => trip.source === 'recorded') ? 'recorded' : 'imported',
     ride: chainRides(originals.map((trip) => trip.ride)),
     media: [...new Map(originals.flatMap((trip) => trip.media).map((item) => [item.id, item])).values()],
@@ -65,16 +61,11 @@ function planOf(
 }
 
 function inheritedFrom(original: WholeTrip, part: number): Omit<TripDraft, 'name' | 'ride'> {
-  const { notes, bike, inTotals, kind, source, followedTripId, timeZone } = original;
+  const { kind, source, followedTripId, timeZone } = original;
   // A route has no times to be dated by, and its parts must sort in order to merge again.
   const isDatedByImport = kind === 'route' || !original.ride.track.timeMs;
   const startedAtMs = isDatedByImport ? original.startedAtMs + part : undefined;
-  return { notes, bike, inTotals, kind, source, followedTripId, timeZone, startedAtMs };
-}
-
-function numbered(name: string, part: number): string {
-  const suffix = ` (${part})`;
-  return [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+  return { kind, source, followedTripId, timeZone, startedAtMs };
 }
 
 function mergeProblem(originals: readonly WholeTrip[]): string | null {

@@ -18,6 +18,8 @@ export const repairs = sqliteTable('repairs', {
   tripId: tripIdColumn().primaryKey(),
   originalIds: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
   resultIds: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
+  /** The photos and videos that the results began with. */
+  mediaIds: text({ mode: 'json' }).$type<readonly string[]>().notNull().default([]),
   /** The rider has closed the notice of it. */
   isAcknowledged: integer({ mode: 'boolean' }).notNull().default(false),
 });

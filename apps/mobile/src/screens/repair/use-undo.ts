@@ -1,5 +1,5 @@
 import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
-import type { PastRepair } from '@bike/logbook/repair/repair';
+import type { PastRepair } from '@bike/logbook/repair/undo';
 import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import type { Action } from '../../state/use-action';

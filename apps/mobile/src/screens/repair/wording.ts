@@ -1,5 +1,5 @@
 import type { Accident } from '@bike/core/repair/accidents';
-import type { PastRepair } from '@bike/logbook/repair/repair';
+import type { PastRepair } from '@bike/logbook/repair/undo';
 import type { Format } from '../../ui/use-format';
 
 export function offerFor(accident: Accident, format: Format): { question: string; answer: string } {

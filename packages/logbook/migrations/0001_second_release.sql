@@ -1,0 +1,1 @@
+ALTER TABLE `repairs` ADD `media_ids` text DEFAULT '[]' NOT NULL;
