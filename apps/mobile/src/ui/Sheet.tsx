@@ -14,6 +14,8 @@ interface SheetProps {
   /** Called for a tap outside, Back and Escape. */
   onClose: () => void;
   visible?: boolean;
+  /** Room to leave free under the card. */
+  clearance?: number;
   children: ReactNode;
 }
 
@@ -24,7 +26,7 @@ export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | 
   return visible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElement {
+function OpenSheet({ title, message, onClose, clearance = 0, children }: SheetProps): ReactElement {
   const { colors, shadow } = useTheme();
   const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
@@ -34,7 +36,7 @@ function OpenSheet({ title, message, onClose, children }: SheetProps): ReactElem
     backgroundColor: colors.raised,
     boxShadow: shadow,
     marginTop: insets.top + space.sm,
-    marginBottom: Math.max(insets.bottom, space.sm),
+    marginBottom: Math.max(insets.bottom, space.sm) + clearance,
   };
   return (
     <Overlay label={title} onClose={onClose}>
