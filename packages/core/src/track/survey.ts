@@ -25,7 +25,7 @@ export function* surveySteps({ track, pauses }: Ride): Steps<Survey> {
     track,
     pauses,
     distancesM: yield* distanceSteps(track),
-    movingS: cumulativeMovingS({ track, pauses }),
+    movingS: yield* movingSteps({ track, pauses }),
     significanceM: yield* significanceSteps(track),
   };
 }
@@ -50,25 +50,31 @@ export function* distanceSteps(track: Track): Steps<Float64Array> {
 }
 
 /** The moving time up to each point. It stands still where times are missing or run backwards. */
-export function cumulativeMovingS({ track, pauses }: Ride): Float64Array | null {
+export function cumulativeMovingS(ride: Ride): Float64Array | null {
+  return finish(movingSteps(ride));
+}
+
+export function* movingSteps({ track, pauses }: Ride): Steps<Float64Array | null> {
   const { timeMs } = track;
   if (!timeMs) return null;
   const movingS = new Float64Array(track.length);
   let movingMs = 0;
   let latestMs = timeMs.find((time) => !Number.isNaN(time)) ?? NaN;
   let firstOpenPause = 0;
-  for (let i = 0; i < track.length; i++) {
-    const nowMs = timeMs[i];
-    if (nowMs > latestMs) {
-      movingMs += nowMs - latestMs;
-      for (let p = firstOpenPause; p < pauses.length && pauses[p].startMs < nowMs; p++) {
-        const { startMs, endMs } = pauses[p];
-        movingMs -= Math.max(0, Math.min(endMs, nowMs) - Math.max(startMs, latestMs));
-        if (endMs <= nowMs) firstOpenPause = p + 1;
+  yield* inSteps({ start: 0, end: track.length }, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const nowMs = timeMs[i];
+      if (nowMs > latestMs) {
+        movingMs += nowMs - latestMs;
+        for (let p = firstOpenPause; p < pauses.length && pauses[p].startMs < nowMs; p++) {
+          const { startMs, endMs } = pauses[p];
+          movingMs -= Math.max(0, Math.min(endMs, nowMs) - Math.max(startMs, latestMs));
+          if (endMs <= nowMs) firstOpenPause = p + 1;
+        }
+        latestMs = nowMs;
       }
-      latestMs = nowMs;
+      movingS[i] = movingMs / 1000;
     }
-    movingS[i] = movingMs / 1000;
-  }
+  });
   return movingS;
 }
