@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
-import { useMemo } from 'react';
+import { useImperativeHandle, useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../state/use-settings';
@@ -25,7 +25,7 @@ const CONTROLS_WIDTH = 68;
 const CREDITS_HEIGHT = 28;
 
 /** A map whose size is known, so that its first frame is already in the right place. */
-export function SizedMap({ size, ...props }: MapContent & { size: Size }): ReactElement {
+export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Size }): ReactElement {
   const { lines = NONE, circles = NONE, markers = NONE, follow = null, interactive = true } = props;
   const insets = { ...NO_INSETS, ...props.insets };
   const colors = useMapColors();
@@ -41,6 +41,7 @@ export function SizedMap({ size, ...props }: MapContent & { size: Size }): React
     ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
   };
   const camera = useMapCamera({ fit, follow, size, insets, margin }, tiles.attempt);
+  useImperativeHandle(cameraRef, () => camera.current);
   const viewport = { ...camera.current, ...size };
   const ownMarkers = markers
     .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))

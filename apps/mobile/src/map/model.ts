@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { Bounds } from '@bike/core/geo/bounds';
 import type { LatLon } from '@bike/core/geo/distance';
 
@@ -106,5 +106,7 @@ export interface MapContent {
   /** Buttons for the top right corner, above the one that recentres. */
   readonly controls?: ReactNode;
   readonly onPress?: (position: LatLon) => void;
+  /** Where the map looks, from its first frame on. An engine reports only once it has moved. */
+  readonly cameraRef?: Ref<Camera>;
   readonly onCameraSettled?: (camera: Camera) => void;
 }

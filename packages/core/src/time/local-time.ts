@@ -1,7 +1,7 @@
 import { DAY_MS } from './durations.ts';
 
 /** What a clock in `timeZone` shows at an instant, as if that reading were UTC. */
-function wallClockMs(instantMs: number, timeZone: string): number {
+export function wallClockMs(instantMs: number, timeZone: string): number {
   // On iOS, Hermes only guesses the types of `formatToParts`. American English has a fixed order.
   const text = wallClockFormat(timeZone).format(instantMs);
   const [month, day, year, hour, minute, second] = Array.from(text.match(/\d+/g) ?? [], Number);

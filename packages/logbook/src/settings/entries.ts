@@ -6,15 +6,26 @@ export interface SettingEntry {
   readonly updatedAtMs: number;
 }
 
-/** Each hidden area is an entry of its own, null once removed, so that a merge never drops another device's. */
+/** Each hidden area is an entry of its own, so that a merge never drops another device's. */
 export const AREA_KEY_PREFIX = 'hiddenArea/';
+
+/** A removed area keeps its circle, so that its door never gets another. Release 1.1.0 wrote null for one. */
+type StoredArea = (HiddenArea & { readonly isRemoved?: true }) | null;
+
+export function removedAreasIn(entries: readonly SettingEntry[]): HiddenArea[] {
+  return entries.flatMap(({ key, value }) => {
+    if (!key.startsWith(AREA_KEY_PREFIX) || !value) return [];
+    const { isRemoved, ...area } = value as NonNullable<StoredArea>;
+    return isRemoved ? [area] : [];
+  });
+}
 
 export function valuesOf(defaults: SettingValues, entries: Iterable<SettingEntry>): SettingValues {
   const values: Record<string, unknown> = {};
   const hiddenAreas: HiddenArea[] = [];
   for (const { key, value } of entries) {
     if (!key.startsWith(AREA_KEY_PREFIX)) values[key] = value;
-    else if (value) hiddenAreas.push(value as HiddenArea);
+    else if (value && !(value as StoredArea)?.isRemoved) hiddenAreas.push(value as HiddenArea);
   }
   return { ...defaults, ...values, hiddenAreas: hiddenAreas.sort((a, b) => (a.id < b.id ? -1 : 1)) };
 }
@@ -27,7 +38,7 @@ export function entriesToWrite(current: SettingValues, patch: Partial<SettingVal
   return [
     ...Object.entries(plain),
     ...changed.map((area): [string, unknown] => [AREA_KEY_PREFIX + area.id, area]),
-    ...removed.map((area): [string, unknown] => [AREA_KEY_PREFIX + area.id, null]),
+    ...removed.map((area): [string, unknown] => [AREA_KEY_PREFIX + area.id, { ...area, isRemoved: true }]),
   ];
 }
 
