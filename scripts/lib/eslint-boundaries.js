@@ -63,7 +63,11 @@ export const boundaries = [
         'CompressionStream',
         'DecompressionStream',
       ],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it.' },
+        { object: 'Date', property: 'parse', message: 'Hermes checks no ranges. Use parseIsoTimeMs.' },
+      ],
     },
   },
 ];

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../time/durations.ts';
+import { parseIsoTimeMs } from '../time/iso-time.ts';
 
 /** A calendar day as YYYY-MM-DD. It has no time zone, so daylight saving cannot touch its arithmetic. */
 export type Day = string;
@@ -11,7 +12,7 @@ export interface DayRange {
 
 /** The day's midnight in UTC, for formatting in that zone. */
 export function utcMsOf(day: Day): number {
-  return Date.parse(`${day}T00:00:00Z`);
+  return parseIsoTimeMs(`${day}T00:00:00Z`);
 }
 
 function dayAt(utcMs: number): Day {
@@ -19,7 +20,7 @@ function dayAt(utcMs: number): Day {
 }
 
 export function isDay(text: unknown): text is Day {
-  return typeof text === 'string' && !Number.isNaN(utcMsOf(text)) && dayAt(utcMsOf(text)) === text;
+  return typeof text === 'string' && !Number.isNaN(utcMsOf(text));
 }
 
 export function addDays(day: Day, days: number): Day {

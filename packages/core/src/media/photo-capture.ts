@@ -1,5 +1,6 @@
 import ExifReader from 'exifreader';
 import type { ByteSource } from '../formats/packing/bytes.ts';
+import { parseIsoTimeMs } from '../time/iso-time.ts';
 import { instantOfWallClockMs } from '../time/local-time.ts';
 import { type Capture, UNKNOWN_CAPTURE } from './capture.ts';
 
@@ -42,7 +43,9 @@ function instantOf(time: string, offset: string, timeZone: string): number | nul
   const parts = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/.exec(time);
   if (!parts) return null;
   const hasOffset = /^[+-]\d\d:\d\d$/.test(offset);
-  const parsedMs = Date.parse(`${parts[1]}-${parts[2]}-${parts[3]}T${parts[4]}${hasOffset ? offset : 'Z'}`);
+  const parsedMs = parseIsoTimeMs(
+    `${parts[1]}-${parts[2]}-${parts[3]}T${parts[4]}${hasOffset ? offset : 'Z'}`,
+  );
   if (Number.isNaN(parsedMs)) return null;
   return hasOffset ? parsedMs : instantOfWallClockMs(parsedMs, timeZone);
 }

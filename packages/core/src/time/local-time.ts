@@ -1,4 +1,5 @@
 import { DAY_MS } from './durations.ts';
+import { withGregorianCalendar } from './gregorian.ts';
 
 /** What a clock in `timeZone` shows at an instant, as if that reading were UTC. */
 export function wallClockMs(instantMs: number, timeZone: string): number {
@@ -44,7 +45,7 @@ const formats = new Map<string, Intl.DateTimeFormat>();
 function wallClockFormat(timeZone: string): Intl.DateTimeFormat {
   let format = formats.get(timeZone);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', {
+    format = new Intl.DateTimeFormat(withGregorianCalendar('en-US'), {
       timeZone: knownZone(timeZone),
       hour12: false,
       year: 'numeric',

@@ -1,3 +1,4 @@
+import { withGregorianCalendar } from '../time/gregorian.ts';
 import { knownZone } from '../time/local-time.ts';
 
 const STYLES = {
@@ -21,19 +22,18 @@ const STYLES = {
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-/** Trips are grouped by Gregorian months, which a locale's own calendar, such as the Persian, would misname. */
-const CALENDAR = 'gregory';
-
 /** Each takes a moment and an IANA time zone, which is the device's when left out. */
 export type DateFormat = Readonly<Record<keyof typeof STYLES, (ms: number, timeZone?: string) => string>>;
 
 export function createDateFormat(locale: string): DateFormat {
+  // Trips are grouped by Gregorian months, which a locale's own calendar would misname.
+  const gregorianLocale = withGregorianCalendar(locale);
   const entries = Object.entries(STYLES).map(([name, style]) => {
     const byZone = new Map<string | undefined, Intl.DateTimeFormat>();
     const format = (ms: number, timeZone?: string): string => {
       const formatter =
         byZone.get(timeZone) ??
-        new Intl.DateTimeFormat(locale, { ...style, calendar: CALENDAR, timeZone: knownZone(timeZone) });
+        new Intl.DateTimeFormat(gregorianLocale, { ...style, timeZone: knownZone(timeZone) });
       byZone.set(timeZone, formatter);
       return formatter.format(ms);
     };
