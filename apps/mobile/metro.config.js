@@ -1,7 +1,7 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const withCopiedBlobs = require('./metro/with-copied-blobs');
+const withMendedSqlite = require('./metro/with-mended-sqlite');
 
 // The browser's map engine loads these by URL, so they are served as they are, outside the bundle.
 for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
@@ -17,4 +17,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = withCopiedBlobs(config);
+module.exports = withMendedSqlite(config);

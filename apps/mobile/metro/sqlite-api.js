@@ -1,3 +1,5 @@
+// The library hands out BLOBs as views of SQLite's own memory, which the next row overwrites, and then posts the
+// whole heap with each reply. This API copies them.
 import { Factory as createApi } from 'original-sqlite-api';
 
 export * from 'original-sqlite-api';
