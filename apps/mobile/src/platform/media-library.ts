@@ -1,6 +1,5 @@
 import { allowsReading } from '@bike/logbook/media/ports';
 import type { LibraryAsset, MediaLibrary } from '@bike/logbook/media/ports';
-import { File } from 'expo-file-system';
 import {
   addListener,
   Asset,
@@ -11,7 +10,7 @@ import {
   Query,
   requestPermissionsAsync,
 } from 'expo-media-library';
-import { localFileOf } from './local-file';
+import { openLibraryOriginal } from './library-original';
 
 const WRITE_ONLY = false;
 const KINDS: ('photo' | 'video')[] = ['photo', 'video'];
@@ -65,11 +64,5 @@ export const mediaLibrary: MediaLibrary = {
     );
   },
 
-  async open(assetId) {
-    // iOS adds a fragment to a video's URL.
-    const [uri] = (await new Asset(assetId).getUri()).split('#');
-    const file = localFileOf(new File(uri));
-    if (!(file.sizeBytes > 0)) throw new Error('The original could not be read from the library');
-    return file;
-  },
+  open: openLibraryOriginal,
 };

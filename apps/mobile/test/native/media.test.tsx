@@ -15,6 +15,8 @@ import { players } from './support/expo-video';
 import { press, renderScreen } from './support/render';
 
 jest.mock('expo-file-system', () => require('./support/expo-file-system'));
+jest.mock('expo-file-system/legacy', () => require('./support/expo-file-system-legacy'));
+jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-media-library', () => require('./support/expo-media-library'));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -131,7 +133,7 @@ test('Trip Detail never touches the library before the rider has given access', 
 
 test("an asset's original opens until the asset is deleted", async () => {
   const { media } = device.logbook;
-  shoot(100, { fileUri: `${cachedFile('original.jpg', generateJpeg()).uri}#token` });
+  shoot(100, { bytes: generateJpeg(), fileUri: cachedFile('original.jpg', generateJpeg()).uri });
   await media.attachAssets(trip.id, await media.candidates(trip.id));
   const [item] = await attached();
   expect((await media.openOriginal(item)).sizeBytes).toBe(generateJpeg().length);

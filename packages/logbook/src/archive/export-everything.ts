@@ -82,7 +82,11 @@ export async function exportEverything(
         { sizeBytes: file.sizeBytes, read },
         (fraction) => void (writtenShare = fraction),
       );
-      yield { name, content: paced(content) };
+      try {
+        yield { name, content: paced(content) };
+      } finally {
+        await file.discard?.();
+      }
       if (writtenShare < 1) continue;
       isMediaWritten.set(item.id, true);
       manifest.media.push({ id: item.id, file: name });

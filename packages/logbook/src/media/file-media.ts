@@ -4,6 +4,7 @@ import type { MediaItem } from '../trips/media-item.ts';
 import { type Copies, copyPathOf, type Progress } from './copies.ts';
 import { momentOf } from './library-media.ts';
 import type { MediaSource, PlacedFile, PlacementTarget, SkippedFile } from './place-files.ts';
+import type { Original } from './ports.ts';
 
 /** Takes files into the app. A bad file is reported and never stops the rest. */
 export interface FileMedia {
@@ -29,7 +30,7 @@ const loadReading = () => import('@bike/core/media/media-file');
 export function createFileMedia(
   { trips }: Context,
   copies: Copies,
-  openOriginal: (item: MediaItem) => Promise<LocalFile | null>,
+  openOriginal: (item: MediaItem) => Promise<Original | null>,
 ): FileMedia {
   const copy = (placed: readonly PlacedFile[], progress?: Progress): Promise<void> =>
     copies.add(
@@ -43,7 +44,8 @@ export function createFileMedia(
     const { contentIdOf } = await loadReading();
     for (const other of attached.filter((each) => momentOf(each) === momentOf(item))) {
       const original = await openOriginal(other).catch(() => null);
-      if (original && (await contentIdOf(original)) === item.id) return true;
+      const contentId = original && (await contentIdOf(original).finally(() => original.discard?.()));
+      if (contentId === item.id) return true;
     }
     return false;
   }

@@ -4,7 +4,7 @@ import type { MediaItem } from '../trips/media-item.ts';
 import { createCopies } from './copies.ts';
 import { createFileMedia, type FileMedia } from './file-media.ts';
 import { createLibraryMedia, type LibraryMedia } from './library-media.ts';
-import type { MediaLibrary, MediaPorts } from './ports.ts';
+import type { MediaLibrary, MediaPorts, Original } from './ports.ts';
 
 /** `uri` is null for a file that is there, but that this device cannot decode. */
 export type Thumbnail = { readonly isAvailable: boolean; readonly uri: string | null };
@@ -13,7 +13,7 @@ export interface Media extends LibraryMedia, FileMedia {
   readonly library: Pick<MediaLibrary, 'access' | 'requestAccess' | 'widenAccess' | 'subscribe'>;
   detach(tripId: string, itemId: string): Promise<void>;
   /** Null when the item is unavailable. Rejects when it may open later, as an iCloud original does online. */
-  openOriginal(item: MediaItem): Promise<LocalFile | null>;
+  openOriginal(item: MediaItem): Promise<Original | null>;
   /** For the viewer or the player. Null when the item is unavailable. */
   uriOf(item: MediaItem): Promise<string | null>;
   thumbnailOf(item: MediaItem): Promise<Thumbnail>;
@@ -30,7 +30,7 @@ export function createMedia(context: Context, { mediaLibrary: library, thumbnail
   const assetUriOf = async ({ assetId }: MediaItem): Promise<string | null> =>
     assetId ? library.uriOf(assetId) : null;
 
-  async function openOriginal(item: MediaItem): Promise<LocalFile | null> {
+  async function openOriginal(item: MediaItem): Promise<Original | null> {
     return (
       (await openCopy(item)) ?? (item.assetId && (await assetUriOf(item)) ? library.open(item.assetId) : null)
     );

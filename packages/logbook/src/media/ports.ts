@@ -17,6 +17,11 @@ export interface LibraryAsset {
   readonly uri: string;
 }
 
+export interface Original extends LocalFile {
+  /** Present on a copy that was made to be read. Whoever opened it calls this when done. */
+  discard?(): Promise<void>;
+}
+
 /** The rider's photos and videos. Nothing here can change them. */
 export interface MediaLibrary {
   access(): Promise<LibraryAccess>;
@@ -31,7 +36,7 @@ export interface MediaLibrary {
   /** For an image view or a player. Null when the asset is deleted or out of reach. */
   uriOf(assetId: string): Promise<string | null>;
   /** May download the original first, and fail to. */
-  open(assetId: string): Promise<LocalFile>;
+  open(assetId: string): Promise<Original>;
 }
 
 /** A JPEG of a photo or a video's opening, whose longer side is at most `sizePx`. Rejects what it cannot decode. */

@@ -3,12 +3,13 @@ import { maxObjectBytes } from '@bike/protocol/objects';
 import { and, eq, isNull } from 'drizzle-orm';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
+import type { Original } from '../media/ports.ts';
 import type { MediaItem } from '../trips/media-item.ts';
 import { mediaItems } from '../trips/schema.ts';
 import { loosenMedia } from './links.ts';
 import type { SyncSession } from './session.ts';
 
-/** 'gone': there is no original to move, or it is larger than the cloud takes. Its pin stays. */
+/** 'gone': the original is missing, unreadable or larger than the cloud takes. Its pin stays, and each sync tries again. */
 export type TransferOutcome = 'moved' | 'gone' | 'wifi';
 
 /** Rows that came from the cloud, and whose file has not followed yet. */
@@ -20,12 +21,24 @@ export async function uploadMedia(
 ): Promise<TransferOutcome> {
   if (item.assetId === null && item.filePath === null) return 'gone';
   if (item.kind === 'video' && !(await movesVideos())) return 'wifi';
-  const file = await media.openOriginal(item);
-  if (!file || file.sizeBytes > maxObjectBytes.media) return 'gone';
-  // Loose until a trip object names it, so that a backup which ends here leaves no litter.
-  await context.db.write((tx) => loosenMedia(tx, userId, [item.id]));
-  await store.putObject(mediaKey(userId, item.id), file, { signal });
-  return 'moved';
+  const file = await media.openOriginal(item).catch(() => null);
+  try {
+    if (!file || file.sizeBytes > maxObjectBytes.media || !(await isReadable(file))) return 'gone';
+    // Loose until a trip object names it, so that a backup which ends here leaves no litter.
+    await context.db.write((tx) => loosenMedia(tx, userId, [item.id]));
+    await store.putObject(mediaKey(userId, item.id), file, { signal });
+    return 'moved';
+  } finally {
+    await file?.discard?.();
+  }
+}
+
+/** In the upload, a file that cannot be read would pass for a lost connection, and hold its trip back. */
+function isReadable(file: Original): Promise<boolean> {
+  return file.read(0, 1).then(
+    () => true,
+    () => false,
+  );
 }
 
 export async function downloadMedia(

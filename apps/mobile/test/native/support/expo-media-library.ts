@@ -6,7 +6,7 @@ export const AssetField = { CREATION_TIME: 'creationTime', MEDIA_TYPE: 'mediaTyp
 export const MediaType = { IMAGE: 'image', VIDEO: 'video', AUDIO: 'audio' };
 
 export const phone = {
-  /** Each has `id`, `mediaType` and `creationTime`, and may have `location`, `fileUri` and `isPicked`. */
+  /** Each has `id`, `mediaType` and `creationTime`, and may have `location`, `fileUri`, `bytes`, `isOnlyInCloud` and `isPicked`. */
   assets: [],
   /** 'undetermined', 'none', 'limited' or 'all'. */
   privileges: 'undetermined',
