@@ -1,27 +1,33 @@
 import assert from 'node:assert/strict';
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
+import { ROOT } from '../scripts/lib/paths.ts';
 import { generateNativeProjects, mergedPermissions, nameOf } from './support/native-projects.ts';
 
-const { infoPlist, entitlements, manifest, podfile, gradleProperties } = await generateNativeProjects({
-  GOOGLE_MAPS_API_KEY: '',
-});
+const { appDelegate, infoPlist, entitlements, manifest, podfile, gradleProperties } =
+  await generateNativeProjects({
+    GOOGLE_MAPS_API_KEY: '',
+  });
 const [application] = manifest.application;
 const intentFilters = application.activity[0]['intent-filter'];
 const googleKeyIn = ({ application: [{ 'meta-data': entries }] }) =>
   entries.find((entry) => nameOf(entry) === 'com.google.android.geo.API_KEY')?.$['android:value'];
 
-test('iOS asks for location, photos, Health and the local network, and for nothing else', () => {
+test('iOS has a text for each access that the app or its libraries can ask for, and for no other', () => {
   assert.deepEqual(
     Object.keys(infoPlist)
       .filter((key) => key.includes('UsageDescription'))
       .sort(),
     [
+      'NSCameraUsageDescription',
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationTemporaryUsageDescriptionDictionary',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ],
   );
@@ -34,6 +40,33 @@ test('iOS asks for location, photos, Health and the local network, and for nothi
 
 test('iOS runs in the background for location alone, never for audio', () => {
   assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+});
+
+test('iOS starts React Native when a launch brings no scene, and a later scene starts no second one', () => {
+  const launch = /didFinishLaunchingWithOptions launchOptions[^]*?return super\.application/.exec(
+    appDelegate,
+  )[0];
+  assert.match(
+    launch,
+    /reactNativeFactory = factory[^]*guard self\.window == nil else \{ return \}\s+factory\.rootViewFactory\.initializeReactHost\(/,
+  );
+  assert.deepEqual(appDelegate.match(/initializeReactHost|startReactNative|ExpoReactNativeFactory\(/g), [
+    'ExpoReactNativeFactory(',
+    'initializeReactHost',
+  ]);
+
+  // What that rests on in the libraries: the scene uses the same factory, which keeps the host that it has.
+  const sourceOf = (pattern) => readFileSync(globSync(join(ROOT, 'node_modules', pattern))[0], 'utf8');
+  assert.match(
+    sourceOf('expo/ios/**/ExpoAppSceneDelegate.swift'),
+    /factory = provider\.reactNativeFactory[^]*provider\.window = window[^]*factory\.startReactNative\(/,
+  );
+  const factory = sourceOf('react-native/Libraries/AppDelegate/RCTRootViewFactory.mm');
+  assert.match(
+    factory,
+    /\(void\)initializeReactHostWithLaunchOptions:\S+ \S+\s+bundleConfiguration:\S+ \S+\s+devMenuConfiguration:[^}]+createReactHostIfNeeded/,
+  );
+  assert.match(factory, /\(void\)createReactHostIfNeeded:[^{]+\{\s+if \(self\.reactHost\) \{\s+return;/);
 });
 
 test('iOS is entitled to HealthKit alone', () => {

@@ -20,6 +20,9 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
+      // The App Store demands it, because react-native-image-picker links the camera's API.
+      NSCameraUsageDescription:
+        'The app never opens the camera. It attaches photos and videos that you have taken.',
     },
   },
   android: {
@@ -41,6 +44,7 @@ const config: ExpoConfig = {
     // The first plugin's changes are applied last.
     './config/with-least-access',
     './config/with-file-types',
+    './config/with-background-launch',
     // Health Connect needs Android 8. Plain HTTP is for a backup server on the rider's own network.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
     [
@@ -73,7 +77,8 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission: 'Photos and videos taken during a ride can be pinned to its map.',
-        savePhotosPermission: false,
+        // For Save Image in the share sheet.
+        savePhotosPermission: 'A picture of your ride is added to Photos when you choose to save it.',
         isAccessMediaLocationEnabled: true,
         preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo', 'video'],

@@ -20,6 +20,7 @@ export async function generateNativeProjects(env) {
     }
     await runExpo(['prebuild', '--no-install', '-p', 'all'], { EXPO_NO_GIT_STATUS: '1', ...env }, app);
     return {
+      appDelegate: read('ios/*/AppDelegate.swift'),
       infoPlist: plist.parse(read('ios/*/Info.plist')),
       entitlements: plist.parse(read('ios/*/*.entitlements')),
       podfile: read('ios/Podfile'),

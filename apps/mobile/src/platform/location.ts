@@ -2,6 +2,7 @@ import type { LocationAccess, LocationSource } from '@bike/logbook/recording/por
 import * as Location from 'expo-location';
 import { AppState, Linking } from 'react-native';
 import { hasGpsReceiver } from './gps-receiver';
+import { releaseHost } from './task-host';
 
 export const LOCATION_TASK = 'record-ride';
 
@@ -56,6 +57,7 @@ export const location: LocationSource = {
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK);
     }
+    releaseHost();
   },
   watch(onPosition) {
     const watching = Location.watchPositionAsync(WATCHING, ({ coords }) =>

@@ -21,8 +21,12 @@ jest.mock('../../src/platform/media-ports', () => ({
 const launches = [];
 afterAll(() => Promise.all(launches.map((logbook) => logbook.close())));
 
+/** On Android a batch's task ends only when the next arrives, so an empty one follows. */
 async function deliverInBatches(fixes) {
-  for (let i = 0; i < fixes.length; i += 15) await phone.deliver(fixes.slice(i, i + 15));
+  const tasks = [];
+  for (let i = 0; i < fixes.length; i += 15) tasks.push(phone.deliver(fixes.slice(i, i + 15)));
+  void phone.deliver([]);
+  await Promise.all(tasks);
 }
 
 test('check 2: two minutes with the screen locked, and no screen mounted, save a trip that moved', async () => {

@@ -48,18 +48,20 @@ function attachment(content) {
   return file.uri;
 }
 
+const openUrl = (url) =>
+  act(() => Linking.addEventListener.mock.calls.forEach(([, onUrl]) => onUrl({ url })));
+
 async function launch(initialUrl) {
   Linking.getInitialURL.mockResolvedValue(initialUrl);
-  const listeners = [];
-  Linking.addEventListener.mockImplementation((_, listener) => listeners.push(listener) && { remove() {} });
   const { navigations } = await renderScreen(device.logbook, IncomingFiles);
-  return { navigations, open: (url) => act(() => listeners.forEach((listener) => listener({ url }))) };
+  return { navigations, open: openUrl };
 }
 
-test.each(['at a cold start', 'while the app runs'])(
+test.each(['at a cold start', 'while the app runs', 'while the app records with no screen'])(
   'check 6: a GPX mail attachment opened %s shows a preview, and Save adds a trip with its points',
   async (when) => {
     const uri = attachment(stravaGpx(track));
+    if (when !== 'while the app runs') await openUrl(uri);
     const app = await launch(when === 'at a cold start' ? uri : null);
     await app.open('biketrips://settings');
     if (when === 'while the app runs') await app.open(uri);
