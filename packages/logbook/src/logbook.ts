@@ -72,7 +72,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     imports: createImports(context, ports),
     archive: createArchive(context, { media, exports }),
     health: createHealth(context, ports),
-    follow: await createFollow(context, recording, ports),
+    follow: createFollow(context, recording, ports),
     repair: createRepair(context),
     sharing: createSharing(context, exports),
     async resume() {

@@ -123,10 +123,10 @@ test('a rider finds the same route, races the best ride, strays, returns and fin
     await expect(part, 'on a phone on its side').toBeInViewport({ ratio: 1 });
   await rideTo(1100);
   await expect(panel.getByText('On route')).toBeVisible();
-  await expect(panel.getByLabel(/Behind: 0:0\d/)).toBeVisible();
+  await expect(panel.getByLabel(/Ahead: 0:1\d/), 'a detour costs no time').toBeVisible();
   await rideTo(2280);
   await expect(panel.getByText('Route finished')).toBeVisible();
-  await expect(panel.getByLabel(/Ahead: 0:2\d/)).toBeVisible();
+  await expect(panel.getByLabel(/Ahead: 0:4\d/)).toBeVisible();
 
   await panel.getByRole('button', { name: 'Stop following' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Stop following' }).click();

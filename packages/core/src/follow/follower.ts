@@ -1,4 +1,7 @@
+import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { END_ZONE_M, Ends } from './ends.ts';
+import { isGap } from './gaps.ts';
 import { Joining } from './joining.ts';
 import type { PassGuess } from './joining.ts';
 import { lengthOfM } from './line.ts';
@@ -26,7 +29,6 @@ export interface FollowStatus extends Standing {
 }
 
 const AWAY_BEFORE_ALARM_MS = 10_000;
-const FINISH_ZONE_M = 30;
 /** Whoever joins this early is on the first lap. */
 const START_STRETCH_M = 100;
 const RUN_BEFORE_FINISH_M = 15;
@@ -42,37 +44,52 @@ export class Follower {
 
   private readonly route: Route;
   private readonly tracker: Tracker;
+  private readonly ends: Ends;
   private race: Race | null = null;
   private readonly passesSkipped: number;
   private joining: Joining | null = null;
   private last: RiderFix | null = null;
+  private lastMovingS = 0;
+  /** Whether the rider has been on the route anywhere but round its start. */
+  private isUnderWay = false;
 
   /** `passesSkipped` is the rider's word that they joined on a later pass than the one guessed. */
   constructor(route: Route, passesSkipped = 0) {
     this.passesSkipped = passesSkipped;
     this.route = route;
-    this.tracker = new Tracker(route.line, route.index);
+    this.tracker = new Tracker(route);
+    this.ends = new Ends(route);
   }
 
   /** `movingS` is the rider's own moving time at the fix. */
   advance(fix: RiderFix, movingS: number): void {
     const { tracker } = this;
-    this.last = fix;
+    this.noteStep(fix, movingS);
     const beforeM = tracker.progressM;
     tracker.advance(fix);
 
-    if (this.joining?.correctBy(tracker.progressM - beforeM)) this.raceFrom(this.joining);
+    if (this.isLeadingIn()) {
+      this.phase = 'approaching';
+      this.race = this.joining = null;
+      if (!this.ends.isAtStart(fix)) return;
+      tracker.restart();
+    }
+    if (this.joining?.correctBy(tracker.progressM - beforeM) && this.race?.isUnbroken)
+      this.raceFrom(this.joining);
     if (this.shouldJoin()) this.join(movingS);
     if (this.phase === 'off-route' && tracker.isOnLine) this.phase = 'on-route';
     if (this.phase === 'approaching' || this.phase === 'finished') return;
 
-    this.race?.advance(tracker.isOnLine ? tracker.progressM : null, movingS);
-    if (this.phase !== 'on-route') return;
-    if (fix.timeMs - (tracker.awaySinceMs ?? Infinity) >= AWAY_BEFORE_ALARM_MS) {
-      this.phase = 'off-route';
-      tracker.distrust();
-    } else if (this.isAtEnd() && tracker.runM >= RUN_BEFORE_FINISH_M) {
+    this.isUnderWay ||= tracker.progressM > START_STRETCH_M && tracker.progressM < this.ends.leadInFromM;
+    this.race?.advance(tracker.isOnRoad ? tracker.progressM : null, movingS);
+    if (this.hasFinished(fix)) {
       this.phase = 'finished';
+      tracker.distrust();
+    } else if (
+      this.phase === 'on-route' &&
+      fix.timeMs - (tracker.awaySinceMs ?? Infinity) >= AWAY_BEFORE_ALARM_MS
+    ) {
+      this.phase = 'off-route';
       tracker.distrust();
     }
   }
@@ -92,19 +109,43 @@ export class Follower {
     };
   }
 
+  private noteStep(fix: RiderFix, movingS: number): void {
+    const { last, race } = this;
+    if (last && race && this.phase !== 'finished') {
+      const elapsedS = (fix.timeMs - last.timeMs) / 1000;
+      if (isGap(distanceBetweenM(last, fix), elapsedS, movingS - this.lastMovingS)) race.skip();
+    }
+    this.last = fix;
+    this.lastMovingS = movingS;
+  }
+
+  /** The end of a loop is the way to its start for a rider who has ridden nothing else of it. */
+  private isLeadingIn(): boolean {
+    const { progressM, runM } = this.tracker;
+    return (
+      !this.isUnderWay && progressM >= this.ends.leadInFromM && (this.phase === 'approaching' || runM > 0)
+    );
+  }
+
+  private hasFinished(fix: RiderFix): boolean {
+    const { isOnLine, runM, progressM } = this.tracker;
+    if (isOnLine) return this.isAtEnd() && runM >= RUN_BEFORE_FINISH_M;
+    return (this.isUnderWay || progressM < this.ends.leadInFromM) && this.ends.hasArrived(fix, progressM);
+  }
+
   private progressM(): number {
     if (this.phase === 'approaching') return 0;
     return this.phase === 'finished' ? lengthOfM(this.route.line) : this.tracker.progressM;
   }
 
   private isAtEnd(): boolean {
-    return this.tracker.progressM >= lengthOfM(this.route.line) - FINISH_ZONE_M;
+    return this.tracker.progressM >= lengthOfM(this.route.line) - END_ZONE_M;
   }
 
   private shouldJoin(): boolean {
     const { isOnLine, runM, progressM } = this.tracker;
     if (!isOnLine) return false;
-    if (this.phase === 'approaching') return runM >= 0 || progressM <= FINISH_ZONE_M;
+    if (this.phase === 'approaching') return runM >= 0 || progressM <= END_ZONE_M;
     if (this.phase === 'finished') return runM >= RUN_BEFORE_RESTART_M && !this.isAtEnd();
     return progressM < (this.joining?.alongM ?? 0) - RESTART_RETREAT_M && runM > 0;
   }
@@ -121,7 +162,7 @@ export class Follower {
   }
 
   private raceFrom({ alongM, movingS }: Joining): void {
-    const { line, pace } = this.route;
-    this.race = pace && new Race(line, pace, { alongM, movingS });
+    const { line, pace, gaps } = this.route;
+    this.race = pace && new Race(line, pace, gaps, { alongM, movingS });
   }
 }

@@ -1,8 +1,8 @@
-import { distanceBetweenM, lonScaleAt, wrapLon } from '../geo/distance.ts';
+import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
-import { fractionalIndexOf, interpolate, positionAt } from '../track/interpolation.ts';
+import { interpolate } from '../track/interpolation.ts';
 import type { IndexRange } from '../track/track.ts';
-import { projectOntoEdge } from './line.ts';
+import { edgeAt, headingOf, placeAt, projectOntoEdge } from './line.ts';
 import type { Line } from './line.ts';
 import type { LineIndex } from './line-index.ts';
 
@@ -18,7 +18,9 @@ type Cost = (match: Match) => number;
 const WINDOW_MARGIN_M = 30;
 /** The road between two fixes is longer than the straight line. */
 const WINDING = 1.5;
-const COST_PER_UNEXPECTED_METRE = 0.3;
+/** After a longer step the whole line is searched, which is then the cheaper way. */
+const LONGEST_STEP_M = 3000;
+export const COST_PER_UNEXPECTED_METRE = 0.3;
 const OPPOSITE_HEADING_COST = 160;
 const LEAP_COST = 12;
 const LEAP_SCALE_M = 100;
@@ -30,16 +32,21 @@ const LEAST_BETWEEN_PASSES_M = 100;
 
 /**
  * The rider's place after moving `stepM` from `fromM`. Only that stretch of the line is looked at, so crossings and
- * other passes of the same road cannot distract, and the work does not grow with the line.
+ * other passes of the same road cannot distract, and the work does not grow with the line. The offset is what
+ * exceeds the edge's `slackM`.
  */
-export function matchOnward(line: Line, position: LatLon, fromM: number, stepM: number): Match {
-  const reachM = WINDING * stepM + WINDOW_MARGIN_M;
-  const edgeAt = (alongM: number): number =>
-    Math.min(Math.floor(fractionalIndexOf(line.alongM, alongM)), line.alongM.length - 2);
-  const window = { start: edgeAt(fromM - reachM), end: edgeAt(fromM + reachM) + 1 };
+export function matchOnward(
+  line: Line,
+  slackM: Float32Array,
+  position: LatLon,
+  fromM: number,
+  stepM: number,
+): Match {
+  const reachM = WINDING * Math.min(stepM, LONGEST_STEP_M) + WINDOW_MARGIN_M;
+  const window = { start: edgeAt(line, fromM - reachM), end: edgeAt(line, fromM + reachM) + 1 };
   const cost: Cost = ({ alongM, offsetM }) =>
     offsetM + COST_PER_UNEXPECTED_METRE * Math.abs(alongM - fromM - stepM);
-  return cheapest(matchesOn(line, [window], position), cost);
+  return cheapest(matchesOn(line, [window], position, slackM), cost);
 }
 
 export interface Search {
@@ -53,9 +60,7 @@ export interface Search {
 /** Of all passes within the radius, the one that best fits the rider's heading and progress so far. */
 export function matchAnywhere(line: Line, index: LineIndex, search: Search): Match | null {
   const { position, cameFrom, progressM, radiusM } = search;
-  const near = matchesOn(line, index.runsWithin(position, radiusM), position).filter(
-    ({ offsetM }) => offsetM <= radiusM,
-  );
+  const near = matchesWithin(line, index, position, radiusM);
   if (near.length === 0) return null;
   return cheapest(near, ({ alongM, offsetM }) => {
     const leapM = alongM < progressM ? BACKWARD_LEAP_FACTOR * (progressM - alongM) : alongM - progressM;
@@ -68,8 +73,7 @@ export function matchAnywhere(line: Line, index: LineIndex, search: Search): Mat
 export function passesAt(line: Line, index: LineIndex, alongM: number): number[] {
   const position = placeAt(line, alongM);
   const cameFrom = placeAt(line, alongM - SHARED_ROAD.spanM);
-  const others = matchesOn(line, index.runsWithin(position, SHARED_ROAD.offsetM), position)
-    .filter(({ offsetM }) => offsetM <= SHARED_ROAD.offsetM)
+  const others = matchesWithin(line, index, position, SHARED_ROAD.offsetM)
     .filter(
       (match) => headingDisagreement(line, match.alongM, cameFrom, position) <= SHARED_ROAD.disagreement,
     )
@@ -88,18 +92,35 @@ export function distanceToLineM(line: Line, index: LineIndex, position: LatLon):
   return distanceBetweenM(position, placeAt(line, nearest.alongM));
 }
 
-function matchesOn(line: Line, runs: readonly IndexRange[], position: LatLon): Match[] {
+/** The nearest place on each edge that comes within the radius. */
+export function matchesWithin(line: Line, index: LineIndex, position: LatLon, radiusM: number): Match[] {
+  return matchesOn(line, index.runsWithin(position, radiusM), position).filter(
+    ({ offsetM }) => offsetM <= radiusM,
+  );
+}
+
+function matchesOn(
+  line: Line,
+  runs: readonly IndexRange[],
+  position: LatLon,
+  slackM?: Float32Array,
+): Match[] {
   const matches: Match[] = [];
   for (const { start, end } of runs) {
     for (let edge = start; edge < end; edge++) {
       const { fraction, offsetM } = projectOntoEdge(line, edge, position);
-      matches.push({ alongM: interpolate(line.alongM, edge + fraction), offsetM });
+      // The road meets the edge at both ends.
+      const allowedM = slackM?.[edge] ? 2 * slackM[edge] * Math.sqrt(fraction * (1 - fraction)) : 0;
+      matches.push({
+        alongM: interpolate(line.alongM, edge + fraction),
+        offsetM: Math.max(0, offsetM - allowedM),
+      });
     }
   }
   return matches;
 }
 
-function cheapest(matches: readonly Match[], cost: Cost): Match {
+export function cheapest(matches: readonly Match[], cost: Cost): Match {
   let best = matches[0];
   let bestCost = Infinity;
   for (const match of matches) {
@@ -115,12 +136,4 @@ function headingDisagreement(line: Line, alongM: number, cameFrom: LatLon, posit
   const fromM = Math.max(0, alongM - spanM);
   const heading = headingOf(placeAt(line, fromM), placeAt(line, fromM + spanM));
   return (1 - Math.cos(heading - headingOf(cameFrom, position))) / 2;
-}
-
-function placeAt(line: Line, alongM: number): LatLon {
-  return positionAt(line, fractionalIndexOf(line.alongM, alongM));
-}
-
-function headingOf(from: LatLon, to: LatLon): number {
-  return Math.atan2(wrapLon(to.lon - from.lon) * lonScaleAt(from.lat), to.lat - from.lat);
 }

@@ -1,21 +1,28 @@
 import { ClimbMeter } from '../figures/climb.ts';
 import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import type { Ride } from '../track/ride.ts';
-import { spacedIndices } from '../track/simplify.ts';
-import { cumulativeDistancesM, cumulativeMovingS } from '../track/survey.ts';
+import { finish, inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
+import { distanceSteps, movingSteps } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import type { Direction } from './direction.ts';
-import { lengthOfM, lineThrough } from './line.ts';
+import { gapSteps } from './gaps.ts';
+import { lineSteps, vertexSteps } from './line.ts';
 import type { Line } from './line.ts';
-import { indexLine } from './line-index.ts';
+import { indexSteps } from './line-index.ts';
 import type { LineIndex } from './line-index.ts';
+import { slackSteps } from './slack.ts';
 
-/** A trip made ready to be followed. Each column has a value for each vertex of the line, in riding order. */
+/** A trip made ready to be followed. Its columns run along the line, in riding order. */
 export interface Route {
   readonly direction: Direction;
   readonly line: Line;
   readonly index: LineIndex;
+  /** For each edge, 1 where the trip has a gap. */
+  readonly gaps: Uint8Array;
+  /** For each edge, how far the road may lie from it. */
+  readonly slackM: Float32Array;
   /** The trip's own distance, so that what remains at the start is the figure that the rider knows. */
   readonly distanceM: Float64Array;
   readonly climbM: Float64Array | null;
@@ -35,26 +42,45 @@ const LINGER_S = 2;
 
 /** Without `hasGhost`, for a planned route, the ride's times are ignored. */
 export function routeOf(ride: Ride, direction: Direction, hasGhost = true): Route {
-  const { track } = ride;
-  const movingS = hasGhost ? cumulativeMovingS(ride) : null;
-  const indices = withLingering(spacedIndices(track, VERTEX_SPACING_M), movingS);
-  if (direction === 'reverse') indices.reverse();
-  const sinceStart = (column: Float64Array): Float64Array =>
-    new Float64Array(indices.map((index) => Math.abs(column[index] - column[indices[0]])));
+  return finish(routeSteps(ride, direction, hasGhost));
+}
 
-  const line = lineThrough(track, indices);
-  const climbM = cumulativeClimbM(track, direction);
+export function* routeSteps(ride: Ride, direction: Direction, hasGhost: boolean): Steps<Route> {
+  const { track } = ride;
+  const movingS = hasGhost ? yield* movingSteps(ride) : null;
+  const spaced = yield* vertexSteps(track, VERTEX_SPACING_M);
+  const indices = movingS ? yield* withLingering(spaced, movingS) : spaced;
+  const gaps = yield* gapSteps(track, movingS, indices);
+  if (direction === 'reverse') {
+    indices.reverse();
+    gaps.reverse();
+  }
+  function* sinceStart(column: Float64Array, scale = 1): Steps<Float64Array> {
+    const values = new Float64Array(indices.length);
+    yield* inSteps({ start: 0, end: indices.length }, (start, end) => {
+      for (let i = start; i < end; i++) values[i] = scale * Math.abs(column[indices[i]] - column[indices[0]]);
+    });
+    return values;
+  }
+
+  const line = yield* lineSteps(track, indices);
+  const distancesM = yield* distanceSteps(track);
+  const climbM = yield* climbSteps(track, direction);
   const totalS = movingS?.[track.length - 1] ?? 0;
   // Mirrored times would have the ghost climb at the speed of its descents, so in reverse it keeps an even pace.
-  const paceOf = (times: Float64Array): Float64Array =>
-    direction === 'forward' ? sinceStart(times) : line.alongM.map((m) => (totalS * m) / lengthOfM(line));
+  const paceSteps = (times: Float64Array): Steps<Float64Array> =>
+    direction === 'forward'
+      ? sinceStart(times)
+      : sinceStart(distancesM, totalS / distancesM[track.length - 1]);
   return {
     direction,
     line,
-    index: indexLine(line),
-    distanceM: sinceStart(cumulativeDistancesM(track)),
-    climbM: climbM && sinceStart(climbM),
-    pace: movingS && totalS > 0 ? paceOf(movingS) : null,
+    gaps,
+    index: yield* indexSteps(line),
+    slackM: yield* slackSteps(line, gaps),
+    distanceM: yield* sinceStart(distancesM),
+    climbM: climbM && (yield* sinceStart(climbM)),
+    pace: movingS && totalS > 0 ? yield* paceSteps(movingS) : null,
   };
 }
 
@@ -69,29 +95,32 @@ export function standingAt({ line, distanceM, climbM }: Route, alongM: number): 
   };
 }
 
-function withLingering(indices: number[], movingS: Float64Array | null): number[] {
-  if (!movingS) return indices;
+function* withLingering(indices: number[], movingS: Float64Array): Steps<number[]> {
   const all = [indices[0]];
-  for (let i = 1; i < indices.length; i++) {
-    if (movingS[indices[i] - 1] - movingS[indices[i - 1]] >= LINGER_S) all.push(indices[i] - 1);
-    all.push(indices[i]);
-  }
+  yield* inSteps({ start: 1, end: indices.length }, (start, end) => {
+    for (let i = start; i < end; i++) {
+      if (movingS[indices[i] - 1] - movingS[indices[i - 1]] >= LINGER_S) all.push(indices[i] - 1);
+      all.push(indices[i]);
+    }
+  });
   return all;
 }
 
 /** In the track's own order. What it descends is what the reverse climbs. */
-function cumulativeClimbM(track: Track, direction: Direction): Float64Array | null {
+function* climbSteps(track: Track, direction: Direction): Steps<Float64Array | null> {
   const { elevM } = track;
   if (!elevM) return null;
   const total = direction === 'forward' ? 'gainM' : 'lossM';
   const meter = new ClimbMeter();
   const climbM = new Float64Array(track.length);
-  for (const { start, end } of segmentsOf(track)) {
-    for (let i = start; i < end; i++) {
-      meter.add(elevM[i]);
-      if (i === end - 1) meter.endSegment();
-      climbM[i] = meter[total];
-    }
+  for (const segment of segmentsOf(track)) {
+    yield* inSteps(segment, (start, end) => {
+      for (let i = start; i < end; i++) {
+        meter.add(elevM[i]);
+        if (i === segment.end - 1) meter.endSegment();
+        climbM[i] = meter[total];
+      }
+    });
   }
   climbM[0] = 0;
   return climbM;

@@ -1,11 +1,10 @@
 import type { LatLon } from '../geo/distance.ts';
 import { distanceBetweenM } from '../geo/distance.ts';
 import { meanPosition } from '../geo/positions.ts';
-import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
-import { spacedIndices } from '../track/simplify.ts';
+import { finish } from '../track/steps.ts';
 import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
-import { lengthOfM, lineThrough, projectOntoEdge } from './line.ts';
+import { lengthOfM, lineSteps, placeAt, projectOntoEdge, vertexSteps } from './line.ts';
 
 /** What a route is recognised by: evenly spaced samples, in riding order. */
 export interface Outline {
@@ -16,7 +15,7 @@ export interface Outline {
 }
 
 const SAMPLES = 128;
-const COARSE_SPACING_M = 40;
+export const COARSE_SPACING_M = 40;
 /** Two rides of a route differ in length by no more than this share, or than `LEAST_LEEWAY_M`. */
 const LENGTH_LEEWAY = 0.05;
 const LEAST_LEEWAY_M = 120;
@@ -27,11 +26,9 @@ const LEAST_CORRIDOR_M = 60;
 const STRAY_SAMPLES = 8;
 
 export function outlineOf(track: Track): Outline {
-  const line = lineThrough(track, spacedIndices(track, COARSE_SPACING_M));
+  const line = finish(lineSteps(track, finish(vertexSteps(track, COARSE_SPACING_M))));
   const lengthM = lengthOfM(line);
-  const samples = Array.from({ length: SAMPLES }, (_, i) =>
-    positionAt(line, fractionalIndexOf(line.alongM, (lengthM * i) / (SAMPLES - 1))),
-  );
+  const samples = Array.from({ length: SAMPLES }, (_, i) => placeAt(line, (lengthM * i) / (SAMPLES - 1)));
   const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
   return {
     lengthM,

@@ -2,10 +2,9 @@ import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { clamp } from '../math/clamp.ts';
 import { lengthOfM } from './line.ts';
-import type { Line } from './line.ts';
-import type { LineIndex } from './line-index.ts';
 import { matchAnywhere, matchOnward } from './matching.ts';
 import type { Match } from './matching.ts';
+import type { Route } from './route.ts';
 
 export interface RiderFix extends LatLon {
   readonly timeMs: number;
@@ -39,11 +38,12 @@ export class Tracker {
   runM = 0;
   /** Whether `progressM` is where the rider is now. */
   isOnLine = false;
+  /** Whether the rider is also close enough to be on the line's own road. */
+  isOnRoad = false;
   /** Since when no pass of the line has been near. */
   awaySinceMs: number | null = null;
 
-  private readonly line: Line;
-  private readonly index: LineIndex;
+  private readonly route: Route;
   private placeM = 0;
   private furthestM = 0;
   private isSettled = false;
@@ -53,9 +53,8 @@ export class Tracker {
   private cameFrom: LatLon | null = null;
   private headingMark: LatLon | null = null;
 
-  constructor(line: Line, index: LineIndex) {
-    this.line = line;
-    this.index = index;
+  constructor(route: Route) {
+    this.route = route;
   }
 
   advance(fix: RiderFix): void {
@@ -64,12 +63,12 @@ export class Tracker {
     this.last = fix;
     this.noteHeading(fix);
 
-    const onward = matchOnward(this.line, fix, this.placeM, stepM);
+    const onward = matchOnward(this.route.line, this.route.slackM, fix, this.placeM, stepM);
     const elsewhere = this.hasLastingDoubt(onward, fix.timeMs) ? this.otherPass(fix, onward, radiusM) : null;
     const match = elsewhere ?? onward;
     if (match.offsetM > radiusM) {
       this.awaySinceMs ??= fix.timeMs;
-      this.isOnLine = false;
+      this.isOnLine = this.isOnRoad = false;
       return;
     }
     if (elsewhere) this.startRunAt(elsewhere.alongM);
@@ -87,6 +86,14 @@ export class Tracker {
     this.progressM = this.placeM = this.furthestM = alongM;
   }
 
+  /** Believes that the rider is at the start, whatever came before. */
+  restart(): void {
+    this.switchTo(0);
+    this.runM = 0;
+    this.isSettled = this.isOnLine = true;
+    this.awaySinceMs = this.doubtSinceMs = null;
+  }
+
   private noteHeading(position: LatLon): void {
     if (this.headingMark && distanceBetweenM(this.headingMark, position) < HEADING_SPAN_M) return;
     this.cameFrom = this.headingMark;
@@ -100,7 +107,8 @@ export class Tracker {
   }
 
   private otherPass(position: LatLon, onward: Match, radiusM: number): Match | null {
-    const { line, index, cameFrom, progressM } = this;
+    const { cameFrom, progressM } = this;
+    const { line, index } = this.route;
     const found = matchAnywhere(line, index, { position, cameFrom, progressM, radiusM });
     const isSamePass =
       found && onward.offsetM <= radiusM && Math.abs(found.alongM - onward.alongM) <= SAME_PASS_M;
@@ -125,13 +133,14 @@ export class Tracker {
     const isWaitingAtStart = this.progressM === 0 && alongM <= CLOSE_M;
     this.isSettled ||= isClose && (isWaitingAtStart || Math.abs(this.runM) >= this.settlingRunM());
     this.isOnLine = this.isSettled;
+    this.isOnRoad = this.isSettled && isClose;
     if (!this.isSettled) return;
     this.progressM = alongM;
     this.hasLeft = false;
   }
 
   private settlingRunM(): number {
-    if (this.placeM >= lengthOfM(this.line) - CLOSE_M) return SETTLING_RUN_M.near;
+    if (this.placeM >= lengthOfM(this.route.line) - CLOSE_M) return SETTLING_RUN_M.near;
     const isFar = this.progressM > 0 && Math.abs(this.placeM - this.runM - this.progressM) > FAR_LEAP_M;
     return SETTLING_RUN_M[isFar ? 'far' : 'near'] * (this.hasLeft ? REJOINING_FACTOR : 1);
   }

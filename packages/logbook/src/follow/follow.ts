@@ -1,11 +1,14 @@
 import type { Direction } from '@bike/core/follow/direction';
 import type { FollowStatus } from '@bike/core/follow/follower';
-import { routeOf } from '@bike/core/follow/route';
+import { routeSteps } from '@bike/core/follow/route';
+import type { Route } from '@bike/core/follow/route';
+import { finishResting } from '@bike/core/track/steps';
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
+import { pacer } from '../pace.ts';
 import type { RecordingPorts } from '../recording/ports.ts';
 import type { Recording } from '../recording/recording.ts';
 import { createAlarms } from './alarms.ts';
@@ -20,11 +23,15 @@ import { followPlans } from './schema.ts';
 export interface Following extends FollowStatus {
   readonly tripId: string;
   readonly direction: Direction;
+  /** The ride so far is still being replayed, so the status is not yet the rider's. */
+  readonly isCatchingUp: boolean;
 }
 
 export interface Follow {
   current(): Following | null;
   subscribe(listener: () => void): () => void;
+  /** Resolves once `current` accounts for the ride so far. A relaunch does not wait for that. */
+  caughtUp(): Promise<void>;
   /** Before or during a ride. Following ends with that ride, or when the followed trip is deleted. */
   start(tripId: string, direction?: Direction): Promise<void>;
   /** Judges the ride so far afresh, so a rider who set off the other way round loses nothing. */
@@ -35,88 +42,135 @@ export interface Follow {
   sameRoute(tripId: string): Promise<SameRoute | null>;
 }
 
-export async function createFollow(
-  context: Context,
-  recording: Recording,
-  ports: RecordingPorts,
-): Promise<Follow> {
+export function createFollow(context: Context, recording: Recording, ports: RecordingPorts): Follow {
   const { db, trips } = context;
   const mutex = new Mutex();
   const alarms = createAlarms(ports);
   const updates = createBroadcast();
   let companion: Companion | null = null;
   let following: Following | null = null;
+  let replay: Promise<void> | null = null;
+  let rideId = recording.current()?.tripId;
 
   function publish(): void {
     following = companion && {
       ...companion.status(),
       tripId: companion.plan.tripId,
       direction: companion.plan.direction,
+      isCatchingUp: isBehind(),
     };
     updates.announce();
   }
 
-  async function prepare(plan: FollowPlan): Promise<Companion> {
-    const { kind, deletedAtMs } = await trips.get(plan.tripId);
-    if (deletedAtMs !== null) throw new RiderError('This trip has been deleted. Restore it to follow it.');
-    return new Companion(plan, routeOf(await trips.ride(plan.tripId), plan.direction, kind === 'ride'));
+  function isBehind(): boolean {
+    const live = recording.current();
+    return live !== null && companion !== null && companion.isBehind(live);
   }
 
-  /** The ride so far is replayed in silence: the rider has had its alarms. */
-  function adopt(prepared: Companion): void {
+  /** True if there is more to take. Each step reads the ride afresh, since it goes on meanwhile. */
+  function step(): boolean {
     const live = recording.current();
-    if (live) prepared.catchUp(live);
-    companion = prepared.plan.tripId === recording.followedTripId() ? prepared : null;
+    if (!live || !companion) return false;
+    for (const event of companion.advance(live)) alarms.tell(event);
+    return companion.isBehind(live);
+  }
+
+  async function replayRest(): Promise<void> {
+    const pace = pacer();
+    do await pace();
+    while (step());
+    replay = null;
     publish();
   }
 
-  async function begin(plan: FollowPlan): Promise<void> {
-    const prepared = await prepare(plan);
-    await db.write(async (tx) => {
+  /** A usual batch of fixes is judged at once. A backlog is worked off between the screen's frames. */
+  function keepUp(): void {
+    if (!replay && step()) replay = replayRest();
+    publish();
+  }
+
+  async function routeFor({ tripId, direction }: FollowPlan): Promise<Route> {
+    const { kind, deletedAtMs } = await trips.get(tripId);
+    if (deletedAtMs !== null) throw new RiderError('This trip has been deleted. Restore it to follow it.');
+    const pace = pacer();
+    return finishResting(routeSteps(await trips.ride(tripId, pace), direction, kind === 'ride'), pace);
+  }
+
+  function lastFixMs(): number {
+    return recording.current()?.lastFix?.timeMs ?? 0;
+  }
+
+  function adopt(plan: FollowPlan, route: Route, silentUntilMs: number): void {
+    companion = plan.tripId === recording.followedTripId() ? new Companion(plan, route, silentUntilMs) : null;
+    keepUp();
+  }
+
+  function store(plan: FollowPlan): Promise<void> {
+    return db.write(async (tx) => {
       await tx.delete(followPlans);
       await tx.insert(followPlans).values(plan);
     });
-    await recording.follow(plan.tripId);
-    adopt(prepared);
   }
 
-  async function recover(tripId: string): Promise<void> {
-    const plan = await db.read.select().from(followPlans).where(eq(followPlans.tripId, tripId)).get();
-    adopt(await prepare(plan ?? { tripId, direction: 'forward', sinceMs: 0, passesSkipped: 0 }));
+  async function begin(makePlan: () => FollowPlan | null): Promise<void> {
+    await mutex.runExclusive(async () => {
+      const plan = makePlan();
+      if (!plan) return;
+      const route = await routeFor(plan);
+      await store(plan);
+      await recording.follow(plan.tripId);
+      adopt(plan, route, lastFixMs());
+    });
+    await replay;
+  }
+
+  async function recover(tripId: string, relaunchedAtMs: number): Promise<void> {
+    const stored = await db.read.select().from(followPlans).where(eq(followPlans.tripId, tripId)).get();
+    const plan = stored ?? { tripId, direction: 'forward', sinceMs: 0, passesSkipped: 0 };
+    adopt(plan, await routeFor(plan), relaunchedAtMs);
+  }
+
+  /** The route outlasts a false start, and the next ride meets it anew. */
+  function startOver({ plan, route }: Companion): void {
+    const fresh = { ...plan, sinceMs: 0, passesSkipped: 0 };
+    alarms.withdraw();
+    adopt(fresh, route, 0);
+    // On a full disk this only costs the chosen pass, after a relaunch.
+    store(fresh).catch(() => undefined);
   }
 
   trips.observe(fileUnderRoute);
   recording.subscribe((live) => {
+    const hasRideEnded = rideId !== undefined && live?.tripId !== rideId;
+    rideId = live?.tripId;
     if (!companion) return;
     if (companion.plan.tripId !== recording.followedTripId()) {
       companion = null;
       alarms.withdraw();
-    } else if (live && live.state !== 'stopping') {
-      for (const alarm of companion.catchUp(live)) alarms.raise(alarm);
-    }
-    publish();
+      publish();
+    } else if (hasRideEnded) startOver(companion);
+    else if (live?.state !== 'stopping') keepUp();
   });
 
   const followedId = recording.followedTripId();
-  // A followed trip that cannot be read must not keep the logbook, and so the recording, from opening.
-  if (followedId !== null) await recover(followedId).catch(() => undefined);
+  const relaunchedAtMs = lastFixMs();
+  // The logbook opens without waiting, and also when the followed trip cannot be read.
+  if (followedId !== null)
+    mutex.runExclusive(() => recover(followedId, relaunchedAtMs)).catch(() => undefined);
 
   return {
     current: () => following,
     subscribe: updates.subscribe,
+    async caughtUp() {
+      await mutex.waitForUnlock();
+      await replay;
+    },
     start: (tripId, direction = 'forward') =>
-      mutex.runExclusive(() =>
-        begin({ tripId, direction, sinceMs: recording.current()?.lastFix?.timeMs ?? 0, passesSkipped: 0 }),
-      ),
-    setDirection: (direction) =>
-      mutex.runExclusive(async () => {
-        if (companion) await begin({ ...companion.plan, direction, passesSkipped: 0 });
-      }),
+      begin(() => ({ tripId, direction, sinceMs: lastFixMs(), passesSkipped: 0 })),
+    setDirection: (direction) => begin(() => companion && { ...companion.plan, direction, passesSkipped: 0 }),
     skipPass: () =>
-      mutex.runExclusive(async () => {
-        if (companion) await begin({ ...companion.plan, passesSkipped: companion.plan.passesSkipped + 1 });
-      }),
+      begin(() => companion && { ...companion.plan, passesSkipped: companion.plan.passesSkipped + 1 }),
     stop: () => mutex.runExclusive(() => recording.follow(null)),
-    sameRoute: (tripId) => findSameRoute(db.read, tripId),
+    sameRoute: (tripId) => findSameRoute(context, tripId),
   };
 }

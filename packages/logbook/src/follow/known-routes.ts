@@ -1,10 +1,13 @@
 import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '@bike/core/follow/same-route';
 import type { Outline } from '@bike/core/follow/same-route';
+import { splitSteps } from '@bike/core/follow/splits';
 import { offsetByM, wrapLon } from '@bike/core/geo/distance';
+import { finish } from '@bike/core/track/steps';
 import { and, between, eq, inArray, notExists, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database.ts';
 import type { TripObserver } from '../trips/trip.ts';
 import { knownRoutes, tripRoutes } from './schema.ts';
+import { encodeSplits } from './splits.ts';
 
 /** Only the likeliest routes are compared, so a save stays quick however many start from one door. */
 const MOST_CANDIDATES = 8;
@@ -13,14 +16,16 @@ const MOST_CANDIDATES = 8;
 export const fileUnderRoute: TripObserver = async (tx, event) => {
   const tripId = event.trip.id;
   if (event.type === 'added') {
-    const outline = outlineOf(event.survey.track);
-    await tx.insert(tripRoutes).values({ tripId, routeId: await routeIdFor(tx, outline) });
+    const { track, movingS } = event.survey;
+    const route = await routeFor(tx, outlineOf(track));
+    const splits = encodeSplits(finish(splitSteps(route.outline, track, movingS)));
+    await tx.insert(tripRoutes).values({ tripId, routeId: route.id, splits });
   } else if (event.type === 'erased') {
     await forget(tx, tripId);
   }
 };
 
-async function routeIdFor(tx: Transaction, outline: Outline): Promise<number> {
+async function routeFor(tx: Transaction, outline: Outline): Promise<{ id: number; outline: Outline }> {
   const { lengthM } = outline;
   const leewayM = leewayOfM(outline);
   const landmark = landmarkOf(outline);
@@ -49,13 +54,13 @@ async function routeIdFor(tx: Transaction, outline: Outline): Promise<number> {
     .where(inArray(knownRoutes.id, likeliest))
     .orderBy(unlikeness);
   const known = candidates.find((candidate) => isSameRoute(candidate.outline, outline));
-  if (known) return known.id;
+  if (known) return known;
 
   const [added] = await tx
     .insert(knownRoutes)
     .values({ lengthM, landmarkLat: landmark.lat, landmarkLon: landmark.lon, outline })
     .returning({ id: knownRoutes.id });
-  return added.id;
+  return { id: added.id, outline };
 }
 
 /** A route goes with its last trip, so that erasing a ride leaves no trace of where it went. */

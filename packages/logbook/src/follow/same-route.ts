@@ -1,41 +1,80 @@
-import { and, asc, eq, gt, inArray } from 'drizzle-orm';
+import { comparableTimesS } from '@bike/core/follow/ranking';
+import { and, eq, gt, inArray } from 'drizzle-orm';
+import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
 import { isKept } from '../library/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
 import { tripRoutes } from './schema.ts';
+import { splitsOfRides } from './splits.ts';
+import type { Filing } from './splits.ts';
 
-export type RouteRide = Pick<Trip, 'id' | 'name' | 'startedAtMs' | 'timeZone' | 'movingS' | 'avgSpeedMps'>;
+export interface RouteRide extends Pick<
+  Trip,
+  'id' | 'name' | 'startedAtMs' | 'timeZone' | 'movingS' | 'avgSpeedMps'
+> {
+  /** A gap or another way kept part of it from being compared, so its moving time does not explain its place. */
+  readonly isComparedInPart: boolean;
+}
+
+/** A ride that is ranked by a time this close to its own needs no explanation. */
+const NEGLIGIBLE = { leastS: 5, share: 0.005 };
 
 export interface SameRoute {
-  /** The rider's own rides of the route, fastest first. */
+  /** The rider's own rides of the route, fastest first on what they share. */
   readonly rides: readonly RouteRide[];
-  /** The trip's place among them, from 1. Null for a planned route, or a ride that is out of the totals. */
+  /** The trip's place among them, from 1. Null for a planned route, a ride out of the totals, or one that is mostly gaps. */
   readonly rank: number | null;
 }
 
-/** Null when no other ride took the trip's route. Reads no track. */
-export async function findSameRoute(db: Reader, tripId: string): Promise<SameRoute | null> {
+/** Null when no other ride took the trip's route. Reads only the tracks of rides that have no splits yet. */
+export async function findSameRoute(
+  context: Pick<Context, 'db' | 'trips'>,
+  tripId: string,
+): Promise<SameRoute | null> {
+  const filed = await ridesOfRoute(context.db.read, tripId);
+  if (filed.every(({ ride }) => ride.id === tripId)) return null;
+  const timesS = comparableTimesS(await splitsOfRides(context, filed));
+  const rides = filed
+    .flatMap(({ ride }, i) => (timesS[i] === null ? [] : [{ ride, timeS: timesS[i] }]))
+    .sort((a, b) => a.timeS - b.timeS || a.ride.startedAtMs - b.ride.startedAtMs)
+    .map(({ ride, timeS }) => ({
+      ...ride,
+      isComparedInPart:
+        Math.abs(timeS - ride.movingS) > Math.max(NEGLIGIBLE.leastS, NEGLIGIBLE.share * timeS),
+    }));
+  if (rides.every((ride) => ride.id === tripId)) return null;
+  return { rides, rank: rides.findIndex((ride) => ride.id === tripId) + 1 || null };
+}
+
+interface FiledRide extends Filing {
+  readonly ride: Omit<RouteRide, 'isComparedInPart'>;
+}
+
+async function ridesOfRoute(db: Reader, tripId: string): Promise<FiledRide[]> {
   const { id, name, startedAtMs, timeZone, movingS, avgSpeedMps } = trips;
   const itsRoute = db
     .select({ id: tripRoutes.routeId })
     .from(tripRoutes)
     .where(eq(tripRoutes.tripId, tripId));
-  const rides = await db
-    .select({ id, name, startedAtMs, timeZone, movingS, avgSpeedMps })
-    .from(tripRoutes)
-    // A cross join fixes the order, or SQLite walks the index of all trips by moving time.
-    .crossJoin(trips)
-    .where(
-      and(
-        inArray(tripRoutes.routeId, itsRoute),
-        eq(id, tripRoutes.tripId),
-        isKept,
-        eq(trips.inTotals, true),
-        gt(movingS, 0),
-      ),
-    )
-    .orderBy(asc(movingS), asc(startedAtMs));
-  if (rides.every((ride) => ride.id === tripId)) return null;
-  return { rides, rank: rides.findIndex((ride) => ride.id === tripId) + 1 || null };
+  return (
+    db
+      .select({
+        ride: { id, name, startedAtMs, timeZone, movingS, avgSpeedMps },
+        routeId: tripRoutes.routeId,
+        splits: tripRoutes.splits,
+      })
+      .from(tripRoutes)
+      // A cross join fixes the order, or SQLite walks the index of all trips by moving time.
+      .crossJoin(trips)
+      .where(
+        and(
+          inArray(tripRoutes.routeId, itsRoute),
+          eq(id, tripRoutes.tripId),
+          isKept,
+          eq(trips.inTotals, true),
+          gt(movingS, 0),
+        ),
+      )
+  );
 }

@@ -1,6 +1,7 @@
 import { DIRECTIONS } from '@bike/core/follow/direction';
 import type { Outline } from '@bike/core/follow/same-route';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { bytes } from '../db/columns.ts';
 import { tripIdColumn } from '../trips/schema.ts';
 
 /** How the followed trip is being followed. Progress is not stored: it follows from the ride so far. */
@@ -33,6 +34,8 @@ export const tripRoutes = sqliteTable(
     routeId: integer()
       .notNull()
       .references(() => knownRoutes.id),
+    /** The trip's time on each section of the route, as 32-bit floats. Null until it has been measured. */
+    splits: bytes(),
   },
   (link) => [index('trips_by_route').on(link.routeId, link.tripId)],
 );

@@ -19,7 +19,7 @@ function assertLevelWithItself(fixes) {
   const recorder = new Recorder(startedAtMs);
   fixes.forEach((fix, i) => {
     recorder.addFix(fix);
-    const alarms = companion.catchUp(recorder.progress());
+    const alarms = companion.advance(recorder.progress());
     const { aheadS } = companion.status();
     if (alarms.length > 0 || !(Math.abs(aheadS) <= 2))
       assert.fail(`Fix ${i}: ${aheadS} s ahead, alarms [${alarms}]`);

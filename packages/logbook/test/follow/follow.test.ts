@@ -31,6 +31,12 @@ async function rideBehind(t, shape, direction, followed = ROAD) {
   };
 }
 
+async function followingAfterRelaunch(device) {
+  const { follow } = await device.relaunch();
+  await follow.caughtUp();
+  return follow.current();
+}
+
 const DETOUR = '0,0 400,0 400,300 1000,300 1000,0 2000,0';
 
 test('a detour gives one notification and haptic on leaving, and one on rejoining, with no screen', async (t) => {
@@ -51,8 +57,7 @@ test('a relaunch keeps the direction and the progress, and repeats no alarm', as
   const before = device.logbook.follow.current();
   assert.deepEqual([before.phase, before.direction], ['off-route', 'reverse']);
 
-  await device.relaunch();
-  assert.deepEqual(device.logbook.follow.current(), before);
+  assert.deepEqual(await followingAfterRelaunch(device), before);
   await device.logbook.recording.carryOn();
   await rideFor();
   assert.deepEqual(alarms(), [LEFT, BACK]);
@@ -76,7 +81,7 @@ test('the pass that the rider chose outlasts a relaunch', async (t) => {
   const { device, rideFor } = await rideBehind(t, '300,0 900,0', 'forward', laps);
   await rideFor(30);
   await device.logbook.follow.skipPass();
-  const { guess, doneM } = (await device.relaunch()).follow.current();
+  const { guess, doneM } = await followingAfterRelaunch(device);
   assert.deepEqual([guess, Math.round(doneM / 100)], [{ pass: 2, passCount: 2 }, 29]);
 });
 
@@ -86,7 +91,7 @@ test('following begun during a ride takes no account of what came before', async
   await rideFor(100);
   await device.logbook.follow.start(earlier.id);
   await rideFor(10);
-  assert.equal((await device.relaunch()).follow.current().phase, 'approaching');
+  assert.equal((await followingAfterRelaunch(device)).phase, 'approaching');
 });
 
 test('deleting the followed trip ends the following and not the recording', async (t) => {

@@ -78,6 +78,6 @@ export async function outcomeOf(device) {
     mediaFiles: (await ports.files.list('media')).length,
     importFiles: (await ports.files.list('imports')).length,
     isRecording: logbook.recording.current() !== null,
-    isFollowing: logbook.follow.current() !== null,
+    isFollowing: await logbook.follow.caughtUp().then(() => logbook.follow.current() !== null),
   };
 }

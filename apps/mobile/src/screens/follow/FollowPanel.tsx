@@ -32,9 +32,13 @@ export function FollowPanel(): ReactElement | null {
     following && (
       <View testID="follow-panel" style={[styles.panel, { borderColor: colors.separator }]}>
         <Header following={following} />
-        {following.guess && <PassChoice {...following.guess} />}
-        <Standing following={following} />
-        <Elevation following={following} />
+        {!following.isCatchingUp && (
+          <>
+            {following.guess && <PassChoice {...following.guess} />}
+            <Standing following={following} />
+            <Elevation following={following} />
+          </>
+        )}
       </View>
     )
   );

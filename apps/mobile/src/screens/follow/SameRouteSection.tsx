@@ -73,7 +73,7 @@ function RideRow({
   return (
     <Row
       title={isThisTrip ? 'This ride' : format.date(ride.startedAtMs, ride.timeZone)}
-      subtitle={`${ordinal(place)} · ${format.speed(ride.avgSpeedMps)}`}
+      subtitle={`${ordinal(place)} · ${format.speed(ride.avgSpeedMps)}${ride.isComparedInPart ? ' · compared in part' : ''}`}
       value={format.clock(ride.movingS)}
       chevron={!isThisTrip}
       onPress={isThisTrip ? undefined : open}

@@ -23,7 +23,7 @@ export function useFollowLayers(): { lines: MapLine[]; markers: MapMarker[] } {
     [paths, style],
   );
   const ends = useMemo(() => endMarkers(paths), [paths]);
-  const ghost = following?.ghost;
+  const ghost = following?.isCatchingUp ? null : following?.ghost;
   return {
     lines,
     markers: ghost ? [...ends, { id: 'ghost', position: ghost, label: 'Ghost', content: GHOST }] : ends,

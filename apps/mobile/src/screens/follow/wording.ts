@@ -8,9 +8,18 @@ export interface Phrase {
   readonly ink: Ink;
 }
 
-export function phaseOf({ phase, awayM, isWrongWay, direction }: Following, format: Format): Phrase {
+/** From this close the rider is on the route's road, and has only to ride along it. */
+const REJOINING_M = 30;
+
+export function phaseOf(
+  { phase, awayM, isWrongWay, direction, isCatchingUp }: Following,
+  format: Format,
+): Phrase {
   const away = format.shortDistance(awayM);
+  if (isCatchingUp) return { text: 'Finding your place…', ink: 'text' };
   if (phase === 'finished') return { text: 'Route finished', ink: 'accent' };
+  if (phase === 'off-route' && awayM !== null && awayM < REJOINING_M)
+    return { text: 'Rejoining the route', ink: 'text' };
   if (phase === 'off-route') return { text: `Off route by ${away}`, ink: 'warning' };
   if (isWrongWay) return { text: 'Wrong way. Reverse?', ink: 'warning' };
   if (awayM !== null) return { text: `${away} to the route`, ink: 'text' };
