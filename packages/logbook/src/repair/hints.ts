@@ -1,15 +1,19 @@
 import { findAccidents } from '@bike/core/repair/accidents';
 import type { Accident } from '@bike/core/repair/accidents';
+import { cumulativeDistancesM } from '@bike/core/track/survey';
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
+import { pacer } from '../pace.ts';
 import type { Trip } from '../trips/trip.ts';
 import { repairHints } from './schema.ts';
 
 export const REPAIR_TOPIC = 'repair';
+/** Raise it when the rules change, so that no older hint cuts in the wrong place. */
+const RULES_VERSION = 2;
 
 export interface Hints {
-  /** What looks wrong with a trip, spikes first. Reads no track. */
+  /** What looks wrong with a trip, spikes first. Reads a track only to renew a hint from older rules. */
   hint(tripId: string): Promise<Accident | null>;
   dismissHint(tripId: string, kind: Accident['kind']): Promise<void>;
 }
@@ -22,15 +26,27 @@ export function createHints({ db, trips }: Context): Hints {
     if (trip.kind === 'route' && survey.track.timeMs) return;
     for (const accident of findAccidents(survey, trip.source === 'imported')) {
       const isDismissed = await wasDismissed(tx, replaces, accident.kind);
-      await tx.insert(repairHints).values({ tripId: trip.id, kind: accident.kind, accident, isDismissed });
+      await tx
+        .insert(repairHints)
+        .values({ tripId: trip.id, kind: accident.kind, accident, version: RULES_VERSION, isDismissed });
     }
   });
+
+  async function findAfresh(tripId: string, kind: Accident['kind']): Promise<Accident | null> {
+    const { track } = await trips.ride(tripId, pacer());
+    const { source } = await trips.get(tripId);
+    const accidents = findAccidents(
+      { track, distancesM: cumulativeDistancesM(track) },
+      source === 'imported',
+    );
+    return accidents.find((accident) => accident.kind === kind) ?? null;
+  }
 
   return {
     async hint(tripId) {
       const isOpen = and(eq(repairHints.tripId, tripId), eq(repairHints.isDismissed, false));
       const row = await db.read.select().from(repairHints).where(isOpen).orderBy(asc(repairHints.kind)).get();
-      return row?.accident ?? null;
+      return row && row.version < RULES_VERSION ? findAfresh(tripId, row.kind) : (row?.accident ?? null);
     },
     dismissHint: (tripId, kind) =>
       db.write(async (tx) => {

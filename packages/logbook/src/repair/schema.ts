@@ -8,6 +8,8 @@ export const repairHints = sqliteTable(
     tripId: tripIdColumn(),
     kind: text().$type<Accident['kind']>().notNull(),
     accident: text({ mode: 'json' }).$type<Accident>().notNull(),
+    /** Of the rules that found it. */
+    version: integer().notNull().default(1),
     isDismissed: integer({ mode: 'boolean' }).notNull(),
   },
   (hint) => [primaryKey({ columns: [hint.tripId, hint.kind] })],

@@ -182,6 +182,19 @@ test('hints change nothing until they are taken, spikes first, and a dismissal o
   assert.deepEqual([await repair.hint(mended.id), await repair.hint(trimmed.id)], [null, null]);
 });
 
+test('a hint from older rules cuts where the present ones would', async (t) => {
+  const device = await openDevice(t);
+  const { trips, repair } = device.logbook;
+  const points = pointsOf(continued(RIDE.track, [{ kmh: 0, seconds: 200 }, ...JOURNEYS.motorway]));
+  const { id } = await trips.add(tripDraft({ ride: rideOf(points) }));
+  const present = await repair.hint(id);
+  assert.equal(present.place, 'end');
+  await device.ports.sql.query(
+    `UPDATE repair_hints SET version = 1, accident = json_set(accident, '$.repair.ranges[0].start', 900) RETURNING kind`,
+  );
+  assert.deepEqual(await repair.hint(id), present);
+});
+
 test('a record follows a repair and its undo', async (t) => {
   const { trips, repair, overview } = (await openDevice(t)).logbook;
   const longest = async () => {
