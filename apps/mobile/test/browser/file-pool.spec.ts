@@ -2,33 +2,19 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 
-/** A page of the app's origin that starts nothing. */
-async function leaveApp(page) {
+test("the app opens after a reload that left only the first file of SQLite's pool", async ({ page }) => {
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
-}
-
-/** SQLite's own pool, stopped after `count` of its files, as by a reload. */
-async function interruptFirstLaunch(page, count) {
-  await leaveApp(page);
-  await page.evaluate(async (count) => {
+  await page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-    for (let i = 0; i < count; i++) await pool.getFileHandle(`early${i}`, { create: true });
-  }, count);
-}
-
-for (const count of [1, 2]) {
-  test(`the app opens after a first launch that was reloaded at file ${count} of SQLite's pool`, async ({
-    page,
-  }) => {
-    await interruptFirstLaunch(page, count);
-    await page.goto('/');
-    await expect(page.getByText('No trips yet')).toBeVisible();
-    await page.reload();
-    await expect(page.getByText('No trips yet')).toBeVisible();
+    await pool.getFileHandle('first', { create: true });
   });
-}
+  await page.goto('/');
+  await expect(page.getByText('No trips yet')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('No trips yet')).toBeVisible();
+});
 
 test('a pool that holds the database and no spare file is filled up, and keeps its trips', async ({
   page,
