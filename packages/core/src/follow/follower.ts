@@ -110,10 +110,11 @@ export class Follower {
   }
 
   private noteStep(fix: RiderFix, movingS: number): void {
-    const { last, race } = this;
-    if (last && race && this.phase !== 'finished') {
-      const elapsedS = (fix.timeMs - last.timeMs) / 1000;
-      if (isGap(distanceBetweenM(last, fix), elapsedS, movingS - this.lastMovingS)) race.skip();
+    const { last } = this;
+    const stepM = last ? distanceBetweenM(last, fix) : 0;
+    if (last && isGap(stepM, (fix.timeMs - last.timeMs) / 1000, movingS - this.lastMovingS)) {
+      this.tracker.expectGap(stepM);
+      if (this.phase !== 'finished') this.race?.skip();
     }
     this.last = fix;
     this.lastMovingS = movingS;

@@ -3,13 +3,20 @@ import type { LatLon } from '../geo/distance.ts';
 import { interpolate } from '../track/interpolation.ts';
 import type { IndexRange } from '../track/track.ts';
 import { edgeAt, headingOf, placeAt, projectOntoEdge } from './line.ts';
-import type { Line } from './line.ts';
+import type { Line, Projection } from './line.ts';
 import type { LineIndex } from './line-index.ts';
+import { slackAtM } from './slack.ts';
+import type { Slack } from './slack.ts';
 
 /** A place on the line, and how far the rider is from it. */
-export interface Match {
+export interface Match extends Projection {
   readonly alongM: number;
-  readonly offsetM: number;
+  readonly edge: number;
+}
+
+export interface OnwardMatch extends Match {
+  /** The offset beyond the edge's slack. */
+  readonly strayM: number;
 }
 
 /** Costs are in metres of offset. */
@@ -21,6 +28,10 @@ const WINDING = 1.5;
 /** After a longer step the whole line is searched, which is then the cheaper way. */
 const LONGEST_STEP_M = 3000;
 export const COST_PER_UNEXPECTED_METRE = 0.3;
+/** An edge that is only near by its slack yields to one that is truly near. */
+const SLACK_COST = 50;
+/** At the vertex that two edges share, the one with slack wins. */
+const SLACK_TIE_BREAK = 0.99;
 const OPPOSITE_HEADING_COST = 160;
 const LEAP_COST = 12;
 const LEAP_SCALE_M = 100;
@@ -32,21 +43,24 @@ const LEAST_BETWEEN_PASSES_M = 100;
 
 /**
  * The rider's place after moving `stepM` from `fromM`. Only that stretch of the line is looked at, so crossings and
- * other passes of the same road cannot distract, and the work does not grow with the line. The offset is what
- * exceeds the edge's `slackM`.
+ * other passes of the same road cannot distract, and the work does not grow with the line.
  */
 export function matchOnward(
   line: Line,
-  slackM: Float32Array,
+  slack: Slack,
   position: LatLon,
   fromM: number,
   stepM: number,
-): Match {
+): OnwardMatch {
   const reachM = WINDING * Math.min(stepM, LONGEST_STEP_M) + WINDOW_MARGIN_M;
   const window = { start: edgeAt(line, fromM - reachM), end: edgeAt(line, fromM + reachM) + 1 };
-  const cost: Cost = ({ alongM, offsetM }) =>
-    offsetM + COST_PER_UNEXPECTED_METRE * Math.abs(alongM - fromM - stepM);
-  return cheapest(matchesOn(line, [window], position, slackM), cost);
+  const strayOf = ({ edge, fraction, offsetM }: Match): number =>
+    Math.max(0, offsetM - slackAtM(slack, edge, fraction));
+  const best = cheapest(matchesOn(line, [window], position), (match) => {
+    const offsetCost = Math.max(strayOf(match), SLACK_TIE_BREAK * Math.min(match.offsetM, SLACK_COST));
+    return offsetCost + COST_PER_UNEXPECTED_METRE * Math.abs(match.alongM - fromM - stepM);
+  });
+  return { ...best, strayM: strayOf(best) };
 }
 
 export interface Search {
@@ -99,22 +113,12 @@ export function matchesWithin(line: Line, index: LineIndex, position: LatLon, ra
   );
 }
 
-function matchesOn(
-  line: Line,
-  runs: readonly IndexRange[],
-  position: LatLon,
-  slackM?: Float32Array,
-): Match[] {
+function matchesOn(line: Line, runs: readonly IndexRange[], position: LatLon): Match[] {
   const matches: Match[] = [];
   for (const { start, end } of runs) {
     for (let edge = start; edge < end; edge++) {
       const { fraction, offsetM } = projectOntoEdge(line, edge, position);
-      // The road meets the edge at both ends.
-      const allowedM = slackM?.[edge] ? 2 * slackM[edge] * Math.sqrt(fraction * (1 - fraction)) : 0;
-      matches.push({
-        alongM: interpolate(line.alongM, edge + fraction),
-        offsetM: Math.max(0, offsetM - allowedM),
-      });
+      matches.push({ alongM: interpolate(line.alongM, edge + fraction), edge, fraction, offsetM });
     }
   }
   return matches;

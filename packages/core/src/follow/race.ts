@@ -59,7 +59,7 @@ export class Race {
   /** `alongM` is null while the rider is not on the ghost's road. */
   advance(alongM: number | null, movingS: number): void {
     this.movingS = movingS;
-    if (alongM === null || this.gaps[edgeAt(this.line, alongM)]) return this.suspend();
+    if (alongM === null) return this.suspend();
     const now = { alongM, movingS };
     if (this.isSuspended || this.crossesGap(alongM)) this.resumeAt(now);
     this.hasSetOff ||= alongM > this.start.alongM + START_ZONE_M;

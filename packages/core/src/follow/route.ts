@@ -13,6 +13,7 @@ import type { Line } from './line.ts';
 import { indexSteps } from './line-index.ts';
 import type { LineIndex } from './line-index.ts';
 import { slackSteps } from './slack.ts';
+import type { Slack } from './slack.ts';
 
 /** A trip made ready to be followed. Its columns run along the line, in riding order. */
 export interface Route {
@@ -21,8 +22,7 @@ export interface Route {
   readonly index: LineIndex;
   /** For each edge, 1 where the trip has a gap. */
   readonly gaps: Uint8Array;
-  /** For each edge, how far the road may lie from it. */
-  readonly slackM: Float32Array;
+  readonly slack: Slack;
   /** The trip's own distance, so that what remains at the start is the figure that the rider knows. */
   readonly distanceM: Float64Array;
   readonly climbM: Float64Array | null;
@@ -77,7 +77,7 @@ export function* routeSteps(ride: Ride, direction: Direction, hasGhost: boolean)
     line,
     gaps,
     index: yield* indexSteps(line),
-    slackM: yield* slackSteps(line, gaps),
+    slack: yield* slackSteps(line, gaps),
     distanceM: yield* sinceStart(distancesM),
     climbM: climbM && (yield* sinceStart(climbM)),
     pace: movingS && totalS > 0 ? yield* paceSteps(movingS) : null,

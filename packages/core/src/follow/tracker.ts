@@ -3,7 +3,7 @@ import type { LatLon } from '../geo/distance.ts';
 import { clamp } from '../math/clamp.ts';
 import { lengthOfM } from './line.ts';
 import { matchAnywhere, matchOnward } from './matching.ts';
-import type { Match } from './matching.ts';
+import type { Match, OnwardMatch } from './matching.ts';
 import type { Route } from './route.ts';
 
 export interface RiderFix extends LatLon {
@@ -49,6 +49,8 @@ export class Tracker {
   private isSettled = false;
   private hasLeft = false;
   private doubtSinceMs: number | null = null;
+  /** After a gap in the ride, the least that the rider must have come along the line. */
+  private afterGapM: number | null = null;
   private last: RiderFix | null = null;
   private cameFrom: LatLon | null = null;
   private headingMark: LatLon | null = null;
@@ -58,21 +60,32 @@ export class Tracker {
   }
 
   advance(fix: RiderFix): void {
+    this.noteHeading(fix);
+    // Only the heading tells which pass a gap has ended on.
+    if (this.afterGapM !== null && !this.cameFrom) return;
     const stepM = this.last ? distanceBetweenM(this.last, fix) : 0;
     const radiusM = Math.max(AWAY_M, CLOSE_M + (fix.accuracyM ?? 0));
     this.last = fix;
-    this.noteHeading(fix);
 
-    const onward = matchOnward(this.route.line, this.route.slackM, fix, this.placeM, stepM);
-    const elsewhere = this.hasLastingDoubt(onward, fix.timeMs) ? this.otherPass(fix, onward, radiusM) : null;
-    const match = elsewhere ?? onward;
-    if (match.offsetM > radiusM) {
+    const onward = matchOnward(this.route.line, this.route.slack, fix, this.placeM, stepM);
+    const shouldSearch = this.hasLastingDoubt(onward, fix.timeMs) || this.afterGapM !== null;
+    const elsewhere = shouldSearch ? this.otherPass(fix, onward, radiusM) : null;
+    this.afterGapM = null;
+    const strayM = elsewhere?.offsetM ?? onward.strayM;
+    if (strayM > radiusM) {
       this.awaySinceMs ??= fix.timeMs;
       this.isOnLine = this.isOnRoad = false;
       return;
     }
     if (elsewhere) this.startRunAt(elsewhere.alongM);
-    this.moveTo(match);
+    this.moveTo(elsewhere ?? onward, strayM);
+  }
+
+  /** The next fix lies `stepM` from the last, by a way that was not recorded. */
+  expectGap(stepM: number): void {
+    this.afterGapM = this.progressM + stepM;
+    this.cameFrom = this.headingMark = this.awaySinceMs = null;
+    this.isOnLine = this.isOnRoad = false;
   }
 
   /** From now on a place must be earned again by riding along it. */
@@ -91,7 +104,7 @@ export class Tracker {
     this.switchTo(0);
     this.runM = 0;
     this.isSettled = this.isOnLine = true;
-    this.awaySinceMs = this.doubtSinceMs = null;
+    this.awaySinceMs = this.doubtSinceMs = this.afterGapM = null;
   }
 
   private noteHeading(position: LatLon): void {
@@ -100,18 +113,19 @@ export class Tracker {
     this.headingMark = position;
   }
 
-  private hasLastingDoubt({ alongM, offsetM }: Match, nowMs: number): boolean {
-    const isDoubtful = offsetM > CLOSE_M || this.furthestM - alongM >= DOUBTFUL_RETREAT_M;
+  private hasLastingDoubt({ alongM, strayM }: OnwardMatch, nowMs: number): boolean {
+    const isDoubtful = strayM > CLOSE_M || this.furthestM - alongM >= DOUBTFUL_RETREAT_M;
     this.doubtSinceMs = isDoubtful ? (this.doubtSinceMs ?? nowMs) : null;
     return this.doubtSinceMs !== null && nowMs - this.doubtSinceMs >= DOUBT_BEFORE_SEARCH_MS;
   }
 
-  private otherPass(position: LatLon, onward: Match, radiusM: number): Match | null {
-    const { cameFrom, progressM } = this;
+  private otherPass(position: LatLon, onward: OnwardMatch, radiusM: number): Match | null {
+    const { cameFrom } = this;
+    const progressM = this.afterGapM ?? this.progressM;
     const { line, index } = this.route;
     const found = matchAnywhere(line, index, { position, cameFrom, progressM, radiusM });
     const isSamePass =
-      found && onward.offsetM <= radiusM && Math.abs(found.alongM - onward.alongM) <= SAME_PASS_M;
+      found && onward.strayM <= radiusM && Math.abs(found.alongM - onward.alongM) <= SAME_PASS_M;
     return isSamePass ? null : found;
   }
 
@@ -121,8 +135,8 @@ export class Tracker {
     this.isSettled = false;
   }
 
-  private moveTo({ alongM, offsetM }: Match): void {
-    const isClose = offsetM <= CLOSE_M;
+  private moveTo({ alongM, edge }: Match, strayM: number): void {
+    const isClose = strayM <= CLOSE_M;
     const runM = isClose || this.isSettled ? this.runM + alongM - this.placeM : 0;
     this.runM = clamp(runM, RUN_LIMITS_M.backward, RUN_LIMITS_M.forward);
     this.placeM = alongM;
@@ -133,7 +147,7 @@ export class Tracker {
     const isWaitingAtStart = this.progressM === 0 && alongM <= CLOSE_M;
     this.isSettled ||= isClose && (isWaitingAtStart || Math.abs(this.runM) >= this.settlingRunM());
     this.isOnLine = this.isSettled;
-    this.isOnRoad = this.isSettled && isClose;
+    this.isOnRoad = this.isSettled && isClose && !this.route.gaps[edge];
     if (!this.isSettled) return;
     this.progressM = alongM;
     this.hasLeft = false;

@@ -7,33 +7,10 @@ import { routeOf } from '../../src/follow/route.ts';
 import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
 import { cumulativeDistancesM, cumulativeMovingS } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
+import { along, follow, routeAlong, SHAPES } from '../support/following.ts';
 import { corners, pointsOf, pointsThrough, realRides, rideOf } from '../support/journeys.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
-
-const SHAPES = {
-  straight: '0,0 3000,0',
-  loop: '0,0 1000,0 1000,800 0,800 0,0',
-  'figure-eight': '0,0 500,500 1000,0 500,-500 -500,500 -1000,0 -500,-500 0,0',
-  'out-and-back': '0,0 1500,0 1500,500 1500,0 0,0',
-  lollipop: '0,0 800,0 1200,300 1200,-300 800,0 0,0',
-  'three laps': '0,0 400,0 400,300 0,300 0,0 400,0 400,300 0,300 0,0 400,0 400,300 0,300 0,0',
-  switchbacks: '0,0 300,10 0,25 300,40 0,55 300,70 0,85',
-};
-
-const along = (shape, options) => pointsThrough(corners(shape), options);
-const routeAlong = (shape, direction = 'forward', options) =>
-  routeOf(rideOf(along(shape, options)), direction);
-
-function follow(route, points, movingS = points.map((_, i) => i), passesSkipped = 0) {
-  const follower = new Follower(route, passesSkipped);
-  const statuses = points.map((point, i) => {
-    follower.advance(point, movingS[i]);
-    return follower.status();
-  });
-  const phases = statuses.map(({ phase }) => phase).filter((phase, i, all) => phase !== all[i - 1]);
-  return { statuses, phases, last: statuses.at(-1) };
-}
 
 for (const [name, shape] of Object.entries(SHAPES)) {
   test(`progress stays right on a route of the shape: ${name}`, async () => {

@@ -7,10 +7,10 @@ const ROAD = '0,0 2000,0';
 const LEFT = 'You have left the route';
 const BACK = 'Back on the route';
 
-async function rideBehind(t, shape, direction, followed = ROAD) {
+async function rideBehind(t, shape, direction, followed = ROAD, ghostMps = 6) {
   const device = await openDevice(t);
   const earlier = await device.logbook.trips.add(
-    tripDraft({ ride: rideOf(pointsThrough(corners(followed))) }),
+    tripDraft({ ride: rideOf(pointsThrough(corners(followed), { speedMps: ghostMps })) }),
   );
   await device.logbook.follow.start(earlier.id, direction);
   await device.logbook.recording.start();
@@ -21,6 +21,11 @@ async function rideBehind(t, shape, direction, followed = ROAD) {
     device,
     earlier,
     alarms: () => device.ports.notifier.shown.map(({ title }) => title),
+    /** Rides on while nothing reaches the app. */
+    skip(seconds) {
+      device.clock.advance(1000 * seconds);
+      fixes.splice(0, seconds);
+    },
     /** Delivers the next fixes in batches, as the background task does. */
     async rideFor(seconds = fixes.length) {
       for (let left = seconds; left > 0; left -= 5) {
@@ -126,4 +131,61 @@ test('a refused notification still leaves the haptic', async (t) => {
   device.ports.notifier.show = () => Promise.reject(new Error('Not allowed'));
   await rideFor();
   assert.deepEqual(device.ports.haptics.played, ['start', 'warning', 'success']);
+});
+
+const LONG_ROAD = '0,0 4000,0';
+const GAPS = {
+  async 'with the app closed'({ device, skip }) {
+    skip(180);
+    await followingAfterRelaunch(device);
+    await device.logbook.recording.carryOn();
+  },
+  async 'under a forgotten Pause'({ device, rideFor }) {
+    await device.logbook.recording.pause();
+    await rideFor(180);
+    await device.logbook.recording.resume();
+  },
+};
+
+for (const [how, rideUnrecorded] of Object.entries(GAPS)) {
+  test(`three minutes at the ghost’s pace ${how} give no lead and no best ride`, async (t) => {
+    const rider = await rideBehind(t, LONG_ROAD, 'forward', LONG_ROAD, 8);
+    await rider.rideFor(100);
+    await rideUnrecorded(rider);
+    await rider.rideFor();
+    const { follow, recording } = rider.device.logbook;
+    assert.deepEqual(
+      [follow.current().phase, follow.current().aheadS, rider.alarms().includes(LEFT)],
+      ['finished', 0, false],
+    );
+
+    await recording.stop();
+    const saved = await recording.save('With a gap');
+    const { rides, rank } = await follow.sameRoute(saved.id);
+    assert.ok(saved.movingS < 330);
+    assert.deepEqual(
+      [rank, rides[0].id, rides.map((ride) => ride.isComparedInPart)],
+      [2, rider.earlier.id, [false, true]],
+    );
+  });
+}
+
+test('arriving by another street finishes, and does not say that the rider is back on the route', async (t) => {
+  const { device, alarms, rideFor } = await rideBehind(t, '0,0 1400,0 1400,300 2000,300 2000,0');
+  await rideFor();
+  assert.deepEqual([device.logbook.follow.current().phase, alarms()], ['finished', [LEFT]]);
+});
+
+test('a relaunch does not wait for the replay, and a wrong turn made meanwhile still raises its alarm', async (t) => {
+  const { device, alarms, rideFor } = await rideBehind(t, '0,0 3000,0 3000,800', 'forward', LONG_ROAD);
+  await rideFor(370);
+  const { follow, recording } = await device.relaunch();
+  assert.equal(follow.current(), null);
+  const seen = [];
+  follow.subscribe(() => seen.push(follow.current().isCatchingUp));
+  await recording.carryOn();
+  await rideFor();
+  await follow.caughtUp();
+  assert.deepEqual([seen[0], seen.at(-1)], [true, false]);
+  assert.deepEqual([follow.current().phase, alarms()], ['off-route', [LEFT]]);
 });

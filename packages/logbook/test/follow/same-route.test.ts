@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { rideWithGap } from '@bike/core/testing/gaps';
 import { corners, pointsThrough, rideOf } from '@bike/core/testing/journeys';
 import { openDevice, tripDraft } from '../support/device.ts';
 
@@ -52,4 +53,21 @@ test('a route is found across the date line, and is forgotten with its last trip
   assert.equal(await countRoutes(), 1);
   await trips.erase([ids[1]]);
   assert.equal(await countRoutes(), 0);
+});
+
+test('rides that were filed without splits are timed once, and a gap wins them nothing', async (t) => {
+  const device = await openDevice(t);
+  const { follow, trips } = device.logbook;
+  const whole = await addRide(device, 6);
+  const gapped = await trips.add(
+    tripDraft({ ride: rideWithGap(pointsThrough(corners(LOOP), { speedMps: 5.5 }), 200, 1300) }),
+  );
+  assert.ok(gapped.movingS < whole.movingS);
+  await device.ports.sql.query('update trip_routes set splits = null', []);
+
+  const order = async () => (await follow.sameRoute(whole.id)).rides.map(({ id }) => id);
+  assert.deepEqual(await order(), [whole.id, gapped.id]);
+  device.ports.sql.statements.length = 0;
+  assert.deepEqual(await order(), [whole.id, gapped.id]);
+  assert.doesNotMatch(device.ports.sql.statements.join(), /track_chunks/);
 });
