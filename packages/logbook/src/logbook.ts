@@ -74,7 +74,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     health: createHealth(context, ports),
     follow: createFollow(context, recording, ports),
     repair: createRepair(context),
-    sharing: createSharing(context, exports),
+    sharing: createSharing(context),
     async resume() {
       await recording.stopOrphanedUpdates();
       await trips.eraseExpired();

@@ -37,6 +37,19 @@ async function tipOf(pin) {
 
 const decodedWidthOf = (image) => image.evaluate((element) => element.naturalWidth);
 
+test('a photo from another day and country is attached only after a question', async ({ page }) => {
+  await openTrip(page);
+  const holiday = jpeg({
+    seed: 1,
+    time: cameraTime(at(-30 * 86_400), 2),
+    position: { lat: 38.72, lon: -9.14 },
+  });
+  await chooseFiles(page, [upload('holiday.jpg', holiday)]);
+  await expect(page.getByText('holiday.jpg was taken neither during this ride nor near it')).toBeVisible();
+  await button(page, 'Attach anyway').click();
+  await expect(page.getByText('1 item attached')).toBeVisible();
+});
+
 test('check 8: an attached photo gets a pin at its location, and tapping the pin opens the photo', async ({
   page,
 }) => {

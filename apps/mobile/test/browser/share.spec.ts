@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { distanceBetweenM } from '@bike/core/geo/distance';
+import { distanceBetweenM, offsetByM } from '@bike/core/geo/distance';
 import { BERLIN } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
+import { outing } from '@bike/logbook/testing/outings';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { leaveMapsOut } from './support/map';
@@ -42,6 +43,27 @@ test('Share hides the start, shows it on request, and draws a picture', async ({
   await page.getByRole('radio', { name: 'GPX' }).click();
   await page.getByRole('switch', { name: 'Show start and end' }).click();
   expect(await nearestToStartM(page, 'Share with start and end')).toBeLessThan(0.1);
+});
+
+test('from Share, Hidden areas opens on the ride, and hides the middle of a map that was never moved', async ({
+  page,
+}) => {
+  const trip = await seedLibrary(page, async ({ trips, sharing }) => {
+    await sharing.areas.hide([offsetByM(BERLIN, 0, 300_000)]);
+    const { ride } = outing([{ to: [1500, 0] }, { stayS: 1800 }, { to: [8000, 0] }]);
+    return trips.add(tripDraft({ ride }));
+  });
+  await page.goto(`/trips/${trip.id}/share`);
+  await expect(page.getByRole('switch', { name: /^Show the stay at/ })).not.toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: /^Hidden areas/ }).click();
+  await expect(page.getByText('On this ride', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: /radius/ })).toHaveCount(4);
+  await page.getByRole('button', { name: 'Hide the map’s middle' }).click();
+  await page.getByRole('button', { name: 'Hide it' }).click();
+  await expect(page.getByRole('button', { name: /radius/ })).toHaveCount(5);
+  await page.goBack();
+  await expect(page.getByText('4 on this ride')).toBeVisible();
 });
 
 test('a ride inside an area says so until the area is made smaller, and areas are added and removed', async ({

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { distanceBetweenM } from '@bike/core/geo/distance';
+import { distanceBetweenM, offsetByM } from '@bike/core/geo/distance';
 import { BERLIN } from '@bike/core/testing/rides';
 import { openDevice, tripDraft } from '@bike/logbook/testing/device';
+import { outing } from '@bike/logbook/testing/outings';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio } from 'react-native';
@@ -44,19 +45,31 @@ async function share(button = 'Share') {
   return { ...options, content: readFileSync(fileURLToPath(uri), 'utf8') };
 }
 
-function nearestToStartM({ content }) {
+function nearestM({ content }, place = BERLIN) {
   const points = [...content.matchAll(/lat="([^"]+)" lon="([^"]+)"/g)];
-  return Math.min(...points.map(([, lat, lon]) => distanceBetweenM(BERLIN, { lat: +lat, lon: +lon })));
+  return Math.min(...points.map(([, lat, lon]) => distanceBetweenM(place, { lat: +lat, lon: +lon })));
 }
 
 test('the start goes out only while the switch is on and the button says so', async () => {
   await openShare();
-  expect(nearestToStartM(await share())).toBeGreaterThan(249);
+  expect(nearestM(await share())).toBeGreaterThan(249);
   const flip = (isOn) => fireEvent(screen.getByLabelText('Show start and end'), 'valueChange', isOn);
   await flip(true);
-  expect(nearestToStartM(await share('Share with start and end'))).toBeLessThan(0.1);
+  expect(nearestM(await share('Share with start and end'))).toBeLessThan(0.1);
   await flip(false);
-  expect(nearestToStartM(await share())).toBeGreaterThan(249);
+  expect(nearestM(await share())).toBeGreaterThan(249);
+});
+
+test('a stay goes out only while its switch is on and the button says so', async () => {
+  const cafe = offsetByM(BERLIN, 2000, 0);
+  const ride = outing([{ to: [2000, 0] }, { stayS: 1800 }, { to: [4000, 0] }]).ride;
+  const trip = await device.logbook.trips.add(tripDraft({ ride }));
+  await renderScreen(device.logbook, ShareScreen, { tripId: trip.id });
+  expect(nearestM(await share(), cafe)).toBeGreaterThan(249);
+  await fireEvent(screen.getByLabelText(/^Show the stay at 10:0/), 'valueChange', true);
+  const shared = await share('Share with 1 stay');
+  expect(nearestM(shared, cafe)).toBeLessThan(10);
+  expect(nearestM(shared)).toBeGreaterThan(249);
 });
 
 test('the picture is laid out at its size in pixels, under the chosen name, and a failure to draw it is shown', async () => {

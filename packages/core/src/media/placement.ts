@@ -1,4 +1,6 @@
 import { haversineM, isPosition, type LatLon } from '../geo/distance.ts';
+import { extentOf } from '../math/extent.ts';
+import { areasOn } from '../privacy/visible-part.ts';
 import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
 import type { Ride } from '../track/ride.ts';
 import type { Track } from '../track/track.ts';
@@ -10,6 +12,7 @@ export interface Placement extends LatLon {
 
 /** A photo at the start or finish may be a little outside the track's times, as may a camera's clock. */
 const CLOCK_SLACK_MS = 60_000;
+const NEAR_WAY_M = 500;
 
 /** Places media by their own location, else by their time along the ride. Null means neither tells. */
 export function createPlacer(ride: Ride): (capture: Capture) => Placement | null {
@@ -21,6 +24,19 @@ export function createPlacer(ride: Ride): (capture: Capture) => Placement | null
     const located = takenAtMs === null ? null : locate(takenAtMs);
     return located && { lat: located.lat, lon: located.lon, placedBy: 'interpolated' };
   };
+}
+
+/** Whether an item was taken neither during a ride nor near its way, and so most likely belongs to another. */
+export function isFromElsewhere(ride: Ride, position: LatLon, takenAtMs: number | null): boolean {
+  const times = extentOf(ride.track.timeMs);
+  if (
+    times &&
+    takenAtMs !== null &&
+    takenAtMs >= times.min - CLOCK_SLACK_MS &&
+    takenAtMs <= times.max + CLOCK_SLACK_MS
+  )
+    return false;
+  return areasOn(ride.track, [{ lat: position.lat, lon: position.lon, radiusM: NEAR_WAY_M }]).length === 0;
 }
 
 /** Finds where the rider was at a time. */

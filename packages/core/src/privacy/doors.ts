@@ -1,30 +1,58 @@
+import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { findSpikes } from '../repair/spikes.ts';
 import { cumulativeDistancesM } from '../track/survey.ts';
 import { positionOf } from '../track/track.ts';
-import type { Track } from '../track/track.ts';
+import type { IndexRange, Track } from '../track/track.ts';
+import { findVisits } from './stays.ts';
+import type { Visit } from './stays.ts';
 
-/** A break this long between two segments is a night or a working day. */
-const STAY_MS = 2 * 3_600_000;
+/** Visits this close together are offered to the rider as one place. */
+const SAME_PLACE_M = 100;
 
-/** The places of a ride that may be someone's door. */
+/** A place that may be someone's door. */
+export interface Door {
+  readonly places: readonly LatLon[];
+  readonly visits: readonly Visit[];
+}
+
 export interface Doors {
-  /** The first and last point and, where that is a GPS spike, the real one beside it. */
-  readonly ends: readonly LatLon[];
-  /** Where the parts of a merged commute or tour ended and began. */
-  readonly stays: readonly LatLon[];
+  /** The first and last point, the real one beside a GPS spike there, and every stay at one of them. */
+  readonly ends: Door;
+  /** The other places where the rider stayed, in the order of their first visits. */
+  readonly stays: readonly Door[];
+  /** A stray fix from inside an area may land outside it. */
+  readonly spikes: readonly IndexRange[];
 }
 
 export function doorsOf(track: Track): Doors {
-  const { length, timeMs, segmentStarts } = track;
-  const ends = [0, length - 1];
-  for (const { start, end } of findSpikes({ track, distancesM: cumulativeDistancesM(track) })) {
-    if (start === 0) ends.push(end);
-    if (end === length) ends.push(start - 1);
+  const { length } = track;
+  const spikes = findSpikes({ track, distancesM: cumulativeDistancesM(track) });
+  const endIndices = [0, length - 1];
+  for (const { start, end } of spikes) {
+    if (start === 0) endIndices.push(end);
+    if (end === length) endIndices.push(start - 1);
   }
-  const stays = segmentStarts
-    .filter((i) => i > 0 && timeMs && timeMs[i] - timeMs[i - 1] >= STAY_MS)
-    .flatMap((i) => [i - 1, i]);
-  const placeAt = (i: number): LatLon => positionOf(track, i);
-  return { ends: ends.map(placeAt), stays: stays.map(placeAt) };
+  const doors = [{ places: endIndices.map((i) => positionOf(track, i)), visits: [] as Visit[] }];
+  for (const visit of findVisits(track)) {
+    const isAt = ({ places }: Door): boolean =>
+      visit.places.every((place) => places.some((other) => distanceBetweenM(place, other) <= SAME_PLACE_M));
+    const door = doors.find(isAt);
+    door?.places.push(...visit.places);
+    door?.visits.push(visit);
+    if (!door) doors.push({ places: [...visit.places], visits: [visit] });
+  }
+  const [ends, ...stays] = doors;
+  return { ends, stays, spikes };
+}
+
+/** How long all visits took, counting once the time that two of them share. */
+export function stayedMs({ visits }: Door): number {
+  let totalMs = 0;
+  let countedUntilMs = -Infinity;
+  for (const { fromMs, untilMs } of [...visits].sort((a, b) => a.fromMs - b.fromMs)) {
+    totalMs += Math.max(0, untilMs - Math.max(fromMs, countedUntilMs));
+    countedUntilMs = Math.max(countedUntilMs, untilMs);
+  }
+  return totalMs;
 }

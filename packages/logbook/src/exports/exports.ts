@@ -5,6 +5,8 @@ import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
 import { pacer } from '../pace.ts';
+import type { SettingValues } from '../settings/values.ts';
+import type { WholeTrip } from '../trips/trip.ts';
 
 /** A file for the share sheet. It is deleted at the next launch. */
 export interface ExportedFile {
@@ -13,20 +15,24 @@ export interface ExportedFile {
 }
 
 export interface Exports {
-  /** All of a trip that a file can say. */
   documentOf(tripId: string): Promise<TripDocument>;
   write(document: TripDocument, format: ExportFormat): Promise<ExportedFile>;
   exportTrip(tripId: string, format: ExportFormat): Promise<ExportedFile>;
 }
 
+/** All of a trip that a file can say. */
+export function documentFrom(
+  { name, notes, kind, ride, media }: WholeTrip,
+  { lineColor, lineWidth }: SettingValues,
+): TripDocument {
+  // With the made-up times of a course, the file would come back as a ride.
+  const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
+  return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
+}
+
 export function createExports({ trips, settings, files, newId }: Context): Exports {
-  async function documentOf(tripId: string): Promise<TripDocument> {
-    const { name, notes, kind, ride, media } = await trips.whole(tripId, pacer());
-    const { lineColor, lineWidth } = settings.current();
-    // With the made-up times of a course, the file would come back as a ride.
-    const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
-    return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
-  }
+  const documentOf = async (tripId: string): Promise<TripDocument> =>
+    documentFrom(await trips.whole(tripId, pacer()), settings.current());
 
   async function write(document: TripDocument, format: ExportFormat): Promise<ExportedFile> {
     const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');

@@ -6,13 +6,18 @@ import { momentOf } from './library-media.ts';
 import type { MediaSource, PlacedFile, PlacementTarget, SkippedFile } from './place-files.ts';
 import type { Original } from './ports.ts';
 
+export interface AttachOptions extends Progress {
+  /** Asked about the files that were taken neither during the ride nor near it. Without a yes they are left out. */
+  readonly confirmFromElsewhere?: (names: string[]) => Promise<boolean>;
+}
+
 /** Takes files into the app. A bad file is reported and never stops the rest. */
 export interface FileMedia {
   /** Attaches all that can be placed, in one transaction. When aborted, it attaches nothing and gives null. */
   attachFiles(
     tripId: string,
     sources: readonly MediaSource[],
-    progress?: Progress,
+    options?: AttachOptions,
   ): Promise<{ attached: number; skipped: SkippedFile[] } | null>;
   /** Places and copies files for a trip that is yet to be saved with these items. */
   importFiles(
@@ -51,19 +56,24 @@ export function createFileMedia(
   }
 
   return {
-    async attachFiles(tripId, sources, progress) {
+    async attachFiles(tripId, sources, { confirmFromElsewhere, ...progress } = {}) {
       const target = { ...(await trips.get(tripId)), ride: await trips.ride(tripId) };
       const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources, progress);
       const attached = await trips.media(tripId);
-      const fresh: PlacedFile[] = [];
+      let fresh: PlacedFile[] = [];
       for (const each of placed) {
         if (await isAmong(attached, each.item)) skipped.push({ name: each.file.name, reason: 'duplicate' });
         else fresh.push(each);
       }
+      const doubtful = fresh.filter((each) => each.isFromElsewhere).map(({ file }) => file.name);
+      if (doubtful.length > 0 && !progress.signal?.aborted && !(await confirmFromElsewhere?.(doubtful))) {
+        skipped.push(...doubtful.map((name) => ({ name, reason: 'elsewhere' as const })));
+        fresh = fresh.filter((each) => !each.isFromElsewhere);
+      }
       const attach = fresh.map(({ item }) => item);
       try {
         await copy(fresh, progress);
-        if (progress?.signal?.aborted) return null;
+        if (progress.signal?.aborted) return null;
         if (attach.length > 0) await trips.edit(tripId, { attach });
         return { attached: attach.length, skipped };
       } finally {

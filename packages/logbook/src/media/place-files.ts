@@ -1,6 +1,6 @@
 import type { Capture } from '@bike/core/media/capture';
 import { contentIdOf, mediaFormatOf, readCapture } from '@bike/core/media/media-file';
-import { createPlacer, nearestPointIndex } from '@bike/core/media/placement';
+import { createPlacer, isFromElsewhere, nearestPointIndex } from '@bike/core/media/placement';
 import type { Ride } from '@bike/core/track/ride';
 import { valueAt } from '@bike/core/track/track';
 import type { LocalFile } from '../files/ports.ts';
@@ -21,13 +21,17 @@ export interface PlacementTarget {
 
 export interface SkippedFile {
   readonly name: string;
-  /** `outside`: no location, and a time that is not on the track. `unknown`: neither a location nor a time. */
-  readonly reason: 'unreadable' | 'not-media' | 'outside' | 'unknown' | 'duplicate';
+  /**
+   * `outside`: no location, and a time that is not on the track. `elsewhere`: neither its location nor its time is.
+   * `unknown`: neither a location nor a time.
+   */
+  readonly reason: 'unreadable' | 'not-media' | 'outside' | 'elsewhere' | 'unknown' | 'duplicate';
 }
 
 export interface PlacedFile {
   readonly item: MediaItem & { readonly filePath: string };
   readonly file: LocalFile;
+  readonly isFromElsewhere: boolean;
 }
 
 /** Reads and places each file, and copies nothing. An item's id comes from its file's content. */
@@ -40,10 +44,7 @@ export async function placeFiles(
   const placed = new Map<string, PlacedFile>();
   const skipped: SkippedFile[] = [];
 
-  async function itemOf({
-    file,
-    fallback,
-  }: MediaSource): Promise<PlacedFile['item'] | SkippedFile['reason']> {
+  async function placeFile({ file, fallback }: MediaSource): Promise<PlacedFile | SkippedFile['reason']> {
     const format = await mediaFormatOf(file);
     if (!format) return 'not-media';
     const own = await readCapture(file, format, timeZone);
@@ -54,7 +55,7 @@ export async function placeFiles(
     if (placed.has(id)) return 'duplicate';
     const takenAtMs =
       time ?? valueAt(ride.track.timeMs, nearestPointIndex(ride.track, placement)) ?? startedAtMs;
-    return {
+    const item = {
       id,
       kind: format.kind,
       takenAtMs,
@@ -62,13 +63,14 @@ export async function placeFiles(
       assetId: null,
       filePath: copyPathOf(id, format),
     };
+    return { item, file, isFromElsewhere: isFromElsewhere(ride, placement, time) };
   }
 
   for (const source of sources) {
     if (signal?.aborted) break;
-    const item = await itemOf(source).catch(() => 'unreadable' as const);
-    if (typeof item === 'string') skipped.push({ name: source.file.name, reason: item });
-    else placed.set(item.id, { item, file: source.file });
+    const outcome = await placeFile(source).catch(() => 'unreadable' as const);
+    if (typeof outcome === 'string') skipped.push({ name: source.file.name, reason: outcome });
+    else placed.set(outcome.item.id, outcome);
   }
   return { placed: [...placed.values()], skipped };
 }

@@ -1,51 +1,58 @@
+import { distanceBetweenM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
-import { circleAround, hidesWell, resized } from '@bike/core/privacy/hidden-area';
-import type { Lots } from '@bike/core/privacy/hidden-area';
+import { circleAround, covers, SAME_DOOR_M } from '@bike/core/privacy/hidden-area';
+import { resizedArea, withPlacesHidden } from '@bike/core/privacy/one-circle';
 import { Mutex } from 'async-mutex';
 import type { Context } from '../context.ts';
+import { isKept } from '../library/conditions.ts';
+import { removedAreasIn } from '../settings/entries.ts';
 import type { HiddenArea } from '../settings/values.ts';
+import { trips } from '../trips/schema.ts';
 
 /** Hidden areas are settings, so they travel with the cloud backup and with archives. */
 export interface HiddenAreas {
-  /**
-   * Gives for each place an area that hides it, and makes one only if none does. With a new circle for each share,
-   * their centres could be averaged to find the door.
-   */
+  /** Gives for each place the area that hides it. It makes one only for a place that has never lain in any. */
   hide(places: readonly LatLon[]): Promise<HiddenArea[]>;
   resize(id: string, radiusM: number): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
-export function createHiddenAreas({ settings, newId }: Context): HiddenAreas {
+export function createHiddenAreas({ db, settings, newId }: Context): HiddenAreas {
   const mutex = new Mutex();
   const areas = (): readonly HiddenArea[] => settings.current().hiddenAreas;
   const change = (edit: () => readonly HiddenArea[]): Promise<void> =>
     mutex.runExclusive(() => settings.update({ hiddenAreas: edit() }));
+  const startsOldestFirst = (): Promise<LatLon[]> =>
+    db.read
+      .select({ lat: trips.startLat, lon: trips.startLon })
+      .from(trips)
+      .where(isKept)
+      .orderBy(trips.startedAtMs, trips.id);
 
   return {
     hide: (places) =>
       mutex.runExclusive(async () => {
-        const all = [...areas()];
-        const hiding = places.map((place) => {
-          const existing = all.find((area) => hidesWell(area, place));
-          if (existing) return existing;
-          const made = { id: newId(), ...circleAround(place, lotsIn(newId())) };
-          all.push(made);
-          return made;
+        const needsArea = places.some((place) => !areas().some((area) => covers(area, place)));
+        const starts = needsArea ? await startsOldestFirst() : [];
+        const all = withPlacesHidden(areas(), places, {
+          removed: removedAreasIn(settings.entries()),
+          make(place) {
+            // Fixes at one door can fall either side of a cell's edge. Devices agree on the oldest.
+            const door = { ...place, radiusM: SAME_DOOR_M };
+            return { id: newId(), ...circleAround(starts.find((start) => covers(door, start)) ?? place) };
+          },
         });
-        if (all.length > areas().length) await settings.update({ hiddenAreas: all });
-        return hiding;
+        const isChanged = all.length !== areas().length || all.some((area) => !areas().includes(area));
+        if (isChanged) await settings.update({ hiddenAreas: all });
+        return places.map((place) => deepestAt(place, all));
       }),
     resize: (id, radiusM) =>
-      change(() =>
-        areas().map((area) => (area.id === id ? { id, ...resized(area, radiusM, lotsIn(id)) } : area)),
-      ),
+      change(() => areas().map((area) => (area.id === id ? resizedArea(area, radiusM) : area))),
     remove: (id) => change(() => areas().filter((area) => area.id !== id)),
   };
 }
 
-/** The last twelve digits of a UUID are all random, and from a secure source. Any other id gives zeros. */
-function lotsIn(uuid: string): Lots {
-  const fractionOf = (digits: string): number => (Number(`0x${digits}`) || 0) / 16 ** 6;
-  return [fractionOf(uuid.slice(-12, -6)), fractionOf(uuid.slice(-6))];
+function deepestAt(place: LatLon, areas: readonly HiddenArea[]): HiddenArea {
+  const depthM = (area: HiddenArea): number => area.radiusM - distanceBetweenM(area, place);
+  return areas.reduce((deepest, area) => (depthM(area) > depthM(deepest) ? area : deepest));
 }

@@ -72,6 +72,27 @@ test('a photo with a location and no time takes the time of the nearest point', 
   assert.equal((await trips.media(trip.id))[0].takenAtMs, at(200));
 });
 
+test('a photo from another day and place is attached only on a yes', async (t) => {
+  const { media, trips, trip } = await setUp(t);
+  const onTheWay = pointAt((await trips.ride(trip.id)).track, 200);
+  const lisbon = { lat: 38.72, lon: -9.14 };
+  const lastMonth = cameraTime(at(-30 * 86_400), 2);
+  const sources = [
+    source('holiday.jpg', generateJpeg({ seed: 1, position: lisbon, time: lastMonth })),
+    source('timeless.jpg', generateJpeg({ seed: 2, position: lisbon })),
+    source('wrong-clock.jpg', generateJpeg({ seed: 3, position: onTheWay, time: lastMonth })),
+  ];
+  const skipped = ['holiday.jpg', 'timeless.jpg'].map((name) => ({ name, reason: 'elsewhere' }));
+  assert.deepEqual(await media.attachFiles(trip.id, sources), { attached: 1, skipped });
+
+  for (const isYes of [false, true]) {
+    const confirmFromElsewhere = t.mock.fn(async () => isYes);
+    await media.attachFiles(trip.id, sources, { confirmFromElsewhere });
+    assert.deepEqual(confirmFromElsewhere.mock.calls[0].arguments, [['holiday.jpg', 'timeless.jpg']]);
+    assert.equal((await trips.media(trip.id)).length, isYes ? 3 : 1);
+  }
+});
+
 test('a copy lives until no trip names it, those in Recently deleted included', async (t) => {
   const { media, trips, trip, storedFiles } = await setUp(t);
   await media.attachFiles(trip.id, [photoAt(10)]);

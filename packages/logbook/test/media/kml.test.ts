@@ -9,7 +9,7 @@ test('a KML export has a placemark for each attached item, and importing it adds
   const { exports, imports, media, trips } = (await openDevice(t)).logbook;
   const trip = await trips.add(tripDraft());
   const contents = [
-    generateJpeg({ position: { lat: 52.6, lon: 13.5 } }),
+    generateJpeg({ position: { lat: 52.6, lon: 13.5 }, time: cameraTime(RIDE_START_MS, 2) }),
     generateJpeg({ time: cameraTime(RIDE_START_MS + 60_000, 2) }),
     generateMp4({ createdMs: RIDE_START_MS + 120_000 }),
   ];

@@ -8,14 +8,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
-import { useLogbookQuery } from '../../state/use-logbook-query';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
-
-const STEP_M = 100;
+import { usePlaceName } from './use-place-name';
 
 interface AreaRowProps {
   area: HiddenArea;
@@ -24,20 +22,15 @@ interface AreaRowProps {
 }
 
 export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElement {
-  const { sharing, placeNamer } = useLogbook();
+  const { sharing } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
-  const { id, lat, lon, radiusM } = area;
-  const { data: place } = useLogbookQuery({
-    key: ['place', lat, lon],
-    topics: [],
-    read: () => placeNamer.nearest(lat, lon),
-    keepPrevious: true,
-  });
+  const { id, radiusM } = area;
+  const placeName = usePlaceName(area);
   const resize = useAction((stepM: number) => sharing.areas.resize(id, radiusM + stepM));
   const remove = useAction(async () => {
     const message =
-      'Sharing a ride from here again makes a new circle, and someone who has rides with both can narrow the place down.';
+      'Rides that pass through it are then shared in full. Sharing one that starts, ends or stays here brings the same circle back.';
     if (
       await dialogs.confirm({
         title: 'Remove this area?',
@@ -52,7 +45,7 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
   return (
     <>
       <Row
-        title={place ? `Near ${place.name}` : 'Hidden area'}
+        title={placeName ? `Near ${placeName}` : 'Hidden area'}
         subtitle={`${format.shortDistance(radiusM)} radius`}
         icon={EyeOff}
         chevron={!isChosen}
@@ -65,14 +58,14 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
             label="Smaller area"
             variant="secondary"
             disabled={radiusM <= HIDDEN_RADIUS_M.min}
-            onPress={() => resize.run(-STEP_M)}
+            onPress={() => resize.run(-HIDDEN_RADIUS_M.step)}
           />
           <IconButton
             icon={Plus}
             label="Larger area"
             variant="secondary"
             disabled={radiusM >= HIDDEN_RADIUS_M.max}
-            onPress={() => resize.run(STEP_M)}
+            onPress={() => resize.run(HIDDEN_RADIUS_M.step)}
           />
           <IconButton
             icon={Trash}

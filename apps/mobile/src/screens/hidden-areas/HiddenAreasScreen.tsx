@@ -1,5 +1,6 @@
 import type { LatLon } from '@bike/core/geo/distance';
 import { covers } from '@bike/core/privacy/hidden-area';
+import type { StaticScreenProps } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,6 +9,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { contentBounds } from '../../map/content-bounds';
 import { MapView } from '../../map/MapView';
+import type { Camera } from '../../map/model';
+import { exactPathsOf } from '../../map/paths';
+import { useLineStyle } from '../../map/use-line-style';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -16,41 +20,40 @@ import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/dialogs';
 import { Icon } from '../../ui/Icon';
 import { MapLayout } from '../../ui/MapLayout';
+import { QueryFallback } from '../../ui/QueryFallback';
 import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
-import { showToast } from '../../ui/toast';
 import { AreaRow } from './AreaRow';
 import { useAreaCircles } from './use-area-circles';
 
 /** Enough round an area, or round the last start, to find one's bearings. */
 const SURROUNDINGS_M = 2200;
 const EXPLANATION =
-  'Shared rides leave out whatever lies inside a hidden area. Sharing makes one at the start and the end by itself; tap the map to add another.';
+  'Shared rides leave out whatever lies inside a hidden area. Sharing makes one at the start, the end and every long stay by itself; tap the map to add another.';
 
-export function HiddenAreasScreen(): ReactElement {
+export function HiddenAreasScreen({
+  route,
+}: StaticScreenProps<{ tripId?: string } | undefined>): ReactElement {
+  const tripId = route.params?.tripId;
   const { sharing } = useLogbook();
   const dialogs = useDialogs();
   const { hiddenAreas } = useSettings();
   const [chosenId, setChosenId] = useState<string>();
-  const middle = useRef<LatLon | null>(null);
+  const camera = useRef<Camera>(null);
   const circles = useAreaCircles(hiddenAreas, chosenId);
-  const { data: lastStart } = useLogbookQuery({
-    key: ['last start'],
-    topics: ['trips'],
-    read: () => sharing.lastStart(),
+  const query = useLogbookQuery({
+    key: ['hidden areas', tripId],
+    topics: ['trips', 'settings'],
+    read: () => sharing.surroundings(tripId),
+    keepPrevious: true,
   });
-
-  const { lat, lon } = hiddenAreas.find(({ id }) => id === chosenId) ?? hiddenAreas.at(0) ?? lastStart ?? {};
-  const fit = useMemo(
-    () =>
-      lat === undefined || lon === undefined
-        ? null
-        : contentBounds([], [{ id: '', centre: { lat, lon }, radiusM: SURROUNDINGS_M, color: '' }]),
-    [lat, lon],
-  );
+  const { outline, areaIds = [], lastStart } = query.data ?? {};
+  const style = useLineStyle();
+  const paths = useMemo(() => (outline ? exactPathsOf(outline) : []), [outline]);
+  const lines = useMemo(() => [{ id: 'ride', paths, ...style }], [paths, style]);
 
   const add = useAction(async (place: LatLon) => {
-    const message = 'Shared rides will leave out a circle around it. Its centre is shifted at random.';
+    const message = 'Shared rides will leave out a circle that holds it, but is not centred on it.';
     if (await dialogs.confirm({ title: 'Hide this place?', message, confirmLabel: 'Hide it' }))
       setChosenId((await sharing.areas.hide([place]))[0].id);
   });
@@ -59,10 +62,23 @@ export function HiddenAreasScreen(): ReactElement {
     if (area) setChosenId(area.id);
     else add.run(place);
   }
-  function hideMiddle(): void {
-    if (middle.current) add.run(middle.current);
-    else showToast('Move the map to the place first.');
-  }
+
+  if (!query.data) return <QueryFallback query={query} />;
+  const chosen = hiddenAreas.find(({ id }) => id === chosenId);
+  const centre = chosen ?? (outline ? undefined : (lastStart ?? hiddenAreas.at(0)));
+  const fit = centre
+    ? contentBounds([], [{ id: '', centre, radiusM: SURROUNDINGS_M, color: '' }])
+    : contentBounds(
+        lines,
+        circles.filter(({ id }) => areaIds.includes(id)),
+      );
+  const groups = [
+    { title: 'On this ride', areas: hiddenAreas.filter(({ id }) => areaIds.includes(id)) },
+    {
+      title: outline ? 'Elsewhere' : undefined,
+      areas: hiddenAreas.filter(({ id }) => !areaIds.includes(id)),
+    },
+  ].filter(({ areas }) => areas.length > 0);
 
   return (
     <MapLayout
@@ -71,31 +87,40 @@ export function HiddenAreasScreen(): ReactElement {
         <>
           <MapView
             label="Map of hidden areas"
+            lines={lines}
             circles={circles}
             fit={fit}
             onPress={press}
-            onCameraSettled={({ centre }) => (middle.current = centre)}
+            cameraRef={camera}
           />
           <View style={styles.crosshair}>
             <Icon icon={Plus} color="secondary" size={24} />
           </View>
         </>
       }
-      footer={<Button label="Hide the map’s middle" icon={MapPinPlus} onPress={hideMiddle} />}
+      footer={
+        <Button
+          label="Hide the map’s middle"
+          icon={MapPinPlus}
+          onPress={() => camera.current && add.run(camera.current.centre)}
+        />
+      }
     >
       {hiddenAreas.length === 0 ? (
         <EmptyState icon={EyeOff} title="No hidden areas yet" message={EXPLANATION} />
       ) : (
-        <Section footer={EXPLANATION}>
-          {hiddenAreas.map((area) => (
-            <AreaRow
-              key={area.id}
-              area={area}
-              isChosen={area.id === chosenId}
-              onChoose={() => setChosenId(area.id)}
-            />
-          ))}
-        </Section>
+        groups.map(({ title, areas }, i) => (
+          <Section key={title ?? ''} title={title} footer={i === groups.length - 1 ? EXPLANATION : undefined}>
+            {areas.map((area) => (
+              <AreaRow
+                key={area.id}
+                area={area}
+                isChosen={area.id === chosenId}
+                onChoose={() => setChosenId(area.id)}
+              />
+            ))}
+          </Section>
+        ))
       )}
     </MapLayout>
   );

@@ -5,9 +5,10 @@ import { acceptDroppedFiles } from '../../platform/dropped-files';
 import { mediaSourceOf, withPickedMedia } from '../../platform/pick-media';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
+import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 import { useFormat } from '../../ui/use-format';
-import { attachedNotice } from './wording';
+import { attachedNotice, SKIP_REASONS } from './wording';
 
 export interface FileOutcome {
   readonly attached: number;
@@ -27,9 +28,19 @@ export interface FileAttaching {
 export function useAttachFiles(tripId: string, onDone: () => void): FileAttaching {
   const { media } = useLogbook();
   const format = useFormat();
+  const dialogs = useDialogs();
   const [progress, setProgress] = useState<FileAttaching['progress']>(null);
   const [outcome, setOutcome] = useState<FileOutcome | null>(null);
   const [isHovering, setHovering] = useState(false);
+
+  function confirmFromElsewhere(names: string[]): Promise<boolean> {
+    const subject = names.length === 1 ? names[0] : `Each of ${format.count(names.length, 'file')}`;
+    return dialogs.confirm({
+      title: 'From another ride?',
+      message: `${subject} ${SKIP_REASONS.elsewhere}. Its place would show on this trip’s map, but never in a share.`,
+      confirmLabel: 'Attach anyway',
+    });
+  }
 
   async function attach(sources: MediaSource[]): Promise<void> {
     if (sources.length === 0) return;
@@ -39,7 +50,7 @@ export function useAttachFiles(tripId: string, onDone: () => void): FileAttachin
     setOutcome(null);
     onProgress(0, sources.length);
     const result = await media
-      .attachFiles(tripId, sources, { signal: cancelling.signal, onProgress })
+      .attachFiles(tripId, sources, { signal: cancelling.signal, onProgress, confirmFromElsewhere })
       .finally(() => setProgress(null));
     if (result?.skipped.length === 0) {
       showToast(attachedNotice(result.attached, 0, format));

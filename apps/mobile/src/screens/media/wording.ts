@@ -10,6 +10,7 @@ export const SKIP_REASONS: Record<SkippedFile['reason'], string> = {
   unreadable: 'could not be read',
   'not-media': 'is not a photo or video',
   outside: 'has no location, and was not taken during this ride',
+  elsewhere: 'was taken neither during this ride nor near it',
   unknown: 'has no location and no time, so it cannot be placed',
   duplicate: 'is already attached',
 };

@@ -18,10 +18,11 @@ import { MapLayout } from '../../ui/MapLayout';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
 import { shareExported } from '../export/share-exported';
+import { EndsRow, StayRow } from './DoorRows';
+import type { Shown } from './DoorRows';
 import { pngOf, RidePicture } from './RidePicture';
 import { ShareMap } from './ShareMap';
 
@@ -35,24 +36,26 @@ const FORMS = [
 
 const CONTENTS: Record<Form, string> = {
   gpx: 'The name, route, elevation and times, for any cycling app. Your notes and sensor values stay with you.',
-  kml: 'The name, route and the places of photos, for Google Earth. Your notes and the photos stay with you.',
+  kml: 'The name, route, elevation and the photo places on the map, for Google Earth. Your notes and the photos stay with you.',
   picture: 'Exactly this picture. It has no map and no coordinates.',
 };
 
 interface ShareEditorProps {
+  tripId: string;
   preview: SharePreview;
   /** False while the preview lags behind a change. Nothing can be sent meanwhile. */
   isCurrent: boolean;
-  showsEnds: boolean;
-  onShowEnds: (showsEnds: boolean) => void;
+  shown: Shown;
+  onShow: (shown: Shown) => void;
 }
 
-export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: ShareEditorProps): ReactElement {
+export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: ShareEditorProps): ReactElement {
   const { exports, sharing } = useLogbook();
   const navigation = useNavigation();
   const [form, setForm] = useState<Form>('gpx');
   const picture = useRef<Svg>(null);
   const dialogs = useDialogs();
+  const format = useFormat();
   const [name, setName] = useState<string>();
   const ride = useMemo(() => preview.ride && named(preview.ride, name), [preview, name]);
   const rename = useAction(async (initialValue: string) => {
@@ -66,6 +69,9 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
         : exports.write(document, form);
     await shareExported(await file);
   });
+  const revealed = shown.ends
+    ? 'start and end'
+    : shown.stayIds.length > 0 && format.count(shown.stayIds.length, 'stay');
 
   return (
     <MapLayout
@@ -79,8 +85,8 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
       mapShare={0.4}
       footer={
         <Button
-          label={showsEnds ? 'Share with start and end' : 'Share'}
-          variant={showsEnds ? 'warning' : 'primary'}
+          label={revealed ? `Share with ${revealed}` : 'Share'}
+          variant={revealed ? 'warning' : 'primary'}
           icon={Share}
           disabled={!ride || !isCurrent}
           busy={send.isBusy}
@@ -102,11 +108,14 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
         <Banner
           tone="warning"
           title="This ride lies wholly inside a hidden area"
-          message="Nothing is left to share. Show the start and end, or make the area smaller."
+          message="Nothing is left to share. Show the start and end or a stay, or make the area smaller."
         />
       )}
       <Section footer="The circles are for your eyes only. Export, on the trip, always gives all of it.">
-        <SwitchRow title="Show start and end" value={showsEnds} onChange={onShowEnds} />
+        <EndsRow {...{ preview, isCurrent, shown, onShow }} />
+        {preview.stays.map((stay) => (
+          <StayRow key={stay.id} {...{ stay, preview, isCurrent, shown, onShow }} />
+        ))}
         {ride && (
           <Row
             title="Shared name"
@@ -121,7 +130,7 @@ export function ShareEditor({ preview, isCurrent, showsEnds, onShowEnds }: Share
           value={`${preview.areas.length} on this ride`}
           icon={EyeOff}
           chevron
-          onPress={() => navigation.navigate('HiddenAreas')}
+          onPress={() => navigation.navigate('HiddenAreas', { tripId })}
         />
       </Section>
     </MapLayout>
