@@ -1,5 +1,6 @@
 import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import { metresBetween } from '../geo/positions.ts';
 import { findSpikes } from '../repair/spikes.ts';
 import { cumulativeDistancesM } from '../track/survey.ts';
 import { positionOf } from '../track/track.ts';
@@ -9,6 +10,9 @@ import type { Visit } from './stays.ts';
 
 /** Visits this close together are offered to the rider as one place. */
 const SAME_PLACE_M = 100;
+/** Nobody rides like this in the first or last moments of a ride. */
+const LEAP = { metres: 100, speedMps: 12 };
+const MOST_STRAYS = 10;
 
 /** A place that may be someone's door. */
 export interface Door {
@@ -28,11 +32,7 @@ export interface Doors {
 export function doorsOf(track: Track): Doors {
   const { length } = track;
   const spikes = findSpikes({ track, distancesM: cumulativeDistancesM(track) });
-  const endIndices = [0, length - 1];
-  for (const { start, end } of spikes) {
-    if (start === 0) endIndices.push(end);
-    if (end === length) endIndices.push(start - 1);
-  }
+  const endIndices = [0, length - 1, pastStrays(track, 0, 1), pastStrays(track, length - 1, -1)];
   const doors = [{ places: endIndices.map((i) => positionOf(track, i)), visits: [] as Visit[] }];
   for (const visit of findVisits(track)) {
     const isAt = ({ places }: Door): boolean =>
@@ -44,6 +44,24 @@ export function doorsOf(track: Track): Doors {
   }
   const [ends, ...stays] = doors;
   return { ends, stays, spikes };
+}
+
+/** The point beside the stray fixes at one end, as a receiver gives them indoors or when it starts. Else that end. */
+function pastStrays(track: Track, end: number, inwards: 1 | -1): number {
+  const { timeMs } = track;
+  if (!timeMs) return end;
+  const leapsFrom = (i: number): boolean => {
+    const metres = metresBetween(track, i, i + inwards);
+    return (
+      metres >= LEAP.metres && metres >= (LEAP.speedMps * Math.abs(timeMs[i + inwards] - timeMs[i])) / 1000
+    );
+  };
+  let inner = end;
+  for (let i = end; Math.abs(i - end) < MOST_STRAYS; i += inwards) {
+    if (leapsFrom(i)) inner = i + inwards;
+    else if (inner !== end) break;
+  }
+  return inner;
 }
 
 /** How long all visits took, counting once the time that two of them share. */

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { distanceBetweenM, offsetByM, wrapLon } from '@bike/core/geo/distance';
 import { BERLIN, RIDE_START_MS } from '@bike/core/testing/rides';
 import { pointsOf } from '@bike/core/testing/journeys';
+import { trackOf } from '@bike/core/testing/tracks';
 import { segmentsOf } from '@bike/core/track/track';
 import * as fc from 'fast-check';
 import { openDevice, tripDraft } from '../support/device.ts';
@@ -106,6 +107,14 @@ test('a stay counts from 20 minutes, whatever the receiver did meanwhile', async
       assert.ok(ride.figures.totalS < 1200);
     }
   }
+});
+
+test('a last fix that strays indoors does not take the place of the door', async (t) => {
+  const { logbook } = await openDevice(t);
+  const points = pointsOf(outing([{ to: [3000, 0] }, { stayS: 300 }]).ride.track);
+  Object.assign(points.at(-1), at(3450));
+  const { places } = await share(logbook, { ride: { track: trackOf([points]), pauses: [] } });
+  assert.ok(nearestM(places, at(3000)) > 200);
 });
 
 test('laps, and a tracker that reports twice an hour, are no stays', async (t) => {
