@@ -69,9 +69,8 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
         : exports.write(document, form);
     await shareExported(await file);
   });
-  const revealed = shown.ends
-    ? 'start and end'
-    : shown.stayIds.length > 0 && format.count(shown.stayIds.length, 'stay');
+  const stays = shown.stayIds.length > 0 && format.count(shown.stayIds.length, 'stay');
+  const revealed = stays ? `${shown.ends ? 'ends and ' : ''}${stays}` : shown.ends && 'start and end';
 
   return (
     <MapLayout
