@@ -9,6 +9,7 @@ import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
+import type { LiveRide } from '../recording/live-ride.ts';
 import type { RecordingPorts } from '../recording/ports.ts';
 import type { Recording } from '../recording/recording.ts';
 import { createAlarms } from './alarms.ts';
@@ -42,6 +43,10 @@ export interface Follow {
   sameRoute(tripId: string): Promise<SameRoute | null>;
 }
 
+function originOf(live: LiveRide | null): number | undefined {
+  return live?.track.timeMs?.[0];
+}
+
 export function createFollow(context: Context, recording: Recording, ports: RecordingPorts): Follow {
   const { db, trips } = context;
   const mutex = new Mutex();
@@ -49,8 +54,9 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
   const updates = createBroadcast();
   let companion: Companion | null = null;
   let following: Following | null = null;
-  let replay: Promise<void> | null = null;
-  let rideId = recording.current()?.tripId;
+  let isReplaying = false;
+  /** The time of the ride's first point, which changes with the ride, and when its opening is dated anew. */
+  let originMs = originOf(recording.current());
 
   function publish(): void {
     following = companion && {
@@ -77,15 +83,16 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
 
   async function replayRest(): Promise<void> {
     const pace = pacer();
+    isReplaying = true;
     do await pace();
     while (step());
-    replay = null;
+    isReplaying = false;
     publish();
   }
 
   /** A usual batch of fixes is judged at once. A backlog is worked off between the screen's frames. */
   function keepUp(): void {
-    if (!replay && step()) replay = replayRest();
+    if (!isReplaying && step()) void replayRest();
     publish();
   }
 
@@ -121,7 +128,19 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
       await recording.follow(plan.tripId);
       adopt(plan, route, lastFixMs());
     });
-    await replay;
+    await caughtUp();
+  }
+
+  async function caughtUp(): Promise<void> {
+    await mutex.waitForUnlock();
+    while (following?.isCatchingUp) {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = updates.subscribe(() => {
+          unsubscribe();
+          resolve();
+        });
+      });
+    }
   }
 
   async function recover(tripId: string, relaunchedAtMs: number): Promise<void> {
@@ -130,26 +149,26 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
     adopt(plan, await routeFor(plan), relaunchedAtMs);
   }
 
-  /** The route outlasts a false start, and the next ride meets it anew. */
+  /** For the ride after a false start, and for one whose times have changed. */
   function startOver({ plan, route }: Companion): void {
     const fresh = { ...plan, sinceMs: 0, passesSkipped: 0 };
     alarms.withdraw();
-    adopt(fresh, route, 0);
+    adopt(fresh, route, lastFixMs());
     // On a full disk this only costs the chosen pass, after a relaunch.
     store(fresh).catch(() => undefined);
   }
 
   trips.observe(fileUnderRoute);
   recording.subscribe((live) => {
-    const hasRideEnded = rideId !== undefined && live?.tripId !== rideId;
-    rideId = live?.tripId;
+    const isAnotherRide = originMs !== undefined && originOf(live) !== originMs;
+    originMs = originOf(live);
     if (!companion) return;
     if (companion.plan.tripId !== recording.followedTripId()) {
       companion = null;
       alarms.withdraw();
       publish();
-    } else if (hasRideEnded) startOver(companion);
-    else if (live?.state !== 'stopping') keepUp();
+    } else if (isAnotherRide) startOver(companion);
+    else if (live?.state !== 'stopping' || following?.isCatchingUp) keepUp();
   });
 
   const followedId = recording.followedTripId();
@@ -161,10 +180,7 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
   return {
     current: () => following,
     subscribe: updates.subscribe,
-    async caughtUp() {
-      await mutex.waitForUnlock();
-      await replay;
-    },
+    caughtUp,
     start: (tripId, direction = 'forward') =>
       begin(() => ({ tripId, direction, sinceMs: lastFixMs(), passesSkipped: 0 })),
     setDirection: (direction) => begin(() => companion && { ...companion.plan, direction, passesSkipped: 0 }),
