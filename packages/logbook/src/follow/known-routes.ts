@@ -11,6 +11,8 @@ import { encodeSplits } from './splits.ts';
 
 /** Only the likeliest routes are compared, so a save stays quick however many start from one door. */
 const MOST_CANDIDATES = 8;
+/** A transaction cannot let the screen draw, so a longer ride is timed when it is first ranked. */
+const MOST_POINTS_TIMED_ON_SAVE = 20_000;
 
 /** Files each trip under its route as it is saved, so that finding a route's rides is one lookup. */
 export const fileUnderRoute: TripObserver = async (tx, event) => {
@@ -18,7 +20,8 @@ export const fileUnderRoute: TripObserver = async (tx, event) => {
   if (event.type === 'added') {
     const { track, movingS } = event.survey;
     const route = await routeFor(tx, outlineOf(track));
-    const splits = encodeSplits(finish(splitSteps(route.outline, track, movingS)));
+    const isQuick = track.length <= MOST_POINTS_TIMED_ON_SAVE;
+    const splits = isQuick ? encodeSplits(finish(splitSteps(route.outline, track, movingS))) : null;
     await tx.insert(tripRoutes).values({ tripId, routeId: route.id, splits });
   } else if (event.type === 'erased') {
     await forget(tx, tripId);
