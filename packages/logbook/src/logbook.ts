@@ -1,18 +1,15 @@
-import { backendProvider, createAccount } from './account/account.ts';
-import { createArchive } from './archive/archive.ts';
-import type { CloudStore } from './cloud/cloud-store.ts';
-import type { CloudPorts } from './cloud/ports.ts';
+import { openBackup } from './backup/backup.ts';
+import type { CloudPorts } from './backup/client/ports.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
 import { createDigests } from './digests/digests.ts';
-import { createExports } from './exports/exports.ts';
+import { createExports } from './export/exports.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
-import { createImports } from './imports/imports.ts';
-import type { ImportPorts } from './imports/ports.ts';
-import { createLibrary } from './library/library.ts';
+import { createImports } from './import/imports.ts';
+import type { ImportPorts } from './import/ports.ts';
 import { createMedia } from './media/media.ts';
 import type { MediaPorts } from './media/ports.ts';
 import { createOverview } from './overview/overview.ts';
@@ -21,7 +18,6 @@ import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
-import { openSync } from './sync/sync.ts';
 
 export interface Ports extends BasePorts, RecordingPorts, ImportPorts, MediaPorts, HealthPorts, CloudPorts {}
 
@@ -33,19 +29,16 @@ export interface Logbook extends Pick<
   'trips' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
 > {
   readonly recording: Feature<typeof createRecording>;
-  readonly library: Feature<typeof createLibrary>;
   readonly digests: Feature<typeof createDigests>;
   readonly overview: Feature<typeof createOverview>;
   readonly imports: Feature<typeof createImports>;
   readonly exports: Feature<typeof createExports>;
-  readonly archive: Feature<typeof createArchive>;
   readonly media: Feature<typeof createMedia>;
   readonly health: Feature<typeof createHealth>;
   readonly follow: Feature<typeof createFollow>;
   readonly repair: Feature<typeof createRepair>;
   readonly sharing: Feature<typeof createSharing>;
-  readonly sync: Feature<typeof openSync>;
-  readonly account: Feature<typeof createAccount>;
+  readonly backup: Feature<typeof openBackup>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -59,18 +52,13 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
 
   const recording = await createRecording(context, ports);
   const media = createMedia(context, ports);
-  const exports = createExports(context);
-  const backend = backendProvider(context, ports);
-  const openStore = async (): Promise<CloudStore> => ports.cloudStore ?? (await backend()).store;
-  const sync = await openSync(context, { network: ports.network, media, openStore });
+  const backup = await openBackup(context, ports, media);
   return {
-    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, exports, sync },
-    account: createAccount(context, ports, sync, backend),
-    library: createLibrary(context),
+    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
     overview: createOverview(context),
-    imports: createImports(context, ports),
-    archive: createArchive(context, { media, exports }),
+    imports: createImports(context, ports, media),
+    exports: createExports(context, media),
     health: createHealth(context, ports),
     follow: createFollow(context, recording, ports),
     repair: createRepair(context),
@@ -78,7 +66,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     async resume() {
       await recording.stopOrphanedUpdates();
       await trips.eraseExpired();
-      await Promise.all([sync.syncNow(), outbox.wakeAll()]);
+      await Promise.all([backup.sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
       await outbox.stop();

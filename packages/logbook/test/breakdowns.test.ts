@@ -20,8 +20,8 @@ async function rideAndStop(device) {
 }
 
 /** As the screen does, it lets go of the files of an import that did not start. */
-async function startOrLeave({ archive }, file) {
-  const prepared = await archive.bulkImport.prepare([file]);
+async function startOrLeave({ imports }, file) {
+  const prepared = await imports.bulk.prepare([file]);
   await prepared.start({ otherSports: false, settings: true }).finally(prepared.discard);
 }
 
@@ -34,7 +34,7 @@ const ACTIONS = {
   'deleting a trip': ({ trips }, { synced }) => trips.remove([synced]),
   'restoring a trip': ({ trips }, { deleted }) => trips.restore([deleted]),
   'erasing a trip': ({ trips }, { deleted }) => trips.erase([deleted]),
-  'renaming a bike': ({ library }) => library.bikes.rename('Gravel', 'Road'),
+  'renaming a bike': ({ trips }) => trips.bikes.rename('Gravel', 'Road'),
   'changing settings': ({ settings }) => settings.update({ units: 'imperial', autoPause: false }),
   'attaching a file': ({ media }, { synced }) => media.attachFiles(synced, [photo(3)]),
   'attaching from the library': {
@@ -48,7 +48,7 @@ const ACTIONS = {
   'importing an archive': {
     async prepare({ logbook, ids }) {
       await logbook.trips.restore([ids.deleted]);
-      const { file } = await logbook.archive.exportEverything();
+      const { file } = await logbook.exports.exportEverything();
       await logbook.trips.remove([ids.deleted]);
       await logbook.trips.erase([ids.deleted]);
       return file;
@@ -57,17 +57,17 @@ const ACTIONS = {
   },
   'undoing an import': {
     prepare: ({ logbook }) => importAll(logbook, [GPX]),
-    act: ({ archive }) => archive.bulkImport.undo(),
+    act: ({ imports }) => imports.bulk.undo(),
   },
   'exporting a trip': ({ exports }, { synced }) => exports.exportTrip(synced, 'gpx'),
-  'exporting everything': ({ archive }) => archive.exportEverything(),
+  'exporting everything': ({ exports }) => exports.exportEverything(),
   'hiding a place': ({ sharing }) => sharing.areas.hide([{ lat: 52.5, lon: 13.4 }]),
   'following a trip': ({ follow }, { synced }) => follow.start(synced),
   'splitting a trip': ({ repair }, { synced }) => repair.applyTo(synced, { type: 'split', at: 20 }),
   'uploading a trip': ({ sync }, { local }) => sync.upload(local),
-  'backing up all': ({ sync }) => sync.backUpAll(),
+  'backing up all': ({ backup }) => backup.sync.backUpAll(),
   'removing from the cloud': ({ sync }, { synced }) => sync.removeFromCloud(synced),
-  'signing out': ({ sync }) => sync.end(),
+  'signing out': ({ backup }) => backup.sync.end(),
 };
 
 const original = await livedInDevice();

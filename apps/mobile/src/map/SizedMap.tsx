@@ -11,8 +11,8 @@ import { contentBounds } from './content-bounds';
 import { EngineHost } from './EngineHost';
 import { NO_INSETS } from './model';
 import type { MapContent, MapMarker, Size } from './model';
-import { useOfflineLayers } from './offline/use-offline-layers';
-import { useTileHealth } from './offline/use-tile-health';
+import { useGridLayers } from './grid/use-grid-layers';
+import { useTileHealth } from './use-tile-health';
 import { resolveProvider } from './providers';
 import { ScaleBar } from './ScaleBar';
 import { useMapCamera } from './use-map-camera';
@@ -49,7 +49,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
       const { position: centre, zoomOnPress: zoom } = marker;
       return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomIn({ centre, zoom }) };
     });
-  const offline = useOfflineLayers(
+  const grid = useGridLayers(
     viewport,
     { lines, markers: ownMarkers, hasLegend: Boolean(props.legend) },
     tiles.unavailable,
@@ -57,11 +57,11 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
 
   const drawnLines = useMemo(
     () =>
-      [...offline.lines, ...lines].map((line) => ({
+      [...grid.lines, ...lines].map((line) => ({
         ...line,
         casingColor: line.casing === false ? null : casingFor(line.color, colors),
       })),
-    [offline.lines, lines, colors],
+    [grid.lines, lines, colors],
   );
 
   const scaleBottom =
@@ -78,7 +78,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
         initialCamera={camera.initial}
         offline={tiles.offline}
         lines={drawnLines}
-        markers={[...offline.markers, ...ownMarkers]}
+        markers={[...grid.markers, ...ownMarkers]}
         moving={props.moving}
         onPress={props.onPress}
         onGesture={camera.release}

@@ -21,7 +21,7 @@ const Share = lazyComponent(async () => (await import('../screens/share/ShareScr
 const Merge = lazyComponent(async () => (await import('../screens/repair/MergeScreen')).MergeScreen);
 const Import = lazyComponent(async () => (await import('../screens/import/ImportScreen')).ImportScreen);
 const BulkImport = lazyComponent(
-  async () => (await import('../screens/archive/BulkImportScreen')).BulkImportScreen,
+  async () => (await import('../screens/import/bulk/BulkImportScreen')).BulkImportScreen,
 );
 const Overview = lazyComponent(
   async () => (await import('../screens/overview/OverviewScreen')).OverviewScreen,
@@ -30,13 +30,13 @@ const Heatmap = lazyComponent(async () => (await import('../screens/overview/Hea
 const Settings = lazyComponent(
   async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen,
 );
-const Account = lazyComponent(async () => (await import('../screens/account/AccountScreen')).AccountScreen);
+const Account = lazyComponent(async () => (await import('../screens/backup/AccountScreen')).AccountScreen);
 const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
 const HiddenAreas = lazyComponent(
   async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
 );
 const ExportEverything = lazyComponent(
-  async () => (await import('../screens/archive/ExportEverythingScreen')).ExportEverythingScreen,
+  async () => (await import('../screens/export/ExportEverythingScreen')).ExportEverythingScreen,
 );
 const RecentlyDeleted = lazyComponent(
   async () => (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,

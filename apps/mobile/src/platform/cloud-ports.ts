@@ -1,5 +1,5 @@
-import { folderCloudStore } from '@bike/logbook/cloud/folder-store';
-import type { CloudPorts } from '@bike/logbook/cloud/ports';
+import { folderCloudStore } from '@bike/logbook/backup/client/folder-store';
+import type { CloudPorts } from '@bike/logbook/backup/client/ports';
 import { randomUUID } from 'expo-crypto';
 import { files } from './files';
 import { http } from './http';

@@ -1,4 +1,4 @@
-import type { Downloader } from '@bike/logbook/imports/ports';
+import type { Downloader } from '@bike/logbook/import/ports';
 import { fetch } from 'expo/fetch';
 
 /** Expo's fetch streams the body, which React Native's own does not. */

@@ -1,4 +1,4 @@
-import type { Downloader } from '@bike/logbook/imports/ports';
+import type { Downloader } from '@bike/logbook/import/ports';
 
 const ANONYMOUS = { credentials: 'omit', referrerPolicy: 'no-referrer' } as const;
 

@@ -1,4 +1,4 @@
-import type { Http } from '@bike/logbook/cloud/ports';
+import type { Http } from '@bike/logbook/backup/client/ports';
 import { File } from 'expo-file-system';
 import { fetch } from 'expo/fetch';
 import { putWithProgress } from './upload-request';

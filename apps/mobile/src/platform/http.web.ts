@@ -1,4 +1,4 @@
-import type { Http } from '@bike/logbook/cloud/ports';
+import type { Http } from '@bike/logbook/backup/client/ports';
 import { blobOf } from './blob-file';
 import { putWithProgress } from './upload-request';
 

@@ -1,4 +1,4 @@
-import type { Connection, Network } from '@bike/logbook/cloud/ports';
+import type { Connection, Network } from '@bike/logbook/backup/client/ports';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import type { NetworkState } from 'expo-network';
 

@@ -1,4 +1,4 @@
-import type { Connection, Network } from '@bike/logbook/cloud/ports';
+import type { Connection, Network } from '@bike/logbook/backup/client/ports';
 
 const EVENTS = ['online', 'offline'];
 

@@ -1,4 +1,4 @@
-import type { SecretStore } from '@bike/logbook/cloud/ports';
+import type { SecretStore } from '@bike/logbook/backup/client/ports';
 import {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,

@@ -1,4 +1,4 @@
-import type { SecretStore } from '@bike/logbook/cloud/ports';
+import type { SecretStore } from '@bike/logbook/backup/client/ports';
 
 const KEY = 'session';
 

@@ -1,4 +1,4 @@
-import type { ExportedFile } from '@bike/logbook/exports/exports';
+import type { ExportedFile } from '@bike/logbook/export/exports';
 import { shareAsync } from 'expo-sharing';
 
 /** Opens the system's share sheet. Only a browser may download the file instead. */

@@ -1,4 +1,4 @@
-import type { ExportedFile } from '@bike/logbook/exports/exports';
+import type { ExportedFile } from '@bike/logbook/export/exports';
 import { blobOf } from './blob-file';
 
 /** Web Share where the browser allows it for this file, else a download. */

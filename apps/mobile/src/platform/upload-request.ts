@@ -1,4 +1,4 @@
-import type { Upload } from '@bike/logbook/cloud/ports';
+import type { Upload } from '@bike/logbook/backup/client/ports';
 
 /** XMLHttpRequest, because it alone reports progress while it sends. */
 export function putWithProgress(

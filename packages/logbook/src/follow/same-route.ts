@@ -2,7 +2,7 @@ import { comparableTimesS } from '@bike/core/follow/ranking';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
-import { isKept } from '../library/conditions.ts';
+import { isKept } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
 import { tripRoutes } from './schema.ts';

@@ -10,7 +10,7 @@ import type { Track } from '@bike/core/track/track';
 import { eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
-import { countsWithin } from '../library/conditions.ts';
+import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import { heatEdges, rideSummaries } from './schema.ts';
 

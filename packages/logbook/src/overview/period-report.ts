@@ -5,7 +5,7 @@ import type { BarUnit, Span } from '@bike/core/calendar/periods';
 import type { Summary, Totals } from '@bike/core/records/summary';
 import { asc, desc } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
-import { countsWithin } from '../library/conditions.ts';
+import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import { combined, readMonths, readRides } from './summaries.ts';
 

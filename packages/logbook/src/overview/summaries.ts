@@ -4,7 +4,7 @@ import { combineSummaries } from '@bike/core/records/summary';
 import type { Summary } from '@bike/core/records/summary';
 import { between, eq } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
-import { countsWithin } from '../library/conditions.ts';
+import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import { monthSummaries, rideSummaries } from './schema.ts';
 

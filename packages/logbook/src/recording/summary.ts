@@ -2,7 +2,7 @@ import { computeFigures, isTooShortToSave } from '@bike/core/figures/figures';
 import { pointAt } from '@bike/core/track/track';
 import type { Figures, Ride } from '@bike/core/track/ride';
 import type { Context } from '../context.ts';
-import { lastRecordedBike } from '../library/bikes.ts';
+import { lastRecordedBike } from '../trips/bikes.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
 import type { ActiveRide } from './active-ride.ts';

@@ -4,7 +4,7 @@ import { circleAround, covers, SAME_DOOR_M } from '@bike/core/privacy/hidden-are
 import { resizedArea, withPlacesHidden } from '@bike/core/privacy/one-circle';
 import { Mutex } from 'async-mutex';
 import type { Context } from '../context.ts';
-import { isKept } from '../library/conditions.ts';
+import { isKept } from '../trips/conditions.ts';
 import { removedAreasIn } from '../settings/entries.ts';
 import type { HiddenArea } from '../settings/values.ts';
 import { trips } from '../trips/schema.ts';

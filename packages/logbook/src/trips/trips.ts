@@ -1,4 +1,3 @@
-import { DAY_MS } from '@bike/core/time/durations';
 import type { Rest } from '@bike/core/track/steps';
 import { lte } from 'drizzle-orm';
 import { inBatches } from '../db/batches.ts';
@@ -6,8 +5,12 @@ import type { Database, Transaction } from '../db/database.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
 import type { BasePorts } from '../ports.ts';
+import { createBikes } from './bikes.ts';
+import type { Bikes } from './bikes.ts';
 import { prepareTrip } from './prepare.ts';
 import type { PreparedTrip } from './prepare.ts';
+import { RECENTLY_DELETED_MS, tripQueries } from './queries.ts';
+import type { TripQueries } from './queries.ts';
 import { tripReader } from './reader.ts';
 import type { TripReader } from './reader.ts';
 import { trips } from './schema.ts';
@@ -15,12 +18,12 @@ import type { Origin, Trip, TripDraft, TripObserver } from './trip.ts';
 import { tripWriter } from './writer.ts';
 import type { TripChange, TripWriter } from './writer.ts';
 
-export const RECENTLY_DELETED_MS = 30 * DAY_MS;
 /** A recording's fixes, and every screen's reads, wait for each transaction. */
 export const TRIPS_PER_TRANSACTION = 10;
 
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
-export interface Trips extends TripReader {
+export interface Trips extends TripReader, TripQueries {
+  readonly bikes: Bikes;
   add(draft: TripDraft, rest?: Rest): Promise<Trip>;
   edit(id: string, change: TripChange): Promise<Trip>;
   remove(ids: readonly string[], job?: Job): Promise<void>;
@@ -56,6 +59,8 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
 
   return {
     ...tripReader(db.read),
+    ...tripQueries(db.read, ports.clock),
+    bikes: createBikes(db, { changeEach }),
     async add(draft, rest) {
       const prepared = await prepareTrip(draft, ports, rest);
       return db.write((tx) => within(tx).add(prepared));

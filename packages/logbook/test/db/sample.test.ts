@@ -12,7 +12,8 @@ test('a database of version 1 opens whole, with the ride that was being recorded
   await device.ports.sql.kill();
   writeFileSync(device.databasePath, gunzipSync(readFileSync(SAMPLE)));
   device.ports.network.set('offline');
-  const { trips, library, digests, overview, settings, sync, recording } = await device.relaunch();
+  const { trips, digests, overview, settings, backup, recording } = await device.relaunch();
+  const { sync } = backup;
 
   const { name, notes, bike, distanceM, totalS, movingS, startPlace } = await trips.get(RIDE);
   assert.deepEqual(
@@ -30,7 +31,7 @@ test('a database of version 1 opens whole, with the ride that was being recorded
   );
   assert.equal(Math.round((await digests.get(RIDE)).profile.distanceM), 5698);
   assert.equal(Math.round((await overview.period('all')).summary.distanceM), 5698);
-  assert.deepEqual([await library.ids({ search: 'cafe' }), await library.deletedIds()], [[RIDE], [DELETED]]);
+  assert.deepEqual([await trips.ids({ search: 'cafe' }), await trips.deletedIds()], [[RIDE], [DELETED]]);
   assert.equal((await trips.get(ROUTE)).kind, 'route');
 
   const { units, lineWidth, hiddenAreas } = settings.current();

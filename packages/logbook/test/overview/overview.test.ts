@@ -124,7 +124,7 @@ test('after any changes, totals and heat equal those of a library that only ever
 
 test('the heatmap holds the rides of the period that are in view, and nothing reads a track', async (t) => {
   const { logbook, ports } = await openDevice(t);
-  const { overview, library, trips } = logbook;
+  const { overview, trips } = logbook;
   await fillLibrary(logbook, 110, { years: 0.4 });
   await trips.add(
     rideAt(
@@ -155,7 +155,7 @@ test('the heatmap holds the rides of the period that are in view, and nothing re
   assert.ok(world.some(([, lat]) => lat < 0) && world.some(([, lat]) => lat > 50));
 
   await overview.records(all.summary);
-  await library.list({ search: 'headwind', limit: 30 });
+  await trips.list({ search: 'headwind', limit: 30 });
   assert.deepEqual(
     ports.sql.statements.filter((sql) => sql.includes('track_chunks')),
     [],

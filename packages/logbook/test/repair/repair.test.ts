@@ -155,9 +155,9 @@ test('the cloud copy follows a repair and its undo', async (t) => {
   const cloud = await openCloud(t);
   const [phone, tablet] = [await cloud.device(), await cloud.device()];
   const { id } = await phone.logbook.trips.add(tripDraft({ ride: RIDE }));
-  await phone.logbook.sync.upload(id);
+  await phone.logbook.backup.sync.upload(id);
   await settle(phone);
-  await tablet.logbook.sync.restore();
+  await tablet.logbook.backup.sync.restore();
   const parts = await phone.logbook.repair.applyTo(id, SPLIT);
   await settle(phone, tablet);
   assert.deepEqual(await liveIds(tablet), idsOf(parts));

@@ -146,9 +146,9 @@ test('a name given on another device survives the undo on both', async (t) => {
   const cloud = await openCloud(t);
   const [phone, tablet] = [await cloud.device(), await cloud.device()];
   const { id } = await phone.logbook.trips.add(tripDraft({ ride: RIDE }));
-  await phone.logbook.sync.upload(id);
+  await phone.logbook.backup.sync.upload(id);
   await settle(phone);
-  await tablet.logbook.sync.restore();
+  await tablet.logbook.backup.sync.restore();
   const [trimmed] = await phone.logbook.repair.applyTo(id, TRIM);
   await settle(phone, tablet);
   await tablet.logbook.trips.edit(trimmed.id, { name: 'With Ana' });

@@ -48,7 +48,7 @@ test('circles that two devices made apart become one, which hides all that eithe
   const sync = async () => {
     for (const device of [a, b, a]) {
       await settle(device);
-      await device.logbook.sync.restore();
+      await device.logbook.backup.sync.restore();
       await settle(device);
     }
   };

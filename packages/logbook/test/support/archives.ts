@@ -12,7 +12,7 @@ export const offerContent = (name, content) => offer(memoryFile(name, bytesOf(co
 export const contentOf = (file) => collectBytes(piecesOf(file));
 
 export async function startImport(logbook, files, choices = {}) {
-  const prepared = await logbook.archive.bulkImport.prepare(files);
+  const prepared = await logbook.imports.bulk.prepare(files);
   await prepared.start({ otherSports: false, settings: true, ...choices });
 }
 
@@ -21,8 +21,8 @@ export async function importAll(logbook, files, choices = {}) {
   await startImport(logbook, files, choices);
   await logbook.outbox.idle();
   return {
-    ...(await logbook.archive.bulkImport.status()),
-    results: await logbook.archive.bulkImport.report(),
+    ...(await logbook.imports.bulk.status()),
+    results: await logbook.imports.bulk.report(),
   };
 }
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { generateJpeg } from '@bike/core/testing/media-files';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { DAY_MS } from '@bike/core/time/durations';
-import { folderCloudStore } from '../../src/cloud/folder-store.ts';
+import { folderCloudStore } from '../../src/backup/client/folder-store.ts';
 import { nodeFileStore } from '../../src/node/files.ts';
 import { contentOf } from './archives.ts';
 import { openDevice, tripDraft } from './device.ts';
@@ -32,7 +32,8 @@ export async function copyOf({ dir, ids, ports }) {
 /** Health sync, a cloud, a trip that is backed up with its photo, one that is not, and a deleted one. */
 export async function livedInDevice() {
   const device = await openWithCloud(null);
-  const { trips, media, health, sync } = device.logbook;
+  const { trips, media, health, backup } = device.logbook;
+  const { sync } = backup;
   await health.turnOn();
   await sync.begin({ userId: device.ports.newId(), email: 'rider@example.com' });
   const add = async (name, day) => {
@@ -74,7 +75,7 @@ export async function outcomeOf(device) {
     settings: { ...settings, hiddenAreas: hiddenAreas.length },
     healthSamples: ports.healthStore.samples.size,
     cloudObjects: (await cloudFiles.list('cloud')).length,
-    isSignedIn: logbook.sync.rider() !== null,
+    isSignedIn: logbook.backup.sync.rider() !== null,
     mediaFiles: (await ports.files.list('media')).length,
     importFiles: (await ports.files.list('imports')).length,
     isRecording: logbook.recording.current() !== null,

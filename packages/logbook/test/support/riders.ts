@@ -16,8 +16,8 @@ export async function openCloud(t, options = {}) {
 
   async function signIn(device, email = EMAIL) {
     clock.advance(61_000);
-    await device.logbook.account.requestCode(email);
-    await device.logbook.account.signIn(email, server.lastCode(email));
+    await device.logbook.backup.account.requestCode(email);
+    await device.logbook.backup.account.signIn(email, server.lastCode(email));
     await settle(device);
   }
 
@@ -37,7 +37,7 @@ export async function openCloud(t, options = {}) {
 /** Lets each device in turn sync until it has nothing more to do. */
 export async function settle(...devices) {
   for (const { logbook } of devices) {
-    await logbook.sync.syncNow();
+    await logbook.backup.sync.syncNow();
     await logbook.outbox.idle();
   }
 }

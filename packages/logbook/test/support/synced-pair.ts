@@ -1,12 +1,12 @@
 import { userPrefix } from '@bike/protocol/keys';
-import { connectBackend } from '../../src/cloud/backend.ts';
+import { connectBackend } from '../../src/backup/client/backend.ts';
 import { writeFile } from '../../src/files/transfer.ts';
 import { TEST_NOW_MS } from './clock.ts';
 import { tripDraft } from './device.ts';
 import { openCloud, settle } from './riders.ts';
 
 export const storeOf = ({ ports }) => connectBackend(ports.defaultServerUrl, ports, ports.clock).store;
-export const userOf = (device) => device.logbook.sync.rider().userId;
+export const userOf = (device) => device.logbook.backup.sync.rider().userId;
 export const get = (device, trip) => device.logbook.trips.get(trip.id);
 
 export async function kindsInCloud(device) {
@@ -37,9 +37,9 @@ export async function openPair(t, { kinds = [], second } = {}) {
   const trip = await a.logbook.trips.add(
     tripDraft({ media, notes: 'Headwind', ride: { sensors: true, stops: [{ atPoint: 200, seconds: 90 }] } }),
   );
-  await a.logbook.sync.backUpAll();
+  await a.logbook.backup.sync.backUpAll();
   await settle(a);
-  await b.logbook.sync.restore();
+  await b.logbook.backup.sync.restore();
   await settle(b);
   return { cloud, a, b, trip, media };
 }

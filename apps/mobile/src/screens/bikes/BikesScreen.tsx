@@ -1,4 +1,4 @@
-import type { Bike } from '@bike/logbook/library/bikes';
+import type { Bike } from '@bike/logbook/trips/bikes';
 import { nameProblem } from '@bike/logbook/trips/labels';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import BikeIcon from 'lucide-react-native/icons/bike';
@@ -23,7 +23,7 @@ export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
   const query = useLogbookQuery({
     key: ['bikes'],
     topics: ['trips'],
-    read: ({ library }) => library.bikes.list(),
+    read: ({ trips }) => trips.bikes.list(),
   });
   return (
     <Screen>
@@ -48,7 +48,7 @@ export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
 
 function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
   const navigation = useNavigation();
-  const { bikes } = useLogbook().library;
+  const { bikes } = useLogbook().trips;
   const dialogs = useDialogs();
   const format = useFormat();
 

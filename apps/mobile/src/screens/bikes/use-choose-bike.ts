@@ -12,7 +12,7 @@ const NO_BIKE = Symbol('no bike');
 export function useChooseBike(
   onAssigned?: () => void,
 ): Action<[tripIds: readonly string[], current?: string | null]> {
-  const { bikes } = useLogbook().library;
+  const { bikes } = useLogbook().trips;
   const dialogs = useDialogs();
   const format = useFormat();
 

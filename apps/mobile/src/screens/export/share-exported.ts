@@ -1,4 +1,4 @@
-import type { ExportedFile } from '@bike/logbook/exports/exports';
+import type { ExportedFile } from '@bike/logbook/export/exports';
 import { shareFile } from '../../platform/share-file';
 import { showToast } from '../../ui/toast';
 

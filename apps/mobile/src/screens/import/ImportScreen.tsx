@@ -1,4 +1,4 @@
-import { explainImportFailure } from '@bike/logbook/imports/problems';
+import { explainImportFailure } from '@bike/logbook/import/problems';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';

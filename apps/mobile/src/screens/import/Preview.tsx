@@ -1,5 +1,5 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
-import type { ImportPreview } from '@bike/logbook/imports/preview';
+import type { ImportPreview } from '@bike/logbook/import/preview';
 import { nameProblem } from '@bike/logbook/trips/labels';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';

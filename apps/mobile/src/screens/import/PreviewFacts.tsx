@@ -1,5 +1,5 @@
 import { extentOf } from '@bike/core/math/extent';
-import type { ImportPreview } from '@bike/logbook/imports/preview';
+import type { ImportPreview } from '@bike/logbook/import/preview';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Figure, FigureGrid } from '../../ui/Figure';

@@ -1,5 +1,5 @@
 import { MAX_FILE_MB } from '@bike/core/formats/file-error';
-import { webAddressOf } from '@bike/logbook/imports/download';
+import { webAddressOf } from '@bike/logbook/import/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';

@@ -1,5 +1,5 @@
 import type { LeftOut, PointOrigin } from '@bike/core/formats/route-file';
-import type { ImportPreview } from '@bike/logbook/imports/preview';
+import type { ImportPreview } from '@bike/logbook/import/preview';
 
 type Count = (count: number, noun: string) => string;
 

@@ -1,5 +1,5 @@
 import { FileError } from '@bike/core/formats/file-error';
-import type { ImportPreview } from '@bike/logbook/imports/preview';
+import type { ImportPreview } from '@bike/logbook/import/preview';
 import type { Logbook } from '@bike/logbook/logbook';
 import type { Job } from '@bike/logbook/pace';
 import { useMemo } from 'react';

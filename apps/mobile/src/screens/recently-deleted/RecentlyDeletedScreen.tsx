@@ -1,4 +1,4 @@
-import type { DeletedTrip } from '@bike/logbook/library/library';
+import type { DeletedTrip } from '@bike/logbook/trips/queries';
 import type { DeletionReason } from '@bike/logbook/trips/trip';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -32,7 +32,7 @@ export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactEle
   const query = useLogbookQuery({
     key: ['deleted-trips', limit],
     topics: ['trips'],
-    read: ({ library }) => library.deleted(limit),
+    read: ({ trips }) => trips.deleted(limit),
     keepPrevious: true,
   });
   const page = query.data;

@@ -1,4 +1,4 @@
-import type { DeletedTrip } from '@bike/logbook/library/library';
+import type { DeletedTrip } from '@bike/logbook/trips/queries';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useAction, type Action } from '../../state/use-action';
@@ -15,7 +15,7 @@ interface DeletedActions {
 }
 
 export function useDeletedActions(): DeletedActions {
-  const { trips, library } = useLogbook();
+  const { trips } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
 
@@ -42,13 +42,13 @@ export function useDeletedActions(): DeletedActions {
       await chosen?.([id], `“${name}”`);
     }),
     restoreAll: useAction(async () => {
-      const ids = await library.deletedIds();
+      const ids = await trips.deletedIds();
       const what = format.count(ids.length, 'trip');
       if (await dialogs.confirm({ title: `Restore ${what}?`, confirmLabel: 'Restore' }))
         await restore(ids, what);
     }),
     eraseAll: useAction(async () => {
-      const ids = await library.deletedIds();
+      const ids = await trips.deletedIds();
       await erase(ids, format.count(ids.length, 'trip'));
     }),
   };

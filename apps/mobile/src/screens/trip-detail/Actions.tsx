@@ -9,7 +9,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { CloudRow } from '../account/CloudRow';
+import { CloudRow } from '../backup/CloudRow';
 import { ExportRows } from '../export/ExportRows';
 import { useDeleteTrips } from '../trips/use-delete-trips';
 

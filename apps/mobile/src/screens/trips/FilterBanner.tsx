@@ -1,5 +1,5 @@
 import { rangeLabel } from '@bike/core/calendar/range-label';
-import type { TripFilter } from '@bike/logbook/library/list';
+import type { TripFilter } from '@bike/logbook/trips/list';
 import { useNavigation } from '@react-navigation/native';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactElement } from 'react';

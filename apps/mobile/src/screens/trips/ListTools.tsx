@@ -1,5 +1,5 @@
-import { MAX_SEARCH_LENGTH } from '@bike/logbook/library/conditions';
-import type { TripOrder } from '@bike/logbook/library/list';
+import { MAX_SEARCH_LENGTH } from '@bike/logbook/trips/conditions';
+import type { TripOrder } from '@bike/logbook/trips/list';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';

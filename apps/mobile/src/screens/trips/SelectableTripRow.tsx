@@ -1,4 +1,4 @@
-import type { ListedTrip } from '@bike/logbook/library/list';
+import type { ListedTrip } from '@bike/logbook/trips/list';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

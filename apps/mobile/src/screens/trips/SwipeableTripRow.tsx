@@ -1,4 +1,4 @@
-import type { ListedTrip } from '@bike/logbook/library/list';
+import type { ListedTrip } from '@bike/logbook/trips/list';
 import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -8,7 +8,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../../ui/Icon';
 import { useTheme } from '../../ui/theme';
-import { CloudBadge } from '../account/CloudBadge';
+import { CloudBadge } from '../backup/CloudBadge';
 import { TripRow } from './TripRow';
 
 interface SwipeableTripRowProps {

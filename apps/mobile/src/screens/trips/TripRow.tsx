@@ -1,4 +1,4 @@
-import type { ListedTrip } from '@bike/logbook/library/list';
+import type { ListedTrip } from '@bike/logbook/trips/list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import { Amount } from '../../ui/Figure';

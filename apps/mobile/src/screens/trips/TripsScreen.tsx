@@ -1,5 +1,5 @@
 import { isDay } from '@bike/core/calendar/days';
-import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/library/list';
+import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/trips/list';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,7 +10,7 @@ import { GroupedList } from '../../ui/GroupedList';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
-import { BulkImportBanner } from '../archive/BulkImportBanner';
+import { BulkImportBanner } from '../import/bulk/BulkImportBanner';
 import { RecordingBanner } from '../record/RecordingBanner';
 import { FilterBanner } from './FilterBanner';
 import { ListTools } from './ListTools';

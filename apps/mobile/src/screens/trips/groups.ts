@@ -1,5 +1,5 @@
 import { monthOf, utcMsOf } from '@bike/core/calendar/days';
-import type { ListedTrip, TripOrder } from '@bike/logbook/library/list';
+import type { ListedTrip, TripOrder } from '@bike/logbook/trips/list';
 import type { Group } from '../../ui/GroupedList';
 import type { Format } from '../../ui/use-format';
 import { ORDER_LABELS } from './orders';

@@ -1,4 +1,4 @@
-import type { TripOrder } from '@bike/logbook/library/list';
+import type { TripOrder } from '@bike/logbook/trips/list';
 
 export const ORDER_LABELS: Readonly<Record<TripOrder, string>> = {
   newest: 'Newest first',

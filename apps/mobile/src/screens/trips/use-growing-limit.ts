@@ -1,4 +1,4 @@
-import type { Page } from '@bike/logbook/library/list';
+import type { Page } from '@bike/logbook/trips/list';
 import { useState } from 'react';
 
 const FIRST_PAGE = 30;

@@ -1,9 +1,9 @@
-import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/library/list';
+import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/trips/list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import type { Group } from '../../ui/GroupedList';
 import { useFormat } from '../../ui/use-format';
-import { useIsImportInFront } from '../archive/use-is-import-in-front';
+import { useIsImportInFront } from '../import/bulk/use-is-import-in-front';
 import { groupTrips } from './groups';
 import { useGrowingLimit } from './use-growing-limit';
 
@@ -26,7 +26,7 @@ export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups 
     topics: ['trips'],
     enabled,
     // The rows of the last read stay until the next, so it remembers what it was asked.
-    read: async ({ library }) => ({ ...(await library.list({ ...filter, order, limit })), order, isWhole }),
+    read: async ({ trips }) => ({ ...(await trips.list({ ...filter, order, limit })), order, isWhole }),
     keepPrevious: true,
   });
   const { data } = query;

@@ -1,4 +1,4 @@
-import type { TripFilter } from '@bike/logbook/library/list';
+import type { TripFilter } from '@bike/logbook/trips/list';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
@@ -48,8 +48,8 @@ function Destinations(): ReactElement {
 }
 
 function SelectionButtons({ selection, filter }: { selection: Selection; filter: TripFilter }): ReactElement {
-  const { library } = useLogbook();
-  const selectAll = useAction(async () => selection.select(await library.ids(filter)));
+  const { trips } = useLogbook();
+  const selectAll = useAction(async () => selection.select(await trips.ids(filter)));
   return (
     <>
       <Button

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { clustered } from '../../../src/map/cluster';
 import { contentBounds } from '../../../src/map/content-bounds';
 import { LiveLine } from '../../../src/map/live-line';
-import { layOutTowns } from '../../../src/map/offline/town-layout';
+import { layOutTowns } from '../../../src/map/grid/town-layout';
 import { exactPathsOf } from '../../../src/map/paths';
 import { cameraFitting, metresPerPoint, offsetOf } from '../../../src/map/projection';
 import { providersFor } from '../../../src/map/providers';

@@ -1,0 +1,67 @@
+import type { CloudRider } from '@bike/logbook/backup/sync/links';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useDialogs } from '../../ui/dialogs';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/use-format';
+
+/** `isSettled` is false during a backup, when asking for the usage after each trip would only slow it. */
+export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled: boolean }): ReactElement {
+  const { account } = useLogbook().backup;
+  const dialogs = useDialogs();
+  const { bytes } = useFormat();
+  const usage = useLogbookQuery({
+    key: ['usage', rider.userId],
+    topics: ['cloud'],
+    read: account.usage,
+    enabled: isSettled,
+  });
+  const signOut = useAction(async () => {
+    const message = 'Your trips stay on this device and in the cloud, but are no longer kept in step.';
+    if (await dialogs.confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))
+      await account.signOut();
+  });
+  const deleteAccount = useAction(async () => {
+    const message =
+      'Everything in your cloud is deleted for good, including whatever has not been restored to a device. The trips on this device stay.';
+    if (
+      await dialogs.confirm({
+        title: 'Delete your account?',
+        message,
+        confirmLabel: 'Delete account',
+        destructive: true,
+      })
+    ) {
+      await account.deleteAccount();
+    }
+  });
+  const noUsage = usage.isError ? 'Not known while the server is out of reach' : 'Checking…';
+
+  return (
+    <>
+      <Section title="Signed in">
+        <Row title="E-mail address" subtitle={rider.email} icon={User} />
+        <Row title="Server" subtitle={account.serverUrl() ?? undefined} icon={Server} />
+        <Row
+          title="Cloud usage"
+          subtitle={
+            usage.data ? `${bytes(usage.data.usedBytes)} of ${bytes(usage.data.quotaBytes)}` : noUsage
+          }
+          icon={HardDrive}
+        />
+      </Section>
+      <Section>
+        <Row title="Sign out" icon={LogOut} onPress={signOut.run} />
+        <Row title="Delete account" icon={Trash} tone="danger" onPress={deleteAccount.run} />
+      </Section>
+    </>
+  );
+}

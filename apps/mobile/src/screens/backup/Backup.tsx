@@ -1,0 +1,123 @@
+import type { CloudRider } from '@bike/logbook/backup/sync/links';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useSettings } from '../../state/use-settings';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Figure, FigureGrid } from '../../ui/Figure';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { showToast } from '../../ui/toast';
+import { useFormat } from '../../ui/use-format';
+import { AccountRows } from './AccountRows';
+import { SyncNotices } from './SyncNotices';
+import { useSyncActivity } from './use-cloud';
+
+export function Backup({
+  rider,
+  onSignInAgain,
+}: {
+  rider: CloudRider;
+  onSignInAgain: () => void;
+}): ReactElement {
+  const { backup, settings } = useLogbook();
+  const { sync } = backup;
+  const format = useFormat();
+  const { progress } = useSyncActivity();
+  const { data: counts = {} } = useLogbookQuery({
+    key: ['standings', rider.userId],
+    topics: ['cloud', 'trips'],
+    read: () => sync.standings().counts(),
+  });
+  const { synced = 0, uploading = 0 } = counts;
+  const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
+
+  const backUp = useAction(async () => {
+    await sync.backUpAll();
+    if (synced === total)
+      showToast(total === 0 ? 'There are no trips to back up yet.' : 'Every trip is backed up.');
+  });
+  const backUpOthers = useAction(() => sync.backUpAll({ withOtherAccounts: true }));
+  const [hasAskedToRestore, setAskedToRestore] = useState(false);
+  const restore = useAction(async () => {
+    await sync.restore();
+    setAskedToRestore(true);
+  });
+  const cancelBackup = useAction(sync.cancelBackup);
+  const cancelRestore = useAction(sync.cancelRestore);
+  const setBacksUpNew = useAction(sync.setBacksUpNew);
+  const setVideos = useAction((videosOnMobileData: boolean) => settings.update({ videosOnMobileData }));
+  const { videosOnMobileData } = useSettings();
+
+  // Opening the screen, or letting videos travel, is a good moment to try what waits.
+  useEffect(() => void sync.syncNow().catch(() => undefined), [sync, videosOnMobileData]);
+
+  return (
+    <Screen>
+      <SyncNotices
+        counts={counts}
+        hasAskedToRestore={hasAskedToRestore}
+        onSignInAgain={onSignInAgain}
+        onBackUpOthers={backUpOthers.run}
+      />
+      {rider.backsUpNew === null && synced > 0 && (
+        <Banner
+          tone="accent"
+          title="Back up new trips automatically?"
+          message="Each trip goes to your server as soon as it is saved."
+          action={{ label: 'Turn on', onPress: () => setBacksUpNew.run(true) }}
+          onDismiss={() => setBacksUpNew.run(false)}
+        />
+      )}
+      <Section title="Backup" padded>
+        <FigureGrid>
+          <Figure label="Backed up" value={format.count(synced, 'trip')} />
+          <Figure label="Not backed up" value={format.count(total - synced, 'trip')} />
+        </FigureGrid>
+        {uploading > 0 ? (
+          <ProgressBar
+            label="Backing up"
+            fraction={synced / (synced + uploading)}
+            detail={`${format.count(uploading, 'trip')} to go`}
+            onCancel={cancelBackup.run}
+          />
+        ) : (
+          <Button label="Back up all" icon={CloudUpload} onPress={backUp.run} busy={backUp.isBusy} />
+        )}
+        {progress ? (
+          <ProgressBar
+            label={progress.of === 'trips' ? 'Restoring trips' : 'Restoring photos and videos'}
+            fraction={progress.done / progress.total}
+            detail={`${format.number(progress.done)} of ${format.number(progress.total)}`}
+            onCancel={cancelRestore.run}
+          />
+        ) : (
+          <Button
+            label="Restore"
+            variant="tinted"
+            icon={CloudDownload}
+            onPress={restore.run}
+            busy={restore.isBusy}
+          />
+        )}
+      </Section>
+      <Section>
+        <SwitchRow title="Back up new trips" value={rider.backsUpNew ?? false} onChange={setBacksUpNew.run} />
+        <SwitchRow
+          title="Videos on mobile data"
+          subtitle="Otherwise they wait for Wi-Fi"
+          value={videosOnMobileData}
+          onChange={setVideos.run}
+        />
+      </Section>
+      <AccountRows rider={rider} isSettled={uploading === 0} />
+    </Screen>
+  );
+}

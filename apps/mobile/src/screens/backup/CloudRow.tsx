@@ -1,0 +1,76 @@
+import type { Standing } from '@bike/logbook/backup/sync/standing';
+import type { Trip } from '@bike/logbook/trips/trip';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useDialogs } from '../../ui/dialogs';
+import { Row } from '../../ui/Row';
+import { CloudBadge } from './CloudBadge';
+import { useRider } from './use-cloud';
+
+const NOTES: Partial<Record<Standing, string>> = {
+  offline: 'Uploads when you are back online',
+  wifi: 'Waiting for Wi-Fi, because it has a video',
+  quota: 'Cloud storage full',
+  unreadable: 'Update the app to sync this trip',
+  failed: 'The upload failed, and will be tried again',
+  removing: 'Being removed from the cloud',
+  otherAccount: 'Backed up to another account',
+};
+const NOT_WANTED: readonly Standing[] = ['local', 'removing', 'otherAccount'];
+const STUCK: readonly Standing[] = ['quota', 'failed'];
+
+export function CloudRow({ trip }: { trip: Trip }): ReactElement {
+  const navigation = useNavigation();
+  const rider = useRider();
+  if (rider) return <SignedInRows trip={trip} userId={rider.userId} />;
+  return (
+    <Row
+      title="Upload to cloud"
+      subtitle="Sign in to back up your trips"
+      icon={CloudUpload}
+      chevron
+      onPress={() => navigation.navigate('Account')}
+    />
+  );
+}
+
+function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactElement {
+  const { sync } = useLogbook().backup;
+  const dialogs = useDialogs();
+  const { data: standing = trip.cloudState === 'error' ? 'failed' : trip.cloudState } = useLogbookQuery({
+    key: ['standing', userId, trip.id],
+    topics: ['cloud'],
+    read: () => sync.standings().of(trip.id),
+  });
+  const upload = useAction(() => sync.upload(trip.id));
+  const remove = useAction(async () => {
+    const message =
+      'The trip and its photos and videos are deleted from the server. Each device keeps its own copy.';
+    if (
+      await dialogs.confirm({
+        title: 'Remove from cloud?',
+        message,
+        confirmLabel: 'Remove',
+        destructive: true,
+      })
+    ) {
+      await sync.removeFromCloud(trip.id);
+    }
+  });
+  const status = { subtitle: NOTES[standing], trailing: <CloudBadge state={trip.cloudState} /> };
+
+  if (NOT_WANTED.includes(standing))
+    return <Row title="Upload to cloud" icon={CloudUpload} onPress={upload.run} {...status} />;
+  const isStuck = STUCK.includes(standing);
+  return (
+    <>
+      {isStuck && <Row title="Try the upload again" icon={CloudUpload} onPress={upload.run} {...status} />}
+      <Row title="Remove from cloud" icon={CloudOff} onPress={remove.run} {...(!isStuck && status)} />
+    </>
+  );
+}

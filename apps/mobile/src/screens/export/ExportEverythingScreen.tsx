@@ -1,0 +1,107 @@
+import type { ExportedLibrary } from '@bike/logbook/export/export-everything';
+import { explain } from '@bike/logbook/errors';
+import Images from 'lucide-react-native/icons/images';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { useFormat } from '../../ui/use-format';
+import { shareExported } from './share-exported';
+import { countMedia } from '../media/wording';
+import { useExportEverything } from './use-export-everything';
+
+export function ExportEverythingScreen(): ReactElement {
+  const format = useFormat();
+  const { state, start, cancel } = useExportEverything();
+  const share = useAction(shareExported);
+  const counts = useLogbookQuery({
+    key: ['exportable'],
+    topics: ['trips'],
+    read: ({ exports }) => exports.exportable(),
+  }).data;
+
+  const footer =
+    state.step === 'ready' ? (
+      <Button
+        label="Save the archive"
+        icon={Share}
+        onPress={() => share.run(state.result)}
+        busy={share.isBusy}
+      />
+    ) : (
+      <Button label="Make the archive" onPress={start} busy={state.step === 'working'} />
+    );
+
+  return (
+    <Screen footer={footer}>
+      {state.step === 'failed' && (
+        <Banner tone="danger" title="The archive could not be made" message={explain(state.error)} />
+      )}
+      {state.step === 'working' && (
+        <Section padded>
+          <ProgressBar
+            label="Making the archive"
+            detail="Keep this screen open"
+            fraction={state.fraction}
+            onCancel={cancel}
+          />
+        </Section>
+      )}
+      {state.step === 'ready' && <Outcome exported={state.result} />}
+      <Section
+        title="One ZIP file, no account needed"
+        footer="Import it in this app to get the same library back. It holds your whole tracks, hidden areas included, so keep it to yourself. Recently deleted is left out."
+      >
+        <Row
+          icon={Route}
+          title="Trips"
+          subtitle="As GPX files that any tool opens"
+          value={format.number(counts?.tripCount)}
+        />
+        <Row
+          icon={Images}
+          title="Photos and videos"
+          subtitle="The originals"
+          value={format.number(counts?.mediaCount)}
+        />
+        <Row icon={Settings} title="Everything else" subtitle="Notes, bikes, pauses, pins and settings" />
+      </Section>
+    </Screen>
+  );
+}
+
+function Outcome({ exported }: { exported: ExportedLibrary }): ReactElement {
+  const format = useFormat();
+  const { file, tripCount, missingMediaCount, unreadableTripNames } = exported;
+  return (
+    <>
+      <Banner
+        tone="accent"
+        title="The archive is ready"
+        message={`${format.count(tripCount, 'trip')}, ${format.bytes(file.sizeBytes)}. Save it somewhere outside this app.`}
+      />
+      {missingMediaCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countMedia(missingMediaCount, format)} left out`}
+          message="The app can’t open what was deleted from your photo library, or is only in the cloud while you are offline. The pins are kept."
+        />
+      )}
+      {unreadableTripNames.length > 0 && (
+        <Banner
+          tone="danger"
+          title={`${format.count(unreadableTripNames.length, 'trip')} could not be read`}
+          message={unreadableTripNames.join(', ')}
+        />
+      )}
+    </>
+  );
+}

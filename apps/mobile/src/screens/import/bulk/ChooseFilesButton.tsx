@@ -1,0 +1,8 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../../ui/Button';
+
+export function ChooseFilesButton(): ReactElement {
+  const navigation = useNavigation();
+  return <Button label="Choose files" onPress={() => navigation.dispatch(StackActions.replace('Import'))} />;
+}

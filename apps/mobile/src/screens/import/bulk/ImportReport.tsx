@@ -1,0 +1,96 @@
+import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useAction } from '../../../state/use-action';
+import { useLogbook } from '../../../state/use-logbook';
+import { useLogbookQuery } from '../../../state/use-logbook-query';
+import { Button } from '../../../ui/Button';
+import { useDialogs } from '../../../ui/dialogs';
+import { GroupedList } from '../../../ui/GroupedList';
+import { QueryFallback } from '../../../ui/QueryFallback';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/use-format';
+import { reportGroups } from './report-groups';
+import type { ReportLine } from './report-groups';
+import { Tally } from './Tally';
+import { headlineOf, progressOf } from './wording';
+
+export function ImportReport({ status }: { status: BulkImportStatus }): ReactElement {
+  const bulkImport = useLogbook().imports.bulk;
+  const navigation = useNavigation();
+  const format = useFormat();
+  const isUndone = status.state === 'undone';
+  // An import that has ended gets no more results.
+  const report = useLogbookQuery({
+    key: ['bulk-import-report', status.id],
+    topics: [],
+    read: () => bulkImport.report(),
+  });
+  const groups = useMemo(
+    () => reportGroups(report.data ?? [], isUndone, format),
+    [report.data, isUndone, format],
+  );
+  const finish = useAction(async () => {
+    await bulkImport.dismiss();
+    navigation.dispatch(StackActions.popTo('Trips'));
+  });
+
+  function renderRow({ title, fileName, detail, tripId }: ReportLine): ReactElement {
+    const open = tripId && !isUndone ? () => navigation.navigate('TripDetail', { tripId }) : undefined;
+    const subtitle = [detail, fileName].filter(Boolean).join('\n');
+    return <Row title={title} subtitle={subtitle} chevron={open !== undefined} onPress={open} />;
+  }
+
+  return (
+    <Screen scroll={false} footer={<Button label="Done" onPress={finish.run} busy={finish.isBusy} />}>
+      <GroupedList
+        header={<Summary status={status} />}
+        groups={groups}
+        renderRow={renderRow}
+        empty={report.data ? undefined : <QueryFallback query={report} />}
+      />
+    </Screen>
+  );
+}
+
+function Summary({ status }: { status: BulkImportStatus }): ReactElement {
+  const bulkImport = useLogbook().imports.bulk;
+  const dialogs = useDialogs();
+  const format = useFormat();
+  const undo = useAction(async () => {
+    const isSure = await dialogs.confirm({
+      title: 'Undo this import?',
+      message: `${format.count(status.imported, 'trip')} will go to Recently deleted for 30 days.${status.choices.settings ? ' The settings that it restored stay.' : ''}`,
+      confirmLabel: 'Undo import',
+      destructive: true,
+    });
+    if (isSure) await bulkImport.undo();
+  });
+
+  return (
+    <>
+      <Section padded>
+        <Text role="heading" aria-level={2} variant="heading">
+          {headlineOf(status, format)}
+        </Text>
+        <Tally status={status} />
+        {status.state === 'cancelled' && (
+          <Text variant="callout" color="secondary">
+            It stopped after {progressOf(status, format).detail}. Choose the same files again to import the
+            rest.
+          </Text>
+        )}
+      </Section>
+      {status.state !== 'undone' && status.imported > 0 && (
+        <Section>
+          <Row title="Undo this import" icon={Undo2} tone="danger" onPress={undo.run} />
+        </Section>
+      )}
+    </>
+  );
+}

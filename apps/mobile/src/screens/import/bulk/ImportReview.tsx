@@ -1,0 +1,134 @@
+import type { PreparedImport } from '@bike/logbook/import/bulk/bulk-import';
+import { explain } from '@bike/logbook/errors';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import type { OfferedFile } from '../../../platform/offered-file';
+import { useAction } from '../../../state/use-action';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Figure, FigureGrid } from '../../../ui/Figure';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { ErrorState } from '../../../ui/states';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { Text } from '../../../ui/Text';
+import { useFormat } from '../../../ui/use-format';
+import { ChooseFilesButton } from './ChooseFilesButton';
+import { usePreparedImport } from './use-prepared-import';
+
+interface ImportReviewProps {
+  files: readonly OfferedFile[];
+  isAnotherRunning: boolean;
+  onStarted: () => Promise<void>;
+}
+
+/** The report lists them all. */
+const MOST_PROBLEMS_SHOWN = 3;
+
+/** Says what the chosen files hold, and asks what to take from them. */
+export function ImportReview(props: ImportReviewProps): ReactElement {
+  const navigation = useNavigation();
+  const preparation = usePreparedImport(props.files);
+  if (preparation.step === 'failed')
+    return <Refusal title="These files can’t be imported" message={explain(preparation.error)} />;
+  if (preparation.step !== 'ready') {
+    const fraction =
+      preparation.step === 'working' && preparation.fraction !== 1 ? preparation.fraction : null;
+    return (
+      <Screen>
+        <Section padded>
+          <ProgressBar
+            label="Looking through the files"
+            fraction={fraction}
+            onCancel={() => navigation.goBack()}
+          />
+        </Section>
+      </Screen>
+    );
+  }
+  const { trackCount, hasSettings, problems } = preparation.result.contents;
+  if (trackCount > 0 || hasSettings) return <Choices {...props} prepared={preparation.result} />;
+  return (
+    <Refusal
+      title="No rides found"
+      message={problems[0]?.detail ?? 'There is no GPX, KML, KMZ, FIT or TCX file in it.'}
+    />
+  );
+}
+
+function Refusal(words: { title: string; message: string }): ReactElement {
+  return (
+    <Screen>
+      <ErrorState {...words}>
+        <ChooseFilesButton />
+      </ErrorState>
+    </Screen>
+  );
+}
+
+function Choices({
+  files,
+  isAnotherRunning,
+  onStarted,
+  prepared,
+}: ImportReviewProps & { prepared: PreparedImport }): ReactElement {
+  const format = useFormat();
+  const { trackCount, otherSportCount, mediaCount, hasTrackFiles, hasSettings, problems } = prepared.contents;
+  const [otherSports, setOtherSports] = useState(false);
+  const [settings, setSettings] = useState(hasSettings);
+  const start = useAction(async () => {
+    await prepared.start({ otherSports, settings });
+    await onStarted();
+  });
+
+  return (
+    <Screen
+      footer={<Button label="Import" onPress={start.run} busy={start.isBusy} disabled={isAnotherRunning} />}
+    >
+      {isAnotherRunning && !start.isBusy && (
+        <Banner
+          tone="warning"
+          title="Another import is running"
+          message="You can start this one when it ends."
+        />
+      )}
+      <Section
+        padded
+        footer="Rides that you already have are skipped, and you can undo the whole import afterwards."
+      >
+        <Text role="heading" aria-level={2} variant="heading">
+          {files.length === 1 ? files[0].name : format.count(files.length, 'file')}
+        </Text>
+        <FigureGrid>
+          <Figure label={hasTrackFiles ? 'Tracks' : 'Trips'} value={format.number(trackCount)} />
+          {mediaCount > 0 && <Figure label="Photos and videos" value={format.number(mediaCount)} />}
+        </FigureGrid>
+      </Section>
+      {(hasTrackFiles || hasSettings) && (
+        <Section title="Also import">
+          {hasTrackFiles && (
+            <SwitchRow
+              title="Other sports"
+              subtitle={`Runs, hikes and the like${otherSportCount > 0 ? ` (${format.count(otherSportCount, 'track')})` : ''}. They stay out of your totals.`}
+              value={otherSports}
+              onChange={setOtherSports}
+            />
+          )}
+          {hasSettings && (
+            <SwitchRow
+              title="Settings and hidden areas"
+              subtitle="What you have changed since the export stays."
+              value={settings}
+              onChange={setSettings}
+            />
+          )}
+        </Section>
+      )}
+      {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, detail }) => (
+        <Banner key={key} tone="warning" title={`Can’t use “${title}”`} message={detail} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  refreshBody,
+  requestCodeBody,
+  requestCodeReply,
+  sessionReply,
+  verifyCodeBody,
+} from '@bike/protocol/auth';
+import type { RequestCodeReply, SessionReply } from '@bike/protocol/auth';
+import { usageReply } from '@bike/protocol/objects';
+import type { UsageReply } from '@bike/protocol/objects';
+import { paths } from '@bike/protocol/paths';
+import type { z } from 'zod';
+import type { Clock } from '../../clock.ts';
+import { RiderError } from '../../errors.ts';
+import { backendCloudStore } from './backend-store.ts';
+import { CloudError, failedWith } from './cloud-store.ts';
+import type { CloudStore } from './cloud-store.ts';
+import type { CloudPorts } from './ports.ts';
+import { sender } from './requests.ts';
+import type { Send } from './requests.ts';
+
+/** One server, and this device's session with it. */
+export interface Backend {
+  readonly store: CloudStore;
+  requestCode(email: string): Promise<RequestCodeReply>;
+  verifyCode(email: string, code: string): Promise<{ userId: string; email: string }>;
+  /** Forgets the tokens even when the server cannot be told. */
+  signOut(): Promise<void>;
+  usage(): Promise<UsageReply>;
+  deleteAccount(): Promise<void>;
+}
+
+export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts, clock: Clock): Backend {
+  const send = sender(serverUrl, http, clock);
+  const post = (path: string, json: unknown): ReturnType<Send> => send({ method: 'POST', path, json });
+  let session: SessionReply | undefined;
+  let refreshing: Promise<SessionReply> | undefined;
+
+  async function currentSession(): Promise<SessionReply> {
+    if (session) return session;
+    // A phone set up from another's backup has its database, but not its keychain.
+    const secret = await secrets.read();
+    if (secret === null) throw new CloudError('session_ended', 'Sign in again to go on backing up.');
+    return (session ??= sessionReply.parse(JSON.parse(secret)));
+  }
+
+  async function begin(path: string, json: unknown): Promise<SessionReply> {
+    const begun = (session = await (await post(path, json)).json(sessionReply));
+    await secrets.write(JSON.stringify(begun));
+    return begun;
+  }
+
+  /** Requests that were refused together share one refresh, since each refresh token works once. */
+  function renewed(refused: SessionReply): Promise<SessionReply> {
+    if (session !== refused) return currentSession();
+    refreshing ??= begin(paths.refresh, refreshBody.parse(refused)).finally(() => (refreshing = undefined));
+    return refreshing;
+  }
+
+  // Tokens are renewed when refused, not by their expiry, so the device's clock does not matter.
+  const sendSigned: Send = async (request) => {
+    const sendAs = ({ accessToken }: SessionReply): ReturnType<Send> =>
+      send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+    const first = await currentSession();
+    try {
+      return await sendAs(first);
+    } catch (error) {
+      if (!failedWith(error, 'unauthorized')) throw error;
+      return sendAs(await renewed(first));
+    }
+  };
+
+  async function forget(): Promise<void> {
+    session = undefined;
+    await secrets.clear();
+  }
+
+  return {
+    store: backendCloudStore(sendSigned),
+    requestCode: async (email) =>
+      (await post(paths.requestCode, checked(requestCodeBody, { email }))).json(requestCodeReply),
+    async verifyCode(email, code) {
+      const body = checked(verifyCodeBody, { email, code });
+      return { userId: (await begin(paths.verifyCode, body)).userId, email: body.email };
+    },
+    async signOut() {
+      await refreshing?.catch(() => undefined);
+      const ended = await currentSession().catch(() => null);
+      await forget();
+      if (ended) await post(paths.signOut, refreshBody.parse(ended)).catch(() => undefined);
+    },
+    usage: async () => (await sendSigned({ method: 'GET', path: paths.usage })).json(usageReply),
+    async deleteAccount() {
+      await sendSigned({ method: 'DELETE', path: paths.account });
+      await forget();
+    },
+  };
+}
+
+function checked<Body>(schema: z.ZodType<Body>, typed: unknown): Body {
+  const result = schema.safeParse(typed);
+  if (!result.success) throw new RiderError(result.error.issues[0].message);
+  return result.data;
+}

@@ -1,0 +1,35 @@
+import { failedWith } from '../client/cloud-store.ts';
+import { stopIfCancelled } from './session.ts';
+import type { SyncSession } from './session.ts';
+
+/** One transfer that gets no answer may be that object's fault. This many in a row are the connection's. */
+const MAX_SILENCES = 3;
+
+/** Runs the steps of a long job, so that one which fails holds up no other. */
+export interface Attempts {
+  /** Gives null for a step that failed. Throws when no later step could succeed. */
+  run<Result>(step: () => Promise<Result>): Promise<Result | null>;
+  readonly failures: readonly unknown[];
+}
+
+export function startAttempts(session: SyncSession): Attempts {
+  const failures: unknown[] = [];
+  let silences = 0;
+  return {
+    failures,
+    async run(step) {
+      stopIfCancelled(session);
+      try {
+        const result = await step();
+        silences = 0;
+        return result;
+      } catch (error) {
+        silences = failedWith(error, 'unreachable') ? silences + 1 : 0;
+        if (silences === MAX_SILENCES || failedWith(error, 'session_ended', 'unauthorized')) throw error;
+        stopIfCancelled(session);
+        failures.push(error);
+        return null;
+      }
+    },
+  };
+}

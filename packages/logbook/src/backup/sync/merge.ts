@@ -1,0 +1,90 @@
+import { and, inArray, isNotNull } from 'drizzle-orm';
+import type { Context } from '../../context.ts';
+import { inBatches } from '../../db/batches.ts';
+import type { Transaction } from '../../db/database.ts';
+import type { MediaItem } from '../../trips/media-item.ts';
+import { mediaItems } from '../../trips/schema.ts';
+import type { Trip, TripEdit, WholeTrip } from '../../trips/trip.ts';
+import { findLink, hasUnsentChanges, isDeleted, newLink, updateLink } from './links.ts';
+import type { LinkId } from './links.ts';
+import type { TripObject } from '../../serialization/trip-object.ts';
+
+/** What two copies of a trip can differ in, since a track never changes. */
+type Version = Required<TripEdit> & { readonly updatedAtMs: number; readonly media: readonly MediaItem[] };
+
+/** Brings the device and its link in line with an object from the cloud. */
+export async function mergeObject(
+  { trips }: Context,
+  tx: Transaction,
+  id: LinkId,
+  etag: string,
+  remote: TripObject,
+): Promise<void> {
+  const writer = trips.within(tx, 'cloud');
+  const known = await findLink(tx, id);
+  const link = known ?? newLink(id);
+  const local = await writer.find(id.tripId);
+  const theirs = remote.trip && { ...remote.trip, media: await withLocalFiles(tx, remote.trip.media) };
+  let isAhead = link.lifeCount > remote.lifeCount;
+
+  /** The losing version goes to Recently deleted as a trip of its own. */
+  async function setAside(loser: WholeTrip): Promise<void> {
+    const copy = await writer.add(await trips.prepare({ ...loser, id: undefined }));
+    await writer.remove(copy.id, 'conflict');
+  }
+
+  /** Gives whether this device's version wins. */
+  async function settle(trip: Trip, other: WholeTrip): Promise<boolean> {
+    const ours: Version = { ...trip, media: await writer.media(trip.id) };
+    const differs = !isSame(ours, other);
+    const isRival = differs && trip.deletedAtMs === null && link.lifeCount === remote.lifeCount;
+    const isNewer = isRival && ours.updatedAtMs > other.updatedAtMs;
+    if (isAhead || isNewer) {
+      const media = other.media.map((item) => ours.media.find((own) => own.id === item.id) ?? item);
+      if (differs) await setAside({ ...other, media });
+      return true;
+    }
+    if (differs && (!known || hasUnsentChanges(known))) await setAside(await writer.whole(trip.id));
+    await writer.restore(trip.id);
+    const { name, notes, bike, inTotals, updatedAtMs, media: attach } = other;
+    const detachIds = ours.media
+      .map((item) => item.id)
+      .filter((mediaId) => !attach.some((item) => item.id === mediaId));
+    await writer.edit(trip.id, { name, notes, bike, inTotals, updatedAtMs, attach, detachIds });
+    return false;
+  }
+
+  if (theirs && local) isAhead = await settle(local, theirs);
+  else if (theirs && !isAhead) await writer.add(await trips.prepare(theirs));
+  // A trip that this account never synced here, such as one from an archive, is not the tombstone's to delete.
+  else if (!theirs && known && remote.lifeCount > link.lifeCount)
+    await writer.remove(id.tripId, 'deletedElsewhere');
+
+  const lifeCount = Math.max(link.lifeCount, remote.lifeCount);
+  await updateLink(tx, id, {
+    lifeCount,
+    etag,
+    mediaIds: theirs?.media.map((item) => item.id) ?? [],
+    wish:
+      !theirs && !known ? 'none' : link.wish === 'remove' && !isDeleted({ lifeCount }) ? 'remove' : 'keep',
+    revision: link.revision + 1,
+    syncedRevision: isAhead ? link.syncedRevision : link.revision + 1,
+    obstacle: null,
+  });
+}
+
+function isSame(a: Version, b: Version): boolean {
+  const content = ({ name, notes, bike, inTotals, media }: Version): string =>
+    JSON.stringify([name, notes, bike, inTotals, media.map((item) => item.id).sort()]);
+  return content(a) === content(b);
+}
+
+/** Another trip here may hold an item's file already, as the original of a repair does. */
+async function withLocalFiles(tx: Transaction, items: readonly MediaItem[]): Promise<MediaItem[]> {
+  const paths = new Map<string, string | null>();
+  for (const ids of inBatches(items.map(({ id }) => id))) {
+    const hasCopy = and(inArray(mediaItems.id, ids), isNotNull(mediaItems.filePath));
+    for (const { id, filePath } of await tx.select().from(mediaItems).where(hasCopy)) paths.set(id, filePath);
+  }
+  return items.map((item) => ({ ...item, filePath: paths.get(item.id) ?? null }));
+}

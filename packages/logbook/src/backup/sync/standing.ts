@@ -1,0 +1,53 @@
+import { and, count, desc, eq, exists, ne, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { Reader } from '../../db/database.ts';
+import { isKept } from '../../trips/conditions.ts';
+import { trips } from '../../trips/schema.ts';
+import type { Obstacle } from './links.ts';
+import { cloudLinks } from './schema.ts';
+
+/** Where a trip stands with the signed-in account: `cloudState`, with its reason. */
+export type Standing = Obstacle | 'local' | 'otherAccount' | 'removing' | 'uploading' | 'synced';
+
+export interface Standings {
+  of(tripId: string): Promise<Standing>;
+  counts(): Promise<Partial<Record<Standing, number>>>;
+  /** Newest first. */
+  list(): Promise<{ tripId: string; standing: Standing }[]>;
+}
+
+export function standings(db: Reader, userId: string): Standings {
+  const other = alias(cloudLinks, 'other');
+  const ownedByOther = db
+    .select()
+    .from(other)
+    .where(and(eq(other.tripId, trips.id), ne(other.userId, userId)));
+  const standing = sql<Standing>`case
+    when ${cloudLinks.wish} is null and ${exists(ownedByOther)} then 'otherAccount'
+    when ${cloudLinks.wish} = 'remove' then 'removing'
+    when ${cloudLinks.wish} is not 'keep' then 'local'
+    else coalesce(${cloudLinks.obstacle}, ${trips.cloudState}) end`;
+  const link = and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId));
+  const select = (where: SQL): Promise<{ tripId: string; standing: Standing }[]> =>
+    db
+      .select({ tripId: trips.id, standing })
+      .from(trips)
+      .leftJoin(cloudLinks, link)
+      .where(where)
+      .orderBy(desc(trips.startedAtMs));
+
+  return {
+    of: async (tripId) => (await select(eq(trips.id, tripId))).at(0)?.standing ?? 'local',
+    list: () => select(isKept),
+    async counts() {
+      const rows = await db
+        .select({ standing, trips: count() })
+        .from(trips)
+        .leftJoin(cloudLinks, link)
+        .where(isKept)
+        .groupBy(sql`1`);
+      return Object.fromEntries(rows.map((row) => [row.standing, row.trips]));
+    },
+  };
+}

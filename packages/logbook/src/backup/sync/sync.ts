@@ -1,0 +1,141 @@
+import type { Context } from '../../context.ts';
+import { inBatches } from '../../db/batches.ts';
+import type { Transaction } from '../../db/database.ts';
+import { RiderError } from '../../errors.ts';
+import { findLink, isDeleted, linksOf } from './links.ts';
+import type { CloudRider } from './links.ts';
+import { openRiders } from './riders.ts';
+import { createRunner } from './runner.ts';
+import type { SyncActivity, SyncNeeds } from './runner.ts';
+import { standings } from './standing.ts';
+import type { Standings } from './standing.ts';
+import { createWishes } from './wishes.ts';
+
+/** Backup and restore. Calls resolve once the wish is stored; the topic 'cloud' tells how the work goes on. */
+export interface Sync {
+  rider(): CloudRider | null;
+  activity(): SyncActivity;
+  standings(): Standings;
+  begin(identity: Pick<CloudRider, 'userId' | 'email'>): Promise<void>;
+  end(options?: { forget: boolean }): Promise<void>;
+  upload(tripId: string): Promise<void>;
+  /** Every device keeps its copy. */
+  removeFromCloud(tripId: string): Promise<void>;
+  /** Leaves out the trips that belong to another account, unless told otherwise. */
+  backUpAll(options?: { withOtherAccounts: boolean }): Promise<void>;
+  cancelBackup(): Promise<void>;
+  restore(): Promise<void>;
+  cancelRestore(): Promise<void>;
+  setBacksUpNew(backsUpNew: boolean): Promise<void>;
+  /** Looks for other devices' changes and retries what waits. Resolves when nothing more can be done for now. */
+  syncNow(): Promise<void>;
+}
+
+export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync> {
+  const { db, trips, settings } = context;
+  const riders = await openRiders(context);
+  const runner = createRunner(context, riders, needs);
+  const wishes = createWishes(riders, runner);
+
+  function userId(): string {
+    const rider = riders.current();
+    if (!rider) throw new RiderError('Sign in first, under Settings and Account.');
+    return rider.userId;
+  }
+
+  /** The rider's first backup or restore is what lets data travel. */
+  async function putInUse(tx: Transaction): Promise<void> {
+    if (riders.current()?.isInUse) return;
+    await riders.update(tx, { isInUse: true });
+    for (const type of ['all', 'settings'] as const) await runner.enqueue(tx, { type, userId: userId() });
+  }
+
+  async function syncNow(): Promise<void> {
+    const rider = riders.current();
+    if (rider?.isInUse) await db.write((tx) => runner.enqueue(tx, { type: 'all', userId: rider.userId }));
+    if (rider) await runner.wake();
+  }
+
+  // A failure here is the database's, and leaves every job queued for the next time.
+  const syncSoon = (): void => void syncNow().catch(() => undefined);
+
+  /** The job that is broken off may not be the one cancelled, so it starts again on the new wishes. */
+  function restart(): void {
+    runner.abort();
+    runner.wake().catch(() => undefined);
+  }
+
+  trips.observe(wishes.observer);
+  settings.observe(async (tx) => {
+    const rider = riders.current();
+    if (rider?.isInUse) await runner.enqueue(tx, { type: 'settings', userId: rider.userId });
+  });
+  needs.network.subscribe(syncSoon);
+
+  return {
+    rider: riders.current,
+    activity: runner.activity,
+    standings: () => standings(db.read, userId()),
+    syncNow,
+    async begin(identity) {
+      runner.abort();
+      await riders.signIn(identity);
+      syncSoon();
+    },
+    async end(options) {
+      await riders.signOut(options?.forget ?? false);
+      runner.abort();
+    },
+    upload: (tripId) =>
+      db.write(async (tx) => {
+        if ((await trips.within(tx).get(tripId)).deletedAtMs !== null) return;
+        await putInUse(tx);
+        await wishes.keep(tx, { userId: userId(), tripId });
+      }),
+    removeFromCloud: (tripId) =>
+      db.write(async (tx) => {
+        const link = await findLink(tx, { userId: userId(), tripId });
+        if (link?.wish === 'keep' && !isDeleted(link)) await wishes.release(tx, link, 'remove');
+      }),
+    async backUpAll(options) {
+      await db.write(putInUse);
+      const all = await standings(db.read, userId()).list();
+      const leftOut = ['synced', 'uploading', ...(options?.withOtherAccounts ? [] : ['otherAccount'])];
+      const wanted = all.filter(({ standing }) => !leftOut.includes(standing));
+      // In batches, so that a recording's fixes are committed in between.
+      for (const batch of inBatches(wanted)) {
+        await db.write(async (tx) => {
+          for (const { tripId } of batch) {
+            if ((await trips.within(tx).find(tripId))?.deletedAtMs === null)
+              await wishes.keep(tx, { userId: userId(), tripId });
+          }
+        });
+      }
+    },
+    async cancelBackup() {
+      await db.write(async (tx) => {
+        for (const link of await linksOf(tx, userId())) {
+          if (link.wish === 'keep' && link.etag === null && !isDeleted(link))
+            await wishes.release(tx, link, 'none');
+        }
+      });
+      restart();
+    },
+    restore: () =>
+      db.write(async (tx) => {
+        await putInUse(tx);
+        await riders.update(tx, { fetchesNew: true });
+        for (const type of ['all', 'originals'] as const)
+          await runner.enqueue(tx, { type, userId: userId() });
+      }),
+    async cancelRestore() {
+      await db.write((tx) => riders.update(tx, { fetchesNew: false }));
+      restart();
+    },
+    setBacksUpNew: (backsUpNew) =>
+      db.write(async (tx) => {
+        await riders.update(tx, { backsUpNew });
+        if (backsUpNew) await putInUse(tx);
+      }),
+  };
+}

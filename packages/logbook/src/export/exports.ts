@@ -1,0 +1,79 @@
+import type { TripDocument } from '@bike/core/formats/trip-document';
+import type { ExportFormat } from '@bike/core/formats/write';
+import { count, countDistinct, eq } from 'drizzle-orm';
+import type { Context } from '../context.ts';
+import { SCRATCH_FOLDER } from '../files/ports.ts';
+import type { LocalFile } from '../files/ports.ts';
+import { writeFile } from '../files/transfer.ts';
+import type { Media } from '../media/media.ts';
+import { pacer } from '../pace.ts';
+import type { Job } from '../pace.ts';
+import type { SettingValues } from '../settings/values.ts';
+import { isKept } from '../trips/conditions.ts';
+import { mediaItems, trips } from '../trips/schema.ts';
+import type { WholeTrip } from '../trips/trip.ts';
+import type { ExportedLibrary } from './export-everything.ts';
+
+/** A file for the share sheet. It is deleted at the next launch. */
+export interface ExportedFile {
+  readonly file: LocalFile;
+  readonly mimeType: string;
+}
+
+export interface Exports {
+  documentOf(tripId: string): Promise<TripDocument>;
+  write(document: TripDocument, format: ExportFormat): Promise<ExportedFile>;
+  exportTrip(tripId: string, format: ExportFormat): Promise<ExportedFile>;
+  /** What `exportEverything` would write. */
+  exportable(): Promise<{ tripCount: number; mediaCount: number }>;
+  exportEverything(job?: Job): Promise<ExportedLibrary>;
+}
+
+/** All of a trip that a file can say. */
+export function documentFrom(
+  { name, notes, kind, ride, media }: WholeTrip,
+  { lineColor, lineWidth }: SettingValues,
+): TripDocument {
+  // With the made-up times of a course, the file would come back as a ride.
+  const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
+  return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
+}
+
+export function createExports(context: Context, media: Media): Exports {
+  const { db, settings, files, newId } = context;
+  const documentOf = async (tripId: string): Promise<TripDocument> =>
+    documentFrom(await context.trips.whole(tripId, pacer()), settings.current());
+
+  async function write(document: TripDocument, format: ExportFormat): Promise<ExportedFile> {
+    const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');
+    const { safeFileName } = await import('@bike/core/formats/file-name');
+    const pace = pacer();
+    async function* pieces(): AsyncIterable<Uint8Array> {
+      for (const piece of writeRouteFile(format, document)) {
+        yield piece;
+        await pace();
+      }
+    }
+    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${safeFileName(document.name, format)}`;
+    return { file: await writeFile(files, path, pieces()), mimeType: EXPORT_FORMATS[format].mimeType };
+  }
+
+  return {
+    documentOf,
+    write,
+    exportTrip: async (tripId, format) => write(await documentOf(tripId), format),
+    async exportable() {
+      const [{ tripCount }] = await db.read.select({ tripCount: count() }).from(trips).where(isKept);
+      const [{ mediaCount }] = await db.read
+        .select({ mediaCount: countDistinct(mediaItems.id) })
+        .from(mediaItems)
+        .innerJoin(trips, eq(trips.id, mediaItems.tripId))
+        .where(isKept);
+      return { tripCount, mediaCount };
+    },
+    async exportEverything(job = {}) {
+      const { exportEverything } = await import('./export-everything.ts');
+      return exportEverything(context, { media, documentOf }, job);
+    },
+  };
+}

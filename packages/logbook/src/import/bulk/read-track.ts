@@ -1,0 +1,83 @@
+import { activityKindOf } from '@bike/core/archive/activity-kind';
+import { isTooShortToSave } from '@bike/core/figures/figures';
+import { refuseOver } from '@bike/core/formats/file-error';
+import { readRouteStream } from '@bike/core/formats/read';
+import type { RouteFile } from '@bike/core/formats/route-file';
+import { pointAt } from '@bike/core/track/track';
+import type { LocalFile } from '../../files/ports.ts';
+import { draftOf } from '../draft.ts';
+import { findDuplicate } from '../duplicates.ts';
+import type { MediaItem } from '../../trips/media-item.ts';
+import type { PreparedTrip } from '../../trips/prepare.ts';
+import type { Entry } from './entry.ts';
+import { MAX_ENTRY_BYTES } from './limits.ts';
+import { missingMediaNote, rethrowUnlessEntrysFault } from './task.ts';
+import type { TrackTask, Verdict, Workbench } from './task.ts';
+
+const NOT_IN_TOTALS = {
+  ride: undefined,
+  'virtual-ride': 'A virtual ride, left out of totals and records',
+  'other-sport': 'Another sport, left out of totals and records',
+};
+
+/** Turns a track file into a trip, or says why not. It saves nothing but copies of the media. */
+export async function readTrack(
+  { entry, listing, isRoute, media }: Pick<TrackTask, 'entry' | 'listing' | 'isRoute' | 'media'>,
+  bench: Workbench,
+): Promise<Verdict> {
+  const { context, choices, pace } = bench;
+  const listedSport = listing?.sport || null;
+  if (!choices.otherSports && activityKindOf(listedSport, null) === 'other-sport') {
+    return { outcome: 'other-sport', detail: listing?.sport };
+  }
+  refuseOver(MAX_ENTRY_BYTES, entry.sizeBytes);
+  const file = await readRouteStream(entry.chunks(pace), MAX_ENTRY_BYTES);
+  const kind = activityKindOf(listedSport, file.sport);
+  if (!choices.otherSports && kind === 'other-sport')
+    return { outcome: 'other-sport', detail: listing?.sport };
+
+  const labelled: RouteFile = {
+    ...file,
+    name: listing?.name || file.name,
+    description: listing?.notes || file.description,
+    origin: isRoute ? 'route' : file.origin,
+  };
+  const draft = {
+    ...(await draftOf(labelled, context)),
+    bike: kind === 'other-sport' ? null : listing?.gear,
+  };
+  const duplicate = await findDuplicate(context, draft);
+  if (duplicate) return { outcome: 'duplicate', title: draft.name, detail: `Same as “${duplicate.name}”` };
+
+  const prepared = await context.trips.prepare({ ...draft, inTotals: kind === 'ride' }, () => pace(1));
+  const { name, pointCount, distanceM } = prepared.trip;
+  if (isTooShortToSave(pointCount, distanceM)) return { outcome: 'too-short' };
+  const { items, missing } = await takeMedia(media, prepared, bench);
+  const detail = [NOT_IN_TOTALS[kind], missingMediaNote(missing)].filter(Boolean).join('. ');
+  return { outcome: 'imported', title: name, detail, add: { ...prepared, media: items } };
+}
+
+/** A photo that is bad never costs its ride. */
+async function takeMedia(
+  entries: readonly (Entry | null)[],
+  { trip, survey }: PreparedTrip,
+  { media, unpack }: Workbench,
+): Promise<{ items: MediaItem[]; missing: number }> {
+  const target = { ...trip, ride: survey };
+
+  async function place(file: LocalFile): Promise<MediaItem | undefined> {
+    const [item] = (await media.importFiles(target, [{ file }])).items;
+    if (item) return item;
+    // Strava strips the time and place from most photos. Halfway is as good as any point, and is seldom home.
+    const position = pointAt(survey.track, survey.track.length >> 1);
+    const [halfway] = (await media.importFiles(target, [{ file, fallback: { position } }])).items;
+    return halfway && { ...halfway, placedBy: 'interpolated' };
+  }
+
+  const items: MediaItem[] = [];
+  for (const entry of entries) {
+    const item = entry && (await unpack(entry).then(place).catch(rethrowUnlessEntrysFault));
+    if (item) items.push(item);
+  }
+  return { items, missing: entries.length - items.length };
+}

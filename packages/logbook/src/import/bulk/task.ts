@@ -1,0 +1,98 @@
+import type { Listing } from '@bike/core/archive/strava-table';
+import { FileError } from '@bike/core/formats/file-error';
+import type { OnProgress } from '@bike/core/formats/packing/bytes';
+import type { Context } from '../../context.ts';
+import { isCodeMissing, isDiskFull, RiderError } from '../../errors.ts';
+import type { LocalFile } from '../../files/ports.ts';
+import type { Media } from '../../media/media.ts';
+import { CancelledError } from '../../pace.ts';
+import type { SettingEntry } from '../../settings/entries.ts';
+import type { PreparedTrip } from '../../trips/prepare.ts';
+import type { Entry } from './entry.ts';
+import type { BulkResult, ImportChoices } from './schema.ts';
+
+export type Outcome = BulkResult['outcome'];
+
+/** What becomes of a task. Only `imported` comes with a trip to add, or one to take out of Recently deleted. */
+export interface Verdict {
+  readonly outcome: Outcome;
+  readonly title?: string;
+  readonly detail?: string;
+  readonly add?: PreparedTrip;
+  readonly restoreId?: string;
+}
+
+interface Named {
+  readonly key: string;
+  readonly title: string;
+  readonly fileName: string | null;
+}
+
+/** A GPX, KML, KMZ, FIT or TCX file, with what Strava's export says of it. */
+export interface TrackTask extends Named {
+  readonly type: 'track';
+  readonly entry: Entry;
+  readonly listing: Listing | null;
+  readonly isRoute: boolean;
+  /** Null for one that is listed, but not there. */
+  readonly media: readonly (Entry | null)[];
+}
+
+/** A trip from Export everything. */
+export interface OwnTripTask extends Named {
+  readonly type: 'own-trip';
+  readonly tripId: string;
+  readonly record: Entry | null;
+  readonly gpx: Entry | null;
+  readonly archive: { readonly tripIds: ReadonlySet<string>; readonly media: ReadonlyMap<string, Entry> };
+}
+
+/** Its verdict is known before anything is read. */
+export interface SettledTask extends Named {
+  readonly type: 'settled';
+  readonly verdict: Verdict;
+}
+
+/** Each gives one line of the report. */
+export type Task = TrackTask | OwnTripTask | SettledTask;
+
+/** All that an import will do. The same sources give the same plan. */
+export interface Plan {
+  readonly tasks: Task[];
+  readonly settings: SettingEntry[];
+}
+
+/** What the reading of a task works with. */
+export interface Workbench {
+  readonly context: Context;
+  readonly media: Media;
+  readonly choices: ImportChoices;
+  readonly pace: OnProgress;
+  /** Unpacks an entry under a name of the app's own. The file lasts until the task ends. */
+  readonly unpack: (entry: Entry) => Promise<LocalFile>;
+}
+
+/** The verdict on an entry that threw. What is not that entry's fault is thrown on. */
+export function verdictOfFailure(error: unknown): Verdict {
+  rethrowUnlessEntrysFault(error);
+  if (error instanceof FileError && error.problem === 'no-route') return { outcome: 'no-route' };
+  const isWorded = error instanceof FileError || error instanceof RiderError;
+  return { outcome: 'failed', detail: isWorded ? error.message : `It could not be read (${String(error)})` };
+}
+
+/** Gives null for an entry that is bad. */
+export function rethrowUnlessEntrysFault(error: unknown): null {
+  if (error instanceof CancelledError || isDiskFull(error) || isCodeMissing(error)) throw error;
+  return null;
+}
+
+export function failedTask(key: string, title: string, error: unknown): SettledTask {
+  return { type: 'settled', key, title, fileName: null, verdict: verdictOfFailure(error) };
+}
+
+export function missingMediaNote(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count === 1
+    ? 'A photo or video is missing or unreadable'
+    : `${count} photos or videos are missing or unreadable`;
+}

@@ -1,0 +1,81 @@
+import { foldText } from '@bike/core/text/fold';
+import { and, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
+import type { Database, Reader } from '../db/database.ts';
+import type { Job } from '../pace.ts';
+import { isKept } from './conditions.ts';
+import { fitName } from './labels.ts';
+import { trips as tripTable } from './schema.ts';
+import type { Trips } from './trips.ts';
+
+/** A bike is a name that trips carry, so it syncs with them. */
+export interface Bike {
+  readonly name: string;
+  readonly trips: number;
+  /** Of the rides that count. */
+  readonly distanceM: number;
+}
+
+export interface Bikes {
+  /** The most recently ridden first. */
+  list(): Promise<Bike[]>;
+  /** Null takes the bike off the trips. */
+  assign(tripIds: readonly string[], name: string | null, job?: Job): Promise<void>;
+  /** Also in Recently deleted. Another bike's name merges the two; null takes the bike off its trips. */
+  rename(from: string, to: string | null, job?: Job): Promise<void>;
+}
+
+/** The bike that a new recording gets. Null when the last recorded ride had none. */
+export async function lastRecordedBike(reader: Reader): Promise<string | null> {
+  const last = await reader
+    .select({ bike: tripTable.bike })
+    .from(tripTable)
+    .where(and(isKept, eq(tripTable.source, 'recorded')))
+    .orderBy(desc(tripTable.startedAtMs))
+    .limit(1)
+    .get();
+  return last?.bike ?? null;
+}
+
+export function createBikes(db: Database, trips: Pick<Trips, 'changeEach'>): Bikes {
+  const { id, bike, distanceM, inTotals, startedAtMs } = tripTable;
+
+  const list = (): Promise<Bike[]> =>
+    db.read
+      .select({
+        name: sql<string>`${bike}`,
+        trips: count(),
+        distanceM: sql<number>`total(${distanceM} * ${inTotals})`,
+      })
+      .from(tripTable)
+      .where(and(isKept, isNotNull(bike)))
+      .groupBy(bike)
+      .orderBy(desc(max(startedAtMs)));
+
+  /** Typing "gravel" when there is a "Gravel" means that bike. */
+  async function spellingOf(typed: string | null, except?: string): Promise<string | null> {
+    if (typed === null) return null;
+    const folded = foldText(fitName(typed));
+    const alike = (await list())
+      .map(({ name }) => name)
+      .filter((name) => name !== except && foldText(name) === folded);
+    return alike.includes(typed) ? typed : (alike[0] ?? typed);
+  }
+
+  const put = (tripIds: readonly string[], name: string | null, job?: Job): Promise<void> =>
+    trips.changeEach(tripIds, (writer, tripId) => writer.edit(tripId, { bike: name }), job);
+
+  return {
+    list,
+    assign: async (tripIds, name, job) => put(tripIds, await spellingOf(name), job),
+    async rename(from, to, job) {
+      const name = await spellingOf(to, from);
+      if (name === from) return;
+      const ridden = await db.read.select({ id }).from(tripTable).where(eq(bike, from));
+      await put(
+        ridden.map((trip) => trip.id),
+        name,
+        job,
+      );
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { DAY_MS } from '@bike/core/time/durations';
+import { desc, isNotNull, sql } from 'drizzle-orm';
+import type { Clock } from '../clock.ts';
+import type { Reader } from '../db/database.ts';
+import { trips } from './schema.ts';
+import type { DeletionReason } from './trip.ts';
+import { conditionOf, LISTED_COLUMNS, listTrips, pageOf } from './list.ts';
+import type { ListedTrip, Page, TripFilter, TripQuery } from './list.ts';
+
+export const RECENTLY_DELETED_MS = 30 * DAY_MS;
+
+export interface DeletedTrip extends ListedTrip {
+  readonly because: DeletionReason;
+  /** Until it is erased, rounded up. */
+  readonly daysLeft: number;
+}
+
+/** Finding trips again. Nothing here reads a track. */
+export interface TripQueries {
+  list(query: TripQuery): Promise<Page<ListedTrip>>;
+  /** Of every trip that matches, for Select all. */
+  ids(filter: TripFilter): Promise<string[]>;
+  /** The most recently deleted first. */
+  deleted(limit: number): Promise<Page<DeletedTrip>>;
+  deletedIds(): Promise<string[]>;
+}
+
+export function tripQueries(read: Reader, clock: Clock): TripQueries {
+  const isDeleted = isNotNull(trips.deletedAtMs);
+  const idsWhere = async (condition: ReturnType<typeof conditionOf>): Promise<string[]> =>
+    (await read.select({ id: trips.id }).from(trips).where(condition)).map(({ id }) => id);
+
+  return {
+    list: (query) => listTrips(read, query),
+    ids: (filter) => idsWhere(conditionOf(filter)),
+    async deleted(limit) {
+      const rows = await read
+        .select({
+          ...LISTED_COLUMNS,
+          because: sql<DeletionReason>`${trips.deletedBecause}`,
+          deletedAtMs: sql<number>`${trips.deletedAtMs}`,
+        })
+        .from(trips)
+        .where(isDeleted)
+        .orderBy(desc(trips.deletedAtMs), desc(trips.startedAtMs))
+        .limit(limit + 1);
+      const daysLeft = (deletedAtMs: number): number =>
+        Math.max(0, Math.ceil((deletedAtMs + RECENTLY_DELETED_MS - clock.nowMs()) / DAY_MS));
+      return pageOf(
+        rows.map(({ deletedAtMs, ...trip }) => ({ ...trip, daysLeft: daysLeft(deletedAtMs) })),
+        limit,
+      );
+    },
+    deletedIds: () => idsWhere(isDeleted),
+  };
+}
