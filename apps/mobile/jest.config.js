@@ -15,7 +15,13 @@ const UNTRANSPILED = [
 
 const SCRIPTS = '\\.[jt]sx?$';
 
-function project(platform) {
+const TESTS = globSync('test/native/**/*.test.{ts,tsx}', { cwd: __dirname });
+
+/** A test is about an adapter if it reaches into src/platform, or asks which platform it is on. */
+const isAboutAdapter = (file) =>
+  /src\/platform\/|\bPlatform\b/.test(readFileSync(path.join(__dirname, file), 'utf8'));
+
+function project(platform, files) {
   const { transform, transformIgnorePatterns, displayName } = require(`jest-expo/${platform}/jest-preset`);
   const [allowList, ...ignored] = transformIgnorePatterns;
   const [babelJest, babelOptions] = transform[SCRIPTS];
@@ -25,7 +31,7 @@ function project(platform) {
     preset: `jest-expo/${platform}`,
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test/native'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch: files.map((file) => `<rootDir>/${file.replaceAll(path.sep, '/')}`),
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/setup.ts'],
     transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
@@ -33,4 +39,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000, verbose: true };
+module.exports = {
+  projects: [project('ios', TESTS), project('android', TESTS.filter(isAboutAdapter))],
+  testTimeout: 60_000,
+  verbose: true,
+};

@@ -1,4 +1,4 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { MOBILE, ROOT } from './paths.ts';
@@ -15,14 +15,22 @@ export const TOOLS = {
 
 export const TO_STDERR: SpawnOptions = { stdio: ['ignore', 2, 2] };
 
-/** Whether Node, given these arguments, succeeded. It does not outlive this process. */
-export async function runNode(args: readonly string[], options: SpawnOptions = {}): Promise<boolean> {
+/** The child does not outlive this process. */
+export function startNode(args: readonly string[], options: SpawnOptions = {}): ChildProcess {
   const child = spawn(process.execPath, args, { cwd: ROOT, stdio: 'inherit', ...options });
   const stop = (): boolean => child.kill();
   process.once('exit', stop);
-  await once(child, 'exit');
-  process.off('exit', stop);
-  return child.exitCode === 0;
+  return child.once('exit', () => process.off('exit', stop));
+}
+
+export async function succeeded(child: ChildProcess): Promise<boolean> {
+  const [code] = await once(child, 'exit');
+  return code === 0;
+}
+
+/** Whether Node, given these arguments, succeeded. */
+export function runNode(args: readonly string[], options: SpawnOptions = {}): Promise<boolean> {
+  return succeeded(startNode(args, options));
 }
 
 export async function runExpo(

@@ -51,7 +51,7 @@ async function isNewLineOnTop(page) {
   );
 }
 
-test('check 10: following an old trip draws both lines, the new one on top, with each provider and with none', async ({
+test('check 10: following an old trip draws both lines, the new one on top, with each provider and with none @map', async ({
   page,
 }) => {
   using tiles = await serveTiles(page);
@@ -84,7 +84,7 @@ test('check 10: following an old trip draws both lines, the new one on top, with
   await expectBothLines();
 });
 
-test('a rider finds the same route, races the best ride, strays, returns and finishes ahead', async ({
+test('a rider finds the same route, races the best ride, strays, returns and finishes ahead @map', async ({
   page,
 }) => {
   const trip = await seedLibrary(page, async (logbook) => {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { countMapPixels, leaveMapsOut } from './support/map';
+import { countMapPixels } from './support/map';
 
 test('a second tab explains itself, and opens once the first is closed', async ({ page, context }) => {
   await page.goto('/');
@@ -47,7 +47,6 @@ test('a database from a newer release is refused and kept', async ({ page }) => 
 });
 
 test('a track of many chunks is read back whole', async ({ page }) => {
-  await leaveMapsOut(page);
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ ride: { points: 20_000 } })));
   await page.goto(`/trips/${trip.id}`);
   const download = page.waitForEvent('download');
@@ -71,7 +70,7 @@ test('a screen that throws shows a way back', async ({ page, pageErrors }) => {
   pageErrors.length = 0;
 });
 
-test('a screen and a map that could not be downloaded come once they can', async ({ page, context }) => {
+test('a screen and a map that could not be downloaded come once they can @map', async ({ page, context }) => {
   await seedLibrary(page, ({ trips }) => trips.add(tripDraft()));
   await page.route(/TripDetailScreen/, (route) => route.abort());
   await context.route('**/maplibre-gl-worker.mjs', (route) => route.abort(), { times: 1 });

@@ -2,7 +2,7 @@ import { generateRide } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { countMapPixels, leaveMapsOut, mapPixels, pixelsOf, serveTiles, TILE_COLORS } from './support/map';
+import { countMapPixels, mapPixels, pixelsOf, serveTiles, TILE_COLORS } from './support/map';
 
 const [LINE, GROUND, GRID] = ['#0000ff', '#edf1ea', '#d9e0d6'];
 const POTSDAM = { lat: 52.4, lon: 13.06 };
@@ -20,7 +20,7 @@ const sketchPixels = async (page) => (await pixelsOf(page.getByTestId('line-sket
 const expectPixels = (page, color, least) =>
   expect.poll(() => countMapPixels(page, color)).toBeGreaterThan(least);
 
-test('a trip is shown before the engine starts, then over tiles, and stays when the provider is switched', async ({
+test('a trip is shown before the engine starts, then over tiles, and stays when the provider is switched @map', async ({
   page,
 }) => {
   using tiles = await serveTiles(page);
@@ -49,7 +49,7 @@ test('a trip is shown before the engine starts, then over tiles, and stays when 
   expect([...tiles.served].sort()).toEqual(['glyphs', 'sprites', 'tiles']);
 });
 
-test('when tiles fail, the route is drawn over a grid with a scale and towns, and the toast comes once', async ({
+test('when tiles fail, the route is drawn over a grid with a scale and towns, and the toast comes once @map', async ({
   page,
 }) => {
   using tiles = await serveTiles(page);
@@ -76,7 +76,7 @@ test('when tiles fail, the route is drawn over a grid with a scale and towns, an
   expect(await toast.count()).toBe(0);
 });
 
-test('with no provider in reach, a dashed route across the date line fills the map, in one piece', async ({
+test('with no provider in reach, a dashed route across the date line fills the map, in one piece @map', async ({
   page,
 }) => {
   const ride = generateRide({ points: 3000, start: { lat: -16.8, lon: 179.999 }, seed: 3 });
@@ -97,7 +97,6 @@ test('with no provider in reach, a dashed route across the date line fills the m
 });
 
 test('a browser without WebGL still shows the route and the rest of a trip', async ({ page }) => {
-  await leaveMapsOut(page);
   await openTrip(page, {});
   await expect(page.getByText('The map cannot be drawn here.')).toBeVisible();
   expect((await sketchPixels(page)).length).toBeGreaterThan(500);

@@ -50,7 +50,7 @@ test('a photo from another day and country is attached only after a question', a
   await expect(page.getByText('1 item attached')).toBeVisible();
 });
 
-test('check 8: an attached photo gets a pin at its location, and tapping the pin opens the photo', async ({
+test('check 8: an attached photo gets a pin at its location, and tapping the pin opens the photo @map', async ({
   page,
 }) => {
   await openTrip(page);
@@ -128,7 +128,7 @@ async function filmForDropping(lastModified) {
   return transfer;
 }
 
-test('a dropped video plays, playback shows photos in passing, pins cluster, and a lost asset keeps its place', async ({
+test('a dropped video plays, playback shows photos in passing, pins cluster, and a lost asset keeps its place @map', async ({
   page,
 }) => {
   await openTrip(page, async ({ media }, tripId, device) => {

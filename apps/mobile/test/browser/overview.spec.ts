@@ -50,7 +50,7 @@ test('check 9: trips on three days of this week show their summed distance and t
   });
 });
 
-test('the heatmap draws a month’s rides and all time’s busiest roads, and a record leads to its trip', async ({
+test('the heatmap draws a month’s rides and all time’s busiest roads, and a record leads to its trip @map', async ({
   page,
 }) => {
   await seedLibrary(page, (logbook) => fillLibrary(logbook, 160, { years: 0.4 }));

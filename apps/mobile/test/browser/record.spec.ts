@@ -50,7 +50,7 @@ test('a ride on the browser’s own geolocation survives a reload, continues, an
   await expect(page.getByRole('heading', { name: 'Reloaded' }).first()).toBeVisible();
 });
 
-test('check 3: a 30 s stop auto-pauses, and the saved trip has its marker and 30 s less moving time', async ({
+test('check 3: a 30 s stop auto-pauses, and the saved trip has its marker and 30 s less moving time @map', async ({
   page,
 }) => {
   const deliver = await installReceiver(page);

@@ -2,14 +2,12 @@ import { continued, corners, JOURNEYS, pointsOf, pointsThrough, rideOf } from '@
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { leaveMapsOut } from './support/map';
 
 const TEN_KM = rideOf(
   pointsThrough(corners('0,0 6000,0 6000,4000'), { speedMps: 5, elevAt: (m) => m / 100 }),
 );
 
 async function openTrip(page, draft) {
-  await leaveMapsOut(page);
   const trip = await seedLibrary(page, (logbook) => logbook.trips.add(tripDraft(draft)));
   await page.goto(`/trips/${trip.id}`);
 }

@@ -7,7 +7,7 @@ import { expectAccessibleInBothThemes } from './support/themes';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
-test('check 5: choosing mph shows miles and mph in the list and the details', async ({ page }) => {
+test('check 5: choosing mph shows miles and mph in the list and the details @map', async ({ page }) => {
   const { distanceM, avgSpeedMps } = await seedLibrary(page, ({ trips }) =>
     trips.add(tripDraft({ ride: { points: 3000 } })),
   );

@@ -5,7 +5,6 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { outing } from '@bike/logbook/testing/outings';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
-import { leaveMapsOut } from './support/map';
 
 async function share(page, button = 'Share') {
   const download = page.waitForEvent('download');
@@ -19,7 +18,6 @@ async function nearestToStartM(page, button) {
 }
 
 test('Share hides the start, shows it on request, and draws a picture', async ({ page }) => {
-  await leaveMapsOut(page);
   const name = '100% “hills” & <lakes> #1';
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ name, ride: { points: 3000 } })));
   await page.goto(`/trips/${trip.id}/share`);
@@ -45,7 +43,7 @@ test('Share hides the start, shows it on request, and draws a picture', async ({
   expect(await nearestToStartM(page, 'Share with start and end')).toBeLessThan(0.1);
 });
 
-test('from Share, Hidden areas opens on the ride, and hides the middle of a map that was never moved', async ({
+test('from Share, Hidden areas opens on the ride, and hides the middle of a map that was never moved @map', async ({
   page,
 }) => {
   const trip = await seedLibrary(page, async ({ trips, sharing }) => {
@@ -66,7 +64,7 @@ test('from Share, Hidden areas opens on the ride, and hides the middle of a map 
   await expect(page.getByText('4 on this ride')).toBeVisible();
 });
 
-test('a ride inside an area says so until the area is made smaller, and areas are added and removed', async ({
+test('a ride inside an area says so until the area is made smaller, and areas are added and removed @map', async ({
   page,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });

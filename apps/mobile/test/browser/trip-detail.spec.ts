@@ -2,7 +2,7 @@ import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { button } from './support/locators';
-import { countMapPixels, countRedraws, leaveMapsOut } from './support/map';
+import { countMapPixels, countRedraws } from './support/map';
 
 const CITY_STOPS = Array.from({ length: 50 }, (_, i) => ({ atPoint: 30 + i * 58, seconds: 60 }));
 
@@ -15,7 +15,7 @@ async function openTrip(page, draft) {
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 const metresOn = async (slider) => Number(await slider.getAttribute('aria-valuenow'));
 
-test('Trip Detail shows the figures, and one scrubber and playback move the dot, the charts and the clock', async ({
+test('Trip Detail shows the figures, and one scrubber and playback move the dot, the charts and the clock @map', async ({
   page,
 }) => {
   await countRedraws(page);
@@ -65,7 +65,7 @@ test('Trip Detail shows the figures, and one scrubber and playback move the dot,
   expect(await page.evaluate(() => window.redraws)).toEqual(redraws);
 });
 
-test('a city ride has tidy pause markers and can be coloured by speed, accessibly in both themes', async ({
+test('a city ride has tidy pause markers and can be coloured by speed, accessibly in both themes @map', async ({
   page,
 }) => {
   await openTrip(page, { ride: { points: 3000, stops: CITY_STOPS } });
@@ -100,7 +100,6 @@ test('a city ride has tidy pause markers and can be coloured by speed, accessibl
 });
 
 test('a trip is renamed, taken out of the totals, and deleted after a confirmation', async ({ page }) => {
-  await leaveMapsOut(page);
   const trip = await openTrip(page, {});
   await button(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('  ');

@@ -1,12 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { leaveMapsOut } from './map';
 
 export { expect };
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Playwright's `test`, failing on any error that a page leaves uncaught. */
+/** Playwright's `test`, failing on any error that a page leaves uncaught. Only a title with `@map` starts the map engine. */
 export const test = base.extend<{ pageErrors: Error[] }>({
+  async context({ context }, provide, { tags }) {
+    if (!tags.includes('@map')) await leaveMapsOut(context);
+    await provide(context);
+  },
   /** A test that provokes an uncaught error takes it out of this list. */
   pageErrors: [
     async ({ context }, provide) => {

@@ -10,7 +10,9 @@ const channelsOf = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2)
 /** Where the map's engine shows each of `colors` (#rrggbb), as lists of `{ x, y }`. */
 export async function mapPixels(page, ...colors) {
   const map = page.getByTestId('map').filter({ visible: true });
-  await expect(map.locator('canvas')).toBeVisible({ timeout: 30_000 });
+  await expect(map.locator('canvas'), 'the map engine, which needs @map in the title').toBeVisible({
+    timeout: 30_000,
+  });
   await expect(map.getByTestId('line-sketch')).toHaveCount(0, { timeout: 30_000 });
   return pixelsOf(map, ...colors);
 }
@@ -111,8 +113,8 @@ export function countRedraws(page) {
 }
 
 /** For a test that never looks at a map: its engine, which is slow without a GPU, does not start. */
-export function leaveMapsOut(page) {
-  return page.addInitScript(() => {
+export function leaveMapsOut(pageOrContext) {
+  return pageOrContext.addInitScript(() => {
     const { getContext } = HTMLCanvasElement.prototype;
     HTMLCanvasElement.prototype.getContext = function (kind, ...rest) {
       return kind.startsWith('webgl') ? null : getContext.call(this, kind, ...rest);
