@@ -116,3 +116,38 @@ test(
     assertNear(medianError('movingS', stoppedTimerS), 0, 0.015);
   },
 );
+
+test('wrong stamps, late batches and repeats leave 9 km in 1,500 s as they are', () => {
+  const fixes = generateFixes([ride(1500)]);
+  const stamped = (isHit, byMs) =>
+    fixes.map((fix, i) => (isHit(i) ? { ...fix, timeMs: fix.timeMs + byMs } : fix));
+  const logs = {
+    'one an hour ahead': stamped((i) => i === 700, 3_600_000),
+    'the first an hour ahead': stamped((i) => i === 0, 3_600_000),
+    'the last a day ahead': stamped((i) => i === 1500, 86_400_000),
+    'five minutes an hour ahead': stamped((i) => i >= 700 && i < 1000, 3_600_000),
+    'set back an hour': stamped((i) => i >= 700, -3_600_000),
+    'set back 40 s': stamped((i) => i >= 700, -40_000),
+    'set back 5 s': stamped((i) => i >= 700, -5_000),
+    'rolled over': stamped((i) => i >= 700, -1024 * 7 * 86_400_000),
+    'rolled over at first': stamped((i) => i < 700, -1024 * 7 * 86_400_000),
+    'three in 1970': stamped((i) => i >= 700 && i < 703, -fixes[700].timeMs),
+    'the first three in 1970': stamped((i) => i < 3, -fixes[0].timeMs),
+    late: [...fixes.slice(0, 300), ...fixes.slice(360, 900), ...fixes.slice(300, 360), ...fixes.slice(900)],
+    repeated: [...fixes.slice(0, 900), ...fixes.slice(300, 360), ...fixes.slice(880)],
+    reversed: fixes.toReversed(),
+  };
+  const { lines } = replay(
+    '--json',
+    ...Object.entries(logs).map(([name, log]) => file(`${name}.csv`, csvOf(log))),
+  );
+  assert.deepEqual(
+    lines.map(({ distanceM, totalS, movingS, startedAt }) => [
+      Math.round(distanceM),
+      totalS,
+      movingS,
+      startedAt,
+    ]),
+    Object.keys(logs).map(() => [9000, 1500, 1500, '2026-06-13T08:00:00.000Z']),
+  );
+});

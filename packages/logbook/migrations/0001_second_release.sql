@@ -1,3 +1,36 @@
 ALTER TABLE `repairs` ADD `media_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trip_routes` ADD `splits` blob;--> statement-breakpoint
-ALTER TABLE `repair_hints` ADD `version` integer DEFAULT 1 NOT NULL;
+ALTER TABLE `repair_hints` ADD `version` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+CREATE TABLE `ride_log` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`arrived_at_ms` integer,
+	`uptime_ms` integer,
+	`is_usable` integer NOT NULL,
+	`sample` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ride_log_usable` ON `ride_log` (`seq`) WHERE "ride_log"."is_usable";--> statement-breakpoint
+CREATE TABLE `ride_stages` (
+	`end_seq` integer PRIMARY KEY NOT NULL,
+	`seam` text NOT NULL,
+	`point_count` integer NOT NULL,
+	`pauses` text NOT NULL,
+	`track` text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE `recording_sessions` ADD `draft_name` text;--> statement-breakpoint
+INSERT INTO `ride_log` (`arrived_at_ms`, `is_usable`, `sample`)
+SELECT `arrived_at_ms`, 1, `sample` FROM (
+	SELECT 0 AS `at_ms`, 0 AS `turn`, `started_at_ms` AS `arrived_at_ms`, json_object('kind', 'start') AS `sample` FROM `recording_sessions`
+	UNION ALL
+	SELECT `time_ms`, 1, `time_ms`, json_object('kind', 'fix', 'timeMs', `time_ms`, 'lat', `lat`, 'lon', `lon`, 'elevM', `elev_m`, 'speedMps', `speed_mps`, 'accuracyM', `accuracy_m`)
+	FROM `recording_fixes`, `recording_sessions` WHERE `time_ms` >= `started_at_ms`
+	UNION ALL
+	SELECT `mark`.`value` ->> 'atMs', 2 + `mark`.`key`, coalesce(`mark`.`value` ->> 'relaunchedAtMs', `mark`.`value` ->> 'atMs'), json_object('kind', replace(`mark`.`value` ->> 'kind', 'interruption', 'relaunch'))
+	FROM `recording_sessions`, json_each(`marks`) AS `mark`
+	UNION ALL
+	SELECT `stopped_at_ms`, 1000000, `stopped_at_ms`, json_object('kind', 'stop') FROM `recording_sessions` WHERE `stopped_at_ms` IS NOT NULL
+) ORDER BY `at_ms`, `turn`;--> statement-breakpoint
+DROP TABLE `recording_fixes`;--> statement-breakpoint
+ALTER TABLE `recording_sessions` DROP COLUMN `stopped_at_ms`;--> statement-breakpoint
+ALTER TABLE `recording_sessions` DROP COLUMN `marks`;

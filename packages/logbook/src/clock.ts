@@ -1,5 +1,7 @@
 export interface Clock {
   nowMs(): number;
+  /** Cannot be set, but starts anew with the app and may stand still while the device sleeps. */
+  uptimeMs(): number;
   /** The device's IANA time zone. */
   timeZone(): string;
   /** Gives a function that cancels the timer. */
@@ -8,6 +10,7 @@ export interface Clock {
 
 export const systemClock: Clock = {
   nowMs: () => Date.now(),
+  uptimeMs: () => Math.round(performance.now()),
   timeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   after(delayMs, action) {
     const timer = setTimeout(action, delayMs);

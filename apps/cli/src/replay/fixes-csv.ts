@@ -23,7 +23,8 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
   const [header, ...rows] = Papa.parse<string[]>(table, { delimiter }).data;
   const places = placesOf(header);
 
-  return rows.flatMap((row, index) => {
+  const lines: number[] = [];
+  const fixes = rows.flatMap((row, index) => {
     if (row.every((cell) => cell.trim() === '')) return [];
     const line = firstLine + index + 1;
     const used = row.findLastIndex((cell) => cell.trim() !== '') + 1;
@@ -38,11 +39,19 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
         `Line ${line}: ${column} is "${cell.slice(0, 40)}". Write a plain number, or leave it empty.`,
       );
     });
-    if (timeMs === null || timeMs < TIMES_MS.min || timeMs > TIMES_MS.max) {
-      throw new RiderError(`Line ${line}: timeMs must be a time in milliseconds since 1970.`);
-    }
-    return lat === null || lon === null ? [] : [{ timeMs, lat, lon, elevM, speedMps, accuracyM }];
+    if (timeMs === null || !Number.isSafeInteger(Math.round(timeMs))) throw noTime(line);
+    if (lat === null || lon === null) return [];
+    lines.push(line);
+    return [{ timeMs, lat, lon, elevM, speedMps, accuracyM }];
   });
+  // Some stamps may be wrong, as a receiver's are. A file in another unit has no right one.
+  const isTime = ({ timeMs }: Fix): boolean => timeMs >= TIMES_MS.min && timeMs <= TIMES_MS.max;
+  if (fixes.length > 0 && !fixes.some(isTime)) throw noTime(lines[0]);
+  return fixes;
+}
+
+function noTime(line: number): RiderError {
+  return new RiderError(`Line ${line}: timeMs must be a time in milliseconds since 1970.`);
 }
 
 function placesOf(header: readonly string[]): Record<Column, number> {

@@ -5,7 +5,6 @@ import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { Fix } from '@bike/core/recorder/fix';
 import { systemClock } from '@bike/logbook/clock';
 import { openContext } from '@bike/logbook/context';
-import { inBatches } from '@bike/logbook/db/batches';
 import { nodePorts } from '@bike/logbook/node/ports';
 import { noReceiver } from '@bike/logbook/recording/no-receiver';
 import { createRecording } from '@bike/logbook/recording/recording';
@@ -34,18 +33,15 @@ export async function replayFile(file: string): Promise<Summary | Failure> {
 }
 
 async function record(file: string, fixes: readonly Fix[]): Promise<Summary | Failure> {
-  let nowMs = startTimeOf(fixes);
+  const startMs = startTimeOf(fixes);
   const context = await openContext({
     ...nodePorts(':memory:', tmpdir()),
-    clock: { ...systemClock, nowMs: () => nowMs },
+    clock: { ...systemClock, nowMs: () => startMs },
   });
   try {
     const recording = await createRecording(context, noReceiver);
     await recording.start();
-    for (const batch of inBatches(fixes)) {
-      nowMs = Math.ceil(Math.max(nowMs, ...batch.map(({ timeMs }) => timeMs)));
-      await recording.receive(batch);
-    }
+    await recording.playBack(fixes);
     await recording.stop();
     const { isTooShort, defaultName } = await recording.summary();
     if (isTooShort) {

@@ -16,6 +16,8 @@ const MAX_BACKDATING_MS = (1000 * LEFT_SPOT_M) / SLOW_MPS;
 /** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
 const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
 
+const SETTLED_SPOT_WEIGHT = 100;
+
 /** Both indices are backdated. `last` equals `first` when the stop turned out to be none. */
 export interface StopListener {
   onStop(first: number): void;
@@ -47,6 +49,17 @@ export class StopFinder {
     this.floor = first;
     this.stillness = findsStandstills ? new Stillness(samples, first) : null;
     this.stillness?.see(first);
+  }
+
+  /** Where the rider stands, during a stop. */
+  get spot(): LatLon | null {
+    return this.stop?.spot ?? null;
+  }
+
+  /** Goes on with a stop that another finder found, from sample `first` until at least `last`. */
+  takeOver(first: number, last: number, spot: LatLon): void {
+    const stop = this.stopBetween(first, last, last, ALLOWED_DRIFT_M.silence);
+    this.stop = { ...stop, spot, spotWeight: SETTLED_SPOT_WEIGHT };
   }
 
   /** Call with each index after the first, in order. */

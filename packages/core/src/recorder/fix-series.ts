@@ -1,10 +1,11 @@
 import { metresBetween } from '../geo/positions.ts';
 import { secondsBetween } from '../pauses/samples.ts';
 import type { Samples } from '../pauses/samples.ts';
-import type { TrackPoint } from '../track/track.ts';
 import type { Fix } from './fix.ts';
 
 const SPEED_OVER_FIXES = 3;
+
+const known = (value: number): number | null => (value === value ? value : null);
 
 /** The accepted fixes of a ride, unthinned. */
 export class FixSeries implements Samples {
@@ -34,14 +35,14 @@ export class FixSeries implements Samples {
     for (const column of [timeMs, lat, lon, speedMps, elevM, accuracyM]) column.length = index + 1;
   }
 
-  pointAt(index: number): TrackPoint {
+  fixAt(index: number): Fix {
     return {
       lat: this.lat[index],
       lon: this.lon[index],
       timeMs: this.timeMs[index],
-      elevM: this.elevM[index],
-      speedMps: this.speedMps[index],
-      accuracyM: this.accuracyM[index],
+      elevM: known(this.elevM[index]),
+      speedMps: known(this.speedMps[index]),
+      accuracyM: known(this.accuracyM[index]),
     };
   }
 

@@ -15,8 +15,3 @@ export interface Fix extends LatLon {
 export function isUsable({ lat, lon, accuracyM }: Pick<Fix, 'lat' | 'lon' | 'accuracyM'>): boolean {
   return isPosition(lat, lon) && (accuracyM === null || (accuracyM > 0 && accuracyM <= MAX_ACCURACY_M));
 }
-
-/** A total order, so that the order of arrival never shows in a trip. */
-export function compareFixes(a: Fix, b: Fix): number {
-  return a.timeMs - b.timeMs || a.lat - b.lat || a.lon - b.lon;
-}

@@ -2,7 +2,7 @@ import { distanceBetweenM } from '../geo/distance.ts';
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import type { Fix } from './fix.ts';
 
-const MAX_SPEED_MPS = 30;
+export const MAX_SPEED_MPS = 30;
 const FIXES_TO_OUTVOTE = 5;
 /** Within this of the last trusted fix, a fix belongs with it, whatever was rejected in between. */
 const SAME_PLACE_M = 60;

@@ -1,4 +1,5 @@
 import { MIN_TRIP_DISTANCE_M } from '../figures/figures.ts';
+import type { LatLon } from '../geo/distance.ts';
 import { StopFinder } from '../pauses/stop-finder.ts';
 import type { Pause, Ride } from '../track/ride.ts';
 import { FixSeries } from './fix-series.ts';
@@ -6,92 +7,148 @@ import { isUsable } from './fix.ts';
 import type { Fix } from './fix.ts';
 import { JumpFilter } from './jump-filter.ts';
 import type { Outvote } from './jump-filter.ts';
-import { RideOffWatch } from './ride-off.ts';
+import { RideDraft } from './ride-draft.ts';
+import { hasRiddenOff, watchAfter, watchFrom } from './ride-off.ts';
+import type { RideOffWatch } from './ride-off.ts';
 import { RideWriter } from './ride-writer.ts';
+import type { WriterCarry } from './ride-writer.ts';
 
 /** A relaunch that lost less than this did not interrupt the ride. */
 const MIN_INTERRUPTION_MS = 5_000;
 const OPENING_FIXES = 5;
 const OPENING_MS = 60_000;
+/** Enough to get clear of the spot at a walk. */
+const MAX_HELD_FIXES = 180;
 
 /** Something other than a fix that shapes the ride. It takes effect after the fixes up to `atMs`. */
 export type Mark = { readonly atMs: number } & (
-  | { readonly kind: 'pause' | 'resume' | 'auto-pause-on' | 'auto-pause-off' }
+  | { readonly kind: 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' }
   /** The app was not running from `atMs` until `relaunchedAtMs`. */
   | { readonly kind: 'interruption'; readonly relaunchedAtMs: number }
 );
 
-/** The ride so far. A backdated pause revises the end of its track, so only the latest one is valid. */
-export interface Progress extends Ride {
+export interface Totals {
+  readonly distanceM: number;
+  readonly movingS: number;
+}
+
+/** A Stop that has not been taken back, with the totals at that moment. */
+export interface Stop extends Totals {
+  readonly atMs: number;
+  readonly watch: RideOffWatch;
+}
+
+/** What the rider's presses have left in force. */
+interface Controls {
+  readonly autoPause: boolean;
+  readonly manualPause: RideOffWatch | null;
+  readonly stop: Stop | null;
+  readonly deadUntilMs: number | null;
+}
+
+/** What one recorder hands to the next, as plain data. */
+export interface Carry {
+  readonly controls: Controls;
+  readonly lastFix: Fix | null;
+  readonly writer: WriterCarry | null;
+  /** Null between two unbroken runs of fixes. */
+  readonly run: { readonly standsAt: LatLon | null } | null;
+}
+
+/** The ride so far, which goes on after Stop. A backdated pause revises the end of its track, so only the latest one is valid. */
+export interface Progress extends Ride, Totals {
   readonly state: 'recording' | 'auto-paused' | 'paused';
   /** The latest good position, also in a pause. */
   readonly lastFix: Fix | null;
-  readonly distanceM: number;
-  readonly movingS: number;
   readonly speedMps: number;
-  readonly isRidingWhilePaused: boolean;
+  readonly autoPause: boolean;
+  readonly stop: Stop | null;
+  /** The rider has ridden on after Pause or Stop. */
+  readonly hasRiddenOff: boolean;
 }
 
 /** Makes a ride of fixes and marks that come in time order, at a constant cost for each. */
 export class Recorder {
-  autoPause = true;
-  lastFix: Fix | null = null;
+  private lastFix: Fix | null = null;
   /** Fixes up to this time are past, and are ignored. */
   private seenUntilMs: number;
+  private readonly draft: RideDraft;
+  private readonly isCarriedOn: boolean;
   private series = new FixSeries();
-  private writer = new RideWriter(this.series);
+  private writer: RideWriter;
   private readonly jumps = new JumpFilter();
   /** Null between two unbroken runs of fixes. */
   private run: { readonly first: number; readonly stops: StopFinder } | null = null;
-  private manualPause: RideOffWatch | null = null;
-  private deadUntilMs = -Infinity;
+  private controls: Controls = { autoPause: true, manualPause: null, stop: null, deadUntilMs: null };
+  /** The fixes since a Stop that came in a manual pause. They count if the rider turns out to have ridden on. */
+  private held: Fix[] = [];
 
-  constructor(startedAtMs: number) {
-    this.seenUntilMs = startedAtMs - 1;
+  /** It ignores fixes before `fromMs`, and writes to the end of `draft`. */
+  constructor(fromMs: number, draft = new RideDraft(), carry?: Carry) {
+    this.seenUntilMs = fromMs - 1;
+    this.draft = draft;
+    this.isCarriedOn = !!carry?.writer;
+    for (const fix of carry?.writer?.fixes ?? []) this.series.push(fix);
+    this.writer = new RideWriter(this.series, draft, carry?.writer);
+    if (!carry) return;
+    this.controls = carry.controls;
+    this.lastFix = carry.lastFix;
+    if (this.isCarriedOn) this.jumps.judge(this.series.fixAt(this.series.last));
+    const stops = carry.run && this.beginRun();
+    if (carry.run?.standsAt) stops?.takeOver(0, this.series.last, carry.run.standsAt);
   }
 
   addFix(fix: Fix): void {
     if (fix.timeMs <= this.seenUntilMs || !isUsable(fix)) return;
     this.seenUntilMs = fix.timeMs;
-    if (this.manualPause) {
-      this.manualPause.see(fix);
-      this.lastFix = fix;
-      return;
-    }
-    const verdict = this.jumps.judge(fix);
-    if (verdict === 'accept') this.accept(fix);
-    else if (verdict !== 'reject') this.yieldTo(verdict);
+    const { stop, manualPause } = this.controls;
+    if (stop) this.set({ stop: { ...stop, watch: watchAfter(stop.watch, fix) } });
+    if (manualPause) this.seeInPause(fix, manualPause);
+    else this.judge(fix);
   }
 
   addMark(mark: Mark): void {
+    const { stop, manualPause } = this.controls;
     if (mark.kind === 'interruption') {
-      this.deadUntilMs = mark.relaunchedAtMs;
+      this.set({ deadUntilMs: mark.relaunchedAtMs });
     } else if (mark.kind === 'pause') {
       this.breakOff('manual');
       this.jumps.forgetRejected();
-      this.manualPause ??= new RideOffWatch(this.lastFix);
-    } else if (mark.kind === 'resume') {
-      this.manualPause = null;
-      this.seenUntilMs = Math.max(this.seenUntilMs, mark.atMs);
+      this.set({ manualPause: manualPause ?? watchFrom(this.lastFix) });
+    } else if (mark.kind === 'stop') {
+      this.set({ stop: stop ?? { atMs: mark.atMs, watch: watchFrom(this.lastFix), ...this.totals() } });
+    } else if (mark.kind === 'resume' || mark.kind === 'carry-on') {
+      if (manualPause) this.seenUntilMs = Math.max(this.seenUntilMs, mark.atMs);
+      this.set({ manualPause: null, stop: mark.kind === 'resume' ? stop : null });
+      this.held = [];
     } else {
-      this.autoPause = mark.kind === 'auto-pause-on';
+      this.set({ autoPause: mark.kind === 'auto-pause-on' });
       this.run?.stops.finish(this.series.last);
       if (this.run) this.beginRun();
     }
   }
 
+  totals(): Totals {
+    return { distanceM: this.writer.distanceM, movingS: Math.round(this.writer.movingMs / 1000) };
+  }
+
   progress(): Progress {
-    const { run, writer, manualPause } = this;
-    const state = manualPause ? 'paused' : run && writer.isPaused ? 'auto-paused' : 'recording';
+    const { run, writer, lastFix } = this;
+    const { autoPause, manualPause, stop } = this.controls;
+    const isMoving = run && !writer.isPaused;
     return {
-      state,
-      lastFix: this.lastFix,
-      distanceM: writer.distanceM,
-      movingS: Math.round(writer.movingMs / 1000),
-      speedMps: run && state === 'recording' ? this.series.latestSpeedMps(run.first) : 0,
-      isRidingWhilePaused: manualPause?.hasRiddenOff ?? false,
+      ...{ lastFix, autoPause, stop },
+      state: manualPause ? 'paused' : run && !isMoving && autoPause ? 'auto-paused' : 'recording',
+      speedMps: isMoving ? this.series.latestSpeedMps(run.first) : 0,
+      hasRiddenOff: hasRiddenOff(stop?.watch ?? manualPause),
+      ...this.totals(),
       ...writer.ride(),
     };
+  }
+
+  carry(): Carry {
+    const { controls, lastFix, run } = this;
+    return { controls, lastFix, writer: this.writer.carry(), run: run && { standsAt: run.stops.spot } };
   }
 
   /** Ends the ride at its last accepted fix. Nothing may be added afterwards. */
@@ -105,10 +162,33 @@ export class Recorder {
     return { track, pauses: this.writer.isPaused ? pauses.slice(0, -1) : pauses };
   }
 
+  private set(change: Partial<Controls>): void {
+    this.controls = { ...this.controls, ...change };
+  }
+
+  private seeInPause(fix: Fix, watch: RideOffWatch): void {
+    const { stop } = this.controls;
+    this.lastFix = fix;
+    this.set({ manualPause: hasRiddenOff(stop?.watch) ? null : watchAfter(watch, fix) });
+    if (!stop) return;
+    if (this.held.push(fix) > MAX_HELD_FIXES) this.held.shift();
+    if (hasRiddenOff(stop.watch)) for (const held of this.held.splice(0)) this.judge(held);
+  }
+
+  private judge(fix: Fix): void {
+    const verdict = this.jumps.judge(fix);
+    if (verdict === 'accept') this.accept(fix);
+    else if (verdict !== 'reject') this.yieldTo(verdict);
+  }
+
+  private wasDeadAfter(timeMs: number): boolean {
+    return timeMs <= (this.controls.deadUntilMs ?? -Infinity);
+  }
+
   private accept(fix: Fix): void {
     const { series, writer } = this;
     const previousMs = series.timeMs[series.last];
-    if (previousMs <= this.deadUntilMs && fix.timeMs - previousMs >= MIN_INTERRUPTION_MS) {
+    if (this.wasDeadAfter(previousMs) && fix.timeMs - previousMs >= MIN_INTERRUPTION_MS) {
       this.breakOff('interrupted');
     }
     series.push(fix);
@@ -127,7 +207,8 @@ export class Recorder {
     const beforeSpike = this.series.last - spikeLength;
     if (this.isOpening()) {
       this.series = new FixSeries();
-      this.writer = new RideWriter(this.series);
+      this.draft.truncate({ points: 0, pauses: 0 });
+      this.writer = new RideWriter(this.series, this.draft);
       this.run = null;
     } else if (run && spikeLength > 0 && beforeSpike >= run.first) {
       run.stops.finish(this.series.last);
@@ -135,7 +216,7 @@ export class Recorder {
       this.series.dropAfter(beforeSpike);
       this.beginRun();
     } else {
-      this.breakOff(this.series.timeMs[this.series.last] <= this.deadUntilMs ? 'interrupted' : 'auto');
+      this.breakOff(this.wasDeadAfter(this.series.timeMs[this.series.last]) ? 'interrupted' : 'auto');
     }
     for (const fix of fixes) this.accept(fix);
   }
@@ -143,17 +224,20 @@ export class Recorder {
   /** A cached position may repeat for a while before the receiver has its own. */
   private isOpening(): boolean {
     const { timeMs, last } = this.series;
+    if (this.isCarriedOn) return false;
     if (last < OPENING_FIXES) return true;
     return this.writer.distanceM < MIN_TRIP_DISTANCE_M && timeMs[last] - timeMs[0] < OPENING_MS;
   }
 
-  private beginRun(): void {
+  private beginRun(): StopFinder {
     const { series, writer } = this;
     const listener = {
       onStop: (first: number): void => writer.pauseAt(first, 'auto'),
       onGo: (_first: number, last: number): void => writer.resumeAt(last),
     };
-    this.run = { first: series.last, stops: new StopFinder(series, series.last, listener, this.autoPause) };
+    const stops = new StopFinder(series, series.last, listener, this.controls.autoPause);
+    this.run = { first: series.last, stops };
+    return stops;
   }
 
   private breakOff(kind: Pause['kind']): void {

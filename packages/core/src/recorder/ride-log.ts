@@ -1,27 +1,22 @@
-import { compareFixes } from './fix.ts';
 import type { Fix } from './fix.ts';
-import { Recorder } from './recorder.ts';
-import type { Mark } from './recorder.ts';
 
-/** All that a recorded ride is made from. Fixes may be in any order, and may repeat. */
-export interface RideLog {
-  readonly startedAtMs: number;
-  readonly fixes: readonly Fix[];
-  readonly marks: readonly Mark[];
+/** `carry-on` takes a Stop back. `relaunch` says that the app was not running before it. */
+export type Press =
+  'start' | 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'relaunch';
+
+export type Sample = ({ readonly kind: 'fix' } & Fix) | { readonly kind: Press };
+
+/** When a sample reached the log. The samples of one delivery share their times. */
+export interface Arrival {
+  /** Rises with each sample. */
+  readonly seq: number;
+  /** By the phone's clock. Null for fixes that are played back faster than they were ridden. */
+  readonly arrivedAtMs: number | null;
+  /** Since the app's launch. Nobody can set this clock, but it may stand still while the phone sleeps. */
+  readonly uptimeMs: number | null;
 }
 
-/** A recorder that has been through the whole log. */
-export function recorderOf({ startedAtMs, fixes, marks }: RideLog): Recorder {
-  const recorder = new Recorder(startedAtMs);
-  const waiting = [...marks].sort((a, b) => a.atMs - b.atMs);
-  let next = 0;
-  const markUntil = (timeMs: number): void => {
-    while (next < waiting.length && waiting[next].atMs < timeMs) recorder.addMark(waiting[next++]);
-  };
-  for (const fix of [...fixes].sort(compareFixes)) {
-    markUntil(fix.timeMs);
-    recorder.addFix(fix);
-  }
-  markUntil(Infinity);
-  return recorder;
-}
+/** A recorded ride is made from these alone, in order of arrival. Fixes may be late, repeated or wrongly stamped. */
+export type LogEntry = Sample & Arrival;
+
+export type FixEntry = Extract<LogEntry, { kind: 'fix' }>;

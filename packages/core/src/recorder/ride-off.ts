@@ -5,23 +5,23 @@ import type { LatLon } from '../geo/distance.ts';
 const RIDDEN_OFF_M = 150;
 const CONFIRMING_FIXES = 5;
 
-/** Notices a rider who leaves the spot of a manual pause without resuming. */
-export class RideOffWatch {
-  private spot: LatLon | null;
-  private fixesAway = 0;
+/** Watches for a rider who leaves the spot of a Pause or a Stop without resuming. */
+export interface RideOffWatch {
+  readonly spot: LatLon | null;
+  readonly fixesAway: number;
+}
 
-  constructor(spot: LatLon | null) {
-    this.spot = spot;
-  }
+export function watchFrom(spot: LatLon | null): RideOffWatch {
+  return { spot, fixesAway: 0 };
+}
 
-  /** Once true it stays so, and the rider is told once a pause. */
-  get hasRiddenOff(): boolean {
-    return this.fixesAway >= CONFIRMING_FIXES;
-  }
+/** Once true it stays so, and the rider is told once. */
+export function hasRiddenOff(watch: RideOffWatch | null | undefined): boolean {
+  return !!watch && watch.fixesAway >= CONFIRMING_FIXES;
+}
 
-  see(position: LatLon): void {
-    if (this.hasRiddenOff) return;
-    this.spot ??= position;
-    this.fixesAway = distanceBetweenM(this.spot, position) >= RIDDEN_OFF_M ? this.fixesAway + 1 : 0;
-  }
+export function watchAfter(watch: RideOffWatch, position: LatLon): RideOffWatch {
+  if (hasRiddenOff(watch)) return watch;
+  const spot = watch.spot ?? position;
+  return { spot, fixesAway: distanceBetweenM(spot, position) >= RIDDEN_OFF_M ? watch.fixesAway + 1 : 0 };
 }

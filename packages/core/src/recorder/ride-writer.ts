@@ -1,9 +1,10 @@
 import { metresBetween } from '../geo/positions.ts';
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
-import { TrackBuilder } from '../track/builder.ts';
 import type { Pause, Ride } from '../track/ride.ts';
 import { positionOf } from '../track/track.ts';
 import type { FixSeries } from './fix-series.ts';
+import type { Fix } from './fix.ts';
+import type { RideDraft } from './ride-draft.ts';
 
 const POINT_EVERY_M = 5;
 const POINT_EVERY_MS = 2_000;
@@ -15,11 +16,23 @@ interface OpenPause {
   readonly kind: Pause['kind'];
 }
 
+/** What one writer hands to the next. */
+export interface WriterCarry {
+  /** The track's last point, and the latest fix if that is another. */
+  readonly fixes: readonly Fix[];
+  /** Both up to the last point. */
+  readonly distanceM: number;
+  readonly movingMs: number;
+  readonly openPause: Pause['kind'] | null;
+}
+
 /** Turns a series of fixes into a thinned track with pauses. A backdated pause takes points back. */
 export class RideWriter {
-  private readonly pauses: Pause[] = [];
+  private readonly pauses: Pause[];
   private readonly series: FixSeries;
-  private readonly builder = new TrackBuilder();
+  private readonly builder: RideDraft['builder'];
+  /** What the draft held before this writer's first point, and is not its to revise. */
+  private readonly before: { readonly points: number; readonly pauses: number; readonly movingMs: number };
   /** For each point of the track: which fix it is, and the distance up to it. */
   private readonly kept: number[] = [];
   private readonly distancesM: number[] = [];
@@ -27,8 +40,31 @@ export class RideWriter {
   private closedPausesMs = 0;
   private open: OpenPause | null = null;
 
-  constructor(series: FixSeries) {
+  /** With a `carry`, the series begins with its fixes and the draft ends with the first of them. */
+  constructor(series: FixSeries, draft: RideDraft, carry: WriterCarry | null = null) {
+    const { points, pauses } = draft.size;
     this.series = series;
+    this.builder = draft.builder;
+    this.pauses = draft.pauses;
+    this.before = { points: carry ? points - 1 : points, pauses, movingMs: carry?.movingMs ?? 0 };
+    if (!carry) return;
+    this.kept.push(0);
+    this.distancesM.push(carry.distanceM);
+    this.nextFix = carry.fixes.length;
+    this.open = carry.openPause && { first: 0, kind: carry.openPause };
+  }
+
+  /** Null before the first point. */
+  carry(): WriterCarry | null {
+    const { series } = this;
+    const point = this.kept.at(-1);
+    if (point === undefined) return null;
+    return {
+      fixes: [...new Set([point, series.last])].map((index) => series.fixAt(index)),
+      distanceM: this.distanceM,
+      movingMs: this.movingMsUntil(point),
+      openPause: this.open?.kind ?? null,
+    };
   }
 
   get isPaused(): boolean {
@@ -40,8 +76,8 @@ export class RideWriter {
   }
 
   get movingMs(): number {
-    const { timeMs, last } = this.series;
-    return last < 0 ? 0 : timeMs[this.open?.first ?? last] - timeMs[0] - this.closedPausesMs;
+    const { last } = this.series;
+    return last < 0 ? 0 : this.movingMsUntil(this.open?.first ?? last);
   }
 
   /** A pause that is still open lasts until the latest fix. */
@@ -76,7 +112,7 @@ export class RideWriter {
 
   pauseAt(index: number, kind: Pause['kind']): void {
     this.endAt(index);
-    const previous = this.pauses.at(-1);
+    const previous = this.latestPause();
     if (previous?.endMs !== this.series.timeMs[index]) {
       this.open = { first: index, kind };
       return;
@@ -88,7 +124,7 @@ export class RideWriter {
 
   /** Forgets the fixes after `index`. A pause that reached past it ends there. */
   rewindTo(index: number): void {
-    const previous = this.pauses.at(-1);
+    const previous = this.latestPause();
     if (previous && previous.endMs > this.series.timeMs[index]) {
       this.reopen(previous, previous.kind);
       this.resumeAt(index);
@@ -115,6 +151,15 @@ export class RideWriter {
     this.keep(index, 0);
   }
 
+  private movingMsUntil(index: number): number {
+    const { timeMs } = this.series;
+    return this.before.movingMs + timeMs[index] - timeMs[0] - this.closedPausesMs;
+  }
+
+  private latestPause(): Pause | undefined {
+    return this.pauses.length > this.before.pauses ? this.pauses.at(-1) : undefined;
+  }
+
   private reopen(latest: Pause, kind: Pause['kind']): void {
     this.pauses.pop();
     this.closedPausesMs -= latest.endMs - latest.startMs;
@@ -136,13 +181,13 @@ export class RideWriter {
   private keep(index: number, stepM: number): void {
     this.distancesM.push(this.distanceM + stepM);
     this.kept.push(index);
-    this.builder.addPoint(this.series.pointAt(index));
+    this.builder.addPoint(this.series.fixAt(index));
   }
 
   private takeBackAfter(index: number): void {
     const length = this.kept.findLastIndex((kept) => kept <= index) + 1;
     this.kept.length = length;
     this.distancesM.length = length;
-    this.builder.truncate(length);
+    this.builder.truncate(this.before.points + length);
   }
 }

@@ -1,4 +1,4 @@
-import { mapOptionalColumns, OPTIONAL_COLUMNS } from './track.ts';
+import { mapOptionalColumns, OPTIONAL_COLUMNS, segmentsOf } from './track.ts';
 import type { OptionalColumn, Track, TrackPoint } from './track.ts';
 
 /** Collects points into columns, and allocates a column only once a point has its value. */
@@ -42,6 +42,19 @@ export class TrackBuilder {
     this.lon.set(lon, start);
     if (elevM) this.columnOf('elevM').set(elevM, start);
     this.length = start + lat.length;
+  }
+
+  /** Adds the points of `track` from `first` on. Unless a segment begins there, they go on from the last point. */
+  addTrack(track: Track, first: number): void {
+    for (const { start, end } of segmentsOf(track)) {
+      if (start >= first) this.startSegment();
+      const [from, at] = [Math.max(start, first), this.length];
+      this.addPositions(track.lat.subarray(from, end), track.lon.subarray(from, end), null);
+      for (const name of OPTIONAL_COLUMNS) {
+        const column = track[name];
+        if (column) this.columnOf(name).set(column.subarray(from, end), at);
+      }
+    }
   }
 
   /** Gives a point, by default the last, a value. Anything but a finite number leaves it unknown. */

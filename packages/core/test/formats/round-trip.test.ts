@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { recorderOf } from '../../src/recorder/ride-log.ts';
+import { record } from '../support/record.ts';
 import { decodeTrack, encodeTrack } from '../../src/track/codec.ts';
 import { seededRandom } from '../support/random.ts';
 import { BERLIN, RIDE_START_MS } from '../support/rides.ts';
@@ -35,7 +35,7 @@ const outings = fc.record({
 /** A fix a second, with an error that wanders by a few metres. */
 function logOf({ seed, reportsSpeed, phases, last }) {
   const random = seededRandom(seed);
-  const log = { startedAtMs: RIDE_START_MS, fixes: [], marks: [] };
+  const log = { fixes: [], marks: [] };
   let [position, timeMs, heading, errorM] = [BERLIN, RIDE_START_MS, 0, [0, 0]];
   for (const { kind, seconds, speedMps } of [...phases, last]) {
     if (kind === 'manual')
@@ -76,7 +76,8 @@ const borderline = ['stand', 'stand-unheard'].flatMap((kind) =>
 test('recording, exporting as GPX and importing keeps points, segments, distance and moving time', async () => {
   await fc.assert(
     fc.asyncProperty(outings, async (outing) => {
-      const recorded = recorderOf(logOf(outing)).finish();
+      const { fixes, marks } = logOf(outing);
+      const recorded = record(fixes, marks);
       const saved = { ...recorded, track: decodeTrack(encodeTrack(recorded.track)) };
       const { track } = await readContent(exported('gpx', saved));
       const [before, after] = [saved, { track, pauses: findPauses(track) }].map(computeFigures);

@@ -3,10 +3,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
-import { recorderOf } from '../../src/recorder/ride-log.ts';
 import { generateFixes, ride, stand } from '../support/fixes.ts';
 import { assertNear } from '../support/near.ts';
-import { at, record } from '../support/record.ts';
+import { at, record, stageOf } from '../support/record.ts';
 
 const displaced = (fixes, from, to, northM) =>
   fixes.map((fix, i) => (i >= from && i < to ? { ...fix, ...offsetByM(fix, 0, northM) } : fix));
@@ -124,13 +123,9 @@ test('a ride that is paused and then stopped ends where it was paused', () => {
 
 test('riding off in a manual pause is noticed, and walking into the café is not', () => {
   const progressAfter = (leg) =>
-    recorderOf({
-      startedAtMs: at(0),
-      fixes: generateFixes([ride(60), leg]),
-      marks: [{ kind: 'pause', atMs: at(60) }],
-    }).progress();
-  assert.equal(progressAfter(ride(40)).isRidingWhilePaused, true);
-  assert.equal(progressAfter({ seconds: 60, speedMps: 1, jitterM: 10 }).isRidingWhilePaused, false);
+    stageOf(generateFixes([ride(60), leg]), [{ kind: 'pause', atMs: at(60) }]).progress();
+  assert.equal(progressAfter(ride(40)).hasRiddenOff, true);
+  assert.equal(progressAfter({ seconds: 60, speedMps: 1, jitterM: 10 }).hasRiddenOff, false);
 });
 
 test('the time that the app was dead is a pause and a gap, unless no fix was lost', () => {
@@ -170,7 +165,7 @@ test('any log gives a sound ride: live as saved, each pause a gap, whatever the 
       const gaps = segmentStarts.slice(1).map((start) => `${timeMs[start - 1]} ${timeMs[start]}`);
       assert.ok(trip.pauses.every(({ startMs, endMs }) => gaps.includes(`${startMs} ${endMs}`)));
       assert.deepEqual(record([...fixes.slice(5), ...fixes].reverse(), marks), trip);
-      const live = recorderOf({ startedAtMs: at(0), fixes, marks }).progress();
+      const live = stageOf(fixes, marks).progress();
       assertNear(live.distanceM, computeFigures(live).distanceM, 1e-6);
       if (live.state === 'recording') assertNear(live.movingS, trip.movingS, 0);
     },

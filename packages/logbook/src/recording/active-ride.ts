@@ -1,35 +1,34 @@
 import type { Fix } from '@bike/core/recorder/fix';
-import type { Mark, Recorder } from '@bike/core/recorder/recorder';
-import { recorderOf } from '@bike/core/recorder/ride-log';
-import type { Ride } from '@bike/core/track/ride';
+import type { Arrival, Press } from '@bike/core/recorder/ride-log';
 import type { Clock } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { tripIdAt } from '../trips/trip-id.ts';
+import { Course } from './course.ts';
 import { Journal } from './journal.ts';
+import type { ArrivedSample } from './journal.ts';
 import type { LiveRide } from './live-ride.ts';
 import type { DemoRide } from './ports.ts';
 import type { Session } from './schema.ts';
 
-type Press = Exclude<Mark['kind'], 'interruption'>;
+const EVENTS_FOR_CLOCK = 10;
+/** A smaller difference is the time that delivery takes, and the elapsed time must not flicker with it. */
+const CLOCK_WAS_SET_MS = 15_000;
 
-/**
- * A ride's journal, with a recorder that follows it for the screen. That recorder skips a fix that comes late,
- * so no batch costs more than its size; the saved ride is made from the whole journal.
- */
+export interface Delivery extends Omit<Arrival, 'seq'> {
+  readonly fixes: readonly Fix[];
+}
+
+/** The ride under way: it logs fixes and presses, and shows what they make. */
 export class ActiveRide {
   readonly journal: Journal;
+  readonly course: Course;
   isRecovered = false;
-  private readonly recorder: Recorder;
   private readonly clock: Clock;
   private heardAtMs: number | null = null;
-  /** After Stop the screen stands still, and fixes wait here for a Resume. */
-  private readonly unshown: Fix[] = [];
-  /** Stop shows the ride and Save stores it, and going through a day's journal once is enough for both. */
-  private lastFinished: { readonly session: Session; readonly ride: Ride } | null = null;
 
-  private constructor(journal: Journal, recorder: Recorder, clock: Clock) {
+  private constructor(journal: Journal, course: Course, clock: Clock) {
     this.journal = journal;
-    this.recorder = recorder;
+    this.course = course;
     this.clock = clock;
   }
 
@@ -39,102 +38,112 @@ export class ActiveRide {
     const session: Session = {
       tripId: tripIdAt(startedAtMs, newId()),
       startedAtMs,
-      stoppedAtMs: null,
       timeZone: clock.timeZone(),
       isDemo: demo !== undefined,
-      marks: settings.current().autoPause ? [] : [{ kind: 'auto-pause-off', atMs: startedAtMs }],
+      draftName: null,
     };
-    return new ActiveRide(await Journal.begin(db, session), recorderOf({ ...session, fixes: [] }), clock);
+    const presses: Press[] = settings.current().autoPause ? ['start'] : ['start', 'auto-pause-off'];
+    const samples = presses.map((kind) => ({ kind, arrivedAtMs: startedAtMs, uptimeMs: clock.uptimeMs() }));
+    const journal = await Journal.begin(db, session, samples);
+    return new ActiveRide(journal, await Course.open(journal), clock);
   }
 
-  /** Writes nothing, so it works on a full disk. The interruption is committed with the next fix or press. */
+  /** Writes nothing, so it works on a full disk. The relaunch is committed with the next fix or press. */
   static async recover({ db, clock }: Context): Promise<ActiveRide | null> {
     const journal = await Journal.find(db);
     if (!journal) return null;
-    const ride = new ActiveRide(journal, recorderOf(await journal.read()), clock);
+    const ride = new ActiveRide(journal, await Course.open(journal), clock);
     ride.isRecovered = true;
-    ride.mark({ kind: 'interruption', atMs: ride.lastFixMs(), relaunchedAtMs: ride.nowMs() });
+    await ride.course.add(journal.append([ride.pressNow('relaunch')]));
     return ride;
   }
 
-  /** Fix times can run ahead of the device's clock, and a press always follows the fixes that came before it. */
-  nowMs(): number {
-    const { isDemo, marks } = this.journal.session;
-    return Math.max(isDemo ? 0 : this.clock.nowMs(), this.lastFixMs(), marks.at(-1)?.atMs ?? 0);
+  /** The time line's present. */
+  latestMs(): number {
+    return this.course.progress().lastFix?.timeMs ?? this.course.stage.startMs;
   }
 
-  async add(fixes: readonly Fix[]): Promise<void> {
-    if (fixes.some(this.isBeforeStop)) this.lastFinished = null;
-    await this.journal.commit(fixes);
-    for (const fix of fixes) this.unshown.push(fix);
-    this.catchUp();
+  hasRiddenSinceStop(): boolean {
+    const { stop, hasRiddenOff } = this.course.progress();
+    return stop !== null && hasRiddenOff;
+  }
+
+  async add(deliveries: readonly Delivery[]): Promise<void> {
+    const before = this.latestMs();
+    const wasUnheard = this.course.progress().lastFix === null;
+    await this.log(
+      deliveries.flatMap(({ fixes, ...arrival }) =>
+        fixes.map((fix) => ({ kind: 'fix', ...fix, ...arrival }) as const),
+      ),
+    );
+    const isNews = wasUnheard ? this.course.progress().lastFix !== null : this.latestMs() !== before;
+    if (isNews) this.heardAtMs = this.clock.nowMs();
   }
 
   async setPaused(isPaused: boolean): Promise<void> {
-    if (isPaused !== (this.recorder.progress().state === 'paused'))
-      await this.press(isPaused ? 'pause' : 'resume');
+    const { state, stop } = this.course.progress();
+    if (!stop && isPaused !== (state === 'paused')) await this.press(isPaused ? 'pause' : 'resume');
   }
 
   async setAutoPause(isOn: boolean): Promise<void> {
-    if (isOn !== this.recorder.autoPause) await this.press(isOn ? 'auto-pause-on' : 'auto-pause-off');
+    if (isOn !== this.course.progress().autoPause)
+      await this.press(isOn ? 'auto-pause-on' : 'auto-pause-off');
   }
 
-  setStopped(isStopped: boolean): Promise<void> {
-    const { session } = this.journal;
-    const stoppedAtMs = isStopped ? (session.stoppedAtMs ?? this.nowMs()) : null;
-    this.journal.session = { ...session, stoppedAtMs };
+  async setStopped(isStopped: boolean): Promise<void> {
     this.isRecovered = false;
-    this.catchUp();
+    if (isStopped !== (this.course.progress().stop !== null))
+      await this.press(isStopped ? 'stop' : 'carry-on');
+  }
+
+  setDraftName(draftName: string): Promise<void> {
+    this.journal.session = { ...this.journal.session, draftName };
     return this.journal.commit();
   }
 
-  /** The ride up to Stop. */
-  async finished(): Promise<Ride> {
-    const { session } = this.journal;
-    if (this.lastFinished?.session !== session) {
-      const log = await this.journal.read();
-      const ride = recorderOf({ ...log, fixes: log.fixes.filter(this.isBeforeStop) }).finish();
-      this.lastFinished = { session, ride };
-    }
-    return this.lastFinished.ride;
-  }
-
   live(followedTripId: string | null): LiveRide {
-    const { tripId, startedAtMs, stoppedAtMs, isDemo } = this.journal.session;
-    const progress = this.recorder.progress();
+    const { tripId, isDemo, draftName } = this.journal.session;
+    const { stop, autoPause: _, ...progress } = this.course.progress();
+    const startedAtMs = this.startOnDeviceClockMs();
+    const endMs = stop?.atMs ?? (isDemo ? this.latestMs() : null);
     return {
       ...progress,
-      ...{ tripId, followedTripId, startedAtMs, isDemo },
-      state: stoppedAtMs === null ? progress.state : 'stopping',
-      elapsedUntilMs: stoppedAtMs ?? (isDemo ? this.nowMs() : null),
+      ...{ tripId, followedTripId, startedAtMs, isDemo, draftName },
+      ...(stop && { state: 'stopping', distanceM: stop.distanceM, movingS: stop.movingS, speedMps: 0 }),
+      riddenSinceStopM: stop && progress.hasRiddenOff ? Math.max(progress.distanceM - stop.distanceM, 0) : 0,
+      elapsedUntilMs: endMs === null ? null : startedAtMs + endMs - this.course.stage.startMs,
       heardAtMs: this.heardAtMs,
       isRecovered: this.isRecovered,
+      isTrackLoading: this.course.isTrackLoading,
       storageProblem: this.journal.problem,
     };
   }
 
-  private readonly isBeforeStop = ({ timeMs }: Fix): boolean =>
-    timeMs <= (this.journal.session.stoppedAtMs ?? Infinity);
-
-  private catchUp(): void {
-    if (this.journal.session.stoppedAtMs !== null) return;
-    const before = this.recorder.lastFix;
-    for (const fix of this.unshown.splice(0)) this.recorder.addFix(fix);
-    if (this.recorder.lastFix !== before) this.heardAtMs = this.clock.nowMs();
+  private startOnDeviceClockMs(): number {
+    const { events, startMs } = this.course.stage;
+    const { startedAtMs } = this.journal.session;
+    const lagsMs = events.slice(-EVENTS_FOR_CLOCK).map(({ entry, atMs, mark }) => {
+      const placedAtMs = mark?.kind === 'interruption' ? mark.relaunchedAtMs : atMs;
+      return (entry.arrivedAtMs ?? NaN) - placedAtMs;
+    });
+    const byFixesMs = startMs + Math.min(...lagsMs);
+    return Number.isFinite(byFixesMs) && Math.abs(byFixesMs - startedAtMs) > CLOCK_WAS_SET_MS
+      ? byFixesMs
+      : startedAtMs;
   }
 
-  private lastFixMs(): number {
-    return this.recorder.lastFix?.timeMs ?? this.journal.session.startedAtMs;
+  private pressNow(kind: Press): ArrivedSample {
+    return { kind, arrivedAtMs: this.clock.nowMs(), uptimeMs: this.clock.uptimeMs() };
   }
 
   private press(kind: Press): Promise<void> {
-    this.mark({ kind, atMs: this.nowMs() });
-    return this.journal.commit();
+    return this.log([this.pressNow(kind)]);
   }
 
-  private mark(mark: Mark): void {
-    const { session } = this.journal;
-    this.journal.session = { ...session, marks: [...session.marks, mark] };
-    this.recorder.addMark(mark);
+  private async log(samples: readonly ArrivedSample[]): Promise<void> {
+    const entries = this.journal.append(samples);
+    await this.journal.commit();
+    await this.course.add(entries);
+    if (!this.journal.problem) await this.journal.commit();
   }
 }

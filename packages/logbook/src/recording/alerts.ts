@@ -21,6 +21,12 @@ export const RIDING_WHILE_PAUSED: Notice = {
   body: 'Nothing is recorded until you press Resume.',
 };
 
+export const RIDING_WHILE_STOPPED: Notice = {
+  id: 'riding-while-stopped',
+  title: 'You are riding, but pressed Stop',
+  body: 'Press Resume to go on. What you have ridden since Stop is kept.',
+};
+
 const STORAGE_ID = 'recording-storage';
 
 export const STORAGE_NOTICES: Record<StorageProblem, Notice> = {
@@ -69,6 +75,7 @@ export function createAlerts({ notifier, haptics }: RecordingPorts, clock: Clock
       const haptic = after && hapticFor(before?.state, after.state);
       if (haptic) haptics.play(haptic);
       await warn(pausedNotice(before), pausedNotice(after));
+      await warn(stoppedNotice(before), stoppedNotice(after));
       await warn(storageNotice(before), storageNotice(after));
     },
     async feedWatchdog() {
@@ -90,7 +97,11 @@ function hapticFor(before: LiveRide['state'] | undefined, after: LiveRide['state
 }
 
 function pausedNotice(ride: LiveRide | null): Notice | null {
-  return ride?.state === 'paused' && ride.isRidingWhilePaused ? RIDING_WHILE_PAUSED : null;
+  return ride?.state === 'paused' && ride.hasRiddenOff ? RIDING_WHILE_PAUSED : null;
+}
+
+function stoppedNotice(ride: LiveRide | null): Notice | null {
+  return ride?.state === 'stopping' && ride.hasRiddenOff ? RIDING_WHILE_STOPPED : null;
 }
 
 function storageNotice(ride: LiveRide | null): Notice | null {

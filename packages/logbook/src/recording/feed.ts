@@ -4,7 +4,8 @@ import type { ActiveRide } from './active-ride.ts';
 import type { DeviceFix, RecordingPorts } from './ports.ts';
 
 interface FeedListener {
-  readonly onFixes: (fixes: readonly (DeviceFix | Fix)[]) => void;
+  readonly onFixes: (fixes: readonly DeviceFix[]) => void;
+  readonly onDemoFixes: (fixes: readonly Fix[]) => void;
   /** Only a demo ride runs out. */
   readonly onEnd: () => void;
 }
@@ -15,14 +16,17 @@ export interface Feed {
 }
 
 /** Where a ride's fixes come from: the device, or the demo ride. */
-export function createFeed({ location, demoRide }: RecordingPorts, { onFixes, onEnd }: FeedListener): Feed {
+export function createFeed(
+  { location, demoRide }: RecordingPorts,
+  { onFixes, onDemoFixes, onEnd }: FeedListener,
+): Feed {
   let stopDemo: (() => void) | undefined;
   return {
     async start(ride) {
       const { isDemo, startedAtMs } = ride.journal.session;
       stopDemo?.();
       if (isDemo) {
-        stopDemo = demoRide?.play(startedAtMs, ride.nowMs(), onFixes, onEnd);
+        stopDemo = demoRide?.play(startedAtMs, ride.latestMs(), onDemoFixes, onEnd);
         return;
       }
       await location.start(onFixes).catch((cause: unknown) => {

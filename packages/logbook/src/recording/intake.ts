@@ -1,10 +1,9 @@
-import { compareFixes } from '@bike/core/recorder/fix';
 import type { Fix } from '@bike/core/recorder/fix';
 import type { DeviceFix } from './ports.ts';
 
 const MAX_HEIGHT_ACCURACY_M = 30;
 
-/** A batch as the log keeps it: in time order, in whole milliseconds, with heights above sea level. */
+/** A batch as the log keeps it: in whole milliseconds, with heights above sea level. */
 export async function toLoggedFixes(batch: readonly (DeviceFix | Fix)[]): Promise<Fix[]> {
   const fixes: Fix[] = [];
   for (const fix of batch) {
@@ -13,7 +12,7 @@ export async function toLoggedFixes(batch: readonly (DeviceFix | Fix)[]): Promis
     const elevM = 'elevM' in fix ? fix.elevM : await elevationOf(fix);
     fixes.push({ timeMs: Math.round(timeMs), lat, lon, elevM, speedMps, accuracyM });
   }
-  return fixes.sort(compareFixes);
+  return fixes;
 }
 
 async function elevationOf({

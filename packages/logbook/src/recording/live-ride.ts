@@ -1,12 +1,19 @@
 import type { Progress } from '@bike/core/recorder/recorder';
 import type { StorageProblem } from './journal.ts';
 
-/** The ride under way. Every change makes a new object. */
-export interface LiveRide extends Omit<Progress, 'state'> {
+/** The ride under way. Every change makes a new object. After Stop its figures stand still, and its track goes on. */
+export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause'> {
   readonly state: Progress['state'] | 'stopping';
   readonly tripId: string;
   readonly followedTripId: string | null;
+  /** By the device's clock as it is now, unlike the times of the track and of `lastFix`. */
   readonly startedAtMs: number;
+  /** 0 unless the rider has ridden on. */
+  readonly riddenSinceStopM: number;
+  /** What the rider has typed for a name. */
+  readonly draftName: string | null;
+  /** After a relaunch the track and the pauses are only the last minutes', until the rest has been read. */
+  readonly isTrackLoading: boolean;
   /** Where the elapsed time stands: set after Stop, and for a demo ride, which outruns the clock. */
   readonly elapsedUntilMs: number | null;
   /** When `lastFix` arrived, by the device's clock. Null until one has since the app was launched. */
@@ -21,9 +28,9 @@ const SIGNAL_LOST_AFTER_MS = 10_000;
 
 export type Signal = 'searching' | 'good' | 'lost';
 
-export function signalOf({ heardAtMs }: LiveRide, nowMs: number): Signal {
+export function signalOf({ heardAtMs }: Pick<LiveRide, 'heardAtMs'>, nowMs: number): Signal {
   if (heardAtMs === null) return 'searching';
-  return nowMs - heardAtMs < SIGNAL_LOST_AFTER_MS ? 'good' : 'lost';
+  return Math.abs(nowMs - heardAtMs) < SIGNAL_LOST_AFTER_MS ? 'good' : 'lost';
 }
 
 /** Never under the moving time, whatever the device's clock says. */

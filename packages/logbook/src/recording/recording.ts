@@ -1,5 +1,6 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { Fix } from '@bike/core/recorder/fix';
+import type { Until } from '@bike/core/recorder/stage';
 import { Mutex } from 'async-mutex';
 import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
@@ -7,6 +8,7 @@ import type { Transaction } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
 import type { Trip } from '../trips/trip.ts';
 import { ActiveRide } from './active-ride.ts';
+import type { Delivery } from './active-ride.ts';
 import { createAlerts, showsLife } from './alerts.ts';
 import { createFeed } from './feed.ts';
 import { openFollowedTrip } from './followed-trip.ts';
@@ -27,20 +29,24 @@ export interface Recording {
   /** Fires after every batch of fixes and every press, also while no screen exists. */
   readonly subscribe: (listener: (ride: LiveRide | null) => void) => () => void;
   readonly followedTripId: () => string | null;
-  /** Before or during a ride. It lasts until that ride is saved or discarded. */
+  /** Before or during a ride. It lasts until a ride is saved. */
   readonly follow: (tripId: string | null) => Promise<void>;
   readonly start: (options?: { readonly demo?: boolean }) => Promise<void>;
   /** Resolves once the fixes are committed, or the live ride says why they are not. */
   readonly receive: (fixes: readonly (DeviceFix | Fix)[]) => Promise<void>;
+  /** For fixes that come faster than they were ridden, so that the device's clock says nothing about them. */
+  readonly playBack: (fixes: readonly Fix[]) => Promise<void>;
   readonly pause: () => Promise<void>;
   readonly resume: () => Promise<void>;
   /** Fixes are still logged until the ride is saved or discarded, so `carryOn` loses nothing. */
   readonly stop: () => Promise<void>;
-  /** Takes a Stop back, or continues after a relaunch. Either way it asks the device for fixes afresh. */
+  /** Takes a Stop back, and a Pause before it, or continues after a relaunch. Either way it asks the device for fixes afresh. */
   readonly carryOn: () => Promise<void>;
   readonly summary: () => Promise<RideSummary>;
-  readonly save: (name: string) => Promise<Trip>;
-  /** A ride that is long enough to save goes to Recently deleted. */
+  readonly setDraftName: (name: string) => Promise<void>;
+  /** If the rider has ridden on since Stop, `until` must say whether that belongs to the trip. */
+  readonly save: (name: string, options?: { readonly until?: Until }) => Promise<Trip>;
+  /** A ride that is long enough to save goes to Recently deleted, with what was ridden since Stop. */
   readonly discard: () => Promise<void>;
   /** The system may keep location updates running for a ride that has ended. */
   readonly stopOrphanedUpdates: () => Promise<void>;
@@ -52,12 +58,18 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   const naming = { ...context, demoWords };
   const mutex = new Mutex();
   const updates = createBroadcast<LiveRide | null>();
-  const arrived: (readonly (DeviceFix | Fix)[])[] = [];
+  const deliveries: (Omit<Delivery, 'fixes'> & { readonly fixes: readonly (DeviceFix | Fix)[] })[] = [];
   const alerts = createAlerts(ports, clock);
-  const feed = createFeed(ports, { onFixes: (fixes) => void receive(fixes), onEnd: () => void stop() });
+  const feed = createFeed(ports, {
+    onFixes: (fixes) => void receive(fixes),
+    onDemoFixes: (fixes) => void playBack(fixes),
+    onEnd: () => void stop(),
+  });
   const followed = await openFollowedTrip(context, () => void publish());
   let active = await ActiveRide.recover(context);
   let live = active?.live(followed.id()) ?? null;
+  // A failure shows when Stop needs the track, and tries again.
+  if (live?.isTrackLoading) void active?.course.loadTrack().then(publish, () => undefined);
 
   function publish(): Promise<void> {
     const before = live;
@@ -72,7 +84,8 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     });
   }
 
-  function withRide<Result>(work: (ride: ActiveRide) => Promise<Result>): Promise<Result> {
+  async function withWholeRide<Result>(work: (ride: ActiveRide) => Promise<Result>): Promise<Result> {
+    await active?.course.loadTrack();
     return mutex.runExclusive(() => {
       if (!active) throw new RiderError('No ride is being recorded.');
       return work(active);
@@ -90,25 +103,35 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   }
 
   /** `work` commits together with the end of the session, so the ride is always in exactly one place. */
-  async function end(ride: ActiveRide, work?: (tx: Transaction) => Promise<unknown>): Promise<void> {
+  async function end(ride: ActiveRide, work: (tx: Transaction) => Promise<unknown>): Promise<void> {
     await db.write(async (tx) => {
-      await work?.(tx);
+      await work(tx);
       await ride.journal.erase(tx);
       tx.afterCommit(() => (active = null));
-      await followed.set(tx, null);
     });
     await fallSilent();
     await publish();
   }
 
-  function receive(batch: readonly (DeviceFix | Fix)[]): Promise<void> {
-    arrived.push(batch);
+  function receive(fixes: readonly (DeviceFix | Fix)[]): Promise<void> {
+    deliveries.push({ fixes, arrivedAtMs: clock.nowMs(), uptimeMs: clock.uptimeMs() });
+    return logDeliveries();
+  }
+
+  function playBack(fixes: readonly Fix[]): Promise<void> {
+    deliveries.push({ fixes, arrivedAtMs: null, uptimeMs: null });
+    return logDeliveries();
+  }
+
+  function logDeliveries(): Promise<void> {
     return mutex.runExclusive(async () => {
       // Batches that came during a slow write go in together, so that no backlog delays a press.
-      const fixes = arrived.splice(0).flat();
+      const waiting = deliveries.splice(0);
+      const fixes = waiting.flatMap((delivery) => delivery.fixes);
       if (!active) return fallSilent();
       if (fixes.length === 0) return;
-      await active.add(await toLoggedFixes(fixes));
+      const logged = waiting.map(async (each) => ({ ...each, fixes: await toLoggedFixes(each.fixes) }));
+      await active.add(await Promise.all(logged));
       if (live && showsLife(fixes, live.state)) await alerts.feedWatchdog();
       await publish();
     });
@@ -127,7 +150,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   });
 
   return {
-    ...{ receive, stop },
+    ...{ receive, playBack, stop },
     readiness: createReadiness(ports),
     demoWords,
     current: () => live,
@@ -156,25 +179,35 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
         await ride.setStopped(false);
         await listen(ride);
       }),
-    summary: () =>
-      withRide(async (ride) => summariseRide(await ride.finished(), ride.journal.session, naming)),
-    save: (name) =>
-      withRide(async (ride) => {
-        const prepared = await prepareRecordedTrip(ride, { name, followedTripId: followed.id() }, naming);
+    summary: () => withWholeRide((ride) => summariseRide(ride, naming)),
+    setDraftName: (name) => change((ride) => ride.setDraftName(name)),
+    save: (name, { until } = {}) =>
+      withWholeRide(async (ride) => {
+        if (!until && ride.hasRiddenSinceStop())
+          throw new RiderError('You have ridden on since Stop. Choose whether that belongs to this ride.');
+        const choices = { name, until: until ?? 'stop', followedTripId: followed.id() };
+        const prepared = await prepareRecordedTrip(ride, choices, naming);
         if (!prepared) throw new RiderError(`A ride under ${MIN_TRIP_DISTANCE_M} m is too short to save.`);
-        await end(ride, (tx) => trips.within(tx).add(prepared));
+        await end(ride, async (tx) => {
+          await trips.within(tx).add(prepared);
+          await followed.set(tx, null);
+        });
         ports.haptics.play('success');
         return prepared.trip;
       }),
-    discard: () =>
-      change(async (ride) => {
-        const prepared = await prepareRecordedTrip(ride, { followedTripId: followed.id() }, naming);
+    discard: async () => {
+      await active?.course.loadTrack();
+      await change(async (ride) => {
+        const until = ride.hasRiddenSinceStop() ? 'now' : 'stop';
+        const prepared = await prepareRecordedTrip(ride, { until, followedTripId: followed.id() }, naming);
+        // The followed trip stays, since a discarded ride is a false start.
         await end(ride, async (tx) => {
           if (!prepared) return;
           await trips.within(tx).add(prepared);
           await trips.within(tx).remove(prepared.trip.id);
         });
-      }),
+      });
+    },
     stopOrphanedUpdates: () => mutex.runExclusive(async () => (active ? undefined : fallSilent())),
   };
 }

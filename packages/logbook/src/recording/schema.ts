@@ -1,32 +1,49 @@
-import type { Mark } from '@bike/core/recorder/recorder';
-import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Sample } from '@bike/core/recorder/ride-log';
+import type { Seam } from '@bike/core/recorder/stage';
+import type { Pause } from '@bike/core/track/ride';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** One row from Start until the ride is saved or discarded. */
 export const recordingSessions = sqliteTable('recording_sessions', {
   tripId: text().primaryKey(),
   startedAtMs: integer().notNull(),
-  /** Set while Stop asks for a name. */
-  stoppedAtMs: integer(),
   timeZone: text().notNull(),
   isDemo: integer({ mode: 'boolean' }).notNull(),
-  marks: text({ mode: 'json' }).$type<readonly Mark[]>().notNull(),
+  draftName: text(),
 });
 
-/** Every fix of that ride, unfiltered. The key makes a repeated batch harmless. */
-export const recordingFixes = sqliteTable(
-  'recording_fixes',
+/** Every sample of that ride, unfiltered, in order of arrival. */
+export const rideLog = sqliteTable(
+  'ride_log',
   {
-    timeMs: integer().notNull(),
-    lat: real().notNull(),
-    lon: real().notNull(),
-    elevM: real(),
-    speedMps: real(),
-    accuracyM: real(),
+    seq: integer().primaryKey(),
+    arrivedAtMs: integer(),
+    uptimeMs: integer(),
+    isUsable: integer({ mode: 'boolean' }).notNull(),
+    sample: text({ mode: 'json' }).$type<Sample>().notNull(),
   },
-  (fix) => [primaryKey({ columns: [fix.timeMs, fix.lat, fix.lon] })],
+  // Days indoors give nothing but poor fixes, and a relaunch must not have to go through them.
+  ({ seq, isUsable }) => [
+    index('ride_log_usable')
+      .on(seq)
+      .where(sql`${isUsable}`),
+  ],
 );
+
+/** The settled stages of that ride. They only save time: without them the ride is made from the log again. */
+export const rideStages = sqliteTable('ride_stages', {
+  endSeq: integer().primaryKey(),
+  seam: text({ mode: 'json' }).$type<Seam>().notNull(),
+  /** Of the whole ride up to the seam. */
+  pointCount: integer().notNull(),
+  pauses: text({ mode: 'json' }).$type<readonly Pause[]>().notNull(),
+  /** Track chunks in Base64. */
+  track: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
+});
 
 /** At most one row: the trip that the current or next ride follows. */
 export const recordingFollows = sqliteTable('recording_follows', { tripId: text().primaryKey() });
 
 export type Session = Readonly<typeof recordingSessions.$inferSelect>;
+export type StoredStage = Readonly<typeof rideStages.$inferSelect>;

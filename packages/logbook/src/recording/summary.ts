@@ -1,57 +1,72 @@
-import { computeFigures, isTooShortToSave } from '@bike/core/figures/figures';
-import { pointAt } from '@bike/core/track/track';
-import type { Figures, Ride } from '@bike/core/track/ride';
+import { isTooShortToSave } from '@bike/core/figures/figures';
+import type { Totals } from '@bike/core/recorder/recorder';
+import type { Until } from '@bike/core/recorder/stage';
+import { positionOf } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
 import { lastRecordedBike } from '../trips/bikes.ts';
+import { pacer } from '../pace.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
 import type { ActiveRide } from './active-ride.ts';
 import type { DemoWords } from './ports.ts';
-import type { Session } from './schema.ts';
 
 type NamingContext = Context & { readonly demoWords: DemoWords | null };
 
-/** What Stop shows before the ride is saved. */
-export interface RideSummary {
-  readonly figures: Figures;
+interface Outcome {
+  readonly figures: Totals;
   readonly isTooShort: boolean;
-  readonly defaultName: string;
 }
 
-export async function summariseRide(
-  ride: Ride,
-  { startedAtMs, timeZone, isDemo }: Session,
-  { placeNamer, locale, demoWords }: NamingContext,
-): Promise<RideSummary> {
-  const figures = computeFigures(ride);
-  const isTooShort = isTooShortToSave(ride.track.length, figures.distanceM);
-  const place =
-    isDemo && demoWords
-      ? demoWords.place
-      : isTooShort
-        ? null
-        : await placeLabelAt(placeNamer, pointAt(ride.track, 0));
-  return { figures, isTooShort, defaultName: defaultTripName(place, startedAtMs, timeZone, locale) };
+/** What Stop shows before the ride is saved: the ride up to Stop. */
+export interface RideSummary extends Outcome {
+  readonly defaultName: string;
+  /** The ride up to now, if the rider has ridden on since Stop. */
+  readonly withRidingSince: Outcome | null;
+}
+
+export async function summariseRide(active: ActiveRide, context: NamingContext): Promise<RideSummary> {
+  return {
+    ...(await outcomeOf(active, 'stop')),
+    withRidingSince: active.hasRiddenSinceStop() ? await outcomeOf(active, 'now') : null,
+    defaultName: await defaultNameOf(active, context),
+  };
 }
 
 /** Null for a ride that is too short to save. */
 export async function prepareRecordedTrip(
   active: ActiveRide,
-  { name, followedTripId }: { readonly name?: string; readonly followedTripId: string | null },
+  { name, until, followedTripId }: { name?: string; until: Until; followedTripId: string | null },
   context: NamingContext,
 ): Promise<PreparedTrip | null> {
-  const { session } = active.journal;
-  const ride = await active.finished();
-  const { isTooShort, defaultName } = await summariseRide(ride, session, context);
-  if (isTooShort) return null;
-  const { tripId: id, timeZone } = session;
-  return context.trips.prepare({
-    id,
-    name: name ?? defaultName,
-    source: 'recorded',
+  if ((await outcomeOf(active, until)).isTooShort) return null;
+  const { tripId: id, timeZone } = active.journal.session;
+  const rest = pacer();
+  const draft = {
+    ...{ id, timeZone, followedTripId },
+    name: name ?? (await defaultNameOf(active, context)),
+    source: 'recorded' as const,
     bike: await lastRecordedBike(context.db.read),
-    timeZone,
-    followedTripId,
-    ride,
-  });
+    ride: await active.course.finished(until, rest),
+  };
+  return context.trips.prepare(draft, rest);
+}
+
+async function outcomeOf({ course }: ActiveRide, until: Until): Promise<Outcome> {
+  const { distanceM, movingS, pointCount } = await course.ending(until);
+  return { figures: { distanceM, movingS }, isTooShort: isTooShortToSave(pointCount, distanceM) };
+}
+
+async function defaultNameOf(
+  { journal, course }: ActiveRide,
+  { placeNamer, locale, demoWords }: NamingContext,
+): Promise<string> {
+  const { startedAtMs, timeZone, isDemo } = journal.session;
+  const { track } = course.progress();
+  const place =
+    isDemo && demoWords
+      ? demoWords.place
+      : track.length > 0
+        ? await placeLabelAt(placeNamer, positionOf(track, 0))
+        : null;
+  return defaultTripName(place, track.timeMs?.[0] ?? startedAtMs, timeZone, locale);
 }

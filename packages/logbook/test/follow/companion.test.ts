@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routeOf } from '@bike/core/follow/route';
 import { Recorder } from '@bike/core/recorder/recorder';
-import { recorderOf } from '@bike/core/recorder/ride-log';
+import { record } from '@bike/core/testing/record';
 import { skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
 import { pointsOf, realRides } from '@bike/core/testing/journeys';
@@ -11,7 +11,7 @@ import { Companion } from '../../src/follow/companion.ts';
 /** Records the fixes, then records them again one by one while following the first recording. */
 function assertLevelWithItself(fixes) {
   const startedAtMs = fixes[0].timeMs;
-  const route = routeOf(recorderOf({ startedAtMs, fixes, marks: [] }).finish(), 'forward');
+  const route = routeOf(record(fixes, [], startedAtMs), 'forward');
   const companion = new Companion(
     { tripId: 'earlier', direction: 'forward', sinceMs: 0, passesSkipped: 0 },
     route,

@@ -38,7 +38,7 @@ test('saving names the ride by place and date, and leaves nothing running', asyn
   );
   assert.deepEqual([recording.current(), location.isRunning, notifier.scheduled.size], [null, false, 0]);
   assert.deepEqual(haptics.played, ['start', 'pause', 'resume', 'stop', 'success']);
-  assert.equal(await countRows(device, 'recording_fixes'), 0);
+  assert.equal(await countRows(device, 'ride_log'), 0);
 });
 
 test('shuffled and repeated batches save the same trip as orderly ones', async (t) => {
@@ -48,6 +48,7 @@ test('shuffled and repeated batches save the same trip as orderly ones', async (
     const { device, recording, trips } = await startRide(t);
     const fixes = generateFixes([ride(100), stand(60, 4), ride(100)], { startMs: device.clock.nowMs() });
     const batches = Array.from({ length: 38 }, (_, i) => fixes.slice(7 * i, 7 * i + 7).reverse());
+    device.clock.advance(260_000);
     for (const batch of arrange(batches)) await recording.receive(batch);
     await recording.stop();
     rides.push(await trips.ride((await recording.save('Ride')).id));
@@ -66,7 +67,7 @@ test('Resume after an accidental Stop loses nothing, while Save ends the ride at
   assert.equal(recording.current().movingS, 99);
   await recording.stop();
   await rideOn(device, [ride(50)]);
-  const trip = await recording.save('Ride');
+  const trip = await recording.save('Ride', { until: 'stop' });
   assert.deepEqual([trip.totalS, trip.movingS, trip.segmentCount], [99, 99, 1]);
 });
 
@@ -233,23 +234,34 @@ test('switching auto-pause off applies to the ride under way', async (t) => {
   assert.equal(trip.totalS - trip.movingS, 30);
 });
 
-test('Save reads the journal again only when a fix from before Stop has come since the summary', async (t) => {
-  for (const [lateCount, expectedReads] of [
-    [0, 1],
-    [30, 2],
-  ]) {
-    const { device, recording, trips, sql } = await startRide(t);
+test('a fix from before Stop that comes after the summary is saved, and one from after Stop is not', async (t) => {
+  for (const lateCount of [0, 30]) {
+    const { device, recording, trips } = await startRide(t);
     const fixes = generateFixes([ride(120)], { startMs: device.clock.nowMs() });
+    device.clock.advance((99 - lateCount) * 1000);
     await recording.receive(fixes.slice(0, 100 - lateCount));
-    device.clock.advance(99_000);
+    device.clock.advance(lateCount * 1000);
     await recording.stop();
     await recording.summary();
+    device.clock.advance(21_000);
     await recording.receive(fixes.slice(100 - lateCount));
     const { track } = await trips.ride((await recording.save('Late')).id);
     assert.equal(track.timeMs.at(-1), fixes[99].timeMs);
-    assert.equal(
-      sql.statements.filter((text) => /^select .* from "recording_fixes"/.test(text)).length,
-      expectedReads,
-    );
   }
+});
+
+test('with auto-pause off, a minute without fixes does not show as auto-paused', async (t) => {
+  const { device, recording, settings } = await startRide(t);
+  await settings.update({ autoPause: false });
+  await rideOn(device, [ride(30), { ...stand(60), isSilent: true }, stand(1)], { batchSize: 1 });
+  assert.equal(recording.current().state, 'recording');
+});
+
+test('discarding a false start keeps the followed route', async (t) => {
+  const { device, recording, trips } = await startRide(t);
+  const route = await trips.add(tripDraft());
+  await recording.follow(route.id);
+  await rideOn(device, [ride(5)]);
+  await recording.discard();
+  assert.equal((await device.relaunch()).recording.followedTripId(), route.id);
 });

@@ -13,6 +13,14 @@ export async function rideOn(device, legs, { batchSize = 10, ...options } = {}) 
   return fixes;
 }
 
+/** The stamps of the logged fixes, in order of arrival. */
+export async function loggedStamps(device) {
+  const rows = await device.ports.sql.query(
+    `SELECT sample ->> 'timeMs' FROM ride_log WHERE sample ->> 'kind' = 'fix' ORDER BY seq`,
+  );
+  return rows.flat();
+}
+
 export async function countRows(device, table) {
   const [[count]] = await device.ports.sql.query(`SELECT count(*) FROM ${table}`);
   return count;

@@ -29,7 +29,7 @@ export function Notices({ ride, access }: { ride: LiveRide | null; access: Permi
   return (
     <>
       {storage && <Banner tone="danger" title={storage.title} message={storage.body} />}
-      {ride?.state === 'paused' && ride.isRidingWhilePaused && (
+      {ride?.state === 'paused' && ride.hasRiddenOff && (
         <Banner tone="danger" title={RIDING_WHILE_PAUSED.title} message={RIDING_WHILE_PAUSED.body} />
       )}
       {!ride?.isDemo && <AccessNotice {...access} ride={ride} />}

@@ -1,0 +1,111 @@
+import { distanceBetweenM } from '../../geo/distance.ts';
+import { MAX_SPEED_MPS } from '../jump-filter.ts';
+import { wallClock } from './heard-fix.ts';
+import type { HeardFix } from './heard-fix.ts';
+
+const USUAL_INTERVAL_MS = 1_000;
+const LONGEST_INTERVAL_MS = 120_000;
+/** One missed fix does not break a thread. */
+const REGULAR_INTERVALS = 2.5;
+const JITTER_M = 30;
+/** Fewer fixes than this may be cached or stray, and say nothing about a clock. */
+const FIXES_TO_TRUST = 5;
+const LIVE_FOR_MS = 3_000;
+const MAX_STRAY_THREADS = 4;
+
+/** Fixes whose stamps follow each other without a gap, so that they are surely on one clock. In time order. */
+export type Thread = readonly HeardFix[];
+
+export const lastOf = (thread: Thread): HeardFix => thread[thread.length - 1];
+
+export const isShort = (thread: Thread): boolean => thread.length < FIXES_TO_TRUST;
+
+/** It kept arriving as time passed, as no late or cached batch does. Without arrival times, its length must do. */
+export function isSustained(thread: Thread): boolean {
+  return !isShort(thread) && !(wallClock(lastOf(thread)) - wallClock(thread[0]) < LIVE_FOR_MS);
+}
+
+/** The median time from one fix to the next. */
+export function intervalOf(fixes: readonly HeardFix[]): number {
+  const stamps = Float64Array.from(fixes, (fix) => fix.timeMs).sort();
+  const steps = stamps.map((ms, i) => ms - stamps[i - 1]).filter((ms) => ms > 0);
+  if (steps.length < FIXES_TO_TRUST) return USUAL_INTERVAL_MS;
+  return Math.min(Math.max(steps.sort()[steps.length >> 1], USUAL_INTERVAL_MS), LONGEST_INTERVAL_MS);
+}
+
+export function isRegular(stepMs: number, intervalMs: number): boolean {
+  return stepMs > 0 && stepMs <= REGULAR_INTERVALS * intervalMs;
+}
+
+/** The threads of fixes that are in order of arrival, themselves in the order in which they began to arrive. */
+export function threadsOf(fixes: readonly HeardFix[], intervalMs: number): Thread[] {
+  const runs: HeardFix[][] = [];
+  fixes.forEach((fix, i) => {
+    if (i > 0 && isRegular(fix.timeMs - fixes[i - 1].timeMs, intervalMs)) runs[runs.length - 1].push(fix);
+    else runs.push([fix]);
+  });
+  return withStraysMended(joinRuns(runs, intervalMs), intervalMs);
+}
+
+/** Puts late batches back: each run goes on from the nearest one that ends just before it. */
+function joinRuns(runs: HeardFix[][], intervalMs: number): Thread[] {
+  const threads: { fixes: HeardFix[]; firstSeq: number }[] = [];
+  let open: typeof threads = [];
+  for (const run of runs.sort((a, b) => a[0].timeMs - b[0].timeMs)) {
+    const [first] = run;
+    open = open.filter(({ fixes }) => first.timeMs - lastOf(fixes).timeMs <= REGULAR_INTERVALS * intervalMs);
+    const stepM = ({ fixes }: (typeof threads)[number]): number => distanceBetweenM(lastOf(fixes), first);
+    const [earlier] = open
+      .filter((thread) => {
+        const stepMs = first.timeMs - lastOf(thread.fixes).timeMs;
+        return stepMs > 0 && stepM(thread) <= JITTER_M + (MAX_SPEED_MPS * stepMs) / 1000;
+      })
+      .sort((a, b) => stepM(a) - stepM(b));
+    if (earlier) {
+      for (const fix of run) earlier.fixes.push(fix);
+      earlier.firstSeq = Math.min(earlier.firstSeq, first.entry.seq);
+    } else {
+      const thread = { fixes: run, firstSeq: first.entry.seq };
+      threads.push(thread);
+      open.push(thread);
+    }
+  }
+  return threads.sort((a, b) => a.firstSeq - b.firstSeq).map(({ fixes }) => fixes);
+}
+
+/** Where the stamps stray for a while and come back, the fixes between are spread over the time that they left free. */
+function withStraysMended(threads: readonly Thread[], intervalMs: number): Thread[] {
+  const mended: Thread[] = [];
+  for (let i = 0; i < threads.length; i++) {
+    let thread = threads[i];
+    for (let back = i + 2; back < threads.length && back <= i + 1 + MAX_STRAY_THREADS; back++) {
+      const between = threads.slice(i + 1, back);
+      if (!fillsGap(lastOf(thread), between, threads[back][0], intervalMs)) continue;
+      const strays = between.flat();
+      spreadOver(strays, lastOf(thread).timeMs, threads[back][0].timeMs);
+      thread = thread.concat(strays, threads[back]);
+      i = back++;
+    }
+    mended.push(thread);
+  }
+  return mended;
+}
+
+function fillsGap(before: HeardFix, strays: readonly Thread[], after: HeardFix, intervalMs: number): boolean {
+  const [first, last] = [strays[0][0], lastOf(strays[strays.length - 1])];
+  const isInOrder = (a: HeardFix, b: HeardFix): boolean => a.entry.seq < b.entry.seq;
+  const isAstray = ([{ timeMs }]: Thread): boolean => timeMs <= before.timeMs || timeMs >= after.timeMs;
+  if (!isInOrder(before, first) || !isInOrder(last, after) || !strays.some(isAstray)) return false;
+  const neededMs = (strays.reduce((sum, { length }) => sum + length, 0) + 1) * intervalMs;
+  const reachM = JITTER_M + (MAX_SPEED_MPS * intervalMs) / 1000;
+  return (
+    Math.abs(after.timeMs - before.timeMs - neededMs) <= intervalMs &&
+    Math.max(distanceBetweenM(before, first), distanceBetweenM(last, after)) <= reachM
+  );
+}
+
+function spreadOver(fixes: readonly HeardFix[], fromMs: number, toMs: number): void {
+  fixes.forEach(
+    (fix, i) => (fix.timeMs = Math.round(fromMs + ((toMs - fromMs) * (i + 1)) / (fixes.length + 1))),
+  );
+}
