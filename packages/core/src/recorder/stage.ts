@@ -6,7 +6,7 @@ import { RideDraft } from './ride-draft.ts';
 import type { DraftSize } from './ride-draft.ts';
 import type { FixEntry, LogEntry } from './ride-log.ts';
 import { chooseSeam } from './seam.ts';
-import { CLOCK_TOLERANCE_MS } from './timeline/junction.ts';
+import { CLOCK_TOLERANCE_MS } from './timeline/heard-fix.ts';
 import { isRegular } from './timeline/threads.ts';
 import { fixAt, timelineOf } from './timeline/timeline.ts';
 import type { Anchor, RideEvent, Timeline } from './timeline/timeline.ts';

@@ -2,6 +2,8 @@ import { distanceBetweenM } from '../../geo/distance.ts';
 import type { LatLon } from '../../geo/distance.ts';
 import type { FixEntry } from '../ride-log.ts';
 
+/** Clocks that differ by less than this differ by the time that delivery takes. */
+export const CLOCK_TOLERANCE_MS = 2_500;
 const FIXES_FOR_LAG = 120;
 const FIXES_FOR_SPEED = 5;
 

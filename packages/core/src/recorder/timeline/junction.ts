@@ -1,12 +1,10 @@
 import { distanceBetweenM } from '../../geo/distance.ts';
 import { DAY_MS, HOUR_MS } from '../../time/durations.ts';
-import { leastLagMs, speedNearMps, uptimeClock, wallClock } from './heard-fix.ts';
+import { CLOCK_TOLERANCE_MS, leastLagMs, speedNearMps, uptimeClock, wallClock } from './heard-fix.ts';
 import type { HeardFix, PhoneClock } from './heard-fix.ts';
 import { isShort, isSustained, lastOf } from './threads.ts';
 import type { Thread } from './threads.ts';
 
-/** Clocks that differ by less than this differ by the time that delivery takes. */
-export const CLOCK_TOLERANCE_MS = 2_500;
 export const YEAR_MS = 365 * DAY_MS;
 const RIDING_MPS = 2;
 const WALKING_MPS = 1;

@@ -1,7 +1,7 @@
 import { distanceBetweenM } from '../../geo/distance.ts';
-import { wallClock } from './heard-fix.ts';
+import { CLOCK_TOLERANCE_MS, wallClock } from './heard-fix.ts';
 import type { HeardFix } from './heard-fix.ts';
-import { CLOCK_TOLERANCE_MS, Junction } from './junction.ts';
+import { Junction } from './junction.ts';
 import { isShort, isSustained, lastOf } from './threads.ts';
 import type { Thread } from './threads.ts';
 

@@ -1,7 +1,7 @@
 import type { LogEntry } from '../ride-log.ts';
-import { leastLagMs, wallClock } from './heard-fix.ts';
+import { CLOCK_TOLERANCE_MS, leastLagMs, wallClock } from './heard-fix.ts';
 import type { HeardFix } from './heard-fix.ts';
-import { CLOCK_TOLERANCE_MS, YEAR_MS } from './junction.ts';
+import { YEAR_MS } from './junction.ts';
 import { isShort, isSustained } from './threads.ts';
 import type { Thread } from './threads.ts';
 

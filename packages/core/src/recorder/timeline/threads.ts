@@ -1,6 +1,6 @@
 import { distanceBetweenM } from '../../geo/distance.ts';
 import { MAX_SPEED_MPS } from '../jump-filter.ts';
-import { wallClock } from './heard-fix.ts';
+import { CLOCK_TOLERANCE_MS, wallClock } from './heard-fix.ts';
 import type { HeardFix } from './heard-fix.ts';
 
 const USUAL_INTERVAL_MS = 1_000;
@@ -94,7 +94,8 @@ function withStraysMended(threads: readonly Thread[], intervalMs: number): Threa
 function fillsGap(before: HeardFix, strays: readonly Thread[], after: HeardFix, intervalMs: number): boolean {
   const [first, last] = [strays[0][0], lastOf(strays[strays.length - 1])];
   const isInOrder = (a: HeardFix, b: HeardFix): boolean => a.entry.seq < b.entry.seq;
-  const isAstray = ([{ timeMs }]: Thread): boolean => timeMs <= before.timeMs || timeMs >= after.timeMs;
+  const isAstray = ([{ timeMs }]: Thread): boolean =>
+    timeMs < before.timeMs - CLOCK_TOLERANCE_MS || timeMs > after.timeMs;
   if (!isInOrder(before, first) || !isInOrder(last, after) || !strays.some(isAstray)) return false;
   const neededMs = (strays.reduce((sum, { length }) => sum + length, 0) + 1) * intervalMs;
   const reachM = JITTER_M + (MAX_SPEED_MPS * intervalMs) / 1000;
