@@ -44,7 +44,7 @@ export interface Follow {
 }
 
 function originOf(live: LiveRide | null): number | undefined {
-  return live?.track.timeMs?.[0];
+  return live?.isTrackLoading ? undefined : live?.track.timeMs?.[0];
 }
 
 export function createFollow(context: Context, recording: Recording, ports: RecordingPorts): Follow {
@@ -70,13 +70,13 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
 
   function isBehind(): boolean {
     const live = recording.current();
-    return live !== null && companion !== null && companion.isBehind(live);
+    return live !== null && companion !== null && (live.isTrackLoading || companion.isBehind(live));
   }
 
   /** True if there is more to take. Each step reads the ride afresh, since it goes on meanwhile. */
   function step(): boolean {
     const live = recording.current();
-    if (!live || !companion) return false;
+    if (!live || live.isTrackLoading || !companion) return false;
     for (const event of companion.advance(live)) alarms.tell(event);
     return companion.isBehind(live);
   }

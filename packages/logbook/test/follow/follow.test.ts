@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { corners, pointsThrough, rideOf } from '@bike/core/testing/journeys';
+import { assertNear } from '@bike/core/testing/near';
 import { openDevice, tripDraft } from '../support/device.ts';
 
 const ROAD = '0,0 2000,0';
@@ -27,10 +28,10 @@ async function rideBehind(t, shape, direction, followed = ROAD, ghostMps = 6) {
       fixes.splice(0, seconds);
     },
     /** Delivers the next fixes in batches, as the background task does. */
-    async rideFor(seconds = fixes.length) {
-      for (let left = seconds; left > 0; left -= 5) {
-        device.clock.advance(5000);
-        await device.logbook.recording.receive(fixes.splice(0, 5));
+    async rideFor(seconds = fixes.length, batchS = 5) {
+      for (let left = seconds; left > 0; left -= batchS) {
+        device.clock.advance(1000 * batchS);
+        await device.logbook.recording.receive(fixes.splice(0, batchS));
       }
     },
   };
@@ -188,4 +189,29 @@ test('a relaunch does not wait for the replay, and a wrong turn made meanwhile s
   await follow.caughtUp();
   assert.deepEqual([seen[0], seen.at(-1)], [true, false]);
   assert.deepEqual([follow.current().phase, alarms()], ['off-route', [LEFT]]);
+});
+
+test('after a false start the next ride meets the route anew', async (t) => {
+  const { device, rideFor, skip } = await rideBehind(t, ROAD);
+  const { follow, recording } = device.logbook;
+  await rideFor(5);
+  assert.equal(follow.current().phase, 'on-route');
+  await recording.stop();
+  await recording.discard();
+  assert.equal(follow.current().phase, 'approaching');
+  skip(20);
+  await recording.start();
+  await rideFor();
+  assert.equal(follow.current().phase, 'finished');
+  assertNear(follow.current().aheadS, 1770 / 6 - 1770 / 8, 4);
+});
+
+test('a relaunch hours into a ride waits for its earlier part, and keeps the lead', async (t) => {
+  const road = '0,0 120000,0';
+  const { device, rideFor } = await rideBehind(t, road, 'forward', road);
+  await rideFor(12_000, 500);
+  await device.logbook.follow.caughtUp();
+  const before = device.logbook.follow.current();
+  assertNear(before.aheadS, 4000, 5);
+  assert.deepEqual(await followingAfterRelaunch(device), before);
 });
