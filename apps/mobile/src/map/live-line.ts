@@ -38,7 +38,12 @@ export class LiveLine {
     const settled = settledOf(track);
     const start = this.isBehind ? settled - (settled % HISTORY_STEP) : this.history.end;
     const end = Math.max(settled - (settled % RECENT_STEP), start);
-    if (wasBehind || end !== this.recent.end || this.history !== historyBefore || !stillHolds(this.recent, track)) {
+    if (
+      wasBehind ||
+      end !== this.recent.end ||
+      this.history !== historyBefore ||
+      !stillHolds(this.recent, track)
+    ) {
       this.recent = stretchOf(track, end, exactPathsOf(between(track, start, end)));
     }
     return [this.history.paths, this.recent.paths, exactPathsOf(between(track, end, track.length - 1))];

@@ -113,6 +113,16 @@ describe('the live line', () => {
     expect(total(5120)).toBeLessThan(1.1 * total(0));
   });
 
+  test('takes in a long track a little at a time, and shows its end meanwhile', () => {
+    const line = new LiveLine();
+    const end = [track.lon[6199], track.lat[6199]];
+    expect([line.partsOf(track).flat(2).at(-1), line.isBehind]).toEqual([end, true]);
+    expect(line.catchUp(track)).toBe(true);
+    const paths = line.partsOf(track).flat();
+    expect(paths.slice(1).map((path) => path[0])).toEqual(paths.slice(0, -1).map((path) => path.at(-1)));
+    expect([paths.at(-1).at(-1), line.isBehind]).toEqual([end, false]);
+  });
+
   test('follows a track whose past was revised', () => {
     const line = new LiveLine();
     line.partsOf(upTo(3000));
