@@ -51,7 +51,7 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
       </>
     );
   }
-  const shared = { size: 'glove', disabled: isBusy, style: styles.half } as const;
+  const shared = { size: 'glove', disabled: isBusy || state === 'stopping', style: styles.half } as const;
   return (
     <View style={styles.pair}>
       {state === 'paused' ? (

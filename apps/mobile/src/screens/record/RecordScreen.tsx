@@ -41,7 +41,7 @@ export function RecordScreen(): ReactElement {
         map={<RecordMap track={ride?.track ?? null} position={ride?.lastFix ?? position} />}
         status={
           <StatusBand
-            {...(ride ? rideStatus(ride, nowMs) : idleStatus(location, position))}
+            {...(ride ? rideStatus(ride, nowMs) : idleStatus(location, position, nowMs))}
             note={ride?.isDemo ? demoWords?.status : undefined}
           />
         }
@@ -52,9 +52,7 @@ export function RecordScreen(): ReactElement {
         <Notices ride={ride} access={access} />
         {isRefused && !ride ? <FollowPanel /> : <Dashboard ride={ride} nowMs={nowMs} />}
       </RecordLayout>
-      {isFocused && ride?.state === 'stopping' && !ride.isRecovered && (
-        <StopSheet stoppedAtMs={ride.elapsedUntilMs} />
-      )}
+      {isFocused && ride?.state === 'stopping' && !ride.isRecovered && <StopSheet ride={ride} />}
     </>
   );
 }

@@ -18,10 +18,15 @@ export function RecoveryPrompt(): ReactElement | null {
     await choice();
   });
   if (!ride) return null;
+  const ridden = format.distance(ride.distanceM);
+  const message =
+    ride.riddenSinceStopM > 0
+      ? `The app was closed. You pressed Stop at ${ridden} and rode ${format.distance(ride.riddenSinceStopM)} more. All of it is safe, and you choose what to save.`
+      : `The app was closed ${ride.state === 'stopping' ? 'before you saved' : 'during'} your ride. What you rode so far (${ridden}) is safe.`;
   return (
     <Sheet
       title="Continue or Stop?"
-      message={`The app was closed during your ride. What you rode so far (${format.distance(ride.distanceM)}) is safe.`}
+      message={message}
       // Only the rider knows whether the ride is over, so the question stays until it is answered.
       onClose={() => undefined}
     >

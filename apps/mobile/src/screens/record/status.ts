@@ -1,8 +1,9 @@
 import { isUsable } from '@bike/core/recorder/fix';
 import { signalOf } from '@bike/logbook/recording/live-ride';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
-import type { LocationAccess, Position } from '@bike/logbook/recording/ports';
+import type { LocationAccess } from '@bike/logbook/recording/ports';
 import { allowsRecording } from '@bike/logbook/recording/readiness';
+import type { HeardPosition } from './use-position';
 
 /** A state in a word and a colour. */
 export interface Status {
@@ -12,16 +13,24 @@ export interface Status {
 
 const SEARCHING: Status = { word: 'Waiting for GPS', tone: 'warning' };
 
-export function idleStatus(access: LocationAccess | undefined, position: Position | null): Status {
+export function idleStatus(
+  access: LocationAccess | undefined,
+  position: HeardPosition | null,
+  nowMs: number,
+): Status {
   if (access === 'no-gps') return { word: 'No GPS', tone: 'info' };
   if (!access || access === 'unasked') return { word: 'Ready', tone: 'info' };
   if (!allowsRecording(access)) return { word: 'No location', tone: 'info' };
-  if (!position) return SEARCHING;
+  if (!position || signalOf(position, nowMs) !== 'good') return SEARCHING;
   return isUsable(position) ? { word: 'GPS ready', tone: 'info' } : { word: 'Weak GPS', tone: 'warning' };
 }
 
 export function rideStatus(ride: LiveRide, nowMs: number): Status {
-  if (ride.state === 'stopping') return { word: 'Stopped', tone: 'info' };
+  if (ride.state === 'stopping') {
+    return ride.hasRiddenOff
+      ? { word: 'Stopped, but you rode on', tone: 'danger' }
+      : { word: 'Stopped', tone: 'info' };
+  }
   if (ride.state === 'paused') return { word: 'Paused', tone: 'warning' };
   const signal = signalOf(ride, nowMs);
   if (signal === 'searching') return ride.isRecovered ? { word: 'Interrupted', tone: 'warning' } : SEARCHING;

@@ -1,15 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useLogbook } from '../../state/use-logbook';
 
 const TICK_MS = 1000;
 
-/** The time, once a second, so that the clock runs and lost GPS shows when no fix arrives. */
+function subscribe(onTick: () => void): () => void {
+  const timer = setInterval(onTick, TICK_MS);
+  return () => clearInterval(timer);
+}
+
+/**
+ * The time, once a second, so that the clock runs and lost GPS shows when no fix arrives. Each render reads it
+ * afresh, or the first fix after a spell in the background would seem to come from the future.
+ */
 export function useNowMs(): number {
   const { clock } = useLogbook();
-  const [nowMs, setNowMs] = useState(() => clock.nowMs());
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(clock.nowMs()), TICK_MS);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return nowMs;
+  return useSyncExternalStore(subscribe, () => Math.floor(clock.nowMs() / TICK_MS) * TICK_MS);
 }

@@ -1,0 +1,81 @@
+import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import type { RideSummary } from '@bike/logbook/recording/summary';
+import { nameProblem } from '@bike/logbook/trips/labels';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Figure, FigureGrid } from '../../ui/Figure';
+import { TextField } from '../../ui/TextField';
+import { useFormat } from '../../ui/use-format';
+
+/** The stopped ride's figures and name. With riding since Stop, the rider chooses where the trip ends. */
+export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSummary }): ReactElement {
+  const { figures, isTooShort, defaultName } = summary;
+  const { recording } = useLogbook();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const hasRiddenOn = ride.hasRiddenOff;
+  const [name, setName] = useState(ride.draftName || defaultName);
+  const [error, setError] = useState<string | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const save = useAction(async (until?: 'stop' | 'now') => {
+    const problem = nameProblem(name);
+    setError(problem);
+    if (problem) return;
+    const trip = await recording.save(name, { until });
+    navigation.dispatch(StackActions.replace('TripDetail', { tripId: trip.id }));
+  }, setFailure);
+
+  return (
+    <>
+      <FigureGrid>
+        <Figure label={hasRiddenOn ? 'Up to Stop' : 'Distance'} value={format.distance(figures.distanceM)} />
+        {hasRiddenOn ? (
+          <Figure label="Since Stop" value={format.distance(ride.riddenSinceStopM)} />
+        ) : (
+          <Figure label="Moving time" value={format.clock(figures.movingS)} />
+        )}
+      </FigureGrid>
+      <TextField
+        label="Name"
+        value={name}
+        error={error}
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={(typed) => {
+          setName(typed);
+          void recording.setDraftName(typed);
+        }}
+        onSubmitEditing={hasRiddenOn ? undefined : () => save.run()}
+      />
+      {failure && (
+        // Freeing space may mean deleting trips, so there has to be a way to them.
+        <Banner
+          tone="danger"
+          title="Not saved yet"
+          message={failure}
+          action={{ label: 'Save later', onPress: () => navigation.goBack() }}
+        />
+      )}
+      {hasRiddenOn ? (
+        <>
+          <Button label="Save all" variant="tinted" busy={save.isBusy} onPress={() => save.run('now')} />
+          {!isTooShort && (
+            <Button
+              label="Save up to Stop"
+              variant="secondary"
+              disabled={save.isBusy}
+              onPress={() => save.run('stop')}
+            />
+          )}
+        </>
+      ) : (
+        <Button label="Save" busy={save.isBusy} onPress={() => save.run()} />
+      )}
+    </>
+  );
+}
