@@ -33,6 +33,11 @@ const PRESSABLE = {
   message: 'The one in src/ui is safe from double taps.',
 };
 
+const BACKUP = ban(
+  '/backup/',
+  'Files and archives work without backup. Share formats through serialization.',
+);
+
 const importsOf = (folder, ...patterns) => ({
   files: [`${folder}/**`],
   rules: { 'no-restricted-imports': ['error', { patterns: [SIDE_DOOR, TEST_CODE, ...patterns] }] },
@@ -44,6 +49,7 @@ const APP = [onlyWorkspaces('core', 'logbook'), NODE, PRESSABLE];
 export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
+  importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),
   importsOf('apps/server/src', onlyWorkspaces('protocol'), REACT),
   importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'server'), REACT),

@@ -2,7 +2,8 @@ import { FileError, MAX_FILE_BYTES, refuseOver } from './file-error.ts';
 import { isFit } from './fit/fit-slicer.ts';
 import { findKmlEntry } from './kml/kmz.ts';
 import { bytesSource, chunksOf, collectBytes, concatBytes } from './packing/bytes.ts';
-import type { ByteSource, Chunks, OnProgress } from './packing/bytes.ts';
+import type { ByteSource, Chunks } from './packing/bytes.ts';
+import type { Pace } from '../pace.ts';
 import { gunzip, isGzip } from './packing/inflate.ts';
 import { entryChunks, isZip } from './packing/zip.ts';
 import type { RouteFile, RouteReader } from './route-file.ts';
@@ -11,7 +12,7 @@ import { XmlReader } from './xml/xml-reader.ts';
 export interface ReadOptions {
   /** The limit, both packed and unpacked. */
   readonly maxBytes?: number;
-  readonly onProgress?: OnProgress;
+  readonly pace?: Pace;
 }
 
 /** Enough to tell the format and the encoding. */
@@ -28,11 +29,11 @@ interface Reading {
 
 /** Reads a GPX, KML, KMZ, FIT or TCX file, gzipped or not, told by its content. Throws a `FileError`. */
 export async function readRouteFile(source: ByteSource, options: ReadOptions = {}): Promise<RouteFile> {
-  const { maxBytes = MAX_FILE_BYTES, onProgress } = options;
+  const { maxBytes = MAX_FILE_BYTES, pace } = options;
   const reading = { maxBytes, expectedBytes: source.sizeBytes, wrappings: 0 };
-  if (isZip(await source.read(0, Math.min(4, source.sizeBytes)))) return readKmz(source, reading, onProgress);
+  if (isZip(await source.read(0, Math.min(4, source.sizeBytes)))) return readKmz(source, reading, pace);
   refuseOver(maxBytes, source.sizeBytes);
-  return readWrapped(chunksOf(source, onProgress), reading);
+  return readWrapped(chunksOf(source, pace), reading);
 }
 
 /** As `readRouteFile`, for content that can only be read from start to end, such as an entry of a ZIP. */
@@ -56,12 +57,12 @@ async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile>
 async function readKmz(
   source: ByteSource,
   { maxBytes, wrappings }: Reading,
-  onProgress?: OnProgress,
+  pace?: Pace,
 ): Promise<RouteFile> {
   const entry = await findKmlEntry(source);
   refuseOver(maxBytes, Math.max(source.sizeBytes, entry.sizeBytes));
   const inner = { maxBytes, expectedBytes: entry.sizeBytes, wrappings: wrappings + 1 };
-  return { ...(await readWrapped(entryChunks(source, entry, onProgress), inner)), format: 'kmz' };
+  return { ...(await readWrapped(entryChunks(source, entry, pace), inner)), format: 'kmz' };
 }
 
 /** The decoder's tables are half a megabyte of code, so they load with the first FIT file. */

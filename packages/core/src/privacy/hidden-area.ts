@@ -10,7 +10,7 @@ export interface Circle extends LatLon {
 }
 
 /** Two secret random numbers from 0 to 1. */
-export type Lots = readonly [number, number];
+export type RandomDraws = readonly [number, number];
 
 export const HIDDEN_RADIUS_M = { usual: 500, min: 400, max: 2000, step: 100 } as const;
 /** How far inside an area a place must lie for the area to count as hiding it. */
@@ -43,9 +43,9 @@ export function circleAround(place: LatLon): Circle {
 
 /**
  * Beyond the usual size the centre drifts, or the largest circle would place the door as closely as the usual one.
- * With the same `lots` each time, a radius always gives the same circle, so resizing leaves nothing to average.
+ * With the same `draws` each time, a radius always gives the same circle, so resizing leaves nothing to average.
  */
-export function resized<Area extends Circle>(area: Area, wantedM: number, [reach, turn]: Lots): Area {
+export function resized<Area extends Circle>(area: Area, wantedM: number, [reach, turn]: RandomDraws): Area {
   const radiusM = clamp(wantedM, HIDDEN_RADIUS_M.min, Math.max(HIDDEN_RADIUS_M.max, area.radiusM));
   const growthM = driftingM({ ...area, radiusM }) - driftingM(area);
   // The root spreads centres evenly over the disc.

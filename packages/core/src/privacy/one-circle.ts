@@ -1,7 +1,7 @@
 import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { covers, DEPTH_M, HIDDEN_RADIUS_M, hidesWell, resized, widened } from './hidden-area.ts';
-import type { Circle, Lots } from './hidden-area.ts';
+import type { Circle, RandomDraws } from './hidden-area.ts';
 
 export interface Area extends Circle {
   readonly id: string;
@@ -37,7 +37,7 @@ export function withPlacesHidden(
 }
 
 export function resizedArea(area: Area, radiusM: number): Area {
-  return resized(area, radiusM, lotsIn(area.id));
+  return resized(area, radiusM, drawsIn(area.id));
 }
 
 function withPlaceHidden(areas: Area[], place: LatLon, { removed, make }: AreaSource): Area[] {
@@ -69,7 +69,7 @@ function originOf(area: Area): LatLon {
 }
 
 /** The last twelve digits of a UUID are all random, and from a secure source. Any other id gives zeros. */
-function lotsIn(uuid: string): Lots {
+function drawsIn(uuid: string): RandomDraws {
   const fractionOf = (digits: string): number => (Number(`0x${digits}`) || 0) / 16 ** 6;
   return [fractionOf(uuid.slice(-12, -6)), fractionOf(uuid.slice(-6))];
 }

@@ -1,10 +1,8 @@
+import type { Pace } from '../pace.ts';
 import type { IndexRange } from './track.ts';
 
 /** A long computation that yields wherever the screen may have a turn. */
 export type Steps<Result> = Generator<void, Result, void>;
-
-/** Awaited between the steps of a long computation, to let the screen draw. Never inside a transaction. */
-export type Rest = () => Promise<void> | void;
 
 /** A few milliseconds of work for an interpreter. */
 export const POINTS_PER_STEP = 4096;
@@ -15,10 +13,10 @@ export function finish<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
-export async function finishResting<Result>(steps: Steps<Result>, rest?: Rest): Promise<Result> {
+export async function finishPaced<Result>(steps: Steps<Result>, pace?: Pace): Promise<Result> {
   for (;;) {
     const step = steps.next();
-    await rest?.();
+    await pace?.();
     if (step.done) return step.value;
   }
 }

@@ -104,7 +104,7 @@ test('unpacking stops at the limit, whatever the file claims', async () => {
 test('absurd nesting is refused within the first piece', async () => {
   let pieces = 0;
   await assert.rejects(
-    readContent(`<gpx>${'<a>'.repeat(3e6)}`, { onProgress: () => void pieces++ }),
+    readContent(`<gpx>${'<a>'.repeat(3e6)}`, { pace: () => void pieces++ }),
     /nested too deeply/,
   );
   assert.equal(pieces, 0);
@@ -113,13 +113,13 @@ test('absurd nesting is refused within the first piece', async () => {
 test('progress rises to 1, and throwing from it ends the reading', async () => {
   const gpx = stravaGpx(generateRide({ points: 3000 }).track);
   const fractions = [];
-  await readContent(gpx, { onProgress: (fraction) => void fractions.push(fraction) });
+  await readContent(gpx, { pace: (fraction) => void fractions.push(fraction) });
   assert.ok(
     fractions.length > 5 &&
       fractions.at(-1) === 1 &&
       fractions.every((value, i) => !(value <= fractions[i - 1])),
   );
-  await assert.rejects(readContent(gzipSync(gpx), { onProgress: () => Promise.reject(new Error('Stop')) }), {
+  await assert.rejects(readContent(gzipSync(gpx), { pace: () => Promise.reject(new Error('Stop')) }), {
     message: 'Stop',
   });
 });

@@ -4,7 +4,7 @@ import { computeFigures, figureSteps } from '../../src/figures/figures.ts';
 import { haversineM } from '../../src/geo/distance.ts';
 import { decodeSteps, encodeSteps, encodeTrack } from '../../src/track/codec.ts';
 import { significanceSteps } from '../../src/track/simplify.ts';
-import { finish, finishResting, POINTS_PER_STEP } from '../../src/track/steps.ts';
+import { finish, finishPaced, POINTS_PER_STEP } from '../../src/track/steps.ts';
 import { distanceSteps } from '../../src/track/survey.ts';
 import { generateRide } from '../support/rides.ts';
 
@@ -20,7 +20,7 @@ test('each long computation rests at least once for every step’s worth of poin
     () => figureSteps(ride),
   ]) {
     let rests = 0;
-    assert.deepEqual(await finishResting(stepsOf(), () => void rests++), finish(stepsOf()));
+    assert.deepEqual(await finishPaced(stepsOf(), () => void rests++), finish(stepsOf()));
     assert.ok(rests >= 10, `${stepsOf}: ${rests}`);
   }
 });

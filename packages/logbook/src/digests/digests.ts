@@ -3,7 +3,7 @@ import { digestOf } from '@bike/core/digest/digest';
 import type { Digest } from '@bike/core/digest/digest';
 import { routeLineOf } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
-import { finishResting } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Survey } from '@bike/core/track/survey';
 import { eq } from 'drizzle-orm';
@@ -28,7 +28,7 @@ export function createDigests({ db, trips }: Context): Digests {
 
   async function surveyOf(tripId: string): Promise<Survey> {
     const pace = pacer();
-    return finishResting(surveySteps(await trips.ride(tripId, pace)), pace);
+    return finishPaced(surveySteps(await trips.ride(tripId, pace)), pace);
   }
 
   return {

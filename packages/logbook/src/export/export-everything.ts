@@ -64,7 +64,11 @@ export async function exportEverything(
     id: string,
   ): Promise<{ trip: WholeTrip; document: TripDocument; record: Uint8Array }> {
     const trip = await context.trips.whole(id);
-    return { trip, document: await documentOf(id), record: encodeTripObject({ lifeCount: 0, trip }) };
+    return {
+      trip,
+      document: await documentOf(id),
+      record: encodeTripObject({ deletesAndRestores: 0, trip }),
+    };
   }
 
   async function* mediaInputs(trip: WholeTrip, row: Listed): AsyncIterable<ZipInput> {
@@ -80,7 +84,7 @@ export async function exportEverything(
         file.read(offset, length).catch(() => new Uint8Array(0));
       const content = chunksOf(
         { sizeBytes: file.sizeBytes, read },
-        (fraction) => void (writtenShare = fraction),
+        (fraction = 0) => void (writtenShare = fraction),
       );
       try {
         yield { name, content: paced(content) };

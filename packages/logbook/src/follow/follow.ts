@@ -2,7 +2,7 @@ import type { Direction } from '@bike/core/follow/direction';
 import type { FollowStatus } from '@bike/core/follow/follower';
 import { routeSteps } from '@bike/core/follow/route';
 import type { Route } from '@bike/core/follow/route';
-import { finishResting } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
 import { Mutex } from 'async-mutex';
 import { eq } from 'drizzle-orm';
 import { createBroadcast } from '../broadcast.ts';
@@ -100,7 +100,7 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
     const { kind, deletedAtMs } = await trips.get(tripId);
     if (deletedAtMs !== null) throw new RiderError('This trip has been deleted. Restore it to follow it.');
     const pace = pacer();
-    return finishResting(routeSteps(await trips.ride(tripId, pace), direction, kind === 'ride'), pace);
+    return finishPaced(routeSteps(await trips.ride(tripId, pace), direction, kind === 'ride'), pace);
   }
 
   function lastFixMs(): number {

@@ -1,6 +1,6 @@
 import { splitSteps } from '@bike/core/follow/splits';
 import type { Splits } from '@bike/core/follow/splits';
-import { finishResting } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
 import { movingSteps } from '@bike/core/track/survey';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -35,8 +35,8 @@ export async function splitsOfRides(
   async function measure({ ride: { id }, routeId }: Filing): Promise<Splits> {
     const [{ outline }] = await db.read.select().from(knownRoutes).where(eq(knownRoutes.id, routeId));
     const ride = await trips.ride(id, pace);
-    const movingS = await finishResting(movingSteps(ride), pace);
-    const splits = await finishResting(splitSteps(outline, ride.track, movingS), pace);
+    const movingS = await finishPaced(movingSteps(ride), pace);
+    const splits = await finishPaced(splitSteps(outline, ride.track, movingS), pace);
     if (unsaved.set(id, splits).size >= TRIPS_PER_TRANSACTION) await save();
     return splits;
   }

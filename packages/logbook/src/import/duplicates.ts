@@ -2,8 +2,8 @@ import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import { extentOf } from '@bike/core/math/extent';
 import { DAY_MS } from '@bike/core/time/durations';
-import { finishResting } from '@bike/core/track/steps';
-import type { Rest } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
+import type { Pace } from '@bike/core/pace';
 import { distanceSteps } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
@@ -26,15 +26,15 @@ const MOST_TRACKS_TO_READ = 5;
 export async function findDuplicate(
   context: Pick<Context, 'db' | 'trips'>,
   { kind, ride: { track } }: Pick<TripDraft, 'kind' | 'ride'>,
-  rest?: Rest,
+  pace?: Pace,
 ): Promise<Trip | null> {
   const times = kind === 'route' ? null : extentOf(track.timeMs);
   const candidates = await (times
     ? ridesDuring(context, times.min, times.max)
-    : tripsAsLong(context, track, rest));
+    : tripsAsLong(context, track, pace));
   for (const trip of candidates.slice(0, MOST_TRACKS_TO_READ)) {
     const known = (await context.trips.ride(trip.id)).track;
-    await rest?.();
+    await pace?.();
     if (times ? isRiddenIn(track, known) : isSameLine(track, known)) return trip;
   }
   return null;
@@ -56,8 +56,8 @@ async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: 
 }
 
 /** Those that start at the same place, the closest in length first. */
-async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, rest?: Rest): Promise<Trip[]> {
-  const distanceM = (await finishResting(distanceSteps(track), rest))[track.length - 1];
+async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, pace?: Pace): Promise<Trip[]> {
+  const distanceM = (await finishPaced(distanceSteps(track), pace))[track.length - 1];
   const isAsLong = between(trips.distanceM, distanceM * (1 - SAME_LENGTH), distanceM * (1 + SAME_LENGTH));
   const found = await db.read.select().from(trips).where(and(isKept, isAsLong));
   const start = positionOf(track, 0);

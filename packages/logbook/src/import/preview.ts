@@ -4,7 +4,7 @@ import { readRouteFile } from '@bike/core/formats/read';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
-import { finishResting } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
 import { segmentsOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
@@ -31,10 +31,10 @@ const OUTLINE_POINTS = 4000;
 
 export async function previewFile(context: Context, source: ByteSource, job: Job): Promise<ImportPreview> {
   const pace = pacer(job);
-  const file = await readRouteFile(source, { onProgress: (fraction) => pace(fraction * SHARE_OF_READING) });
+  const file = await readRouteFile(source, { pace: (fraction = 0) => pace(fraction * SHARE_OF_READING) });
   const draft = { ...(await draftOf(file, context)), id: context.newId() };
   await pace(0.9);
-  const figures = await finishResting(figureSteps(draft.ride), () => pace(0.9));
+  const figures = await finishPaced(figureSteps(draft.ride), () => pace(0.9));
   const isTooShort = isTooShortToSave(file.track.length, figures.distanceM);
   const duplicateOf = isTooShort ? null : await findDuplicate(context, draft, () => pace(0.95));
   await pace(1);

@@ -6,7 +6,7 @@ import { Stage } from '@bike/core/recorder/stage';
 import type { Seam, Until } from '@bike/core/recorder/stage';
 import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
 import type { Ride } from '@bike/core/track/ride';
-import type { Rest } from '@bike/core/track/steps';
+import type { Pace } from '@bike/core/pace';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { pacer } from '../pace.ts';
 import type { Journal } from './journal.ts';
@@ -56,12 +56,12 @@ export class Course {
 
   static async open(journal: Journal): Promise<Course> {
     const last = await journal.lastStage();
-    const rest = pacer();
+    const pace = pacer();
     let course: Course | null = null;
     for await (const entries of journal.entriesFrom(last?.endSeq ?? 0)) {
       if (course) await course.add(entries);
       else course = new Course(journal, last?.seam ?? null, entries, last?.pointCount ?? 0);
-      await rest();
+      await pace();
     }
     return course as Course;
   }
@@ -103,13 +103,13 @@ export class Course {
   }
 
   /** Needs the track loaded. */
-  async finished(until: Until, rest: Rest): Promise<Ride> {
+  async finished(until: Until, pace: Pace): Promise<Ride> {
     const { piece, after, pointCount } = await this.ending(until);
-    await rest();
+    await pace();
     const whole = new RideDraft(pointCount);
     whole.addPiece(this.draft.pieceBetween(START.size, after));
     whole.addPiece(piece);
-    await rest();
+    await pace();
     return { track: whole.builder.build(), pauses: whole.pauses };
   }
 
@@ -153,7 +153,7 @@ export class Course {
   }
 
   private async readStages(): Promise<void> {
-    const rest = pacer();
+    const pace = pacer();
     const draft = new RideDraft(this.unreadPoints + SPARE_POINTS);
     const joints = [START];
     for (let seq = 0; seq !== this.stage.seam?.seq;) {
@@ -163,7 +163,7 @@ export class Course {
         draft.addPiece({ track: decodeTrack(track.map((chunk) => toByteArray(chunk))), pauses });
         joints.push({ seam, size: draft.size });
         seq = endSeq;
-        await rest();
+        await pace();
       }
     }
     this.draft = draft;

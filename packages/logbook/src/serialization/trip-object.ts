@@ -3,14 +3,15 @@ import base64 from 'base64-js';
 import { z } from 'zod';
 import { portableFields, portableMedia, portablePause } from './portable-trip.ts';
 import type { WholeTrip } from '../trips/trip.ts';
-import { isDeleted } from '../backup/sync/links.ts';
+import { isDeleted } from './deletion.ts';
 import { decodeVersioned, encodeVersioned } from './versioned.ts';
 import type { UnreadableObject } from './versioned.ts';
 
 const FORMAT_VERSION = 1;
 
 export interface TripObject {
-  readonly lifeCount: number;
+  /** Stored as `lifeCount`. */
+  readonly deletesAndRestores: number;
   /** Null in a tombstone. */
   readonly trip: WholeTrip | null;
 }
@@ -24,18 +25,21 @@ const storedTrip = portableFields.extend({
 
 const storedObject = z
   .object({ lifeCount: z.int().min(0), trip: storedTrip.nullable() })
-  .refine((object) => isDeleted(object) === (object.trip === null));
+  .refine(({ lifeCount, trip }) => isDeleted({ deletesAndRestores: lifeCount }) === (trip === null));
 
-export function encodeTripObject({ lifeCount, trip }: TripObject): Uint8Array {
+export function encodeTripObject({ deletesAndRestores, trip }: TripObject): Uint8Array {
   const track = trip && encodeTrack(trip.ride.track).map((chunk) => base64.fromByteArray(chunk));
-  const content = { lifeCount, trip: trip && { ...trip, pauses: trip.ride.pauses, track } };
+  const content = {
+    lifeCount: deletesAndRestores,
+    trip: trip && { ...trip, pauses: trip.ride.pauses, track },
+  };
   return encodeVersioned(FORMAT_VERSION, storedObject.parse(content));
 }
 
 export function decodeTripObject(tripId: string, text: string): TripObject | UnreadableObject {
   return decodeVersioned(text, FORMAT_VERSION, (json) => {
-    const { lifeCount, trip } = storedObject.parse(json);
-    if (!trip) return { lifeCount, trip };
+    const { lifeCount: deletesAndRestores, trip } = storedObject.parse(json);
+    if (!trip) return { deletesAndRestores, trip };
     const { pauses, media, track: chunks, ...fields } = trip;
     const track = decodeTrack(chunks.map((chunk) => base64.toByteArray(chunk)));
     if (
@@ -46,6 +50,6 @@ export function decodeTripObject(tripId: string, text: string): TripObject | Unr
       throw new RangeError('The object is not this trip.');
     }
     const items = media.map((item) => ({ ...item, assetId: null, filePath: null }));
-    return { lifeCount, trip: { ...fields, media: items, ride: { track, pauses } } };
+    return { deletesAndRestores, trip: { ...fields, media: items, ride: { track, pauses } } };
   });
 }

@@ -14,7 +14,7 @@ import { areasOn, outlineClearOf, visiblePart } from '@bike/core/privacy/visible
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
 import { mostSignificant, significanceSteps } from '@bike/core/track/simplify';
-import { finishResting } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
@@ -97,7 +97,7 @@ export function createSharing(context: Context): Sharing {
       if (!tripId) return { lastStart, areaIds: [] };
       const pace = pacer();
       const { track } = await context.trips.ride(tripId, pace);
-      const significanceM = await finishResting(significanceSteps(track), pace);
+      const significanceM = await finishPaced(significanceSteps(track), pace);
       return {
         lastStart,
         outline: pickPoints(track, mostSignificant(significanceM, OUTLINE_POINTS)),
@@ -142,7 +142,7 @@ export function createSharing(context: Context): Sharing {
       const choices = { areas, stays, hidesAnEnd: isHidden(doors.ends), timeZone: trip.timeZone };
       if (track.length === 0) return { ride: null, ...choices };
 
-      const survey = await finishResting(surveySteps({ track, pauses: findPauses(track) }), pace);
+      const survey = await finishPaced(surveySteps({ track, pauses: findPauses(track) }), pace);
       const outline = outlineClearOf(track, mostSignificant(survey.significanceM, OUTLINE_POINTS), areas);
       // Without their times, which would tell how long a hidden stretch really took.
       const media = visibleMedia(
@@ -153,7 +153,7 @@ export function createSharing(context: Context): Sharing {
       const ride = {
         // The rider's notes stay behind: they are private, and may name the door.
         document: { name: sharedName(await context.trips.get(tripId)), line, track, media },
-        figures: await finishResting(figureSteps(survey), pace),
+        figures: await finishPaced(figureSteps(survey), pace),
         profile: profileOf(survey),
         outline,
       };

@@ -2,8 +2,8 @@ import { figureSteps } from '@bike/core/figures/figures';
 import { extent } from '@bike/core/math/extent';
 import { localDateOf } from '@bike/core/time/local-time';
 import { decodeSteps, encodeSteps } from '@bike/core/track/codec';
-import { finishResting } from '@bike/core/track/steps';
-import type { Rest } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
+import type { Pace } from '@bike/core/pace';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Survey } from '@bike/core/track/survey';
 import { thumbnailPath } from '@bike/core/track/thumbnail';
@@ -26,14 +26,14 @@ export interface PreparedTrip {
 export async function prepareTrip(
   draft: TripDraft,
   { clock, newId, placeNamer }: Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'>,
-  rest?: Rest,
+  pace?: Pace,
 ): Promise<PreparedTrip> {
-  const chunks = await finishResting(encodeSteps(draft.ride.track), rest);
+  const chunks = await finishPaced(encodeSteps(draft.ride.track), pace);
   // Figures come from the track as stored, so that every device that loads it computes the same ones.
-  const track = await finishResting(decodeSteps(chunks), rest);
+  const track = await finishPaced(decodeSteps(chunks), pace);
   const { pauses } = draft.ride;
-  const survey = await finishResting(surveySteps({ track, pauses }), rest);
-  const figures = await finishResting(figureSteps(survey), rest);
+  const survey = await finishPaced(surveySteps({ track, pauses }), pace);
+  const figures = await finishPaced(figureSteps(survey), pace);
   const start = positionOf(track, 0);
   const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
   const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
@@ -68,6 +68,6 @@ export async function prepareTrip(
     cloudState: 'local',
     healthWritten: false,
   };
-  await rest?.();
+  await pace?.();
   return { trip, survey, chunks, media: draft.media ?? [] };
 }

@@ -1,7 +1,7 @@
 import { decodeSteps } from '@bike/core/track/codec';
 import type { Pause, Ride } from '@bike/core/track/ride';
-import { finishResting } from '@bike/core/track/steps';
-import type { Rest } from '@bike/core/track/steps';
+import { finishPaced } from '@bike/core/track/steps';
+import type { Pace } from '@bike/core/pace';
 import { asc, eq } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
@@ -18,8 +18,8 @@ export interface TripReader {
   /** In the order in which they were taken. */
   media(id: string): Promise<MediaItem[]>;
   /** Reads the full track. */
-  ride(id: string, rest?: Rest): Promise<Ride>;
-  whole(id: string, rest?: Rest): Promise<WholeTrip>;
+  ride(id: string, pace?: Pace): Promise<Ride>;
+  whole(id: string, pace?: Pace): Promise<WholeTrip>;
 }
 
 export function tripReader(db: Reader): TripReader {
@@ -36,7 +36,7 @@ export function tripReader(db: Reader): TripReader {
         .where(eq(mediaItems.tripId, tripId))
         .orderBy(asc(takenAtMs), asc(id));
     },
-    async ride(id, rest) {
+    async ride(id, pace) {
       const pauses = await reader.pauses(id);
       const chunks = await db
         .select({ data: trackChunks.data })
@@ -44,9 +44,9 @@ export function tripReader(db: Reader): TripReader {
         .where(eq(trackChunks.tripId, id))
         .orderBy(asc(trackChunks.position));
       if (chunks.length === 0) failAsErased();
-      return { track: await finishResting(decodeSteps(chunks.map(({ data }) => data)), rest), pauses };
+      return { track: await finishPaced(decodeSteps(chunks.map(({ data }) => data)), pace), pauses };
     },
-    async whole(id, rest) {
+    async whole(id, pace) {
       const {
         name,
         notes,
@@ -64,7 +64,7 @@ export function tripReader(db: Reader): TripReader {
         ...{ id, name, notes, bike, inTotals, kind, source, followedTripId },
         ...{ timeZone, startedAtMs, startPlace, updatedAtMs },
         media: await reader.media(id),
-        ride: await reader.ride(id, rest),
+        ride: await reader.ride(id, pace),
       };
     },
   };

@@ -1,4 +1,4 @@
-import type { Rest } from '@bike/core/track/steps';
+import type { Pace } from '@bike/core/pace';
 import { lte } from 'drizzle-orm';
 import { inBatches } from '../db/batches.ts';
 import type { Database, Transaction } from '../db/database.ts';
@@ -24,7 +24,7 @@ export const TRIPS_PER_TRANSACTION = 10;
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader, TripQueries {
   readonly bikes: Bikes;
-  add(draft: TripDraft, rest?: Rest): Promise<Trip>;
+  add(draft: TripDraft, pace?: Pace): Promise<Trip>;
   edit(id: string, change: TripChange): Promise<Trip>;
   remove(ids: readonly string[], job?: Job): Promise<void>;
   restore(ids: readonly string[], job?: Job): Promise<void>;
@@ -38,7 +38,7 @@ export interface Trips extends TripReader, TripQueries {
   /** Erases what has been in Recently deleted for 30 days. */
   eraseExpired(): Promise<void>;
   /** With `within`, for changes that must commit together with others. */
-  prepare(draft: TripDraft, rest?: Rest): Promise<PreparedTrip>;
+  prepare(draft: TripDraft, pace?: Pace): Promise<PreparedTrip>;
   within(tx: Transaction, origin?: Origin): TripWriter;
   observe(observer: TripObserver): void;
 }
@@ -61,8 +61,8 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
     ...tripReader(db.read),
     ...tripQueries(db.read, ports.clock),
     bikes: createBikes(db, { changeEach }),
-    async add(draft, rest) {
-      const prepared = await prepareTrip(draft, ports, rest);
+    async add(draft, pace) {
+      const prepared = await prepareTrip(draft, ports, pace);
       return db.write((tx) => within(tx).add(prepared));
     },
     edit: (id, change) => db.write((tx) => within(tx).edit(id, change)),
@@ -75,7 +75,7 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
       const expired = await db.read.select({ id: trips.id }).from(trips).where(isExpired);
       await erase(expired.map(({ id }) => id));
     },
-    prepare: (draft, rest) => prepareTrip(draft, ports, rest),
+    prepare: (draft, pace) => prepareTrip(draft, ports, pace),
     within,
     observe: (observer) => void observers.push(observer),
   };

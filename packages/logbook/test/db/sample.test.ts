@@ -36,7 +36,7 @@ test('a database of version 1 opens whole, with the ride that was being recorded
 
   const { units, lineWidth, hiddenAreas } = settings.current();
   assert.deepEqual([units, lineWidth, hiddenAreas.map((area) => area.radiusM)], ['imperial', 7, [500]]);
-  assert.deepEqual([sync.rider().email, await sync.standings().of(RIDE)], ['rider@example.com', 'offline']);
+  assert.deepEqual([sync.rider().email, await sync.statuses().of(RIDE)], ['rider@example.com', 'offline']);
 
   await recording.stop();
   const saved = await recording.save('Found again');

@@ -32,9 +32,9 @@ export function Backup({
   const format = useFormat();
   const { progress } = useSyncActivity();
   const { data: counts = {} } = useLogbookQuery({
-    key: ['standings', rider.userId],
+    key: ['backup-statuses', rider.userId],
     topics: ['cloud', 'trips'],
-    read: () => sync.standings().counts(),
+    read: () => sync.statuses().counts(),
   });
   const { synced = 0, uploading = 0 } = counts;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);

@@ -1,4 +1,4 @@
-import type { Standing } from '@bike/logbook/backup/sync/standing';
+import type { BackupStatus } from '@bike/logbook/backup/sync/statuses';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -12,7 +12,7 @@ import { Row } from '../../ui/Row';
 import { CloudBadge } from './CloudBadge';
 import { useRider } from './use-cloud';
 
-const NOTES: Partial<Record<Standing, string>> = {
+const NOTES: Partial<Record<BackupStatus, string>> = {
   offline: 'Uploads when you are back online',
   wifi: 'Waiting for Wi-Fi, because it has a video',
   quota: 'Cloud storage full',
@@ -21,8 +21,8 @@ const NOTES: Partial<Record<Standing, string>> = {
   removing: 'Being removed from the cloud',
   otherAccount: 'Backed up to another account',
 };
-const NOT_WANTED: readonly Standing[] = ['local', 'removing', 'otherAccount'];
-const STUCK: readonly Standing[] = ['quota', 'failed'];
+const NOT_WANTED: readonly BackupStatus[] = ['local', 'removing', 'otherAccount'];
+const STUCK: readonly BackupStatus[] = ['quota', 'failed'];
 
 export function CloudRow({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
@@ -42,10 +42,10 @@ export function CloudRow({ trip }: { trip: Trip }): ReactElement {
 function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactElement {
   const { sync } = useLogbook().backup;
   const dialogs = useDialogs();
-  const { data: standing = trip.cloudState === 'error' ? 'failed' : trip.cloudState } = useLogbookQuery({
-    key: ['standing', userId, trip.id],
+  const { data: status = trip.cloudState === 'error' ? 'failed' : trip.cloudState } = useLogbookQuery({
+    key: ['backup-status', userId, trip.id],
     topics: ['cloud'],
-    read: () => sync.standings().of(trip.id),
+    read: () => sync.statuses().of(trip.id),
   });
   const upload = useAction(() => sync.upload(trip.id));
   const remove = useAction(async () => {
@@ -62,14 +62,14 @@ function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactEl
       await sync.removeFromCloud(trip.id);
     }
   });
-  const status = { subtitle: NOTES[standing], trailing: <CloudBadge state={trip.cloudState} /> };
+  const details = { subtitle: NOTES[status], trailing: <CloudBadge state={trip.cloudState} /> };
 
-  if (NOT_WANTED.includes(standing))
-    return <Row title="Upload to cloud" icon={CloudUpload} onPress={upload.run} {...status} />;
-  const isStuck = STUCK.includes(standing);
+  if (NOT_WANTED.includes(status))
+    return <Row title="Upload to cloud" icon={CloudUpload} onPress={upload.run} {...details} />;
+  const isStuck = STUCK.includes(status);
   return (
     <>
-      {isStuck && <Row title="Try the upload again" icon={CloudUpload} onPress={upload.run} {...status} />}
+      {isStuck && <Row title="Try the upload again" icon={CloudUpload} onPress={upload.run} {...details} />}
       <Row title="Remove from cloud" icon={CloudOff} onPress={remove.run} {...(!isStuck && status)} />
     </>
   );

@@ -1,4 +1,4 @@
-import type { Standing } from '@bike/logbook/backup/sync/standing';
+import type { BackupStatus } from '@bike/logbook/backup/sync/statuses';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
@@ -6,7 +6,7 @@ import { countMedia } from '../media/wording';
 import { useSyncActivity } from './use-cloud';
 
 interface SyncNoticesProps {
-  counts: Partial<Record<Standing, number>>;
+  counts: Partial<Record<BackupStatus, number>>;
   hasAskedToRestore: boolean;
   onSignInAgain: () => void;
   onBackUpOthers: () => void;

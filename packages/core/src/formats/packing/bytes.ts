@@ -1,3 +1,5 @@
+import type { Pace } from '../../pace.ts';
+
 /** Anything that can be read at an offset, such as a file on the device. */
 export interface ByteSource {
   readonly sizeBytes: number;
@@ -5,9 +7,6 @@ export interface ByteSource {
 }
 
 export type Chunks = AsyncIterable<Uint8Array>;
-
-/** Hears what share has been read, between pieces of work. It is awaited, and what it throws ends the reading. */
-export type OnProgress = (fraction: number) => void | Promise<void>;
 
 /** Each read crosses to native code. */
 const READ_BYTES = 256 * 1024;
@@ -21,7 +20,7 @@ export function bytesSource(bytes: Uint8Array): ByteSource {
   };
 }
 
-export async function* chunksOf(source: ByteSource, onProgress?: OnProgress): Chunks {
+export async function* chunksOf(source: ByteSource, pace?: Pace): Chunks {
   let done = 0;
   while (done < source.sizeBytes) {
     const block = await source.read(done, Math.min(READ_BYTES, source.sizeBytes - done));
@@ -29,7 +28,7 @@ export async function* chunksOf(source: ByteSource, onProgress?: OnProgress): Ch
     for (const chunk of split(block, CHUNK_BYTES)) {
       yield chunk;
       done += chunk.length;
-      await onProgress?.(done / source.sizeBytes);
+      await pace?.(done / source.sizeBytes);
     }
   }
 }

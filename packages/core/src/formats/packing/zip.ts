@@ -1,7 +1,8 @@
 import CRC32 from 'crc-32';
 import { FileError } from '../file-error.ts';
 import { chunksOf, viewOf } from './bytes.ts';
-import type { ByteSource, Chunks, OnProgress } from './bytes.ts';
+import type { ByteSource, Chunks } from './bytes.ts';
+import type { Pace } from '../../pace.ts';
 import { inflate } from './inflate.ts';
 
 // Reads a ZIP by its central directory, ZIP64 included, after PKWARE's APPNOTE.TXT. fflate's own readers need either
@@ -78,7 +79,7 @@ export async function claimedEntryCount(source: ByteSource): Promise<number> {
  * An entry's content. It may be longer than the directory claims, so the caller counts it against its limit. Damage
  * shows only after the last chunk, so the caller keeps nothing until then.
  */
-export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgress?: OnProgress): Chunks {
+export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: Pace): Chunks {
   if (entry.isEncrypted) throw new FileError('malformed', 'it is protected by a password');
   if (entry.method !== STORED && entry.method !== DEFLATED) {
     throw new FileError('malformed', `compression method ${entry.method} is not supported`);
@@ -88,7 +89,7 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, onProgre
   const start = entry.headerOffset + LOCAL_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = chunksOf(
     { sizeBytes: entry.packedBytes, read: (offset, length) => readExactly(source, start + offset, length) },
-    onProgress,
+    pace,
   );
   let checksum = 0;
   for await (const chunk of entry.method === STORED ? packed : inflate(packed)) {

@@ -1,6 +1,7 @@
 import { and, eq, exists, inArray, ne } from 'drizzle-orm';
 import { inBatches } from '../../db/batches.ts';
 import type { Reader, Transaction } from '../../db/database.ts';
+import { isDeleted } from '../../serialization/deletion.ts';
 import { trips } from '../../trips/schema.ts';
 import type { CloudState } from '../../trips/trip.ts';
 import { cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
@@ -10,15 +11,14 @@ export type LinkId = Pick<Link, 'userId' | 'tripId'>;
 export type Obstacle = NonNullable<Link['obstacle']>;
 export type CloudRider = Readonly<typeof cloudAccounts.$inferSelect>;
 
-export const isDeleted = ({ lifeCount }: Pick<Link, 'lifeCount'>): boolean => lifeCount % 2 === 1;
 export const hasUnsentChanges = (link: Link): boolean => link.revision !== link.syncedRevision;
 
 export function newLink({ userId, tripId }: LinkId): Link {
   return {
     userId,
     tripId,
-    wish: 'none',
-    lifeCount: 0,
+    intent: 'none',
+    deletesAndRestores: 0,
     revision: 0,
     syncedRevision: 0,
     etag: null,
@@ -40,7 +40,7 @@ export function linksOf(db: Reader, userId: string): Promise<Link[]> {
 }
 
 function cloudStateOf(link: Link): CloudState {
-  if (link.wish !== 'keep' || isDeleted(link)) return 'local';
+  if (link.intent !== 'keep' || isDeleted(link)) return 'local';
   if (link.obstacle === 'offline' || link.obstacle === 'wifi') return 'local';
   if (link.obstacle !== null) return 'error';
   return hasUnsentChanges(link) ? 'uploading' : 'synced';

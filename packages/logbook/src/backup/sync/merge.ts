@@ -5,7 +5,8 @@ import type { Transaction } from '../../db/database.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import { mediaItems } from '../../trips/schema.ts';
 import type { Trip, TripEdit, WholeTrip } from '../../trips/trip.ts';
-import { findLink, hasUnsentChanges, isDeleted, newLink, updateLink } from './links.ts';
+import { isDeleted } from '../../serialization/deletion.ts';
+import { findLink, hasUnsentChanges, newLink, updateLink } from './links.ts';
 import type { LinkId } from './links.ts';
 import type { TripObject } from '../../serialization/trip-object.ts';
 
@@ -25,7 +26,7 @@ export async function mergeObject(
   const link = known ?? newLink(id);
   const local = await writer.find(id.tripId);
   const theirs = remote.trip && { ...remote.trip, media: await withLocalFiles(tx, remote.trip.media) };
-  let isAhead = link.lifeCount > remote.lifeCount;
+  let isAhead = link.deletesAndRestores > remote.deletesAndRestores;
 
   /** The losing version goes to Recently deleted as a trip of its own. */
   async function setAside(loser: WholeTrip): Promise<void> {
@@ -37,7 +38,8 @@ export async function mergeObject(
   async function settle(trip: Trip, other: WholeTrip): Promise<boolean> {
     const ours: Version = { ...trip, media: await writer.media(trip.id) };
     const differs = !isSame(ours, other);
-    const isRival = differs && trip.deletedAtMs === null && link.lifeCount === remote.lifeCount;
+    const isRival =
+      differs && trip.deletedAtMs === null && link.deletesAndRestores === remote.deletesAndRestores;
     const isNewer = isRival && ours.updatedAtMs > other.updatedAtMs;
     if (isAhead || isNewer) {
       const media = other.media.map((item) => ours.media.find((own) => own.id === item.id) ?? item);
@@ -57,16 +59,20 @@ export async function mergeObject(
   if (theirs && local) isAhead = await settle(local, theirs);
   else if (theirs && !isAhead) await writer.add(await trips.prepare(theirs));
   // A trip that this account never synced here, such as one from an archive, is not the tombstone's to delete.
-  else if (!theirs && known && remote.lifeCount > link.lifeCount)
+  else if (!theirs && known && remote.deletesAndRestores > link.deletesAndRestores)
     await writer.remove(id.tripId, 'deletedElsewhere');
 
-  const lifeCount = Math.max(link.lifeCount, remote.lifeCount);
+  const deletesAndRestores = Math.max(link.deletesAndRestores, remote.deletesAndRestores);
   await updateLink(tx, id, {
-    lifeCount,
+    deletesAndRestores,
     etag,
     mediaIds: theirs?.media.map((item) => item.id) ?? [],
-    wish:
-      !theirs && !known ? 'none' : link.wish === 'remove' && !isDeleted({ lifeCount }) ? 'remove' : 'keep',
+    intent:
+      !theirs && !known
+        ? 'none'
+        : link.intent === 'remove' && !isDeleted({ deletesAndRestores })
+          ? 'remove'
+          : 'keep',
     revision: link.revision + 1,
     syncedRevision: isAhead ? link.syncedRevision : link.revision + 1,
     obstacle: null,

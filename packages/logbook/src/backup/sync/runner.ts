@@ -6,7 +6,7 @@ import type { Transaction } from '../../db/database.ts';
 import { explain } from '../../errors.ts';
 import { updateLink } from './links.ts';
 import type { Obstacle } from './links.ts';
-import type { Riders } from './riders.ts';
+import type { AccountStore } from './account-store.ts';
 import type { SyncJob, SyncSession } from './session.ts';
 import type { FetchProgress, SyncReport } from './sync-all.ts';
 
@@ -38,7 +38,7 @@ export interface Runner {
 
 export function createRunner(
   context: Context,
-  riders: Riders,
+  accounts: AccountStore,
   { network, media, openStore }: SyncNeeds,
 ): Runner {
   const { db, changes, outbox, settings } = context;
@@ -77,7 +77,7 @@ export function createRunner(
   async function handle(key: string, job: SyncJob): Promise<'done' | 'wait'> {
     const { signal } = running;
     const connection = await currentConnection();
-    const rider = riders.current();
+    const rider = accounts.current();
     if (rider?.userId !== job.userId) return 'wait';
     if (connection === 'offline') return hold(job, 'offline');
     try {
@@ -86,7 +86,7 @@ export function createRunner(
       const session = { context, media, store, userId: rider.userId, movesVideos, enqueue, signal };
       const obstacle = await runJob(job, session, {
         rider,
-        updateRider: riders.update,
+        updateRider: accounts.update,
         onProgress: (progress) => show({ progress }),
         onReport: (report) => show({ report }),
       });

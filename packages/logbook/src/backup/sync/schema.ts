@@ -20,12 +20,12 @@ export const cloudLinks = sqliteTable(
   {
     userId: text().notNull(),
     tripId: text().notNull(),
-    wish: text({ enum: ['keep', 'remove', 'none'] }).notNull(),
+    intent: text('wish', { enum: ['keep', 'remove', 'none'] }).notNull(),
     /**
-     * Deletions plus restores so far: odd means deleted. The higher count wins whatever the clocks say, so only
+     * How many there have been, so odd means deleted. The higher count wins whatever the clocks say, so only
      * a rider's own restore brings a trip back.
      */
-    lifeCount: integer().notNull().default(0),
+    deletesAndRestores: integer('life_count').notNull().default(0),
     /** Rises with each change on this device. The cloud has them all when `syncedRevision` equals it. */
     revision: integer().notNull().default(0),
     syncedRevision: integer().notNull().default(0),

@@ -49,17 +49,17 @@ export async function syncAll(
   const cloud = await listCloud(session);
   // First, so that a ride shared during a long restore already respects the hidden areas.
   await attempts.run(() => syncSettings(session, cloud.settingsEtag));
-  const { outdated, strangers } = await compare(session, cloud);
+  const { outdated, cloudOnly } = await compare(session, cloud);
 
   const counts = { fetched: 0, damaged: 0, newer: 0, videosWaiting: 0 };
-  const restorable = fetchesNew ? [] : [...strangers];
+  const restorable = fetchesNew ? [] : [...cloudOnly];
   // Ids begin with the time of the ride, so this is newest first.
-  const pulledIds = [...outdated, ...(fetchesNew ? strangers : [])].sort().reverse();
+  const pulledIds = [...outdated, ...(fetchesNew ? cloudOnly : [])].sort().reverse();
   for (const [done, id] of pulledIds.entries()) {
     onProgress({ of: 'trips', done, total: pulledIds.length });
     const outcome = await attempts.run(() => takeIn(session, id));
     if (outcome instanceof UnreadableObject) counts[outcome.reason]++;
-    else if (outcome && strangers.has(id)) counts.fetched++;
+    else if (outcome && cloudOnly.has(id)) counts.fetched++;
   }
   // A trip that could not be read may name any of the media.
   const knowsEveryTrip = attempts.failures.length === 0 && counts.newer === 0;
@@ -84,20 +84,20 @@ export async function syncAll(
   };
 }
 
-/** Strangers are the cloud's trips that this device has never had. Tombstones are always read, to be remembered. */
+/** `cloudOnly` are the cloud's trips that this device has never had. Tombstones are always read, to be remembered. */
 async function compare(
   { context: { db }, userId }: SyncSession,
   cloud: Listing,
-): Promise<{ outdated: string[]; strangers: Set<string> }> {
+): Promise<{ outdated: string[]; cloudOnly: Set<string> }> {
   const etags = new Map((await linksOf(db.read, userId)).map((link) => [link.tripId, link.etag]));
   const onDevice = new Set((await db.read.select({ id: trips.id }).from(trips)).map(({ id }) => id));
   const outdated = [...etags].filter(([id, etag]) => etag !== null && !cloud.trips.has(id)).map(([id]) => id);
-  const strangers = new Set<string>();
+  const cloudOnly = new Set<string>();
   for (const [id, { etag, isTombstone }] of cloud.trips) {
-    if (!isTombstone && !onDevice.has(id) && !etags.has(id)) strangers.add(id);
+    if (!isTombstone && !onDevice.has(id) && !etags.has(id)) cloudOnly.add(id);
     else if (etag !== etags.get(id)) outdated.push(id);
   }
-  return { outdated, strangers };
+  return { outdated, cloudOnly };
 }
 
 async function takeIn(session: SyncSession, tripId: string): Promise<'taken' | UnreadableObject> {
@@ -105,7 +105,7 @@ async function takeIn(session: SyncSession, tripId: string): Promise<'taken' | U
   try {
     await pullTrip(session, tripId, async (tx) => {
       const link = await findLink(tx, id);
-      const hasWon = link?.wish === 'keep' && hasUnsentChanges(link);
+      const hasWon = link?.intent === 'keep' && hasUnsentChanges(link);
       if (hasWon) await session.enqueue(tx, { type: 'trip', ...id });
     });
     return 'taken';

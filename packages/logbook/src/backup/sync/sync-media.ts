@@ -52,7 +52,7 @@ export async function replaceLostMedia(
   }
 
   for (const link of await linksOf(context.db.read, userId)) {
-    const isWanted = link.wish === 'keep' && link.obstacle !== 'quota';
+    const isWanted = link.intent === 'keep' && link.obstacle !== 'quota';
     const lost = isWanted ? link.mediaIds.filter((id) => !inCloud.has(id)) : [];
     if (lost.length > 0) await attempts.run(() => replaceFor(link, lost));
   }
@@ -82,7 +82,7 @@ export async function deleteLooseMedia(
     .innerJoin(trips, and(eq(trips.id, mediaItems.tripId), isKept))
     .innerJoin(
       cloudLinks,
-      and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId), eq(cloudLinks.wish, 'keep')),
+      and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId), eq(cloudLinks.intent, 'keep')),
     );
   const named = new Set((await linksOf(db.read, userId)).flatMap((link) => link.mediaIds));
   // The cloud may hold the only copy of what this device has yet to fetch.

@@ -1,7 +1,8 @@
 import { mediaKey, tripKey } from '@bike/protocol/keys';
 import { failedWith, textOf } from '../client/cloud-store.ts';
 import type { Transaction } from '../../db/database.ts';
-import { findLink, hasUnsentChanges, isDeleted, settleMedia, updateLink } from './links.ts';
+import { isDeleted } from '../../serialization/deletion.ts';
+import { findLink, hasUnsentChanges, settleMedia, updateLink } from './links.ts';
 import type { Link, Obstacle } from './links.ts';
 import { uploadMedia } from './media-transfer.ts';
 import { mergeObject } from './merge.ts';
@@ -38,10 +39,10 @@ export async function pullTrip(
     const link = await findLink(tx, id);
     if (!object) {
       // It was removed from the cloud, which is never taken for a deletion.
-      if (link?.etag || link?.wish === 'remove') await updateLink(tx, id, NOT_IN_CLOUD);
+      if (link?.etag || link?.intent === 'remove') await updateLink(tx, id, NOT_IN_CLOUD);
     } else if (!(object.content instanceof UnreadableObject)) {
       if (object.etag !== link?.etag) await mergeObject(context, tx, id, object.etag, object.content);
-    } else if (object.content.reason === 'damaged' && link && link.wish !== 'none') {
+    } else if (object.content.reason === 'damaged' && link && link.intent !== 'none') {
       // This device's good copy goes over it.
       await updateLink(tx, id, { etag: object.etag, revision: link.revision + 1 });
     } else {
@@ -51,16 +52,16 @@ export async function pullTrip(
   });
 }
 
-const NOT_IN_CLOUD = { wish: 'none', etag: null, mediaIds: [], obstacle: null } as const;
+const NOT_IN_CLOUD = { intent: 'none', etag: null, mediaIds: [], obstacle: null } as const;
 
-/** Makes the cloud agree with the rider's wish for a trip. Gives what stands in the way, if anything does. */
+/** Makes the cloud agree with the rider's intent for a trip. Gives what stands in the way, if anything does. */
 export async function pushTrip(session: SyncSession, tripId: string): Promise<Obstacle | null> {
   const id = { userId: session.userId, tripId };
   for (let races = 0; ; races++) {
     const link = await findLink(session.context.db.read, id);
     try {
-      if (link?.wish === 'remove') return await removeObject(session, link);
-      return link?.wish === 'keep' && hasUnsentChanges(link) ? await writeObject(session, link) : null;
+      if (link?.intent === 'remove') return await removeObject(session, link);
+      return link?.intent === 'keep' && hasUnsentChanges(link) ? await writeObject(session, link) : null;
     } catch (error) {
       if (!failedWith(error, 'precondition_failed') || races === MAX_RACES) throw error;
       await pullTrip(session, tripId);
@@ -80,7 +81,7 @@ async function writeObject(session: SyncSession, link: Link): Promise<Obstacle |
     if (outcome === 'wifi') return 'wifi';
     hasLeftOut ||= outcome === 'gone';
   }
-  const body = encodeTripObject({ lifeCount: link.lifeCount, trip });
+  const body = encodeTripObject({ deletesAndRestores: link.deletesAndRestores, trip });
   const etag = await store.putObject(tripKey(userId, link.tripId), body, { ifMatch: link.etag, signal });
   const sent = { etag, mediaIds: media.map(({ id }) => id), syncedRevision: link.revision, obstacle: null };
   await context.db.write(async (tx) => {
@@ -98,12 +99,12 @@ async function removeObject(session: SyncSession, link: Link): Promise<null> {
   if (link.etag === null) {
     await pullTrip(session, link.tripId);
     const seen = await findLink(context.db.read, link);
-    return seen?.wish === 'remove' && seen.etag !== null ? removeObject(session, seen) : null;
+    return seen?.intent === 'remove' && seen.etag !== null ? removeObject(session, seen) : null;
   }
   await store.delete(tripKey(userId, link.tripId), link.etag);
   await context.db.write(async (tx) => {
-    const { wish } = (await findLink(tx, link)) ?? link;
-    await updateLink(tx, link, { ...NOT_IN_CLOUD, wish: wish === 'remove' ? 'none' : wish });
+    const { intent } = (await findLink(tx, link)) ?? link;
+    await updateLink(tx, link, { ...NOT_IN_CLOUD, intent: intent === 'remove' ? 'none' : intent });
   });
   return null;
 }

@@ -2,20 +2,21 @@ import type { Context } from '../../context.ts';
 import { inBatches } from '../../db/batches.ts';
 import type { Transaction } from '../../db/database.ts';
 import { RiderError } from '../../errors.ts';
-import { findLink, isDeleted, linksOf } from './links.ts';
+import { isDeleted } from '../../serialization/deletion.ts';
+import { findLink, linksOf } from './links.ts';
 import type { CloudRider } from './links.ts';
-import { openRiders } from './riders.ts';
+import { openAccountStore } from './account-store.ts';
 import { createRunner } from './runner.ts';
 import type { SyncActivity, SyncNeeds } from './runner.ts';
-import { standings } from './standing.ts';
-import type { Standings } from './standing.ts';
-import { createWishes } from './wishes.ts';
+import { statuses } from './statuses.ts';
+import type { BackupStatuses } from './statuses.ts';
+import { createIntents } from './intents.ts';
 
-/** Backup and restore. Calls resolve once the wish is stored; the topic 'cloud' tells how the work goes on. */
+/** Backup and restore. Calls resolve once the intent is stored; the topic 'cloud' tells how the work goes on. */
 export interface Sync {
   rider(): CloudRider | null;
   activity(): SyncActivity;
-  standings(): Standings;
+  statuses(): BackupStatuses;
   begin(identity: Pick<CloudRider, 'userId' | 'email'>): Promise<void>;
   end(options?: { forget: boolean }): Promise<void>;
   upload(tripId: string): Promise<void>;
@@ -33,25 +34,25 @@ export interface Sync {
 
 export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync> {
   const { db, trips, settings } = context;
-  const riders = await openRiders(context);
-  const runner = createRunner(context, riders, needs);
-  const wishes = createWishes(riders, runner);
+  const accounts = await openAccountStore(context);
+  const runner = createRunner(context, accounts, needs);
+  const intents = createIntents(accounts, runner);
 
   function userId(): string {
-    const rider = riders.current();
+    const rider = accounts.current();
     if (!rider) throw new RiderError('Sign in first, under Settings and Account.');
     return rider.userId;
   }
 
   /** The rider's first backup or restore is what lets data travel. */
   async function putInUse(tx: Transaction): Promise<void> {
-    if (riders.current()?.isInUse) return;
-    await riders.update(tx, { isInUse: true });
+    if (accounts.current()?.isInUse) return;
+    await accounts.update(tx, { isInUse: true });
     for (const type of ['all', 'settings'] as const) await runner.enqueue(tx, { type, userId: userId() });
   }
 
   async function syncNow(): Promise<void> {
-    const rider = riders.current();
+    const rider = accounts.current();
     if (rider?.isInUse) await db.write((tx) => runner.enqueue(tx, { type: 'all', userId: rider.userId }));
     if (rider) await runner.wake();
   }
@@ -59,55 +60,55 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
   // A failure here is the database's, and leaves every job queued for the next time.
   const syncSoon = (): void => void syncNow().catch(() => undefined);
 
-  /** The job that is broken off may not be the one cancelled, so it starts again on the new wishes. */
+  /** The job that is broken off may not be the one cancelled, so it starts again on the new intents. */
   function restart(): void {
     runner.abort();
     runner.wake().catch(() => undefined);
   }
 
-  trips.observe(wishes.observer);
+  trips.observe(intents.observer);
   settings.observe(async (tx) => {
-    const rider = riders.current();
+    const rider = accounts.current();
     if (rider?.isInUse) await runner.enqueue(tx, { type: 'settings', userId: rider.userId });
   });
   needs.network.subscribe(syncSoon);
 
   return {
-    rider: riders.current,
+    rider: accounts.current,
     activity: runner.activity,
-    standings: () => standings(db.read, userId()),
+    statuses: () => statuses(db.read, userId()),
     syncNow,
     async begin(identity) {
       runner.abort();
-      await riders.signIn(identity);
+      await accounts.signIn(identity);
       syncSoon();
     },
     async end(options) {
-      await riders.signOut(options?.forget ?? false);
+      await accounts.signOut(options?.forget ?? false);
       runner.abort();
     },
     upload: (tripId) =>
       db.write(async (tx) => {
         if ((await trips.within(tx).get(tripId)).deletedAtMs !== null) return;
         await putInUse(tx);
-        await wishes.keep(tx, { userId: userId(), tripId });
+        await intents.keep(tx, { userId: userId(), tripId });
       }),
     removeFromCloud: (tripId) =>
       db.write(async (tx) => {
         const link = await findLink(tx, { userId: userId(), tripId });
-        if (link?.wish === 'keep' && !isDeleted(link)) await wishes.release(tx, link, 'remove');
+        if (link?.intent === 'keep' && !isDeleted(link)) await intents.release(tx, link, 'remove');
       }),
     async backUpAll(options) {
       await db.write(putInUse);
-      const all = await standings(db.read, userId()).list();
+      const all = await statuses(db.read, userId()).list();
       const leftOut = ['synced', 'uploading', ...(options?.withOtherAccounts ? [] : ['otherAccount'])];
-      const wanted = all.filter(({ standing }) => !leftOut.includes(standing));
+      const wanted = all.filter(({ status }) => !leftOut.includes(status));
       // In batches, so that a recording's fixes are committed in between.
       for (const batch of inBatches(wanted)) {
         await db.write(async (tx) => {
           for (const { tripId } of batch) {
             if ((await trips.within(tx).find(tripId))?.deletedAtMs === null)
-              await wishes.keep(tx, { userId: userId(), tripId });
+              await intents.keep(tx, { userId: userId(), tripId });
           }
         });
       }
@@ -115,8 +116,8 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
     async cancelBackup() {
       await db.write(async (tx) => {
         for (const link of await linksOf(tx, userId())) {
-          if (link.wish === 'keep' && link.etag === null && !isDeleted(link))
-            await wishes.release(tx, link, 'none');
+          if (link.intent === 'keep' && link.etag === null && !isDeleted(link))
+            await intents.release(tx, link, 'none');
         }
       });
       restart();
@@ -124,17 +125,17 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
     restore: () =>
       db.write(async (tx) => {
         await putInUse(tx);
-        await riders.update(tx, { fetchesNew: true });
+        await accounts.update(tx, { fetchesNew: true });
         for (const type of ['all', 'originals'] as const)
           await runner.enqueue(tx, { type, userId: userId() });
       }),
     async cancelRestore() {
-      await db.write((tx) => riders.update(tx, { fetchesNew: false }));
+      await db.write((tx) => accounts.update(tx, { fetchesNew: false }));
       restart();
     },
     setBacksUpNew: (backsUpNew) =>
       db.write(async (tx) => {
-        await riders.update(tx, { backsUpNew });
+        await accounts.update(tx, { backsUpNew });
         if (backsUpNew) await putInUse(tx);
       }),
   };

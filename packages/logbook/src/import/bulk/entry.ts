@@ -1,6 +1,7 @@
 import { FileError, refuseOver } from '@bike/core/formats/file-error';
 import { chunksOf, collectBytes } from '@bike/core/formats/packing/bytes';
-import type { ByteSource, Chunks, OnProgress } from '@bike/core/formats/packing/bytes';
+import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import { entryChunks } from '@bike/core/formats/packing/zip';
 import type { ZipEntry } from '@bike/core/formats/packing/zip';
 import type { FileStore, LocalFile } from '../../files/ports.ts';
@@ -14,34 +15,30 @@ export interface Entry {
   /** Untrusted text, for matching and for the report. It never becomes a path. */
   readonly name: string;
   readonly sizeBytes: number;
-  chunks(onProgress: OnProgress): Chunks;
+  chunks(pace: Pace): Chunks;
 }
 
 export function looseEntry(key: string, name: string, file: ByteSource): Entry {
-  return { key, name, sizeBytes: file.sizeBytes, chunks: (onProgress) => chunksOf(file, onProgress) };
+  return { key, name, sizeBytes: file.sizeBytes, chunks: (pace) => chunksOf(file, pace) };
 }
 
 export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry): Entry {
-  async function* chunks(onProgress: OnProgress): Chunks {
+  async function* chunks(pace: Pace): Chunks {
     let sizeBytes = 0;
     for await (const chunk of entryChunks(zip, entry)) {
       sizeBytes += chunk.length;
       if (sizeBytes > entry.sizeBytes) throw new FileError('malformed', 'it is longer than its ZIP says');
       yield chunk;
-      await onProgress(sizeBytes / entry.sizeBytes);
+      await pace(sizeBytes / entry.sizeBytes);
     }
     if (sizeBytes < entry.sizeBytes) throw new FileError('cut-off');
   }
   return { key, name: entry.name, sizeBytes: entry.sizeBytes, chunks };
 }
 
-export async function readEntry(
-  entry: Entry,
-  onProgress: OnProgress,
-  maxBytes = MAX_ENTRY_BYTES,
-): Promise<Uint8Array> {
+export async function readEntry(entry: Entry, pace: Pace, maxBytes = MAX_ENTRY_BYTES): Promise<Uint8Array> {
   refuseOver(maxBytes, entry.sizeBytes);
-  return collectBytes(entry.chunks(onProgress));
+  return collectBytes(entry.chunks(pace));
 }
 
 /** For what has to be read at an offset. */
@@ -49,10 +46,10 @@ export async function unpackEntry(
   files: FileStore,
   path: string,
   entry: Entry,
-  onProgress: OnProgress,
+  pace: Pace,
 ): Promise<LocalFile> {
   refuseOver(MAX_UNPACKED_FILE_BYTES, entry.sizeBytes);
-  return writeFile(files, path, entry.chunks(onProgress));
+  return writeFile(files, path, entry.chunks(pace));
 }
 
 /** In lower case. */

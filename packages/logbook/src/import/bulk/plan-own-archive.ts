@@ -1,4 +1,4 @@
-import type { OnProgress } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import { baseNameOf, folderOf, readEntry } from './entry.ts';
 import type { Entry } from './entry.ts';
 import { decodeManifest, MANIFEST_NAME } from '../../serialization/manifest.ts';
@@ -10,7 +10,7 @@ import type { Plan } from './task.ts';
 export async function planOwnArchives(
   plan: Plan,
   entries: readonly Entry[],
-  pace: OnProgress,
+  pace: Pace,
 ): Promise<readonly Entry[]> {
   const manifestEntries = entries.filter(({ name }) => baseNameOf(name) === MANIFEST_NAME);
   if (manifestEntries.length === 0) return entries;

@@ -1,7 +1,7 @@
 import { activityKindOf } from '@bike/core/archive/activity-kind';
 import { readStravaTable } from '@bike/core/archive/strava-table';
 import type { Listing } from '@bike/core/archive/strava-table';
-import type { OnProgress } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import { RiderError } from '../../errors.ts';
 import { baseNameOf, folderOf, readEntry } from './entry.ts';
 import type { Entry } from './entry.ts';
@@ -18,7 +18,7 @@ const TRACK_NAME = /\.(gpx|fit|tcx|km[lz])(\.gz)?$/i;
 export async function planStravaExport(
   plan: Plan,
   entries: readonly Entry[],
-  pace: OnProgress,
+  pace: Pace,
   extent: 'whole' | 'picked',
 ): Promise<readonly Entry[]> {
   const activitiesTable = entries.find(({ name }) => baseNameOf(name) === 'activities.csv');
@@ -77,7 +77,7 @@ export async function planStravaExport(
 }
 
 /** A table that cannot be used gets a line in the report, and its tracks are imported without it. */
-async function readTable(plan: Plan, table: Entry, pace: OnProgress): Promise<Listing[]> {
+async function readTable(plan: Plan, table: Entry, pace: Pace): Promise<Listing[]> {
   try {
     const listings = readStravaTable(await readEntry(table, pace, MAX_TABLE_BYTES));
     if (listings) return listings;

@@ -1,6 +1,7 @@
 import { FileError } from '@bike/core/formats/file-error';
 import { findKmlEntry } from '@bike/core/formats/kml/kmz';
-import type { ByteSource, OnProgress } from '@bike/core/formats/packing/bytes';
+import type { ByteSource } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import { claimedEntryCount, isZip, zipEntries } from '@bike/core/formats/packing/zip';
 import { RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
@@ -19,7 +20,7 @@ export interface Source {
 }
 
 export interface PlanningTools {
-  readonly pace: OnProgress;
+  readonly pace: Pace;
   /** The file lasts as long as the plan. */
   readonly unpack: (entry: Entry) => Promise<LocalFile>;
 }

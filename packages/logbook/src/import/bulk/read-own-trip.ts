@@ -7,17 +7,17 @@ import type { WholeTrip } from '../../trips/trip.ts';
 import { readEntry } from './entry.ts';
 import { readTrack } from './read-track.ts';
 import { missingMediaNote, rethrowUnlessEntrysFault } from './task.ts';
-import type { OwnTripTask, Verdict, Workbench } from './task.ts';
+import type { OwnTripTask, Verdict, TaskTools } from './task.ts';
 
 /** Brings back a trip of Export everything as it was. A trip that is in the library already stays as it is. */
-export async function readOwnTrip(task: OwnTripTask, bench: Workbench): Promise<Verdict> {
-  const { context, pace } = bench;
+export async function readOwnTrip(task: OwnTripTask, tools: TaskTools): Promise<Verdict> {
+  const { context, pace } = tools;
   const known = await context.trips.find(task.tripId);
   if (known?.deletedAtMs === null) return { outcome: 'duplicate' };
   if (known?.deletedBecause === 'repaired')
     return { outcome: 'duplicate', detail: 'You have repaired it since' };
-  const trip = await readRecord(task, bench);
-  if (!trip) return readGpxInstead(task, bench);
+  const trip = await readRecord(task, tools);
+  if (!trip) return readGpxInstead(task, tools);
 
   const duplicate = await findDuplicate(context, trip);
   // Two trips that the exported library held side by side both come back.
@@ -27,20 +27,20 @@ export async function readOwnTrip(task: OwnTripTask, bench: Workbench): Promise<
   if (known) return { outcome: 'imported', detail: 'Taken out of Recently deleted', restoreId: known.id };
 
   const media: MediaItem[] = [];
-  for (const item of trip.media) media.push({ ...item, filePath: await storeMedia(item, task, bench) });
+  for (const item of trip.media) media.push({ ...item, filePath: await storeMedia(item, task, tools) });
   const detail = missingMediaNote(media.filter(({ filePath }) => filePath === null).length);
   return { outcome: 'imported', detail, add: await context.trips.prepare({ ...trip, media }, () => pace(1)) };
 }
 
-async function readRecord({ tripId, record }: OwnTripTask, { pace }: Workbench): Promise<WholeTrip | null> {
+async function readRecord({ tripId, record }: OwnTripTask, { pace }: TaskTools): Promise<WholeTrip | null> {
   const bytes = record && (await readEntry(record, pace).catch(rethrowUnlessEntrysFault));
   const object = bytes && decodeTripObject(tripId, new TextDecoder().decode(bytes));
   return object instanceof UnreadableObject ? null : (object?.trip ?? null);
 }
 
-async function readGpxInstead({ gpx }: OwnTripTask, bench: Workbench): Promise<Verdict> {
+async function readGpxInstead({ gpx }: OwnTripTask, tools: TaskTools): Promise<Verdict> {
   if (!gpx) throw new RiderError('Its record is unreadable, and its GPX file is not in the archive');
-  const verdict = await readTrack({ entry: gpx, listing: null, isRoute: false, media: [] }, bench);
+  const verdict = await readTrack({ entry: gpx, listing: null, isRoute: false, media: [] }, tools);
   return verdict.add
     ? { ...verdict, detail: 'Its record is unreadable, so it comes from its GPX file alone' }
     : verdict;
@@ -50,7 +50,7 @@ async function readGpxInstead({ gpx }: OwnTripTask, bench: Workbench): Promise<V
 async function storeMedia(
   item: MediaItem,
   { archive }: OwnTripTask,
-  { media, unpack }: Workbench,
+  { media, unpack }: TaskTools,
 ): Promise<string | null> {
   const entry = archive.media.get(item.id);
   if (!entry) return null;

@@ -12,7 +12,7 @@ import type { PreparedTrip } from '../../trips/prepare.ts';
 import type { Entry } from './entry.ts';
 import { MAX_ENTRY_BYTES } from './limits.ts';
 import { missingMediaNote, rethrowUnlessEntrysFault } from './task.ts';
-import type { TrackTask, Verdict, Workbench } from './task.ts';
+import type { TrackTask, Verdict, TaskTools } from './task.ts';
 
 const NOT_IN_TOTALS = {
   ride: undefined,
@@ -23,9 +23,9 @@ const NOT_IN_TOTALS = {
 /** Turns a track file into a trip, or says why not. It saves nothing but copies of the media. */
 export async function readTrack(
   { entry, listing, isRoute, media }: Pick<TrackTask, 'entry' | 'listing' | 'isRoute' | 'media'>,
-  bench: Workbench,
+  tools: TaskTools,
 ): Promise<Verdict> {
-  const { context, choices, pace } = bench;
+  const { context, choices, pace } = tools;
   const listedSport = listing?.sport || null;
   if (!choices.otherSports && activityKindOf(listedSport, null) === 'other-sport') {
     return { outcome: 'other-sport', detail: listing?.sport };
@@ -52,7 +52,7 @@ export async function readTrack(
   const prepared = await context.trips.prepare({ ...draft, inTotals: kind === 'ride' }, () => pace(1));
   const { name, pointCount, distanceM } = prepared.trip;
   if (isTooShortToSave(pointCount, distanceM)) return { outcome: 'too-short' };
-  const { items, missing } = await takeMedia(media, prepared, bench);
+  const { items, missing } = await takeMedia(media, prepared, tools);
   const detail = [NOT_IN_TOTALS[kind], missingMediaNote(missing)].filter(Boolean).join('. ');
   return { outcome: 'imported', title: name, detail, add: { ...prepared, media: items } };
 }
@@ -61,7 +61,7 @@ export async function readTrack(
 async function takeMedia(
   entries: readonly (Entry | null)[],
   { trip, survey }: PreparedTrip,
-  { media, unpack }: Workbench,
+  { media, unpack }: TaskTools,
 ): Promise<{ items: MediaItem[]; missing: number }> {
   const target = { ...trip, ride: survey };
 

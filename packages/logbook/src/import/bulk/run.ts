@@ -11,7 +11,7 @@ import { readTrack } from './read-track.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
 import { verdictOfFailure } from './task.ts';
-import type { Plan, Task, Verdict, Workbench } from './task.ts';
+import type { Plan, Task, Verdict, TaskTools } from './task.ts';
 import { BULK_IMPORT_TOPIC } from './topic.ts';
 
 /** An entry that runs the phone out of memory would otherwise close the app at every launch. */
@@ -33,11 +33,11 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
   async function judge(task: Task): Promise<Verdict> {
     if (task.type === 'settled') return task.verdict;
     let folder: string | undefined;
-    const unpack: Workbench['unpack'] = (entry) =>
+    const unpack: TaskTools['unpack'] = (entry) =>
       unpackEntry(files, `${(folder ??= `${scratchFolderOf(row.id)}/${newId()}`)}/${newId()}`, entry, pace);
-    const bench = { context, media, choices: row.choices, pace, unpack };
+    const tools = { context, media, choices: row.choices, pace, unpack };
     try {
-      return await (task.type === 'track' ? readTrack(task, bench) : readOwnTrip(task, bench));
+      return await (task.type === 'track' ? readTrack(task, tools) : readOwnTrip(task, tools));
     } finally {
       if (folder) await files.delete(folder);
     }

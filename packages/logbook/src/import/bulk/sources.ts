@@ -1,5 +1,5 @@
 import { activityKindOf } from '@bike/core/archive/activity-kind';
-import type { OnProgress } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import type { Context } from '../../context.ts';
 import { RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
@@ -37,11 +37,11 @@ export async function keepAndPlan(
   context: Needs,
   importId: string,
   chosen: readonly ChosenFile[],
-  pace: OnProgress,
+  pace: Pace,
 ): Promise<Plan> {
   const sources: Source[] = [];
   for (const [index, each] of chosen.entries()) {
-    const paceFile: OnProgress = (fraction) => pace((index + fraction) / chosen.length);
+    const paceFile: Pace = (fraction = 0) => pace((index + fraction) / chosen.length);
     await paceFile(0);
     const kept = await each
       .open()
@@ -53,7 +53,7 @@ export async function keepAndPlan(
 }
 
 /** Where keeping a file means copying it, the copy shows its progress and can be cancelled. */
-function paced(file: LocalFile, pace: OnProgress): LocalFile {
+function paced(file: LocalFile, pace: Pace): LocalFile {
   return {
     ...file,
     async read(offset, length) {
@@ -68,7 +68,7 @@ export async function planKept(
   context: Needs,
   importId: string,
   names: readonly string[],
-  pace: OnProgress,
+  pace: Pace,
 ): Promise<Plan> {
   const sources: Source[] = [];
   for (const [index, name] of names.entries()) {
@@ -82,12 +82,12 @@ function planOf(
   { files, newId }: Needs,
   importId: string,
   sources: readonly Source[],
-  pace: OnProgress,
+  pace: Pace,
 ): Promise<Plan> {
-  const rest = (): ReturnType<OnProgress> => pace(1);
+  const paceAtEnd: Pace = () => pace(1);
   return planImport(sources, {
-    pace: rest,
-    unpack: (entry) => unpackEntry(files, `${scratchFolderOf(importId)}/${newId()}`, entry, rest),
+    pace: paceAtEnd,
+    unpack: (entry) => unpackEntry(files, `${scratchFolderOf(importId)}/${newId()}`, entry, paceAtEnd),
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Listing } from '@bike/core/archive/strava-table';
 import { FileError } from '@bike/core/formats/file-error';
-import type { OnProgress } from '@bike/core/formats/packing/bytes';
+import type { Pace } from '@bike/core/pace';
 import type { Context } from '../../context.ts';
 import { isCodeMissing, isDiskFull, RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
@@ -63,11 +63,11 @@ export interface Plan {
 }
 
 /** What the reading of a task works with. */
-export interface Workbench {
+export interface TaskTools {
   readonly context: Context;
   readonly media: Media;
   readonly choices: ImportChoices;
-  readonly pace: OnProgress;
+  readonly pace: Pace;
   /** Unpacks an entry under a name of the app's own. The file lasts until the task ends. */
   readonly unpack: (entry: Entry) => Promise<LocalFile>;
 }

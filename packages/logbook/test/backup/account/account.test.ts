@@ -129,7 +129,7 @@ test('a trip belongs to the account that backed it up', async (t) => {
   await logbook.trips.add(tripDraft());
   await logbook.backup.sync.backUpAll();
   await settle(device);
-  assert.deepEqual(await logbook.backup.sync.standings().counts(), { otherAccount: 1, synced: 1 });
+  assert.deepEqual(await logbook.backup.sync.statuses().counts(), { otherAccount: 1, synced: 1 });
   assert.equal((await logbook.backup.account.usage()).objectCount, 1);
 
   await logbook.backup.account.signOut();
@@ -152,10 +152,10 @@ test('on a new server, the trips of the old one are backed up together once the 
   const next = await openCloud(t);
   await account.setServerUrl(next.server.url);
   await next.signIn(device);
-  assert.deepEqual(await sync.standings().counts(), { otherAccount: 2 });
+  assert.deepEqual(await sync.statuses().counts(), { otherAccount: 2 });
   await sync.backUpAll({ withOtherAccounts: true });
   await settle(device);
-  assert.deepEqual(await sync.standings().counts(), { synced: 2 });
+  assert.deepEqual(await sync.statuses().counts(), { synced: 2 });
 });
 
 test('a full disk does not hide that the account has been deleted', async (t) => {
@@ -172,6 +172,6 @@ test('deleting the account keeps the trips here, free for a new account', async 
   await device.logbook.backup.account.deleteAccount();
   assert.deepEqual([device.logbook.backup.sync.rider(), await device.ports.secrets.read()], [null, null]);
   await cloud.signIn(device);
-  assert.equal(await device.logbook.backup.sync.standings().of(trip.id), 'local');
+  assert.equal(await device.logbook.backup.sync.statuses().of(trip.id), 'local');
   assert.equal((await device.logbook.backup.account.usage()).objectCount, 0);
 });

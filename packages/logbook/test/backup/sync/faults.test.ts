@@ -210,7 +210,7 @@ test('an original that turns up and does not fit is sent only once', async (t) =
   spoiled.mock.restore();
   await settle(device, device, device);
   assert.equal(device.ports.http.requests.filter((line) => line.includes('/media/')).length, 1);
-  assert.equal(await device.logbook.backup.sync.standings().of(trip.id), 'quota');
+  assert.equal(await device.logbook.backup.sync.statuses().of(trip.id), 'quota');
 });
 
 test('Restore brings back a photo that was deleted from the library, and copies no other', async (t) => {

@@ -60,7 +60,7 @@ test('every copy that the library makes is discarded: after an upload, a refused
   const { trip } = await addTrip(device);
   await device.logbook.backup.sync.upload(trip.id);
   await device.logbook.outbox.idle();
-  assert.equal(await device.logbook.backup.sync.standings().of(trip.id), 'quota');
+  assert.equal(await device.logbook.backup.sync.statuses().of(trip.id), 'quota');
   assert.deepEqual([opened.mock.callCount(), copies.size], [2, 0]);
   assert.equal((await device.logbook.exports.exportEverything()).mediaCount, 2);
   assert.deepEqual([opened.mock.callCount(), copies.size], [4, 0]);

@@ -145,7 +145,7 @@ test('videos wait for Wi-Fi both ways, and the cloud keeps one until a device ha
   const trip = await a.logbook.trips.add(tripDraft({ media: [await mediaItem(a, 'video')] }));
   await a.logbook.backup.sync.upload(trip.id);
   await settle(a);
-  assert.equal(await a.logbook.backup.sync.standings().of(trip.id), 'wifi');
+  assert.equal(await a.logbook.backup.sync.statuses().of(trip.id), 'wifi');
   await a.logbook.settings.update({ videosOnMobileData: true });
   await settle(a, b);
   assert.equal(b.logbook.backup.sync.activity().report.videosWaiting, 1);
@@ -170,7 +170,7 @@ test('a full quota is an error that does not retry by itself', async (t) => {
   await device.logbook.backup.sync.upload(trip.id);
   await settle(device);
   assert.deepEqual(
-    [(await get(device, trip)).cloudState, await device.logbook.backup.sync.standings().of(trip.id)],
+    [(await get(device, trip)).cloudState, await device.logbook.backup.sync.statuses().of(trip.id)],
     ['error', 'quota'],
   );
   device.ports.http.requests.length = 0;
@@ -213,7 +213,7 @@ test('restore takes the newest first, and a damaged or newer object stops nothin
   await a.logbook.trips.edit(trips[1].id, { name: 'Edited' });
   await settle(a, b);
   assert.equal((await liveTrips(b)).length, 4);
-  assert.equal(await a.logbook.backup.sync.standings().of(trips[1].id), 'unreadable');
+  assert.equal(await a.logbook.backup.sync.statuses().of(trips[1].id), 'unreadable');
 });
 
 test('a backup and a restore can each be cancelled part-way, and taken up again', async (t) => {
@@ -230,7 +230,7 @@ test('a backup and a restore can each be cancelled part-way, and taken up again'
   cancelAtThird(a, a.logbook.backup.sync.cancelBackup);
   await a.logbook.backup.sync.backUpAll();
   await settle(a, a);
-  assert.deepEqual(await a.logbook.backup.sync.standings().counts(), { local: 3, synced: 2 });
+  assert.deepEqual(await a.logbook.backup.sync.statuses().counts(), { local: 3, synced: 2 });
   await a.logbook.backup.sync.backUpAll();
   await settle(a);
 

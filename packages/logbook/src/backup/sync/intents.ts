@@ -1,46 +1,47 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/database.ts';
 import type { TripEvent, TripObserver } from '../../trips/trip.ts';
-import { findLink, isDeleted, newLink, saveLink } from './links.ts';
+import { isDeleted } from '../../serialization/deletion.ts';
+import { findLink, newLink, saveLink } from './links.ts';
 import type { Link, LinkId } from './links.ts';
-import type { Riders } from './riders.ts';
+import type { AccountStore } from './account-store.ts';
 import type { Runner } from './runner.ts';
 import { cloudLinks } from './schema.ts';
 
 /** Records what the rider wants of the cloud, in the transaction of its cause. Jobs carry it out. */
-export interface Wishes {
+export interface Intents {
   keep(tx: Transaction, id: LinkId): Promise<void>;
-  /** 'none' takes back a wish to upload that has not been carried out. */
-  release(tx: Transaction, link: Link, wish: 'remove' | 'none'): Promise<void>;
+  /** 'none' takes back an intent to upload that has not been carried out. */
+  release(tx: Transaction, link: Link, intent: 'remove' | 'none'): Promise<void>;
   readonly observer: TripObserver;
 }
 
-export function createWishes(riders: Riders, runner: Runner): Wishes {
+export function createIntents(accounts: AccountStore, runner: Runner): Intents {
   async function change(tx: Transaction, link: Link): Promise<void> {
-    const { userId, tripId, wish } = link;
-    const obstacle = wish !== 'none' && runner.activity().isOffline ? 'offline' : null;
+    const { userId, tripId, intent } = link;
+    const obstacle = intent !== 'none' && runner.activity().isOffline ? 'offline' : null;
     await saveLink(tx, { ...link, obstacle });
-    if (wish !== 'none') await runner.enqueue(tx, { type: 'trip', userId, tripId });
+    if (intent !== 'none') await runner.enqueue(tx, { type: 'trip', userId, tripId });
   }
 
   const revised = (link: Link): Link => ({ ...link, revision: link.revision + 1 });
-  const withLife = (link: Link, deleted: boolean): Link =>
-    revised({ ...link, lifeCount: link.lifeCount + (isDeleted(link) === deleted ? 0 : 1) });
+  const withDeleted = (link: Link, deleted: boolean): Link =>
+    revised({ ...link, deletesAndRestores: link.deletesAndRestores + (isDeleted(link) === deleted ? 0 : 1) });
 
   async function keep(tx: Transaction, id: LinkId): Promise<void> {
     const link = (await findLink(tx, id)) ?? newLink(id);
     // This device's removal may have landed, its reply lost, and would then pass for another device's.
-    const etag = link.wish === 'remove' ? null : link.etag;
-    await change(tx, { ...withLife(link, false), wish: 'keep', etag });
+    const etag = link.intent === 'remove' ? null : link.etag;
+    await change(tx, { ...withDeleted(link, false), intent: 'keep', etag });
   }
 
   async function follow(tx: Transaction, link: Link, event: TripEvent): Promise<void> {
     if (event.type === 'edited') {
       await change(tx, revised(link));
     } else if (event.type === 'deleted') {
-      await change(tx, { ...withLife(link, true), wish: link.wish === 'none' ? 'none' : 'keep' });
+      await change(tx, { ...withDeleted(link, true), intent: link.intent === 'none' ? 'none' : 'keep' });
     } else {
-      await change(tx, withLife(link, false));
+      await change(tx, withDeleted(link, false));
     }
   }
 
@@ -54,16 +55,16 @@ export function createWishes(riders: Riders, runner: Runner): Wishes {
       const owners = await tx
         .selectDistinct({ userId: cloudLinks.userId })
         .from(cloudLinks)
-        .where(and(originals, eq(cloudLinks.wish, 'keep')));
+        .where(and(originals, eq(cloudLinks.intent, 'keep')));
       return owners.map(({ userId }) => userId);
     }
-    const rider = riders.current();
+    const rider = accounts.current();
     return rider?.backsUpNew ? [rider.userId] : [];
   }
 
   return {
     keep,
-    release: (tx, link, wish) => change(tx, { ...link, wish }),
+    release: (tx, link, intent) => change(tx, { ...link, intent }),
     async observer(tx, event) {
       if (event.origin === 'cloud' || event.type === 'erased') return;
       const tripId = event.trip.id;

@@ -7,7 +7,7 @@ import type { CloudRider } from './links.ts';
 import { cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
 
 /** Which account is signed in, and its choices on this device. */
-export interface Riders {
+export interface AccountStore {
   current(): CloudRider | null;
   update(tx: Transaction, change: Partial<CloudRider>): Promise<void>;
   signIn(identity: Pick<CloudRider, 'userId' | 'email'>): Promise<void>;
@@ -15,7 +15,7 @@ export interface Riders {
   signOut(forget: boolean): Promise<void>;
 }
 
-export async function openRiders({ db }: Context): Promise<Riders> {
+export async function openAccountStore({ db }: Context): Promise<AccountStore> {
   const isSignedIn = eq(cloudAccounts.isSignedIn, true);
   let current = (await db.read.select().from(cloudAccounts).where(isSignedIn).get()) ?? null;
 

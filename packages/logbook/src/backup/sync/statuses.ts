@@ -8,46 +8,46 @@ import type { Obstacle } from './links.ts';
 import { cloudLinks } from './schema.ts';
 
 /** Where a trip stands with the signed-in account: `cloudState`, with its reason. */
-export type Standing = Obstacle | 'local' | 'otherAccount' | 'removing' | 'uploading' | 'synced';
+export type BackupStatus = Obstacle | 'local' | 'otherAccount' | 'removing' | 'uploading' | 'synced';
 
-export interface Standings {
-  of(tripId: string): Promise<Standing>;
-  counts(): Promise<Partial<Record<Standing, number>>>;
+export interface BackupStatuses {
+  of(tripId: string): Promise<BackupStatus>;
+  counts(): Promise<Partial<Record<BackupStatus, number>>>;
   /** Newest first. */
-  list(): Promise<{ tripId: string; standing: Standing }[]>;
+  list(): Promise<{ tripId: string; status: BackupStatus }[]>;
 }
 
-export function standings(db: Reader, userId: string): Standings {
+export function statuses(db: Reader, userId: string): BackupStatuses {
   const other = alias(cloudLinks, 'other');
   const ownedByOther = db
     .select()
     .from(other)
     .where(and(eq(other.tripId, trips.id), ne(other.userId, userId)));
-  const standing = sql<Standing>`case
-    when ${cloudLinks.wish} is null and ${exists(ownedByOther)} then 'otherAccount'
-    when ${cloudLinks.wish} = 'remove' then 'removing'
-    when ${cloudLinks.wish} is not 'keep' then 'local'
+  const status = sql<BackupStatus>`case
+    when ${cloudLinks.intent} is null and ${exists(ownedByOther)} then 'otherAccount'
+    when ${cloudLinks.intent} = 'remove' then 'removing'
+    when ${cloudLinks.intent} is not 'keep' then 'local'
     else coalesce(${cloudLinks.obstacle}, ${trips.cloudState}) end`;
   const link = and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId));
-  const select = (where: SQL): Promise<{ tripId: string; standing: Standing }[]> =>
+  const select = (where: SQL): Promise<{ tripId: string; status: BackupStatus }[]> =>
     db
-      .select({ tripId: trips.id, standing })
+      .select({ tripId: trips.id, status })
       .from(trips)
       .leftJoin(cloudLinks, link)
       .where(where)
       .orderBy(desc(trips.startedAtMs));
 
   return {
-    of: async (tripId) => (await select(eq(trips.id, tripId))).at(0)?.standing ?? 'local',
+    of: async (tripId) => (await select(eq(trips.id, tripId))).at(0)?.status ?? 'local',
     list: () => select(isKept),
     async counts() {
       const rows = await db
-        .select({ standing, trips: count() })
+        .select({ status, trips: count() })
         .from(trips)
         .leftJoin(cloudLinks, link)
         .where(isKept)
         .groupBy(sql`1`);
-      return Object.fromEntries(rows.map((row) => [row.standing, row.trips]));
+      return Object.fromEntries(rows.map((row) => [row.status, row.trips]));
     },
   };
 }
