@@ -1,6 +1,7 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const withLicences = require('./metro/with-licences');
 const withMendedSqlite = require('./metro/with-mended-sqlite');
 
 // The browser's map engine loads these by URL, so they are served as they are, outside the bundle.
@@ -17,4 +18,4 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
-module.exports = withMendedSqlite(config);
+module.exports = withLicences(withMendedSqlite(config));

@@ -1,7 +1,8 @@
-import { cpSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { GAZETTEER_PATH } from '@bike/logbook/node/gazetteer-path';
 import { build, type Plugin } from 'esbuild';
+import { licencesOf } from '../../apps/mobile/metro/licences.js';
 import { CLI, ROOT, WEB_APP } from '../lib/paths.ts';
 import { ensureWebApp } from './app.ts';
 
@@ -22,11 +23,21 @@ const keepModuleUrls: Plugin = {
   },
 };
 
+/** For the command and the server. The browser app carries its own list. */
+function writeLicences(bundledFiles: string[]): void {
+  const sections = licencesOf(bundledFiles).map(
+    ({ id, url = '', text }) => `==== ${id} ====\n${url}\n\n${text}\n`,
+  );
+  writeFileSync(join(DIST, 'THIRD-PARTY-LICENCES.txt'), sections.join('\n'));
+}
+
 /** Fills dist/ with the command, the gazetteer and the browser app. Node does not strip types in an installed package. */
 export async function buildPackage(): Promise<void> {
   await ensureWebApp();
   rmSync(DIST, { recursive: true, force: true });
-  await build({
+  const { metafile } = await build({
+    absWorkingDir: ROOT,
+    metafile: true,
     entryPoints: [CLI],
     outdir: DIST,
     bundle: true,
@@ -39,6 +50,7 @@ export async function buildPackage(): Promise<void> {
     plugins: [keepModuleUrls],
     logLevel: 'warning',
   });
+  writeLicences(Object.keys(metafile.inputs).map((input) => join(ROOT, input)));
   for (const path of [GAZETTEER_PATH, WEB_APP])
     cpSync(path, join(DIST, relative(ROOT, path)), { recursive: true });
 }

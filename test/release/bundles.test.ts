@@ -6,6 +6,7 @@ import { phoneBundle, PHONES, webScripts, webStartupScripts } from '../../script
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
 const textOf = (files) => files.map((file) => readFileSync(file, 'latin1')).join('\n');
+const lists = (text, library) => new RegExp(`${library}@\\d`).test(text);
 
 for (const platform of PHONES) {
   const bundle = phoneBundle(platform);
@@ -15,6 +16,22 @@ for (const platform of PHONES) {
     assert.equal(readFileSync(bundle).toString('hex', 0, 8), HERMES_MAGIC);
     assert.match(sources.join('\n'), /platform\/location-task\.ts$/m);
     assert.match(sources.join('\n'), new RegExp(`platform/health-store\\.${platform}\\.ts$`, 'm'));
+  });
+
+  test(`the ${platform} bundle lists the licence of each library in it, and not the browser’s`, () => {
+    const text = textOf([bundle]);
+    const libraries = new Set(
+      sources.flatMap((path) => /.*node_modules\/((@[^/]+\/)?[^/]+)/.exec(path)?.[1] ?? []),
+    );
+    assert.ok(libraries.has('react-native'));
+    assert.deepEqual(
+      [...libraries, 'expo-splash-screen'].filter((name) => !lists(text, name)),
+      [],
+    );
+    assert.deepEqual(
+      ['maplibre-gl', 'workbox-core', 'typescript'].filter((name) => lists(text, name)),
+      [],
+    );
   });
 
   test(`the ${platform} bundle holds no demo ride, test support or browser code`, () => {
@@ -38,4 +55,12 @@ test('the browser app’s first scripts hold no map engine, geoid, importer or c
     assert.ok(all.includes(mark), `${mark} is nowhere`);
     assert.ok(!atStart.includes(mark), `${mark} is loaded at start-up`);
   }
+});
+
+test('the browser app lists the licences of its libraries, of those inside them, and not the phones’', () => {
+  const text = textOf(webScripts());
+  for (const library of ['react-dom', 'maplibre-gl', 'earcut', 'workbox-core', 'mediabunny'])
+    assert.ok(lists(text, library), library);
+  assert.match(text, /Copyright \(c\) Roy T\. Hashimoto/);
+  assert.ok(!lists(text, 'react-native-maps'));
 });

@@ -1,6 +1,15 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -74,6 +83,15 @@ for (const [source, prepare] of Object.entries(SOURCES)) {
         assert.match(command('--help'), new RegExp(`^  ${name}`, 'm'));
         assert.match(command(name, '--help'), new RegExp(`^Usage: ${manifest.name} ${name}`));
       }
+    });
+
+    test('it carries its own licence, and those of the libraries in the command', () => {
+      const read = (file) => readFileSync(join(folder, 'node_modules', manifest.name, file), 'utf8');
+      assert.match(read('LICENSE'), /^MIT License/);
+      const licences = read('dist/THIRD-PARTY-LICENCES.txt');
+      assert.match(licences, /^==== fastify@.*\nhttps:.*\n\nMIT License/m);
+      assert.match(licences, /^==== commander@/m);
+      assert.doesNotMatch(licences, /^==== (react|esbuild)@/m);
     });
 
     test('replay records a ride and names it from the gazetteer', () => {

@@ -42,6 +42,8 @@ const RecentlyDeleted = lazyComponent(
   async () => (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,
 );
 const About = lazyComponent(async () => (await import('../screens/about/AboutScreen')).AboutScreen);
+const Licences = lazyComponent(async () => (await import('../screens/about/LicencesScreen')).LicencesScreen);
+const Licence = lazyComponent(async () => (await import('../screens/about/LicenceScreen')).LicenceScreen);
 
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Trips',
@@ -94,6 +96,8 @@ export const RootStack = createNativeStackNavigator({
       linking: 'recently-deleted',
     },
     About: { screen: About, options: { title: 'About' }, linking: 'about' },
+    Licences: { screen: Licences, options: { title: 'Licences' }, linking: 'about/licences' },
+    Licence: { screen: Licence, options: { title: 'Licence' }, linking: 'about/licence' },
   },
 });
 

@@ -1,19 +1,16 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bike from 'lucide-react-native/icons/bike';
 import Cloud from 'lucide-react-native/icons/cloud';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link from 'lucide-react-native/icons/link';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { useAction } from '../../state/use-action';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
+import { LinkRow } from './LinkRow';
 
 const WHAT_LEAVES = [
   {
@@ -51,7 +48,7 @@ const CREDITS = [
 ];
 
 export function AboutScreen(_: StaticScreenProps<undefined>): ReactElement {
-  const open = useAction((url: string) => Linking.openURL(url));
+  const navigation = useNavigation();
   const version = Constants.expoConfig?.version;
   return (
     <Screen>
@@ -69,14 +66,12 @@ export function AboutScreen(_: StaticScreenProps<undefined>): ReactElement {
         ))}
       </Section>
       <Section title="Credits">
-        {CREDITS.map(({ url, ...row }) => (
-          <Row
-            key={url}
-            {...row}
-            trailing={<Icon icon={ExternalLink} color="muted" size={18} />}
-            onPress={() => open.run(url)}
-          />
+        {CREDITS.map((credit) => (
+          <LinkRow key={credit.url} {...credit} />
         ))}
+      </Section>
+      <Section footer="Bike Trip Recorder is free software under the MIT licence.">
+        <Row title="Third-party licences" chevron onPress={() => navigation.navigate('Licences')} />
       </Section>
     </Screen>
   );
