@@ -4,9 +4,12 @@ import { expectAccessibleInBothThemes } from './support/themes';
 const MIT = 'Permission is hereby granted, free of charge';
 
 test('About leads to the libraries’ licences, which are loaded only then', async ({ page }) => {
-  const scripts: Promise<string>[] = [];
-  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
-  const hasLoadedLicences = async () => (await Promise.all(scripts)).some((script) => script.includes(MIT));
+  const scripts: string[] = [];
+  page.on('request', (request) => request.url().endsWith('.js') && scripts.push(request.url()));
+  async function hasLoadedLicences() {
+    const texts = await Promise.all(scripts.map(async (url) => (await page.request.get(url)).text()));
+    return texts.some((text) => text.includes(MIT));
+  }
 
   await page.goto('/about');
   const licences = page.getByRole('button', { name: /^Third-party licences/ });
