@@ -3,7 +3,7 @@ import { runLanes, type Lanes } from '../testing/lanes.ts';
 import { ESLINT_CACHE, STAGES } from '../testing/stages.ts';
 
 const QUICK: Lanes = [
-  [['unit'], ['native'], ['browser', '--grep', 'check \\d+:']],
+  [['unit', '--test-skip-pattern=real (ride|file)'], ['native'], ['browser', '--grep', 'check \\d+:']],
   [['build']],
   [['lint', ...(process.env.CI ? [] : ESLINT_CACHE)], ['types']],
 ];

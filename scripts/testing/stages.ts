@@ -9,7 +9,13 @@ import { runNode, TOOLS } from '../lib/tools.ts';
 type Stage = (args: string[]) => Promise<boolean>;
 
 const WORKERS = Math.min(availableParallelism(), 4);
-const NODE_TESTS = ['packages/*/test/**/*.test.ts', 'apps/{cli,server}/test/**/*.test.ts', 'test/*.test.ts'];
+const NODE_TEST = [
+  `--import=${import.meta.resolve('./quick-imports.js')}`,
+  '--test',
+  '--test-reporter=spec',
+  `--test-concurrency=${WORKERS}`,
+];
+const TEST_FILES = ['packages/*/test/**/*.test.ts', 'apps/{cli,server}/test/**/*.test.ts', 'test/*.test.ts'];
 const isSlow = (file: string): boolean => file.endsWith('.slow.test.ts');
 
 /** It skips unchanged files, and so misses what a change elsewhere does to their types and cycles. Never for CI. */
@@ -25,14 +31,14 @@ const allPass = async (runs: Promise<boolean>[]): Promise<boolean> =>
 /** Runs the files that `args` names, else `files`. */
 function nodeTests(args: string[], files: string[]): Promise<boolean> {
   const chosen = args.some((arg) => arg.endsWith('.ts')) ? args : [...args, ...files];
-  return runNode(['--test', '--test-reporter=spec', `--test-concurrency=${WORKERS}`, ...chosen], {
+  return runNode([...NODE_TEST, ...chosen], {
     // Each file is a process, which would strip the types from the same modules and compile them again.
     env: { ...process.env, NODE_COMPILE_CACHE: join(CACHE, 'compiled') },
   });
 }
 
 const nodeTestFiles = (wanted: (file: string) => boolean): string[] =>
-  globSync(NODE_TESTS, { cwd: ROOT }).filter(wanted);
+  globSync(TEST_FILES, { cwd: ROOT }).filter(wanted);
 
 async function build(): Promise<boolean> {
   if (!process.env.APP_URL) await ensureWebApp();

@@ -9,7 +9,8 @@ import { BUNDLED_LIBRARIES } from './bundled-libraries';
 import { LinkRow } from './LinkRow';
 
 /** Licence files are wrapped at 80 columns, which would leave every other line short on a phone. */
-const unwrapped = (paragraph: string): string => paragraph.trim().replace(/(?<=.{50})\s*\n\s*(?=[\w"'(“])/g, ' ');
+const unwrapped = (paragraph: string): string =>
+  paragraph.trim().replace(/(?<=.{50})\s*\n\s*(?=[\w"'(“])/g, ' ');
 
 export function LicenceScreen({ route }: StaticScreenProps<{ library: string }>): ReactElement {
   const library = BUNDLED_LIBRARIES.find(({ id }) => id === route.params.library);
