@@ -1,5 +1,7 @@
 import { createBroadcast } from './broadcast.ts';
 import type { Changes } from './changes.ts';
+import { createCues } from './cues/cues.ts';
+import type { Cues } from './cues/cues.ts';
 import { createDatabase } from './db/database.ts';
 import type { Database } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
@@ -12,9 +14,10 @@ import { createTrips } from './trips/trips.ts';
 import type { Trips } from './trips/trips.ts';
 
 /** What features are built on. */
-export interface Context extends Omit<BasePorts, 'sql' | 'region'> {
+export interface Context extends Omit<BasePorts, 'sql' | 'region' | 'cuePresenters'> {
   readonly db: Database;
   readonly changes: Changes;
+  readonly cues: Cues;
   readonly outbox: Outbox;
   readonly settings: Settings;
   readonly trips: Trips;
@@ -27,6 +30,7 @@ export async function openContext(ports: BasePorts): Promise<Context> {
   const db = createDatabase(sql, changes);
   return {
     ...{ files, placeNamer, clock, locale, newId, db, changes },
+    cues: createCues(ports),
     outbox: createOutbox(db, clock),
     settings: await openSettings(db, clock, region),
     trips: createTrips(db, ports),

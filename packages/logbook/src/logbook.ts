@@ -60,7 +60,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     imports: createImports(context, ports, media),
     exports: createExports(context, media),
     health: createHealth(context, ports),
-    follow: createFollow(context, recording, ports),
+    follow: createFollow(context, recording),
     repair: createRepair(context),
     sharing: createSharing(context),
     async resume() {

@@ -1,11 +1,12 @@
 import type { Clock } from './clock.ts';
+import type { CuePorts } from './cues/ports.ts';
 import type { SqlConnection } from './db/connection.ts';
 import type { FileStore } from './files/ports.ts';
 import type { PlaceNamer } from './places/ports.ts';
 import type { Region } from './settings/values.ts';
 
 /** What every feature needs from the device. A feature's own needs are in the `ports.ts` beside it. */
-export interface BasePorts {
+export interface BasePorts extends CuePorts {
   readonly sql: SqlConnection;
   readonly files: FileStore;
   readonly placeNamer: PlaceNamer;

@@ -1,15 +1,23 @@
-import type { Haptic, Haptics } from '@bike/logbook/recording/ports';
+import type { Cue } from '@bike/logbook/cues/cue';
+import type { CuePresenter } from '@bike/logbook/cues/ports';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-const PATTERNS: Record<Haptic, () => Promise<void>> = {
-  start: () => impactAsync(ImpactFeedbackStyle.Heavy),
-  resume: () => impactAsync(ImpactFeedbackStyle.Heavy),
-  pause: () => impactAsync(ImpactFeedbackStyle.Medium),
-  stop: () => impactAsync(ImpactFeedbackStyle.Rigid),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
-  success: () => notificationAsync(NotificationFeedbackType.Success),
+const heavy = (): Promise<void> => impactAsync(ImpactFeedbackStyle.Heavy);
+const warning = (): Promise<void> => notificationAsync(NotificationFeedbackType.Warning);
+const success = (): Promise<void> => notificationAsync(NotificationFeedbackType.Success);
+
+const PATTERNS: Record<Cue['kind'], () => Promise<void>> = {
+  started: heavy,
+  resumed: heavy,
+  paused: () => impactAsync(ImpactFeedbackStyle.Medium),
+  stopped: () => impactAsync(ImpactFeedbackStyle.Rigid),
+  saved: success,
+  'riding-while-paused': warning,
+  'riding-while-stopped': warning,
+  'recording-died': warning,
+  'storage-problem': warning,
+  'off-route': warning,
+  'back-on-route': success,
 };
 
-export const haptics: Haptics = {
-  play: (haptic) => void PATTERNS[haptic]().catch(() => undefined),
-};
+export const haptics: CuePresenter = { present: (cue) => PATTERNS[cue.kind]() };

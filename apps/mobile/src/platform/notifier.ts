@@ -1,5 +1,9 @@
-import type { Notice, Notifier } from '@bike/logbook/recording/ports';
+import { topicOf } from '@bike/logbook/cues/cue';
+import type { Cue } from '@bike/logbook/cues/cue';
+import type { CuePresenter } from '@bike/logbook/cues/ports';
+import type { NoticeAccess } from '@bike/logbook/recording/ports';
 import * as Notifications from 'expo-notifications';
+import { wordsOf } from '../cues/wording';
 
 const CHANNEL = 'ride-alerts';
 
@@ -13,19 +17,20 @@ Notifications.setNotificationHandler({
   }),
 });
 
-async function post(
-  { id, title, body }: Notice,
-  trigger: Notifications.NotificationTriggerInput,
-): Promise<void> {
+const idOf = (topic: string): string => `recording-${topic}`;
+
+async function post(cue: Cue, trigger: Notifications.NotificationTriggerInput): Promise<void> {
+  const words = wordsOf(cue);
+  if (!words) return;
   await Notifications.scheduleNotificationAsync({
-    identifier: id,
-    content: { title, body, sound: true },
+    identifier: idOf(topicOf(cue)),
+    content: { ...words, sound: true },
     trigger,
   });
 }
 
-export const notifier: Notifier = {
-  async requestAccess() {
+export const noticeAccess: NoticeAccess = {
+  async request() {
     // Android asks only once a channel exists. On iOS this does nothing.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: 'Ride alerts',
@@ -40,18 +45,21 @@ export const notifier: Notifier = {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     return !granted && !canAskAgain;
   },
-  show: (notice) => post(notice, { channelId: CHANNEL }),
-  async schedule(notice, seconds) {
-    await post(notice, {
+};
+
+export const notifier: CuePresenter = {
+  present: (cue) => post(cue, { channelId: CHANNEL }),
+  async schedule(cue, seconds) {
+    await post(cue, {
       type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
       seconds,
       channelId: CHANNEL,
     });
     // Scheduling replaces one that waits, but not one that is showing.
-    await Notifications.dismissNotificationAsync(notice.id);
+    await Notifications.dismissNotificationAsync(idOf(topicOf(cue)));
   },
-  async cancel(id) {
-    await Notifications.cancelScheduledNotificationAsync(id);
-    await Notifications.dismissNotificationAsync(id);
+  async withdraw(topic) {
+    await Notifications.cancelScheduledNotificationAsync(idOf(topic));
+    await Notifications.dismissNotificationAsync(idOf(topic));
   },
 };

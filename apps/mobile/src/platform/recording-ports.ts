@@ -1,6 +1,11 @@
+import type { CuePorts } from '@bike/logbook/cues/ports';
 import type { RecordingPorts } from '@bike/logbook/recording/ports';
 import { haptics } from './haptics';
 import { location } from './location';
-import { notifier } from './notifier';
+import { noticeAccess, notifier } from './notifier';
 
-export const recordingPorts: RecordingPorts = { location, notifier, haptics };
+export const recordingPorts: RecordingPorts & CuePorts = {
+  location,
+  noticeAccess,
+  cuePresenters: [haptics, notifier],
+};

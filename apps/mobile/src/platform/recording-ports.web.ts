@@ -1,12 +1,13 @@
+import type { CuePorts } from '@bike/logbook/cues/ports';
 import type { RecordingPorts } from '@bike/logbook/recording/ports';
 import { demoRide } from './demo-ride.web';
 import { haptics } from './haptics';
 import { location } from './location';
-import { notifier } from './notifier';
 
-export const recordingPorts: RecordingPorts = {
+export const recordingPorts: RecordingPorts & CuePorts = {
   location,
-  notifier,
-  haptics,
+  // A browser records only while its page is in view, and there Record itself shows every warning.
+  noticeAccess: { request: () => Promise.resolve(), isRefused: () => Promise.resolve(false) },
+  cuePresenters: [haptics],
   demoRide: process.env.EXPO_PUBLIC_DEMO_RIDE === '1' ? demoRide : undefined,
 };

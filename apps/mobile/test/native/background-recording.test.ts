@@ -33,7 +33,11 @@ test('check 2: two minutes with the screen locked, and no screen mounted, save a
   const logbook = await getLogbook();
   launches.push(logbook);
   const { recording } = logbook;
-  expect(await recording.readiness.request()).toEqual({ location: 'always', areNoticesRefused: false });
+  const told = jest.fn();
+  const stopWatching = recording.readiness.watchPermissions(told);
+  expect(await recording.readiness.request()).toBe(true);
+  stopWatching();
+  expect(told).toHaveBeenLastCalledWith({ location: 'always', areNoticesRefused: false });
   expect(phone.notices).toBe('granted');
   await recording.start();
   expect(phone.updates.options).toMatchObject({

@@ -14,7 +14,7 @@ export interface FollowPlan {
 }
 
 /** How a stretch off the route begins and ends. 'arrived' is at the finish, by another street. */
-export type RouteEvent = 'left' | 'rejoined' | 'arrived';
+export type RouteEvent = 'off-route' | 'back-on-route' | 'arrived';
 
 /** A few milliseconds of work for an interpreter. */
 const POINTS_AT_ONCE = 64;
@@ -59,8 +59,8 @@ export class Companion {
       follower.advance(fix, (timeMs[i] - timeMs[0] - pausedMs) / 1000);
       this.seenUntilMs = timeMs[i];
       if (wasOff === (follower.phase === 'off-route') || timeMs[i] <= this.silentUntilMs) continue;
-      if (wasOff) events.push(follower.phase === 'finished' ? 'arrived' : 'rejoined');
-      else events.push('left');
+      if (wasOff) events.push(follower.phase === 'finished' ? 'arrived' : 'back-on-route');
+      else events.push('off-route');
     }
     return events;
   }

@@ -10,9 +10,7 @@ import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
 import type { LiveRide } from '../recording/live-ride.ts';
-import type { RecordingPorts } from '../recording/ports.ts';
 import type { Recording } from '../recording/recording.ts';
-import { createAlarms } from './alarms.ts';
 import { Companion } from './companion.ts';
 import type { FollowPlan } from './companion.ts';
 import { fileUnderRoute } from './known-routes.ts';
@@ -47,10 +45,9 @@ function originOf(live: LiveRide | null): number | undefined {
   return live?.isTrackLoading ? undefined : live?.track.timeMs?.[0];
 }
 
-export function createFollow(context: Context, recording: Recording, ports: RecordingPorts): Follow {
-  const { db, trips } = context;
+export function createFollow(context: Context, recording: Recording): Follow {
+  const { db, trips, cues } = context;
   const mutex = new Mutex();
-  const alarms = createAlarms(ports);
   const updates = createBroadcast();
   let companion: Companion | null = null;
   let following: Following | null = null;
@@ -77,7 +74,8 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
   function step(): boolean {
     const live = recording.current();
     if (!live || live.isTrackLoading || !companion) return false;
-    for (const event of companion.advance(live)) alarms.tell(event);
+    for (const event of companion.advance(live))
+      void (event === 'arrived' ? cues.withdraw('route') : cues.present({ kind: event }));
     return companion.isBehind(live);
   }
 
@@ -152,7 +150,7 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
   /** For the ride after a false start, and for one whose times have changed. */
   function startOver({ plan, route }: Companion): void {
     const fresh = { ...plan, sinceMs: 0, passesSkipped: 0 };
-    alarms.withdraw();
+    void cues.withdraw('route');
     adopt(fresh, route, lastFixMs());
     // On a full disk this only costs the chosen pass, after a relaunch.
     store(fresh).catch(() => undefined);
@@ -165,7 +163,7 @@ export function createFollow(context: Context, recording: Recording, ports: Reco
     if (!companion) return;
     if (companion.plan.tripId !== recording.followedTripId()) {
       companion = null;
-      alarms.withdraw();
+      void cues.withdraw('route');
       publish();
     } else if (isAnotherRide) startOver(companion);
     else if (live?.state !== 'stopping' || following?.isCatchingUp) keepUp();

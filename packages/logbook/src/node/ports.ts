@@ -14,6 +14,7 @@ export function nodePorts(databasePath: string, filesDir: string): BasePorts {
     clock: systemClock,
     locale: 'en-GB',
     region: { units: 'metric', weekStart: 1 },
+    cuePresenters: [],
     newId: randomUUID,
   };
 }

@@ -1,13 +1,12 @@
 import { isUsable } from '@bike/core/recorder/fix';
 import type { Arrival, LogEntry, Sample } from '@bike/core/recorder/ride-log';
 import { and, desc, gt, gte, max, sql } from 'drizzle-orm';
+import type { StorageProblem } from '../cues/cue.ts';
 import { inBatches } from '../db/batches.ts';
 import type { Database, Transaction } from '../db/database.ts';
 import { isDiskFull } from '../errors.ts';
 import { recordingSessions, rideLog, rideStages } from './schema.ts';
 import type { Session, StoredStage } from './schema.ts';
-
-export type StorageProblem = 'disk-full' | 'failing';
 
 export type ArrivedSample = Sample & Omit<Arrival, 'seq'>;
 

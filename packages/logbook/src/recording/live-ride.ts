@@ -1,5 +1,5 @@
 import type { Progress } from '@bike/core/recorder/recorder';
-import type { StorageProblem } from './journal.ts';
+import type { StorageProblem } from '../cues/cue.ts';
 
 /** The ride under way. Every change makes a new object. After Stop its figures stand still, and its track goes on. */
 export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause'> {

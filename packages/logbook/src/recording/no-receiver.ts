@@ -13,12 +13,5 @@ export const noReceiver: RecordingPorts = {
     stop: nothing,
     watch: () => () => undefined,
   },
-  notifier: {
-    requestAccess: nothing,
-    isRefused: () => Promise.resolve(true),
-    show: nothing,
-    schedule: nothing,
-    cancel: nothing,
-  },
-  haptics: { play: () => undefined },
+  noticeAccess: { request: nothing, isRefused: () => Promise.resolve(true) },
 };

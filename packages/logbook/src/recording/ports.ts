@@ -36,28 +36,11 @@ export interface LocationSource {
   watch(onPosition: (position: Position) => void): () => void;
 }
 
-/** A notice replaces an earlier one with the same id. */
-export interface Notice {
-  readonly id: string;
-  readonly title: string;
-  readonly body: string;
-}
-
-export interface Notifier {
+/** Whether the system may show notifications, without which a dead recording goes unannounced. */
+export interface NoticeAccess {
   /** Asks the rider the first time. */
-  requestAccess(): Promise<void>;
+  request(): Promise<void>;
   isRefused(): Promise<boolean>;
-  show(notice: Notice): Promise<void>;
-  /** The system shows it after `inS`, even when the app is no longer running. */
-  schedule(notice: Notice, inS: number): Promise<void>;
-  /** Withdraws a notice, whether it is still scheduled or already showing. */
-  cancel(id: string): Promise<void>;
-}
-
-export type Haptic = 'start' | 'pause' | 'resume' | 'stop' | 'warning' | 'success';
-
-export interface Haptics {
-  play(haptic: Haptic): void;
 }
 
 /** They come with the demo ride, so that a build without one holds none of them. */
@@ -84,7 +67,6 @@ export interface DemoRide {
 
 export interface RecordingPorts {
   readonly location: LocationSource;
-  readonly notifier: Notifier;
-  readonly haptics: Haptics;
+  readonly noticeAccess: NoticeAccess;
   readonly demoRide?: DemoRide;
 }

@@ -9,7 +9,6 @@ import { RiderError } from '../errors.ts';
 import type { Trip } from '../trips/trip.ts';
 import { ActiveRide } from './active-ride.ts';
 import type { Delivery } from './active-ride.ts';
-import { createAlerts, showsLife } from './alerts.ts';
 import { createFeed } from './feed.ts';
 import { openFollowedTrip } from './followed-trip.ts';
 import { toLoggedFixes } from './intake.ts';
@@ -17,8 +16,10 @@ import type { LiveRide } from './live-ride.ts';
 import type { DemoWords, DeviceFix, RecordingPorts } from './ports.ts';
 import { createReadiness } from './readiness.ts';
 import type { Readiness } from './readiness.ts';
+import { cueChange } from './ride-cues.ts';
 import { prepareRecordedTrip, summariseRide } from './summary.ts';
 import type { RideSummary } from './summary.ts';
+import { createWatchdog, showsLife } from './watchdog.ts';
 
 /** A ride from Start to a saved trip. Calls run one after the other, and one that is already done does nothing. */
 export interface Recording {
@@ -53,13 +54,13 @@ export interface Recording {
 }
 
 export async function createRecording(context: Context, ports: RecordingPorts): Promise<Recording> {
-  const { db, clock, settings, trips, changes } = context;
+  const { db, clock, settings, trips, changes, cues } = context;
   const demoWords = ports.demoRide?.words ?? null;
   const naming = { ...context, demoWords };
   const mutex = new Mutex();
   const updates = createBroadcast<LiveRide | null>();
   const deliveries: (Omit<Delivery, 'fixes'> & { readonly fixes: readonly (DeviceFix | Fix)[] })[] = [];
-  const alerts = createAlerts(ports, clock);
+  const watchdog = createWatchdog(context);
   const feed = createFeed(ports, {
     onFixes: (fixes) => void receive(fixes),
     onDemoFixes: (fixes) => void playBack(fixes),
@@ -75,7 +76,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     const before = live;
     live = active?.live(followed.id()) ?? null;
     updates.announce(live);
-    return alerts.onChange(before, live);
+    return cueChange(cues, before, live);
   }
 
   function change(work: (ride: ActiveRide) => Promise<void>): Promise<void> {
@@ -94,12 +95,12 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
 
   async function listen(ride: ActiveRide): Promise<void> {
     await feed.start(ride);
-    await alerts.feedWatchdog();
+    await watchdog.pushBack();
   }
 
   async function fallSilent(): Promise<void> {
     await feed.stop();
-    await alerts.stopWatchdog();
+    await watchdog.stop();
   }
 
   /** `work` commits together with the end of the session, so the ride is always in exactly one place. */
@@ -132,7 +133,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       if (fixes.length === 0) return;
       const logged = waiting.map(async (each) => ({ ...each, fixes: await toLoggedFixes(each.fixes) }));
       await active.add(await Promise.all(logged));
-      if (live && showsLife(fixes, live.state)) await alerts.feedWatchdog();
+      if (live && showsLife(fixes, live.state)) await watchdog.pushBack();
       await publish();
     });
   }
@@ -141,7 +142,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     return change(async (ride) => {
       await ride.setStopped(true);
       if (ride.journal.session.isDemo) await feed.stop();
-      await alerts.stopWatchdog();
+      await watchdog.stop();
     });
   }
 
@@ -151,7 +152,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
 
   return {
     ...{ receive, playBack, stop },
-    readiness: createReadiness(ports),
+    readiness: createReadiness(ports, clock, { current: () => live, restartUpdates: () => change(listen) }),
     demoWords,
     current: () => live,
     subscribe: updates.subscribe,
@@ -192,7 +193,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
           await trips.within(tx).add(prepared);
           await followed.set(tx, null);
         });
-        ports.haptics.play('success');
+        await cues.present({ kind: 'saved' });
         return prepared.trip;
       }),
     discard: async () => {

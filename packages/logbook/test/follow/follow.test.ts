@@ -5,8 +5,8 @@ import { assertNear } from '@bike/core/testing/near';
 import { openDevice, tripDraft } from '../support/device.ts';
 
 const ROAD = '0,0 2000,0';
-const LEFT = 'You have left the route';
-const BACK = 'Back on the route';
+const LEFT = 'off-route';
+const BACK = 'back-on-route';
 
 async function rideBehind(t, shape, direction, followed = ROAD, ghostMps = 6) {
   const device = await openDevice(t);
@@ -21,7 +21,7 @@ async function rideBehind(t, shape, direction, followed = ROAD, ghostMps = 6) {
   return {
     device,
     earlier,
-    alarms: () => device.ports.notifier.shown.map(({ title }) => title),
+    alarms: () => device.ports.presenter.alerts(),
     /** Rides on while nothing reaches the app. */
     skip(seconds) {
       device.clock.advance(1000 * seconds);
@@ -49,7 +49,7 @@ test('a detour gives one notification and haptic on leaving, and one on rejoinin
   const { device, alarms, rideFor } = await rideBehind(t, DETOUR);
   await rideFor();
   assert.deepEqual(alarms(), [LEFT, BACK]);
-  assert.deepEqual(device.ports.haptics.played, ['start', 'warning', 'success']);
+  assert.deepEqual(device.ports.presenter.kinds(), ['started', 'off-route', 'back-on-route']);
   assert.equal(device.logbook.follow.current().phase, 'finished');
 });
 
@@ -129,9 +129,9 @@ test('saving ends the following, and the followed trip is untouched and can be e
 
 test('a refused notification still leaves the haptic', async (t) => {
   const { device, rideFor } = await rideBehind(t, DETOUR);
-  device.ports.notifier.show = () => Promise.reject(new Error('Not allowed'));
+  device.ports.cuePresenters.unshift({ present: () => Promise.reject(new Error('Not allowed')) });
   await rideFor();
-  assert.deepEqual(device.ports.haptics.played, ['start', 'warning', 'success']);
+  assert.deepEqual(device.ports.presenter.kinds(), ['started', 'off-route', 'back-on-route']);
 });
 
 const LONG_ROAD = '0,0 4000,0';

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
 import { assertNear } from '@bike/core/testing/near';
 import { seededRandom } from '@bike/core/testing/random';
@@ -26,7 +27,7 @@ test('check 3: standing still for 30 s makes a pause, and 30 s less moving time 
 });
 
 test('saving names the ride by place and date, and leaves nothing running', async (t) => {
-  const { device, recording, location, notifier, haptics } = await startRide(t);
+  const { device, recording, location, presenter } = await startRide(t);
   await rideOn(device, [ride(60)]);
   await recording.pause();
   await recording.resume();
@@ -36,8 +37,8 @@ test('saving names the ride by place and date, and leaves nothing running', asyn
     [trip.name, trip.source, trip.timeZone],
     ['Berlin, Germany, 17 Jun 2026', 'recorded', 'Europe/Berlin'],
   );
-  assert.deepEqual([recording.current(), location.isRunning, notifier.scheduled.size], [null, false, 0]);
-  assert.deepEqual(haptics.played, ['start', 'pause', 'resume', 'stop', 'success']);
+  assert.deepEqual([recording.current(), location.isRunning, presenter.scheduled.size], [null, false, 0]);
+  assert.deepEqual(presenter.kinds(), ['started', 'paused', 'resumed', 'stopped', 'saved']);
   assert.equal(await countRows(device, 'ride_log'), 0);
 });
 
@@ -131,20 +132,20 @@ test('a manual pause and the followed trip survive a kill, and the saved trip na
 });
 
 test('the watchdog stays minutes ahead of the fixes, and is still scheduled after a kill', async (t) => {
-  const { device, notifier } = await startRide(t);
-  const schedule = t.mock.method(notifier, 'schedule');
-  assert.equal(notifier.scheduled.get('recording-watchdog').inS, 180);
+  const { device, presenter } = await startRide(t);
+  const schedule = t.mock.method(presenter, 'schedule');
+  assert.equal(presenter.scheduled.get('watchdog').inS, 180);
   await rideOn(device, [ride(300)], { batchSize: 1 });
   assert.equal(schedule.mock.callCount(), 10);
   await device.relaunch();
-  assert.equal(notifier.scheduled.size, 1);
-  assert.deepEqual(notifier.shown, []);
+  assert.equal(presenter.scheduled.size, 1);
+  assert.deepEqual(presenter.alerts(), []);
 });
 
 test('fixes too poor to record do not hold the watchdog back, except those of a pause indoors', async (t) => {
-  const { device, recording, notifier } = await startRide(t);
+  const { device, recording, presenter } = await startRide(t);
   const [fix] = await rideOn(device, [ride(10)]);
-  const schedule = t.mock.method(notifier, 'schedule');
+  const schedule = t.mock.method(presenter, 'schedule');
   async function pushesBack(accuracyM) {
     schedule.mock.resetCalls();
     device.clock.advance(60_000);
@@ -158,22 +159,19 @@ test('fixes too poor to record do not hold the watchdog back, except those of a 
 });
 
 test('a rider who rides off while paused is told once', async (t) => {
-  const { device, recording, notifier } = await startRide(t);
+  const { device, recording, presenter } = await startRide(t);
   await rideOn(device, [ride(30)]);
   await recording.pause();
   await rideOn(device, [stand(60, 5)]);
-  assert.deepEqual(notifier.shown, []);
+  assert.deepEqual(presenter.alerts(), []);
   await rideOn(device, [ride(200)]);
-  assert.deepEqual(
-    notifier.shown.map(({ id }) => id),
-    ['riding-while-paused'],
-  );
+  assert.deepEqual(presenter.alerts(), ['riding-while-paused']);
 });
 
 test('refused notifications do not stop a recording', async (t) => {
   const device = await openDevice(t);
-  for (const method of ['show', 'schedule', 'cancel'])
-    device.ports.notifier[method] = () => Promise.reject(new Error('No'));
+  for (const method of ['present', 'schedule', 'withdraw'])
+    device.ports.presenter[method] = () => Promise.reject(new Error('No'));
   await device.logbook.recording.start();
   await rideOn(device, [ride(60)]);
   assert.equal((await device.logbook.recording.save('Ride')).movingS, 59);
@@ -264,4 +262,28 @@ test('discarding a false start keeps the followed route', async (t) => {
   await rideOn(device, [ride(5)]);
   await recording.discard();
   assert.equal((await device.relaunch()).recording.followedTripId(), route.id);
+});
+
+test('a warning is withdrawn when its cause is gone', async (t) => {
+  const { device, recording, presenter } = await startRide(t);
+  await recording.pause();
+  await rideOn(device, [ride(60)]);
+  assert.deepEqual([presenter.alerts(), presenter.withdrawn], [['riding-while-paused'], []]);
+  await recording.resume();
+  assert.deepEqual(presenter.withdrawn, ['riding-on']);
+});
+
+test('a screen in front starts the updates again when access returns, and a Pause stays', async (t) => {
+  const { device, recording, location } = await startRide(t);
+  await rideOn(device, [ride(30)]);
+  await recording.pause();
+  const seen = [];
+  t.after(recording.readiness.watchPermissions((permissions) => seen.push(permissions.location)));
+  for (const granted of ['always', 'switched-off', 'always']) {
+    Object.assign(location, { granted, isRunning: false });
+    device.clock.advance(seen.length > 0 ? 12_000 : 0);
+    await setImmediate();
+  }
+  assert.deepEqual(seen, ['always', 'switched-off', 'always']);
+  assert.deepEqual([location.isRunning, recording.current().state], [true, 'paused']);
 });

@@ -29,10 +29,7 @@ test('a rider who rides on after Stop is told once, and Save must be told what t
       [0, null],
     );
     await rideOn(device, [FIVE_KM]);
-    assert.deepEqual(
-      device.ports.notifier.shown.map(({ id }) => id),
-      ['riding-while-stopped'],
-    );
+    assert.deepEqual(device.ports.presenter.alerts(), ['riding-while-stopped']);
     assertNear(recording.current().distanceM, 1000, 1);
     assertNear(recording.current().riddenSinceStopM, 5000, 25);
     await assert.rejects(recording.save('Ride'), /ridden on since Stop/);

@@ -1,3 +1,5 @@
+import { topicOf } from '../../src/cues/cue.ts';
+
 /** Doubles for the phone. Each keeps what was asked of it, for tests to look at. */
 export function recordingTestPorts() {
   const location = {
@@ -12,16 +14,21 @@ export function recordingTestPorts() {
     stop: async () => void (location.isRunning = false),
     watch: () => () => {},
   };
-  const notifier = {
-    shown: [],
-    /** By id: the notice with its `inS`. */
+  const noticeAccess = { request: async () => {}, isRefused: async () => false };
+  const presenter = {
+    presented: [],
+    kinds: () => presenter.presented.map(({ kind }) => kind),
+    /** The kinds of the cues that are more than a change of state. */
+    alerts: () => presenter.presented.filter((cue) => topicOf(cue) !== 'state').map(({ kind }) => kind),
+    /** By topic: the cue with its `inS`. */
     scheduled: new Map(),
-    requestAccess: async () => {},
-    isRefused: async () => false,
-    show: async (notice) => void notifier.shown.push(notice),
-    schedule: async (notice, inS) => void notifier.scheduled.set(notice.id, { ...notice, inS }),
-    cancel: async (id) => void notifier.scheduled.delete(id),
+    withdrawn: [],
+    present: async (cue) => void presenter.presented.push(cue),
+    schedule: async (cue, inS) => void presenter.scheduled.set(topicOf(cue), { ...cue, inS }),
+    async withdraw(topic) {
+      presenter.scheduled.delete(topic);
+      presenter.withdrawn.push(topic);
+    },
   };
-  const haptics = { played: [], play: (haptic) => void haptics.played.push(haptic) };
-  return { location, notifier, haptics };
+  return { location, noticeAccess, presenter, cuePresenters: [presenter] };
 }

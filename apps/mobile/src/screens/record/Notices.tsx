@@ -1,11 +1,17 @@
-import { RIDING_WHILE_PAUSED, STORAGE_NOTICES } from '@bike/logbook/recording/alerts';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { LocationAccess } from '@bike/logbook/recording/ports';
+import type { Permissions } from '@bike/logbook/recording/readiness';
+import { warningsOf } from '@bike/logbook/recording/ride-cues';
 import type { ReactElement } from 'react';
+import { wordsOf } from '../../cues/wording';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
-import type { PermissionState } from './use-permissions';
+
+interface NoticesProps {
+  ride: LiveRide | null;
+  permissions: Permissions | null;
+}
 
 const REFUSALS: Partial<Record<LocationAccess, { title: string; message: string }>> = {
   denied: {
@@ -24,26 +30,22 @@ const REFUSALS: Partial<Record<LocationAccess, { title: string; message: string 
 };
 
 /** What stands between the rider and a recorded ride, the most urgent first. */
-export function Notices({ ride, access }: { ride: LiveRide | null; access: PermissionState }): ReactElement {
-  const storage = ride?.storageProblem && STORAGE_NOTICES[ride.storageProblem];
+export function Notices({ ride, permissions }: NoticesProps): ReactElement {
+  // After Stop, the sheet warns of riding on.
+  const warnings = warningsOf(ride).filter(({ kind }) => kind !== 'riding-while-stopped');
   return (
     <>
-      {storage && <Banner tone="danger" title={storage.title} message={storage.body} />}
-      {ride?.state === 'paused' && ride.hasRiddenOff && (
-        <Banner tone="danger" title={RIDING_WHILE_PAUSED.title} message={RIDING_WHILE_PAUSED.body} />
-      )}
-      {!ride?.isDemo && <AccessNotice {...access} ride={ride} />}
+      {warnings.map((cue) => {
+        const words = wordsOf(cue);
+        return words && <Banner key={cue.kind} tone="danger" title={words.title} message={words.body} />;
+      })}
+      {!ride?.isDemo && <AccessNotice ride={ride} permissions={permissions} />}
     </>
   );
 }
 
-function AccessNotice({
-  permissions,
-  request,
-  requestAlways,
-  ride,
-}: PermissionState & { ride: LiveRide | null }): ReactElement | null {
-  const { openSettings } = useLogbook().recording.readiness;
+function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null {
+  const { openSettings, request, requestAlways } = useLogbook().recording.readiness;
   const { run } = useAction((ask: () => Promise<unknown>) => ask());
   if (!permissions) return null;
   const { location, areNoticesRefused } = permissions;

@@ -1,4 +1,5 @@
 import { allowsRecording } from '@bike/logbook/recording/readiness';
+import { idleStatus, rideStatus } from '@bike/logbook/recording/status';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
@@ -11,7 +12,6 @@ import { Dashboard } from './Dashboard';
 import { Notices } from './Notices';
 import { RecordLayout } from './RecordLayout';
 import { RecordMap } from './RecordMap';
-import { idleStatus, rideStatus } from './status';
 import { StatusBand } from './StatusBand';
 import { StopSheet } from './StopSheet';
 import { useLiveRide } from './use-live-ride';
@@ -20,12 +20,12 @@ import { usePermissions } from './use-permissions';
 import { usePosition } from './use-position';
 
 export function RecordScreen(): ReactElement {
-  const { demoWords } = useLogbook().recording;
+  const { demoWords, readiness } = useLogbook().recording;
   const ride = useLiveRide();
   const nowMs = useNowMs();
   const isFocused = useIsFocused();
-  const access = usePermissions();
-  const location = access.permissions?.location;
+  const permissions = usePermissions();
+  const location = permissions?.location;
   const isAllowed = location !== undefined && allowsRecording(location);
   const isRefused = location !== undefined && location !== 'unasked' && !isAllowed;
   const position = usePosition(isFocused && !ride && isAllowed);
@@ -41,15 +41,15 @@ export function RecordScreen(): ReactElement {
         map={<RecordMap track={ride?.track ?? null} position={ride?.lastFix ?? position} />}
         status={
           <StatusBand
-            {...(ride ? rideStatus(ride, nowMs) : idleStatus(location, position, nowMs))}
+            status={ride ? rideStatus(ride, nowMs) : idleStatus(location, position, nowMs)}
             note={ride?.isDemo ? demoWords?.status : undefined}
           />
         }
         controls={
-          <Controls state={ride?.state} hasGps={location !== 'no-gps'} requestAccess={access.request} />
+          <Controls state={ride?.state} hasGps={location !== 'no-gps'} requestAccess={readiness.request} />
         }
       >
-        <Notices ride={ride} access={access} />
+        <Notices ride={ride} permissions={permissions} />
         {isRefused && !ride ? <FollowPanel /> : <Dashboard ride={ride} nowMs={nowMs} />}
       </RecordLayout>
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && <StopSheet ride={ride} />}

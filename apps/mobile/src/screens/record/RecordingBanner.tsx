@@ -1,11 +1,12 @@
-import { STORAGE_NOTICES } from '@bike/logbook/recording/alerts';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { rideStatus } from '@bike/logbook/recording/status';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
+import { storageWords } from '../../cues/wording';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
-import { rideStatus } from './status';
+import { STATUS_LOOKS } from './status-look';
 import { useLiveRideValue } from './use-live-ride';
 import { useNowMs } from './use-now';
 
@@ -19,12 +20,12 @@ export function RecordingBanner(): ReactElement | null {
 function RideBanner({ ride }: { ride: LiveRide }): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
-  const { word, tone } = rideStatus(ride, useNowMs());
+  const { word, tone } = STATUS_LOOKS[rideStatus(ride, useNowMs())];
   return (
     <Banner
       tone={ride.storageProblem ? 'danger' : tone}
       icon={CircleDot}
-      title={ride.storageProblem ? STORAGE_NOTICES[ride.storageProblem].title : word}
+      title={ride.storageProblem ? storageWords(ride.storageProblem).title : word}
       message={`${format.distance(ride.distanceM)} · ${format.clock(ride.movingS)} · Back to your ride`}
       onPress={() => navigation.navigate('Record')}
     />

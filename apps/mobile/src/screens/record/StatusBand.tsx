@@ -1,8 +1,9 @@
+import type { RecordStatus } from '@bike/logbook/recording/status';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
-import type { Status } from './status';
+import { STATUS_LOOKS } from './status-look';
 
 const LOOKS = {
   info: { ground: 'fill', ink: 'text' },
@@ -12,7 +13,8 @@ const LOOKS = {
 } as const;
 
 /** As wide as the panel, so that its colour tells the state from arm's length. */
-export function StatusBand({ word, tone, note }: Status & { note?: string }): ReactElement {
+export function StatusBand({ status, note }: { status: RecordStatus; note?: string }): ReactElement {
+  const { word, tone } = STATUS_LOOKS[status];
   const { ground, ink } = LOOKS[tone];
   return (
     <View

@@ -1,9 +1,9 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import { explain } from '@bike/logbook/errors';
-import { RIDING_WHILE_STOPPED } from '@bike/logbook/recording/alerts';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { wordsOf } from '../../cues/wording';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
@@ -64,7 +64,11 @@ export function StopSheet({ ride }: { ride: LiveRide }): ReactElement {
     >
       {hasRiddenOn && (
         <>
-          <Banner tone="danger" title={RIDING_WHILE_STOPPED.title} message="Resume keeps all of it." />
+          <Banner
+            tone="danger"
+            title={wordsOf({ kind: 'riding-while-stopped' })?.title}
+            message="Resume keeps all of it."
+          />
           <Button label="Resume" size="glove" busy={resume.isBusy} onPress={resume.run} />
         </>
       )}

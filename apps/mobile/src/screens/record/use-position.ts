@@ -1,18 +1,10 @@
-import type { Position } from '@bike/logbook/recording/ports';
+import type { HeardPosition } from '@bike/logbook/recording/readiness';
 import { useEffect, useState } from 'react';
 import { useLogbook } from '../../state/use-logbook';
 
-export interface HeardPosition extends Position {
-  readonly heardAtMs: number;
-}
-
-/** Where the rider is before Start. It also lets the receiver settle, so that the first fixes are good. */
 export function usePosition(isWatching: boolean): HeardPosition | null {
-  const { recording, clock } = useLogbook();
-  const { readiness } = recording;
+  const { readiness } = useLogbook().recording;
   const [position, setPosition] = useState<HeardPosition | null>(null);
-  useEffect(() => {
-    if (isWatching) return readiness.watch((heard) => setPosition({ ...heard, heardAtMs: clock.nowMs() }));
-  }, [isWatching, readiness, clock]);
+  useEffect(() => (isWatching ? readiness.watchPosition(setPosition) : undefined), [isWatching, readiness]);
   return position;
 }

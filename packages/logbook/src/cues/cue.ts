@@ -1,0 +1,30 @@
+export type StorageProblem = 'disk-full' | 'failing';
+
+/** Something that a ride tells its rider. A cue holds values and no words: each presenter finds its own. */
+export type Cue =
+  | { readonly kind: 'started' | 'resumed' | 'stopped' | 'saved' }
+  | { readonly kind: 'paused'; readonly isAuto: boolean }
+  | { readonly kind: 'riding-while-paused' | 'riding-while-stopped' | 'recording-died' }
+  | { readonly kind: 'storage-problem'; readonly problem: StorageProblem }
+  | { readonly kind: 'off-route' | 'back-on-route' };
+
+const TOPICS = {
+  started: 'state',
+  paused: 'state',
+  resumed: 'state',
+  stopped: 'state',
+  saved: 'state',
+  'riding-while-paused': 'riding-on',
+  'riding-while-stopped': 'riding-on',
+  'recording-died': 'watchdog',
+  'storage-problem': 'storage',
+  'off-route': 'route',
+  'back-on-route': 'route',
+} as const satisfies Record<Cue['kind'], string>;
+
+/** A cue replaces an earlier one of its topic. */
+export type CueTopic = (typeof TOPICS)[Cue['kind']];
+
+export function topicOf(cue: Cue): CueTopic {
+  return TOPICS[cue.kind];
+}
