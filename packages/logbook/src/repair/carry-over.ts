@@ -1,3 +1,4 @@
+import { combineFields, differIn, EDITABLE_FIELDS, mapFields } from '../trips/field-values.ts';
 import { fitName, fitNotes } from '../trips/labels.ts';
 import type { MediaItem } from '../trips/media-item.ts';
 import type { Trip, TripEdit } from '../trips/trip.ts';
@@ -36,8 +37,8 @@ export function changesSinceRepair({
   return originals.map((original, i) => {
     const attach = added.filter((_, index) => owners[index] === i);
     const detachIds = original.media.filter(isRemoved).map(({ id }) => id);
-    const isEdited = Object.entries(edits[i]).some(
-      ([label, value]) => value !== undefined && value !== original[label as keyof TripEdit],
+    const isEdited = EDITABLE_FIELDS.some(
+      (name) => edits[i][name] !== undefined && differIn(name, { ...original, ...edits[i] }, original),
     );
     return isEdited || attach.length + detachIds.length > 0 ? { ...edits[i], attach, detachIds } : null;
   });
@@ -50,15 +51,17 @@ function isSame(a: MediaItem, b: MediaItem): boolean {
 
 function labelEdits(originals: readonly Labels[], results: readonly Labels[]): TripEdit[] {
   const given = labelsAfterRepair(originals, results.length);
-  const changed = <Label extends keyof Labels>(label: Label): Labels[Label][] =>
-    results.filter((trip, i) => trip[label] !== given[i][label]).map((trip) => trip[label]);
-  const names = [...new Set(changed('name'))];
-  const bikes = changed('bike');
+  const changed = (label: keyof Labels): Labels[] =>
+    results.filter((trip, i) => differIn(label, trip, given[i]));
+  const combined: TripEdit = mapFields(EDITABLE_FIELDS, (label) =>
+    changed(label).length > 0 ? combineFields([label], changed(label))[label] : undefined,
+  );
+  const names = [...new Set(changed('name').map(({ name }) => name))];
   const notes = changed('notes').length > 0 ? sharedOut(linesOfAll(results), originals) : [];
   return originals.map((_, i) => ({
+    ...combined,
     name: i === 0 && names.length > 0 ? fitName(names.join(' / ')) : undefined,
     notes: notes.at(i),
-    bike: bikes.find((bike) => bike !== null) ?? bikes.at(0),
     inTotals: changed('inTotals').length > 0 ? results.some((trip) => trip.inTotals) : undefined,
   }));
 }

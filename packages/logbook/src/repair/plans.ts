@@ -4,6 +4,7 @@ import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
 import { shareMedia } from '@bike/core/repair/share-media';
 import type { Figures } from '@bike/core/track/ride';
+import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 import { labelsAfterRepair } from './labels.ts';
 
@@ -22,7 +23,7 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
   const media = shareMedia(original.ride, repair, rides, original.media);
   const labels = labelsAfterRepair([original], rides.length);
   const drafts = rides.map((ride, i) => ({
-    ...inheritedFrom(original, i),
+    ...inheritedFrom([original], i),
     ...labels[i],
     ride,
     media: media[i],
@@ -33,9 +34,8 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
 export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
   const originals = [...trips].sort((a, b) => a.startedAtMs - b.startedAtMs);
   const draft: TripDraft = {
-    ...inheritedFrom(originals[0], 0),
+    ...inheritedFrom(originals, 0),
     ...labelsAfterRepair(originals, 1)[0],
-    source: originals.every((trip) => trip.source === 'recorded') ? 'recorded' : 'imported',
     ride: chainRides(originals.map((trip) => trip.ride)),
     media: [...new Map(originals.flatMap((trip) => trip.media).map((item) => [item.id, item])).values()],
   };
@@ -60,12 +60,12 @@ function planOf(
   };
 }
 
-function inheritedFrom(original: WholeTrip, part: number): Omit<TripDraft, 'name' | 'ride'> {
-  const { kind, source, followedTripId, timeZone } = original;
+function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<TripDraft, 'name' | 'ride'> {
+  const [first] = originals;
   // A route has no times to be dated by, and its parts must sort in order to merge again.
-  const isDatedByImport = kind === 'route' || !original.ride.track.timeMs;
-  const startedAtMs = isDatedByImport ? original.startedAtMs + part : undefined;
-  return { kind, source, followedTripId, timeZone, startedAtMs };
+  const isDatedByImport = first.kind === 'route' || !first.ride.track.timeMs;
+  const startedAtMs = isDatedByImport ? first.startedAtMs + part : undefined;
+  return { ...combineFields(INHERITED_FIELDS, originals), startedAtMs };
 }
 
 function mergeProblem(originals: readonly WholeTrip[]): string | null {

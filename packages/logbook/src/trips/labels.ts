@@ -1,6 +1,4 @@
-import { foldText } from '@bike/core/text/fold';
 import { RiderError } from '../errors.ts';
-import type { Trip, TripEdit } from './trip.ts';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 20_000;
@@ -25,27 +23,18 @@ export function fitNotes(notes: string): string {
   return notes.slice(0, MAX_NOTES_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }
 
-type Labels = Required<TripEdit> & Pick<Trip, 'startPlace'>;
-
-/** The columns that hold a trip's words, tidied. Throws when one breaks its limit. */
-export function labelColumns({
-  name,
-  notes,
-  bike,
-  inTotals,
-  startPlace,
-}: Labels): Labels & Pick<Trip, 'searchText'> {
+/** Throws when the name breaks its limits. */
+export function tidyName(name: string): string {
   const problem = nameProblem(name);
   if (problem) throw new RiderError(problem);
+  return oneLine(name);
+}
+
+/** Throws when the notes are too long. */
+export function tidyNotes(notes: string): string {
   if (notes.length > MAX_NOTES_LENGTH)
     throw new RiderError(`Notes hold at most ${MAX_NOTES_LENGTH} characters.`);
-  const tidy = { name: oneLine(name), notes: notes.replaceAll('\0', ''), bike: fitName(bike ?? '') || null };
-  return {
-    ...tidy,
-    inTotals,
-    startPlace,
-    searchText: foldText([tidy.name, tidy.notes, startPlace].join('\n')),
-  };
+  return notes.replaceAll('\0', '');
 }
 
 function oneLine(text: string): string {

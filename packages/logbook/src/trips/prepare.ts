@@ -10,7 +10,7 @@ import { thumbnailPath } from '@bike/core/track/thumbnail';
 import { positionOf } from '@bike/core/track/track';
 import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
-import { labelColumns } from './labels.ts';
+import { editedColumns, withDefaults } from './field-values.ts';
 import type { MediaItem } from './media-item.ts';
 import { tripIdAt } from './trip-id.ts';
 import type { Trip, TripDraft } from './trip.ts';
@@ -40,21 +40,18 @@ export async function prepareTrip(
   const startedAtMs =
     draft.startedAtMs ??
     (firstMs === null ? clock.nowMs() : Math.min(firstMs, pauses[0]?.startMs ?? firstMs));
-  const trip: Trip = {
-    id: draft.id ?? tripIdAt(startedAtMs, newId()),
-    ...labelColumns({
-      name: draft.name,
-      notes: draft.notes ?? '',
-      bike: draft.bike ?? null,
-      inTotals: kind === 'ride' && (draft.inTotals ?? true),
-      startPlace: draft.startPlace === undefined ? await placeLabelAt(placeNamer, start) : draft.startPlace,
-    }),
+  const fields = withDefaults({
+    ...draft,
     kind,
-    source: draft.source,
-    followedTripId: draft.followedTripId ?? null,
     startedAtMs,
+    id: draft.id ?? tripIdAt(startedAtMs, newId()),
+    startPlace: draft.startPlace === undefined ? await placeLabelAt(placeNamer, start) : draft.startPlace,
+    updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
+  });
+  const trip: Trip = {
+    ...fields,
+    ...editedColumns(fields),
     endedAtMs: lastMs === null ? startedAtMs : Math.max(lastMs, pauses.at(-1)?.endMs ?? lastMs),
-    timeZone: draft.timeZone,
     localDate: localDateOf(startedAtMs, draft.timeZone),
     startLat: start.lat,
     startLon: start.lon,
@@ -62,7 +59,6 @@ export async function prepareTrip(
     pointCount: track.length,
     segmentCount: track.segmentStarts.length,
     thumbnail: thumbnailPath(survey),
-    updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
     deletedAtMs: null,
     deletedBecause: null,
     cloudState: 'local',

@@ -5,6 +5,7 @@ import type { Pace } from '@bike/core/pace';
 import { asc, eq } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
+import { FIELD_NAMES, pickFields } from './field-values.ts';
 import type { MediaItem } from './media-item.ts';
 import { mediaItems, trackChunks, tripPauses, trips } from './schema.ts';
 import type { Trip, WholeTrip } from './trip.ts';
@@ -47,22 +48,8 @@ export function tripReader(db: Reader): TripReader {
       return { track: await finishPaced(decodeSteps(chunks.map(({ data }) => data)), pace), pauses };
     },
     async whole(id, pace) {
-      const {
-        name,
-        notes,
-        bike,
-        inTotals,
-        kind,
-        source,
-        followedTripId,
-        timeZone,
-        startedAtMs,
-        startPlace,
-        updatedAtMs,
-      } = await reader.get(id);
       return {
-        ...{ id, name, notes, bike, inTotals, kind, source, followedTripId },
-        ...{ timeZone, startedAtMs, startPlace, updatedAtMs },
+        ...pickFields(FIELD_NAMES, await reader.get(id)),
         media: await reader.media(id),
         ride: await reader.ride(id, pace),
       };

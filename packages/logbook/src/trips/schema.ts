@@ -1,29 +1,19 @@
 import type { Pause } from '@bike/core/track/ride';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { bytes } from '../db/columns.ts';
+import { partOfEachField } from './field-values.ts';
 import { MEDIA_KINDS, MEDIA_PLACEMENTS } from './media-item.ts';
 
 export const trips = sqliteTable(
   'trips',
   {
-    id: text().primaryKey(),
-    name: text().notNull(),
-    notes: text().notNull(),
-    bike: text(),
-    /** A route was never ridden as it stands: it is dated by its import and stays out of totals and records. */
-    kind: text({ enum: ['ride', 'route'] }).notNull(),
-    source: text({ enum: ['recorded', 'imported'] }).notNull(),
-    inTotals: integer({ mode: 'boolean' }).notNull(),
-    followedTripId: text(),
+    ...partOfEachField('column'),
 
-    startedAtMs: integer().notNull(),
     endedAtMs: integer().notNull(),
-    timeZone: text().notNull(),
     /** YYYY-MM-DD of the start, in the trip's own zone. */
     localDate: text().notNull(),
     startLat: real().notNull(),
     startLon: real().notNull(),
-    startPlace: text(),
 
     distanceM: real().notNull(),
     totalS: integer().notNull(),
@@ -40,7 +30,6 @@ export const trips = sqliteTable(
     /** Name, notes and start place through `foldText`. */
     searchText: text().notNull(),
 
-    updatedAtMs: integer().notNull(),
     /** Set while the trip is in Recently deleted. */
     deletedAtMs: integer(),
     deletedBecause: text({ enum: ['deleted', 'repaired', 'conflict', 'deletedElsewhere'] }),

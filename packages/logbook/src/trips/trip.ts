@@ -1,6 +1,7 @@
 import type { Ride } from '@bike/core/track/ride';
 import type { Survey } from '@bike/core/track/survey';
 import type { Transaction } from '../db/database.ts';
+import type { FieldName, FieldValues } from './field-values.ts';
 import type { MediaItem } from './media-item.ts';
 import type { trips } from './schema.ts';
 
@@ -10,26 +11,12 @@ export type DeletionReason = NonNullable<Trip['deletedBecause']>;
 export type CloudState = Trip['cloudState'];
 
 /** What a rider can change on a saved trip. */
-export type TripEdit = Partial<Pick<Trip, 'name' | 'notes' | 'bike' | 'inTotals'>>;
+export type TripEdit = Partial<FieldValues<FieldName<'editable'>>>;
+
+type Needed = 'name' | 'source' | 'timeZone';
 
 /** A trip to save. What is left out is worked out from the ride. */
-export interface TripDraft
-  extends
-    Pick<Trip, 'name' | 'source' | 'timeZone'>,
-    Partial<
-      Pick<
-        Trip,
-        | 'id'
-        | 'notes'
-        | 'bike'
-        | 'inTotals'
-        | 'kind'
-        | 'followedTripId'
-        | 'startedAtMs'
-        | 'startPlace'
-        | 'updatedAtMs'
-      >
-    > {
+export interface TripDraft extends FieldValues<Needed>, Partial<Omit<FieldValues, Needed>> {
   readonly ride: Ride;
   readonly media?: readonly MediaItem[];
 }

@@ -3,7 +3,7 @@ import { stampAfter } from '../clock.ts';
 import type { Clock } from '../clock.ts';
 import { inBatches } from '../db/batches.ts';
 import type { Transaction } from '../db/database.ts';
-import { labelColumns } from './labels.ts';
+import { EDITABLE_FIELDS, editedColumns, mapFields } from './field-values.ts';
 import type { MediaItem } from './media-item.ts';
 import type { PreparedTrip } from './prepare.ts';
 import { tripReader } from './reader.ts';
@@ -81,19 +81,11 @@ export function tripWriter(
     },
     async edit(id, change) {
       const before = await reader.get(id);
-      const {
-        name = before.name,
-        notes = before.notes,
-        bike = before.bike,
-        inTotals = before.inTotals,
-      } = change;
-      const labels = labelColumns({
-        ...before,
-        name,
-        notes,
-        bike,
-        inTotals: inTotals && before.kind === 'ride',
-      });
+      const edited = mapFields(
+        EDITABLE_FIELDS,
+        (name) => (change[name] === undefined ? before : change)[name],
+      );
+      const labels = editedColumns({ ...before, ...edited });
       const trip = await update(before, { ...labels, updatedAtMs: change.updatedAtMs });
       const detached = await detach(id, change.detachIds ?? []);
       await attach(id, change.attach ?? []);

@@ -2,6 +2,7 @@ import { and, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { inBatches } from '../../db/batches.ts';
 import type { Transaction } from '../../db/database.ts';
+import { differIn, EDITABLE_FIELDS, pickFields } from '../../trips/field-values.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import { mediaItems } from '../../trips/schema.ts';
 import type { Trip, TripEdit, WholeTrip } from '../../trips/trip.ts';
@@ -48,11 +49,11 @@ export async function mergeObject(
     }
     if (differs && (!known || hasUnsentChanges(known))) await setAside(await writer.whole(trip.id));
     await writer.restore(trip.id);
-    const { name, notes, bike, inTotals, updatedAtMs, media: attach } = other;
+    const { updatedAtMs, media: attach } = other;
     const detachIds = ours.media
       .map((item) => item.id)
       .filter((mediaId) => !attach.some((item) => item.id === mediaId));
-    await writer.edit(trip.id, { name, notes, bike, inTotals, updatedAtMs, attach, detachIds });
+    await writer.edit(trip.id, { ...pickFields(EDITABLE_FIELDS, other), updatedAtMs, attach, detachIds });
     return false;
   }
 
@@ -80,9 +81,12 @@ export async function mergeObject(
 }
 
 function isSame(a: Version, b: Version): boolean {
-  const content = ({ name, notes, bike, inTotals, media }: Version): string =>
-    JSON.stringify([name, notes, bike, inTotals, media.map((item) => item.id).sort()]);
-  return content(a) === content(b);
+  const mediaIds = ({ media }: Version): string =>
+    media
+      .map((item) => item.id)
+      .sort()
+      .join();
+  return mediaIds(a) === mediaIds(b) && !EDITABLE_FIELDS.some((name) => differIn(name, a, b));
 }
 
 /** Another trip here may hold an item's file already, as the original of a repair does. */

@@ -1,0 +1,45 @@
+import { integer, text } from 'drizzle-orm/sqlite-core';
+import { z } from 'zod';
+import { editable, inherited, own } from './field.ts';
+import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes } from './labels.ts';
+
+const KINDS = ['ride', 'route'] as const;
+const SOURCES = ['recorded', 'imported'] as const;
+
+export const instantMs = z.number().min(-1e14).max(1e14);
+
+/**
+ * All that a trip holds besides its ride, its media and what is computed from them. Each field is a column, a
+ * part of drafts, and travels to the cloud and into archives. A default serves drafts that leave the field out,
+ * and objects from before it existed.
+ */
+export const TRIP_FIELDS = {
+  id: own(text().primaryKey(), z.guid()),
+  name: editable(
+    text().notNull(),
+    z.string().refine((name) => nameProblem(name) === null),
+    { tidy: tidyName, combine: ([first]) => first.replace(/ \(1\)$/, '') },
+  ),
+  notes: editable(text().notNull(), z.string().max(MAX_NOTES_LENGTH).default(''), {
+    tidy: tidyNotes,
+    combine: (all) => fitNotes([...new Set(all.filter(Boolean))].join('\n\n')),
+  }),
+  bike: editable(text(), z.string().nullable().default(null), {
+    tidy: (bike) => fitName(bike ?? '') || null,
+    combine: (bikes) => bikes.find((bike) => bike !== null) ?? null,
+  }),
+  inTotals: editable(integer({ mode: 'boolean' }).notNull(), z.boolean().default(true), {
+    combine: (all) => all.includes(true),
+  }),
+  /** A route was never ridden as it stands: it is dated by its import and stays out of totals and records. */
+  kind: inherited(text({ enum: KINDS }).notNull(), z.enum(KINDS)),
+  source: inherited(text({ enum: SOURCES }).notNull(), z.enum(SOURCES), {
+    combine: (sources) => (sources.includes('imported') ? 'imported' : 'recorded'),
+  }),
+  followedTripId: inherited(text(), z.string().nullable().default(null)),
+  // Any IANA name: another device may know zones that this one does not.
+  timeZone: inherited(text().notNull(), z.string().regex(/^[\w+\-/:]{1,64}$/)),
+  startedAtMs: own(integer().notNull(), instantMs),
+  startPlace: own(text(), z.string().nullable()),
+  updatedAtMs: own(integer().notNull(), instantMs),
+};
