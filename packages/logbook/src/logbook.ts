@@ -8,8 +8,8 @@ import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
+import type { HttpPorts } from './http/ports.ts';
 import { createImports } from './import/imports.ts';
-import type { ImportPorts } from './import/ports.ts';
 import { createMedia } from './media/media.ts';
 import type { MediaPorts } from './media/ports.ts';
 import { createOverview } from './overview/overview.ts';
@@ -19,7 +19,7 @@ import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
 
-export interface Ports extends BasePorts, RecordingPorts, ImportPorts, MediaPorts, HealthPorts, CloudPorts {}
+export interface Ports extends BasePorts, RecordingPorts, HttpPorts, MediaPorts, HealthPorts, CloudPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 

@@ -2,13 +2,11 @@ import { folderCloudStore } from '@bike/logbook/backup/client/folder-store';
 import type { CloudPorts } from '@bike/logbook/backup/client/ports';
 import { randomUUID } from 'expo-crypto';
 import { files } from './files';
-import { http } from './http';
 import { network } from './network';
 import { secrets } from './secrets';
 import { defaultServerUrl } from './server-url';
 
-export const cloudPorts: CloudPorts = {
-  http,
+export const cloudPorts: Omit<CloudPorts, 'http'> = {
   network,
   secrets,
   defaultServerUrl,

@@ -3,9 +3,9 @@ import type { Ports } from '@bike/logbook/logbook';
 import { randomUUID } from 'expo-crypto';
 import { cloudPorts } from './cloud-ports';
 import { openDatabase } from './database';
-import { downloader } from './downloader';
 import { files } from './files';
 import { healthPorts } from './health-ports';
+import { http } from './http';
 import { mediaPorts } from './media-ports';
 import { placeNamer } from './place-namer';
 import { recordingPorts } from './recording-ports';
@@ -20,7 +20,7 @@ export async function openPorts(): Promise<Ports> {
     locale: deviceLocale(),
     region: deviceRegion(),
     newId: randomUUID,
-    downloader,
+    http,
     ...cloudPorts,
     ...recordingPorts,
     ...mediaPorts,

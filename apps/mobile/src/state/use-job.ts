@@ -1,3 +1,4 @@
+import { fractionOf } from '@bike/logbook/pace';
 import type { Job } from '@bike/logbook/pace';
 import { useEffect, useState } from 'react';
 
@@ -20,7 +21,10 @@ export function useJob<Result>(work: Work<Result> | null): JobState<Result> {
     const show = (state: JobState<Result>): void => {
       if (!signal.aborted) setLatest({ work, state });
     };
-    work({ signal, onProgress: (fraction) => show({ step: 'working', fraction }) }).then(
+    work({
+      signal,
+      onProgress: (progress) => show({ step: 'working', fraction: fractionOf(progress) }),
+    }).then(
       (result) => show({ step: 'ready', result }),
       (error: unknown) => show({ step: 'failed', error }),
     );

@@ -1,4 +1,4 @@
-import { CancelledError, type Job } from '@bike/logbook/pace';
+import { CancelledError, fractionOf, type Job } from '@bike/logbook/pace';
 import { createContext, Fragment, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import {
   ChooseSheet,
@@ -67,7 +67,7 @@ function createDialogs(
       try {
         await work({
           signal: controller.signal,
-          onProgress: (fraction) => setProgress({ title, fraction, onCancel }),
+          onProgress: (progress) => setProgress({ title, fraction: fractionOf(progress), onCancel }),
         });
         return true;
       } catch (error) {

@@ -61,7 +61,7 @@ test('long work on many trips shows its progress, and can be cancelled', async (
   const { promise: stopped, resolve: stop } = Promise.withResolvers();
   jest.spyOn(device.logbook.trips, 'restore').mockImplementation((_, job) => {
     signal = job.signal;
-    job.onProgress(0.4);
+    job.onProgress({ done: 4, total: 10 });
     return stopped;
   });
   await renderScreen(device.logbook, RecentlyDeletedScreen);

@@ -8,8 +8,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { fetch } from 'expo/fetch';
 import { Linking, Platform } from 'react-native';
-import { downloader } from '../../src/platform/downloader';
 import { files } from '../../src/platform/files';
+import { http } from '../../src/platform/http';
 import { ExportRows } from '../../src/screens/export/ExportRows';
 import { filesOf } from '../../src/screens/import/handover';
 import { ImportScreen } from '../../src/screens/import/ImportScreen';
@@ -31,7 +31,7 @@ let device;
 let handedOver = 0;
 
 beforeEach(async () => {
-  device = await openDevice(null, { files, downloader });
+  device = await openDevice(null, { files, http });
 });
 afterEach(() => device.dispose());
 

@@ -18,7 +18,6 @@ const [LOWEST_M, HIGHEST_M] = PLAUSIBLE.elevM;
 
 /** Three weeks at a point a second. KML can say a point in four bytes, so a file's size alone bounds too little. */
 const MAX_POINTS = 2_000_000;
-const tooManyPoints = (): FileError => new FileError('too-large', 'over two million points');
 
 /** Builds a track from a file's points, and counts those that have no position. */
 export class PointCollector extends TrackBuilder {
@@ -27,38 +26,13 @@ export class PointCollector extends TrackBuilder {
   /** False when this is no position. The point's other values must then be left out too. */
   add(lat: number, lon: number, elevM = NaN): boolean {
     if (isPosition(lat, lon)) {
-      if (this.length === MAX_POINTS) throw tooManyPoints();
+      if (this.length === MAX_POINTS) throw new FileError('too-large', 'over two million points');
       this.addPosition(lat, lon);
       if (elevM >= LOWEST_M && elevM <= HIGHEST_M) this.set('elevM', elevM);
       return true;
     }
     this.emptyPoints++;
     return false;
-  }
-
-  /**
-   * Adds the `lon, lat` at every third value, or the `lon, lat, elevM` at every fourth, without a call for each.
-   * False, with nothing added, when `add` might leave any of them out.
-   */
-  addIfAllSound(values: readonly number[], stride: 3 | 4): boolean {
-    const length = Math.ceil(values.length / stride);
-    const lats = new Float64Array(length);
-    const lons = new Float64Array(length);
-    const elevationsM = new Float64Array(length);
-    // An interpreter reaches local names sooner than those of a module.
-    const lowestM = stride === 4 ? LOWEST_M : -Infinity;
-    const highestM = HIGHEST_M;
-    for (let i = 0, at = 0; i < length; i++, at += stride) {
-      const lon = (lons[i] = values[at]);
-      const lat = (lats[i] = values[at + 1]);
-      const elevM = (elevationsM[i] = values[at + 2]);
-      if (lat < -90 || lat > 90 || lon < -180 || lon > 180 || elevM < lowestM || elevM > highestM)
-        return false;
-    }
-    if (lats.includes(0)) return false;
-    if (this.length + length > MAX_POINTS) throw tooManyPoints();
-    this.addPositions(lats, lons, stride === 4 ? elevationsM : null);
-    return true;
   }
 
   setIfPlausible(column: OptionalColumn, value: number | undefined, index = this.length - 1): void {

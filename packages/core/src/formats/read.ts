@@ -1,7 +1,7 @@
 import { FileError, MAX_FILE_BYTES, refuseOver } from './file-error.ts';
 import { isFit } from './fit/fit-slicer.ts';
 import { findKmlEntry } from './kml/kmz.ts';
-import { bytesSource, chunksOf, collectBytes, concatBytes } from './packing/bytes.ts';
+import { bytesSource, chunksOf, collectBytes, concatBytes, limited } from './packing/bytes.ts';
 import type { ByteSource, Chunks } from './packing/bytes.ts';
 import type { Pace } from '../pace.ts';
 import { gunzip, isGzip } from './packing/inflate.ts';
@@ -33,7 +33,7 @@ export async function readRouteFile(source: ByteSource, options: ReadOptions = {
   const reading = { maxBytes, expectedBytes: source.sizeBytes, wrappings: 0 };
   if (isZip(await source.read(0, Math.min(4, source.sizeBytes)))) return readKmz(source, reading, pace);
   refuseOver(maxBytes, source.sizeBytes);
-  return readWrapped(chunksOf(source, pace), reading);
+  return readWrapped(chunksOf(source, { pace }), reading);
 }
 
 /** As `readRouteFile`, for content that can only be read from start to end, such as an entry of a ZIP. */
@@ -69,15 +69,6 @@ async function readKmz(
 async function fitReader(): Promise<RouteReader> {
   const { FitReader } = await import('./fit/fit-reader.ts');
   return new FitReader();
-}
-
-async function* limited(chunks: Chunks, maxBytes: number): AsyncGenerator<Uint8Array> {
-  let sizeBytes = 0;
-  for await (const chunk of chunks) {
-    sizeBytes += chunk.length;
-    refuseOver(maxBytes, sizeBytes);
-    yield chunk;
-  }
 }
 
 /** Looks at the start of a stream, and gives the whole of it back. */

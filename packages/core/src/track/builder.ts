@@ -32,24 +32,12 @@ export class TrackBuilder {
     this.length = index + 1;
   }
 
-  /** Adds many points at once, of which only the elevation is known besides. */
-  addPositions(lat: Float64Array, lon: Float64Array, elevM: Float64Array | null): void {
-    if (lat.length === 0) return;
-    const start = this.length;
-    this.addPosition(lat[0], lon[0]);
-    while (this.lat.length < start + lat.length) this.grow();
-    this.lat.set(lat, start);
-    this.lon.set(lon, start);
-    if (elevM) this.columnOf('elevM').set(elevM, start);
-    this.length = start + lat.length;
-  }
-
   /** Adds the points of `track` from `first` on. Unless a segment begins there, they go on from the last point. */
   addTrack(track: Track, first: number): void {
     for (const { start, end } of segmentsOf(track)) {
       if (start >= first) this.startSegment();
       const [from, at] = [Math.max(start, first), this.length];
-      this.addPositions(track.lat.subarray(from, end), track.lon.subarray(from, end), null);
+      this.addPositions(track.lat.subarray(from, end), track.lon.subarray(from, end));
       for (const name of OPTIONAL_COLUMNS) {
         const column = track[name];
         if (column) this.columnOf(name).set(column.subarray(from, end), at);
@@ -86,6 +74,16 @@ export class TrackBuilder {
       segmentStarts: [...this.segmentStarts],
       ...mapOptionalColumns((name) => this.columns[name]?.subarray(0, length) ?? null),
     };
+  }
+
+  private addPositions(lat: Float64Array, lon: Float64Array): void {
+    if (lat.length === 0) return;
+    const start = this.length;
+    this.addPosition(lat[0], lon[0]);
+    while (this.lat.length < start + lat.length) this.grow();
+    this.lat.set(lat, start);
+    this.lon.set(lon, start);
+    this.length = start + lat.length;
   }
 
   private columnOf(name: OptionalColumn): Float64Array {

@@ -84,7 +84,7 @@ export async function exportEverything(
         file.read(offset, length).catch(() => new Uint8Array(0));
       const content = chunksOf(
         { sizeBytes: file.sizeBytes, read },
-        (fraction = 0) => void (writtenShare = fraction),
+        { pace: (fraction = 0) => void (writtenShare = fraction) },
       );
       try {
         yield { name, content: paced(content) };

@@ -1,21 +1,17 @@
+import { chunksOf } from '@bike/core/formats/packing/bytes';
 import type { FileStore, LocalFile } from './ports.ts';
 
-const PIECE_BYTES = 1024 * 1024;
-
-export async function* piecesOf(file: LocalFile, from = 0): AsyncGenerator<Uint8Array> {
-  for (let offset = from; offset < file.sizeBytes; offset += PIECE_BYTES)
-    yield await file.read(offset, PIECE_BYTES);
-}
+const COPY_BYTES = 1024 * 1024;
 
 /** Writes the whole file or nothing. */
 export async function writeFile(
   files: FileStore,
   path: string,
-  pieces: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
+  chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
 ): Promise<LocalFile> {
   const writer = await files.create(path);
   try {
-    for await (const piece of pieces) await writer.write(piece);
+    for await (const chunk of chunks) await writer.write(chunk);
     return await writer.commit();
   } catch (error) {
     await writer.discard().catch(() => undefined);
@@ -24,5 +20,5 @@ export async function writeFile(
 }
 
 export function copyFile(files: FileStore, path: string, source: LocalFile): Promise<LocalFile> {
-  return writeFile(files, path, piecesOf(source));
+  return writeFile(files, path, chunksOf(source, { chunkBytes: COPY_BYTES }));
 }

@@ -1,3 +1,6 @@
+import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
+import { readRouteFile, readRouteStream } from '@bike/core/formats/read';
+import type { ReadOptions } from '@bike/core/formats/read';
 import { isPlannedRoute } from '@bike/core/formats/route-file';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { extentOf } from '@bike/core/math/extent';
@@ -12,11 +15,41 @@ import type { TripDraft } from '../trips/trip.ts';
 
 export type ImportedDraft = TripDraft & Required<Pick<TripDraft, 'kind' | 'notes'>>;
 
-/** The trip that a file becomes. Its pauses count against moving time only: points and segments stay as they are. */
-export async function draftOf(
-  file: RouteFile,
-  { placeNamer, clock, locale }: Pick<BasePorts, 'placeNamer' | 'clock' | 'locale'>,
-): Promise<ImportedDraft> {
+export interface DraftedFile {
+  /** As it was read, without the labels. */
+  readonly file: RouteFile;
+  readonly draft: ImportedDraft;
+}
+
+/** What an archive says of one of its files. It wins over what the file says. */
+interface Labels {
+  readonly name?: string | null;
+  readonly notes?: string | null;
+  readonly isRoute?: boolean;
+}
+
+type Naming = Pick<BasePorts, 'placeNamer' | 'clock' | 'locale'>;
+
+/** The one way from a file to the trip that it becomes. Content that streams sets its own pace. Throws a `FileError`. */
+export async function draftFromFile(
+  content: ByteSource | Chunks,
+  naming: Naming,
+  { labels = {}, ...options }: ReadOptions & { readonly labels?: Labels } = {},
+): Promise<DraftedFile> {
+  const file = await ('read' in content
+    ? readRouteFile(content, options)
+    : readRouteStream(content, options.maxBytes));
+  const labelled: RouteFile = {
+    ...file,
+    name: labels.name || file.name,
+    description: labels.notes || file.description,
+    origin: labels.isRoute ? 'route' : file.origin,
+  };
+  return { file, draft: await draftOf(labelled, naming) };
+}
+
+/** Pauses count against moving time only: points and segments stay as they are. */
+async function draftOf(file: RouteFile, { placeNamer, clock, locale }: Naming): Promise<ImportedDraft> {
   const { track } = file;
   const start = positionOf(track, 0);
   const zoneAtStart = lookUpTimeZone(start.lat, start.lon);

@@ -3,6 +3,7 @@ import type { ByteSource } from '@bike/core/formats/packing/bytes';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import type { LocalFile } from '../files/ports.ts';
+import type { HttpPorts } from '../http/ports.ts';
 import type { Media } from '../media/media.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
@@ -10,7 +11,6 @@ import type { Trip } from '../trips/trip.ts';
 import { createBulkImport } from './bulk/bulk-import.ts';
 import type { BulkImport } from './bulk/bulk-import.ts';
 import { download } from './download.ts';
-import type { ImportPorts } from './ports.ts';
 import type { ImportPreview } from './preview.ts';
 
 /** Imports one file at a time, or many with `bulk`. `explainImportFailure` words what `download` and `preview` throw. */
@@ -22,11 +22,11 @@ export interface Imports {
   readonly bulk: BulkImport;
 }
 
-export function createImports(context: Context, ports: ImportPorts, media: Media): Imports {
+export function createImports(context: Context, { http }: HttpPorts, media: Media): Imports {
   const { db, trips } = context;
   return {
     bulk: createBulkImport(context, media),
-    download: (url, job = {}) => download(context, ports.downloader, url, job),
+    download: (url, job = {}) => download({ ...context, http }, url, job),
     async preview(source, job = {}) {
       // The readers and the map of time zones stay off the start-up path.
       const { previewFile } = await import('./preview.ts');

@@ -1,6 +1,5 @@
 import { figureSteps, isTooShortToSave } from '@bike/core/figures/figures';
 import type { ByteSource } from '@bike/core/formats/packing/bytes';
-import { readRouteFile } from '@bike/core/formats/read';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { pickPoints } from '@bike/core/track/edit';
 import type { Figures } from '@bike/core/track/ride';
@@ -11,7 +10,7 @@ import type { Context } from '../context.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
 import type { Trip } from '../trips/trip.ts';
-import { draftOf } from './draft.ts';
+import { draftFromFile } from './draft.ts';
 import type { ImportedDraft } from './draft.ts';
 import { findDuplicate } from './duplicates.ts';
 
@@ -31,8 +30,10 @@ const OUTLINE_POINTS = 4000;
 
 export async function previewFile(context: Context, source: ByteSource, job: Job): Promise<ImportPreview> {
   const pace = pacer(job);
-  const file = await readRouteFile(source, { pace: (fraction = 0) => pace(fraction * SHARE_OF_READING) });
-  const draft = { ...(await draftOf(file, context)), id: context.newId() };
+  const { file, draft: unsaved } = await draftFromFile(source, context, {
+    pace: (fraction = 0) => pace(fraction * SHARE_OF_READING),
+  });
+  const draft = { ...unsaved, id: context.newId() };
   await pace(0.9);
   const figures = await finishPaced(figureSteps(draft.ride), () => pace(0.9));
   const isTooShort = isTooShortToSave(file.track.length, figures.distanceM);

@@ -1,6 +1,7 @@
 import { FileError } from '@bike/core/formats/file-error';
 import type { FileProblem } from '@bike/core/formats/file-error';
 import { explain } from '../errors.ts';
+import { HttpError } from '../http/request.ts';
 
 /** What happened, and what the rider can do about it. */
 export interface Explanation {
@@ -29,13 +30,13 @@ const DOWNLOAD_PROBLEMS = {
   },
 } satisfies Record<string, Explanation>;
 
-export class DownloadError extends Error {
-  override name = 'DownloadError';
-  readonly problem: keyof typeof DOWNLOAD_PROBLEMS;
+export class DownloadRefused extends Error {
+  override name = 'DownloadRefused';
+  readonly status: number;
 
-  constructor(problem: DownloadError['problem'], httpStatus?: number) {
-    super(DOWNLOAD_PROBLEMS[problem].title + (httpStatus ? ` (HTTP ${httpStatus})` : ''));
-    this.problem = problem;
+  constructor(status: number) {
+    super(`HTTP ${status}`);
+    this.status = status;
   }
 }
 
@@ -52,7 +53,10 @@ const FILE_ADVICE: Record<FileProblem, string> = {
 
 export function explainImportFailure(error: unknown): Explanation {
   if (error instanceof FileError) return { title: error.message, advice: FILE_ADVICE[error.problem] };
-  if (error instanceof DownloadError)
-    return { title: error.message, advice: DOWNLOAD_PROBLEMS[error.problem].advice };
+  if (error instanceof HttpError) return DOWNLOAD_PROBLEMS[error.problem];
+  if (error instanceof DownloadRefused) {
+    const { title, advice } = DOWNLOAD_PROBLEMS.refused;
+    return { title: `${title} (HTTP ${error.status})`, advice };
+  }
   return { title: 'The file could not be read', advice: explain(error) };
 }

@@ -4,6 +4,8 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { copyFile, writeFile } from '../files/transfer.ts';
+import { throwIfCancelled } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { MediaItem } from '../trips/media-item.ts';
 import { mediaItems } from '../trips/schema.ts';
 import type { Thumbnailer } from './ports.ts';
@@ -15,18 +17,10 @@ export interface Copy {
   readonly filePath: string;
 }
 
-export interface Progress {
-  readonly signal?: { readonly aborted: boolean };
-  readonly onProgress?: (done: number, total: number) => void;
-}
-
 /** The media files that the app owns, each with a thumbnail. A copy lives as long as any trip names it. */
 export interface Copies {
-  /** Stops early when aborted. Copies that no trip comes to name go at `release`, or else at the next launch. */
-  add(
-    sources: readonly (Copy & Pick<MediaItem, 'kind'> & { file: LocalFile })[],
-    progress?: Progress,
-  ): Promise<void>;
+  /** Copies that no trip comes to name go at `release`, or else at the next launch. */
+  add(sources: readonly (Copy & Pick<MediaItem, 'kind'> & { file: LocalFile })[], job?: Job): Promise<void>;
   release(copies: readonly Copy[]): Promise<void>;
   /** Null when this device cannot decode the file. */
   thumbnailOf(item: Pick<MediaItem, 'id' | 'kind'>, original: LocalFile): Promise<LocalFile | null>;
@@ -77,19 +71,19 @@ export function createCopies({ db, files, newId, outbox, trips }: Context, thumb
 
   return {
     thumbnailOf,
-    async add(sources, { signal, onProgress } = {}) {
+    async add(sources, job = {}) {
       if (sources.length === 0) return;
       const copies = sources.map(({ id, filePath }) => ({ id, filePath }));
       copies.forEach(({ id }) => held.add(id));
       // Queued before the first byte is written, so that a kill leaves no file behind for good.
       await db.write((tx) => cleanups.add(tx, newId(), copies));
       for (const [index, source] of sources.entries()) {
-        if (signal?.aborted) return;
+        throwIfCancelled(job);
         const copy = await turn.runExclusive(
           async () => (await files.open(source.filePath)) ?? copyFile(files, source.filePath, source.file),
         );
         await thumbnailOf(source, copy);
-        onProgress?.(index + 1, sources.length);
+        job.onProgress?.({ done: index + 1, total: sources.length });
       }
     },
     async release(copies) {

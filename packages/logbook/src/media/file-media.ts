@@ -1,24 +1,26 @@
 import type { Context } from '../context.ts';
 import type { LocalFile } from '../files/ports.ts';
+import { throwIfCancelled } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { MediaItem } from '../trips/media-item.ts';
-import { type Copies, copyPathOf, type Progress } from './copies.ts';
+import { type Copies, copyPathOf } from './copies.ts';
 import { momentOf } from './library-media.ts';
 import type { MediaSource, PlacedFile, PlacementTarget, SkippedFile } from './place-files.ts';
 import type { Original } from './ports.ts';
 
-export interface AttachOptions extends Progress {
+export interface AttachOptions extends Job {
   /** Asked about the files that were taken neither during the ride nor near it. Without a yes they are left out. */
   readonly confirmFromElsewhere?: (names: string[]) => Promise<boolean>;
 }
 
 /** Takes files into the app. A bad file is reported and never stops the rest. */
 export interface FileMedia {
-  /** Attaches all that can be placed, in one transaction. When aborted, it attaches nothing and gives null. */
+  /** Attaches all that can be placed, in one transaction. When cancelled, it attaches nothing. */
   attachFiles(
     tripId: string,
     sources: readonly MediaSource[],
     options?: AttachOptions,
-  ): Promise<{ attached: number; skipped: SkippedFile[] } | null>;
+  ): Promise<{ attached: number; skipped: SkippedFile[] }>;
   /** Places and copies files for a trip that is yet to be saved with these items. */
   importFiles(
     target: PlacementTarget,
@@ -37,10 +39,10 @@ export function createFileMedia(
   copies: Copies,
   openOriginal: (item: MediaItem) => Promise<Original | null>,
 ): FileMedia {
-  const copy = (placed: readonly PlacedFile[], progress?: Progress): Promise<void> =>
+  const copy = (placed: readonly PlacedFile[], job?: Job): Promise<void> =>
     copies.add(
       placed.map(({ item, file }) => ({ ...item, file })),
-      progress,
+      job,
     );
 
   /** An item that came from a library has an id of its own, so files of the same moment are compared. */
@@ -56,9 +58,9 @@ export function createFileMedia(
   }
 
   return {
-    async attachFiles(tripId, sources, { confirmFromElsewhere, ...progress } = {}) {
+    async attachFiles(tripId, sources, { confirmFromElsewhere, ...job } = {}) {
       const target = { ...(await trips.get(tripId)), ride: await trips.ride(tripId) };
-      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources, progress);
+      const { placed, skipped } = await (await loadPlacing()).placeFiles(target, sources, job);
       const attached = await trips.media(tripId);
       let fresh: PlacedFile[] = [];
       for (const each of placed) {
@@ -66,14 +68,15 @@ export function createFileMedia(
         else fresh.push(each);
       }
       const doubtful = fresh.filter((each) => each.isFromElsewhere).map(({ file }) => file.name);
-      if (doubtful.length > 0 && !progress.signal?.aborted && !(await confirmFromElsewhere?.(doubtful))) {
+      throwIfCancelled(job);
+      if (doubtful.length > 0 && !(await confirmFromElsewhere?.(doubtful))) {
         skipped.push(...doubtful.map((name) => ({ name, reason: 'elsewhere' as const })));
         fresh = fresh.filter((each) => !each.isFromElsewhere);
       }
       const attach = fresh.map(({ item }) => item);
       try {
-        await copy(fresh, progress);
-        if (progress.signal?.aborted) return null;
+        await copy(fresh, job);
+        throwIfCancelled(job);
         if (attach.length > 0) await trips.edit(tripId, { attach });
         return { attached: attach.length, skipped };
       } finally {

@@ -4,8 +4,10 @@ import { createPlacer, isFromElsewhere, nearestPointIndex } from '@bike/core/med
 import type { Ride } from '@bike/core/track/ride';
 import { valueAt } from '@bike/core/track/track';
 import type { LocalFile } from '../files/ports.ts';
+import { throwIfCancelled } from '../pace.ts';
+import type { Job } from '../pace.ts';
 import type { MediaItem } from '../trips/media-item.ts';
-import { copyPathOf, type Progress } from './copies.ts';
+import { copyPathOf } from './copies.ts';
 
 export interface MediaSource {
   readonly file: LocalFile;
@@ -38,7 +40,7 @@ export interface PlacedFile {
 export async function placeFiles(
   { ride, timeZone, startedAtMs }: PlacementTarget,
   sources: readonly MediaSource[],
-  { signal }: Progress = {},
+  job: Job = {},
 ): Promise<{ placed: PlacedFile[]; skipped: SkippedFile[] }> {
   const place = createPlacer(ride);
   const placed = new Map<string, PlacedFile>();
@@ -67,7 +69,7 @@ export async function placeFiles(
   }
 
   for (const source of sources) {
-    if (signal?.aborted) break;
+    throwIfCancelled(job);
     const outcome = await placeFile(source).catch(() => 'unreadable' as const);
     if (typeof outcome === 'string') skipped.push({ name: source.file.name, reason: outcome });
     else placed.set(outcome.item.id, outcome);

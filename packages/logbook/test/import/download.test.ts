@@ -1,22 +1,15 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { generateRide } from '@bike/core/testing/rides';
 import { stravaGpx } from '@bike/core/testing/route-files';
 import { webAddressOf } from '../../src/import/download.ts';
 import { explainImportFailure } from '../../src/import/problems.ts';
+import { fractionOf } from '../../src/pace.ts';
 import { openDevice } from '../support/device.ts';
+import { serve } from '../support/serve.ts';
 
 const gpx = stravaGpx(generateRide().track);
-
-async function serve(t, handler) {
-  const server = createServer(handler).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  t.after(() => server.close().closeAllConnections());
-  return { server, url: `http://127.0.0.1:${server.address().port}/` };
-}
 
 const titleOf = (work) => work.then(assert.fail, (error) => explainImportFailure(error).title);
 
@@ -27,7 +20,9 @@ test('a link is followed through redirects, whatever type the site names', async
     else response.writeHead(200, { 'content-type': 'text/html', 'content-length': gpx.length }).end(gpx);
   });
   const fractions = [];
-  const file = await imports.download(url, { onProgress: (fraction) => fractions.push(fraction) });
+  const file = await imports.download(url, {
+    onProgress: (progress) => fractions.push(fractionOf(progress)),
+  });
   assert.deepEqual([(await imports.preview(file)).file.track.length, fractions.at(-1)], [600, 1]);
 });
 

@@ -117,7 +117,9 @@ test('cancelling attaches nothing and leaves no file', async (t) => {
   const { media, trips, trip, storedFiles } = await setUp(t);
   const cancelling = new AbortController();
   const progress = { signal: cancelling.signal, onProgress: () => cancelling.abort() };
-  assert.equal(await media.attachFiles(trip.id, [photoAt(10), photoAt(20)], progress), null);
+  await assert.rejects(media.attachFiles(trip.id, [photoAt(10), photoAt(20)], progress), {
+    name: 'CancelledError',
+  });
   assert.deepEqual(await trips.media(trip.id), []);
   assert.equal(await storedFiles(), 0);
 });
@@ -129,7 +131,9 @@ test('cancelling while files are read leaves the rest unread', async (t) => {
   const first = { ...file, read: (...range) => (cancelling.abort(), file.read(...range)) };
   const second = { ...file, read: t.mock.fn(file.read) };
   const sources = [{ file: first }, { file: second }];
-  assert.equal(await media.attachFiles(trip.id, sources, { signal: cancelling.signal }), null);
+  await assert.rejects(media.attachFiles(trip.id, sources, { signal: cancelling.signal }), {
+    name: 'CancelledError',
+  });
   assert.equal(second.read.mock.callCount(), 0);
 });
 

@@ -1,15 +1,14 @@
-import { collectBytes } from '@bike/core/formats/packing/bytes';
+import { chunksOf, collectBytes } from '@bike/core/formats/packing/bytes';
 import { generateJpeg, generateMp4 } from '@bike/core/testing/media-files';
 import { generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { bytesOf } from '@bike/core/testing/route-files';
 import { DAY_MS } from '@bike/core/time/durations';
-import { piecesOf } from '../../src/files/transfer.ts';
 import { tripDraft } from './device.ts';
 import { memoryFile } from './media-ports.ts';
 
 export const offer = (file) => ({ name: file.name, open: async () => file });
 export const offerContent = (name, content) => offer(memoryFile(name, bytesOf(content)));
-export const contentOf = (file) => collectBytes(piecesOf(file));
+export const contentOf = (file) => collectBytes(chunksOf(file));
 
 export async function startImport(logbook, files, choices = {}) {
   const prepared = await logbook.imports.bulk.prepare(files);

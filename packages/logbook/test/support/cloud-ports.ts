@@ -1,4 +1,4 @@
-import { piecesOf } from '../../src/files/transfer.ts';
+import { chunksOf } from '@bike/core/formats/packing/bytes';
 
 /** Real HTTP through Node's fetch, a network that the test switches, and a keychain in memory. */
 export function cloudTestPorts() {
@@ -22,13 +22,15 @@ export function cloudTestPorts() {
       const response = await http.fetch(url, {
         method: 'PUT',
         headers: isFile ? { ...headers, 'Content-Length': String(body.sizeBytes) } : headers,
-        body: isFile ? piecesOf(body) : body,
+        body: isFile ? chunksOf(body) : body,
         duplex: 'half',
         signal,
         onProgress,
       });
-      return { status: response.status, text: await response.text() };
+      return { status: response.status, headers: response.headers, text: await response.text() };
     },
+    // Node's fetch knows no CORS.
+    isBlockedBySite: async () => false,
   };
 
   return {

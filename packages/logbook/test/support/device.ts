@@ -7,7 +7,6 @@ import { nodePorts } from '../../src/node/ports.ts';
 import { testClock } from './clock.ts';
 import { cloudTestPorts } from './cloud-ports.ts';
 import { healthTestPorts } from './health-ports.ts';
-import { importTestPorts } from './import-ports.ts';
 import { mediaTestPorts } from './media-ports.ts';
 import { recordingTestPorts } from './recording-ports.ts';
 import { spyOnSql } from './sql-spy.ts';
@@ -26,7 +25,6 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     ...recordingTestPorts(),
     ...mediaTestPorts(),
     ...healthTestPorts(),
-    ...importTestPorts(),
     ...cloudTestPorts(),
     ...overrides,
   };

@@ -70,7 +70,7 @@ function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactEl
   return (
     <>
       {isStuck && <Row title="Try the upload again" icon={CloudUpload} onPress={upload.run} {...details} />}
-      <Row title="Remove from cloud" icon={CloudOff} onPress={remove.run} {...(!isStuck && status)} />
+      <Row title="Remove from cloud" icon={CloudOff} onPress={remove.run} {...(!isStuck && details)} />
     </>
   );
 }

@@ -1,4 +1,6 @@
 import type { MediaSource, SkippedFile } from '@bike/logbook/media/place-files';
+import { CancelledError } from '@bike/logbook/pace';
+import type { Progress } from '@bike/logbook/pace';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { acceptDroppedFiles } from '../../platform/dropped-files';
@@ -45,12 +47,13 @@ export function useAttachFiles(tripId: string, onDone: () => void): FileAttachin
   async function attach(sources: MediaSource[]): Promise<void> {
     if (sources.length === 0) return;
     const cancelling = new AbortController();
-    const onProgress = (done: number, total: number): void =>
-      setProgress({ done, total, cancel: () => cancelling.abort() });
+    const onProgress = ({ done, total }: Progress): void =>
+      setProgress({ done, total: total ?? sources.length, cancel: () => cancelling.abort() });
     setOutcome(null);
-    onProgress(0, sources.length);
+    onProgress({ done: 0, total: sources.length });
     const result = await media
       .attachFiles(tripId, sources, { signal: cancelling.signal, onProgress, confirmFromElsewhere })
+      .catch((error: unknown) => (error instanceof CancelledError ? null : Promise.reject(error)))
       .finally(() => setProgress(null));
     if (result?.skipped.length === 0) {
       showToast(attachedNotice(result.attached, 0, format));

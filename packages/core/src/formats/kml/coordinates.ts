@@ -4,10 +4,6 @@ import { decodeText } from '../xml/text.ts';
 
 /** Far more than the longest tuple with its spacing. */
 const LONGEST_TUPLE = 1024;
-/** How every JSON value starts that is not a number. */
-const NOT_NUMBERS = ['[', '{', '"', 't', 'f', 'n'];
-/** Put after each tuple. No coordinate or altitude is so low, so it gives away a tuple of another length. */
-const END_OF_TUPLE = ',-9999,';
 
 /** Reads the text of a `coordinates` element, `lon,lat[,alt]` tuples parted by white space, in pieces of any size. */
 export class CoordinatesReader {
@@ -35,8 +31,6 @@ export class CoordinatesReader {
   }
 
   private read(text: string): void {
-    const plain = parsePlainTuples(text);
-    if (plain && this.collector.addIfAllSound(plain.values, plain.stride)) return;
     for (const run of splitTuples(text)) {
       const texts = run.split(',');
       if (texts.at(-1) === '') texts.pop();
@@ -45,23 +39,6 @@ export class CoordinatesReader {
         this.collector.add(parseNumber(texts[i + 1]), parseNumber(texts[i]), parseNumber(texts[i + 2]));
       }
     }
-  }
-}
-
-/** Evenly spaced tuples are nearly JSON, whose native parser is far quicker than an interpreted loop. Else null. */
-function parsePlainTuples(text: string): { values: number[]; stride: 3 | 4 } | null {
-  const trimmed = text.trim();
-  const gap = /\s+/.exec(trimmed)?.[0];
-  if (!gap || NOT_NUMBERS.some((mark) => trimmed.includes(mark))) return null;
-  // Given a string to look for, `replaceAll` would leave three small strings of garbage for each tuple.
-  const marked = trimmed.replace(new RegExp(gap, 'g'), END_OF_TUPLE + gap);
-  const tupleCount = (marked.length - trimmed.length) / END_OF_TUPLE.length + 1;
-  try {
-    const values = JSON.parse(`[${marked}]`) as number[];
-    const stride = (values.length + 1) / tupleCount;
-    return stride === 3 || stride === 4 ? { values, stride } : null;
-  } catch {
-    return null;
   }
 }
 

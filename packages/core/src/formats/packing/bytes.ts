@@ -1,4 +1,5 @@
 import type { Pace } from '../../pace.ts';
+import { refuseOver } from '../file-error.ts';
 
 /** Anything that can be read at an offset, such as a file on the device. */
 export interface ByteSource {
@@ -20,16 +21,38 @@ export function bytesSource(bytes: Uint8Array): ByteSource {
   };
 }
 
-export async function* chunksOf(source: ByteSource, pace?: Pace): Chunks {
-  let done = 0;
+export interface ChunkOptions {
+  /** Hears the share that has been read. */
+  readonly pace?: Pace;
+  readonly from?: number;
+  /** The default suits parsing. Copying is quicker with more. */
+  readonly chunkBytes?: number;
+}
+
+export async function* chunksOf(
+  source: ByteSource,
+  { pace, from = 0, chunkBytes = CHUNK_BYTES }: ChunkOptions = {},
+): Chunks {
+  const readBytes = Math.max(READ_BYTES, chunkBytes);
+  let done = from;
   while (done < source.sizeBytes) {
-    const block = await source.read(done, Math.min(READ_BYTES, source.sizeBytes - done));
+    const block = await source.read(done, Math.min(readBytes, source.sizeBytes - done));
     if (block.length === 0) return;
-    for (const chunk of split(block, CHUNK_BYTES)) {
+    for (const chunk of split(block, chunkBytes)) {
       yield chunk;
       done += chunk.length;
       await pace?.(done / source.sizeBytes);
     }
+  }
+}
+
+/** Throws a `FileError` as soon as more than `maxBytes` have come. */
+export async function* limited(chunks: Chunks, maxBytes: number): AsyncGenerator<Uint8Array> {
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    sizeBytes += chunk.length;
+    refuseOver(maxBytes, sizeBytes);
+    yield chunk;
   }
 }
 

@@ -89,7 +89,7 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: P
   const start = entry.headerOffset + LOCAL_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = chunksOf(
     { sizeBytes: entry.packedBytes, read: (offset, length) => readExactly(source, start + offset, length) },
-    pace,
+    { pace },
   );
   let checksum = 0;
   for await (const chunk of entry.method === STORED ? packed : inflate(packed)) {

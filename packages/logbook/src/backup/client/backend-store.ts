@@ -10,22 +10,24 @@ import type { Send } from './requests.ts';
 export function backendCloudStore(send: Send): CloudStore {
   const pathOf = (key: string): string => `${paths.objects}/${key}`;
   return {
-    async putObject(key, body, { ifMatch, signal } = {}) {
-      const reply = await send({
-        method: 'PUT',
-        path: pathOf(key),
-        headers: precondition(ifMatch),
-        body,
-        signal,
-      });
+    async putObject(key, body, { ifMatch, ...job } = {}) {
+      const reply = await send(
+        {
+          method: 'PUT',
+          path: pathOf(key),
+          headers: precondition(ifMatch),
+          body,
+        },
+        job,
+      );
       return (await reply.json(objectInfo)).etag;
     },
-    async getObject(key, signal) {
+    async getObject(key, job) {
       try {
-        const { etag, pieces } = await send({ method: 'GET', path: pathOf(key), signal });
+        const { etag, chunks } = await send({ method: 'GET', path: pathOf(key) }, job);
         if (etag === null) throw unreachable();
         // A proxy that compresses the reply marks the tag as weak, and a weak one never matches.
-        return { etag: etag.replace(/^W\//, ''), pieces };
+        return { etag: etag.replace(/^W\//, ''), chunks };
       } catch (error) {
         if (failedWith(error, 'not_found')) return null;
         throw error;

@@ -31,7 +31,7 @@ export interface Backend {
 }
 
 export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts, clock: Clock): Backend {
-  const send = sender(serverUrl, http, clock);
+  const send = sender(serverUrl, { http, clock });
   const post = (path: string, json: unknown): ReturnType<Send> => send({ method: 'POST', path, json });
   let session: SessionReply | undefined;
   let refreshing: Promise<SessionReply> | undefined;
@@ -58,9 +58,9 @@ export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts,
   }
 
   // Tokens are renewed when refused, not by their expiry, so the device's clock does not matter.
-  const sendSigned: Send = async (request) => {
+  const sendSigned: Send = async (request, job) => {
     const sendAs = ({ accessToken }: SessionReply): ReturnType<Send> =>
-      send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
+      send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } }, job);
     const first = await currentSession();
     try {
       return await sendAs(first);

@@ -1,24 +1,25 @@
+import type { Chunks } from '@bike/core/formats/packing/bytes';
 import type { ErrorCode } from '@bike/protocol/errors';
 import type { ObjectInfo } from '@bike/protocol/objects';
 import { RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
+import type { Job } from '../../pace.ts';
 
 export interface CloudObject {
   readonly etag: string;
-  readonly pieces: AsyncIterable<Uint8Array>;
+  readonly chunks: Chunks;
 }
 
-export interface WriteOptions {
+export interface WriteOptions extends Job {
   /** Writes only over this version; null, only where there is no object. Otherwise 'precondition_failed'. */
   readonly ifMatch?: string | null;
-  readonly signal?: AbortSignal;
 }
 
 /** Whole objects by key. Failures are `CloudError`s. */
 export interface CloudStore {
   /** Gives the new ETag. */
   putObject(key: string, body: Uint8Array | LocalFile, options?: WriteOptions): Promise<string>;
-  getObject(key: string, signal?: AbortSignal): Promise<CloudObject | null>;
+  getObject(key: string, job?: Job): Promise<CloudObject | null>;
   /** In the order of the keys. */
   list(prefix: string): Promise<ObjectInfo[]>;
   /** A missing object is no error, unless `ifMatch` expects one. */
@@ -40,9 +41,9 @@ export function failedWith(error: unknown, ...codes: CloudErrorCode[]): error is
   return error instanceof CloudError && codes.includes(error.code);
 }
 
-export async function textOf(pieces: AsyncIterable<Uint8Array>): Promise<string> {
+export async function textOf(chunks: Chunks): Promise<string> {
   const decoder = new TextDecoder();
   let text = '';
-  for await (const piece of pieces) text += decoder.decode(piece, { stream: true });
+  for await (const chunk of chunks) text += decoder.decode(chunk, { stream: true });
   return text + decoder.decode();
 }

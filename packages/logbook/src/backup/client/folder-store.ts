@@ -1,7 +1,8 @@
+import { chunksOf } from '@bike/core/formats/packing/bytes';
 import type { ObjectInfo } from '@bike/protocol/objects';
 import { Mutex } from 'async-mutex';
 import type { FileStore, LocalFile } from '../../files/ports.ts';
-import { piecesOf, writeFile } from '../../files/transfer.ts';
+import { writeFile } from '../../files/transfer.ts';
 import { CloudError } from './cloud-store.ts';
 import type { CloudStore } from './cloud-store.ts';
 
@@ -39,7 +40,7 @@ export function folderCloudStore(files: FileStore, newId: () => string): CloudSt
       }),
     async getObject(key) {
       const file = await files.open(pathOf(key));
-      return file && { etag: await etagOf(file), pieces: piecesOf(file, ETAG_BYTES) };
+      return file && { etag: await etagOf(file), chunks: chunksOf(file, { from: ETAG_BYTES }) };
     },
     async list(prefix) {
       const keys = (await files.list(FOLDER)).map((name) => decodeURIComponent(name.replaceAll('+', '/')));
@@ -56,5 +57,5 @@ export function folderCloudStore(files: FileStore, newId: () => string): CloudSt
 
 async function* withEtag(etag: string, body: Uint8Array | LocalFile): AsyncGenerator<Uint8Array> {
   yield new TextEncoder().encode(etag);
-  yield* body instanceof Uint8Array ? [body] : piecesOf(body);
+  yield* body instanceof Uint8Array ? [body] : chunksOf(body);
 }

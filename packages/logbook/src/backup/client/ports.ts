@@ -1,32 +1,5 @@
-import type { LocalFile } from '../../files/ports.ts';
+import type { HttpPorts } from '../../http/ports.ts';
 import type { CloudStore } from './cloud-store.ts';
-
-export interface HttpRequest {
-  readonly method: 'GET' | 'POST' | 'DELETE';
-  readonly headers: Record<string, string>;
-  readonly body?: string;
-  readonly signal: AbortSignal;
-}
-
-export interface HttpResponse {
-  readonly status: number;
-  readonly headers: { get(name: string): string | null };
-  readonly body: ReadableStream<Uint8Array> | null;
-}
-
-export interface Upload {
-  readonly headers: Record<string, string>;
-  readonly body: Uint8Array | LocalFile;
-  readonly signal: AbortSignal;
-  readonly onProgress: () => void;
-}
-
-/** Both resolve on any status, and reject when there is no answer. */
-export interface Http {
-  fetch(url: string, request: HttpRequest): Promise<HttpResponse>;
-  /** A PUT. It stands apart because `fetch` reports no progress while it sends. */
-  upload(url: string, upload: Upload): Promise<{ status: number; text: string }>;
-}
 
 export type Connection = 'offline' | 'metered' | 'unmetered';
 
@@ -43,8 +16,7 @@ export interface SecretStore {
   clear(): Promise<void>;
 }
 
-export interface CloudPorts {
-  readonly http: Http;
+export interface CloudPorts extends HttpPorts {
   readonly network: Network;
   readonly secrets: SecretStore;
   /** The server that this build offers until the rider names another. */

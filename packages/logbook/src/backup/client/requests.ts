@@ -1,126 +1,68 @@
+import type { Chunks } from '@bike/core/formats/packing/bytes';
 import { errorReply } from '@bike/protocol/errors';
 import type { z } from 'zod';
-import type { Clock } from '../../clock.ts';
 import type { LocalFile } from '../../files/ports.ts';
+import type { HttpRequest } from '../../http/ports.ts';
+import { HttpError, sendRequest } from '../../http/request.ts';
+import type { HttpNeeds, Request } from '../../http/request.ts';
+import type { Job } from '../../pace.ts';
 import { CloudError, textOf } from './cloud-store.ts';
-import type { Http, HttpRequest } from './ports.ts';
 
-const STALL_MS = 30_000;
-
-export type Request = {
-  readonly path: string;
-  readonly headers?: Record<string, string>;
-  readonly signal?: AbortSignal;
-} & (
+export type ApiRequest = { readonly path: string; readonly headers?: Record<string, string> } & (
   | { readonly method: HttpRequest['method']; readonly json?: unknown }
   | { readonly method: 'PUT'; readonly body: Uint8Array | LocalFile }
 );
 
-export interface Reply {
+export interface ApiReply {
   readonly etag: string | null;
-  readonly pieces: AsyncIterable<Uint8Array>;
+  readonly chunks: Chunks;
   json<Shape>(schema: z.ZodType<Shape>): Promise<Shape>;
 }
 
-/** Resolves only for success. A refusal, or 30 s without progress, is a `CloudError`. */
-export type Send = (request: Request) => Promise<Reply>;
+/** Resolves only for success. A refusal, or no answer, is a `CloudError`. */
+export type Send = (request: ApiRequest, job?: Job) => Promise<ApiReply>;
 
-export function sender(serverUrl: string, http: Http, clock: Clock): Send {
-  return async (request) => {
-    const url = serverUrl + request.path;
-    const { signal, watch, onProgress } = watchdog(clock, request.signal);
-    const headers = { 'Content-Type': 'application/octet-stream', ...request.headers };
+export function sender(serverUrl: string, needs: HttpNeeds): Send {
+  return async (request, job) => {
+    const reply = await sendRequest(needs, serverUrl + request.path, encode(request), job).catch(rethrow);
+    const chunks = withCloudErrors(reply.chunks);
 
-    if (request.method === 'PUT') {
-      const { status, text } = await watch(() =>
-        http.upload(url, { headers, body: request.body, signal, onProgress }),
-      );
-      return replyOf(status, null, toPieces(text));
-    }
-    const body = request.json === undefined ? undefined : JSON.stringify(request.json);
-    const response = await watch(() =>
-      http.fetch(url, {
-        method: request.method,
-        headers: { ...request.headers, ...(body && { 'Content-Type': 'application/json' }) },
-        body,
-        signal,
-      }),
-    );
-    return replyOf(response.status, response.headers.get('etag'), readStream(response.body, watch));
-  };
-}
-
-type Watch = <Result>(step: () => Promise<Result>) => Promise<Result>;
-
-/** Aborts a request when one of its steps goes too long without progress, or when the caller cancels. */
-function watchdog(
-  clock: Clock,
-  cancelled?: AbortSignal,
-): { signal: AbortSignal; watch: Watch; onProgress: () => void } {
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let stopTimer: (() => void) | undefined;
-  const restartTimer = (): void => {
-    stopTimer?.();
-    stopTimer = clock.after(STALL_MS, abort);
-  };
-  return {
-    signal: controller.signal,
-    onProgress: restartTimer,
-    async watch(step) {
-      if (cancelled?.aborted) abort();
-      cancelled?.addEventListener('abort', abort);
-      restartTimer();
+    async function json<Shape>(schema: z.ZodType<Shape>): Promise<Shape> {
+      const text = await textOf(chunks);
       try {
-        return await step();
+        return schema.parse(JSON.parse(text));
       } catch (cause) {
+        // A proxy, a captive portal or another site answered.
         throw unreachable(cause);
-      } finally {
-        stopTimer?.();
-        cancelled?.removeEventListener('abort', abort);
       }
-    },
+    }
+
+    if (reply.status >= 200 && reply.status < 300) return { etag: reply.headers.get('etag'), chunks, json };
+    const { error, message } = await json(errorReply);
+    throw new CloudError(error, message);
   };
 }
 
-async function* readStream(
-  body: ReadableStream<Uint8Array> | null,
-  watch: Watch,
-): AsyncGenerator<Uint8Array> {
-  if (!body) return;
-  const reader = body.getReader();
+function encode(request: ApiRequest): Request {
+  if (request.method === 'PUT') {
+    const headers = { 'Content-Type': 'application/octet-stream', ...request.headers };
+    return { method: 'PUT', headers, body: request.body };
+  }
+  const body = request.json === undefined ? undefined : JSON.stringify(request.json);
+  const headers = { ...request.headers, ...(body && { 'Content-Type': 'application/json' }) };
+  return { method: request.method, headers, body, isOwnServer: true };
+}
+
+async function* withCloudErrors(chunks: Chunks): Chunks {
   try {
-    for (;;) {
-      const piece = await watch(() => reader.read());
-      if (piece.done) return;
-      yield piece.value;
-    }
-  } finally {
-    await reader.cancel().catch(() => undefined);
+    yield* chunks;
+  } catch (error) {
+    rethrow(error);
   }
 }
 
-async function* toPieces(text: string): AsyncGenerator<Uint8Array> {
-  yield await Promise.resolve(new TextEncoder().encode(text));
-}
-
-async function replyOf(
-  status: number,
-  etag: string | null,
-  pieces: AsyncIterable<Uint8Array>,
-): Promise<Reply> {
-  async function json<Shape>(schema: z.ZodType<Shape>): Promise<Shape> {
-    const text = await textOf(pieces);
-    try {
-      return schema.parse(JSON.parse(text));
-    } catch (cause) {
-      // A proxy, a captive portal or another site answered.
-      throw unreachable(cause);
-    }
-  }
-  if (status >= 200 && status < 300) return { etag, pieces, json };
-  const { error, message } = await json(errorReply);
-  throw new CloudError(error, message);
+function rethrow(error: unknown): never {
+  throw error instanceof HttpError ? unreachable(error) : error;
 }
 
 export function unreachable(cause?: unknown): CloudError {

@@ -1,5 +1,5 @@
 import { failedWith } from '../client/cloud-store.ts';
-import { stopIfCancelled } from './session.ts';
+import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 
 /** One transfer that gets no answer may be that object's fault. This many in a row are the connection's. */
@@ -18,7 +18,7 @@ export function startAttempts(session: SyncSession): Attempts {
   return {
     failures,
     async run(step) {
-      stopIfCancelled(session);
+      throwIfCancelled(session);
       try {
         const result = await step();
         silences = 0;
@@ -26,7 +26,7 @@ export function startAttempts(session: SyncSession): Attempts {
       } catch (error) {
         silences = failedWith(error, 'unreachable') ? silences + 1 : 0;
         if (silences === MAX_SILENCES || failedWith(error, 'session_ended', 'unauthorized')) throw error;
-        stopIfCancelled(session);
+        throwIfCancelled(session);
         failures.push(error);
         return null;
       }

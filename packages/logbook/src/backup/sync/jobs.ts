@@ -5,7 +5,7 @@ import { findLink, updateLink } from './links.ts';
 import type { CloudRider, Obstacle } from './links.ts';
 import { restoreOriginals } from './restore-originals.ts';
 import { cloudAccounts } from './schema.ts';
-import { stopIfCancelled } from './session.ts';
+import { throwIfCancelled } from '../../pace.ts';
 import type { SyncJob, SyncSession } from './session.ts';
 import { syncAll } from './sync-all.ts';
 import type { FetchProgress, SyncReport } from './sync-all.ts';
@@ -53,7 +53,7 @@ async function fetchChanges(session: SyncSession, host: JobHost): Promise<void> 
   const { report, failures } = await syncAll(session, host.rider, host.onProgress);
   await context.db.write(async (tx) => {
     const rider = await tx.select().from(cloudAccounts).where(eq(cloudAccounts.userId, userId)).get();
-    stopIfCancelled(session);
+    throwIfCancelled(session);
     // With nothing left to ask about, later trips from other devices arrive by themselves.
     if (report.restorable === 0 && rider?.fetchesNew === null)
       await host.updateRider(tx, { fetchesNew: true });

@@ -47,11 +47,11 @@ export async function downloadMedia(
 ): Promise<TransferOutcome> {
   const { context, media, store, userId, movesVideos, signal } = session;
   if (item.kind === 'video' && !(await movesVideos())) return 'wifi';
-  const object = await store.getObject(mediaKey(userId, item.id), signal);
+  const object = await store.getObject(mediaKey(userId, item.id), { signal });
   if (!object) return 'gone';
   const draftPath = `${SCRATCH_FOLDER}/${item.id}`;
   try {
-    const filePath = await media.storeFile(item, await writeFile(context.files, draftPath, object.pieces));
+    const filePath = await media.storeFile(item, await writeFile(context.files, draftPath, object.chunks));
     await context.db.write(async (tx) => {
       await tx
         .update(mediaItems)

@@ -2,7 +2,6 @@ import type { CloudStore } from '../client/cloud-store.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import type { Media } from '../../media/media.ts';
-import { CancelledError } from '../../pace.ts';
 
 export type SyncJob = { readonly userId: string } & (
   { readonly type: 'trip'; readonly tripId: string } | { readonly type: 'all' | 'settings' | 'originals' }
@@ -19,8 +18,4 @@ export interface SyncSession {
   readonly enqueue: (tx: Transaction, job: SyncJob) => Promise<void>;
   /** Aborted by Cancel and by signing out. */
   readonly signal: AbortSignal;
-}
-
-export function stopIfCancelled({ signal }: SyncSession): void {
-  if (signal.aborted) throw new CancelledError();
 }

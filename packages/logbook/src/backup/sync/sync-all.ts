@@ -1,4 +1,5 @@
 import { parseKey, userPrefix } from '@bike/protocol/keys';
+import type { Progress } from '../../pace.ts';
 import { trips } from '../../trips/schema.ts';
 import { startAttempts } from './attempts.ts';
 import { findLink, hasUnsentChanges, linksOf } from './links.ts';
@@ -26,9 +27,8 @@ export interface SyncReport {
   readonly newer: number;
 }
 
-export interface FetchProgress {
+export interface FetchProgress extends Progress {
   readonly of: 'trips' | 'media';
-  readonly done: number;
   readonly total: number;
 }
 

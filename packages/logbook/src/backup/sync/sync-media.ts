@@ -10,7 +10,7 @@ import type { Link } from './links.ts';
 import { lacksFile, uploadMedia } from './media-transfer.ts';
 import type { TransferOutcome } from './media-transfer.ts';
 import { cloudLinks, looseMedia } from './schema.ts';
-import { stopIfCancelled } from './session.ts';
+import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 
 /** The items whose files the cloud has and this device lacks, newest first. */
@@ -90,7 +90,7 @@ export async function deleteLooseMedia(
   let isNamedElsewhere: ((mediaId: string) => boolean) | undefined;
 
   for (const mediaId of loose) {
-    stopIfCancelled(session);
+    throwIfCancelled(session);
     if (inCloud.has(mediaId) && !named.has(mediaId)) {
       if (stillNeeded.has(mediaId)) continue;
       isNamedElsewhere ??= await namedElsewhere();

@@ -30,11 +30,11 @@ export async function syncSettings(session: SyncSession, listedEtag?: string | n
 async function exchange({ context, store, userId, signal }: SyncSession): Promise<string | null> {
   const { settings } = context;
   const key = settingsKey(userId);
-  const object = await store.getObject(key, signal);
+  const object = await store.getObject(key, { signal });
   const content =
     object &&
     decodeVersioned(
-      await textOf(object.pieces),
+      await textOf(object.chunks),
       FORMAT_VERSION,
       (json) => storedSettings.parse(json).entries,
     );

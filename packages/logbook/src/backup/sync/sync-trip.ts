@@ -6,7 +6,7 @@ import { findLink, hasUnsentChanges, settleMedia, updateLink } from './links.ts'
 import type { Link, Obstacle } from './links.ts';
 import { uploadMedia } from './media-transfer.ts';
 import { mergeObject } from './merge.ts';
-import { stopIfCancelled } from './session.ts';
+import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 import { decodeTripObject, encodeTripObject } from '../../serialization/trip-object.ts';
 import type { TripObject } from '../../serialization/trip-object.ts';
@@ -19,8 +19,8 @@ export async function fetchTripObject(
   { store, userId, signal }: SyncSession,
   tripId: string,
 ): Promise<{ etag: string; content: TripObject | UnreadableObject } | null> {
-  const object = await store.getObject(tripKey(userId, tripId), signal);
-  return object && { etag: object.etag, content: decodeTripObject(tripId, await textOf(object.pieces)) };
+  const object = await store.getObject(tripKey(userId, tripId), { signal });
+  return object && { etag: object.etag, content: decodeTripObject(tripId, await textOf(object.chunks)) };
 }
 
 /**
@@ -75,7 +75,7 @@ async function writeObject(session: SyncSession, link: Link): Promise<Obstacle |
   const media = trip?.media ?? [];
   let hasLeftOut = false;
   for (const item of media.filter(({ id }) => !link.mediaIds.includes(id))) {
-    stopIfCancelled(session);
+    throwIfCancelled(session);
     const [alreadyThere] = await store.list(mediaKey(userId, item.id));
     const outcome = alreadyThere ? 'moved' : await uploadMedia(session, item);
     if (outcome === 'wifi') return 'wifi';

@@ -19,7 +19,7 @@ export interface Entry {
 }
 
 export function looseEntry(key: string, name: string, file: ByteSource): Entry {
-  return { key, name, sizeBytes: file.sizeBytes, chunks: (pace) => chunksOf(file, pace) };
+  return { key, name, sizeBytes: file.sizeBytes, chunks: (pace) => chunksOf(file, { pace }) };
 }
 
 export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry): Entry {

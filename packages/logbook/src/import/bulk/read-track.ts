@@ -1,11 +1,9 @@
 import { activityKindOf } from '@bike/core/archive/activity-kind';
 import { isTooShortToSave } from '@bike/core/figures/figures';
 import { refuseOver } from '@bike/core/formats/file-error';
-import { readRouteStream } from '@bike/core/formats/read';
-import type { RouteFile } from '@bike/core/formats/route-file';
 import { pointAt } from '@bike/core/track/track';
 import type { LocalFile } from '../../files/ports.ts';
-import { draftOf } from '../draft.ts';
+import { draftFromFile } from '../draft.ts';
 import { findDuplicate } from '../duplicates.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import type { PreparedTrip } from '../../trips/prepare.ts';
@@ -31,21 +29,15 @@ export async function readTrack(
     return { outcome: 'other-sport', detail: listing?.sport };
   }
   refuseOver(MAX_ENTRY_BYTES, entry.sizeBytes);
-  const file = await readRouteStream(entry.chunks(pace), MAX_ENTRY_BYTES);
+  const { file, draft: read } = await draftFromFile(entry.chunks(pace), context, {
+    maxBytes: MAX_ENTRY_BYTES,
+    labels: { name: listing?.name, notes: listing?.notes, isRoute },
+  });
   const kind = activityKindOf(listedSport, file.sport);
   if (!choices.otherSports && kind === 'other-sport')
     return { outcome: 'other-sport', detail: listing?.sport };
 
-  const labelled: RouteFile = {
-    ...file,
-    name: listing?.name || file.name,
-    description: listing?.notes || file.description,
-    origin: isRoute ? 'route' : file.origin,
-  };
-  const draft = {
-    ...(await draftOf(labelled, context)),
-    bike: kind === 'other-sport' ? null : listing?.gear,
-  };
+  const draft = { ...read, bike: kind === 'other-sport' ? null : listing?.gear };
   const duplicate = await findDuplicate(context, draft);
   if (duplicate) return { outcome: 'duplicate', title: draft.name, detail: `Same as “${duplicate.name}”` };
 

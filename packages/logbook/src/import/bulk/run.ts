@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { RiderError } from '../../errors.ts';
 import type { Media } from '../../media/media.ts';
-import { CancelledError, pacer } from '../../pace.ts';
+import { pacer, throwIfCancelled } from '../../pace.ts';
 import { fitName } from '../../trips/labels.ts';
 import { unpackEntry } from './entry.ts';
 import { scratchFolderOf } from './folders.ts';
@@ -48,7 +48,7 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
     { outcome, title = task.title, detail, add, restoreId }: Verdict,
   ): Promise<void> {
     return db.write(async (tx) => {
-      if (signal.aborted) throw new CancelledError();
+      throwIfCancelled({ signal });
       const writer = trips.within(tx, task.type === 'own-trip' ? 'archive' : 'rider');
       if (add) await writer.add(add);
       if (restoreId) await writer.restore(restoreId);

@@ -33,7 +33,7 @@ for (const [name, storeOn] of Object.entries(STORES)) {
       const photoTag = await store.putObject(photo, await writeFile(files, 'large', [bytesOf(large)]));
 
       const object = await store.getObject(photo);
-      assert.deepEqual([object.etag, (await textOf(object.pieces)) === large], [photoTag, true]);
+      assert.deepEqual([object.etag, (await textOf(object.chunks)) === large], [photoTag, true]);
       assert.deepEqual(await store.list(userPrefix(userId)), [
         { key: photo, etag: photoTag, sizeBytes: 3_000_000 },
         { key: trip, etag: tripTag, sizeBytes: 7 },
@@ -54,7 +54,7 @@ for (const [name, storeOn] of Object.entries(STORES)) {
       const second = await store.putObject(key, bytesOf('2'), { ifMatch: first });
       await assert.rejects(store.putObject(key, bytesOf('x'), { ifMatch: first }), refused);
       await assert.rejects(store.delete(key, first), refused);
-      assert.equal(await textOf((await store.getObject(key)).pieces), '2');
+      assert.equal(await textOf((await store.getObject(key)).chunks), '2');
 
       const race = await Promise.allSettled(
         ['a', 'b'].map((text) => store.putObject(key, bytesOf(text), { ifMatch: second })),

@@ -97,7 +97,7 @@ test('cancelling a backup does not end a restore', async (t) => {
 test('a server that goes back to an older backup is brought up to date, even through a kill', async (t) => {
   const { a, trips } = await openBackup(t, 3);
   const [renamed, deleted, last] = trips;
-  const objectOf = async ({ id }) => textOf((await storeOf(a).getObject(tripKey(userOf(a), id))).pieces);
+  const objectOf = async ({ id }) => textOf((await storeOf(a).getObject(tripKey(userOf(a), id))).chunks);
   const backup = await Promise.all(trips.map(objectOf));
   await a.logbook.trips.edit(renamed.id, { name: 'Since the backup' });
   await a.logbook.trips.remove([deleted.id]);

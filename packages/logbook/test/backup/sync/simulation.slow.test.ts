@@ -181,7 +181,7 @@ for (let seed = 1; seed <= SEEDS; seed++) {
     for (const [id, fate] of fates) {
       const views = await Promise.all(devices.map((device) => viewOf(device, id)));
       const object = await store.getObject(tripKey(USER_ID, id));
-      const inCloud = object && JSON.parse(await textOf(object.pieces)).trip;
+      const inCloud = object && JSON.parse(await textOf(object.chunks)).trip;
       const what = `${id} after ${[...fate].join(', ')}`;
 
       if (!fate.has('delete')) assert.ok(views.some(Boolean), `lost ${what}`);

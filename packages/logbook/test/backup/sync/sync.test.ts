@@ -21,7 +21,7 @@ test('a restored trip equals the original, and its photo opens', async (t) => {
 
 test('a trip object holds no device-local value, takes under 30 bytes a point, and follows its media', async (t) => {
   const { a, trip } = await openPair(t, { kinds: ['photo'] });
-  const text = await textOf((await storeOf(a).getObject(tripKey(userOf(a), trip.id))).pieces);
+  const text = await textOf((await storeOf(a).getObject(tripKey(userOf(a), trip.id))).chunks);
   assert.doesNotMatch(text, /assetId|filePath|cloudState|health/);
   assert.ok(text.length / trip.pointCount < 30);
   assert.deepEqual(
