@@ -7,14 +7,14 @@ import type { PassGuess } from './joining.ts';
 import { lengthOfM } from './line.ts';
 import { distanceToLineM, passesAt } from './matching.ts';
 import { Race } from './race.ts';
-import { standingAt } from './route.ts';
-import type { Route, Standing } from './route.ts';
+import { progressAt } from './route.ts';
+import type { Route, RouteProgress } from './route.ts';
 import { Tracker } from './tracker.ts';
 import type { RiderFix } from './tracker.ts';
 
 export type FollowPhase = 'approaching' | 'on-route' | 'off-route' | 'finished';
 
-export interface FollowStatus extends Standing {
+export interface FollowStatus extends RouteProgress {
   readonly phase: FollowPhase;
   /** The straight distance to the route, while the rider is away from it. */
   readonly awayM: number | null;
@@ -98,7 +98,7 @@ export class Follower {
     const { route, tracker, phase, last, race } = this;
     const isAway = phase === 'off-route' || (phase === 'approaching' && tracker.awaySinceMs !== null);
     return {
-      ...standingAt(route, this.progressM()),
+      ...progressAt(route, this.progressM()),
       phase,
       awayM: isAway && last ? distanceToLineM(route.line, route.index, last) : null,
       isWrongWay: tracker.isOnLine && tracker.runM <= WRONG_WAY_RUN_M,

@@ -30,7 +30,7 @@ export interface Route {
   readonly pace: Float64Array | null;
 }
 
-export interface Standing {
+export interface RouteProgress {
   readonly doneM: number;
   readonly remainingM: number;
   readonly climbRemainingM: number | null;
@@ -84,7 +84,7 @@ export function* routeSteps(ride: Ride, direction: Direction, hasGhost: boolean)
   };
 }
 
-export function standingAt({ line, distanceM, climbM }: Route, alongM: number): Standing {
+export function progressAt({ line, distanceM, climbM }: Route, alongM: number): RouteProgress {
   const place = fractionalIndexOf(line.alongM, alongM);
   const remainderOf = (column: Float64Array): number =>
     column[column.length - 1] - interpolate(column, place);

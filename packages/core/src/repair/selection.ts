@@ -1,5 +1,5 @@
 import { fractionalIndexOf } from '../track/interpolation.ts';
-import type { Accident } from './accidents.ts';
+import type { TrackFlaw } from './track-flaws.ts';
 import type { Repair } from './repair.ts';
 
 /** What a rider picks on the chart, in metres from the start. A trim keeps its range, and a cut removes it. */
@@ -16,9 +16,9 @@ export function selectionFor(tool: Tool, totalM: number): Selection {
 }
 
 /** Opens on the stretch that looks like a drive, if there is one. */
-export function firstSelection(accident: Accident | null, totalM: number): Selection {
-  if (accident?.kind !== 'vehicle') return selectionFor('trim', totalM);
-  const { place, fromM, toM } = accident;
+export function firstSelection(flaw: TrackFlaw | null, totalM: number): Selection {
+  if (flaw?.kind !== 'vehicle') return selectionFor('trim', totalM);
+  const { place, fromM, toM } = flaw;
   if (place === 'end') return { tool: 'trim', fromM: 0, toM: fromM };
   return place === 'start' ? { tool: 'trim', fromM: toM, toM: totalM } : { tool: 'cut', fromM, toM };
 }

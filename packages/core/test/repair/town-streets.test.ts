@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { findAccidents } from '../../src/repair/accidents.ts';
+import { findTrackFlaws } from '../../src/repair/track-flaws.ts';
 import { applyRepair } from '../../src/repair/repair.ts';
 import { sliceTrack } from '../../src/track/edit.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
@@ -20,13 +20,13 @@ const secondsOf = (phases) => phases.reduce((sum, { seconds }) => sum + Math.cei
 
 /** Takes the offered fix, and expects what is left to be the points of `ridden`, give or take the roll into a stop. */
 function assertLeaves(track, ridden, place, what) {
-  const accidents = findAccidents({ track, distancesM: cumulativeDistancesM(track) }, false);
+  const flaws = findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, false);
   assert.deepEqual(
-    accidents.map((accident) => accident.place),
+    flaws.map((flaw) => flaw.place),
     [place],
     what,
   );
-  const [fixed] = applyRepair({ track, pauses: [] }, accidents[0].repair);
+  const [fixed] = applyRepair({ track, pauses: [] }, flaws[0].repair);
   const [left, truth] = [figuresOf(fixed.track), figuresOf(sliceTrack(track, ridden))];
   const errorM = left.distanceM - truth.distanceM;
   assert.ok(Math.abs(errorM) < 150, `${what} is ${errorM} m out`);
@@ -94,7 +94,7 @@ test('a sprint or a descent to the car park stays', () => {
 
 test('the ride home from the station stays', () => {
   const track = continued(DOOR, [street(20, 20), LOADING, street(25, 140), street(2.5, 20)]);
-  const [{ place }] = findAccidents({ track, distancesM: cumulativeDistancesM(track) }, false);
+  const [{ place }] = findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, false);
   assert.equal(place, 'middle');
 });
 

@@ -11,8 +11,8 @@ import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
 import type { LiveRide } from '../recording/live-ride.ts';
 import type { Recording } from '../recording/recording.ts';
-import { Companion } from './companion.ts';
-import type { FollowPlan } from './companion.ts';
+import { LiveFollower } from './live-follower.ts';
+import type { FollowPlan } from './live-follower.ts';
 import { fileUnderRoute } from './known-routes.ts';
 import { findSameRoute } from './same-route.ts';
 import type { SameRoute } from './same-route.ts';
@@ -49,17 +49,17 @@ export function createFollow(context: Context, recording: Recording): Follow {
   const { db, trips, cues } = context;
   const mutex = new Mutex();
   const updates = createBroadcast();
-  let companion: Companion | null = null;
+  let follower: LiveFollower | null = null;
   let following: Following | null = null;
   let isReplaying = false;
   /** The time of the ride's first point, which changes with the ride, and when its opening is dated anew. */
   let originMs = originOf(recording.current());
 
   function publish(): void {
-    following = companion && {
-      ...companion.status(),
-      tripId: companion.plan.tripId,
-      direction: companion.plan.direction,
+    following = follower && {
+      ...follower.status(),
+      tripId: follower.plan.tripId,
+      direction: follower.plan.direction,
       isCatchingUp: isBehind(),
     };
     updates.announce();
@@ -67,16 +67,16 @@ export function createFollow(context: Context, recording: Recording): Follow {
 
   function isBehind(): boolean {
     const live = recording.current();
-    return live !== null && companion !== null && (live.isTrackLoading || companion.isBehind(live));
+    return live !== null && follower !== null && (live.isTrackLoading || follower.isBehind(live));
   }
 
   /** True if there is more to take. Each step reads the ride afresh, since it goes on meanwhile. */
   function step(): boolean {
     const live = recording.current();
-    if (!live || live.isTrackLoading || !companion) return false;
-    for (const event of companion.advance(live))
+    if (!live || live.isTrackLoading || !follower) return false;
+    for (const event of follower.advance(live))
       void (event === 'arrived' ? cues.withdraw('route') : cues.present({ kind: event }));
-    return companion.isBehind(live);
+    return follower.isBehind(live);
   }
 
   async function replayRest(): Promise<void> {
@@ -106,7 +106,8 @@ export function createFollow(context: Context, recording: Recording): Follow {
   }
 
   function adopt(plan: FollowPlan, route: Route, silentUntilMs: number): void {
-    companion = plan.tripId === recording.followedTripId() ? new Companion(plan, route, silentUntilMs) : null;
+    follower =
+      plan.tripId === recording.followedTripId() ? new LiveFollower(plan, route, silentUntilMs) : null;
     keepUp();
   }
 
@@ -148,7 +149,7 @@ export function createFollow(context: Context, recording: Recording): Follow {
   }
 
   /** For the ride after a false start, and for one whose times have changed. */
-  function startOver({ plan, route }: Companion): void {
+  function startOver({ plan, route }: LiveFollower): void {
     const fresh = { ...plan, sinceMs: 0, passesSkipped: 0 };
     void cues.withdraw('route');
     adopt(fresh, route, lastFixMs());
@@ -160,12 +161,12 @@ export function createFollow(context: Context, recording: Recording): Follow {
   recording.subscribe((live) => {
     const isAnotherRide = originMs !== undefined && originOf(live) !== originMs;
     originMs = originOf(live);
-    if (!companion) return;
-    if (companion.plan.tripId !== recording.followedTripId()) {
-      companion = null;
+    if (!follower) return;
+    if (follower.plan.tripId !== recording.followedTripId()) {
+      follower = null;
       void cues.withdraw('route');
       publish();
-    } else if (isAnotherRide) startOver(companion);
+    } else if (isAnotherRide) startOver(follower);
     else if (live?.state !== 'stopping' || following?.isCatchingUp) keepUp();
   });
 
@@ -181,9 +182,9 @@ export function createFollow(context: Context, recording: Recording): Follow {
     caughtUp,
     start: (tripId, direction = 'forward') =>
       begin(() => ({ tripId, direction, sinceMs: lastFixMs(), passesSkipped: 0 })),
-    setDirection: (direction) => begin(() => companion && { ...companion.plan, direction, passesSkipped: 0 }),
+    setDirection: (direction) => begin(() => follower && { ...follower.plan, direction, passesSkipped: 0 }),
     skipPass: () =>
-      begin(() => companion && { ...companion.plan, passesSkipped: companion.plan.passesSkipped + 1 }),
+      begin(() => follower && { ...follower.plan, passesSkipped: follower.plan.passesSkipped + 1 }),
     stop: () => mutex.runExclusive(() => recording.follow(null)),
     sameRoute: (tripId) => findSameRoute(context, tripId),
   };

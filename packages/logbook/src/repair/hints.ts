@@ -1,5 +1,5 @@
-import { findAccidents } from '@bike/core/repair/accidents';
-import type { Accident } from '@bike/core/repair/accidents';
+import { findTrackFlaws } from '@bike/core/repair/track-flaws';
+import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import { cumulativeDistancesM } from '@bike/core/track/survey';
 import { and, asc, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context.ts';
@@ -14,8 +14,8 @@ const RULES_VERSION = 2;
 
 export interface Hints {
   /** What looks wrong with a trip, spikes first. Reads a track only to renew a hint from older rules. */
-  hint(tripId: string): Promise<Accident | null>;
-  dismissHint(tripId: string, kind: Accident['kind']): Promise<void>;
+  hint(tripId: string): Promise<TrackFlaw | null>;
+  dismissHint(tripId: string, kind: TrackFlaw['kind']): Promise<void>;
 }
 
 export function createHints({ db, trips }: Context): Hints {
@@ -24,29 +24,26 @@ export function createHints({ db, trips }: Context): Hints {
     const { trip, survey, replaces } = event;
     // A planned route's times and corners are made up, so they prove nothing.
     if (trip.kind === 'route' && survey.track.timeMs) return;
-    for (const accident of findAccidents(survey, trip.source === 'imported')) {
-      const isDismissed = await wasDismissed(tx, replaces, accident.kind);
+    for (const flaw of findTrackFlaws(survey, trip.source === 'imported')) {
+      const isDismissed = await wasDismissed(tx, replaces, flaw.kind);
       await tx
         .insert(repairHints)
-        .values({ tripId: trip.id, kind: accident.kind, accident, version: RULES_VERSION, isDismissed });
+        .values({ tripId: trip.id, kind: flaw.kind, flaw, version: RULES_VERSION, isDismissed });
     }
   });
 
-  async function findAfresh(tripId: string, kind: Accident['kind']): Promise<Accident | null> {
+  async function findAfresh(tripId: string, kind: TrackFlaw['kind']): Promise<TrackFlaw | null> {
     const { track } = await trips.ride(tripId, pacer());
     const { source } = await trips.get(tripId);
-    const accidents = findAccidents(
-      { track, distancesM: cumulativeDistancesM(track) },
-      source === 'imported',
-    );
-    return accidents.find((accident) => accident.kind === kind) ?? null;
+    const flaws = findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, source === 'imported');
+    return flaws.find((flaw) => flaw.kind === kind) ?? null;
   }
 
   return {
     async hint(tripId) {
       const isOpen = and(eq(repairHints.tripId, tripId), eq(repairHints.isDismissed, false));
       const row = await db.read.select().from(repairHints).where(isOpen).orderBy(asc(repairHints.kind)).get();
-      return row && row.version < RULES_VERSION ? findAfresh(tripId, row.kind) : (row?.accident ?? null);
+      return row && row.version < RULES_VERSION ? findAfresh(tripId, row.kind) : (row?.flaw ?? null);
     },
     dismissHint: (tripId, kind) =>
       db.write(async (tx) => {
@@ -61,7 +58,7 @@ export function createHints({ db, trips }: Context): Hints {
 async function wasDismissed(
   db: Reader,
   originals: readonly Trip[],
-  kind: Accident['kind'],
+  kind: TrackFlaw['kind'],
 ): Promise<boolean> {
   const ids = originals.map(({ id }) => id);
   const isOne = and(

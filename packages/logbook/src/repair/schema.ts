@@ -1,4 +1,4 @@
-import type { Accident } from '@bike/core/repair/accidents';
+import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { tripIdColumn } from '../trips/schema.ts';
 
@@ -6,8 +6,8 @@ export const repairHints = sqliteTable(
   'repair_hints',
   {
     tripId: tripIdColumn(),
-    kind: text().$type<Accident['kind']>().notNull(),
-    accident: text({ mode: 'json' }).$type<Accident>().notNull(),
+    kind: text().$type<TrackFlaw['kind']>().notNull(),
+    flaw: text('accident', { mode: 'json' }).$type<TrackFlaw>().notNull(),
     /** Of the rules that found it. */
     version: integer().notNull().default(1),
     isDismissed: integer({ mode: 'boolean' }).notNull(),

@@ -35,7 +35,7 @@ export function FollowPanel(): ReactElement | null {
         {!following.isCatchingUp && (
           <>
             {following.guess && <PassChoice {...following.guess} />}
-            <Standing following={following} />
+            <RouteProgress following={following} />
             <Elevation following={following} />
           </>
         )}
@@ -95,7 +95,7 @@ function PassChoice({ pass, passCount }: PassGuess): ReactElement {
   );
 }
 
-function Standing({ following }: { following: Following }): ReactElement {
+function RouteProgress({ following }: { following: Following }): ReactElement {
   const format = useFormat();
   const { remainingM, climbRemainingM, aheadS, phase, isWrongWay } = following;
   const lead = aheadS === null ? null : leadOf(aheadS);

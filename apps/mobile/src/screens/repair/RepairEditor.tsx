@@ -1,5 +1,5 @@
 import type { Digest } from '@bike/core/digest/digest';
-import type { Accident } from '@bike/core/repair/accidents';
+import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import { firstSelection, repairFor, selectionFor } from '@bike/core/repair/selection';
 import type { Selection, Tool } from '@bike/core/repair/selection';
 import { cumulativeDistancesM } from '@bike/core/track/survey';
@@ -28,7 +28,7 @@ interface RepairEditorProps {
   readonly trip: Trip;
   readonly original: WholeTrip;
   readonly digest: Digest;
-  readonly accident: Accident | null;
+  readonly flaw: TrackFlaw | null;
 }
 
 const TOOLS = [
@@ -44,14 +44,14 @@ const SAVE_LABELS: Record<Tool, string> = {
 /** Figures take a pass over every point, so they wait for a drag to rest. */
 const FIGURES_AFTER_MS = 120;
 
-export function RepairEditor({ trip, original, digest, accident }: RepairEditorProps): ReactElement {
+export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps): ReactElement {
   const logbook = useLogbook();
   const showTrip = useShowTrip();
   const { past, undo } = useUndo(trip.id);
   const { track } = original.ride;
   const distancesM = useMemo(() => cumulativeDistancesM(track), [track]);
   const totalM = digest.profile.distanceM;
-  const [selection, setSelection] = useState(() => firstSelection(accident, totalM));
+  const [selection, setSelection] = useState(() => firstSelection(flaw, totalM));
   const [rested] = useDebounce(selection, FIGURES_AFTER_MS);
   const preview = useMemo(() => planFor(rested, original, distancesM), [rested, original, distancesM]);
   const save = useAction(async () => {

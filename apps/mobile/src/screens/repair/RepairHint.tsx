@@ -1,4 +1,4 @@
-import type { Accident } from '@bike/core/repair/accidents';
+import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { useNavigation } from '@react-navigation/native';
@@ -22,7 +22,7 @@ export function RepairHint({ trip }: { trip: Trip }): ReactElement {
   const logbook = useLogbook();
   const { past, undo } = useUndo(trip.id);
   const acknowledge = useAction(() => logbook.repair.acknowledge(trip.id));
-  const { data: accident } = useLogbookQuery({
+  const { data: flaw } = useLogbookQuery({
     key: ['repair-hint', trip.id],
     topics: [REPAIR_TOPIC],
     read: ({ repair }) => repair.hint(trip.id),
@@ -37,31 +37,31 @@ export function RepairHint({ trip }: { trip: Trip }): ReactElement {
           onDismiss={acknowledge.run}
         />
       )}
-      {accident && <Offer tripId={trip.id} accident={accident} />}
+      {flaw && <Offer tripId={trip.id} flaw={flaw} />}
     </>
   );
 }
 
-function Offer({ tripId, accident }: { tripId: string; accident: Accident }): ReactElement {
+function Offer({ tripId, flaw }: { tripId: string; flaw: TrackFlaw }): ReactElement {
   const { repair } = useLogbook();
   const navigation = useNavigation();
   const showTrip = useShowTrip();
-  const { question, answer } = offerFor(accident, useFormat());
-  const dismiss = useAction(() => repair.dismissHint(tripId, accident.kind));
+  const { question, answer } = offerFor(flaw, useFormat());
+  const dismiss = useAction(() => repair.dismissHint(tripId, flaw.kind));
   const fix = useAction(async () => {
-    const [repaired] = await repair.applyTo(tripId, accident.repair);
+    const [repaired] = await repair.applyTo(tripId, flaw.repair);
     showTrip(repaired.id);
   });
   return (
     <Banner
       tone="warning"
-      icon={accident.kind === 'vehicle' ? Car : Zap}
+      icon={flaw.kind === 'vehicle' ? Car : Zap}
       message={question}
       onDismiss={dismiss.run}
     >
       <View style={styles.actions}>
         <Button label={answer} variant="plain" size="small" busy={fix.isBusy} onPress={fix.run} />
-        {accident.kind === 'vehicle' && (
+        {flaw.kind === 'vehicle' && (
           <Button
             label="Review"
             variant="plain"

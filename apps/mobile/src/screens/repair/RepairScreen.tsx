@@ -15,7 +15,7 @@ export function RepairScreen({ route }: StaticScreenProps<{ tripId: string }>): 
       original: await trips.whole(tripId),
       trip: await trips.get(tripId),
       digest: await digests.get(tripId),
-      accident: await repair.hint(tripId),
+      flaw: await repair.hint(tripId),
     }),
   });
   if (data) return <RepairEditor key={tripId} {...data} />;

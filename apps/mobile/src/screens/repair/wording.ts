@@ -1,24 +1,24 @@
-import type { Accident } from '@bike/core/repair/accidents';
+import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import type { PastRepair } from '@bike/logbook/repair/undo';
 import type { Format } from '../../ui/use-format';
 
-export function offerFor(accident: Accident, format: Format): { question: string; answer: string } {
-  if (accident.kind === 'spikes') {
+export function offerFor(flaw: TrackFlaw, format: Format): { question: string; answer: string } {
+  if (flaw.kind === 'spikes') {
     const question =
-      accident.count === 1
+      flaw.count === 1
         ? 'The track jumps away and back at one place, which looks like a GPS spike. Remove it?'
-        : `The track jumps away and back at ${format.number(accident.count)} places, which look like GPS spikes. Remove them?`;
-    return { question, answer: accident.count === 1 ? 'Remove the spike' : 'Remove the spikes' };
+        : `The track jumps away and back at ${format.number(flaw.count)} places, which look like GPS spikes. Remove them?`;
+    return { question, answer: flaw.count === 1 ? 'Remove the spike' : 'Remove the spikes' };
   }
-  const isLong = accident.distanceM / format.units.distance.inSi >= 10;
-  const distance = format.distance(accident.distanceM, isLong ? 0 : 1);
+  const isLong = flaw.distanceM / format.units.distance.inSi >= 10;
+  const distance = format.distance(flaw.distanceM, isLong ? 0 : 1);
   const trim = (which: string): ReturnType<typeof offerFor> => ({
     question: `The ${which} ${distance} look like a car or train. Trim them?`,
     answer: 'Trim',
   });
-  if (accident.place === 'end') return trim('last');
-  if (accident.place === 'start') return trim('first');
-  const where = accident.place === 'middle' ? 'along the way' : 'in several stretches';
+  if (flaw.place === 'end') return trim('last');
+  if (flaw.place === 'start') return trim('first');
+  const where = flaw.place === 'middle' ? 'along the way' : 'in several stretches';
   return { question: `${distance} ${where} look like a car or train. Cut them out?`, answer: 'Cut out' };
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { offsetByM } from '../../src/geo/distance.ts';
-import { findAccidents } from '../../src/repair/accidents.ts';
+import { findTrackFlaws } from '../../src/repair/track-flaws.ts';
 import { applyRepair } from '../../src/repair/repair.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
@@ -10,8 +10,8 @@ import { continued, corners, JOURNEYS, pointsOf, pointsThrough, realRides } from
 import { generateRide } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
 
-const accidentsOf = (track, isImported = true) =>
-  findAccidents({ track, distancesM: cumulativeDistancesM(track) }, isImported);
+const flawsOf = (track, isImported = true) =>
+  findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, isImported);
 const lengthM = (track) => cumulativeDistancesM(track).at(-1);
 const BOARDING = { kmh: 0, seconds: 240 };
 const CYCLING = { kmh: 24, seconds: 900 };
@@ -19,12 +19,12 @@ const { track: ridden } = generateRide({ points: 1500 });
 
 function assertDriveCaught(track, phases, options, what) {
   const whole = continued(track, phases, options);
-  const accident = accidentsOf(whole).find(({ kind }) => kind === 'vehicle');
-  assert.equal(accident?.place, 'end', what);
-  const [trimmed] = applyRepair({ track: whole, pauses: [] }, accident.repair);
+  const flaw = flawsOf(whole).find(({ kind }) => kind === 'vehicle');
+  assert.equal(flaw?.place, 'end', what);
+  const [trimmed] = applyRepair({ track: whole, pauses: [] }, flaw.repair);
   const errorM = lengthM(trimmed.track) - lengthM(track);
   assert.ok(Math.abs(errorM) < (phases[0] === BOARDING ? 100 : 1000), `${what} is ${errorM} m out`);
-  assert.ok(Math.abs(accident.distanceM - (lengthM(whole) - lengthM(trimmed.track))) < 0.01);
+  assert.ok(Math.abs(flaw.distanceM - (lengthM(whole) - lengthM(trimmed.track))) < 0.01);
 }
 
 function displaced(track, start, count, metres) {
@@ -47,15 +47,15 @@ test('a motorway is caught without elevation, and a train without reception', ()
 });
 
 test('a train between two rides is offered as a cut, and a drive to the start as a trim', () => {
-  const [middle] = accidentsOf(continued(ridden, [BOARDING, ...JOURNEYS.train, CYCLING]));
+  const [middle] = flawsOf(continued(ridden, [BOARDING, ...JOURNEYS.train, CYCLING]));
   assert.equal(middle.place, 'middle');
   assert.ok(Math.abs(middle.fromM - lengthM(ridden)) < 100);
   const door = trackOf([pointsOf(ridden).slice(0, 1)]);
-  assert.equal(accidentsOf(continued(door, [...JOURNEYS.motorway, BOARDING, CYCLING]))[0].place, 'start');
+  assert.equal(flawsOf(continued(door, [...JOURNEYS.motorway, BOARDING, CYCLING]))[0].place, 'start');
 });
 
 test('a trip that is a drive from end to end has nothing to keep', () => {
-  assert.deepEqual(accidentsOf(continued(trackOf([pointsOf(ridden).slice(0, 1)]), JOURNEYS.motorway)), []);
+  assert.deepEqual(flawsOf(continued(trackOf([pointsOf(ridden).slice(0, 1)]), JOURNEYS.motorway)), []);
 });
 
 for (const [what, phases, options] of [
@@ -80,7 +80,7 @@ for (const [what, phases, options] of [
   ],
 ]) {
   test(`${what} is not a car`, () => {
-    assert.deepEqual(accidentsOf(continued(ridden, phases, options)), []);
+    assert.deepEqual(flawsOf(continued(ridden, phases, options)), []);
   });
 }
 
@@ -90,9 +90,9 @@ test('removing a spike leaves exactly the other points', async () => {
   const isRemoved = (start, count, metres) => {
     fc.pre(start === 0 || start > 5);
     const spiked = displaced(track, start, count, metres);
-    const [accident, ...others] = accidentsOf(spiked);
-    assert.deepEqual([accident.kind, accident.count, others], ['spikes', 1, []]);
-    const [mended] = applyRepair({ track: spiked, pauses: [] }, accident.repair);
+    const [flaw, ...others] = flawsOf(spiked);
+    assert.deepEqual([flaw.kind, flaw.count, others], ['spikes', 1, []]);
+    const [mended] = applyRepair({ track: spiked, pauses: [] }, flaw.repair);
     const rest = pointsOf(track).filter((_, i) => i < start || i >= start + count);
     assert.deepEqual(pointsOf(mended.track), rest);
   };
@@ -107,21 +107,21 @@ test('removing a spike leaves exactly the other points', async () => {
 });
 
 test('a spike is found without times, and is not offered for a recording', () => {
-  assert.equal(accidentsOf(displaced(generateRide({ times: false }).track, 90, 1, 3000))[0].kind, 'spikes');
-  assert.deepEqual(accidentsOf(displaced(ridden, 90, 1, 3000), false), []);
+  assert.equal(flawsOf(displaced(generateRide({ times: false }).track, 90, 1, 3000))[0].kind, 'spikes');
+  assert.deepEqual(flawsOf(displaced(ridden, 90, 1, 3000), false), []);
 });
 
 test('a tunnel and the turn of a sparse out-and-back are no spikes', () => {
   const points = pointsThrough(corners('0,0 3000,0 0,0'), { speedMps: 10 });
-  assert.deepEqual(accidentsOf(trackOf([points.filter((_, i) => i < 100 || i > 200)])), []);
-  assert.deepEqual(accidentsOf(trackOf([points.filter((_, i) => i % 30 === 0)])), []);
+  assert.deepEqual(flawsOf(trackOf([points.filter((_, i) => i < 100 || i > 200)])), []);
+  assert.deepEqual(flawsOf(trackOf([points.filter((_, i) => i % 30 === 0)])), []);
 });
 
 test('real rides', { skip: skipWithoutCorpus }, async (t) => {
   for (const { file, ride } of await realRides(/^ride-|strava/)) {
     await t.test(`${file} is no car, with or without its elevation, and has no spike`, () => {
-      assert.deepEqual(accidentsOf(ride.track), []);
-      assert.deepEqual(accidentsOf({ ...ride.track, elevM: null }), []);
+      assert.deepEqual(flawsOf(ride.track), []);
+      assert.deepEqual(flawsOf({ ...ride.track, elevM: null }), []);
     });
 
     await t.test(`${file} is caught with a drive appended, or a spike put in`, () => {
@@ -129,7 +129,7 @@ test('real rides', { skip: skipWithoutCorpus }, async (t) => {
         assertDriveCaught(ride.track, [BOARDING, ...phases], {}, name);
         assertDriveCaught(ride.track, phases, {}, `${name}, without a stop`);
       }
-      const [{ repair }] = accidentsOf(displaced(ride.track, 150, 1, 800));
+      const [{ repair }] = flawsOf(displaced(ride.track, 150, 1, 800));
       assert.deepEqual(repair.ranges, [{ start: 150, end: 151 }]);
     });
   }

@@ -7,7 +7,7 @@ import { findVehicleStretches } from './vehicle.ts';
 export type VehiclePlace = 'start' | 'middle' | 'end' | 'several';
 
 /** Something that looks wrong with a ride, and the repair for it. */
-export type Accident = { readonly repair: Repair } & (
+export type TrackFlaw = { readonly repair: Repair } & (
   | { readonly kind: 'spikes'; readonly count: number }
   | {
       readonly kind: 'vehicle';
@@ -20,18 +20,18 @@ export type Accident = { readonly repair: Repair } & (
 );
 
 /** The recorder drops jumps by itself, so only `isImported` rides are offered the removal of spikes. */
-export function findAccidents(ride: Measured, isImported: boolean): Accident[] {
+export function findTrackFlaws(ride: Measured, isImported: boolean): TrackFlaw[] {
   const spikes = findSpikes(ride);
   const stretches = findVehicleStretches(ride.track, spikes);
-  const accidents: Accident[] = [];
+  const flaws: TrackFlaw[] = [];
   if (isImported && spikes.length > 0) {
-    accidents.push({ kind: 'spikes', count: spikes.length, repair: { type: 'despike', ranges: spikes } });
+    flaws.push({ kind: 'spikes', count: spikes.length, repair: { type: 'despike', ranges: spikes } });
   }
-  if (stretches.length > 0) accidents.push(vehicleAccident(ride, stretches));
-  return accidents;
+  if (stretches.length > 0) flaws.push(vehicleFlaw(ride, stretches));
+  return flaws;
 }
 
-function vehicleAccident({ track, distancesM }: Measured, ranges: readonly IndexRange[]): Accident {
+function vehicleFlaw({ track, distancesM }: Measured, ranges: readonly IndexRange[]): TrackFlaw {
   const spans = ranges
     .map(({ start, end }) => ({
       fromM: distancesM[Math.max(start - 1, 0)],

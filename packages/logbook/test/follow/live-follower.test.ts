@@ -6,25 +6,25 @@ import { record } from '@bike/core/testing/record';
 import { skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
 import { pointsOf, realRides } from '@bike/core/testing/journeys';
-import { Companion } from '../../src/follow/companion.ts';
+import { LiveFollower } from '../../src/follow/live-follower.ts';
 
 /** Records the fixes, then records them again one by one while following the first recording. */
 function assertLevelWithItself(fixes) {
   const startedAtMs = fixes[0].timeMs;
   const route = routeOf(record(fixes, [], startedAtMs), 'forward');
-  const companion = new Companion(
+  const follower = new LiveFollower(
     { tripId: 'earlier', direction: 'forward', sinceMs: 0, passesSkipped: 0 },
     route,
   );
   const recorder = new Recorder(startedAtMs);
   fixes.forEach((fix, i) => {
     recorder.addFix(fix);
-    const alarms = companion.advance(recorder.progress());
-    const { aheadS } = companion.status();
+    const alarms = follower.advance(recorder.progress());
+    const { aheadS } = follower.status();
     if (alarms.length > 0 || !(Math.abs(aheadS) <= 2))
       assert.fail(`Fix ${i}: ${aheadS} s ahead, alarms [${alarms}]`);
   });
-  assert.equal(companion.status().phase, 'finished');
+  assert.equal(follower.status().phase, 'finished');
 }
 
 test('stops that the recorder only recognises afterwards do not move the ghost', () => {

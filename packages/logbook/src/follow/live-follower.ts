@@ -20,7 +20,7 @@ export type RouteEvent = 'off-route' | 'back-on-route' | 'arrived';
 const POINTS_AT_ONCE = 64;
 
 /** Feeds a growing ride to a follower, each point once. */
-export class Companion {
+export class LiveFollower {
   readonly plan: FollowPlan;
   readonly route: Route;
   private readonly follower: Follower;
