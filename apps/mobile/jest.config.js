@@ -15,13 +15,7 @@ const UNTRANSPILED = [
 
 const SCRIPTS = '\\.[jt]sx?$';
 
-const TESTS = globSync('test/native/**/*.test.{ts,tsx}', { cwd: __dirname });
-
-/** A test is about an adapter if it reaches into src/platform, or asks which platform it is on. */
-const isAboutAdapter = (file) =>
-  /src\/platform\/|\bPlatform\b/.test(readFileSync(path.join(__dirname, file), 'utf8'));
-
-function project(platform, files) {
+function project(platform) {
   const { transform, transformIgnorePatterns, displayName } = require(`jest-expo/${platform}/jest-preset`);
   const [allowList, ...ignored] = transformIgnorePatterns;
   const [babelJest, babelOptions] = transform[SCRIPTS];
@@ -31,7 +25,7 @@ function project(platform, files) {
     preset: `jest-expo/${platform}`,
     displayName,
     roots: ['<rootDir>/src', '<rootDir>/test/native'],
-    testMatch: files.map((file) => `<rootDir>/${file.replaceAll(path.sep, '/')}`),
+    testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/setup.ts'],
     transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
@@ -40,7 +34,8 @@ function project(platform, files) {
 }
 
 module.exports = {
-  projects: [project('ios', TESTS), project('android', TESTS.filter(isAboutAdapter))],
+  projects: [project('ios'), project('android')],
+  testSequencer: '<rootDir>/test/native/support/sequencer.js',
   testTimeout: 60_000,
   verbose: true,
 };
