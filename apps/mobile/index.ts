@@ -1,3 +1,5 @@
+// Both screens and the background task need words.
+import './src/state/language';
 // The system wakes the app for this task with no screen, so it must be defined before anything renders.
 import './src/platform/location-task';
 // A file can be opened with the app while it runs like that, before any screen listens.

@@ -11,7 +11,9 @@ const SOURCES = [
   ...['app.config.ts', 'assets', 'config', 'index.ts', 'metro', 'metro.config.js', 'src'].map(
     (name) => `apps/mobile/${name}`,
   ),
-  ...['core/src', 'logbook/src', 'logbook/generated', 'protocol/src'].map((name) => `packages/${name}`),
+  ...['core/src', 'logbook/src', 'logbook/generated', 'messages/src', 'protocol/src'].map(
+    (name) => `packages/${name}`,
+  ),
   'package-lock.json',
   'scripts/build',
 ];

@@ -1,4 +1,5 @@
 // Who may import what. Imports run one way: apps → logbook → core, and logbook → protocol ← server.
+// Only apps may import messages: core and the logbook speak in codes.
 import { builtinModules } from 'node:module';
 
 const ban = (regex, message) => ({ regex, message });
@@ -9,7 +10,7 @@ const onlyWorkspaces = (...allowed) =>
     `This workspace may import ${allowed.join(', ') || 'no other'}.`,
   );
 const SIDE_DOOR = ban(
-  '^(\\.\\./)+((packages|apps)/|(core|logbook|protocol|server|cli|mobile)/src/)',
+  '^(\\.\\./)+((packages|apps)/|(core|logbook|messages|protocol|server|cli|mobile)/src/)',
   'Reach another workspace by its name.',
 );
 const TEST_CODE = ban('^@bike/\\w+/testing/|^(\\.\\./)+test/', 'Test support is for tests.');
@@ -44,15 +45,15 @@ const importsOf = (folder, ...patterns) => ({
 });
 
 const LOGBOOK = [onlyWorkspaces('core', 'protocol'), REACT];
-const APP = [onlyWorkspaces('core', 'logbook'), NODE, PRESSABLE];
+const APP = [onlyWorkspaces('core', 'logbook', 'messages'), NODE, PRESSABLE];
 
 export const boundaries = [
-  importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
+  importsOf('packages/{core,messages,protocol}/src', onlyWorkspaces(), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),
   importsOf('apps/server/src', onlyWorkspaces('protocol'), REACT),
-  importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'server'), REACT),
+  importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'messages', 'server'), REACT),
   importsOf('apps/mobile/src', ...APP),
   importsOf('apps/mobile/src/screens', ...APP, SQL, PLATFORM),
   {

@@ -1,4 +1,5 @@
 import type { Cue, StorageProblem } from '@bike/logbook/cues/cue';
+import { i18n } from '@bike/messages/i18n';
 
 export interface CueWords {
   readonly title: string;
@@ -10,25 +11,27 @@ export function wordsOf(cue: Cue): CueWords | null {
   switch (cue.kind) {
     case 'riding-while-paused':
       return {
-        title: 'You are riding, but still paused',
-        body: 'Nothing is recorded until you press Resume.',
+        title: i18n.t('You are riding, but still paused'),
+        body: i18n.t('Nothing is recorded until you press Resume.'),
       };
     case 'riding-while-stopped':
       return {
-        title: 'You are riding, but pressed Stop',
-        body: 'Press Resume to go on. What you have ridden since Stop is kept.',
+        title: i18n.t('You are riding, but pressed Stop'),
+        body: i18n.t('Press Resume to go on. What you have ridden since Stop is kept.'),
       };
     case 'recording-died':
       return {
-        title: 'Recording may have stopped',
-        body: 'No good position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
+        title: i18n.t('Recording may have stopped'),
+        body: i18n.t(
+          'No good position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
+        ),
       };
     case 'storage-problem':
       return storageWords(cue.problem);
     case 'off-route':
-      return { title: 'You have left the route', body: 'Your ride is still being recorded.' };
+      return { title: i18n.t('You have left the route'), body: i18n.t('Your ride is still being recorded.') };
     case 'back-on-route':
-      return { title: 'Back on the route', body: 'You are following it again.' };
+      return { title: i18n.t('Back on the route'), body: i18n.t('You are following it again.') };
     default:
       return null;
   }
@@ -37,11 +40,13 @@ export function wordsOf(cue: Cue): CueWords | null {
 export function storageWords(problem: StorageProblem): CueWords {
   return problem === 'disk-full'
     ? {
-        title: 'Storage is full',
-        body: 'What was recorded is safe. Free some space and leave this app open, and the rest is saved too.',
+        title: i18n.t('Storage is full'),
+        body: i18n.t(
+          'What was recorded is safe. Free some space and leave this app open, and the rest is saved too.',
+        ),
       }
     : {
-        title: 'The ride cannot be written',
-        body: 'What was recorded is safe. Leave this app open: it holds the rest and keeps trying.',
+        title: i18n.t('The ride cannot be written'),
+        body: i18n.t('What was recorded is safe. Leave this app open: it holds the rest and keeps trying.'),
       };
 }

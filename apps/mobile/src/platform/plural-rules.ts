@@ -1,0 +1,2 @@
+// Hermes lacks Intl.PluralRules.
+import 'intl-pluralrules';

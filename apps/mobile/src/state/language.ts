@@ -1,0 +1,5 @@
+import '../platform/plural-rules';
+import { writeCountsIn } from '@bike/messages/i18n';
+import { deviceLocale } from '../platform/region';
+
+writeCountsIn(deviceLocale());
