@@ -64,9 +64,9 @@ const ACTIONS = {
   'hiding a place': ({ sharing }) => sharing.areas.hide([{ lat: 52.5, lon: 13.4 }]),
   'following a trip': ({ follow }, { synced }) => follow.start(synced),
   'splitting a trip': ({ repair }, { synced }) => repair.applyTo(synced, { type: 'split', at: 20 }),
-  'uploading a trip': ({ sync }, { local }) => sync.upload(local),
+  'uploading a trip': ({ backup }, { local }) => backup.sync.upload(local),
   'backing up all': ({ backup }) => backup.sync.backUpAll(),
-  'removing from the cloud': ({ sync }, { synced }) => sync.removeFromCloud(synced),
+  'removing from the cloud': ({ backup }, { synced }) => backup.sync.removeFromCloud(synced),
   'signing out': ({ backup }) => backup.sync.end(),
 };
 

@@ -113,7 +113,7 @@ test('a bike adds up the rides that count, and can be renamed, merged and remove
     t,
     [1, 2, 3, 4].map((day) => onDay(day, { name: `Day ${day}`, inTotals: day !== 2 })),
   );
-  const { bikes } = library;
+  const { bikes } = trips;
   const { distanceM } = await trips.get(ids[0]);
   await bikes.assign([ids[0], ids[3]], 'Gravel');
   await bikes.assign([ids[1]], ' gravel ');
