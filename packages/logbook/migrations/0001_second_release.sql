@@ -1,6 +1,5 @@
 ALTER TABLE `repairs` ADD `media_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trip_routes` ADD `splits` blob;--> statement-breakpoint
-ALTER TABLE `repair_hints` ADD `version` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 CREATE TABLE `ride_log` (
 	`seq` integer PRIMARY KEY NOT NULL,
 	`arrived_at_ms` integer,
@@ -33,4 +32,22 @@ SELECT `arrived_at_ms`, 1, `sample` FROM (
 ) ORDER BY `at_ms`, `turn`;--> statement-breakpoint
 DROP TABLE `recording_fixes`;--> statement-breakpoint
 ALTER TABLE `recording_sessions` DROP COLUMN `stopped_at_ms`;--> statement-breakpoint
-ALTER TABLE `recording_sessions` DROP COLUMN `marks`;
+ALTER TABLE `recording_sessions` DROP COLUMN `marks`;--> statement-breakpoint
+CREATE TABLE `derived_versions` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`versions` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `ride_traces` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`trace` blob NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+INSERT INTO `ride_traces` SELECT `trip_id`, `trace` FROM `ride_summaries`;--> statement-breakpoint
+ALTER TABLE `ride_summaries` DROP COLUMN `trace`;--> statement-breakpoint
+DELETE FROM `follow_plans` WHERE `trip_id` NOT IN (SELECT `trip_id` FROM `recording_follows`);--> statement-breakpoint
+INSERT OR IGNORE INTO `follow_plans` (`trip_id`, `direction`, `since_ms`)
+SELECT `trip_id`, 'forward', 0 FROM `recording_follows` WHERE `trip_id` IN (SELECT `id` FROM `trips`);--> statement-breakpoint
+DROP TABLE `recording_follows`;

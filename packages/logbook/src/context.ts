@@ -5,6 +5,11 @@ import type { Cues } from './cues/cues.ts';
 import { createDatabase } from './db/database.ts';
 import type { Database } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import type { Derivation } from './derived/derivation.ts';
+import { createDerived } from './derived/derived.ts';
+import type { Derived } from './derived/derived.ts';
+import { DERIVATIONS } from './derived/registry.ts';
+import { rulesOf } from './derived/rules.ts';
 import { createOutbox } from './outbox/outbox.ts';
 import type { Outbox } from './outbox/outbox.ts';
 import type { BasePorts } from './ports.ts';
@@ -21,18 +26,24 @@ export interface Context extends Omit<BasePorts, 'sql' | 'region' | 'cuePresente
   readonly outbox: Outbox;
   readonly settings: Settings;
   readonly trips: Trips;
+  readonly derived: Derived;
 }
 
-export async function openContext(ports: BasePorts): Promise<Context> {
+export async function openContext(
+  ports: BasePorts,
+  derivations: readonly Derivation[] = DERIVATIONS,
+): Promise<Context> {
   const { sql, region, files, placeNamer, clock, locale, newId } = ports;
   await migrate(sql);
   const changes: Changes = createBroadcast();
   const db = createDatabase(sql, changes);
+  const rules = rulesOf(derivations);
   return {
     ...{ files, placeNamer, clock, locale, newId, db, changes },
     cues: createCues(ports),
     outbox: createOutbox(db, clock),
     settings: await openSettings(db, clock, region),
-    trips: createTrips(db, ports),
+    trips: createTrips(db, rules, ports),
+    derived: createDerived(db, changes, rules),
   };
 }

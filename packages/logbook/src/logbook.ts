@@ -2,6 +2,7 @@ import { openBackup } from './backup/backup.ts';
 import type { CloudPorts } from './backup/client/ports.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
+import type { Derivation } from './derived/derivation.ts';
 import { createDigests } from './digests/digests.ts';
 import { createExports } from './export/exports.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
@@ -26,7 +27,7 @@ type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType
 /** Everything that a rider can do, without a screen. */
 export interface Logbook extends Pick<
   Context,
-  'trips' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
+  'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
 > {
   readonly recording: Feature<typeof createRecording>;
   readonly digests: Feature<typeof createDigests>;
@@ -44,9 +45,9 @@ export interface Logbook extends Pick<
   close(): Promise<void>;
 }
 
-export async function openLogbook(ports: Ports): Promise<Logbook> {
-  const context = await openContext(ports);
-  const { db, trips, settings, changes, outbox, files, clock, placeNamer } = context;
+export async function openLogbook(ports: Ports, derivations?: readonly Derivation[]): Promise<Logbook> {
+  const context = await openContext(ports, derivations);
+  const { db, trips, derived, settings, changes, outbox, files, clock, placeNamer } = context;
   // Leftovers only take space, so failing to clear them must not keep the rider from their trips.
   await files.delete(SCRATCH_FOLDER).catch(() => undefined);
 
@@ -54,7 +55,7 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
   const media = createMedia(context, ports);
   const backup = await openBackup(context, ports, media);
   return {
-    ...{ trips, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
+    ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
     overview: createOverview(context),
     imports: createImports(context, ports, media),
@@ -65,11 +66,13 @@ export async function openLogbook(ports: Ports): Promise<Logbook> {
     sharing: createSharing(context),
     async resume() {
       await recording.stopOrphanedUpdates();
+      // It may take minutes, and what it leaves undone is taken up next time.
+      derived.rebuild().catch(() => undefined);
       await trips.eraseExpired();
       await Promise.all([backup.sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
-      await outbox.stop();
+      await Promise.all([outbox.stop(), derived.stop()]);
       await db.close();
     },
   };

@@ -7,7 +7,7 @@ import type { RouteLine } from './route-line.ts';
 import type { Split } from './splits.ts';
 
 // A digest is its version, a JSON header, then columns coded as a track's are, each after its length.
-// Raise the version when the layout or the way of computing changes: older digests are then made afresh.
+// Raise the version when the layout changes, together with that of the logbook's derivation.
 const FORMAT_VERSION = 1;
 
 /** Steps per unit, in the order stored. */

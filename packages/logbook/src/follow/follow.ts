@@ -11,12 +11,11 @@ import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
 import type { LiveRide } from '../recording/live-ride.ts';
 import type { Recording } from '../recording/recording.ts';
+import { followPlans } from '../recording/schema.ts';
+import type { FollowPlan } from '../recording/schema.ts';
 import { LiveFollower } from './live-follower.ts';
-import type { FollowPlan } from './live-follower.ts';
-import { fileUnderRoute } from './known-routes.ts';
 import { findSameRoute } from './same-route.ts';
 import type { SameRoute } from './same-route.ts';
-import { followPlans } from './schema.ts';
 
 /** Every change makes a new object. */
 export interface Following extends FollowStatus {
@@ -111,20 +110,12 @@ export function createFollow(context: Context, recording: Recording): Follow {
     keepUp();
   }
 
-  function store(plan: FollowPlan): Promise<void> {
-    return db.write(async (tx) => {
-      await tx.delete(followPlans);
-      await tx.insert(followPlans).values(plan);
-    });
-  }
-
   async function begin(makePlan: () => FollowPlan | null): Promise<void> {
     await mutex.runExclusive(async () => {
       const plan = makePlan();
       if (!plan) return;
       const route = await routeFor(plan);
-      await store(plan);
-      await recording.follow(plan.tripId);
+      await recording.follow(plan.tripId, plan);
       adopt(plan, route, lastFixMs());
     });
     await caughtUp();
@@ -142,22 +133,22 @@ export function createFollow(context: Context, recording: Recording): Follow {
     }
   }
 
-  async function recover(tripId: string, relaunchedAtMs: number): Promise<void> {
-    const stored = await db.read.select().from(followPlans).where(eq(followPlans.tripId, tripId)).get();
-    const plan = stored ?? { tripId, direction: 'forward', sinceMs: 0, passesSkipped: 0 };
-    adopt(plan, await routeFor(plan), relaunchedAtMs);
+  async function recover(relaunchedAtMs: number): Promise<void> {
+    const [plan] = await db.read.select().from(followPlans);
+    if (plan) adopt(plan, await routeFor(plan), relaunchedAtMs);
   }
 
   /** For the ride after a false start, and for one whose times have changed. */
   function startOver({ plan, route }: LiveFollower): void {
-    const fresh = { ...plan, sinceMs: 0, passesSkipped: 0 };
+    const fresh = { sinceMs: 0, passesSkipped: 0 };
     void cues.withdraw('route');
-    adopt(fresh, route, lastFixMs());
+    adopt({ ...plan, ...fresh }, route, lastFixMs());
     // On a full disk this only costs the chosen pass, after a relaunch.
-    store(fresh).catch(() => undefined);
+    db.write((tx) => tx.update(followPlans).set(fresh).where(eq(followPlans.tripId, plan.tripId))).catch(
+      () => undefined,
+    );
   }
 
-  trips.observe(fileUnderRoute);
   recording.subscribe((live) => {
     const isAnotherRide = originMs !== undefined && originOf(live) !== originMs;
     originMs = originOf(live);
@@ -170,11 +161,10 @@ export function createFollow(context: Context, recording: Recording): Follow {
     else if (live?.state !== 'stopping' || following?.isCatchingUp) keepUp();
   });
 
-  const followedId = recording.followedTripId();
   const relaunchedAtMs = lastFixMs();
   // The logbook opens without waiting, and also when the followed trip cannot be read.
-  if (followedId !== null)
-    mutex.runExclusive(() => recover(followedId, relaunchedAtMs)).catch(() => undefined);
+  if (recording.followedTripId() !== null)
+    mutex.runExclusive(() => recover(relaunchedAtMs)).catch(() => undefined);
 
   return {
     current: () => following,

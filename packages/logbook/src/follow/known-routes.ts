@@ -1,34 +1,71 @@
-import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '@bike/core/follow/same-route';
+import { isSameRoute, landmarkOf, leewayOfM } from '@bike/core/follow/same-route';
 import type { Outline } from '@bike/core/follow/same-route';
-import { splitSteps } from '@bike/core/follow/splits';
+import type { Splits } from '@bike/core/follow/splits';
 import { offsetByM, wrapLon } from '@bike/core/geo/distance';
-import { finish } from '@bike/core/track/steps';
 import { and, between, eq, inArray, notExists, sql } from 'drizzle-orm';
-import type { Transaction } from '../db/database.ts';
-import type { TripObserver } from '../trips/trip.ts';
+import type { Reader, Transaction } from '../db/database.ts';
 import { knownRoutes, tripRoutes } from './schema.ts';
-import { encodeSplits } from './splits.ts';
 
 /** Only the likeliest routes are compared, so a save stays quick however many start from one door. */
 const MOST_CANDIDATES = 8;
-/** A transaction cannot let the screen draw, so a longer ride is timed when it is first ranked. */
-const MOST_POINTS_TIMED_ON_SAVE = 20_000;
 
-/** Files each trip under its route as it is saved, so that finding a route's rides is one lookup. */
-export const fileUnderRoute: TripObserver = async (tx, event) => {
-  const tripId = event.trip.id;
-  if (event.type === 'added') {
-    const { track, movingS } = event.survey;
-    const route = await routeFor(tx, outlineOf(track));
-    const isQuick = track.length <= MOST_POINTS_TIMED_ON_SAVE;
-    const splits = isQuick ? encodeSplits(finish(splitSteps(route.outline, track, movingS))) : null;
-    await tx.insert(tripRoutes).values({ tripId, routeId: route.id, splits });
-  } else if (event.type === 'erased') {
-    await forget(tx, tripId);
-  }
-};
+export interface KnownRoute {
+  readonly id: number;
+  readonly outline: Outline;
+}
 
-async function routeFor(tx: Transaction, outline: Outline): Promise<{ id: number; outline: Outline }> {
+/** The route that a trip with this outline belongs to. One that is filed already stays where it still fits. */
+export async function findRoute(
+  db: Reader,
+  tripId: string,
+  outline: Outline,
+): Promise<KnownRoute | undefined> {
+  const present = await routeOfTrip(db, tripId);
+  if (present && isSameRoute(present.outline, outline)) return present;
+  return (await likeliestRoutes(db, outline)).find((route) => isSameRoute(route.outline, outline));
+}
+
+/** `found` is from before the transaction, so other trips may have added or ended routes since. */
+export async function fileUnderRoute(
+  tx: Transaction,
+  tripId: string,
+  outline: Outline,
+  found: KnownRoute | undefined,
+): Promise<void> {
+  const still = found && (await tx.select().from(knownRoutes).where(eq(knownRoutes.id, found.id)).get());
+  const known = still && isEqual(still.outline, found.outline) ? found : await findRoute(tx, tripId, outline);
+  const present = await routeOfTrip(tx, tripId);
+  if (present && present.id === known?.id) return;
+  if (present) await forget(tx, tripId);
+  await tx.insert(tripRoutes).values({ tripId, routeId: known?.id ?? (await addRoute(tx, outline)) });
+}
+
+/** Splits that were taken along another outline than that of the trip's route are left for the ranking to take. */
+export async function storeSplits(
+  tx: Transaction,
+  tripId: string,
+  along: Outline,
+  timesS: Splits,
+): Promise<void> {
+  const route = await routeOfTrip(tx, tripId);
+  const splits = route && isEqual(route.outline, along) ? new Uint8Array(timesS.buffer) : null;
+  await tx.update(tripRoutes).set({ splits }).where(eq(tripRoutes.tripId, tripId));
+}
+
+function isEqual(a: Outline, b: Outline): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+function routeOfTrip(db: Reader, tripId: string): Promise<KnownRoute | undefined> {
+  return db
+    .select({ id: knownRoutes.id, outline: knownRoutes.outline })
+    .from(tripRoutes)
+    .innerJoin(knownRoutes, eq(knownRoutes.id, tripRoutes.routeId))
+    .where(eq(tripRoutes.tripId, tripId))
+    .get();
+}
+
+function likeliestRoutes(db: Reader, outline: Outline): Promise<KnownRoute[]> {
   const { lengthM } = outline;
   const leewayM = leewayOfM(outline);
   const landmark = landmarkOf(outline);
@@ -39,7 +76,7 @@ async function routeFor(tx: Transaction, outline: Outline): Promise<{ id: number
   const eastward = sql`min(${lonApart}, 360 - ${lonApart}) / ${Math.abs(wrapLon(corner.lon - landmark.lon))}`;
   const unlikeness = sql`${northward} + ${eastward} + abs(${knownRoutes.lengthM} - ${lengthM}) / ${leewayM}`;
   // Ranked from the index alone, so that only the winners' outlines are read.
-  const likeliest = tx
+  const likeliest = db
     .select({ id: knownRoutes.id })
     .from(knownRoutes)
     .where(
@@ -51,23 +88,24 @@ async function routeFor(tx: Transaction, outline: Outline): Promise<{ id: number
     )
     .orderBy(unlikeness)
     .limit(MOST_CANDIDATES);
-  const candidates = await tx
+  return db
     .select({ id: knownRoutes.id, outline: knownRoutes.outline })
     .from(knownRoutes)
     .where(inArray(knownRoutes.id, likeliest))
     .orderBy(unlikeness);
-  const known = candidates.find((candidate) => isSameRoute(candidate.outline, outline));
-  if (known) return known;
+}
 
+async function addRoute(tx: Transaction, outline: Outline): Promise<number> {
+  const landmark = landmarkOf(outline);
   const [added] = await tx
     .insert(knownRoutes)
-    .values({ lengthM, landmarkLat: landmark.lat, landmarkLon: landmark.lon, outline })
+    .values({ lengthM: outline.lengthM, landmarkLat: landmark.lat, landmarkLon: landmark.lon, outline })
     .returning({ id: knownRoutes.id });
-  return { id: added.id, outline };
+  return added.id;
 }
 
 /** A route goes with its last trip, so that erasing a ride leaves no trace of where it went. */
-async function forget(tx: Transaction, tripId: string): Promise<void> {
+export async function forget(tx: Transaction, tripId: string): Promise<void> {
   for (const { routeId } of await tx.delete(tripRoutes).where(eq(tripRoutes.tripId, tripId)).returning()) {
     const others = tx.select().from(tripRoutes).where(eq(tripRoutes.routeId, routeId));
     await tx.delete(knownRoutes).where(and(eq(knownRoutes.id, routeId), notExists(others)));

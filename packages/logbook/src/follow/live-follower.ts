@@ -1,17 +1,10 @@
-import type { Direction } from '@bike/core/follow/direction';
 import { Follower } from '@bike/core/follow/follower';
 import type { FollowStatus } from '@bike/core/follow/follower';
 import type { Route } from '@bike/core/follow/route';
 import { fractionalIndexOf } from '@bike/core/track/interpolation';
 import type { Ride } from '@bike/core/track/ride';
 import { valueAt } from '@bike/core/track/track';
-
-export interface FollowPlan {
-  readonly tripId: string;
-  readonly direction: Direction;
-  readonly sinceMs: number;
-  readonly passesSkipped: number;
-}
+import type { FollowPlan } from '../recording/schema.ts';
 
 /** How a stretch off the route begins and ends. 'arrived' is at the finish, by another street. */
 export type RouteEvent = 'off-route' | 'back-on-route' | 'arrived';

@@ -1,7 +1,7 @@
 import { comparableTimesS } from '@bike/core/follow/ranking';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import type { Reader } from '../db/database.ts';
+import { splits } from '../derived/entries/route.ts';
 import { isKept } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
@@ -27,12 +27,12 @@ export interface SameRoute {
   readonly rank: number | null;
 }
 
-/** Null when no other ride took the trip's route. Reads only the tracks of rides that have no splits yet. */
+/** Null when no other ride took the trip's route. Reads only the tracks of rides that have no current splits. */
 export async function findSameRoute(
-  context: Pick<Context, 'db' | 'trips'>,
+  context: Pick<Context, 'db' | 'trips' | 'derived'>,
   tripId: string,
 ): Promise<SameRoute | null> {
-  const filed = await ridesOfRoute(context.db.read, tripId);
+  const filed = await ridesOfRoute(context, tripId);
   if (filed.every(({ ride }) => ride.id === tripId)) return null;
   const timesS = comparableTimesS(await splitsOfRides(context, filed));
   const rides = filed
@@ -51,7 +51,10 @@ interface FiledRide extends Filing {
   readonly ride: Omit<RouteRide, 'isComparedInPart'>;
 }
 
-async function ridesOfRoute(db: Reader, tripId: string): Promise<FiledRide[]> {
+async function ridesOfRoute(
+  { db: { read: db }, derived }: Pick<Context, 'db' | 'derived'>,
+  tripId: string,
+): Promise<FiledRide[]> {
   const { id, name, startedAtMs, timeZone, movingS, avgSpeedMps } = trips;
   const itsRoute = db
     .select({ id: tripRoutes.routeId })
@@ -62,7 +65,7 @@ async function ridesOfRoute(db: Reader, tripId: string): Promise<FiledRide[]> {
       .select({
         ride: { id, name, startedAtMs, timeZone, movingS, avgSpeedMps },
         routeId: tripRoutes.routeId,
-        splits: tripRoutes.splits,
+        splits: sql`iif(${derived.isCurrent(splits)}, ${tripRoutes.splits}, null)`.mapWith(tripRoutes.splits),
       })
       .from(tripRoutes)
       // A cross join fixes the order, or SQLite walks the index of all trips by moving time.

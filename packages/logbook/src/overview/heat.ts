@@ -1,7 +1,7 @@
 import { yearOf } from '@bike/core/calendar/days';
 import type { Day, DayRange } from '@bike/core/calendar/days';
 import type { Bounds } from '@bike/core/geo/bounds';
-import { EDGE_KEYS, edgesOf, GRID_SIZES, KEYS_PER_COLUMN, levelFor, windowOn } from '@bike/core/heatmap/grid';
+import { EDGE_KEYS, GRID_SIZES, KEYS_PER_COLUMN, levelFor, windowOn } from '@bike/core/heatmap/grid';
 import type { GridWindow } from '@bike/core/heatmap/grid';
 import { heatLayersOf } from '@bike/core/heatmap/layers';
 import type { CountedEdge, HeatLayer } from '@bike/core/heatmap/layers';
@@ -12,7 +12,7 @@ import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
 import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
-import { heatEdges, rideSummaries } from './schema.ts';
+import { heatEdges, rideTraces } from './schema.ts';
 
 const MOST_CELLS_ACROSS = 700;
 const MOST_EDGES = 20_000;
@@ -26,9 +26,14 @@ function idOf(scope: number, key: number | SQL): SQL {
   return sql`cast(${scope} as integer) * ${sql.raw(String(EDGE_KEYS))} + cast(${key} as integer)`;
 }
 
-/** Counts a ride in, or out again. */
-export async function changeHeat(tx: Transaction, day: Day, trace: Track, by: 1 | -1): Promise<void> {
-  const edges = JSON.stringify(edgesOf(trace));
+/** Counts a ride's edges in, or out again. */
+export async function changeHeat(
+  tx: Transaction,
+  day: Day,
+  keys: readonly number[],
+  by: 1 | -1,
+): Promise<void> {
+  const edges = JSON.stringify(keys);
   for (const scope of [ALL_TIME, scopeOfYear(day)]) {
     const ids = sql`select ${idOf(scope, sql`value`)} as id from json_each(${edges})`;
     if (by > 0) {
@@ -44,9 +49,9 @@ export async function changeHeat(tx: Transaction, day: Day, trace: Track, by: 1 
 
 export async function readTraces(reader: Reader, range: DayRange): Promise<Track[]> {
   const rows = await reader
-    .select({ trace: rideSummaries.trace })
+    .select({ trace: rideTraces.trace })
     .from(trips)
-    .innerJoin(rideSummaries, eq(rideSummaries.tripId, trips.id))
+    .innerJoin(rideTraces, eq(rideTraces.tripId, trips.id))
     .where(countsWithin(range));
   return rows.map(({ trace }) => decodeTrack([trace]));
 }

@@ -14,7 +14,6 @@ import { readHeat, readTraces } from './heat.ts';
 import { reportPeriod } from './period-report.ts';
 import type { PeriodReport } from './period-report.ts';
 import { combined, readMonths } from './summaries.ts';
-import { keepUp } from './upkeep.ts';
 
 /** Up to here, drawing every ride is quick, and truer than the grid. */
 const MOST_TRACES = 100;
@@ -46,8 +45,6 @@ export function usesHeatGrid({ span, summary }: PeriodReport): boolean {
 }
 
 export function createOverview({ db, trips, settings, clock }: Context): Overview {
-  trips.observe(keepUp);
-
   return {
     period(span, day) {
       const today = localDateOf(clock.nowMs(), clock.timeZone());

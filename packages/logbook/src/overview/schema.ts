@@ -7,7 +7,11 @@ import { tripIdColumn } from '../trips/schema.ts';
 export const rideSummaries = sqliteTable('ride_summaries', {
   tripId: tripIdColumn().primaryKey(),
   summary: text({ mode: 'json' }).$type<Summary>().notNull(),
-  /** The heatmap's line, as one track chunk. */
+});
+
+/** Every ride's line for the heatmap, as one track chunk. */
+export const rideTraces = sqliteTable('ride_traces', {
+  tripId: tripIdColumn().primaryKey(),
   trace: bytes().notNull(),
 });
 

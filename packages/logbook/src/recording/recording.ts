@@ -11,6 +11,7 @@ import { ActiveRide } from './active-ride.ts';
 import type { Delivery } from './active-ride.ts';
 import { createFeed } from './feed.ts';
 import { openFollowedTrip } from './followed-trip.ts';
+import type { FollowManner } from './followed-trip.ts';
 import { toLoggedFixes } from './intake.ts';
 import type { LiveRide } from './live-ride.ts';
 import type { DemoWords, DeviceFix, RecordingPorts } from './ports.ts';
@@ -31,7 +32,7 @@ export interface Recording {
   readonly subscribe: (listener: (ride: LiveRide | null) => void) => () => void;
   readonly followedTripId: () => string | null;
   /** Before or during a ride. It lasts until a ride is saved. */
-  readonly follow: (tripId: string | null) => Promise<void>;
+  readonly follow: (tripId: string | null, manner?: FollowManner) => Promise<void>;
   readonly start: (options?: { readonly demo?: boolean }) => Promise<void>;
   /** Resolves once the fixes are committed, or the live ride says why they are not. */
   readonly receive: (fixes: readonly (DeviceFix | Fix)[]) => Promise<void>;
@@ -157,7 +158,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     current: () => live,
     subscribe: updates.subscribe,
     followedTripId: followed.id,
-    follow: (tripId) => db.write((tx) => followed.set(tx, tripId)),
+    follow: (tripId, manner) => db.write((tx) => followed.set(tx, tripId, manner)),
     start: ({ demo = false } = {}) =>
       mutex.runExclusive(async () => {
         if (active) return;

@@ -1,8 +1,10 @@
+import { DIRECTIONS } from '@bike/core/follow/direction';
 import type { Sample } from '@bike/core/recorder/ride-log';
 import type { Seam } from '@bike/core/recorder/stage';
 import type { Pause } from '@bike/core/track/ride';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { tripIdColumn } from '../trips/schema.ts';
 
 /** One row from Start until the ride is saved or discarded. */
 export const recordingSessions = sqliteTable('recording_sessions', {
@@ -42,8 +44,16 @@ export const rideStages = sqliteTable('ride_stages', {
   track: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
 });
 
-/** At most one row: the trip that the current or next ride follows. */
-export const recordingFollows = sqliteTable('recording_follows', { tripId: text().primaryKey() });
+/** At most one row: the trip that the current or next ride follows, and how. Progress is not stored: it follows from the ride so far. */
+export const followPlans = sqliteTable('follow_plans', {
+  tripId: tripIdColumn().primaryKey(),
+  direction: text({ enum: DIRECTIONS }).notNull(),
+  /** Points up to this time were ridden before the following began. */
+  sinceMs: integer().notNull(),
+  /** How many passes later than the guessed one the rider joined. */
+  passesSkipped: integer().notNull().default(0),
+});
 
+export type FollowPlan = Readonly<typeof followPlans.$inferSelect>;
 export type Session = Readonly<typeof recordingSessions.$inferSelect>;
 export type StoredStage = Readonly<typeof rideStages.$inferSelect>;

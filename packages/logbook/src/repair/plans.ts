@@ -3,7 +3,9 @@ import { chainRides, timeSpanOf } from '@bike/core/repair/edits';
 import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
 import { shareMedia } from '@bike/core/repair/share-media';
+import { findPauses } from '@bike/core/pauses/find-pauses';
 import type { Figures } from '@bike/core/track/ride';
+import { hasFoundPauses } from '../derived/entries/ride.ts';
 import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 import { labelsAfterRepair } from './labels.ts';
@@ -47,7 +49,7 @@ function planOf(
   drafts: readonly TripDraft[],
   problem: string | null,
 ): RepairPlan {
-  const results = drafts.map((draft) => ({ draft, figures: computeFigures(draft.ride) }));
+  const results = drafts.map((draft) => ({ draft, figures: figuresOnceSaved(draft) }));
   const isTooShort = results.some(({ draft, figures }) =>
     isTooShortToSave(draft.ride.track.length, figures.distanceM),
   );
@@ -58,6 +60,10 @@ function planOf(
     mediaLeftBehind: originals.flatMap((trip) => trip.media).filter(({ id }) => !keptIds.has(id)).length,
     problem: problem ?? (isTooShort ? `A trip must be at least ${MIN_TRIP_DISTANCE_M} m long.` : null),
   };
+}
+
+function figuresOnceSaved({ source, ride }: TripDraft): Figures {
+  return computeFigures(hasFoundPauses(source, ride) ? { ...ride, pauses: findPauses(ride.track) } : ride);
 }
 
 function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<TripDraft, 'name' | 'ride'> {

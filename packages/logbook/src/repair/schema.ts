@@ -8,8 +8,6 @@ export const repairHints = sqliteTable(
     tripId: tripIdColumn(),
     kind: text().$type<TrackFlaw['kind']>().notNull(),
     flaw: text('accident', { mode: 'json' }).$type<TrackFlaw>().notNull(),
-    /** Of the rules that found it. */
-    version: integer().notNull().default(1),
     isDismissed: integer({ mode: 'boolean' }).notNull(),
   },
   (hint) => [primaryKey({ columns: [hint.tripId, hint.kind] })],

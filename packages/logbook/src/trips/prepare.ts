@@ -1,13 +1,14 @@
-import { figureSteps } from '@bike/core/figures/figures';
 import { extent } from '@bike/core/math/extent';
 import { localDateOf } from '@bike/core/time/local-time';
 import { decodeSteps, encodeSteps } from '@bike/core/track/codec';
 import { finishPaced } from '@bike/core/track/steps';
 import type { Pace } from '@bike/core/pace';
-import { surveySteps } from '@bike/core/track/survey';
+import type { Figures } from '@bike/core/track/ride';
 import type { Survey } from '@bike/core/track/survey';
-import { thumbnailPath } from '@bike/core/track/thumbnail';
 import { positionOf } from '@bike/core/track/track';
+import type { Reader } from '../db/database.ts';
+import { survey } from '../derived/entries/ride.ts';
+import type { Computed, Rules } from '../derived/rules.ts';
 import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { editedColumns, withDefaults } from './field-values.ts';
@@ -19,21 +20,25 @@ import type { Trip, TripDraft } from './trip.ts';
 export interface PreparedTrip {
   readonly trip: Trip;
   readonly survey: Survey;
+  readonly computed: Computed;
   readonly chunks: readonly Uint8Array[];
   readonly media: readonly MediaItem[];
 }
 
+interface Needs extends Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'> {
+  readonly rules: Rules;
+  readonly db: Reader;
+}
+
 export async function prepareTrip(
   draft: TripDraft,
-  { clock, newId, placeNamer }: Pick<BasePorts, 'clock' | 'newId' | 'placeNamer'>,
+  { clock, newId, placeNamer, rules, db }: Needs,
   pace?: Pace,
 ): Promise<PreparedTrip> {
   const chunks = await finishPaced(encodeSteps(draft.ride.track), pace);
-  // Figures come from the track as stored, so that every device that loads it computes the same ones.
+  // All is derived from the track as stored, so that every device that loads it computes the same.
   const track = await finishPaced(decodeSteps(chunks), pace);
   const { pauses } = draft.ride;
-  const survey = await finishPaced(surveySteps({ track, pauses }), pace);
-  const figures = await finishPaced(figureSteps(survey), pace);
   const start = positionOf(track, 0);
   const kind = draft.kind ?? (track.timeMs ? 'ride' : 'route');
   const [firstMs, lastMs] = kind === 'ride' && track.timeMs ? extent(track.timeMs) : [null, null];
@@ -48,6 +53,8 @@ export async function prepareTrip(
     startPlace: draft.startPlace === undefined ? await placeLabelAt(placeNamer, start) : draft.startPlace,
     updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
   });
+  const { id, source } = fields;
+  const computed = await rules.compute({ id, kind, source, given: { track, pauses }, db, pace });
   const trip: Trip = {
     ...fields,
     ...editedColumns(fields),
@@ -55,15 +62,13 @@ export async function prepareTrip(
     localDate: localDateOf(startedAtMs, draft.timeZone),
     startLat: start.lat,
     startLon: start.lon,
-    ...figures,
+    ...(computed.columns as Pick<Trip, keyof Figures | 'thumbnail'>),
     pointCount: track.length,
     segmentCount: track.segmentStarts.length,
-    thumbnail: thumbnailPath(survey),
     deletedAtMs: null,
     deletedBecause: null,
     cloudState: 'local',
     healthWritten: false,
   };
-  await pace?.();
-  return { trip, survey, chunks, media: draft.media ?? [] };
+  return { trip, survey: computed.valueOf(survey), computed, chunks, media: draft.media ?? [] };
 }

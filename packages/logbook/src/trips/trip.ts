@@ -1,5 +1,4 @@
 import type { Ride } from '@bike/core/track/ride';
-import type { Survey } from '@bike/core/track/survey';
 import type { Transaction } from '../db/database.ts';
 import type { FieldName, FieldValues } from './field-values.ts';
 import type { MediaItem } from './media-item.ts';
@@ -29,7 +28,7 @@ export type Origin = 'rider' | 'cloud' | 'archive';
 
 /** `trip` is the row after the change; for 'erased', which comes just before the rows go, as it was. */
 export type TripEvent = { readonly trip: Trip; readonly origin: Origin } & (
-  | { readonly type: 'added'; readonly survey: Survey; readonly replaces: readonly Trip[] }
+  | { readonly type: 'added'; readonly replaces: readonly Trip[] }
   | { readonly type: 'edited'; readonly before: Trip; readonly detached: readonly MediaItem[] }
   | { readonly type: 'deleted' }
   | { readonly type: 'restored' }

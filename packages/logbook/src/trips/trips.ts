@@ -2,6 +2,7 @@ import type { Pace } from '@bike/core/pace';
 import { lte } from 'drizzle-orm';
 import { inBatches } from '../db/batches.ts';
 import type { Database, Transaction } from '../db/database.ts';
+import type { Rules } from '../derived/rules.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
 import type { BasePorts } from '../ports.ts';
@@ -37,14 +38,16 @@ export interface Trips extends TripReader, TripQueries {
   ): Promise<void>;
   /** Erases what has been in Recently deleted for 30 days. */
   eraseExpired(): Promise<void>;
-  /** With `within`, for changes that must commit together with others. */
-  prepare(draft: TripDraft, pace?: Pace): Promise<PreparedTrip>;
+  /** With `within`, for changes that must commit together with others. Inside a transaction it needs `tx`, and holds up everyone else. */
+  prepare(draft: TripDraft, pace?: Pace, tx?: Transaction): Promise<PreparedTrip>;
   within(tx: Transaction, origin?: Origin): TripWriter;
   observe(observer: TripObserver): void;
 }
 
-export function createTrips(db: Database, ports: BasePorts): Trips {
-  const observers: TripObserver[] = [];
+export function createTrips(db: Database, rules: Rules, ports: BasePorts): Trips {
+  const observers: TripObserver[] = [rules.observer];
+  const prepare: Trips['prepare'] = (draft, pace, tx) =>
+    prepareTrip(draft, { ...ports, rules, db: tx ?? db.read }, pace);
   const within: Trips['within'] = (tx, origin = 'rider') => tripWriter(tx, origin, ports.clock, observers);
   const changeEach: Trips['changeEach'] = async (ids, change, job) => {
     const pace = pacer(job);
@@ -62,7 +65,7 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
     ...tripQueries(db.read, ports.clock),
     bikes: createBikes(db, { changeEach }),
     async add(draft, pace) {
-      const prepared = await prepareTrip(draft, ports, pace);
+      const prepared = await prepare(draft, pace);
       return db.write((tx) => within(tx).add(prepared));
     },
     edit: (id, change) => db.write((tx) => within(tx).edit(id, change)),
@@ -75,7 +78,7 @@ export function createTrips(db: Database, ports: BasePorts): Trips {
       const expired = await db.read.select({ id: trips.id }).from(trips).where(isExpired);
       await erase(expired.map(({ id }) => id));
     },
-    prepare: (draft, pace) => prepareTrip(draft, ports, pace),
+    prepare,
     within,
     observe: (observer) => void observers.push(observer),
   };

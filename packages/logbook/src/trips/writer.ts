@@ -8,7 +8,7 @@ import type { MediaItem } from './media-item.ts';
 import type { PreparedTrip } from './prepare.ts';
 import { tripReader } from './reader.ts';
 import type { TripReader } from './reader.ts';
-import { mediaItems, trackChunks, tripPauses, trips } from './schema.ts';
+import { mediaItems, trackChunks, trips } from './schema.ts';
 import type { DeletionReason, Origin, Trip, TripEdit, TripEvent, TripObserver } from './trip.ts';
 
 export interface TripChange extends TripEdit {
@@ -70,13 +70,13 @@ export function tripWriter(
 
   return {
     ...reader,
-    async add({ trip, survey, chunks, media }, replaces = []) {
+    async add({ trip, computed, chunks, media }, replaces = []) {
       const tripId = trip.id;
       await tx.insert(trips).values(trip);
-      await tx.insert(tripPauses).values({ tripId, pauses: survey.pauses });
       await tx.insert(trackChunks).values(chunks.map((data, position) => ({ tripId, position, data })));
       await attach(tripId, media);
-      await announce({ type: 'added', trip, origin, survey, replaces });
+      await computed.store(tx, { trip, replaces });
+      await announce({ type: 'added', trip, origin, replaces });
       return trip;
     },
     async edit(id, change) {

@@ -190,8 +190,9 @@ test('a hint from older rules cuts where the present ones would', async (t) => {
   const present = await repair.hint(id);
   assert.equal(present.place, 'end');
   await device.ports.sql.query(
-    `UPDATE repair_hints SET version = 1, accident = json_set(accident, '$.repair.ranges[0].start', 900) RETURNING kind`,
+    `UPDATE repair_hints SET accident = json_set(accident, '$.repair.ranges[0].start', 900) RETURNING kind`,
   );
+  await device.ports.sql.query(`UPDATE derived_versions SET versions = json_set(versions, '$.hints', 0)`);
   assert.deepEqual(await repair.hint(id), present);
 });
 

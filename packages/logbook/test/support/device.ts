@@ -29,12 +29,12 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     ...overrides,
   };
 
-  async function launch() {
+  async function launch(derivations) {
     const base = nodePorts(databasePath, join(dir, 'files'));
     await base.sql.query('PRAGMA journal_mode = WAL', []);
     await base.sql.query('PRAGMA synchronous = OFF', []);
     device.ports = { ...base, ...lasting, sql: spyOnSql(base.sql) };
-    device.logbook = await openLogbook(device.ports);
+    device.logbook = await openLogbook(device.ports, derivations);
     return device.logbook;
   }
 
@@ -44,11 +44,12 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     clock: lasting.clock,
     ports: null,
     logbook: null,
-    /** Kills the app wherever it is and opens the same data again, without `resume`. The doubles keep their state. */
-    async relaunch() {
+    /** Kills the app wherever it is and opens the same data again, without `resume`. The doubles keep their state. With `derivations`, as a release with other rules. */
+    async relaunch(derivations) {
+      void device.logbook.derived.stop();
       void device.logbook.outbox.stop();
       await device.ports.sql.kill();
-      return launch();
+      return launch(derivations);
     },
     async dispose() {
       await device.logbook.close();

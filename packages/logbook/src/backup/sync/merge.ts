@@ -2,8 +2,10 @@ import { and, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { inBatches } from '../../db/batches.ts';
 import type { Transaction } from '../../db/database.ts';
+import { pacer } from '../../pace.ts';
 import { differIn, EDITABLE_FIELDS, pickFields } from '../../trips/field-values.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
+import type { PreparedTrip } from '../../trips/prepare.ts';
 import { mediaItems } from '../../trips/schema.ts';
 import type { Trip, TripEdit, WholeTrip } from '../../trips/trip.ts';
 import { isDeleted } from '../../serialization/deletion.ts';
@@ -14,6 +16,11 @@ import type { TripObject } from '../../serialization/trip-object.ts';
 /** What two copies of a trip can differ in, since a track never changes. */
 type Version = Required<TripEdit> & { readonly updatedAtMs: number; readonly media: readonly MediaItem[] };
 
+/** Does the heavy work for a trip that is new to this device, before the transaction that merges it. */
+export async function prepareIfNew({ trips }: Context, { trip }: TripObject): Promise<PreparedTrip | null> {
+  return trip && !(await trips.find(trip.id)) ? trips.prepare(trip, pacer()) : null;
+}
+
 /** Brings the device and its link in line with an object from the cloud. */
 export async function mergeObject(
   { trips }: Context,
@@ -21,6 +28,7 @@ export async function mergeObject(
   id: LinkId,
   etag: string,
   remote: TripObject,
+  prepared: PreparedTrip | null,
 ): Promise<void> {
   const writer = trips.within(tx, 'cloud');
   const known = await findLink(tx, id);
@@ -31,7 +39,7 @@ export async function mergeObject(
 
   /** The losing version goes to Recently deleted as a trip of its own. */
   async function setAside(loser: WholeTrip): Promise<void> {
-    const copy = await writer.add(await trips.prepare({ ...loser, id: undefined }));
+    const copy = await writer.add(await trips.prepare({ ...loser, id: undefined }, undefined, tx));
     await writer.remove(copy.id, 'conflict');
   }
 
@@ -58,7 +66,8 @@ export async function mergeObject(
   }
 
   if (theirs && local) isAhead = await settle(local, theirs);
-  else if (theirs && !isAhead) await writer.add(await trips.prepare(theirs));
+  else if (theirs && !isAhead)
+    await writer.add({ ...(prepared ?? (await trips.prepare(theirs, undefined, tx))), media: theirs.media });
   // A trip that this account never synced here, such as one from an archive, is not the tombstone's to delete.
   else if (!theirs && known && remote.deletesAndRestores > link.deletesAndRestores)
     await writer.remove(id.tripId, 'deletedElsewhere');

@@ -5,7 +5,7 @@ import { isDeleted } from '../../serialization/deletion.ts';
 import { findLink, hasUnsentChanges, settleMedia, updateLink } from './links.ts';
 import type { Link, Obstacle } from './links.ts';
 import { uploadMedia } from './media-transfer.ts';
-import { mergeObject } from './merge.ts';
+import { mergeObject, prepareIfNew } from './merge.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 import { decodeTripObject, encodeTripObject } from '../../serialization/trip-object.ts';
@@ -35,13 +35,18 @@ export async function pullTrip(
   const { context, userId } = session;
   const id = { userId, tripId };
   const object = await fetchTripObject(session, tripId);
+  const prepared =
+    object && !(object.content instanceof UnreadableObject)
+      ? await prepareIfNew(context, object.content)
+      : null;
   await context.db.write(async (tx) => {
     const link = await findLink(tx, id);
     if (!object) {
       // It was removed from the cloud, which is never taken for a deletion.
       if (link?.etag || link?.intent === 'remove') await updateLink(tx, id, NOT_IN_CLOUD);
     } else if (!(object.content instanceof UnreadableObject)) {
-      if (object.etag !== link?.etag) await mergeObject(context, tx, id, object.etag, object.content);
+      if (object.etag !== link?.etag)
+        await mergeObject(context, tx, id, object.etag, object.content, prepared);
     } else if (object.content.reason === 'damaged' && link && link.intent !== 'none') {
       // This device's good copy goes over it.
       await updateLink(tx, id, { etag: object.etag, revision: link.revision + 1 });

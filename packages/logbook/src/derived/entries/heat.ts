@@ -1,0 +1,52 @@
+import { edgesOf } from '@bike/core/heatmap/grid';
+import { traceOf } from '@bike/core/heatmap/trace';
+import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
+import { eq } from 'drizzle-orm';
+import type { Reader } from '../../db/database.ts';
+import { countChangeOf, counts } from '../../overview/counting.ts';
+import { changeHeat } from '../../overview/heat.ts';
+import { rideTraces } from '../../overview/schema.ts';
+import { derivation } from '../derivation.ts';
+import { survey } from './ride.ts';
+
+export const trace = derivation({
+  name: 'trace',
+  version: 1,
+  needs: { survey },
+  compute: async ({ kind }, inputs) => (kind === 'ride' ? traceOf(inputs.survey) : null),
+});
+
+/** A ride is counted out by the edges of its stored trace, so a new grid also needs both tables emptied by a migration. */
+export const heat = derivation({
+  name: 'heat',
+  version: 1,
+  needs: { trace },
+  async compute(_, inputs) {
+    if (!inputs.trace) return null;
+    const [data] = encodeTrack(inputs.trace);
+    return { data, edges: edgesOf(decodeTrack([data])) };
+  },
+  async store(tx, value, { trip }) {
+    if (!value) return;
+    const { data, edges } = value;
+    const before = await storedTrace(tx, trip.id);
+    if (before?.length === data.length && before.every((byte, i) => byte === data[i])) return;
+    await tx
+      .insert(rideTraces)
+      .values({ tripId: trip.id, trace: data })
+      .onConflictDoUpdate({ target: rideTraces.tripId, set: { trace: data } });
+    if (!counts(trip)) return;
+    if (before) await changeHeat(tx, trip.localDate, edgesOf(decodeTrack([before])), -1);
+    await changeHeat(tx, trip.localDate, edges, 1);
+  },
+  async onChange(tx, event) {
+    const by = countChangeOf(event);
+    if (!by) return;
+    const data = await storedTrace(tx, event.trip.id);
+    if (data) await changeHeat(tx, event.trip.localDate, edgesOf(decodeTrack([data])), by);
+  },
+});
+
+async function storedTrace(db: Reader, tripId: string): Promise<Uint8Array | undefined> {
+  return (await db.select().from(rideTraces).where(eq(rideTraces.tripId, tripId)).get())?.trace;
+}

@@ -1,0 +1,53 @@
+import { boundsOf } from '@bike/core/geo/bounds';
+import { effortsOf } from '@bike/core/records/records';
+import type { Summary } from '@bike/core/records/summary';
+import { eq } from 'drizzle-orm';
+import type { Reader } from '../../db/database.ts';
+import { countChangeOf, counts } from '../../overview/counting.ts';
+import { rideSummaries } from '../../overview/schema.ts';
+import { addToMonth, recountMonth } from '../../overview/summaries.ts';
+import { derivation } from '../derivation.ts';
+import { figures } from './figures.ts';
+import { trace } from './heat.ts';
+import { survey } from './ride.ts';
+
+export const records = derivation({
+  name: 'records',
+  version: 1,
+  needs: { survey, figures },
+  compute: async ({ kind }, inputs) => (kind === 'ride' ? effortsOf(inputs.survey, inputs.figures) : {}),
+});
+
+export const summary = derivation({
+  name: 'summary',
+  version: 1,
+  needs: { figures, records, trace },
+  compute: async (_, inputs) => inputs.trace && { ...inputs, bounds: boundsOf(inputs.trace) },
+  async store(tx, value, { trip }) {
+    if (!value) return;
+    const { id: tripId, startedAtMs, localDate: day } = trip;
+    const { distanceM, movingS, elevGainM } = value.figures;
+    const bests: Summary['bests'] = Object.fromEntries(
+      Object.entries(value.records).map(([kind, best]) => [kind, { value: best, tripId, startedAtMs }]),
+    );
+    const ride: Summary = { trips: 1, distanceM, movingS, elevGainM, bests, bounds: value.bounds };
+    const before = await storedSummary(tx, tripId);
+    if (JSON.stringify(before) === JSON.stringify(ride)) return;
+    await tx
+      .insert(rideSummaries)
+      .values({ tripId, summary: ride })
+      .onConflictDoUpdate({ target: rideSummaries.tripId, set: { summary: ride } });
+    if (counts(trip)) await (before ? recountMonth(tx, day) : addToMonth(tx, { day, summary: ride }));
+  },
+  async onChange(tx, event) {
+    const { id, localDate: day } = event.trip;
+    const by = countChangeOf(event);
+    if (by === -1) await recountMonth(tx, day);
+    const ride = by === 1 && (await storedSummary(tx, id));
+    if (ride) await addToMonth(tx, { day, summary: ride });
+  },
+});
+
+async function storedSummary(db: Reader, tripId: string): Promise<Summary | undefined> {
+  return (await db.select().from(rideSummaries).where(eq(rideSummaries.tripId, tripId)).get())?.summary;
+}

@@ -1,0 +1,24 @@
+import type { Derivation } from './derivation.ts';
+import { digest } from './entries/digest.ts';
+import { figures, thumbnail } from './entries/figures.ts';
+import { heat, trace } from './entries/heat.ts';
+import { hints } from './entries/hints.ts';
+import { pauses, survey } from './entries/ride.ts';
+import { route, splits } from './entries/route.ts';
+import { records, summary } from './entries/summary.ts';
+
+/** All that is computed from a track, each after what it needs. */
+export const DERIVATIONS: readonly Derivation[] = [
+  pauses,
+  survey,
+  figures,
+  thumbnail,
+  digest,
+  trace,
+  heat,
+  records,
+  summary,
+  route,
+  splits,
+  hints,
+];
