@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,8 +20,8 @@ interface ProfileRangeProps {
   readonly selects?: 'kept' | 'removed';
 }
 
-const ENDS = { fromM: 'Start of the selection', toM: 'End of the selection' } as const;
-type End = keyof typeof ENDS;
+const ENDS = ['fromM', 'toM'] as const;
+type End = (typeof ENDS)[number];
 
 /** Two handles on a `ProfileChart`. A tap or a drag moves the nearer one. */
 export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRangeProps): ReactElement {
@@ -58,12 +59,12 @@ export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRange
           ]}
         />
       ))}
-      {(Object.keys(ENDS) as End[]).map((end) => (
+      {ENDS.map((end) => (
         <View
           key={end}
           style={[styles.handle, { left: xAt(plot, range[end]) - size.touch / 2 }]}
           {...sliderProps({
-            label: ENDS[end],
+            label: end === 'fromM' ? i18n.t('Start of the selection') : i18n.t('End of the selection'),
             distanceM: range[end],
             totalM,
             spoken: format.distance(range[end], 2),

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -35,7 +36,7 @@ export function EngineHost({
 function EngineFailure(): ReactElement {
   return (
     <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2} style={styles.notice}>
-      The map cannot be drawn here.
+      {i18n.t('The map cannot be drawn here.')}
     </Text>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ export function ScaleBar({ camera }: { camera: Camera }): ReactElement {
   const length =
     lengthM >= format.units.distance.inSi ? format.distance(lengthM, 0) : format.elevation(lengthM);
   return (
-    <View accessible role="img" aria-label={`Scale: ${length}`}>
+    <View accessible role="img" aria-label={i18n.t('Scale: {length}', { length })}>
       <Text variant="caption" maxFontSizeMultiplier={1.3} style={[styles.length, { color: town }]}>
         {length}
       </Text>

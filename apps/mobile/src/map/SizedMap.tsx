@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import { useImperativeHandle, useMemo } from 'react';
@@ -102,7 +103,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
         {camera.isFree && (follow ?? fit) && (
           <IconButton
             variant="floating"
-            label={follow ? 'Recentre the map' : 'Show the whole route'}
+            label={follow ? i18n.t('Recentre the map') : i18n.t('Show the whole route')}
             icon={follow ? LocateFixed : Scan}
             onPress={camera.recentre}
           />

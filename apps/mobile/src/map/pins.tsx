@@ -1,5 +1,6 @@
 import { distanceBetweenM, wrapLon } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
+import { i18n } from '@bike/messages/i18n';
 import Flag from 'lucide-react-native/icons/flag';
 import Ghost from 'lucide-react-native/icons/ghost';
 import Play from 'lucide-react-native/icons/play';
@@ -62,11 +63,18 @@ export function endMarkers(paths: readonly Path[]): MapMarker[] {
   );
   if (!start || !finish) return [];
   if (distanceBetweenM(start, finish) < LOOP_M) {
-    return [{ id: 'loop', position: start, label: 'Start and finish', content: finishPin(INK.graphic) }];
+    return [
+      { id: 'loop', position: start, label: i18n.t('Start and finish'), content: finishPin(INK.graphic) },
+    ];
   }
   return [
-    { id: 'finish', position: finish, label: 'Finish', content: finishPin(INK.text) },
-    { id: 'start', position: start, label: 'Start', content: START },
+    { id: 'finish', position: finish, label: i18n.t('Finish'), content: finishPin(INK.text) },
+    {
+      id: 'start',
+      position: start,
+      label: i18n.t({ id: 'Start (of a route)', message: 'Start' }),
+      content: START,
+    },
   ];
 }
 

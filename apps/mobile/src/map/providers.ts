@@ -1,4 +1,5 @@
 import type { SettingValues } from '@bike/logbook/settings/values';
+import { i18n } from '@bike/messages/i18n';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -6,16 +7,16 @@ export type ProviderId = NonNullable<SettingValues['mapProvider']>;
 
 export interface MapProvider {
   readonly id: ProviderId;
-  readonly label: string;
+  readonly label: () => string;
   /** MapLibre styles, which carry their own attribution. The phone's own maps have none. */
   readonly styleUrls?: { readonly light: string; readonly dark: string };
 }
 
-const APPLE: MapProvider = { id: 'apple', label: 'Apple Maps' };
-const GOOGLE: MapProvider = { id: 'google', label: 'Google Maps' };
+const APPLE: MapProvider = { id: 'apple', label: () => i18n.t('Apple Maps') };
+const GOOGLE: MapProvider = { id: 'google', label: () => i18n.t('Google Maps') };
 const OPENFREEMAP: MapProvider = {
   id: 'openfreemap',
-  label: 'OpenFreeMap',
+  label: () => 'OpenFreeMap',
   styleUrls: {
     light: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE ?? 'https://tiles.openfreemap.org/styles/liberty',
     dark: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE_DARK ?? 'https://tiles.openfreemap.org/styles/dark',
@@ -23,7 +24,7 @@ const OPENFREEMAP: MapProvider = {
 };
 const VERSATILES: MapProvider = {
   id: 'versatiles',
-  label: 'VersaTiles',
+  label: () => 'VersaTiles',
   styleUrls: {
     light:
       process.env.EXPO_PUBLIC_VERSATILES_STYLE ??
@@ -49,7 +50,9 @@ const availableProviders: readonly MapProvider[] = providersFor(
   Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
 );
 
-export const providerOptions = availableProviders.map(({ id, label }) => ({ value: id, label }));
+export function providerOptions(): { value: ProviderId; label: string }[] {
+  return availableProviders.map(({ id, label }) => ({ value: id, label: label() }));
+}
 
 /** A setting restored from another phone may name a provider that this build lacks. */
 export function resolveProvider(setting: ProviderId | null): MapProvider {

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNetworkState } from 'expo-network';
 import { useCallback, useEffect, useState } from 'react';
 import { showToast } from '../ui/toast';
@@ -39,7 +40,7 @@ export function useTileHealth(source: string): TileHealth {
 
   const unavailable = offline || status === 'failed';
   useEffect(() => {
-    if (unavailable && !riderWasTold) showToast('Map unavailable');
+    if (unavailable && !riderWasTold) showToast(i18n.t('Map unavailable'));
     if (unavailable || status === 'loaded') riderWasTold = unavailable;
   }, [unavailable, status]);
 

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -5,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTheme } from '../ui/theme';
 import { RootStack } from './RootStack';
 
-const APP_NAME = 'Bike Trip Recorder';
+const appName = (): string => i18n.t('Bike Trip Recorder');
 const StaticNavigation = createStaticNavigation(RootStack);
 
 // Trips lies under whatever a link opens, so that there is always a way back.
@@ -23,7 +24,7 @@ export function Navigation(): ReactElement {
       theme={theme}
       linking={linking}
       documentTitle={{
-        formatter: (options) => (options?.title ? `${String(options.title)} · ${APP_NAME}` : APP_NAME),
+        formatter: (options) => (options?.title ? `${String(options.title)} · ${appName()}` : appName()),
       }}
     />
   );

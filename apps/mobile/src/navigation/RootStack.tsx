@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { IncomingFiles } from '../screens/import/IncomingFiles';
 import { RecoveryPrompt } from '../screens/record/RecoveryPrompt';
@@ -61,43 +62,55 @@ export const RootStack = createNativeStackNavigator({
   ),
   screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
   screens: {
-    Trips: { screen: TripsScreen, options: { title: 'Trips' }, linking: '' },
-    Record: { screen: Record, options: { title: 'Record' }, linking: 'record' },
-    TripDetail: { screen: TripDetail, options: { title: 'Trip' }, linking: 'trips/:tripId' },
-    AttachMedia: { screen: AttachMedia, options: { title: 'Attach media' }, linking: 'trips/:tripId/attach' },
+    Trips: { screen: TripsScreen, options: () => ({ title: i18n.t('Trips') }), linking: '' },
+    Record: { screen: Record, options: () => ({ title: i18n.t('Record') }), linking: 'record' },
+    TripDetail: { screen: TripDetail, options: () => ({ title: i18n.t('Trip') }), linking: 'trips/:tripId' },
+    AttachMedia: {
+      screen: AttachMedia,
+      options: () => ({ title: i18n.t('Attach media') }),
+      linking: 'trips/:tripId/attach',
+    },
     MediaViewer: {
       screen: MediaViewer,
-      options: { title: 'Photos and videos' },
+      options: () => ({ title: i18n.t('Photos and videos') }),
       linking: 'trips/:tripId/media/:mediaId',
     },
-    Repair: { screen: Repair, options: { title: 'Repair' }, linking: 'trips/:tripId/repair' },
-    Share: { screen: Share, options: { title: 'Share' }, linking: 'trips/:tripId/share' },
+    Repair: { screen: Repair, options: () => ({ title: i18n.t('Repair') }), linking: 'trips/:tripId/repair' },
+    Share: { screen: Share, options: () => ({ title: i18n.t('Share') }), linking: 'trips/:tripId/share' },
     Merge: {
       screen: Merge,
-      options: { title: 'Merge trips' },
+      options: () => ({ title: i18n.t('Merge trips') }),
       linking: { path: 'merge', parse: { tripIds: (ids: string) => ids.split(',') } },
     },
-    Import: { screen: Import, options: { title: 'Import' }, linking: 'import' },
-    BulkImport: { screen: BulkImport, options: { title: 'Import many' }, linking: 'import/many' },
-    Overview: { screen: Overview, options: { title: 'Overview' }, linking: 'overview' },
-    Heatmap: { screen: Heatmap, options: { title: 'Heatmap' }, linking: 'overview/heatmap' },
-    Settings: { screen: Settings, options: { title: 'Settings' }, linking: 'settings' },
-    Account: { screen: Account, options: { title: 'Account' }, linking: 'account' },
-    Bikes: { screen: Bikes, options: { title: 'Bikes' }, linking: 'bikes' },
-    HiddenAreas: { screen: HiddenAreas, options: { title: 'Hidden areas' }, linking: 'hidden-areas' },
+    Import: { screen: Import, options: () => ({ title: i18n.t('Import') }), linking: 'import' },
+    BulkImport: {
+      screen: BulkImport,
+      options: () => ({ title: i18n.t('Import many') }),
+      linking: 'import/many',
+    },
+    Overview: { screen: Overview, options: () => ({ title: i18n.t('Overview') }), linking: 'overview' },
+    Heatmap: { screen: Heatmap, options: () => ({ title: i18n.t('Heatmap') }), linking: 'overview/heatmap' },
+    Settings: { screen: Settings, options: () => ({ title: i18n.t('Settings') }), linking: 'settings' },
+    Account: { screen: Account, options: () => ({ title: i18n.t('Account') }), linking: 'account' },
+    Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
+    HiddenAreas: {
+      screen: HiddenAreas,
+      options: () => ({ title: i18n.t('Hidden areas') }),
+      linking: 'hidden-areas',
+    },
     ExportEverything: {
       screen: ExportEverything,
-      options: { title: 'Export everything' },
+      options: () => ({ title: i18n.t('Export everything') }),
       linking: 'export',
     },
     RecentlyDeleted: {
       screen: RecentlyDeleted,
-      options: { title: 'Recently deleted' },
+      options: () => ({ title: i18n.t('Recently deleted') }),
       linking: 'recently-deleted',
     },
-    About: { screen: About, options: { title: 'About' }, linking: 'about' },
-    Licences: { screen: Licences, options: { title: 'Licences' }, linking: 'about/licences' },
-    Licence: { screen: Licence, options: { title: 'Licence' }, linking: 'about/licence' },
+    About: { screen: About, options: () => ({ title: i18n.t('About') }), linking: 'about' },
+    Licences: { screen: Licences, options: () => ({ title: i18n.t('Licences') }), linking: 'about/licences' },
+    Licence: { screen: Licence, options: () => ({ title: i18n.t('Licence') }), linking: 'about/licence' },
   },
 });
 

@@ -1,4 +1,5 @@
 import { explain, isCodeMissing } from '@bike/logbook/errors';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
@@ -22,7 +23,7 @@ function BrokenScreen(props: FallbackProps): ReactElement {
   return (
     <Broken {...props}>
       {navigation.canGoBack() && (
-        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+        <Button label={i18n.t('Go back')} variant="secondary" onPress={() => navigation.goBack()} />
       )}
     </Broken>
   );
@@ -36,12 +37,14 @@ function Broken({
   return (
     <EmptyState
       icon={TriangleAlert}
-      title="This screen could not be shown"
+      title={i18n.t('This screen could not be shown')}
       message={
-        isCodeMissing(error) ? explain(error) : 'Your trips are safe, and a running recording goes on.'
+        isCodeMissing(error)
+          ? explain(error)
+          : i18n.t('Your trips are safe, and a running recording goes on.')
       }
     >
-      <Button label="Try again" onPress={() => resetErrorBoundary()} />
+      <Button label={i18n.t('Try again')} onPress={() => resetErrorBoundary()} />
       {children}
     </EmptyState>
   );

@@ -1,4 +1,5 @@
 import type { LocationAccess, LocationSource } from '@bike/logbook/recording/ports';
+import { i18n } from '@bike/messages/i18n';
 import * as Location from 'expo-location';
 import { AppState, Linking } from 'react-native';
 import { hasGpsReceiver } from './gps-receiver';
@@ -12,17 +13,17 @@ const EVERY_FIX = { accuracy: Location.Accuracy.BestForNavigation, distanceInter
 // Android would otherwise ask for location from Wi-Fi and masts each time, and give nothing after a no.
 const WATCHING: Location.LocationOptions = { ...EVERY_FIX, mayShowUserSettingsDialog: false };
 
-const RECORDING: Location.LocationTaskOptions = {
+const recordingOptions = (): Location.LocationTaskOptions => ({
   ...EVERY_FIX,
   activityType: Location.ActivityType.Fitness,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Recording your ride',
-    notificationBody: 'Tap to see it, pause or stop.',
+    notificationTitle: i18n.t('Recording your ride'),
+    notificationBody: i18n.t('Tap to see it, pause or stop.'),
     killServiceOnDestroy: false,
   },
-};
+});
 
 async function access(): Promise<LocationAccess> {
   if (!(await hasGpsReceiver())) return 'no-gps';
@@ -52,7 +53,7 @@ export const location: LocationSource = {
     if (!(await promptForAlways())) await Linking.openSettings();
   },
   openSettings: () => Linking.openSettings(),
-  start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, RECORDING),
+  start: () => Location.startLocationUpdatesAsync(LOCATION_TASK, recordingOptions()),
   async stop() {
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK);

@@ -2,6 +2,7 @@ import { topicOf } from '@bike/logbook/cues/cue';
 import type { Cue } from '@bike/logbook/cues/cue';
 import type { CuePresenter } from '@bike/logbook/cues/ports';
 import type { NoticeAccess } from '@bike/logbook/recording/ports';
+import { i18n } from '@bike/messages/i18n';
 import * as Notifications from 'expo-notifications';
 import { wordsOf } from '../cues/wording';
 
@@ -33,7 +34,7 @@ export const noticeAccess: NoticeAccess = {
   async request() {
     // Android asks only once a channel exists. On iOS this does nothing.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: 'Ride alerts',
+      name: i18n.t('Ride alerts'),
       importance: Notifications.AndroidImportance.HIGH,
       enableVibrate: true,
     });

@@ -1,5 +1,6 @@
 import { explain } from '@bike/logbook/errors';
 import type { Logbook } from '@bike/logbook/logbook';
+import { i18n } from '@bike/messages/i18n';
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { onForeground } from '../platform/foreground';
@@ -28,8 +29,8 @@ export function Launch({ children }: { children: ReactNode }): ReactElement {
   if (problem === undefined) return <Loading />;
   return (
     <ErrorState
-      title="Can’t open your trips"
-      message={`${problem} Nothing has been changed or deleted.`}
+      title={i18n.t('Can’t open your trips')}
+      message={i18n.t('{problem} Nothing has been changed or deleted.', { problem })}
       onRetry={() => setProblem(undefined)}
     />
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -53,7 +54,9 @@ export function Banner(props: BannerProps): ReactElement {
         {children}
         {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
       </View>
-      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} style={styles.dismiss} />}
+      {onDismiss && (
+        <IconButton icon={X} label={i18n.t('Dismiss')} onPress={onDismiss} style={styles.dismiss} />
+      )}
     </>
   );
   if (!onPress) {

@@ -1,5 +1,6 @@
-import { DASH } from '@bike/core/units/number-format';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { DASH, textOf, type Parts } from '@bike/core/units/number-format';
+import { i18n } from '@bike/messages/i18n';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MAX_SCALE, Text } from './Text';
 import { space, type Ink } from './theme';
@@ -13,15 +14,17 @@ const SIZES = {
 } as const;
 
 interface AmountProps {
-  /** As `useFormat` writes it: "42.2 km", "1 h 24 min". Null is a dash. */
-  value: string | null;
+  /** From `format.parts`. Null is a dash. */
+  value: Parts | null;
   size?: keyof typeof SIZES;
   color?: Ink;
 }
 
+const isKnown = (value: Parts | null): value is Parts => value !== null && value[0].number !== DASH;
+
 /** Large numbers with small units. */
 export function Amount({ value, size = 'regular', color }: AmountProps): ReactElement {
-  if (value === null || value === DASH) {
+  if (!isKnown(value)) {
     return (
       <Text variant={SIZES[size].number} weight="300" color="secondary">
         {DASH}
@@ -30,22 +33,22 @@ export function Amount({ value, size = 'regular', color }: AmountProps): ReactEl
   }
   return (
     <Text variant={SIZES[size].number} color={color}>
-      {value.split(' ').map((word, index) =>
-        index % 2 === 0 ? (
-          `${index > 0 ? ' ' : ''}${word}`
-        ) : (
-          <Text
-            key={index}
-            variant={SIZES[size].unit}
-            weight="600"
-            color="secondary"
-            maxFontSizeMultiplier={MAX_SCALE[SIZES[size].number]}
-            style={styles.unit}
-          >
-            {` ${word}`}
-          </Text>
-        ),
-      )}
+      {value.map(({ number, unit }, index) => (
+        <Fragment key={index}>
+          {index > 0 ? ` ${number}` : number}
+          {unit && (
+            <Text
+              variant={SIZES[size].unit}
+              weight="600"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_SCALE[SIZES[size].number]}
+              style={styles.unit}
+            >
+              {` ${unit}`}
+            </Text>
+          )}
+        </Fragment>
+      ))}
     </Text>
   );
 }
@@ -67,7 +70,7 @@ export function Figure({
   testID,
   ...amount
 }: FigureProps): ReactElement {
-  const spoken = amount.value === null || amount.value === DASH ? 'not known' : amount.value;
+  const spoken = isKnown(amount.value) ? textOf(amount.value) : i18n.t('not known');
   return (
     <View
       accessible

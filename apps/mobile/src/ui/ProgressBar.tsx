@@ -1,4 +1,5 @@
 import { clamp } from '@bike/core/math/clamp';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
@@ -18,7 +19,9 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, detail, onCancel }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const { cramped } = useLayout();
-  const cancel = onCancel && <Button label="Cancel" variant="plain" size="small" onPress={onCancel} />;
+  const cancel = onCancel && (
+    <Button label={i18n.t('Cancel')} variant="plain" size="small" onPress={onCancel} />
+  );
   const percent = fraction === null ? null : Math.round(clamp(fraction || 0, 0, 1) * 100);
   return (
     <View style={styles.progress}>

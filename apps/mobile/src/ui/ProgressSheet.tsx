@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { ProgressBar } from './ProgressBar';
 import { Sheet } from './Sheet';
@@ -12,7 +13,7 @@ export function ProgressSheet({ title, fraction, onCancel }: Progress): ReactEle
   return (
     // A stray tap must not leave the work half done.
     <Sheet title={title} onClose={() => undefined}>
-      <ProgressBar label="Cancel keeps what is done" fraction={fraction} onCancel={onCancel} />
+      <ProgressBar label={i18n.t('Cancel keeps what is done')} fraction={fraction} onCancel={onCancel} />
     </Sheet>
   );
 }

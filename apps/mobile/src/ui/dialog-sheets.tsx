@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useAction } from '../state/use-action';
@@ -41,7 +42,7 @@ interface Answering<Answer> {
 }
 
 export function ConfirmSheet(props: ConfirmOptions & Answering<boolean>): ReactElement {
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onAnswer } = props;
+  const { title, message, confirmLabel, cancelLabel = i18n.t('Cancel'), destructive, onAnswer } = props;
   return (
     <Sheet title={title} message={message} onClose={() => onAnswer(false)}>
       <View style={styles.actions}>
@@ -61,8 +62,8 @@ export function PromptSheet(props: PromptOptions & Answering<string | null>): Re
     title,
     message,
     initialValue = '',
-    confirmLabel = 'Save',
-    cancelLabel = 'Cancel',
+    confirmLabel = i18n.t('Save'),
+    cancelLabel = i18n.t('Cancel'),
     validate,
     save,
     onAnswer,
@@ -82,7 +83,13 @@ export function PromptSheet(props: PromptOptions & Answering<string | null>): Re
   // A stray tap outside must not throw typing away.
   function close(): void {
     if (text === initialValue) onAnswer(null);
-    else setError(`Choose ${confirmLabel} to keep this, or ${cancelLabel} to leave it.`);
+    else
+      setError(
+        i18n.t('Choose {confirmLabel} to keep this, or {cancelLabel} to leave it.', {
+          confirmLabel,
+          cancelLabel,
+        }),
+      );
   }
 
   return (
@@ -108,7 +115,7 @@ export function PromptSheet(props: PromptOptions & Answering<string | null>): Re
 }
 
 export function ChooseSheet<Value>(props: ChooseOptions<Value> & Answering<Value | null>): ReactElement {
-  const { title, message, options, selected, cancelLabel = 'Cancel', onAnswer } = props;
+  const { title, message, options, selected, cancelLabel = i18n.t('Cancel'), onAnswer } = props;
   return (
     <Sheet title={title} message={message} onClose={() => onAnswer(null)}>
       <View style={styles.options}>

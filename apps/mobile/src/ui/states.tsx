@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -53,20 +54,20 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({
-  title = 'Something went wrong',
+  title = i18n.t('Something went wrong'),
   message,
   onRetry,
   children,
 }: ErrorStateProps): ReactElement {
   return (
     <EmptyState icon={CircleAlert} tone="danger" title={title} message={message}>
-      {onRetry && <Button label="Try again" onPress={onRetry} />}
+      {onRetry && <Button label={i18n.t('Try again')} onPress={onRetry} />}
       {children}
     </EmptyState>
   );
 }
 
-export function Loading({ label = 'Loading' }: { label?: string }): ReactElement {
+export function Loading({ label = i18n.t('Loading') }: { label?: string }): ReactElement {
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={useTheme().colors.muted} />

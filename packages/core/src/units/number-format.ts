@@ -5,39 +5,49 @@ export const DASH = '–';
 
 type Measure = number | null | undefined;
 
-/** Takes SI values. One plain space parts each number from its unit; an unknown value is a dash. */
-export interface NumberFormat {
-  readonly units: Units;
+/** A figure for those who set its numbers and units in different type. "1 h 24 min" has two parts. */
+export type Parts = readonly { readonly number: string; readonly unit?: string }[];
+
+export const textOf = (parts: Parts): string =>
+  parts.map(({ number, unit }) => (unit ? `${number} ${unit}` : number)).join(' ');
+
+/** Takes SI values. An unknown value is a dash. */
+interface Measures<Written> {
   /** "1,234.5" */
-  number(value: Measure, decimals?: number): string;
+  number(value: Measure, decimals?: number): Written;
   /** "42.2 km", and whole units from 1,000 on, unless `decimals` says otherwise. */
-  distance(metres: Measure, decimals?: number): string;
+  distance(metres: Measure, decimals?: number): Written;
   /** "80 m" or "260 ft" when near, else as `distance`. */
-  shortDistance(metres: Measure): string;
+  shortDistance(metres: Measure): Written;
   /** "24.3 km/h" */
-  speed(mps: Measure, decimals?: number): string;
+  speed(mps: Measure, decimals?: number): Written;
   /** "1,204 m" */
-  elevation(metres: Measure): string;
+  elevation(metres: Measure): Written;
   /** "45 s", "12 min", "1 h 24 min" */
-  duration(seconds: Measure): string;
+  duration(seconds: Measure): Written;
   /** "4:05", "1:24:05" */
-  clock(seconds: Measure): string;
+  clock(seconds: Measure): Written;
   /** 0.052 with one decimal is "5.2%". */
-  percent(fraction: Measure, decimals?: number): string;
+  percent(fraction: Measure, decimals?: number): Written;
   /** "1.2 MB" */
-  bytes(count: number): string;
+  bytes(count: number): Written;
+}
+
+export interface NumberFormat extends Measures<string> {
+  readonly units: Units;
+  readonly parts: Measures<Parts>;
   /** "1 trip", "5,000 trips" */
   count(count: number, singular: string, plural?: string): string;
 }
 
+const UNKNOWN: Parts = [{ number: DASH }];
 const BYTE_SYMBOLS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const ROUNDS_TO_1000 = { whole: 999.5, withOneDecimal: 999.95 };
 
 const isKnown = (value: Measure): value is number => Number.isFinite(value);
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-export function createNumberFormat(locale: string, system: UnitSystem): NumberFormat {
-  const units = UNITS[system];
+function measuresInParts(locale: string, units: Units): Measures<Parts> {
   // Making an Intl formatter costs far more than using one.
   const byDecimals: Intl.NumberFormat[] = [];
 
@@ -51,18 +61,21 @@ export function createNumberFormat(locale: string, system: UnitSystem): NumberFo
     return byDecimals[decimals].format(roundsToZero ? 0 : value);
   }
 
-  function withUnit(si: Measure, unit: Unit, decimals: number): string {
-    return isKnown(si) ? `${number(si / unit.inSi, decimals)} ${unit.symbol}` : DASH;
+  const part = (value: number, unit: string, decimals = 0): Parts => [
+    { number: number(value, decimals), unit },
+  ];
+
+  function withUnit(si: Measure, unit: Unit, decimals: number): Parts {
+    return isKnown(si) ? part(si / unit.inSi, unit.symbol, decimals) : UNKNOWN;
   }
 
-  function distance(metres: Measure, decimals?: number): string {
+  function distance(metres: Measure, decimals?: number): Parts {
     const isLong = (metres ?? 0) / units.distance.inSi >= ROUNDS_TO_1000.withOneDecimal;
     return withUnit(metres, units.distance, decimals ?? (isLong ? 0 : 1));
   }
 
   return {
-    units,
-    number,
+    number: (value, decimals) => [{ number: number(value, decimals) }],
     distance,
     shortDistance: (metres) =>
       Math.abs(metres ?? 0) / units.elevation.inSi < ROUNDS_TO_1000.whole
@@ -71,28 +84,52 @@ export function createNumberFormat(locale: string, system: UnitSystem): NumberFo
     speed: (mps, decimals = 1) => withUnit(mps, units.speed, decimals),
     elevation: (metres) => withUnit(metres, units.elevation, 0),
     duration(seconds) {
-      if (!isKnown(seconds)) return DASH;
-      if (seconds < 59.5) return `${number(seconds)} s`;
+      if (!isKnown(seconds)) return UNKNOWN;
+      if (seconds < 59.5) return part(seconds, 's');
       const minutes = Math.max(1, Math.round(seconds / 60));
-      if (minutes < 60) return `${number(minutes)} min`;
-      if (minutes >= 100 * 60 || minutes % 60 === 0) return `${number(minutes / 60)} h`;
-      return `${number(Math.floor(minutes / 60))} h ${number(minutes % 60)} min`;
+      if (minutes < 60) return part(minutes, 'min');
+      if (minutes >= 100 * 60 || minutes % 60 === 0) return part(minutes / 60, 'h');
+      return [...part(Math.floor(minutes / 60), 'h'), ...part(minutes % 60, 'min')];
     },
     clock(seconds) {
-      if (!isKnown(seconds)) return DASH;
+      if (!isKnown(seconds)) return UNKNOWN;
       const whole = Math.floor(Math.abs(seconds));
       const sign = seconds <= -1 ? '-' : '';
       const hours = Math.floor(whole / 3600);
       const minutes = Math.floor(whole / 60) % 60;
-      return `${sign}${hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole % 60)}`;
+      const head = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
+      return [{ number: `${sign}${head}:${twoDigits(whole % 60)}` }];
     },
-    percent: (fraction, decimals = 0) => (isKnown(fraction) ? `${number(fraction * 100, decimals)}%` : DASH),
+    percent: (fraction, decimals = 0) =>
+      isKnown(fraction) ? [{ number: `${number(fraction * 100, decimals)}%` }] : UNKNOWN,
     bytes(count) {
       const power = Math.min(BYTE_SYMBOLS.length - 1, Math.floor(Math.log2(Math.max(1, count)) / 10));
       const value = count / 1024 ** power;
-      return `${number(value, value < 10 && !Number.isInteger(value) ? 1 : 0)} ${BYTE_SYMBOLS[power]}`;
+      return part(value, BYTE_SYMBOLS[power], value < 10 && !Number.isInteger(value) ? 1 : 0);
     },
+  };
+}
+
+export function createNumberFormat(locale: string, system: UnitSystem): NumberFormat {
+  const units = UNITS[system];
+  const parts = measuresInParts(locale, units);
+  const inText =
+    <Args extends unknown[]>(write: (...args: Args) => Parts) =>
+    (...args: Args): string =>
+      textOf(write(...args));
+  return {
+    units,
+    parts,
+    number: inText(parts.number),
+    distance: inText(parts.distance),
+    shortDistance: inText(parts.shortDistance),
+    speed: inText(parts.speed),
+    elevation: inText(parts.elevation),
+    duration: inText(parts.duration),
+    clock: inText(parts.clock),
+    percent: inText(parts.percent),
+    bytes: inText(parts.bytes),
     count: (count, singular, plural = `${singular}s`) =>
-      `${number(count)} ${count === 1 ? singular : plural}`,
+      `${textOf(parts.number(count))} ${count === 1 ? singular : plural}`,
   };
 }

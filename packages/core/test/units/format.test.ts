@@ -29,6 +29,18 @@ test('numbers follow the locale, and only the unit follows a plain space', () =>
   }
 });
 
+test('a figure comes in parts, whatever spaces its number holds', () => {
+  assert.deepEqual(createNumberFormat('fr-FR', 'metric').parts.elevation(1204), [
+    { number: '1\u202f204', unit: 'm' },
+  ]);
+  assert.deepEqual(metric.parts.duration(5040), [
+    { number: '1', unit: 'h' },
+    { number: '24', unit: 'min' },
+  ]);
+  assert.deepEqual(metric.parts.clock(245), [{ number: '4:05' }]);
+  assert.deepEqual(metric.parts.speed(null), [{ number: '–' }]);
+});
+
 test('an unknown value is a dash, and nothing rounds to minus zero', () => {
   for (const show of [
     metric.distance,

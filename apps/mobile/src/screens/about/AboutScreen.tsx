@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bike from 'lucide-react-native/icons/bike';
@@ -12,66 +13,77 @@ import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { LinkRow } from './LinkRow';
 
-const WHAT_LEAVES = [
+const whatLeaves = () => [
   {
     icon: MapIcon,
-    title: 'Map tiles',
-    subtitle:
+    title: i18n.t('Map tiles'),
+    subtitle: i18n.t(
       'Your map provider sees your IP address and which parts of the map you look at. It never gets your route.',
+    ),
   },
   {
     icon: Cloud,
-    title: 'Backups',
-    subtitle:
+    title: i18n.t('Backups'),
+    subtitle: i18n.t(
       'Only if you sign in: your e-mail address, your settings, and the trips, photos and videos that you back up go to the server shown in Account.',
+    ),
   },
-  { icon: Share, title: 'Shares and exports', subtitle: 'They go where you send them, and nowhere else.' },
-  { icon: Link, title: 'Links that you import', subtitle: 'The site behind the link sees the download.' },
+  {
+    icon: Share,
+    title: i18n.t('Shares and exports'),
+    subtitle: i18n.t('They go where you send them, and nowhere else.'),
+  },
+  {
+    icon: Link,
+    title: i18n.t('Links that you import'),
+    subtitle: i18n.t('The site behind the link sees the download.'),
+  },
 ];
 
-const CREDITS = [
+const credits = () => [
   {
     title: 'OpenStreetMap',
-    subtitle: 'Map data © OpenStreetMap contributors, ODbL',
+    subtitle: i18n.t('Map data © OpenStreetMap contributors, ODbL'),
     url: 'https://www.openstreetmap.org/copyright',
   },
-  { title: 'OpenFreeMap', subtitle: 'Map tiles, © OpenMapTiles', url: 'https://openfreemap.org' },
-  { title: 'VersaTiles', subtitle: 'Map tiles', url: 'https://versatiles.org' },
-  { title: 'GeoNames', subtitle: 'Place names, CC BY 4.0', url: 'https://www.geonames.org' },
+  { title: 'OpenFreeMap', subtitle: i18n.t('Map tiles, © OpenMapTiles'), url: 'https://openfreemap.org' },
+  { title: 'VersaTiles', subtitle: i18n.t('Map tiles'), url: 'https://versatiles.org' },
+  { title: 'GeoNames', subtitle: i18n.t('Place names, CC BY 4.0'), url: 'https://www.geonames.org' },
   {
     title: 'Timezone Boundary Builder',
-    subtitle: 'Time zones, from OpenStreetMap data, ODbL',
+    subtitle: i18n.t('Time zones, from OpenStreetMap data, ODbL'),
     url: 'https://github.com/evansiroky/timezone-boundary-builder',
   },
-  { title: 'EGM96', subtitle: 'Sea level, by NASA and NGA', url: 'https://earth-info.nga.mil' },
-  { title: 'Lucide', subtitle: 'Icons, ISC licence', url: 'https://lucide.dev' },
+  { title: 'EGM96', subtitle: i18n.t('Sea level, by NASA and NGA'), url: 'https://earth-info.nga.mil' },
+  { title: 'Lucide', subtitle: i18n.t('Icons, ISC licence'), url: 'https://lucide.dev' },
 ];
 
 export function AboutScreen(_: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
   const version = Constants.expoConfig?.version;
+  const promise = i18n.t('No ads, no analytics and nothing to buy.');
   return (
     <Screen>
       <EmptyState
         icon={Bike}
-        title="Bike Trip Recorder"
-        message={`${version ? `Version ${version}\n` : ''}No ads, no analytics and nothing to buy.`}
+        title={i18n.t('Bike Trip Recorder')}
+        message={version ? `${i18n.t('Version {version}', { version })}\n${promise}` : promise}
       />
       <Section
-        title="What leaves this device"
-        footer="Everything else stays here. Place names are looked up on the device."
+        title={i18n.t('What leaves this device')}
+        footer={i18n.t('Everything else stays here. Place names are looked up on the device.')}
       >
-        {WHAT_LEAVES.map((row) => (
+        {whatLeaves().map((row) => (
           <Row key={row.title} {...row} />
         ))}
       </Section>
-      <Section title="Credits">
-        {CREDITS.map((credit) => (
+      <Section title={i18n.t('Credits')}>
+        {credits().map((credit) => (
           <LinkRow key={credit.url} {...credit} />
         ))}
       </Section>
-      <Section footer="Bike Trip Recorder is free software under the MIT licence.">
-        <Row title="Third-party licences" chevron onPress={() => navigation.navigate('Licences')} />
+      <Section footer={i18n.t('Bike Trip Recorder is free software under the MIT licence.')}>
+        <Row title={i18n.t('Third-party licences')} chevron onPress={() => navigation.navigate('Licences')} />
       </Section>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ export function LicenceScreen({ route }: StaticScreenProps<{ library: string }>)
   if (!library) {
     return (
       <Screen>
-        <EmptyState icon={FileQuestionMark} title="This library is not in the app" />
+        <EmptyState icon={FileQuestionMark} title={i18n.t('This library is not in the app')} />
       </Screen>
     );
   }
@@ -33,7 +34,7 @@ export function LicenceScreen({ route }: StaticScreenProps<{ library: string }>)
       </Section>
       {url && (
         <Section>
-          <LinkRow title="Source code" subtitle={url} url={url} />
+          <LinkRow title={i18n.t('Source code')} subtitle={url} url={url} />
         </Section>
       )}
     </Screen>

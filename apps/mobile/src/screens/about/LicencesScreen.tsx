@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { GroupedList } from '../../ui/GroupedList';
@@ -16,7 +17,7 @@ export function LicencesScreen(_: StaticScreenProps<undefined>): ReactElement {
         groups={GROUPS}
         header={
           <Text variant="callout" color="secondary">
-            This app is built with these open-source libraries.
+            {i18n.t('This app is built with these open-source libraries.')}
           </Text>
         }
         renderRow={({ id, name, version, licence }) => (

@@ -1,4 +1,6 @@
+import type { Parts } from '@bike/core/units/number-format';
 import type { CloudRider } from '@bike/logbook/backup/sync/links';
+import { i18n } from '@bike/messages/i18n';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
@@ -15,10 +17,14 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { showToast } from '../../ui/toast';
-import { useFormat } from '../../ui/use-format';
+import { useFormat, type Format } from '../../ui/use-format';
 import { AccountRows } from './AccountRows';
 import { SyncNotices } from './SyncNotices';
 import { useSyncActivity } from './use-cloud';
+
+const tripsInParts = (count: number, format: Format): Parts => [
+  { number: format.number(count), unit: i18n.t('{count, plural, one {trip} other {trips}}', { count }) },
+];
 
 export function Backup({
   rider,
@@ -78,8 +84,8 @@ export function Backup({
       )}
       <Section title="Backup" padded>
         <FigureGrid>
-          <Figure label="Backed up" value={format.count(synced, 'trip')} />
-          <Figure label="Not backed up" value={format.count(total - synced, 'trip')} />
+          <Figure label="Backed up" value={tripsInParts(synced, format)} />
+          <Figure label="Not backed up" value={tripsInParts(total - synced, format)} />
         </FigureGrid>
         {uploading > 0 ? (
           <ProgressBar

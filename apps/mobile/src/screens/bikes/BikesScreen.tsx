@@ -1,5 +1,6 @@
 import type { Bike } from '@bike/logbook/trips/bikes';
 import { nameProblem } from '@bike/logbook/trips/labels';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import BikeIcon from 'lucide-react-native/icons/bike';
 import List from 'lucide-react-native/icons/list';
@@ -17,8 +18,6 @@ import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { useFormat } from '../../ui/use-format';
 
-const HOW_TO_ADD = 'Choose a bike on a trip, or select several trips and tap Bike.';
-
 export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
   const query = useLogbookQuery({
     key: ['bikes'],
@@ -32,11 +31,13 @@ export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
       ) : query.data.length === 0 ? (
         <EmptyState
           icon={BikeIcon}
-          title="No bikes yet"
-          message={`${HOW_TO_ADD} Its distance then adds up here.`}
+          title={i18n.t('No bikes yet')}
+          message={i18n.t(
+            'Choose a bike on a trip, or select several trips and tap Bike. Its distance then adds up here.',
+          )}
         />
       ) : (
-        <Section footer={HOW_TO_ADD}>
+        <Section footer={i18n.t('Choose a bike on a trip, or select several trips and tap Bike.')}>
           {query.data.map((bike) => (
             <BikeRow key={bike.name} {...bike} />
           ))}
@@ -53,30 +54,40 @@ function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
   const format = useFormat();
 
   async function rename(): Promise<void> {
-    const message = 'Giving it the name of another bike makes the two one.';
+    const message = i18n.t('Giving it the name of another bike makes the two one.');
     await dialogs.prompt({
-      title: 'Rename bike',
+      title: i18n.t('Rename bike'),
       message,
-      label: 'Name',
+      label: i18n.t('Name'),
       initialValue: name,
       validate: nameProblem,
-      save: (typed) => dialogs.showProgress(`Renaming “${name}”`, (job) => bikes.rename(name, typed, job)),
+      save: (typed) =>
+        dialogs.showProgress(i18n.t('Renaming “{name}”', { name }), (job) => bikes.rename(name, typed, job)),
     });
   }
 
   async function remove(): Promise<void> {
-    const question = { title: `Remove “${name}”?`, message: 'Its trips stay, without a bike.' };
-    if (await dialogs.confirm({ ...question, confirmLabel: 'Remove', destructive: true }))
-      await dialogs.showProgress(`Removing “${name}”`, (job) => bikes.rename(name, null, job));
+    const question = {
+      title: i18n.t('Remove “{name}”?', { name }),
+      message: i18n.t('Its trips stay, without a bike.'),
+    };
+    if (await dialogs.confirm({ ...question, confirmLabel: i18n.t('Remove'), destructive: true }))
+      await dialogs.showProgress(i18n.t('Removing “{name}”', { name }), (job) =>
+        bikes.rename(name, null, job),
+      );
   }
 
   const offer = useAction(async () => {
     const chosen = await dialogs.choose<() => Promise<void> | void>({
       title: name,
       options: [
-        { value: () => navigation.navigate('Trips', { bike: name }), label: 'Show its trips', icon: List },
-        { value: rename, label: 'Rename', icon: Pencil },
-        { value: remove, label: 'Remove', icon: Trash, destructive: true },
+        {
+          value: () => navigation.navigate('Trips', { bike: name }),
+          label: i18n.t('Show its trips'),
+          icon: List,
+        },
+        { value: rename, label: i18n.t('Rename'), icon: Pencil },
+        { value: remove, label: i18n.t('Remove'), icon: Trash, destructive: true },
       ],
     });
     await chosen?.();
@@ -86,7 +97,7 @@ function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
     <Row
       icon={BikeIcon}
       title={name}
-      subtitle={format.count(trips, 'trip')}
+      subtitle={i18n.t('{count, plural, one {# trip} other {# trips}}', { count: trips })}
       value={format.distance(distanceM)}
       chevron
       onPress={offer.run}

@@ -1,5 +1,6 @@
 import { MAX_NOTES_LENGTH } from '@bike/logbook/trips/labels';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import Bike from 'lucide-react-native/icons/bike';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
@@ -16,8 +17,8 @@ export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
   const chooseBike = useChooseBike();
   const editNotes = useAction(() =>
     dialogs.prompt({
-      title: 'Notes',
-      label: 'How was the ride?',
+      title: i18n.t('Notes'),
+      label: i18n.t('How was the ride?'),
       initialValue: trip.notes,
       multiline: true,
       maxLength: MAX_NOTES_LENGTH,
@@ -28,14 +29,14 @@ export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
     <Section>
       <Row
         icon={Bike}
-        title="Bike"
-        value={trip.bike ?? 'None'}
+        title={i18n.t('Bike')}
+        value={trip.bike ?? i18n.t('None')}
         chevron
         onPress={() => chooseBike.run([trip.id], trip.bike)}
       />
       <Row
         icon={NotebookPen}
-        title={trip.notes ? 'Notes' : 'Add notes'}
+        title={trip.notes ? i18n.t('Notes') : i18n.t('Add notes')}
         subtitle={trip.notes}
         chevron
         onPress={editNotes.run}

@@ -1,4 +1,5 @@
 import { nameProblem } from '@bike/logbook/trips/labels';
+import { i18n } from '@bike/messages/i18n';
 import Plus from 'lucide-react-native/icons/plus';
 import { useAction, type Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
@@ -20,7 +21,7 @@ export function useChooseBike(
     const known = await bikes.list();
     if (known.length === 0) return NEW_BIKE;
     return dialogs.choose<string | symbol>({
-      title: 'Bike',
+      title: i18n.t('Bike'),
       selected: current === null ? NO_BIKE : current,
       options: [
         ...known.map(({ name, distanceM }) => ({
@@ -28,23 +29,23 @@ export function useChooseBike(
           label: name,
           subtitle: format.distance(distanceM),
         })),
-        { value: NO_BIKE, label: 'No bike' },
-        { value: NEW_BIKE, label: 'New bike', icon: Plus },
+        { value: NO_BIKE, label: i18n.t('No bike') },
+        { value: NEW_BIKE, label: i18n.t('New bike'), icon: Plus },
       ],
     });
   }
 
   return useAction(async (tripIds, current) => {
     async function assign(name: string | null): Promise<void> {
-      if (await dialogs.showProgress('Changing the bike', (job) => bikes.assign(tripIds, name, job)))
+      if (await dialogs.showProgress(i18n.t('Changing the bike'), (job) => bikes.assign(tripIds, name, job)))
         onAssigned?.();
     }
     const choice = await choose(current);
     if (choice === NEW_BIKE) {
       await dialogs.prompt({
-        title: 'New bike',
-        label: 'Name',
-        placeholder: 'Gravel bike',
+        title: i18n.t('New bike'),
+        label: i18n.t('Name'),
+        placeholder: i18n.t('Gravel bike'),
         validate: nameProblem,
         save: assign,
       });

@@ -1,6 +1,7 @@
 import { elevationAhead } from '@bike/core/follow/direction';
 import type { PassGuess } from '@bike/core/follow/joining';
 import type { Following } from '@bike/logbook/follow/follow';
+import { i18n } from '@bike/messages/i18n';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import X from 'lucide-react-native/icons/x';
 import { useMemo } from 'react';
@@ -54,9 +55,9 @@ function Header({ following }: { following: Following }): ReactElement {
   );
   const stop = useAction(async () => {
     const question = {
-      title: 'Stop following?',
-      message: 'Your ride goes on being recorded.',
-      confirmLabel: 'Stop following',
+      title: i18n.t('Stop following?'),
+      message: i18n.t('Your ride goes on being recorded.'),
+      confirmLabel: i18n.t('Stop following'),
     };
     if (!recording.current() || (await dialogs.confirm(question))) await follow.stop();
   });
@@ -71,13 +72,13 @@ function Header({ following }: { following: Following }): ReactElement {
         </Text>
       </View>
       <IconButton
-        label="Reverse the route"
+        label={i18n.t('Reverse the route')}
         icon={ArrowLeftRight}
         variant="secondary"
         busy={reverse.isBusy}
         onPress={reverse.run}
       />
-      <IconButton label="Stop following" icon={X} variant="secondary" onPress={stop.run} />
+      <IconButton label={i18n.t('Stop following')} icon={X} variant="secondary" onPress={stop.run} />
     </View>
   );
 }
@@ -88,9 +89,15 @@ function PassChoice({ pass, passCount }: PassGuess): ReactElement {
   return (
     <View style={styles.header}>
       <Text variant="footnote" color="secondary" style={styles.words}>
-        Pass {pass} of {passCount} here
+        {i18n.t('Pass {pass} of {passCount} here', { pass, passCount })}
       </Text>
-      <Button label="Next pass" variant="secondary" size="small" busy={skip.isBusy} onPress={skip.run} />
+      <Button
+        label={i18n.t('Next pass')}
+        variant="secondary"
+        size="small"
+        busy={skip.isBusy}
+        onPress={skip.run}
+      />
     </View>
   );
 }
@@ -102,17 +109,17 @@ function RouteProgress({ following }: { following: Following }): ReactElement {
   const isLeadKnown = phase === 'finished' || (phase === 'on-route' && !isWrongWay);
   return (
     <FigureGrid columns={3}>
-      <Figure label="To go" size="small" value={format.distance(remainingM)} />
-      <Figure label="To climb" size="small" value={format.elevation(climbRemainingM)} />
+      <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(remainingM)} />
+      <Figure label={i18n.t('To climb')} size="small" value={format.parts.elevation(climbRemainingM)} />
       {lead && isLeadKnown ? (
         <Figure
           label={lead.text}
           size="small"
           color={lead.ink}
-          value={format.clock(Math.round(Math.abs(aheadS ?? 0)))}
+          value={format.parts.clock(Math.round(Math.abs(aheadS ?? 0)))}
         />
       ) : (
-        following.hasGhost && <Figure label="Ghost" size="small" value={null} />
+        following.hasGhost && <Figure label={i18n.t('Ghost')} size="small" value={null} />
       )}
     </FigureGrid>
   );

@@ -1,5 +1,6 @@
 import type { RouteRide, SameRoute } from '@bike/logbook/follow/same-route';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Ghost from 'lucide-react-native/icons/ghost';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -35,12 +36,12 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
     .map((ride, i) => ({ ride, place: i + 1 }))
     .filter(({ place }) => place <= count || place === rank);
   return (
-    <Section title="Same route">
-      <Row icon={Trophy} title={summaryOf(route, format)} />
+    <Section title={i18n.t('Same route')}>
+      <Row icon={Trophy} title={summaryOf(route)} />
       <Row
         icon={Ghost}
         tone="accent"
-        title="Race your best"
+        title={i18n.t('Race your best')}
         value={format.clock(best.movingS)}
         busy={race.isBusy}
         onPress={() => race.run(best.id)}
@@ -49,7 +50,7 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
         <RideRow key={ride.id} ride={ride} place={place} isThisTrip={place === rank} />
       ))}
       {shown.length < rides.length && (
-        <Row tone="accent" title="Show more rides" onPress={() => setCount(count + PAGE)} />
+        <Row tone="accent" title={i18n.t('Show more rides')} onPress={() => setCount(count + PAGE)} />
       )}
     </Section>
   );
@@ -72,8 +73,14 @@ function RideRow({
   }
   return (
     <Row
-      title={isThisTrip ? 'This ride' : format.date(ride.startedAtMs, ride.timeZone)}
-      subtitle={`${ordinal(place)} · ${format.speed(ride.avgSpeedMps)}${ride.isComparedInPart ? ' · compared in part' : ''}`}
+      title={isThisTrip ? i18n.t('This ride') : format.date(ride.startedAtMs, ride.timeZone)}
+      subtitle={[
+        ordinal(place),
+        format.speed(ride.avgSpeedMps),
+        ride.isComparedInPart && i18n.t('compared in part'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       value={format.clock(ride.movingS)}
       chevron={!isThisTrip}
       onPress={isThisTrip ? undefined : open}

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import type { MapLine, MapMarker } from '../../map/model';
 import { exactPathsOf } from '../../map/paths';
@@ -26,6 +27,8 @@ export function useFollowLayers(): { lines: MapLine[]; markers: MapMarker[] } {
   const ghost = following?.isCatchingUp ? null : following?.ghost;
   return {
     lines,
-    markers: ghost ? [...ends, { id: 'ghost', position: ghost, label: 'Ghost', content: GHOST }] : ends,
+    markers: ghost
+      ? [...ends, { id: 'ghost', position: ghost, label: i18n.t('Ghost'), content: GHOST }]
+      : ends,
   };
 }

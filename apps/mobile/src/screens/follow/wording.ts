@@ -1,5 +1,6 @@
 import type { Following } from '@bike/logbook/follow/follow';
 import type { SameRoute } from '@bike/logbook/follow/same-route';
+import { i18n } from '@bike/messages/i18n';
 import type { Ink } from '../../ui/theme';
 import type { Format } from '../../ui/use-format';
 
@@ -15,32 +16,38 @@ export function phaseOf(
   { phase, awayM, isWrongWay, direction, isCatchingUp }: Following,
   format: Format,
 ): Phrase {
-  const away = format.shortDistance(awayM);
-  if (isCatchingUp) return { text: 'Finding your place…', ink: 'text' };
-  if (phase === 'finished') return { text: 'Route finished', ink: 'accent' };
+  const distance = format.shortDistance(awayM);
+  if (isCatchingUp) return { text: i18n.t('Finding your place…'), ink: 'text' };
+  if (phase === 'finished') return { text: i18n.t('Route finished'), ink: 'accent' };
   if (phase === 'off-route' && awayM !== null && awayM < REJOINING_M)
-    return { text: 'Rejoining the route', ink: 'text' };
-  if (phase === 'off-route') return { text: `Off route by ${away}`, ink: 'warning' };
-  if (isWrongWay) return { text: 'Wrong way. Reverse?', ink: 'warning' };
-  if (awayM !== null) return { text: `${away} to the route`, ink: 'text' };
+    return { text: i18n.t('Rejoining the route'), ink: 'text' };
+  if (phase === 'off-route') return { text: i18n.t('Off route by {distance}', { distance }), ink: 'warning' };
+  if (isWrongWay) return { text: i18n.t('Wrong way. Reverse?'), ink: 'warning' };
+  if (awayM !== null) return { text: i18n.t('{distance} to the route', { distance }), ink: 'text' };
   if (phase === 'on-route')
-    return { text: direction === 'reverse' ? 'On route, in reverse' : 'On route', ink: 'accent' };
-  return { text: direction === 'reverse' ? 'Following in reverse' : 'Following', ink: 'text' };
+    return {
+      text: direction === 'reverse' ? i18n.t('On route, in reverse') : i18n.t('On route'),
+      ink: 'accent',
+    };
+  return {
+    text: direction === 'reverse' ? i18n.t('Following in reverse') : i18n.t('Following'),
+    ink: 'text',
+  };
 }
 
 export function leadOf(aheadS: number): Phrase {
-  if (Math.abs(aheadS) < 0.5) return { text: 'Level', ink: 'text' };
-  return aheadS > 0 ? { text: 'Ahead', ink: 'accent' } : { text: 'Behind', ink: 'danger' };
+  if (Math.abs(aheadS) < 0.5) return { text: i18n.t('Level'), ink: 'text' };
+  return aheadS > 0 ? { text: i18n.t('Ahead'), ink: 'accent' } : { text: i18n.t('Behind'), ink: 'danger' };
 }
 
-export function summaryOf({ rides, rank }: SameRoute, format: Format): string {
-  const times = `Ridden ${rides.length === 1 ? 'once' : format.count(rides.length, 'time')}`;
-  if (rank === null) return times;
-  return `${times}; this was your ${rank === 1 ? '' : `${ordinal(rank)} `}fastest`;
+export function summaryOf({ rides: { length: count }, rank }: SameRoute): string {
+  if (rank === null) return i18n.t('{count, plural, one {Ridden once} other {Ridden # times}}', { count });
+  return i18n.t(
+    'Ridden {count, plural, one {once} other {# times}}; this was your {rank, selectordinal, =1 {fastest} one {#st fastest} two {#nd fastest} few {#rd fastest} other {#th fastest}}',
+    { count, rank },
+  );
 }
 
-/** Hermes has no `Intl.PluralRules`. */
 export function ordinal(place: number): string {
-  const isTeen = Math.floor(place / 10) % 10 === 1;
-  return `${place}${isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][place % 10] ?? 'th')}`;
+  return i18n.t('{place, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}', { place });
 }

@@ -1,4 +1,5 @@
 import type { HealthAccess } from '@bike/logbook/health/ports';
+import { i18n } from '@bike/messages/i18n';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { type ReactElement, useEffect, useState } from 'react';
 import { onForeground } from '../../platform/foreground';
@@ -10,11 +11,12 @@ import { Row } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
 
 function subtitleOf(access: HealthAccess | undefined, storeName: string, isWanted: boolean): string {
-  if (access === 'absent') return 'This device has no health store.';
-  if (access === 'outdated') return `${storeName} has to be installed or updated first.`;
+  if (access === 'absent') return i18n.t('This device has no health store.');
+  if (access === 'outdated')
+    return i18n.t('{storeName} has to be installed or updated first.', { storeName });
   if (access === 'refused' && isWanted)
-    return `${storeName} does not let this app write distance. Allow it there.`;
-  return `Adds the distance of each ride that you record to ${storeName}.`;
+    return i18n.t('{storeName} does not let this app write distance. Allow it there.', { storeName });
+  return i18n.t('Adds the distance of each ride that you record to {storeName}.', { storeName });
 }
 
 export function HealthRow(): ReactElement {
@@ -44,7 +46,7 @@ export function HealthRow(): ReactElement {
   return (
     <>
       <SwitchRow
-        title="Health sync"
+        title={i18n.t('Health sync')}
         icon={HeartPulse}
         subtitle={subtitleOf(access, health.storeName, isWanted)}
         value={healthSync && access !== 'absent'}
@@ -53,7 +55,11 @@ export function HealthRow(): ReactElement {
       />
       {(access === 'outdated' || (access === 'refused' && isWanted)) && (
         <Row
-          title={`${access === 'outdated' ? 'Get' : 'Open'} ${health.storeName}`}
+          title={
+            access === 'outdated'
+              ? i18n.t('Get {storeName}', { storeName: health.storeName })
+              : i18n.t('Open {storeName}', { storeName: health.storeName })
+          }
           tone="accent"
           onPress={openSettings.run}
         />

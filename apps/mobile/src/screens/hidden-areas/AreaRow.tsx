@@ -1,5 +1,6 @@
 import { HIDDEN_RADIUS_M } from '@bike/core/privacy/hidden-area';
 import type { HiddenArea } from '@bike/logbook/settings/values';
+import { i18n } from '@bike/messages/i18n';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -29,13 +30,14 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
   const placeName = usePlaceName(area);
   const resize = useAction((stepM: number) => sharing.areas.resize(id, radiusM + stepM));
   const remove = useAction(async () => {
-    const message =
-      'Rides that pass through it are then shared in full. Sharing one that starts, ends or stays here brings the same circle back.';
+    const message = i18n.t(
+      'Rides that pass through it are then shared in full. Sharing one that starts, ends or stays here brings the same circle back.',
+    );
     if (
       await dialogs.confirm({
-        title: 'Remove this area?',
+        title: i18n.t('Remove this area?'),
         message,
-        confirmLabel: 'Remove',
+        confirmLabel: i18n.t('Remove'),
         destructive: true,
       })
     )
@@ -45,8 +47,8 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
   return (
     <>
       <Row
-        title={placeName ? `Near ${placeName}` : 'Hidden area'}
-        subtitle={`${format.shortDistance(radiusM)} radius`}
+        title={placeName ? i18n.t('Near {placeName}', { placeName }) : i18n.t('Hidden area')}
+        subtitle={i18n.t('{distance} radius', { distance: format.shortDistance(radiusM) })}
         icon={EyeOff}
         chevron={!isChosen}
         onPress={onChoose}
@@ -55,21 +57,21 @@ export function AreaRow({ area, isChosen, onChoose }: AreaRowProps): ReactElemen
         <View style={styles.controls}>
           <IconButton
             icon={Minus}
-            label="Smaller area"
+            label={i18n.t('Smaller area')}
             variant="secondary"
             disabled={radiusM <= HIDDEN_RADIUS_M.min}
             onPress={() => resize.run(-HIDDEN_RADIUS_M.step)}
           />
           <IconButton
             icon={Plus}
-            label="Larger area"
+            label={i18n.t('Larger area')}
             variant="secondary"
             disabled={radiusM >= HIDDEN_RADIUS_M.max}
             onPress={() => resize.run(HIDDEN_RADIUS_M.step)}
           />
           <IconButton
             icon={Trash}
-            label="Remove area"
+            label={i18n.t('Remove area')}
             variant="plainDanger"
             style={styles.last}
             onPress={remove.run}

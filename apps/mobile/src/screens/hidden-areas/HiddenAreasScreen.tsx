@@ -1,5 +1,6 @@
 import type { LatLon } from '@bike/core/geo/distance';
 import { covers } from '@bike/core/privacy/hidden-area';
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -28,8 +29,10 @@ import { useAreaCircles } from './use-area-circles';
 
 /** Enough round an area, or round the last start, to find one's bearings. */
 const SURROUNDINGS_M = 2200;
-const EXPLANATION =
-  'Shared rides leave out whatever lies inside a hidden area. Sharing makes one at the start, the end and every long stay by itself; tap the map to add another.';
+const explanation = (): string =>
+  i18n.t(
+    'Shared rides leave out whatever lies inside a hidden area. Sharing makes one at the start, the end and every long stay by itself; tap the map to add another.',
+  );
 
 export function HiddenAreasScreen({
   route,
@@ -42,7 +45,7 @@ export function HiddenAreasScreen({
   const camera = useRef<Camera>(null);
   const circles = useAreaCircles(hiddenAreas, chosenId);
   const query = useLogbookQuery({
-    key: ['hidden areas', tripId],
+    key: ['hidden-areas', tripId],
     topics: ['trips', 'settings'],
     read: () => sharing.surroundings(tripId),
     keepPrevious: true,
@@ -53,8 +56,10 @@ export function HiddenAreasScreen({
   const lines = useMemo(() => [{ id: 'ride', paths, ...style }], [paths, style]);
 
   const add = useAction(async (place: LatLon) => {
-    const message = 'Shared rides will leave out a circle that holds it, but is not centred on it.';
-    if (await dialogs.confirm({ title: 'Hide this place?', message, confirmLabel: 'Hide it' }))
+    const message = i18n.t('Shared rides will leave out a circle that holds it, but is not centred on it.');
+    if (
+      await dialogs.confirm({ title: i18n.t('Hide this place?'), message, confirmLabel: i18n.t('Hide it') })
+    )
       setChosenId((await sharing.areas.hide([place]))[0].id);
   });
   function press(place: LatLon): void {
@@ -73,9 +78,9 @@ export function HiddenAreasScreen({
         circles.filter(({ id }) => areaIds.includes(id)),
       );
   const groups = [
-    { title: 'On this ride', areas: hiddenAreas.filter(({ id }) => areaIds.includes(id)) },
+    { title: i18n.t('On this ride'), areas: hiddenAreas.filter(({ id }) => areaIds.includes(id)) },
     {
-      title: outline ? 'Elsewhere' : undefined,
+      title: outline ? i18n.t('Elsewhere') : undefined,
       areas: hiddenAreas.filter(({ id }) => !areaIds.includes(id)),
     },
   ].filter(({ areas }) => areas.length > 0);
@@ -86,7 +91,7 @@ export function HiddenAreasScreen({
       map={
         <>
           <MapView
-            label="Map of hidden areas"
+            label={i18n.t('Map of hidden areas')}
             lines={lines}
             circles={circles}
             fit={fit}
@@ -100,17 +105,21 @@ export function HiddenAreasScreen({
       }
       footer={
         <Button
-          label="Hide the map’s middle"
+          label={i18n.t('Hide the map’s middle')}
           icon={MapPinPlus}
           onPress={() => camera.current && add.run(camera.current.centre)}
         />
       }
     >
       {hiddenAreas.length === 0 ? (
-        <EmptyState icon={EyeOff} title="No hidden areas yet" message={EXPLANATION} />
+        <EmptyState icon={EyeOff} title={i18n.t('No hidden areas yet')} message={explanation()} />
       ) : (
         groups.map(({ title, areas }, i) => (
-          <Section key={title ?? ''} title={title} footer={i === groups.length - 1 ? EXPLANATION : undefined}>
+          <Section
+            key={title ?? ''}
+            title={title}
+            footer={i === groups.length - 1 ? explanation() : undefined}
+          >
             {areas.map((area) => (
               <AreaRow
                 key={area.id}

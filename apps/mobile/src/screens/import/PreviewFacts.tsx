@@ -32,15 +32,15 @@ export function PreviewFacts({
     <>
       <Section padded>
         <FigureGrid>
-          <Figure label="Distance" value={format.distance(figures.distanceM)} />
-          <Figure label="Points" value={format.number(track.length)} />
+          <Figure label="Distance" value={format.parts.distance(figures.distanceM)} />
+          <Figure label="Points" value={format.parts.number(track.length)} />
           <Figure
             label="Moving time"
-            value={startMs === undefined ? null : format.duration(figures.movingS)}
+            value={startMs === undefined ? null : format.parts.duration(figures.movingS)}
           />
           <Figure
             label="Elevation gain"
-            value={figures.elevGainM === null ? null : format.elevation(figures.elevGainM)}
+            value={figures.elevGainM === null ? null : format.parts.elevation(figures.elevGainM)}
           />
         </FigureGrid>
       </Section>

@@ -1,4 +1,5 @@
 import type { Candidate } from '@bike/logbook/media/library-media';
+import { i18n } from '@bike/messages/i18n';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -41,7 +42,11 @@ export function AssetGrid({
       <Pressable
         role="checkbox"
         aria-checked={isChecked}
-        aria-label={`${labelOf(item, timeZone, format)}${item.isAttached ? ', attached' : ''}`}
+        aria-label={
+          item.isAttached
+            ? i18n.t('{item}, attached', { item: labelOf(item, timeZone, format) })
+            : labelOf(item, timeZone, format)
+        }
         disabled={item.isAttached}
         onPress={() => onToggle(item.assetId)}
         style={({ pressed }) => pressed && styles.pressed}
@@ -50,7 +55,7 @@ export function AssetGrid({
         {item.isAttached ? (
           <View style={[styles.mark, styles.attached, { backgroundColor: colors.raised }]}>
             <Text variant="caption" maxFontSizeMultiplier={1.3}>
-              Attached
+              {i18n.t('Attached')}
             </Text>
           </View>
         ) : (

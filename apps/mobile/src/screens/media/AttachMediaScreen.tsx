@@ -1,4 +1,5 @@
 import type { LibraryAccess } from '@bike/logbook/media/ports';
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
@@ -19,29 +20,37 @@ import { SkippedFiles } from './SkippedFiles';
 import { useAttachFiles } from './use-attach-files';
 import { useBackToTrip } from './use-back-to-trip';
 
-const NOTHING_FOUND = {
-  title: 'No photos from this ride',
-  message:
+const nothingFound = () => ({
+  title: i18n.t('No photos from this ride'),
+  message: i18n.t(
     'Nothing in view was taken between this trip’s start and end. You can still choose files that have a location.',
-};
+  ),
+});
 
-const WITHOUT_CANDIDATES: Record<LibraryAccess, { title: string; message: string }> = {
-  full: NOTHING_FOUND,
-  limited: NOTHING_FOUND,
+const withoutCandidates = (): Record<LibraryAccess, { title: string; message: string }> => ({
+  full: nothingFound(),
+  limited: nothingFound(),
   unasked: {
-    title: 'Find this ride’s photos',
-    message:
+    title: i18n.t('Find this ride’s photos'),
+    message: i18n.t(
       'With access to your library, the app shows what you shot on the way. It never changes your library.',
+    ),
   },
   refused: {
-    title: 'No access to your photos',
-    message: 'Allow access in Settings to see this ride’s photos here, or choose files to copy into the app.',
+    title: i18n.t('No access to your photos'),
+    message: i18n.t(
+      'Allow access in Settings to see this ride’s photos here, or choose files to copy into the app.',
+    ),
   },
   absent: {
-    title: 'Put photos on the map',
-    message: `Choose photos and videos${canDropFiles ? ', or drop them here' : ''}. Each goes where it was taken, by its location or its time.`,
+    title: i18n.t('Put photos on the map'),
+    message: canDropFiles
+      ? i18n.t(
+          'Choose photos and videos, or drop them here. Each goes where it was taken, by its location or its time.',
+        )
+      : i18n.t('Choose photos and videos. Each goes where it was taken, by its location or its time.'),
   },
-};
+});
 
 export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
   const { tripId } = route.params;
@@ -72,8 +81,8 @@ export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string 
       {files.outcome && <SkippedFiles outcome={files.outcome} onBack={backToTrip} />}
       {access === 'limited' && (
         <Banner
-          message="The app sees only the photos that you have shared with it."
-          action={{ label: 'Share more photos', onPress: () => ask.run('widenAccess') }}
+          message={i18n.t('The app sees only the photos that you have shared with it.')}
+          action={{ label: i18n.t('Share more photos'), onPress: () => ask.run('widenAccess') }}
         />
       )}
     </>
@@ -81,13 +90,17 @@ export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string 
   const isMainAction = candidates.length === 0 && access !== 'unasked';
   const fileAction = files.progress ? (
     <ProgressBar
-      label="Attaching"
+      label={i18n.t('Attaching')}
       fraction={files.progress.done / files.progress.total}
-      detail={`${files.progress.done} of ${files.progress.total}`}
+      detail={i18n.t('{done} of {total}', { done: files.progress.done, total: files.progress.total })}
       onCancel={files.progress.cancel}
     />
   ) : (
-    <Button label="Choose files" variant={isMainAction ? 'primary' : 'plain'} onPress={files.choose} />
+    <Button
+      label={i18n.t('Choose files')}
+      variant={isMainAction ? 'primary' : 'plain'}
+      onPress={files.choose}
+    />
   );
 
   if (candidates.length > 0) {
@@ -96,10 +109,12 @@ export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string 
   const footer = (
     <>
       {access === 'unasked' && (
-        <Button label="Allow access" busy={ask.isBusy} onPress={() => ask.run('requestAccess')} />
+        <Button label={i18n.t('Allow access')} busy={ask.isBusy} onPress={() => ask.run('requestAccess')} />
       )}
       {fileAction}
-      {access === 'refused' && <Button label="Open Settings" variant="plain" onPress={openSettings.run} />}
+      {access === 'refused' && (
+        <Button label={i18n.t('Open Settings')} variant="plain" onPress={openSettings.run} />
+      )}
     </>
   );
   return (
@@ -107,8 +122,8 @@ export function AttachMediaScreen({ route }: StaticScreenProps<{ tripId: string 
       {notices}
       <EmptyState
         icon={Images}
-        {...WITHOUT_CANDIDATES[access]}
-        {...(files.isHovering && { title: 'Drop to attach' })}
+        {...withoutCandidates()[access]}
+        {...(files.isHovering && { title: i18n.t('Drop to attach') })}
       />
     </Screen>
   );

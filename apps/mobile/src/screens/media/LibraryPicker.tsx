@@ -1,5 +1,6 @@
 import type { Candidate } from '@bike/logbook/media/library-media';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toggled } from '../../state/toggled';
@@ -7,7 +8,6 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
-import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 import { AssetGrid } from './AssetGrid';
 import { useAttachAssets } from './use-attach-assets';
@@ -30,7 +30,6 @@ export function LibraryPicker({
   otherAction,
   onDone,
 }: LibraryPickerProps): ReactElement {
-  const format = useFormat();
   const { cramped } = useLayout();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
   const attach = useAttachAssets(trip.id, onDone);
@@ -43,11 +42,11 @@ export function LibraryPicker({
       {notices}
       <View style={styles.summary}>
         <Text variant="headline" style={styles.count}>
-          {countOf(candidates, format)} from this ride
+          {i18n.t('{media} from this ride', { media: countOf(candidates) })}
         </Text>
         {selectable.length > 0 && (
           <Button
-            label={isAllSelected ? 'Select none' : 'Select all'}
+            label={isAllSelected ? i18n.t('Select none') : i18n.t('Select all')}
             variant="plain"
             size="small"
             onPress={() =>
@@ -61,7 +60,11 @@ export function LibraryPicker({
   const footer = (
     <>
       <Button
-        label={`Attach ${cramped ? selected.length || '' : countOf(selected, format)}`.trim()}
+        label={
+          selected.length === 0
+            ? i18n.t('Attach')
+            : i18n.t('Attach {media}', { media: cramped ? selected.length : countOf(selected) })
+        }
         disabled={selected.length === 0}
         busy={attach.isBusy}
         onPress={() => attach.run(selected)}

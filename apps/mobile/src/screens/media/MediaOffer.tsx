@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
-import { useFormat } from '../../ui/use-format';
 import { LIBRARY_TOPIC, useLibraryAccess } from './queries';
 import { Tile } from './Tile';
 import { useAttachAssets } from './use-attach-assets';
@@ -20,7 +20,6 @@ const PREVIEWS = 3;
 export function MediaOffer({ tripId }: { tripId: string }): ReactElement | null {
   const { media } = useLogbook();
   const navigation = useNavigation();
-  const format = useFormat();
   useLibraryAccess();
   const { data: offered = [] } = useLogbookQuery({
     key: ['media-offer', tripId],
@@ -34,7 +33,7 @@ export function MediaOffer({ tripId }: { tripId: string }): ReactElement | null 
     <Banner
       tone="accent"
       icon={Images}
-      title={`${countOf(offered, format)} from this ride`}
+      title={i18n.t('{media} from this ride', { media: countOf(offered) })}
       onDismiss={decline.run}
     >
       <View style={styles.row}>
@@ -44,14 +43,14 @@ export function MediaOffer({ tripId }: { tripId: string }): ReactElement | null 
       </View>
       <View style={[styles.row, styles.actions]}>
         <Button
-          label="Attach all"
+          label={i18n.t('Attach all')}
           variant="plain"
           size="small"
           busy={attach.isBusy}
           onPress={() => attach.run(offered)}
         />
         <Button
-          label="Choose"
+          label={i18n.t('Choose')}
           variant="plain"
           size="small"
           onPress={() => navigation.navigate('AttachMedia', { tripId })}

@@ -1,4 +1,5 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
@@ -24,7 +25,7 @@ export function MediaPin({ item, count, isUnavailable }: MediaPinProps): ReactEl
         <ItemTile item={item} side={PIN_SIDE} />
         {isUnavailable && (
           <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2} style={styles.words}>
-            Unavailable
+            {i18n.t('Unavailable')}
           </Text>
         )}
       </View>

@@ -1,5 +1,6 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
@@ -19,12 +20,11 @@ const STEP = SIDE + space.sm;
 
 export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
-  const format = useFormat();
   const { data: items = [] } = useTripMedia(trip.id);
   return (
     <>
       <MediaOffer tripId={trip.id} />
-      <Section title={items.length > 0 ? countOf(items, format) : undefined}>
+      <Section title={items.length > 0 ? countOf(items) : undefined}>
         {items.length > 0 && (
           <FlatList
             horizontal
@@ -37,7 +37,7 @@ export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
           />
         )}
         <Row
-          title="Attach media"
+          title={i18n.t('Attach media')}
           icon={ImagePlus}
           chevron
           onPress={() => navigation.navigate('AttachMedia', { tripId: trip.id })}
@@ -54,7 +54,7 @@ function StripItem({ item, trip }: { item: MediaItem; trip: Trip }): ReactElemen
   return (
     <Pressable
       role="button"
-      aria-label={isUnavailable ? `${label}, unavailable` : label}
+      aria-label={isUnavailable ? i18n.t('{item}, unavailable', { item: label }) : label}
       onPress={() => navigation.navigate('MediaViewer', { tripId: trip.id, mediaId: item.id })}
       style={({ pressed }) => [styles.item, pressed && styles.pressed]}
     >

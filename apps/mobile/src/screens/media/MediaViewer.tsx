@@ -1,5 +1,6 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
@@ -18,7 +19,8 @@ import { VideoPlayer } from './VideoPlayer';
 import { ViewerPage } from './ViewerPage';
 import { labelOf } from './wording';
 
-const PLACED_BY = { exif: 'Placed by its location', interpolated: 'Placed by its time' } as const;
+const placings = () =>
+  ({ exif: i18n.t('Placed by its location'), interpolated: i18n.t('Placed by its time') }) as const;
 
 interface MediaViewerProps {
   trip: Trip;
@@ -42,27 +44,32 @@ export function MediaViewer({ trip, items, firstIndex, onDetach }: MediaViewerPr
     <>
       <View style={styles.bar}>
         <IconButton
-          label="Previous"
+          label={i18n.t('Previous')}
           icon={ChevronLeft}
           disabled={index === 0}
           onPress={() => gallery.current?.setIndex(index - 1)}
         />
         <View style={styles.caption} aria-live="polite">
           <Text variant="headline" align="center">
-            {index + 1} of {items.length}
+            {i18n.t('{position} of {total}', { position: index + 1, total: items.length })}
           </Text>
           <Text variant="footnote" color="secondary" align="center">
-            {format.time(item.takenAtMs, trip.timeZone)} · {PLACED_BY[item.placedBy]}
+            {format.time(item.takenAtMs, trip.timeZone)} · {placings()[item.placedBy]}
           </Text>
         </View>
         <IconButton
-          label="Next"
+          label={i18n.t('Next')}
           icon={ChevronRight}
           disabled={index === items.length - 1}
           onPress={() => gallery.current?.setIndex(index + 1)}
         />
       </View>
-      <Button label="Detach from trip" variant="plainDanger" size="small" onPress={() => onDetach(index)} />
+      <Button
+        label={i18n.t('Detach from trip')}
+        variant="plainDanger"
+        size="small"
+        onPress={() => onDetach(index)}
+      />
     </>
   );
   return (
@@ -98,7 +105,7 @@ export function MediaViewer({ trip, items, firstIndex, onDetach }: MediaViewerPr
               <VideoPlayer uri={videoUri} />
             ) : (
               <IconButton
-                label="Play video"
+                label={i18n.t('Play video')}
                 icon={Play}
                 filled
                 variant="floating"

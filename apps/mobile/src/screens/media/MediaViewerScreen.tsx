@@ -1,4 +1,5 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
@@ -25,11 +26,13 @@ export function MediaViewerScreen({
 
   const detach = useAction(async (item: MediaItem, neighbour: MediaItem | undefined) => {
     const isConfirmed = await dialogs.confirm({
-      title: `Detach this ${item.kind}?`,
+      title: item.kind === 'photo' ? i18n.t('Detach this photo?') : i18n.t('Detach this video?'),
       message: item.assetId
-        ? 'It leaves this trip and stays in your library.'
-        : 'It leaves this trip, and the app deletes its own copy. The file that it was copied from is not touched.',
-      confirmLabel: 'Detach',
+        ? i18n.t('It leaves this trip and stays in your library.')
+        : i18n.t(
+            'It leaves this trip, and the app deletes its own copy. The file that it was copied from is not touched.',
+          ),
+      confirmLabel: i18n.t('Detach'),
       destructive: true,
     });
     if (!isConfirmed) return;
@@ -42,7 +45,13 @@ export function MediaViewerScreen({
   if (!items.data) return <QueryFallback query={items} />;
   const all = items.data;
   if (!trip.data || all.length === 0) {
-    return <EmptyState icon={Images} title="Nothing to show" message="This trip has no photos or videos." />;
+    return (
+      <EmptyState
+        icon={Images}
+        title={i18n.t('Nothing to show')}
+        message={i18n.t('This trip has no photos or videos.')}
+      />
+    );
   }
   return (
     <MediaViewer

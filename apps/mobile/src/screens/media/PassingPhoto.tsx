@@ -2,6 +2,7 @@ import type { LatLon } from '@bike/core/geo/distance';
 import { passedItems, type Playhead } from '@bike/core/media/passing';
 import type { MediaItem } from '@bike/logbook/trips/media-item';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '../../ui/theme';
@@ -53,7 +54,7 @@ export function PassingPhoto({ trip, timeMs, position }: PassingPhotoProps): Rea
     <View
       accessible
       role="img"
-      aria-label={`Passing: ${labelOf(shown, trip.timeZone, format)}`}
+      aria-label={i18n.t('Passing: {item}', { item: labelOf(shown, trip.timeZone, format) })}
       style={[styles.frame, { backgroundColor: colors.raised, boxShadow: shadow }]}
     >
       <ItemTile item={shown} side={120} />

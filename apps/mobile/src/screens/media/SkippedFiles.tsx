@@ -1,9 +1,9 @@
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Text } from '../../ui/Text';
-import { useFormat } from '../../ui/use-format';
 import type { FileOutcome } from './use-attach-files';
-import { SKIP_REASONS } from './wording';
+import { whySkipped } from './wording';
 
 const MOST_LISTED = 8;
 
@@ -14,25 +14,27 @@ export function SkippedFiles({
   outcome: FileOutcome;
   onBack: () => void;
 }): ReactElement {
-  const format = useFormat();
   const { attached, skipped } = outcome;
   return (
     <Banner
       tone="warning"
       title={
         attached > 0
-          ? `${format.count(attached, 'item')} attached, ${skipped.length} left out`
-          : 'Nothing was attached'
+          ? i18n.t('{attached, plural, one {# item} other {# items}} attached, {skipped} left out', {
+              attached,
+              skipped: skipped.length,
+            })
+          : i18n.t('Nothing was attached')
       }
-      action={{ label: 'Back to the trip', onPress: onBack }}
+      action={{ label: i18n.t('Back to the trip'), onPress: onBack }}
     >
-      {skipped.slice(0, MOST_LISTED).map(({ name, reason }, index) => (
+      {skipped.slice(0, MOST_LISTED).map((file, index) => (
         <Text key={index} variant="callout" role="alert">
-          {name} {SKIP_REASONS[reason]}.
+          {whySkipped(file)}
         </Text>
       ))}
       {skipped.length > MOST_LISTED && (
-        <Text variant="callout">And {skipped.length - MOST_LISTED} more.</Text>
+        <Text variant="callout">{i18n.t('And {count} more.', { count: skipped.length - MOST_LISTED })}</Text>
       )}
     </Banner>
   );

@@ -1,4 +1,5 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
+import { i18n } from '@bike/messages/i18n';
 import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
@@ -41,7 +42,7 @@ export function Tile({ kind, uri, side, isUnavailable }: TileProps): ReactElemen
       )}
       {isUnavailable && side >= SMALLEST_WITH_WORDS && (
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
-          Unavailable
+          {i18n.t('Unavailable')}
         </Text>
       )}
       {kind === 'video' && !isUnavailable && (

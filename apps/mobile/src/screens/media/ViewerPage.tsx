@@ -1,10 +1,11 @@
 import type { MediaItem } from '@bike/logbook/trips/media-item';
+import { i18n } from '@bike/messages/i18n';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Size } from '../../map/model';
 import { useOriginalUri, useThumbnail } from './queries';
 import { ViewerProblem } from './ViewerProblem';
-import { UNDECODABLE, whyUnavailable } from './wording';
+import { whyUndecodable, whyUnavailable } from './wording';
 import { ZoomablePicture } from './ZoomablePicture';
 
 interface ViewerPageProps {
@@ -23,14 +24,14 @@ export function ViewerPage({ item, label, stage }: ViewerPageProps): ReactElemen
   if (original.data === null || original.isError) {
     return (
       <View style={stage}>
-        <ViewerProblem title="Unavailable" message={whyUnavailable(item)} />
+        <ViewerProblem title={i18n.t('Unavailable')} message={whyUnavailable(item)} />
       </View>
     );
   }
   if (hasFailed) {
     return (
       <View style={stage}>
-        {isPhoto && <ViewerProblem title="This photo cannot be shown" message={UNDECODABLE} />}
+        {isPhoto && <ViewerProblem title={i18n.t('This photo cannot be shown')} message={whyUndecodable()} />}
       </View>
     );
   }

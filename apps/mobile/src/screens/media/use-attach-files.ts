@@ -1,6 +1,7 @@
 import type { MediaSource, SkippedFile } from '@bike/logbook/media/place-files';
 import { CancelledError } from '@bike/logbook/pace';
 import type { Progress } from '@bike/logbook/pace';
+import { i18n } from '@bike/messages/i18n';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { acceptDroppedFiles } from '../../platform/dropped-files';
@@ -9,8 +10,7 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { useFormat } from '../../ui/use-format';
-import { attachedNotice, SKIP_REASONS } from './wording';
+import { attachedNotice } from './wording';
 
 export interface FileOutcome {
   readonly attached: number;
@@ -29,18 +29,19 @@ export interface FileAttaching {
 /** Attaches chosen or dropped files, and calls `onDone` when every one of them went in. */
 export function useAttachFiles(tripId: string, onDone: () => void): FileAttaching {
   const { media } = useLogbook();
-  const format = useFormat();
   const dialogs = useDialogs();
   const [progress, setProgress] = useState<FileAttaching['progress']>(null);
   const [outcome, setOutcome] = useState<FileOutcome | null>(null);
   const [isHovering, setHovering] = useState(false);
 
   function confirmFromElsewhere(names: string[]): Promise<boolean> {
-    const subject = names.length === 1 ? names[0] : `Each of ${format.count(names.length, 'file')}`;
     return dialogs.confirm({
-      title: 'From another ride?',
-      message: `${subject} ${SKIP_REASONS.elsewhere}. Its place would show on this trip’s map, but never in a share.`,
-      confirmLabel: 'Attach anyway',
+      title: i18n.t('From another ride?'),
+      message: i18n.t(
+        '{count, plural, =1 {{name}} other {Each of # files}} was taken neither during this ride nor near it. Its place would show on this trip’s map, but never in a share.',
+        { count: names.length, name: names[0] },
+      ),
+      confirmLabel: i18n.t('Attach anyway'),
     });
   }
 
@@ -56,7 +57,7 @@ export function useAttachFiles(tripId: string, onDone: () => void): FileAttachin
       .catch((error: unknown) => (error instanceof CancelledError ? null : Promise.reject(error)))
       .finally(() => setProgress(null));
     if (result?.skipped.length === 0) {
-      showToast(attachedNotice(result.attached, 0, format));
+      showToast(attachedNotice(result.attached, 0));
       onDone();
     } else {
       setOutcome(result);

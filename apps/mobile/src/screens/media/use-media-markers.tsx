@@ -1,4 +1,5 @@
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { clustered } from '../../map/cluster';
@@ -24,10 +25,12 @@ export function useMediaMarkers({ id: tripId, timeZone }: Trip): MarkerSource {
       clustered(items ?? [], PIN_SIDE, (members, zoomToSplit) => {
         const available = members.find(({ id }) => !unavailableIds?.has(id));
         const item = available ?? members[0];
-        const subject = members.length === 1 ? labelOf(item, timeZone, format) : countOf(members, format);
+        const subject = members.length === 1 ? labelOf(item, timeZone, format) : countOf(members);
         const isUnavailable = !available && members.length === 1;
         return {
-          label: `${subject}${isUnavailable ? ', unavailable' : ''}, on the map`,
+          label: isUnavailable
+            ? i18n.t('{subject}, unavailable, on the map', { subject })
+            : i18n.t('{subject}, on the map', { subject }),
           content: <MediaPin item={item} count={members.length} isUnavailable={isUnavailable} />,
           anchor: 'bottom',
           ...(zoomToSplit === null

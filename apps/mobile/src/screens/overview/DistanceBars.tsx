@@ -1,5 +1,6 @@
 import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { Bar, PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import { nice, ticks } from 'd3-array';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
@@ -73,7 +74,11 @@ export function DistanceBars({
           <Pressable
             role="button"
             testID="bar"
-            aria-label={`${rangeLabel(bar, format)}: ${format.distance(bar.distanceM)}, ${format.count(bar.trips, 'trip')}`}
+            aria-label={i18n.t('{period}: {distance}, {count, plural, one {# trip} other {# trips}}', {
+              period: rangeLabel(bar, format),
+              distance: format.distance(bar.distanceM),
+              count: bar.trips,
+            })}
             onPress={() => onPress(bar)}
             style={({ pressed }) => [
               StyleSheet.absoluteFill,
@@ -86,7 +91,13 @@ export function DistanceBars({
   });
 
   return (
-    <Section title={`Distance per ${barUnit} (${symbol})`} footer="Tap a bar to see its trips.">
+    <Section
+      title={i18n.t(
+        '{barUnit, select, day {Distance per day} week {Distance per week} month {Distance per month} other {Distance per year}} ({symbol})',
+        { barUnit, symbol },
+      )}
+      footer={i18n.t('Tap a bar to see its trips.')}
+    >
       <View style={[styles.chart, isTight && styles.tightChart]}>
         <View style={styles.column}>
           {levels.map((level) => (

@@ -1,4 +1,5 @@
 import { HEAT_THRESHOLDS } from '@bike/core/heatmap/layers';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapLegend } from '../../map/MapLegend';
@@ -8,9 +9,9 @@ import { radius, useTheme } from '../../ui/theme';
 export function HeatLegend(): ReactElement {
   const { heat } = useTheme();
   return (
-    <MapLegend label="Line colours by number of rides">
+    <MapLegend label={i18n.t('Line colours by number of rides')}>
       <Text variant="caption" color="secondary">
-        Rides
+        {i18n.t('Rides')}
       </Text>
       {HEAT_THRESHOLDS.map((rides, i) => (
         <View key={rides} style={styles.step}>

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ export function HeatmapScreen({ route }: StaticScreenProps<PeriodParams>): React
   const format = useFormat();
   const { left, right, bottom } = useSafeAreaInsets();
   const query = usePeriod(route.params);
-  const title = query.data ? periodLabel(query.data, format) : 'Heatmap';
+  const title = query.data ? periodLabel(query.data, format) : i18n.t('Heatmap');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return query.data ? (
     <HeatmapView period={query.data} insets={{ left, right, bottom }} />

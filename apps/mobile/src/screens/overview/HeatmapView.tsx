@@ -1,5 +1,6 @@
 import { usesHeatGrid } from '@bike/logbook/overview/overview';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapView } from '../../map/MapView';
@@ -52,7 +53,7 @@ export function HeatmapView({ period, ...map }: HeatmapViewProps): ReactElement 
     >
       <MapView
         {...map}
-        label={`Heatmap: ${periodLabel(period, format)}`}
+        label={i18n.t('Heatmap: {period}', { period: periodLabel(period, format) })}
         lines={lines}
         fit={bounds}
         legend={isGrid && <HeatLegend />}

@@ -1,5 +1,6 @@
 import type { Span } from '@bike/core/calendar/periods';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Maximize from 'lucide-react-native/icons/maximize-2';
@@ -21,11 +22,11 @@ import { PeriodTotals } from './PeriodTotals';
 import { Records } from './Records';
 import { spanOf, useNeighbour, usePeriod, type PeriodParams } from './use-period';
 
-const SPAN_OPTIONS: { value: Span; label: string }[] = [
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-  { value: 'all', label: 'All' },
+const spanOptions = (): { value: Span; label: string }[] => [
+  { value: 'week', label: i18n.t('Week') },
+  { value: 'month', label: i18n.t('Month') },
+  { value: 'year', label: i18n.t('Year') },
+  { value: 'all', label: i18n.t('All') },
 ];
 
 export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): ReactElement {
@@ -39,8 +40,8 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
     <>
       <View style={styles.choice}>
         <SegmentedControl
-          label="Period"
-          options={SPAN_OPTIONS}
+          label={i18n.t('Period')}
+          options={spanOptions()}
           value={spanOf(route.params)}
           onChange={(span) => navigation.setParams({ span })}
         />
@@ -76,11 +77,17 @@ function NoRides({ period: { span, earlier } }: { period: PeriodReport }): React
   return (
     <EmptyState
       icon={CalendarOff}
-      title={span === 'all' ? 'No rides yet' : `No rides in this ${span}`}
+      title={i18n.t(
+        '{span, select, week {No rides in this week} month {No rides in this month} year {No rides in this year} other {No rides yet}}',
+        { span },
+      )}
       message={
         earlier
-          ? `Page back to an earlier ${span}, or choose a longer period.`
-          : 'Rides that you record or import add up here.'
+          ? i18n.t(
+              'Page back to {span, select, week {an earlier week} month {an earlier month} other {an earlier year}}, or choose a longer period.',
+              { span },
+            )
+          : i18n.t('Rides that you record or import add up here.')
       }
     />
   );
@@ -91,12 +98,19 @@ function HeatmapPreview({ period }: { period: PeriodReport }): ReactElement {
   const navigation = useNavigation();
   const open = (): void => navigation.navigate('Heatmap', { span: period.span, day: period.from });
   return (
-    <Section title="Heatmap">
+    <Section title={i18n.t('Heatmap')}>
       <View style={styles.preview}>
         <HeatmapView
           period={period}
           interactive={false}
-          controls={<IconButton icon={Maximize} label="Open the heatmap" variant="floating" onPress={open} />}
+          controls={
+            <IconButton
+              icon={Maximize}
+              label={i18n.t('Open the heatmap')}
+              variant="floating"
+              onPress={open}
+            />
+          }
         />
       </View>
     </Section>

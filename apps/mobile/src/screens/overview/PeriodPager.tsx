@@ -1,4 +1,5 @@
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -27,14 +28,17 @@ export function PeriodPager({
         <>
           <IconButton
             icon={ChevronLeft}
-            label={`Previous ${span}`}
+            label={i18n.t(
+              '{span, select, week {Previous week} month {Previous month} other {Previous year}}',
+              { span },
+            )}
             variant="secondary"
             disabled={!earlier}
             onPress={() => onPage('earlier')}
           />
           <IconButton
             icon={ChevronRight}
-            label={`Next ${span}`}
+            label={i18n.t('{span, select, week {Next week} month {Next month} other {Next year}}', { span })}
             variant="secondary"
             disabled={!later}
             onPress={() => onPage('later')}

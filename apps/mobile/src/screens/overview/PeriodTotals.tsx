@@ -1,5 +1,7 @@
 import type { Totals } from '@bike/core/records/summary';
+import { textOf, type Parts } from '@bike/core/units/number-format';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
@@ -12,7 +14,7 @@ export function PeriodTotals({
 }): ReactElement {
   const format = useFormat();
 
-  function figure(label: string, total: keyof Totals, show: (value: number | null) => string): ReactElement {
+  function figure(label: string, total: keyof Totals, show: (value: number | null) => Parts): ReactElement {
     const change = previous && (summary[total] ?? 0) - (previous[total] ?? 0);
     return (
       <Figure
@@ -24,18 +26,28 @@ export function PeriodTotals({
   }
 
   return (
-    <Section padded footer={previous ? `Changes are from the whole ${span} before.` : undefined}>
+    <Section
+      padded
+      footer={
+        previous
+          ? i18n.t(
+              'Changes are from {span, select, week {the whole week} month {the whole month} other {the whole year}} before.',
+              { span },
+            )
+          : undefined
+      }
+    >
       <FigureGrid>
-        {figure('Distance', 'distanceM', format.distance)}
-        {figure('Trips', 'trips', format.number)}
-        {figure('Moving time', 'movingS', format.duration)}
-        {figure('Elevation gain', 'elevGainM', format.elevation)}
+        {figure(i18n.t('Distance'), 'distanceM', format.parts.distance)}
+        {figure(i18n.t('Trips'), 'trips', format.parts.number)}
+        {figure(i18n.t('Moving time'), 'movingS', format.parts.duration)}
+        {figure(i18n.t('Elevation gain'), 'elevGainM', format.parts.elevation)}
       </FigureGrid>
     </Section>
   );
 }
 
-function changeNote(change: number, show: (value: number) => string): string {
-  const amount = show(Math.abs(change));
-  return amount === show(0) ? 'No change' : `${change > 0 ? '+' : '−'}${amount}`;
+function changeNote(change: number, show: (value: number) => Parts): string {
+  const amount = textOf(show(Math.abs(change)));
+  return amount === textOf(show(0)) ? i18n.t('No change') : `${change > 0 ? '+' : '−'}${amount}`;
 }

@@ -1,6 +1,7 @@
 import { isSprint, SPRINT_DISTANCES_M } from '@bike/core/records/records';
 import type { PersonalRecord } from '@bike/logbook/overview/overview';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Route from 'lucide-react-native/icons/route';
@@ -26,7 +27,12 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
   if (!query.data?.length) return null;
 
   return (
-    <Section title={span === 'all' ? 'Personal records' : `Best of the ${span}`}>
+    <Section
+      title={i18n.t(
+        '{span, select, week {Best of the week} month {Best of the month} year {Best of the year} other {Personal records}}',
+        { span },
+      )}
+    >
       {query.data.map((record) => {
         const { trip } = record;
         const look = lookOf(record, format);
@@ -39,7 +45,7 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
             key={record.kind}
             {...look}
             icon={hasTrophy ? Trophy : look.icon}
-            subtitle={hasTrophy ? `Personal record\n${ride}` : ride}
+            subtitle={hasTrophy ? `${i18n.t('Personal record')}\n${ride}` : ride}
             subtitleLines={2}
             chevron
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
@@ -54,11 +60,11 @@ function lookOf({ kind, value }: PersonalRecord, format: Format): Pick<RowProps,
   if (isSprint(kind)) {
     return {
       icon: Timer,
-      title: `Fastest ${SPRINT_DISTANCES_M[kind] / 1000} km`,
+      title: i18n.t('Fastest {kilometres} km', { kilometres: SPRINT_DISTANCES_M[kind] / 1000 }),
       value: format.clock(Math.round(value)),
     };
   }
   return kind === 'longestRide'
-    ? { icon: Route, title: 'Longest ride', value: format.distance(value) }
-    : { icon: Mountain, title: 'Biggest climb', value: format.elevation(value) };
+    ? { icon: Route, title: i18n.t('Longest ride'), value: format.distance(value) }
+    : { icon: Mountain, title: i18n.t('Biggest climb'), value: format.elevation(value) };
 }

@@ -1,12 +1,13 @@
 import { utcMsOf } from '@bike/core/calendar/days';
 import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { Bar, PeriodReport } from '@bike/logbook/overview/period-report';
+import { i18n } from '@bike/messages/i18n';
 import type { Format } from '../../ui/use-format';
 
 const MOST_FULL_YEARS = 7;
 
 export function periodLabel(period: PeriodReport, format: Format): string {
-  return period.span === 'all' ? 'All time' : rangeLabel(period, format);
+  return period.span === 'all' ? i18n.t('All time') : rangeLabel(period, format);
 }
 
 /** Short enough to stand under its bar. */

@@ -1,5 +1,6 @@
 import type { DeletedTrip } from '@bike/logbook/trips/queries';
 import type { DeletionReason } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -13,20 +14,18 @@ import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { useFormat } from '../../ui/use-format';
 import { TripRow } from '../trips/TripRow';
 import { useGrowingLimit } from '../trips/use-growing-limit';
 import { useDeletedActions } from './use-deleted-actions';
 
-const REASONS: Readonly<Record<DeletionReason, string>> = {
-  deleted: 'Deleted',
-  repaired: 'The original of a repair',
-  conflict: 'Replaced by a newer change from another device',
-  deletedElsewhere: 'Deleted on another device',
-};
+const reasons = (): Readonly<Record<DeletionReason, string>> => ({
+  deleted: i18n.t('Deleted'),
+  repaired: i18n.t('The original of a repair'),
+  conflict: i18n.t('Replaced by a newer change from another device'),
+  deletedElsewhere: i18n.t('Deleted on another device'),
+});
 
 export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactElement {
-  const format = useFormat();
   const actions = useDeletedActions();
   const [limit, growPast] = useGrowingLimit();
   const query = useLogbookQuery({
@@ -43,8 +42,8 @@ export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactEle
         {page ? (
           <EmptyState
             icon={Trash}
-            title="Nothing deleted"
-            message="A trip that you delete waits here for 30 days, so that you can restore it."
+            title={i18n.t('Nothing deleted')}
+            message={i18n.t('A trip that you delete waits here for 30 days, so that you can restore it.')}
           />
         ) : (
           <QueryFallback query={query} />
@@ -56,7 +55,10 @@ export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactEle
   const renderRow = (trip: DeletedTrip): ReactElement => (
     <TripRow
       trip={trip}
-      note={`${REASONS[trip.because]} · ${format.count(trip.daysLeft, 'day')} left`}
+      note={i18n.t('{reason} · {days, plural, one {# day} other {# days}} left', {
+        reason: reasons()[trip.because],
+        days: trip.daysLeft,
+      })}
       trailing={<Icon icon={Ellipsis} color="accent" />}
       onPress={() => actions.offer.run(trip)}
     />
@@ -67,13 +69,13 @@ export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactEle
       footer={
         <ButtonRow>
           <Button
-            label="Restore all"
+            label={i18n.t('Restore all')}
             variant="secondary"
             busy={actions.restoreAll.isBusy}
             onPress={actions.restoreAll.run}
           />
           <Button
-            label="Erase all"
+            label={i18n.t('Erase all')}
             variant="plainDanger"
             busy={actions.eraseAll.isBusy}
             onPress={actions.eraseAll.run}
@@ -87,7 +89,7 @@ export function RecentlyDeletedScreen(_: StaticScreenProps<undefined>): ReactEle
         onEndReached={() => growPast(page)}
         header={
           <Text variant="footnote" color="secondary">
-            Trips are erased for good after 30 days. Tap one to restore it, or to erase it now.
+            {i18n.t('Trips are erased for good after 30 days. Tap one to restore it, or to erase it now.')}
           </Text>
         }
       />

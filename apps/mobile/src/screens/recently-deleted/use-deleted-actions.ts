@@ -1,11 +1,11 @@
 import type { DeletedTrip } from '@bike/logbook/trips/queries';
+import { i18n } from '@bike/messages/i18n';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useAction, type Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { useFormat } from '../../ui/use-format';
 
 interface DeletedActions {
   /** Asks whether to restore or erase one trip. */
@@ -17,17 +17,30 @@ interface DeletedActions {
 export function useDeletedActions(): DeletedActions {
   const { trips } = useLogbook();
   const dialogs = useDialogs();
-  const format = useFormat();
 
-  async function restore(ids: readonly string[], what: string): Promise<void> {
-    if (await dialogs.showProgress(`Restoring ${what}`, (job) => trips.restore(ids, job)))
-      showToast(`Restored ${what}`);
+  /** A trip that was chosen by its `name` is called by it. Others are counted. */
+  async function restore(ids: readonly string[], name?: string): Promise<void> {
+    const count = ids.length;
+    const [during, after] = name
+      ? [i18n.t('Restoring “{name}”', { name }), i18n.t('Restored “{name}”', { name })]
+      : [
+          i18n.t('Restoring {count, plural, one {# trip} other {# trips}}', { count }),
+          i18n.t('Restored {count, plural, one {# trip} other {# trips}}', { count }),
+        ];
+    if (await dialogs.showProgress(during, (job) => trips.restore(ids, job))) showToast(after);
   }
 
-  async function erase(ids: readonly string[], what: string): Promise<void> {
-    const question = { title: `Erase ${what} for good?`, message: 'This cannot be undone.' };
-    if (await dialogs.confirm({ ...question, confirmLabel: 'Erase', destructive: true }))
-      await dialogs.showProgress(`Erasing ${what}`, (job) => trips.erase(ids, job));
+  async function erase(ids: readonly string[], name?: string): Promise<void> {
+    const count = ids.length;
+    const [title, during] = name
+      ? [i18n.t('Erase “{name}” for good?', { name }), i18n.t('Erasing “{name}”', { name })]
+      : [
+          i18n.t('Erase {count, plural, one {# trip} other {# trips}} for good?', { count }),
+          i18n.t('Erasing {count, plural, one {# trip} other {# trips}}', { count }),
+        ];
+    const question = { title, message: i18n.t('This cannot be undone.') };
+    if (await dialogs.confirm({ ...question, confirmLabel: i18n.t('Erase'), destructive: true }))
+      await dialogs.showProgress(during, (job) => trips.erase(ids, job));
   }
 
   return {
@@ -35,21 +48,17 @@ export function useDeletedActions(): DeletedActions {
       const chosen = await dialogs.choose({
         title: name,
         options: [
-          { value: restore, label: 'Restore', icon: Undo },
-          { value: erase, label: 'Erase now', icon: Trash, destructive: true },
+          { value: restore, label: i18n.t('Restore'), icon: Undo },
+          { value: erase, label: i18n.t('Erase now'), icon: Trash, destructive: true },
         ],
       });
-      await chosen?.([id], `“${name}”`);
+      await chosen?.([id], name);
     }),
     restoreAll: useAction(async () => {
       const ids = await trips.deletedIds();
-      const what = format.count(ids.length, 'trip');
-      if (await dialogs.confirm({ title: `Restore ${what}?`, confirmLabel: 'Restore' }))
-        await restore(ids, what);
+      const title = i18n.t('Restore {count, plural, one {# trip} other {# trips}}?', { count: ids.length });
+      if (await dialogs.confirm({ title, confirmLabel: i18n.t('Restore') })) await restore(ids);
     }),
-    eraseAll: useAction(async () => {
-      const ids = await trips.deletedIds();
-      await erase(ids, format.count(ids.length, 'trip'));
-    }),
+    eraseAll: useAction(async () => erase(await trips.deletedIds())),
   };
 }

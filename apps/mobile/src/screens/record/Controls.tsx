@@ -1,4 +1,5 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { i18n } from '@bike/messages/i18n';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
@@ -42,7 +43,7 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
           />
         )}
         <Button
-          label="Start"
+          label={i18n.t('Start')}
           icon={Play}
           size="glove"
           disabled={isBusy || !hasGps}
@@ -55,17 +56,23 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
   return (
     <View style={styles.pair}>
       {state === 'paused' ? (
-        <Button {...shared} label="Resume" icon={Play} onPress={() => run(recording.resume)} />
+        <Button {...shared} label={i18n.t('Resume')} icon={Play} onPress={() => run(recording.resume)} />
       ) : (
         <Button
           {...shared}
-          label="Pause"
+          label={i18n.t('Pause')}
           icon={Pause}
           variant="warning"
           onPress={() => run(recording.pause)}
         />
       )}
-      <Button {...shared} label="Stop" icon={Square} variant="danger" onPress={() => run(recording.stop)} />
+      <Button
+        {...shared}
+        label={i18n.t('Stop')}
+        icon={Square}
+        variant="danger"
+        onPress={() => run(recording.stop)}
+      />
     </View>
   );
 }

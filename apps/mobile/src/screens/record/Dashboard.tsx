@@ -1,5 +1,6 @@
 import { elapsedS, signalOf } from '@bike/logbook/recording/live-ride';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Figure, FigureGrid } from '../../ui/Figure';
@@ -54,10 +55,10 @@ function Speed({ ride, nowMs, size }: FiguresProps & { size: 'large' | 'hero' })
   const isKnown = !ride || (ride.state !== 'paused' && signalOf(ride, nowMs) === 'good');
   return (
     <Figure
-      label="Speed"
+      label={i18n.t('Speed')}
       size={size}
       align="center"
-      value={isKnown ? format.speed(ride?.speedMps ?? 0) : null}
+      value={isKnown ? format.parts.speed(ride?.speedMps ?? 0) : null}
     />
   );
 }
@@ -68,10 +69,22 @@ function Figures({ ride, nowMs, inOneRow }: FiguresProps & { inOneRow: boolean }
   const look = { align: 'center', size: inOneRow ? 'small' : 'regular' } as const;
   return (
     <FigureGrid columns={inOneRow ? 4 : 2}>
-      <Figure {...look} label="Distance" value={format.distance(ride?.distanceM ?? 0, inOneRow ? 1 : 2)} />
-      <Figure {...look} label="Moving time" value={format.clock(ride?.movingS ?? 0)} />
-      <Figure {...look} label="Elevation" value={elevM === null ? null : format.elevation(elevM)} />
-      <Figure {...look} label="Elapsed time" value={format.clock(ride ? elapsedS(ride, nowMs) : 0)} />
+      <Figure
+        {...look}
+        label={i18n.t('Distance')}
+        value={format.parts.distance(ride?.distanceM ?? 0, inOneRow ? 1 : 2)}
+      />
+      <Figure {...look} label={i18n.t('Moving time')} value={format.parts.clock(ride?.movingS ?? 0)} />
+      <Figure
+        {...look}
+        label={i18n.t('Elevation')}
+        value={elevM === null ? null : format.parts.elevation(elevM)}
+      />
+      <Figure
+        {...look}
+        label={i18n.t('Elapsed time')}
+        value={format.parts.clock(ride ? elapsedS(ride, nowMs) : 0)}
+      />
     </FigureGrid>
   );
 }

@@ -2,6 +2,7 @@ import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { LocationAccess } from '@bike/logbook/recording/ports';
 import type { Permissions } from '@bike/logbook/recording/readiness';
 import { warningsOf } from '@bike/logbook/recording/ride-cues';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { wordsOf } from '../../cues/wording';
 import { useAction } from '../../state/use-action';
@@ -13,21 +14,22 @@ interface NoticesProps {
   permissions: Permissions | null;
 }
 
-const REFUSALS: Partial<Record<LocationAccess, { title: string; message: string }>> = {
+const refusals = (): Partial<Record<LocationAccess, { title: string; message: string }>> => ({
   denied: {
-    title: 'Location is not allowed',
-    message: 'Your location draws the route and measures the ride, and stays on this device.',
+    title: i18n.t('Location is not allowed'),
+    message: i18n.t('Your location draws the route and measures the ride, and stays on this device.'),
   },
   approximate: {
-    title: 'Precise location is off',
-    message:
+    title: i18n.t('Precise location is off'),
+    message: i18n.t(
       'An approximate position is off by kilometres, so it cannot draw a route. Turn on precise location.',
+    ),
   },
   'switched-off': {
-    title: 'Location is switched off',
-    message: 'Turn on location for this device to record a ride.',
+    title: i18n.t('Location is switched off'),
+    message: i18n.t('Turn on location for this device to record a ride.'),
   },
-};
+});
 
 /** What stands between the rider and a recorded ride, the most urgent first. */
 export function Notices({ ride, permissions }: NoticesProps): ReactElement {
@@ -49,42 +51,52 @@ function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null 
   const { run } = useAction((ask: () => Promise<unknown>) => ask());
   if (!permissions) return null;
   const { location, areNoticesRefused } = permissions;
-  const settings = openSettings ? { label: 'Open settings', onPress: () => run(openSettings) } : undefined;
-  const refusal = REFUSALS[location];
+  const settings = openSettings
+    ? { label: i18n.t('Open settings'), onPress: () => run(openSettings) }
+    : undefined;
+  const refusal = refusals()[location];
 
   if (location === 'no-gps') {
     return (
       <Banner
-        title="This device cannot record trips."
-        message="It has no GPS. You can still import and view trips."
+        title={i18n.t('This device cannot record trips.')}
+        message={i18n.t('It has no GPS. You can still import and view trips.')}
       />
     );
   }
   if (refusal) {
     const message = settings
       ? refusal.message
-      : `${refusal.message} Allow it in the browser’s settings for this site.`;
-    const action = settings ?? { label: 'Try again', onPress: () => run(request) };
+      : i18n.t('{reason} Allow it in the browser’s settings for this site.', { reason: refusal.message });
+    const action = settings ?? { label: i18n.t('Try again'), onPress: () => run(request) };
     return <Banner tone="danger" title={refusal.title} message={message} action={action} />;
   }
   if (location === 'unasked' && ride) {
-    const action = { label: 'Allow location', onPress: () => run(request) };
+    const action = { label: i18n.t('Allow location'), onPress: () => run(request) };
     return (
-      <Banner tone="danger" message="Nothing is recorded until you allow location again." action={action} />
+      <Banner
+        tone="danger"
+        message={i18n.t('Nothing is recorded until you allow location again.')}
+        action={action}
+      />
     );
   }
   if (location === 'while-using') {
-    const action = { label: 'Allow always', onPress: () => run(requestAlways) };
-    const message = 'Location is allowed only while using the app, so tracking may stop when you leave it.';
+    const action = { label: i18n.t('Allow always'), onPress: () => run(requestAlways) };
+    const message = i18n.t(
+      'Location is allowed only while using the app, so tracking may stop when you leave it.',
+    );
     return <Banner tone="warning" message={message} action={action} />;
   }
   if (ride) return null;
   if (areNoticesRefused) {
-    const message = 'Notifications are off, so you will not be told if recording stops.';
+    const message = i18n.t('Notifications are off, so you will not be told if recording stops.');
     return <Banner tone="warning" message={message} action={settings} />;
   }
   // Only a browser has no settings to open.
   return settings ? null : (
-    <Banner message="A browser cannot record in the background. Keep this page in view while you ride." />
+    <Banner
+      message={i18n.t('A browser cannot record in the background. Keep this page in view while you ride.')}
+    />
   );
 }

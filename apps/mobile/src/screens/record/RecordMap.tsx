@@ -1,5 +1,6 @@
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Track } from '@bike/core/track/track';
+import { i18n } from '@bike/messages/i18n';
 import Sun from 'lucide-react-native/icons/sun';
 import { memo, useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -32,7 +33,7 @@ export const RecordMap = memo(function RecordMap({
   );
   return (
     <MapView
-      label="Map of your ride"
+      label={i18n.t('Map of your ride')}
       lines={lines}
       markers={markers}
       follow={position}
@@ -46,12 +47,12 @@ function KeepAwakeButton(): ReactElement {
   const { keepAwake } = useSettings();
   const toggle = useAction(async () => {
     await settings.update({ keepAwake: !keepAwake });
-    showToast(keepAwake ? 'The screen may turn off' : 'The screen stays on while you record');
+    showToast(keepAwake ? i18n.t('The screen may turn off') : i18n.t('The screen stays on while you record'));
   });
   return (
     <IconButton
       icon={Sun}
-      label={keepAwake ? 'Let the screen turn off' : 'Keep the screen on'}
+      label={keepAwake ? i18n.t('Let the screen turn off') : i18n.t('Keep the screen on')}
       variant={keepAwake ? 'primary' : 'floating'}
       onPress={toggle.run}
     />

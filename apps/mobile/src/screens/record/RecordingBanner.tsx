@@ -1,5 +1,6 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import { rideStatus } from '@bike/logbook/recording/status';
+import { i18n } from '@bike/messages/i18n';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
@@ -25,8 +26,11 @@ function RideBanner({ ride }: { ride: LiveRide }): ReactElement {
     <Banner
       tone={ride.storageProblem ? 'danger' : tone}
       icon={CircleDot}
-      title={ride.storageProblem ? storageWords(ride.storageProblem).title : word}
-      message={`${format.distance(ride.distanceM)} · ${format.clock(ride.movingS)} · Back to your ride`}
+      title={ride.storageProblem ? storageWords(ride.storageProblem).title : word()}
+      message={i18n.t('{distance} · {time} · Back to your ride', {
+        distance: format.distance(ride.distanceM),
+        time: format.clock(ride.movingS),
+      })}
       onPress={() => navigation.navigate('Record')}
     />
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
@@ -21,17 +22,24 @@ export function RecoveryPrompt(): ReactElement | null {
   const ridden = format.distance(ride.distanceM);
   const message =
     ride.riddenSinceStopM > 0
-      ? `The app was closed. You pressed Stop at ${ridden} and rode ${format.distance(ride.riddenSinceStopM)} more. All of it is safe, and you choose what to save.`
-      : `The app was closed ${ride.state === 'stopping' ? 'before you saved' : 'during'} your ride. What you rode so far (${ridden}) is safe.`;
+      ? i18n.t(
+          'The app was closed. You pressed Stop at {ridden} and rode {since} more. All of it is safe, and you choose what to save.',
+          { ridden, since: format.distance(ride.riddenSinceStopM) },
+        )
+      : ride.state === 'stopping'
+        ? i18n.t('The app was closed before you saved your ride. What you rode so far ({ridden}) is safe.', {
+            ridden,
+          })
+        : i18n.t('The app was closed during your ride. What you rode so far ({ridden}) is safe.', { ridden });
   return (
     <Sheet
-      title="Continue or Stop?"
+      title={i18n.t('Continue or Stop?')}
       message={message}
       // Only the rider knows whether the ride is over, so the question stays until it is answered.
       onClose={() => undefined}
     >
-      <Button label="Continue" size="glove" onPress={() => run(recording.carryOn)} />
-      <Button label="Stop" size="glove" variant="secondary" onPress={() => run(recording.stop)} />
+      <Button label={i18n.t('Continue')} size="glove" onPress={() => run(recording.carryOn)} />
+      <Button label={i18n.t('Stop')} size="glove" variant="secondary" onPress={() => run(recording.stop)} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { RideSummary } from '@bike/logbook/recording/summary';
 import { nameProblem } from '@bike/logbook/trips/labels';
+import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -33,15 +34,18 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
   return (
     <>
       <FigureGrid>
-        <Figure label={hasRiddenOn ? 'Up to Stop' : 'Distance'} value={format.distance(figures.distanceM)} />
+        <Figure
+          label={hasRiddenOn ? i18n.t('Up to Stop') : i18n.t('Distance')}
+          value={format.parts.distance(figures.distanceM)}
+        />
         {hasRiddenOn ? (
-          <Figure label="Since Stop" value={format.distance(ride.riddenSinceStopM)} />
+          <Figure label={i18n.t('Since Stop')} value={format.parts.distance(ride.riddenSinceStopM)} />
         ) : (
-          <Figure label="Moving time" value={format.clock(figures.movingS)} />
+          <Figure label={i18n.t('Moving time')} value={format.parts.clock(figures.movingS)} />
         )}
       </FigureGrid>
       <TextField
-        label="Name"
+        label={i18n.t('Name')}
         value={name}
         error={error}
         selectTextOnFocus
@@ -56,17 +60,22 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
         // Freeing space may mean deleting trips, so there has to be a way to them.
         <Banner
           tone="danger"
-          title="Not saved yet"
+          title={i18n.t('Not saved yet')}
           message={failure}
-          action={{ label: 'Save later', onPress: () => navigation.goBack() }}
+          action={{ label: i18n.t('Save later'), onPress: () => navigation.goBack() }}
         />
       )}
       {hasRiddenOn ? (
         <>
-          <Button label="Save all" variant="tinted" busy={save.isBusy} onPress={() => save.run('now')} />
+          <Button
+            label={i18n.t('Save all')}
+            variant="tinted"
+            busy={save.isBusy}
+            onPress={() => save.run('now')}
+          />
           {!isTooShort && (
             <Button
-              label="Save up to Stop"
+              label={i18n.t('Save up to Stop')}
               variant="secondary"
               disabled={save.isBusy}
               onPress={() => save.run('stop')}
@@ -74,7 +83,7 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
           )}
         </>
       ) : (
-        <Button label="Save" busy={save.isBusy} onPress={() => save.run()} />
+        <Button label={i18n.t('Save')} busy={save.isBusy} onPress={() => save.run()} />
       )}
     </>
   );

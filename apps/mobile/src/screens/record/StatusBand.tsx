@@ -23,7 +23,7 @@ export function StatusBand({ status, note }: { status: RecordStatus; note?: stri
       style={[styles.band, { backgroundColor: useTheme().colors[ground] }]}
     >
       <Text variant="headline" weight="700" color={ink} align="center">
-        {note ? `${word} · ${note}` : word}
+        {note ? `${word()} · ${note}` : word()}
       </Text>
     </View>
   );

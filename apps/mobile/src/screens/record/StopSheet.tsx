@@ -1,6 +1,7 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import { explain } from '@bike/logbook/errors';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { i18n } from '@bike/messages/i18n';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { wordsOf } from '../../cues/wording';
@@ -38,24 +39,28 @@ export function StopSheet({ ride }: { ride: LiveRide }): ReactElement {
   const discard = useAction(async () => {
     if (hasRiddenOn && !(await confirmDiscardingAll())) return;
     await recording.discard();
-    showToast(isTooShort ? 'Ride discarded' : 'Ride moved to Recently deleted');
+    showToast(isTooShort ? i18n.t('Ride discarded') : i18n.t('Ride moved to Recently deleted'));
   });
 
   function confirmDiscardingAll(): Promise<boolean> {
     return confirm({
-      title: 'Discard the whole ride?',
-      message: `That includes the ${format.distance(ride.riddenSinceStopM)} that you rode since Stop.`,
-      confirmLabel: 'Discard all',
+      title: i18n.t('Discard the whole ride?'),
+      message: i18n.t('That includes the {distance} that you rode since Stop.', {
+        distance: format.distance(ride.riddenSinceStopM),
+      }),
+      confirmLabel: i18n.t('Discard all'),
       destructive: true,
     });
   }
 
   return (
     <Sheet
-      title={isTooShort ? 'Too short to save' : 'Save your ride'}
+      title={isTooShort ? i18n.t('Too short to save') : i18n.t('Save your ride')}
       message={
         isTooShort
-          ? `A trip needs at least ${format.shortDistance(MIN_TRIP_DISTANCE_M)}. Discard this one, or ride on.`
+          ? i18n.t('A trip needs at least {distance}. Discard this one, or ride on.', {
+              distance: format.shortDistance(MIN_TRIP_DISTANCE_M),
+            })
           : undefined
       }
       clearance={CONTROLS_HEIGHT}
@@ -67,12 +72,12 @@ export function StopSheet({ ride }: { ride: LiveRide }): ReactElement {
           <Banner
             tone="danger"
             title={wordsOf({ kind: 'riding-while-stopped' })?.title}
-            message="Resume keeps all of it."
+            message={i18n.t('Resume keeps all of it.')}
           />
-          <Button label="Resume" size="glove" busy={resume.isBusy} onPress={resume.run} />
+          <Button label={i18n.t('Resume')} size="glove" busy={resume.isBusy} onPress={resume.run} />
         </>
       )}
-      {summary.isPending && <Loading label="Working out your ride" />}
+      {summary.isPending && <Loading label={i18n.t('Working out your ride')} />}
       {summary.isError && (
         <ErrorState message={explain(summary.error)} onRetry={() => void summary.refetch()} />
       )}
@@ -80,14 +85,14 @@ export function StopSheet({ ride }: { ride: LiveRide }): ReactElement {
       <ButtonRow>
         {summary.data && (
           <Button
-            label="Discard"
+            label={i18n.t('Discard')}
             variant={isTooShort ? 'danger' : 'plainDanger'}
             busy={discard.isBusy}
             onPress={discard.run}
           />
         )}
         {!hasRiddenOn && (
-          <Button label="Resume" variant="secondary" busy={resume.isBusy} onPress={resume.run} />
+          <Button label={i18n.t('Resume')} variant="secondary" busy={resume.isBusy} onPress={resume.run} />
         )}
       </ButtonRow>
     </Sheet>

@@ -1,5 +1,6 @@
 import { explain } from '@bike/logbook/errors';
 import type { RepairPlan } from '@bike/logbook/repair/plans';
+import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo } from 'react';
@@ -35,11 +36,14 @@ export function MergeScreen({ route }: StaticScreenProps<{ tripIds: string[] }>)
   return (
     <Screen>
       {problem ? (
-        <ErrorState title="These trips cannot be merged" message={problem}>
-          <Button label="Back to Trips" onPress={() => navigation.dispatch(StackActions.popTo('Trips'))} />
+        <ErrorState title={i18n.t('These trips cannot be merged')} message={problem}>
+          <Button
+            label={i18n.t('Back to Trips')}
+            onPress={() => navigation.dispatch(StackActions.popTo('Trips'))}
+          />
         </ErrorState>
       ) : (
-        <Loading label="Joining the trips" />
+        <Loading label={i18n.t('Joining the trips')} />
       )}
     </Screen>
   );
@@ -59,14 +63,14 @@ function MergePreview({ plan }: { plan: RepairPlan }): ReactElement {
       mapShare={0.3}
       map={
         <MapView
-          label="Map of the merged trip"
+          label={i18n.t('Map of the merged trip')}
           lines={[{ id: 'merged', paths, ...style }]}
           markers={endMarkers(paths)}
         />
       }
       footer={
         <Button
-          label={`Merge ${format.count(originals.length, 'trip')}`}
+          label={i18n.t('Merge {count, plural, one {# trip} other {# trips}}', { count: originals.length })}
           busy={merge.isBusy}
           onPress={merge.run}
         />
@@ -74,8 +78,8 @@ function MergePreview({ plan }: { plan: RepairPlan }): ReactElement {
     >
       <NewFigures plan={plan} />
       <Section
-        title="In this order"
-        footer="The time between them counts as a pause, and the way between them as no distance."
+        title={i18n.t('In this order')}
+        footer={i18n.t('The time between them counts as a pause, and the way between them as no distance.')}
       >
         {originals.map(({ id, name, startedAtMs, timeZone }) => (
           <Row key={id} title={name} subtitle={format.dateTime(startedAtMs, timeZone)} />

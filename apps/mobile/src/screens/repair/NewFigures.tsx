@@ -1,40 +1,64 @@
 import type { Figures } from '@bike/core/track/ride';
+import { textOf, type Parts } from '@bike/core/units/number-format';
 import type { RepairPlan } from '@bike/logbook/repair/plans';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
-import { countMedia } from '../media/wording';
 
-const FIGURES: readonly {
+const figureLooks = (): readonly {
   label: string;
   needsTimes?: true;
-  write: (figures: Figures, format: Format) => string;
-}[] = [
-  { label: 'Distance', write: ({ distanceM }, format) => format.distance(distanceM) },
-  { label: 'Moving time', needsTimes: true, write: ({ movingS }, format) => format.clock(movingS) },
-  { label: 'Average speed', needsTimes: true, write: ({ avgSpeedMps }, format) => format.speed(avgSpeedMps) },
-  { label: 'Max speed', needsTimes: true, write: ({ maxSpeedMps }, format) => format.speed(maxSpeedMps) },
-  { label: 'Total time', needsTimes: true, write: ({ totalS }, format) => format.clock(totalS) },
-  { label: 'Elevation gain', write: ({ elevGainM }, format) => format.elevation(elevGainM) },
+  write: (figures: Figures, format: Format) => Parts;
+}[] => [
+  { label: i18n.t('Distance'), write: ({ distanceM }, format) => format.parts.distance(distanceM) },
+  {
+    label: i18n.t('Moving time'),
+    needsTimes: true,
+    write: ({ movingS }, format) => format.parts.clock(movingS),
+  },
+  {
+    label: i18n.t('Average speed'),
+    needsTimes: true,
+    write: ({ avgSpeedMps }, format) => format.parts.speed(avgSpeedMps),
+  },
+  {
+    label: i18n.t('Max speed'),
+    needsTimes: true,
+    write: ({ maxSpeedMps }, format) => format.parts.speed(maxSpeedMps),
+  },
+  {
+    label: i18n.t('Total time'),
+    needsTimes: true,
+    write: ({ totalS }, format) => format.parts.clock(totalS),
+  },
+  { label: i18n.t('Elevation gain'), write: ({ elevGainM }, format) => format.parts.elevation(elevGainM) },
 ];
 
 /** The figures of each trip that a plan would make. Without a plan they are the ones from `before`. */
 export function NewFigures({ before, plan }: { before?: Figures; plan: RepairPlan | null }): ReactElement {
-  const format = useFormat();
-  if (!plan) return <>{before && <FigureSection title="Nothing changed yet" figures={before} />}</>;
+  if (!plan) return <>{before && <FigureSection title={i18n.t('Nothing changed yet')} figures={before} />}</>;
   const { results, originals, mediaLeftBehind } = plan;
   const isSplit = results.length > 1;
-  const kept = `The ${originals.length > 1 ? 'originals go' : 'original goes'} to Recently deleted, so this can be undone.`;
-  const media = countMedia(mediaLeftBehind, format);
-  const footer = mediaLeftBehind > 0 ? `${kept} It takes ${media} from the removed part with it.` : kept;
+  const kept = i18n.t(
+    '{count, plural, one {The original goes} other {The originals go}} to Recently deleted, so this can be undone.',
+    { count: originals.length },
+  );
+  const footer =
+    mediaLeftBehind > 0
+      ? i18n.t(
+          '{kept} It takes {count, plural, one {# photo or video} other {# photos and videos}} from the removed part with it.',
+          { kept, count: mediaLeftBehind },
+        )
+      : kept;
   return (
     <>
       {results.map(({ figures }, i) => (
         <FigureSection
           key={i}
-          title={isSplit ? ['First trip', 'Second trip'][i] : 'New figures'}
+          title={isSplit ? [i18n.t('First trip'), i18n.t('Second trip')][i] : i18n.t('New figures')}
           figures={figures}
           before={isSplit ? undefined : before}
           footer={i === results.length - 1 ? footer : undefined}
@@ -56,12 +80,14 @@ function FigureSection({ title, figures, before, footer }: FigureSectionProps): 
   return (
     <Section title={title} footer={footer} padded>
       <FigureGrid>
-        {FIGURES.filter(({ needsTimes }) => !needsTimes || figures.totalS > 0).map(({ label, write }) => {
-          const value = write(figures, format);
-          const old = before && write(before, format);
-          const note = old && (old === value ? 'unchanged' : `was ${old}`);
-          return <Figure key={label} size="small" {...{ label, value, note }} />;
-        })}
+        {figureLooks()
+          .filter(({ needsTimes }) => !needsTimes || figures.totalS > 0)
+          .map(({ label, write }) => {
+            const value = write(figures, format);
+            const old = before && textOf(write(before, format));
+            const note = old && (old === textOf(value) ? i18n.t('unchanged') : i18n.t('was {old}', { old }));
+            return <Figure key={label} size="small" {...{ label, value, note }} />;
+          })}
       </FigureGrid>
     </Section>
   );

@@ -6,6 +6,7 @@ import { cumulativeDistancesM } from '@bike/core/track/survey';
 import { planRepair } from '@bike/logbook/repair/plans';
 import type { RepairPlan } from '@bike/logbook/repair/plans';
 import type { Trip, WholeTrip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -31,16 +32,17 @@ interface RepairEditorProps {
   readonly flaw: TrackFlaw | null;
 }
 
-const TOOLS = [
-  { value: 'trim', label: 'Trim' },
-  { value: 'cut', label: 'Cut out' },
-  { value: 'split', label: 'Split' },
-] as const;
-const SAVE_LABELS: Record<Tool, string> = {
-  trim: 'Trim the trip',
-  cut: 'Cut it out',
-  split: 'Split in two',
-};
+const toolOptions = () =>
+  [
+    { value: 'trim', label: i18n.t('Trim') },
+    { value: 'cut', label: i18n.t('Cut out') },
+    { value: 'split', label: i18n.t({ id: 'Split (verb)', message: 'Split' }) },
+  ] as const;
+const saveLabels = (): Record<Tool, string> => ({
+  trim: i18n.t('Trim the trip'),
+  cut: i18n.t('Cut it out'),
+  split: i18n.t('Split in two'),
+});
 /** Figures take a pass over every point, so they wait for a drag to rest. */
 const FIGURES_AFTER_MS = 120;
 
@@ -65,7 +67,7 @@ export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps
       map={<SelectionMap line={digest.line} selection={selection} />}
       footer={
         <Button
-          label={SAVE_LABELS[selection.tool]}
+          label={saveLabels()[selection.tool]}
           disabled={preview?.problem !== null}
           busy={save.isBusy}
           onPress={save.run}
@@ -73,8 +75,8 @@ export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps
       }
     >
       <SegmentedControl
-        label="Kind of repair"
-        options={TOOLS}
+        label={i18n.t('Kind of repair')}
+        options={toolOptions()}
         value={selection.tool}
         onChange={(tool) => setSelection(selectionFor(tool, totalM))}
       />
@@ -93,7 +95,7 @@ export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps
           <Row
             icon={Undo2}
             tone="accent"
-            title="Undo the last repair"
+            title={i18n.t('Undo the last repair')}
             busy={undo.isBusy}
             onPress={undo.run}
           />

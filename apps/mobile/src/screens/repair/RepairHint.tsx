@@ -1,6 +1,7 @@
 import type { TrackFlaw } from '@bike/core/repair/track-flaws';
 import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import Car from 'lucide-react-native/icons/car';
 import Zap from 'lucide-react-native/icons/zap';
@@ -33,7 +34,7 @@ export function RepairHint({ trip }: { trip: Trip }): ReactElement {
         <Banner
           tone="accent"
           {...noticeOf(past)}
-          action={{ label: 'Undo', onPress: undo.run, busy: undo.isBusy }}
+          action={{ label: i18n.t('Undo'), onPress: undo.run, busy: undo.isBusy }}
           onDismiss={acknowledge.run}
         />
       )}
@@ -63,7 +64,7 @@ function Offer({ tripId, flaw }: { tripId: string; flaw: TrackFlaw }): ReactElem
         <Button label={answer} variant="plain" size="small" busy={fix.isBusy} onPress={fix.run} />
         {flaw.kind === 'vehicle' && (
           <Button
-            label="Review"
+            label={i18n.t('Review')}
             variant="plain"
             size="small"
             onPress={() => navigation.navigate('Repair', { tripId })}

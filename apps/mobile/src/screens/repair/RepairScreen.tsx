@@ -1,4 +1,5 @@
 import { explain } from '@bike/logbook/errors';
+import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -23,12 +24,12 @@ export function RepairScreen({ route }: StaticScreenProps<{ tripId: string }>): 
     <Screen>
       {error ? (
         <ErrorState
-          title="This trip cannot be repaired"
+          title={i18n.t('This trip cannot be repaired')}
           message={explain(error)}
           onRetry={() => void refetch()}
         />
       ) : (
-        <Loading label="Opening the trip" />
+        <Loading label={i18n.t('Opening the trip')} />
       )}
     </Screen>
   );

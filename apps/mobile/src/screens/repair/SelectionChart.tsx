@@ -4,6 +4,7 @@ import type { Selection } from '@bike/core/repair/selection';
 import { valueAt } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -32,7 +33,10 @@ interface SelectionChartProps {
 /** A point of the chart is hundreds of metres of a long trip, so buttons do the fine work. */
 const NUDGE_M = 50;
 const PLOT_PT = 80;
-const HANDLE_NAMES = { trim: ['Start', 'End'], cut: ['Cut from', 'Cut to'] };
+const handleNames = () => ({
+  trim: [i18n.t({ id: 'Start (of a route)', message: 'Start' }), i18n.t('End')],
+  cut: [i18n.t('Cut from'), i18n.t('Cut to')],
+});
 
 export function SelectionChart(props: SelectionChartProps): ReactElement {
   const { profile, selection, onChange } = props;
@@ -44,8 +48,11 @@ export function SelectionChart(props: SelectionChartProps): ReactElement {
     <Section>
       <View style={styles.chart}>
         <Text variant="footnote" color="secondary">
-          {profile[series] ? `${series === 'speedMps' ? 'Speed' : 'Elevation'} along the trip. ` : ''}Drag to
-          choose.
+          {profile.speedMps
+            ? i18n.t('Speed along the trip. Drag to choose.')
+            : profile.elevM
+              ? i18n.t('Elevation along the trip. Drag to choose.')
+              : i18n.t('Drag to choose.')}
         </Text>
         <ProfileChart profile={profile} series={series} height={PLOT_PT}>
           {selection.tool === 'split' ? (
@@ -53,7 +60,7 @@ export function SelectionChart(props: SelectionChartProps): ReactElement {
               <View
                 style={StyleSheet.absoluteFill}
                 {...sliderProps({
-                  label: 'Where to split',
+                  label: i18n.t('Where to split'),
                   distanceM: selection.atM,
                   totalM,
                   spoken: format.distance(selection.atM, 2),
@@ -72,19 +79,25 @@ export function SelectionChart(props: SelectionChartProps): ReactElement {
         </ProfileChart>
       </View>
       {selection.tool === 'split' ? (
-        <HandleRow {...props} name="Split at" atM={selection.atM} limitsM={[0, totalM]} onMove={split} />
+        <HandleRow
+          {...props}
+          name={i18n.t('Split at')}
+          atM={selection.atM}
+          limitsM={[0, totalM]}
+          onMove={split}
+        />
       ) : (
         <>
           <HandleRow
             {...props}
-            name={HANDLE_NAMES[selection.tool][0]}
+            name={handleNames()[selection.tool][0]}
             atM={selection.fromM}
             limitsM={[0, selection.toM]}
             onMove={(fromM) => onChange({ ...selection, fromM })}
           />
           <HandleRow
             {...props}
-            name={HANDLE_NAMES[selection.tool][1]}
+            name={handleNames()[selection.tool][1]}
             atM={selection.toM}
             limitsM={[selection.fromM, totalM]}
             onMove={(toM) => onChange({ ...selection, toM })}
@@ -114,14 +127,14 @@ function HandleRow({ trip, track, distancesM, name, atM, limitsM, onMove }: Hand
       trailing={
         <View style={styles.nudges}>
           <IconButton
-            label={`${name}: earlier`}
+            label={i18n.t('{name}: earlier', { name })}
             icon={Minus}
             variant="secondary"
             disabled={atM <= leastM}
             onPress={() => onMove(Math.max(leastM, atM - NUDGE_M))}
           />
           <IconButton
-            label={`${name}: later`}
+            label={i18n.t('{name}: later', { name })}
             icon={Plus}
             variant="secondary"
             disabled={atM >= mostM}

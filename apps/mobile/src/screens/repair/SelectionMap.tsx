@@ -3,6 +3,7 @@ import type { RouteLine } from '@bike/core/digest/route-line';
 import { boundsOf } from '@bike/core/geo/bounds';
 import { keptBy } from '@bike/core/repair/selection';
 import type { Selection } from '@bike/core/repair/selection';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { MapView } from '../../map/MapView';
@@ -29,7 +30,7 @@ export function SelectionMap({ line, selection }: { line: RouteLine; selection: 
   const handlesM = selection.tool === 'split' ? [selection.atM] : [selection.fromM, selection.toM];
   return (
     <MapView
-      label="Map of the trip, with what is removed in grey"
+      label={i18n.t('Map of the trip, with what is removed in grey')}
       fit={fit}
       lines={[
         { id: 'whole', paths: whole, color: muted, width: style.width, casing: false },

@@ -1,5 +1,6 @@
 import { REPAIR_TOPIC } from '@bike/logbook/repair/hints';
 import type { PastRepair } from '@bike/logbook/repair/undo';
+import { i18n } from '@bike/messages/i18n';
 import { useShowTrip } from '../../navigation/use-show-trip';
 import { useAction } from '../../state/use-action';
 import type { Action } from '../../state/use-action';
@@ -19,7 +20,7 @@ export function useUndo(tripId: string): { past: PastRepair | null; undo: Action
   const undo = useAction(async () => {
     const [original] = await logbook.repair.undo(tripId);
     showTrip(original.id);
-    showToast('Repair undone');
+    showToast(i18n.t('Repair undone'));
   });
   return { past: data ?? null, undo };
 }

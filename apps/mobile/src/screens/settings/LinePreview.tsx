@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -19,7 +20,11 @@ export function LinePreview(): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={`Preview: a ${dashed ? 'dashed' : 'solid'} line, ${width} wide`}
+      aria-label={
+        dashed
+          ? i18n.t('Preview: a dashed line, {width} wide', { width })
+          : i18n.t('Preview: a solid line, {width} wide', { width })
+      }
       style={[styles.preview, { backgroundColor: colors.ground }]}
     >
       <Svg

@@ -1,4 +1,5 @@
 import { LINE_WIDTHS } from '@bike/logbook/settings/values';
+import { i18n } from '@bike/messages/i18n';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -14,30 +15,31 @@ import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
 import { LinePreview } from './LinePreview';
 
-const COLORS = {
-  Magenta: '#e6197a',
-  Red: '#e5372b',
-  Orange: '#ff8a00',
-  Green: '#12a150',
-  Blue: '#0a6cff',
-  Violet: '#7a3ff2',
-  Black: '#16161a',
-};
+const swatches = () => [
+  { color: '#e6197a', name: i18n.t('Magenta') },
+  { color: '#e5372b', name: i18n.t('Red') },
+  { color: '#ff8a00', name: i18n.t('Orange') },
+  { color: '#12a150', name: i18n.t('Green') },
+  { color: '#0a6cff', name: i18n.t('Blue') },
+  { color: '#7a3ff2', name: i18n.t('Violet') },
+  { color: '#16161a', name: i18n.t('Black') },
+];
 
-const STYLES = [
-  { value: 'solid', label: 'Solid' },
-  { value: 'dashed', label: 'Dashed' },
-] as const;
+const lineStyles = () =>
+  [
+    { value: 'solid', label: i18n.t('Solid') },
+    { value: 'dashed', label: i18n.t('Dashed') },
+  ] as const;
 
 export function LineSection(): ReactElement {
   const { colors } = useTheme();
   const { lineColor, lineWidth, lineStyle } = useSettings();
   const update = useUpdateSettings();
   return (
-    <Section title="Route line" padded>
+    <Section title={i18n.t('Route line')} padded>
       <LinePreview />
-      <View role="radiogroup" aria-label="Line colour" style={styles.swatches}>
-        {Object.entries(COLORS).map(([name, color]) => {
+      <View role="radiogroup" aria-label={i18n.t('Line colour')} style={styles.swatches}>
+        {swatches().map(({ name, color }) => {
           const isChosen = color === lineColor.toLowerCase();
           const choose = (): void => update({ lineColor: color });
           return (
@@ -59,10 +61,10 @@ export function LineSection(): ReactElement {
         })}
       </View>
       <View style={styles.width}>
-        <Text style={styles.label}>Width</Text>
+        <Text style={styles.label}>{i18n.t('Width')}</Text>
         <IconButton
           icon={Minus}
-          label="Thinner line"
+          label={i18n.t('Thinner line')}
           variant="secondary"
           disabled={lineWidth <= LINE_WIDTHS.min}
           onPress={() => update({ lineWidth: lineWidth - 1 })}
@@ -72,15 +74,15 @@ export function LineSection(): ReactElement {
         </Text>
         <IconButton
           icon={Plus}
-          label="Thicker line"
+          label={i18n.t('Thicker line')}
           variant="secondary"
           disabled={lineWidth >= LINE_WIDTHS.max}
           onPress={() => update({ lineWidth: lineWidth + 1 })}
         />
       </View>
       <SegmentedControl
-        label="Line style"
-        options={STYLES}
+        label={i18n.t('Line style')}
+        options={lineStyles()}
         value={lineStyle}
         onChange={(style) => update({ lineStyle: style })}
       />

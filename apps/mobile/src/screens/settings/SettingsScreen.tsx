@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Bike from 'lucide-react-native/icons/bike';
@@ -27,13 +28,13 @@ const UNITS = [
   { value: 'metric', label: 'km/h' },
   { value: 'imperial', label: 'mph' },
 ] as const;
-const UNIT_NAMES = { metric: 'Kilometres, metres', imperial: 'Miles, feet' };
+const unitNames = () => ({ metric: i18n.t('Kilometres, metres'), imperial: i18n.t('Miles, feet') });
 /** Every day that some region starts its week on. */
-const WEEK_STARTS = [
-  { value: 1, label: 'Monday' },
-  { value: 0, label: 'Sunday' },
-  { value: 6, label: 'Saturday' },
-  { value: 5, label: 'Friday' },
+const weekStarts = () => [
+  { value: 1, label: i18n.t('Monday') },
+  { value: 0, label: i18n.t('Sunday') },
+  { value: 6, label: i18n.t('Saturday') },
+  { value: 5, label: i18n.t('Friday') },
 ];
 
 export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
@@ -45,21 +46,21 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
       <Section>
         <Row
           icon={Cloud}
-          title="Account"
-          subtitle="Back up your trips and restore them"
+          title={i18n.t('Account')}
+          subtitle={i18n.t('Back up your trips and restore them')}
           chevron
           onPress={() => navigation.navigate('Account')}
         />
       </Section>
 
-      <Section title="Display">
+      <Section title={i18n.t('Display')}>
         <Row
           icon={Ruler}
-          title="Units"
-          subtitle={UNIT_NAMES[settings.units]}
+          title={i18n.t('Units')}
+          subtitle={unitNames()[settings.units]}
           trailing={
             <SegmentedControl
-              label="Units"
+              label={i18n.t('Units')}
               options={UNITS}
               value={settings.units}
               onChange={(units) => update({ units })}
@@ -68,15 +69,15 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
         />
         <ChoiceRow
           icon={Calendar}
-          title="Week starts on"
-          options={WEEK_STARTS}
+          title={i18n.t('Week starts on')}
+          options={weekStarts()}
           value={settings.weekStart}
           onChange={(weekStart) => update({ weekStart })}
         />
         <ChoiceRow
           icon={MapIcon}
-          title="Map provider"
-          options={providerOptions}
+          title={i18n.t('Map provider')}
+          options={providerOptions()}
           value={resolveProvider(settings.mapProvider).id}
           onChange={(mapProvider) => update({ mapProvider })}
         />
@@ -84,43 +85,48 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
 
       <LineSection />
 
-      <Section title="Recording">
+      <Section title={i18n.t('Recording')}>
         <SwitchRow
           icon={CirclePause}
-          title="Auto-pause"
-          subtitle="Pauses while you stand still."
+          title={i18n.t('Auto-pause')}
+          subtitle={i18n.t('Pauses while you stand still.')}
           value={settings.autoPause}
           onChange={(autoPause) => update({ autoPause })}
         />
         <SwitchRow
           icon={Sun}
-          title="Keep screen awake"
-          subtitle="While you record. It uses more battery."
+          title={i18n.t('Keep screen awake')}
+          subtitle={i18n.t('While you record. It uses more battery.')}
           value={settings.keepAwake}
           onChange={(keepAwake) => update({ keepAwake })}
         />
         <HealthRow />
       </Section>
 
-      <Section title="Your trips">
-        <Row icon={Bike} title="Bikes" chevron onPress={() => navigation.navigate('Bikes')} />
-        <Row icon={EyeOff} title="Hidden areas" chevron onPress={() => navigation.navigate('HiddenAreas')} />
+      <Section title={i18n.t('Your trips')}>
+        <Row icon={Bike} title={i18n.t('Bikes')} chevron onPress={() => navigation.navigate('Bikes')} />
+        <Row
+          icon={EyeOff}
+          title={i18n.t('Hidden areas')}
+          chevron
+          onPress={() => navigation.navigate('HiddenAreas')}
+        />
         <Row
           icon={Archive}
-          title="Export everything"
+          title={i18n.t('Export everything')}
           chevron
           onPress={() => navigation.navigate('ExportEverything')}
         />
         <Row
           icon={Trash}
-          title="Recently deleted"
+          title={i18n.t('Recently deleted')}
           chevron
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
       </Section>
 
       <Section>
-        <Row icon={Info} title="About" chevron onPress={() => navigation.navigate('About')} />
+        <Row icon={Info} title={i18n.t('About')} chevron onPress={() => navigation.navigate('About')} />
       </Section>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { SharePreview, Stay } from '@bike/logbook/sharing/sharing';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useFormat } from '../../ui/use-format';
@@ -17,13 +18,14 @@ interface DoorRowProps {
   onShow: (shown: Shown) => void;
 }
 
-const STILL_HIDDEN = 'Still hidden, since its area also holds a place that you have not shown';
+const stillHidden = (): string =>
+  i18n.t('Still hidden, since its area also holds a place that you have not shown');
 
 export function EndsRow({ preview, isCurrent, shown, onShow }: DoorRowProps): ReactElement {
   return (
     <SwitchRow
-      title="Show start and end"
-      subtitle={isCurrent && shown.ends && preview.hidesAnEnd ? STILL_HIDDEN : undefined}
+      title={i18n.t('Show start and end')}
+      subtitle={isCurrent && shown.ends && preview.hidesAnEnd ? stillHidden() : undefined}
       value={shown.ends}
       onChange={(ends) => onShow({ ...shown, ends })}
     />
@@ -41,11 +43,12 @@ export function StayRow({
   const placeName = usePlaceName(stay.place);
   const isShown = shown.stayIds.includes(stay.id);
   const otherIds = shown.stayIds.filter((id) => id !== stay.id);
-  const description = `${format.duration(stay.durationS)}${placeName ? ` near ${placeName}` : ''}`;
+  const duration = format.duration(stay.durationS);
+  const description = placeName ? i18n.t('{duration} near {placeName}', { duration, placeName }) : duration;
   return (
     <SwitchRow
-      title={`Show the stay at ${format.time(stay.arrivedAtMs, preview.timeZone)}`}
-      subtitle={isCurrent && isShown && stay.isHidden ? STILL_HIDDEN : description}
+      title={i18n.t('Show the stay at {time}', { time: format.time(stay.arrivedAtMs, preview.timeZone) })}
+      subtitle={isCurrent && isShown && stay.isHidden ? stillHidden() : description}
       value={isShown}
       onChange={(shows) => onShow({ ...shown, stayIds: shows ? [...otherIds, stay.id] : otherIds })}
     />

@@ -3,6 +3,7 @@ import { extent } from '@bike/core/math/extent';
 import { svgPathOf } from '@bike/core/track/thumbnail';
 import { RiderError } from '@bike/logbook/errors';
 import type { SharedRide } from '@bike/logbook/sharing/sharing';
+import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -37,16 +38,19 @@ export function RidePicture({ ride, ref }: { ride: SharedRide; ref: Ref<Svg> }):
   const { document, figures, outline, profile } = ride;
   const route = svgPathOf(outline, ROUTE_BOX);
   const amounts = [
-    ['Distance', format.distance(figures.distanceM)],
-    ...(figures.totalS > 0 ? [['Moving time', format.clock(figures.movingS)]] : []),
-    ...(figures.elevGainM === null ? [] : [['Elevation gain', format.elevation(figures.elevGainM)]]),
+    [i18n.t('Distance'), format.distance(figures.distanceM)],
+    ...(figures.totalS > 0 ? [[i18n.t('Moving time'), format.clock(figures.movingS)]] : []),
+    ...(figures.elevGainM === null ? [] : [[i18n.t('Elevation gain'), format.elevation(figures.elevGainM)]]),
   ];
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`Picture of ${document.name}: ${amounts.map((amount) => amount.join(' ')).join(', ')}`}
+      aria-label={i18n.t('Picture of {name}: {figures}', {
+        name: document.name,
+        figures: amounts.map((amount) => amount.join(' ')).join(', '),
+      })}
       style={styles.frame}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(Math.min(layout.width / CAPTURE.layout.width, layout.height / CAPTURE.layout.height))

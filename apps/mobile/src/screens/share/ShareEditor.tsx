@@ -1,6 +1,7 @@
 import type { ExportFormat } from '@bike/core/formats/write';
 import type { SharedRide, SharePreview } from '@bike/logbook/sharing/sharing';
 import { nameProblem } from '@bike/logbook/trips/labels';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,17 +29,22 @@ import { ShareMap } from './ShareMap';
 
 type Form = ExportFormat | 'picture';
 
-const FORMS = [
-  { value: 'gpx', label: 'GPX' },
-  { value: 'kml', label: 'KML' },
-  { value: 'picture', label: 'Picture' },
-] as const;
+const formOptions = () =>
+  [
+    { value: 'gpx', label: 'GPX' },
+    { value: 'kml', label: 'KML' },
+    { value: 'picture', label: i18n.t('Picture') },
+  ] as const;
 
-const CONTENTS: Record<Form, string> = {
-  gpx: 'The name, route, elevation and times, for any cycling app. Your notes and sensor values stay with you.',
-  kml: 'The name, route, elevation and the photo places on the map, for Google Earth. Your notes and the photos stay with you.',
-  picture: 'Exactly this picture. It has no map and no coordinates.',
-};
+const contents = (): Record<Form, string> => ({
+  gpx: i18n.t(
+    'The name, route, elevation and times, for any cycling app. Your notes and sensor values stay with you.',
+  ),
+  kml: i18n.t(
+    'The name, route, elevation and the photo places on the map, for Google Earth. Your notes and the photos stay with you.',
+  ),
+  picture: i18n.t('Exactly this picture. It has no map and no coordinates.'),
+});
 
 interface ShareEditorProps {
   tripId: string;
@@ -55,11 +61,15 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
   const [form, setForm] = useState<Form>('gpx');
   const picture = useRef<Svg>(null);
   const dialogs = useDialogs();
-  const format = useFormat();
   const [name, setName] = useState<string>();
   const ride = useMemo(() => preview.ride && named(preview.ride, name), [preview, name]);
   const rename = useAction(async (initialValue: string) => {
-    const question = { title: 'Share it as', label: 'Name', initialValue, validate: nameProblem };
+    const question = {
+      title: i18n.t('Share it as'),
+      label: i18n.t('Name'),
+      initialValue,
+      validate: nameProblem,
+    };
     setName((await dialogs.prompt(question)) ?? name);
   });
   const send = useAction(async ({ document }: SharedRide) => {
@@ -69,8 +79,7 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
         : exports.write(document, form);
     await shareExported(await file);
   });
-  const stays = shown.stayIds.length > 0 && format.count(shown.stayIds.length, 'stay');
-  const revealed = stays ? `${shown.ends ? 'ends and ' : ''}${stays}` : shown.ends && 'start and end';
+  const revealsDoor = shown.ends || shown.stayIds.length > 0;
 
   return (
     <MapLayout
@@ -84,8 +93,8 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
       mapShare={0.4}
       footer={
         <Button
-          label={revealed ? `Share with ${revealed}` : 'Share'}
-          variant={revealed ? 'warning' : 'primary'}
+          label={shareLabel(shown)}
+          variant={revealsDoor ? 'warning' : 'primary'}
           icon={Share}
           disabled={!ride || !isCurrent}
           busy={send.isBusy}
@@ -95,29 +104,38 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
     >
       {ride ? (
         <>
-          <SegmentedControl label="Share as" options={FORMS} value={form} onChange={setForm} />
-          <Section title="Your friend gets" padded>
+          <SegmentedControl
+            label={i18n.t('Share as')}
+            options={formOptions()}
+            value={form}
+            onChange={setForm}
+          />
+          <Section title={i18n.t('Your friend gets')} padded>
             <SharedFigures ride={ride} hasTimes={form !== 'kml'} />
             <Text variant="footnote" color="secondary">
-              {CONTENTS[form]}
+              {contents()[form]}
             </Text>
           </Section>
         </>
       ) : (
         <Banner
           tone="warning"
-          title="This ride lies wholly inside a hidden area"
-          message="Nothing is left to share. Show the start and end or a stay, or make the area smaller."
+          title={i18n.t('This ride lies wholly inside a hidden area')}
+          message={i18n.t(
+            'Nothing is left to share. Show the start and end or a stay, or make the area smaller.',
+          )}
         />
       )}
-      <Section footer="The circles are for your eyes only. Export, on the trip, always gives all of it.">
+      <Section
+        footer={i18n.t('The circles are for your eyes only. Export, on the trip, always gives all of it.')}
+      >
         <EndsRow {...{ preview, isCurrent, shown, onShow }} />
         {preview.stays.map((stay) => (
           <StayRow key={stay.id} {...{ stay, preview, isCurrent, shown, onShow }} />
         ))}
         {ride && (
           <Row
-            title="Shared name"
+            title={i18n.t('Shared name')}
             subtitle={ride.document.name}
             icon={Pencil}
             chevron
@@ -125,8 +143,8 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
           />
         )}
         <Row
-          title="Hidden areas"
-          value={`${preview.areas.length} on this ride`}
+          title={i18n.t('Hidden areas')}
+          value={i18n.t('{count} on this ride', { count: preview.areas.length })}
           icon={EyeOff}
           chevron
           onPress={() => navigation.navigate('HiddenAreas', { tripId })}
@@ -140,6 +158,13 @@ function named(ride: SharedRide, name = ride.document.name): SharedRide {
   return { ...ride, document: { ...ride.document, name } };
 }
 
+function shareLabel({ ends, stayIds: { length: stays } }: Shown): string {
+  if (stays === 0) return ends ? i18n.t('Share with start and end') : i18n.t('Share');
+  return ends
+    ? i18n.t('Share with ends and {stays, plural, one {# stay} other {# stays}}', { stays })
+    : i18n.t('Share with {stays, plural, one {# stay} other {# stays}}', { stays });
+}
+
 function SharedFigures({
   ride: { figures },
   hasTimes,
@@ -150,10 +175,10 @@ function SharedFigures({
   const format = useFormat();
   return (
     <FigureGrid>
-      <Figure label="Distance" value={format.distance(figures.distanceM)} />
+      <Figure label={i18n.t('Distance')} value={format.parts.distance(figures.distanceM)} />
       <Figure
-        label="Moving time"
-        value={hasTimes && figures.totalS > 0 ? format.clock(figures.movingS) : null}
+        label={i18n.t('Moving time')}
+        value={hasTimes && figures.totalS > 0 ? format.parts.clock(figures.movingS) : null}
       />
     </FigureGrid>
   );

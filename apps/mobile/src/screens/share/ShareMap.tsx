@@ -1,4 +1,5 @@
 import type { SharePreview } from '@bike/logbook/sharing/sharing';
+import { i18n } from '@bike/messages/i18n';
 import Camera from 'lucide-react-native/icons/camera';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -29,13 +30,18 @@ export function ShareMap({
     return [
       ...endMarkers(paths),
       clustered(pins, PIN_SPACING_PT, () => ({
-        label: 'Place of a photo or video',
+        label: i18n.t('Place of a photo or video'),
         content: <PhotoPlace />,
       })),
     ];
   }, [paths, ride, showsPins]);
   return (
-    <MapView label="Map of what is shared" lines={lines} circles={useAreaCircles(areas)} markers={markers} />
+    <MapView
+      label={i18n.t('Map of what is shared')}
+      lines={lines}
+      circles={useAreaCircles(areas)}
+      markers={markers}
+    />
   );
 }
 

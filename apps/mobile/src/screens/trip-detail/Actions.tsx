@@ -1,4 +1,5 @@
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Sigma from 'lucide-react-native/icons/sigma';
@@ -21,7 +22,7 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <>
-      <Section title="Keep a copy">
+      <Section title={i18n.t('Keep a copy')}>
         <CloudRow trip={trip} />
         <ExportRows trip={trip} />
       </Section>
@@ -29,24 +30,24 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
         {trip.kind === 'ride' && (
           <SwitchRow
             icon={Sigma}
-            title="Count in totals"
-            subtitle="Overview and records"
+            title={i18n.t('Count in totals')}
+            subtitle={i18n.t('Overview and records')}
             value={trip.inTotals}
             onChange={count.run}
           />
         )}
         <Row
           icon={Scissors}
-          title="Repair"
-          subtitle="Trim, cut or split"
+          title={i18n.t('Repair')}
+          subtitle={i18n.t('Trim, cut or split')}
           chevron
           onPress={() => navigation.navigate('Repair', { tripId: trip.id })}
         />
         <Row
           icon={Trash}
           tone="danger"
-          title="Delete trip"
-          onPress={() => remove.run([trip.id], `“${trip.name}”`)}
+          title={i18n.t('Delete trip')}
+          onPress={() => remove.run([trip.id], trip.name)}
         />
       </Section>
     </>

@@ -1,6 +1,7 @@
 import { averageOf, readingAt } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +36,7 @@ export function Charts(props: ChartsProps): ReactElement | null {
         <View key={series} style={styles.chart}>
           <View style={styles.header}>
             <Text role="heading" aria-level={2} variant="headline">
-              {SERIES[series].title}
+              {SERIES[series].title()}
             </Text>
             <Value {...props} series={series} />
           </View>
@@ -44,7 +45,11 @@ export function Charts(props: ChartsProps): ReactElement | null {
             series={series}
             height={MAIN_SERIES.includes(series) ? undefined : SENSOR_HEIGHT}
           >
-            <Scrubber playhead={playhead} series={series} label={`${SERIES[series].title} chart`} />
+            <Scrubber
+              playhead={playhead}
+              series={series}
+              label={i18n.t('{title} chart', { title: SERIES[series].title() })}
+            />
           </ProfileChart>
         </View>
       ))}
@@ -57,8 +62,9 @@ function Value({ trip, profile, playhead, series }: ChartsProps & { series: Char
   const format = useFormat();
   const { write } = SERIES[series];
   const overall = useMemo(() => {
-    if (series === 'elevM') return `${write(trip.maxElevM, format)} highest`;
-    return `${write(series === 'speedMps' ? trip.avgSpeedMps : averageOf(profile, series), format)} average`;
+    if (series === 'elevM') return i18n.t('{value} highest', { value: write(trip.maxElevM, format) });
+    const average = series === 'speedMps' ? trip.avgSpeedMps : averageOf(profile, series);
+    return i18n.t('{value} average', { value: write(average, format) });
   }, [series, write, trip, profile, format]);
   const scrubbed = usePlayhead(
     playhead,

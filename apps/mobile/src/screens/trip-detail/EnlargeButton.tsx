@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import type { ReactElement } from 'react';
@@ -15,7 +16,7 @@ export function EnlargeButton({ isLarge, onChange }: EnlargeButtonProps): ReactE
   return (
     <IconButton
       variant="floating"
-      label={isLarge ? 'Shrink the map' : 'Enlarge the map'}
+      label={isLarge ? i18n.t('Shrink the map') : i18n.t('Enlarge the map')}
       icon={isLarge ? Minimize : Maximize}
       onPress={() => onChange(!isLarge)}
     />

@@ -1,6 +1,7 @@
 import { isNoticeable } from '@bike/core/digest/stops';
 import type { Stop } from '@bike/core/digest/stops';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure, FigureGrid } from '../../ui/Figure';
@@ -14,19 +15,14 @@ const ROOMY_PT = 370;
 
 // Figures that belong together share a row.
 const ELEVATIONS = [
-  ['Elevation gain', 'Elevation loss'],
-  ['Max elevation', 'Min elevation'],
+  ['gain', 'loss'],
+  ['highest', 'lowest'],
 ] as const;
-const TWO_COLUMNS = [
-  ['Average speed', 'Max speed'],
-  ...ELEVATIONS,
-  ['Total time', 'Time paused'],
-  ['Pauses'],
-] as const;
+const TWO_COLUMNS = [['averageSpeed', 'maxSpeed'], ...ELEVATIONS, ['total', 'paused'], ['pauses']] as const;
 const THREE_COLUMNS = [
-  ['Average speed', 'Max speed', 'Total time'],
-  [...ELEVATIONS[0], 'Time paused'],
-  [...ELEVATIONS[1], 'Pauses'],
+  ['averageSpeed', 'maxSpeed', 'total'],
+  [...ELEVATIONS[0], 'paused'],
+  [...ELEVATIONS[1], 'pauses'],
 ] as const;
 
 export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] }): ReactElement {
@@ -34,16 +30,16 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
   const { colors } = useTheme();
   const isRoomy = useLayout().textWidth >= ROOMY_PT;
   const isTimed = trip.totalS > 0;
-  const values = {
-    'Average speed': format.speed(trip.avgSpeedMps),
-    'Max speed': format.speed(trip.maxSpeedMps),
-    'Elevation gain': format.elevation(trip.elevGainM),
-    'Elevation loss': format.elevation(trip.elevLossM),
-    'Max elevation': format.elevation(trip.maxElevM),
-    'Min elevation': format.elevation(trip.minElevM),
-    'Total time': format.clock(trip.totalS),
-    'Time paused': format.clock(trip.totalS - trip.movingS),
-    Pauses: format.number(stops.filter(isNoticeable).length),
+  const figures = {
+    averageSpeed: { label: i18n.t('Average speed'), value: format.parts.speed(trip.avgSpeedMps) },
+    maxSpeed: { label: i18n.t('Max speed'), value: format.parts.speed(trip.maxSpeedMps) },
+    gain: { label: i18n.t('Elevation gain'), value: format.parts.elevation(trip.elevGainM) },
+    loss: { label: i18n.t('Elevation loss'), value: format.parts.elevation(trip.elevLossM) },
+    highest: { label: i18n.t('Max elevation'), value: format.parts.elevation(trip.maxElevM) },
+    lowest: { label: i18n.t('Min elevation'), value: format.parts.elevation(trip.minElevM) },
+    total: { label: i18n.t('Total time'), value: format.parts.clock(trip.totalS) },
+    paused: { label: i18n.t('Time paused'), value: format.parts.clock(trip.totalS - trip.movingS) },
+    pauses: { label: i18n.t('Pauses'), value: format.parts.number(stops.filter(isNoticeable).length) },
   };
   const rows = isTimed ? (isRoomy ? THREE_COLUMNS : TWO_COLUMNS) : ELEVATIONS;
   const size = isRoomy ? 'large' : 'regular';
@@ -53,20 +49,20 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
         <Figure
           size={size}
           style={styles.mainFigure}
-          label="Distance"
-          value={format.distance(trip.distanceM)}
+          label={i18n.t('Distance')}
+          value={format.parts.distance(trip.distanceM)}
         />
         <Figure
           size={size}
           style={styles.mainFigure}
-          label="Moving time"
-          value={format.clock(isTimed ? trip.movingS : null)}
+          label={i18n.t('Moving time')}
+          value={format.parts.clock(isTimed ? trip.movingS : null)}
         />
       </View>
       <View style={[styles.rule, { backgroundColor: colors.separator }]} />
       <FigureGrid columns={rows[0].length}>
-        {rows.flat().map((label) => (
-          <Figure key={label} size="small" label={label} value={values[label]} />
+        {rows.flat().map((key) => (
+          <Figure key={key} size="small" {...figures[key]} />
         ))}
       </FigureGrid>
     </Section>

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapLegend } from '../../map/MapLegend';
@@ -13,7 +14,7 @@ interface LegendProps {
 /** What the colours of a shaded line mean. */
 export function Legend({ shades, low, high }: LegendProps): ReactElement {
   return (
-    <MapLegend label={`Line colours from ${low} to ${high}`}>
+    <MapLegend label={i18n.t('Line colours from {low} to {high}', { low, high })}>
       <Text variant="caption">{low}</Text>
       <View style={styles.ramp}>
         {shades.map((backgroundColor) => (

@@ -1,5 +1,6 @@
 import type { Profile } from '@bike/core/digest/profile';
 import type { ShadedSeries } from '@bike/core/digest/shading';
+import { i18n } from '@bike/messages/i18n';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -20,41 +21,47 @@ interface MapOptionsProps {
   readonly onColouring: (colouring: Colouring) => void;
 }
 
-const COLOURINGS = [
-  { value: 'plain', label: 'Plain' },
-  { value: 'speedMps', label: 'Speed' },
-  { value: 'gradient', label: 'Gradient' },
-] as const;
+const allColourings = () =>
+  [
+    { value: 'plain', label: i18n.t('Plain') },
+    { value: 'speedMps', label: i18n.t('Speed') },
+    { value: 'gradient', label: i18n.t('Gradient') },
+  ] as const;
 
 /** A button on the map, and its sheet for the line's colour and the map's provider. */
 export function MapOptions({ profile, colouring, onColouring }: MapOptionsProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const updateSettings = useUpdateSettings();
   const provider = resolveProvider(useSettings().mapProvider);
-  const colourings = COLOURINGS.filter(({ value }) => value === 'plain' || profile[value]);
+  const colourings = allColourings().filter(({ value }) => value === 'plain' || profile[value]);
   return (
     <>
-      <IconButton variant="floating" label="Map options" icon={Layers} onPress={() => setOpen(true)} />
-      <Sheet title="Map options" visible={isOpen} onClose={() => setOpen(false)}>
+      <IconButton
+        variant="floating"
+        label={i18n.t('Map options')}
+        icon={Layers}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet title={i18n.t('Map options')} visible={isOpen} onClose={() => setOpen(false)}>
         {colourings.length > 1 && (
           <>
-            <Caption text="Line colour" />
+            <Caption text={i18n.t('Line colour')} />
             <SegmentedControl
-              label="Line colour"
+              label={i18n.t('Line colour')}
               options={colourings}
               value={colouring}
               onChange={onColouring}
             />
           </>
         )}
-        <Caption text="Map provider" />
+        <Caption text={i18n.t('Map provider')} />
         <SegmentedControl
-          label="Map provider"
-          options={providerOptions}
+          label={i18n.t('Map provider')}
+          options={providerOptions()}
           value={provider.id}
           onChange={(mapProvider) => updateSettings({ mapProvider })}
         />
-        <Button label="Done" onPress={() => setOpen(false)} />
+        <Button label={i18n.t('Done')} onPress={() => setOpen(false)} />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
 import type { Profile } from '@bike/core/digest/profile';
+import { i18n } from '@bike/messages/i18n';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
@@ -38,14 +39,14 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
         <IconButton
           variant="primary"
           filled
-          label={isPlaying ? 'Pause playback' : 'Play the trip'}
+          label={isPlaying ? i18n.t('Pause playback') : i18n.t('Play the trip')}
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? playhead.pause : playhead.play}
         />
         <View style={styles.seek}>
           {!profile[series] && <View style={[styles.track, { backgroundColor: colors.fill }]} />}
           <ProfileChart profile={profile} series={series} height={size.touch} axes={false}>
-            <Scrubber playhead={playhead} series={series} label="Position in the trip" />
+            <Scrubber playhead={playhead} series={series} label={i18n.t('Position in the trip')} />
           </ProfileChart>
         </View>
         <Button
@@ -53,7 +54,7 @@ export function PlaybackBar({ profile, playhead }: { profile: Profile; playhead:
           size="small"
           style={{ minWidth: fastestLabelPt }}
           label={`${rate}×`}
-          accessibilityLabel={`Playback speed: ${rate}×`}
+          accessibilityLabel={i18n.t('Playback speed: {rate}×', { rate })}
           onPress={playhead.nextRate}
           repeats
         />

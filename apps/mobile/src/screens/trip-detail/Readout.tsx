@@ -1,5 +1,7 @@
 import { readingAt } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
+import { textOf, type Parts } from '@bike/core/units/number-format';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
@@ -26,25 +28,27 @@ export function Readout({
   if (!moment) return null;
 
   const { speedMps, elevM, gradient } = readingAt(profile, moment.distanceM);
-  const values = {
-    Distance: format.distance(moment.distanceM),
-    Time: profile.movingS && format.clock(moment.elapsedS),
-    Speed: profile.speedMps && (moment.stop ? 'Paused' : format.speed(speedMps)),
-    Elevation: profile.elevM && format.elevation(elevM),
-    Gradient: profile.gradient && format.percent(gradient, 1),
-  };
+  const { parts } = format;
+  const speed = moment.stop ? [{ number: i18n.t('Paused') }] : parts.speed(speedMps);
+  const readings: { label: string; value: Parts | null; share?: number }[] = [
+    { label: i18n.t('Distance'), value: parts.distance(moment.distanceM) },
+    { label: i18n.t('Time'), value: profile.movingS && parts.clock(moment.elapsedS) },
+    { label: i18n.t('Speed'), value: profile.speedMps && speed, share: 1.25 },
+    { label: i18n.t('Elevation'), value: profile.elevM && parts.elevation(elevM) },
+    { label: i18n.t('Gradient'), value: profile.gradient && parts.percent(gradient, 1) },
+  ];
   return (
     <View testID="readout" style={styles.readout}>
-      {Object.entries(values).map(([label, value]) => {
+      {readings.map(({ label, value, share = 1 }) => {
         if (value === null) return null;
-        const [number, unit] = value.split(' ');
+        const [{ number, unit }] = value;
         return (
           <View
             key={label}
             accessible
             role="group"
-            aria-label={`${label}: ${value}`}
-            style={needsTwoRows ? styles.third : { flex: label === 'Speed' ? 1.25 : 1 }}
+            aria-label={`${label}: ${textOf(value)}`}
+            style={needsTwoRows ? styles.third : { flex: share }}
           >
             <Text variant="caption" color="secondary">
               {label}

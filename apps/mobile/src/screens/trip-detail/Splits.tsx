@@ -1,5 +1,6 @@
 import { splitSpeedMps } from '@bike/core/digest/splits';
 import type { Split } from '@bike/core/digest/splits';
+import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,13 +23,13 @@ export function Splits({ splits }: { splits: readonly Split[] }): ReactElement |
   const isLong = splits.length > SHOWN_AT_FIRST + 2;
   const { distance, speed, elevation } = format.units;
   return (
-    <Section title="Splits">
+    <Section title={i18n.t('Splits')}>
       <View style={styles.table}>
         <View aria-hidden>
           <Cells
             heading
             distance={distance.symbol}
-            time="Time"
+            time={i18n.t('Time')}
             speed={speed.symbol}
             climb={`± ${elevation.symbol}`}
           />
@@ -40,7 +41,11 @@ export function Splits({ splits }: { splits: readonly Split[] }): ReactElement |
       {isLong && (
         <Row
           tone="accent"
-          title={showsAll ? 'Show fewer' : `Show all ${format.count(splits.length, 'split')}`}
+          title={
+            showsAll
+              ? i18n.t('Show fewer')
+              : i18n.t('Show all {count, plural, one {# split} other {# splits}}', { count: splits.length })
+          }
           onPress={() => setShowsAll(!showsAll)}
         />
       )}
@@ -72,7 +77,10 @@ function SplitRow({
     <View
       accessible
       role="group"
-      aria-label={`Split to ${format.distance(toM, decimals)}: ${spoken.join(', ')}`}
+      aria-label={i18n.t('Split to {distance}: {figures}', {
+        distance: format.distance(toM, decimals),
+        figures: spoken.join(', '),
+      })}
     >
       <Cells
         distance={format.number(toM / distance.inSi, decimals)}

@@ -1,5 +1,6 @@
 import { nameProblem } from '@bike/logbook/trips/labels';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,8 +21,8 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
   const dialogs = useDialogs();
   const rename = (): void =>
     void dialogs.prompt({
-      title: 'Rename trip',
-      label: 'Name',
+      title: i18n.t('Rename trip'),
+      label: i18n.t('Name'),
       initialValue: trip.name,
       validate: nameProblem,
       save: (name) => trips.edit(trip.id, { name }),
@@ -38,7 +39,7 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
           {whenAndWhere(trip, format)}
         </Text>
       </View>
-      {trip.deletedAtMs === null && <IconButton label="Rename" icon={Pencil} onPress={rename} />}
+      {trip.deletedAtMs === null && <IconButton label={i18n.t('Rename')} icon={Pencil} onPress={rename} />}
     </View>
   );
 }
@@ -53,7 +54,7 @@ function whenAndWhere(
   const day = name.includes(date) ? format.weekday(startedAtMs, timeZone) : date;
   const when =
     kind === 'route'
-      ? `Route, added ${date}`
+      ? i18n.t('Route, added {date}', { date })
       : date === endDate
         ? `${day}, ${start}–${end}`
         : `${date} – ${endDate}`;

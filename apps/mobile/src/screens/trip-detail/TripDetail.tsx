@@ -1,5 +1,6 @@
 import type { Digest } from '@bike/core/digest/digest';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
@@ -75,8 +76,8 @@ function DeletedBanner({ trip }: { trip: Trip }): ReactElement {
   return (
     <Banner
       tone="warning"
-      title="This trip is in Recently deleted"
-      action={{ label: 'Restore', onPress: restore.run, busy: restore.isBusy }}
+      title={i18n.t('This trip is in Recently deleted')}
+      action={{ label: i18n.t('Restore'), onPress: restore.run, busy: restore.isBusy }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -31,7 +32,11 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
       headerRight: () =>
         canShare && (
           <HeaderActions>
-            <IconButton label="Share" icon={Share} onPress={() => navigation.navigate('Share', { tripId })} />
+            <IconButton
+              label={i18n.t('Share')}
+              icon={Share}
+              onPress={() => navigation.navigate('Share', { tripId })}
+            />
           </HeaderActions>
         ),
     });
@@ -43,10 +48,13 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
       {trip.data === null ? (
         <EmptyState
           icon={MapPinOff}
-          title="Trip not found"
-          message="It was erased, or it is on another device."
+          title={i18n.t('Trip not found')}
+          message={i18n.t('It was erased, or it is on another device.')}
         >
-          <Button label="Back to Trips" onPress={() => navigation.navigate('Trips', {}, { pop: true })} />
+          <Button
+            label={i18n.t('Back to Trips')}
+            onPress={() => navigation.navigate('Trips', {}, { pop: true })}
+          />
         </EmptyState>
       ) : (
         <QueryFallback query={trip.data ? digest : trip} />

@@ -5,6 +5,7 @@ import { shadingOf } from '@bike/core/digest/shading';
 import { boundsOf } from '@bike/core/geo/bounds';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -63,7 +64,7 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
   return (
     <>
       <MapView
-        label={`Map of ${trip.name}`}
+        label={i18n.t('Map of {name}', { name: trip.name })}
         {...{ lines, fit, moving, onCameraSettled }}
         markers={[pauses, ...endMarkers(lines[0].paths), media]}
         legend={shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}

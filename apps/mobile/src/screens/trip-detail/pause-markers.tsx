@@ -1,5 +1,6 @@
 import { isNoticeable, totalDurationS } from '@bike/core/digest/stops';
 import type { Stop } from '@bike/core/digest/stops';
+import { i18n } from '@bike/messages/i18n';
 import Pause from 'lucide-react-native/icons/pause';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import type { ReactElement } from 'react';
@@ -24,7 +25,12 @@ export function pauseMarkers(
   return clustered(stops.filter(isNoticeable), CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
     const duration = format.duration(totalDurationS(members));
     const wasInterrupted = members.length === 1 && members[0].kind === 'interrupted';
-    const what = members.length > 1 ? `Pauses: ${members.length}` : wasInterrupted ? 'Not recorded' : 'Pause';
+    const what =
+      members.length > 1
+        ? i18n.t('Pauses: {count}', { count: members.length })
+        : wasInterrupted
+          ? i18n.t('Not recorded')
+          : i18n.t({ id: 'Pause (noun)', message: 'Pause' });
     const words = wasInterrupted ? `${what}, ${duration}` : duration;
     const characters = words.length + (members.length > 1 ? String(members.length).length : 0);
     return {

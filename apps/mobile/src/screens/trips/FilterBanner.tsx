@@ -1,5 +1,6 @@
 import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { TripFilter } from '@bike/logbook/trips/list';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactElement } from 'react';
@@ -16,7 +17,10 @@ export function FilterBanner({ days, bike }: TripFilter): ReactElement | null {
       tone="accent"
       icon={ListFilter}
       title={[days && rangeLabel(days, format), bike].filter(Boolean).join(' · ')}
-      action={{ label: 'Show all trips', onPress: () => navigation.reset({ routes: [{ name: 'Trips' }] }) }}
+      action={{
+        label: i18n.t('Show all trips'),
+        onPress: () => navigation.reset({ routes: [{ name: 'Trips' }] }),
+      }}
     />
   );
 }

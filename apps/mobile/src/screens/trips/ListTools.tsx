@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@bike/logbook/trips/conditions';
 import type { TripOrder } from '@bike/logbook/trips/list';
+import { i18n } from '@bike/messages/i18n';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
@@ -11,12 +12,13 @@ import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
-import { ORDER_LABELS } from './orders';
+import { orderLabels } from './orders';
 
-const ORDER_OPTIONS = Object.entries(ORDER_LABELS).map(([value, label]) => ({
-  value: value as TripOrder,
-  label,
-}));
+const orderOptions = () =>
+  Object.entries(orderLabels()).map(([value, label]) => ({
+    value: value as TripOrder,
+    label,
+  }));
 
 interface ListToolsProps {
   search: string;
@@ -38,17 +40,18 @@ export function ListTools({
   const dialogs = useDialogs();
   const sort = useAction(async () => {
     onOrder(
-      (await dialogs.choose({ title: 'Sort trips', options: ORDER_OPTIONS, selected: order })) ?? order,
+      (await dialogs.choose({ title: i18n.t('Sort trips'), options: orderOptions(), selected: order })) ??
+        order,
     );
   });
   return (
     <View style={styles.tools}>
       <View style={styles.search}>
         <TextField
-          label="Search names, notes and places"
+          label={i18n.t('Search names, notes and places')}
           hideLabel
           icon={Search}
-          placeholder="Search"
+          placeholder={i18n.t('Search')}
           value={search}
           onChangeText={onSearch}
           maxLength={MAX_SEARCH_LENGTH}
@@ -56,19 +59,21 @@ export function ListTools({
           autoCorrect={false}
           enterKeyHint="search"
           trailing={
-            search !== '' && <IconButton icon={X} label="Clear search" onPress={() => onSearch('')} />
+            search !== '' && (
+              <IconButton icon={X} label={i18n.t('Clear search')} onPress={() => onSearch('')} />
+            )
           }
         />
       </View>
       <IconButton
         icon={ArrowUpDown}
-        label="Sort trips"
+        label={i18n.t('Sort trips')}
         variant={order === 'newest' ? 'secondary' : 'tinted'}
         onPress={sort.run}
       />
       <IconButton
         icon={ListChecks}
-        label="Select trips"
+        label={i18n.t('Select trips')}
         variant={isSelecting ? 'tinted' : 'secondary'}
         onPress={onSelect}
       />

@@ -1,9 +1,9 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { showToast } from '../../ui/toast';
-import { useFormat } from '../../ui/use-format';
 import { useChooseBike } from '../bikes/use-choose-bike';
 import { useDeleteTrips } from './use-delete-trips';
 
@@ -15,17 +15,19 @@ export function SelectionActions({
   onDone: () => void;
 }): ReactElement {
   const navigation = useNavigation();
-  const what = useFormat().count(tripIds.length, 'trip');
+
   const remove = useDeleteTrips(onDone);
   const chooseBike = useChooseBike(() => {
-    showToast(`Changed the bike of ${what}`);
+    showToast(
+      i18n.t('Changed the bike of {count, plural, one {# trip} other {# trips}}', { count: tripIds.length }),
+    );
     onDone();
   });
   const isNone = tripIds.length === 0;
   return (
     <ButtonRow>
       <Button
-        label="Bike"
+        label={i18n.t('Bike')}
         variant="secondary"
         size="small"
         disabled={isNone}
@@ -33,7 +35,7 @@ export function SelectionActions({
         onPress={() => chooseBike.run(tripIds)}
       />
       <Button
-        label="Merge"
+        label={i18n.t('Merge')}
         variant="secondary"
         size="small"
         disabled={tripIds.length < 2}
@@ -43,12 +45,12 @@ export function SelectionActions({
         }}
       />
       <Button
-        label="Delete"
+        label={i18n.t('Delete')}
         variant="danger"
         size="small"
         disabled={isNone}
         busy={remove.isBusy}
-        onPress={() => remove.run(tripIds, what)}
+        onPress={() => remove.run(tripIds)}
       />
     </ButtonRow>
   );

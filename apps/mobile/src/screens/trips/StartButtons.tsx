@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Download from 'lucide-react-native/icons/download';
@@ -6,14 +7,14 @@ import { Button } from '../../ui/Button';
 
 export function RecordButton(): ReactElement {
   const navigation = useNavigation();
-  return <Button label="Record" icon={CircleDot} onPress={() => navigation.navigate('Record')} />;
+  return <Button label={i18n.t('Record')} icon={CircleDot} onPress={() => navigation.navigate('Record')} />;
 }
 
 export function ImportButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
-      label="Import"
+      label={i18n.t('Import')}
       icon={Download}
       variant="secondary"
       onPress={() => navigation.navigate('Import')}

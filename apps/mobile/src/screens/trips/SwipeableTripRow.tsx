@@ -1,4 +1,5 @@
 import type { ListedTrip } from '@bike/logbook/trips/list';
+import { i18n } from '@bike/messages/i18n';
 import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -19,9 +20,9 @@ interface SwipeableTripRowProps {
   onDelete: (trip: ListedTrip) => void;
 }
 
-const ACTIONS = [
-  { name: 'delete', label: 'Delete' },
-  { name: 'select', label: 'Select' },
+const actions = () => [
+  { name: 'delete', label: i18n.t('Delete') },
+  { name: 'select', label: i18n.t('Select') },
 ];
 
 /**
@@ -55,7 +56,7 @@ export const SwipeableTripRow = memo(function SwipeableTripRow({
         showsClimb={showsClimb}
         onPress={() => !wasDragged.current && onOpen(trip)}
         onLongPress={() => !wasDragged.current && onSelect(trip)}
-        accessibilityActions={ACTIONS}
+        accessibilityActions={actions()}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? onDelete(trip) : onSelect(trip)
         }

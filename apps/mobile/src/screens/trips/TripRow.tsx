@@ -1,4 +1,6 @@
 import type { ListedTrip } from '@bike/logbook/trips/list';
+import { textOf } from '@bike/core/units/number-format';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import { Amount } from '../../ui/Figure';
@@ -42,11 +44,11 @@ export function TripRow({
   const date = format.dateTime(trip.startedAtMs, trip.timeZone);
   const when =
     trip.kind === 'route'
-      ? `Route · ${format.date(trip.startedAtMs, trip.timeZone)}`
+      ? i18n.t('Route · {date}', { date: format.date(trip.startedAtMs, trip.timeZone) })
       : trip.inTotals
         ? date
-        : `${date} · Not in totals`;
-  const distance = format.distance(trip.distanceM);
+        : i18n.t('{date} · Not in totals', { date });
+  const distance = format.parts.distance(trip.distanceM);
   const others = [
     trip.movingS > 0 && format.duration(trip.movingS),
     showsClimb && trip.elevGainM !== null && `↑ ${format.elevation(trip.elevGainM)}`,
@@ -54,7 +56,7 @@ export function TripRow({
   return (
     <Pressable
       role="button"
-      aria-label={[trip.name, distance, ...others, when, note].filter(Boolean).join(', ')}
+      aria-label={[trip.name, textOf(distance), ...others, when, note].filter(Boolean).join(', ')}
       testID="trip-row"
       {...pressable}
       style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}

@@ -1,5 +1,6 @@
 import { isDay } from '@bike/core/calendar/days';
 import type { ListedTrip, TripFilter, TripOrder } from '@bike/logbook/trips/list';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -43,7 +44,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
   const rowActions = {
     onOpen: useLatestCallback(({ id }: ListedTrip) => navigation.navigate('TripDetail', { tripId: id })),
     onSelect: useLatestCallback(({ id }: ListedTrip) => selection.select([id])),
-    onDelete: useLatestCallback(({ id, name }: ListedTrip) => remove.run([id], `“${name}”`)),
+    onDelete: useLatestCallback(({ id, name }: ListedTrip) => remove.run([id], name)),
   };
 
   if (isLibraryEmpty) return <NoTripsYet />;
@@ -79,8 +80,10 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
           empty={
             <EmptyState
               icon={SearchX}
-              title="No trips found"
-              message={search ? 'Try other words. Search looks at names, notes and start places.' : undefined}
+              title={i18n.t('No trips found')}
+              message={
+                search ? i18n.t('Try other words. Search looks at names, notes and start places.') : undefined
+              }
             />
           }
           header={
@@ -112,8 +115,10 @@ function NoTripsYet(): ReactElement {
       <BulkImportBanner />
       <EmptyState
         icon={Bike}
-        title="No trips yet"
-        message="Record your first ride, or bring earlier ones in from GPX, KML, FIT or a Strava export."
+        title={i18n.t('No trips yet')}
+        message={i18n.t(
+          'Record your first ride, or bring earlier ones in from GPX, KML, FIT or a Strava export.',
+        )}
       >
         <RecordButton />
         <ImportButton />

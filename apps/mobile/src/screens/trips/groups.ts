@@ -2,7 +2,7 @@ import { monthOf, utcMsOf } from '@bike/core/calendar/days';
 import type { ListedTrip, TripOrder } from '@bike/logbook/trips/list';
 import type { Group } from '../../ui/GroupedList';
 import type { Format } from '../../ui/use-format';
-import { ORDER_LABELS } from './orders';
+import { orderLabels } from './orders';
 
 function isByDate(order: TripOrder): boolean {
   return order === 'newest' || order === 'oldest';
@@ -16,7 +16,7 @@ export function groupTrips(
   monthlyDistancesM: Record<string, number> = {},
 ): Group<ListedTrip>[] {
   if (!isByDate(order))
-    return trips.length > 0 ? [{ key: order, title: ORDER_LABELS[order], items: trips }] : [];
+    return trips.length > 0 ? [{ key: order, title: orderLabels()[order], items: trips }] : [];
   const groups: (Group<ListedTrip> & { items: ListedTrip[] })[] = [];
   for (const trip of trips) {
     const key = monthOf(trip.localDate);

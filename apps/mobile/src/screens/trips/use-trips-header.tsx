@@ -1,4 +1,5 @@
 import type { TripFilter } from '@bike/logbook/trips/list';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
@@ -16,7 +17,9 @@ export function useTripsHeader(selection: Selection, filter: TripFilter): void {
   const format = useFormat();
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: selection.ids ? `${format.number(selection.ids.size)} selected` : 'Trips',
+      title: selection.ids
+        ? i18n.t('{count, plural, other {# selected}}', { count: selection.ids.size })
+        : i18n.t('Trips'),
 
       headerRight: () => (
         <HeaderActions>
@@ -33,14 +36,14 @@ function Destinations(): ReactElement {
     <>
       <Button
         icon={ChartColumn}
-        label="Overview"
+        label={i18n.t('Overview')}
         variant="plain"
         size="small"
         onPress={() => navigation.navigate('Overview', undefined, { pop: true, merge: true })}
       />
       <IconButton
         icon={Settings}
-        label="Settings"
+        label={i18n.t('Settings')}
         onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
       />
     </>
@@ -53,13 +56,13 @@ function SelectionButtons({ selection, filter }: { selection: Selection; filter:
   return (
     <>
       <Button
-        label="All"
-        accessibilityLabel="Select all"
+        label={i18n.t('All')}
+        accessibilityLabel={i18n.t('Select all')}
         variant="plain"
         size="small"
         onPress={selectAll.run}
       />
-      <Button label="Done" variant="plain" size="small" onPress={selection.end} />
+      <Button label={i18n.t('Done')} variant="plain" size="small" onPress={selection.end} />
     </>
   );
 }

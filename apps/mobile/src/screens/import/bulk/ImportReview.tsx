@@ -102,8 +102,8 @@ function Choices({
           {files.length === 1 ? files[0].name : format.count(files.length, 'file')}
         </Text>
         <FigureGrid>
-          <Figure label={hasTrackFiles ? 'Tracks' : 'Trips'} value={format.number(trackCount)} />
-          {mediaCount > 0 && <Figure label="Photos and videos" value={format.number(mediaCount)} />}
+          <Figure label={hasTrackFiles ? 'Tracks' : 'Trips'} value={format.parts.number(trackCount)} />
+          {mediaCount > 0 && <Figure label="Photos and videos" value={format.parts.number(mediaCount)} />}
         </FigureGrid>
       </Section>
       {(hasTrackFiles || hasSettings) && (

@@ -7,9 +7,9 @@ export function Tally({ status }: { status: BulkImportStatus }): ReactElement {
   const format = useFormat();
   return (
     <FigureGrid columns={3}>
-      <Figure label="Imported" value={format.number(status.imported - status.undone)} />
-      <Figure label="Skipped" value={format.number(status.skipped)} />
-      <Figure label="Failed" value={format.number(status.failed)} />
+      <Figure label="Imported" value={format.parts.number(status.imported - status.undone)} />
+      <Figure label="Skipped" value={format.parts.number(status.skipped)} />
+      <Figure label="Failed" value={format.parts.number(status.failed)} />
     </FigureGrid>
   );
 }
