@@ -8,6 +8,8 @@ const CASES = [
   ['packages/core/src/a.js', "import '../../logbook/src/logbook.ts'", false],
   ['packages/core/src/a.js', "import 'node:fs'", false],
   ['packages/core/src/a.js', "Buffer.from('')", false],
+  ['packages/core/src/a.js', "import '@bike/messages/i18n'", false],
+  ['packages/logbook/src/a.js', "import '@bike/messages/i18n'", false],
   ['packages/logbook/src/a.js', "import 'expo-sqlite'", false],
   ['packages/logbook/src/a.js', "import './node/sql.ts'", false],
   ['packages/logbook/src/a.js', "import '@bike/core/testing/rides'", false],

@@ -1,4 +1,5 @@
 import type { CyclingSample, HealthStore } from '@bike/logbook/health/ports';
+import { i18n } from '@bike/messages/i18n';
 import { Linking } from 'react-native';
 import {
   deleteRecordsByUuids,
@@ -50,7 +51,9 @@ function recordsOf({ tripId, version, startMs, endMs, distanceM }: CyclingSample
 }
 
 export const healthStore: HealthStore = {
-  name: 'Health Connect',
+  get name() {
+    return i18n.t('Health Connect');
+  },
 
   async access() {
     const status = await getSdkStatus();

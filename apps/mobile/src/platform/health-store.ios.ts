@@ -1,4 +1,5 @@
 import type { CyclingSample, HealthStore } from '@bike/logbook/health/ports';
+import { i18n } from '@bike/messages/i18n';
 import {
   AuthorizationStatus,
   authorizationStatusFor,
@@ -31,7 +32,9 @@ async function write({ tripId, version, startMs, endMs, distanceM }: CyclingSamp
 }
 
 export const healthStore: HealthStore = {
-  name: 'Apple Health',
+  get name() {
+    return i18n.t('Apple Health');
+  },
 
   async access() {
     if (!isHealthDataAvailable()) return 'absent';

@@ -1,0 +1,13 @@
+import { defineConfig } from '@lingui/conf';
+
+export default defineConfig({
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/packages/messages/generated/{locale}',
+      include: ['<rootDir>/apps/*/src'],
+      exclude: ['**/*.d.ts'],
+    },
+  ],
+});

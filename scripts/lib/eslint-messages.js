@@ -1,0 +1,69 @@
+// Every text that a rider sees comes from the catalogue.
+import lingui from 'eslint-plugin-lingui';
+
+const NOT_FOR_RIDERS = {
+  // Ids, paths, colours and the like: no spaces, and not a capitalised word.
+  ignore: [
+    '^(?!\\W*[A-Z][a-z-]+\\W*$)\\S+$',
+    '^(PRAGMA |translate\\(|\\([a-z-]+: )',
+    'rgba\\(',
+    'sans-serif$',
+    '^M\\d',
+    '^(Lucide|Timezone Boundary Builder)$',
+  ],
+  ignoreNames: [
+    'key',
+    'id',
+    'type',
+    'recordType',
+    'initialRouteName',
+    'fontFamily',
+    'preserveAspectRatio',
+    'testID',
+  ],
+  ignoreFunctions: [
+    'i18n.t',
+    'Error',
+    'Symbol',
+    'RiderError',
+    'navigation.*',
+    'StackActions.*',
+    '*.includes',
+    '*.startsWith',
+  ],
+};
+
+const MESSAGE = 'CallExpression[callee.object.name="i18n"][callee.property.name="t"]';
+const WORD_PROPS =
+  'label|aria-label|accessibilityLabel|title|subtitle|message|footer|note|detail|placeholder';
+
+const BANNED = [
+  [`${MESSAGE}:not(:function *)`, 'The language is not known while modules load. Call it from a function.'],
+  [
+    `${MESSAGE}:not([arguments.0.type=/^(Literal|ObjectExpression)$/])`,
+    'Only a literal reaches the catalogue. Use placeholders.',
+  ],
+  // The plugin cannot tell these single words from ids.
+  [
+    [
+      'JSXText[value=/[a-z]/i]',
+      `JSXAttribute[name.name=/^(${WORD_PROPS})$/] > Literal[value=/[a-z]/]`,
+      ':not(NewExpression, Property[key.name="id"]) > TemplateLiteral > TemplateElement[value.raw=/^ [a-z]{2}|[a-z]{2} $/]',
+    ].join(', '),
+    'Put the whole sentence in i18n.t.',
+  ],
+  [
+    'CallExpression[callee.property.name="split"] > Literal[value=" "]',
+    'Numbers and units hold spaces in some languages. Use format.parts.',
+  ],
+];
+
+export const messages = {
+  files: ['apps/mobile/src/**/*.{ts,tsx}'],
+  ignores: ['apps/mobile/src/screens/{import,export,backup}/**', 'apps/mobile/src/screens/media/wording.ts'],
+  plugins: { lingui },
+  rules: {
+    'lingui/no-unlocalized-strings': ['error', NOT_FOR_RIDERS],
+    'no-restricted-syntax': ['error', ...BANNED.map(([selector, message]) => ({ selector, message }))],
+  },
+};
