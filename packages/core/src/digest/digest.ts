@@ -1,12 +1,13 @@
+import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 import { METRES_PER_MILE } from '../units/units.ts';
-import { profileOf } from './profile.ts';
+import { profileSteps } from './profile.ts';
 import type { Profile } from './profile.ts';
-import { routeLineOf } from './route-line.ts';
+import { routeLineSteps } from './route-line.ts';
 import type { RouteLine } from './route-line.ts';
 import { splitsOf } from './splits.ts';
 import type { Split } from './splits.ts';
-import { stopsOf } from './stops.ts';
+import { stopSteps } from './stops.ts';
 import type { Stop } from './stops.ts';
 
 export const DIGEST_LINE_POINTS = 1500;
@@ -19,11 +20,11 @@ export interface Digest {
   readonly splits: { readonly metric: readonly Split[]; readonly imperial: readonly Split[] };
 }
 
-export function digestOf(survey: Survey): Digest {
+export function* digestSteps(survey: Survey): Steps<Digest> {
   return {
-    line: routeLineOf(survey, DIGEST_LINE_POINTS),
-    profile: profileOf(survey),
-    stops: stopsOf(survey),
+    line: yield* routeLineSteps(survey, DIGEST_LINE_POINTS),
+    profile: yield* profileSteps(survey),
+    stops: yield* stopSteps(survey),
     splits: { metric: splitsOf(survey, 1000), imperial: splitsOf(survey, METRES_PER_MILE) },
   };
 }

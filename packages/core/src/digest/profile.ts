@@ -1,5 +1,7 @@
 import { clamp } from '../math/clamp.ts';
 import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
+import { inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 
 const PROFILE_SAMPLES = 360;
@@ -21,14 +23,14 @@ export interface Profile extends Readonly<Record<ProfileSeries, Float64Array | n
 
 export type Reading = Readonly<Record<ProfileSeries, number | null>>;
 
-export function profileOf({
+export function* profileSteps({
   track,
   distancesM,
   movingS,
-}: Pick<Survey, 'track' | 'distancesM' | 'movingS'>): Profile {
+}: Pick<Survey, 'track' | 'distancesM' | 'movingS'>): Steps<Profile> {
   const distanceM = distancesM[distancesM.length - 1];
   const stepM = distanceM / (PROFILE_SAMPLES - 1);
-  const elevM = track.elevM && averaged(track.elevM, distancesM, stepM);
+  const elevM = track.elevM && (yield* averaged(track.elevM, distancesM, stepM));
   const totalS = movingS?.[movingS.length - 1];
   const times =
     movingS && totalS ? samples((i) => interpolate(movingS, fractionalIndexOf(distancesM, i * stepM))) : null;
@@ -38,9 +40,9 @@ export function profileOf({
     speedMps: times && known(slopes(times, stepM, SPEED_WINDOW_M).map((pace) => (pace > 0 ? 1 / pace : NaN))),
     elevM,
     gradient: elevM && known(slopes(elevM, stepM, GRADIENT_WINDOW_M)),
-    heartRateBpm: track.heartRateBpm && averaged(track.heartRateBpm, distancesM, stepM),
-    cadenceRpm: track.cadenceRpm && averaged(track.cadenceRpm, distancesM, stepM),
-    powerW: track.powerW && averaged(track.powerW, distancesM, stepM),
+    heartRateBpm: track.heartRateBpm && (yield* averaged(track.heartRateBpm, distancesM, stepM)),
+    cadenceRpm: track.cadenceRpm && (yield* averaged(track.cadenceRpm, distancesM, stepM)),
+    powerW: track.powerW && (yield* averaged(track.powerW, distancesM, stepM)),
   };
 }
 
@@ -88,17 +90,23 @@ function samples(valueAt: (index: number) => number): Float64Array {
 }
 
 /** The mean of the points nearest to each sample, or where there are none, the value between its neighbours. */
-function averaged(column: Float64Array, distancesM: Float64Array, stepM: number): Float64Array | null {
+function* averaged(
+  column: Float64Array,
+  distancesM: Float64Array,
+  stepM: number,
+): Steps<Float64Array | null> {
   const sums = new Float64Array(PROFILE_SAMPLES);
   const counts = new Uint32Array(PROFILE_SAMPLES);
   const samplesPerM = stepM > 0 ? 1 / stepM : 0;
-  for (let i = 0; i < column.length; i++) {
-    const value = column[i];
-    if (value !== value) continue;
-    const sample = (distancesM[i] * samplesPerM + 0.5) | 0;
-    sums[sample] += value;
-    counts[sample]++;
-  }
+  yield* inSteps({ start: 0, end: column.length }, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const value = column[i];
+      if (value !== value) continue;
+      const sample = (distancesM[i] * samplesPerM + 0.5) | 0;
+      sums[sample] += value;
+      counts[sample]++;
+    }
+  });
   return known(
     samples((i) =>
       counts[i] > 0 ? sums[i] / counts[i] : interpolate(column, fractionalIndexOf(distancesM, i * stepM)),

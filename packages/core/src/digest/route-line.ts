@@ -1,7 +1,8 @@
 import type { LatLon } from '../geo/distance.ts';
 import { pickPoints } from '../track/edit.ts';
 import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
-import { mostSignificant } from '../track/simplify.ts';
+import { mostSignificantSteps } from '../track/simplify.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 import type { Track } from '../track/track.ts';
 
@@ -12,8 +13,11 @@ export interface RouteLine extends Pick<Track, 'length' | 'lat' | 'lon' | 'segme
   readonly errorM: number;
 }
 
-export function routeLineOf({ track, distancesM, significanceM }: Survey, mostPoints: number): RouteLine {
-  const kept = mostSignificant(significanceM, mostPoints);
+export function* routeLineSteps(
+  { track, distancesM, significanceM }: Survey,
+  mostPoints: number,
+): Steps<RouteLine> {
+  const kept = yield* mostSignificantSteps(significanceM, mostPoints);
   const { length, lat, lon, segmentStarts } = pickPoints(track, kept);
   const leastKeptM = kept.reduce(
     (least, index) => Math.min(least, significanceM[index]),

@@ -1,5 +1,7 @@
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import type { Pause } from '../track/ride.ts';
+import { POINTS_PER_STEP } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 
 /** A pause, placed along the ride. */
@@ -9,16 +11,18 @@ export interface Stop extends Pause {
   readonly movingS: number;
 }
 
-export function stopsOf({ track: { timeMs }, pauses, distancesM, movingS }: Survey): Stop[] {
+export function* stopSteps({ track: { timeMs }, pauses, distancesM, movingS }: Survey): Steps<Stop[]> {
   if (!timeMs || !movingS) return [];
   let lastBefore = 0;
   let next = 0;
-  return pauses.map(({ lat, lon, startMs, endMs, kind }) => {
+  const stops: Stop[] = [];
+  for (const { lat, lon, startMs, endMs, kind } of pauses) {
     // Written so that a point without a time is passed over.
     for (; next < timeMs.length && !(timeMs[next] > startMs); next++) {
       if (timeMs[next] <= startMs) lastBefore = next;
+      if (next % POINTS_PER_STEP === 0) yield;
     }
-    return {
+    stops.push({
       lat,
       lon,
       startMs,
@@ -26,8 +30,9 @@ export function stopsOf({ track: { timeMs }, pauses, distancesM, movingS }: Surv
       kind,
       distanceM: distancesM[lastBefore],
       movingS: movingS[lastBefore],
-    };
-  });
+    });
+  }
+  return stops;
 }
 
 export function durationS({ startMs, endMs }: Pause): number {

@@ -22,6 +22,7 @@ export function computeFigures(ride: Ride): Figures {
 export function* figureSteps(ride: Ride): Steps<Figures> {
   const { distanceM, maxSpeedMps } = yield* measurePath(ride);
   const times = extentOf(ride.track.timeMs);
+  yield;
   const totalMs = times ? times.max - times.min : 0;
   const movingMs = times ? Math.max(totalMs - pausedMsWithin(ride.pauses, times), 0) : 0;
   const movingS = Math.round(movingMs / 1000);
@@ -80,6 +81,7 @@ function* measureElevation(
   const { elevM } = track;
   const extent = extentOf(elevM);
   if (!elevM || !extent) return { elevGainM: null, elevLossM: null, minElevM: null, maxElevM: null };
+  yield;
   const climb = new ClimbMeter();
   for (const segment of segmentsOf(track)) {
     yield* inSteps(segment, (from, to) => {

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/distance.ts';
 import { distanceBetweenM } from '../geo/distance.ts';
 import { meanPosition } from '../geo/positions.ts';
-import { finish } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { lengthOfM, lineSteps, placeAt, projectOntoEdge, vertexSteps } from './line.ts';
@@ -25,8 +25,8 @@ const LEAST_CORRIDOR_M = 60;
 /** A ride may take another street here and there. */
 const STRAY_SAMPLES = 8;
 
-export function outlineOf(track: Track): Outline {
-  const line = finish(lineSteps(track, finish(vertexSteps(track, COARSE_SPACING_M))));
+export function* outlineSteps(track: Track): Steps<Outline> {
+  const line = yield* lineSteps(track, yield* vertexSteps(track, COARSE_SPACING_M));
   const lengthM = lengthOfM(line);
   const samples = Array.from({ length: SAMPLES }, (_, i) => placeAt(line, (lengthM * i) / (SAMPLES - 1)));
   const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;

@@ -1,6 +1,8 @@
 import { unwrapLons } from '../geo/bounds.ts';
 import type { Bounds } from '../geo/bounds.ts';
 import { mercatorY } from '../geo/mercator.ts';
+import { finish } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 
@@ -46,11 +48,15 @@ export function edgeOfKey(key: number): Edge {
 
 /** The edges that a line passes at every level, each once however often it does. */
 export function edgesOf(trace: Track): number[] {
+  return finish(edgeSteps(trace));
+}
+
+export function* edgeSteps(trace: Track): Steps<number[]> {
   const x = unwrapLons(trace.lon).map((lon) => lon / 360 + 0.5);
   const y = trace.lat.map(mercatorY);
   const segments = segmentsOf(trace);
 
-  return GRID_SIZES.flatMap((size, level) => {
+  const edgesAt = (size: number, level: number): number[] => {
     const edges = new Set<number>();
     let steps = 0;
     for (const { start, end } of segments) {
@@ -75,7 +81,13 @@ export function edgesOf(trace: Track): number[] {
       if (steps === stepsBefore) edges.add(edgeKey(level, column, row, 1, 0));
     }
     return [...edges];
-  });
+  };
+  const levels: number[][] = [];
+  for (const [level, size] of GRID_SIZES.entries()) {
+    levels.push(edgesAt(size, level));
+    yield;
+  }
+  return levels.flat();
 }
 
 /** The keys in view lie in one of `columns`, and their remainder by `KEYS_PER_COLUMN` in `rows`. */

@@ -1,8 +1,9 @@
 import { metresBetween } from '../geo/positions.ts';
-import { findSpikes } from '../repair/spikes.ts';
+import { spikeSteps } from '../repair/spikes.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import { pickPoints } from '../track/edit.ts';
-import { indicesAbove, mostSignificant } from '../track/simplify.ts';
+import { indicesAboveSteps, mostSignificantSteps } from '../track/simplify.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
@@ -13,11 +14,12 @@ const MOST_POINTS = 2000;
 const BRIDGED_GAP_M = 100;
 
 /** The positions of a ride, with just the detail that a heatmap shows. */
-export function traceOf(survey: Survey): Track {
+export function* traceSteps(survey: Survey): Steps<Track> {
   const significance = survey.significanceM.slice();
-  for (const { start, end } of findSpikes(survey)) significance.fill(0, start, end);
-  const detailed = indicesAbove(significance, TOLERANCE_M);
-  const kept = detailed.length > MOST_POINTS ? mostSignificant(significance, MOST_POINTS) : detailed;
+  for (const { start, end } of yield* spikeSteps(survey)) significance.fill(0, start, end);
+  const detailed = yield* indicesAboveSteps(significance, TOLERANCE_M);
+  const kept =
+    detailed.length > MOST_POINTS ? yield* mostSignificantSteps(significance, MOST_POINTS) : detailed;
   const picked = pickPoints(survey.track, kept.length > 0 ? kept : [0]);
 
   const { lat, lon } = picked;

@@ -1,6 +1,8 @@
 import type { LatLon } from '../geo/distance.ts';
 import { extentOf } from '../math/extent.ts';
 import type { Pause } from '../track/ride.ts';
+import { finish, inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import { positionOf, segmentsOf } from '../track/track.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 import type { Samples } from './samples.ts';
@@ -17,12 +19,19 @@ interface Movement {
  * no movement covers, which stays true when a file's times are missing, overlap or run backwards.
  */
 export function findPauses(track: Track): Pause[] {
+  return finish(pauseSteps(track));
+}
+
+export function* pauseSteps(track: Track): Steps<Pause[]> {
   const { timeMs } = track;
   const times = extentOf(timeMs);
   if (!timeMs || !times) return [];
-  const movements = segmentsOf(track)
-    .flatMap((segment) => movementsOf(timedSamples(track, timeMs, segment)))
-    .sort((a, b) => a.startMs - b.startMs);
+  yield;
+  const movements: Movement[] = [];
+  for (const segment of segmentsOf(track)) {
+    yield* movementSteps(timedSamples(track, timeMs, segment), (movement) => movements.push(movement));
+  }
+  movements.sort((a, b) => a.startMs - b.startMs);
 
   const pauses: Pause[] = [];
   const earliest = timeMs.indexOf(times.min);
@@ -53,13 +62,13 @@ function timedSamples(track: Track, timeMs: Float64Array, { start, end }: IndexR
   };
 }
 
-function movementsOf(samples: Samples): Movement[] {
+function* movementSteps(samples: Samples, onMovement: (movement: Movement) => void): Steps<void> {
   const { timeMs } = samples;
-  const movements: Movement[] = [];
+  if (timeMs.length === 0) return;
   let from = 0;
   const moveUntil = (to: number): void => {
     if (timeMs[to] > timeMs[from]) {
-      movements.push({ startMs: timeMs[from], endMs: timeMs[to], end: positionOf(samples, to) });
+      onMovement({ startMs: timeMs[from], endMs: timeMs[to], end: positionOf(samples, to) });
     }
   };
   const listener = {
@@ -67,13 +76,22 @@ function movementsOf(samples: Samples): Movement[] {
     onGo: (_first: number, last: number): void => void (from = last),
   };
 
-  // A step back in time begins a run of its own.
-  for (let index = 0; index < timeMs.length;) {
-    from = index;
-    const finder = new StopFinder(samples, index, listener);
-    while (timeMs[++index] >= timeMs[index - 1]) finder.see(index);
-    finder.finish(index - 1);
-    moveUntil(index - 1);
-  }
-  return movements;
+  let finder = new StopFinder(samples, 0, listener);
+  const endRun = (last: number): void => {
+    finder.finish(last);
+    moveUntil(last);
+  };
+  yield* inSteps({ start: 1, end: timeMs.length }, (start, end) => {
+    for (let index = start; index < end; index++) {
+      if (timeMs[index] >= timeMs[index - 1]) {
+        finder.see(index);
+      } else {
+        // A step back in time begins a run of its own.
+        endRun(index - 1);
+        from = index;
+        finder = new StopFinder(samples, index, listener);
+      }
+    }
+  });
+  endRun(timeMs.length - 1);
 }

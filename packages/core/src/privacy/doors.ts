@@ -1,7 +1,8 @@
 import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { metresBetween } from '../geo/positions.ts';
-import { findSpikes } from '../repair/spikes.ts';
+import { spikeSteps } from '../repair/spikes.ts';
+import { finish } from '../track/steps.ts';
 import { cumulativeDistancesM } from '../track/survey.ts';
 import { positionOf } from '../track/track.ts';
 import type { IndexRange, Track } from '../track/track.ts';
@@ -31,7 +32,7 @@ export interface Doors {
 
 export function doorsOf(track: Track): Doors {
   const { length } = track;
-  const spikes = findSpikes({ track, distancesM: cumulativeDistancesM(track) });
+  const spikes = finish(spikeSteps({ track, distancesM: cumulativeDistancesM(track) }));
   const endIndices = [0, length - 1, pastStrays(track, 0, 1), pastStrays(track, length - 1, -1)];
   const doors = [{ places: endIndices.map((i) => positionOf(track, i)), visits: [] as Visit[] }];
   for (const visit of findVisits(track)) {

@@ -1,9 +1,10 @@
-import { findVehicleStretches } from '../repair/vehicle.ts';
+import { vehicleSteps } from '../repair/vehicle.ts';
 import type { Figures } from '../track/ride.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
-import { credibleClimbM } from './credible-climb.ts';
-import { findStrayPoints } from './stray-points.ts';
-import { fastestS, stretchesOf } from './stretches.ts';
+import { credibleClimbSteps } from './credible-climb.ts';
+import { straySteps } from './stray-points.ts';
+import { fastestS, stretchSteps } from './stretches.ts';
 
 export const SPRINT_DISTANCES_M = {
   fastest10Km: 10_000,
@@ -27,19 +28,29 @@ export function isSprint(kind: RecordKind): kind is Sprint {
   return kind in SPRINT_DISTANCES_M;
 }
 
-export function effortsOf(ride: Measured, figures: Pick<Figures, 'distanceM' | 'elevGainM'>): Efforts {
-  const spikes = findStrayPoints(ride);
-  const driven = findVehicleStretches(ride.track, spikes);
-  const stretches = stretchesOf(ride, spikes, driven);
+export function* effortSteps(
+  ride: Measured,
+  figures: Pick<Figures, 'distanceM' | 'elevGainM'>,
+): Steps<Efforts> {
+  const spikes = yield* straySteps(ride);
+  const driven = yield* vehicleSteps(ride.track, spikes);
+  const stretches = yield* stretchSteps(ride, spikes, driven);
   const riddenM = stretches.reduce((sum, { metres }) => sum + metres[metres.length - 1], 0);
   const efforts: [RecordKind, number][] = [
     ['longestRide', cleaned(figures.distanceM, riddenM)],
-    ['biggestClimb', cleaned(figures.elevGainM ?? 0, credibleClimbM(ride, [...spikes, ...driven]))],
-    ...SPRINTS.map((kind): [RecordKind, number] => [
-      kind,
-      stretches.reduce((bestS, each) => Math.min(bestS, fastestS(each, SPRINT_DISTANCES_M[kind])), Infinity),
-    ]),
+    [
+      'biggestClimb',
+      cleaned(figures.elevGainM ?? 0, yield* credibleClimbSteps(ride, [...spikes, ...driven])),
+    ],
   ];
+  for (const kind of SPRINTS) {
+    yield;
+    const distanceM = SPRINT_DISTANCES_M[kind];
+    efforts.push([
+      kind,
+      stretches.reduce((bestS, each) => Math.min(bestS, fastestS(each, distanceM)), Infinity),
+    ]);
+  }
   return Object.fromEntries(efforts.filter(([, value]) => value > 0 && value < Infinity));
 }
 

@@ -1,5 +1,7 @@
 import { metresBetween } from '../geo/positions.ts';
-import { legsOf } from '../repair/legs.ts';
+import { legSteps } from '../repair/legs.ts';
+import { POINTS_PER_STEP } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 
@@ -18,15 +20,17 @@ const LONGEST_GAP_M = 200;
 const LONGEST_SILENCE_M = 2000;
 
 /** Spikes add no distance. Gaps, leaps and `notRidden` ranges end a stretch. */
-export function stretchesOf(
+export function* stretchSteps(
   { track, distancesM }: Measured,
   spikes: readonly IndexRange[],
   notRidden: readonly IndexRange[],
-): Stretch[] {
+): Steps<Stretch[]> {
   const stretches: Stretch[] = [];
   let stretch: Stretch | null = null;
   let reached = 0;
-  for (const { from, to, metres, seconds, speedMps } of legsOf(track, spikes)) {
+  let count = 0;
+  for (const { from, to, metres, seconds, speedMps } of yield* legSteps(track, spikes)) {
+    if (++count % POINTS_PER_STEP === 0) yield;
     const isBreak =
       speedMps > FASTEST_MPS ||
       metres > LONGEST_SILENCE_M ||

@@ -1,4 +1,6 @@
 import { metresBetween } from '../geo/positions.ts';
+import { POINTS_PER_STEP } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Track } from '../track/track.ts';
 import type { Leg } from './legs.ts';
 
@@ -12,9 +14,10 @@ export interface Hop {
 }
 
 /** The legs during which the rider stayed in one place. */
-export function standingLegs(track: Track, legs: readonly Leg[]): Set<Leg> {
+export function* standingSteps(track: Track, legs: readonly Leg[]): Steps<Set<Leg>> {
   const standing = new Set<Leg>();
   for (let first = 0; first < legs.length;) {
+    if (first % POINTS_PER_STEP === 0) yield;
     const stays = (leg: Leg): boolean =>
       leg.speedMps < STOP.belowMps || metresBetween(track, legs[first].from, leg.to) < STOP.radiusM;
     let end = first;

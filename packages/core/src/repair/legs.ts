@@ -1,4 +1,6 @@
 import { metresBetween } from '../geo/positions.ts';
+import { inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 
 /** A stretch of ten seconds or more, measured as the crow flies so that jitter adds no speed. */
@@ -17,7 +19,7 @@ const LEG_MS = 10_000;
 const IMPOSSIBLE_MPS = 120;
 
 /** The track in legs that pass over `skipped` points. A gap between segments is a leg of no length. */
-export function legsOf(track: Track, skipped: readonly IndexRange[]): Leg[] {
+export function* legSteps(track: Track, skipped: readonly IndexRange[]): Steps<Leg[]> {
   const { timeMs, elevM, segmentStarts } = track;
   if (!timeMs) return [];
   const legs: Leg[] = [];
@@ -34,24 +36,27 @@ export function legsOf(track: Track, skipped: readonly IndexRange[]): Leg[] {
   let nextSegment = 1;
   let from = 0;
   let previous = 0;
-  for (let i = 0; i < track.length; i++) {
-    if (nextSkip < skipped.length && i === skipped[nextSkip].start) {
-      i = skipped[nextSkip++].end - 1;
-      continue;
+  yield* inSteps({ start: 0, end: track.length }, (start, end) => {
+    // A skipped range may reach on from the step before.
+    for (let i = Math.max(start, skipped[nextSkip - 1]?.end ?? 0); i < end; i++) {
+      if (nextSkip < skipped.length && i === skipped[nextSkip].start) {
+        i = skipped[nextSkip++].end - 1;
+        continue;
+      }
+      if (nextSegment < segmentStarts.length && i >= segmentStarts[nextSegment]) {
+        while (segmentStarts[nextSegment] <= i) nextSegment++;
+        close(from, previous, false);
+        close(previous, i, true);
+        from = i;
+      } else if (timeMs[i] - timeMs[from] >= LEG_MS) {
+        close(from, i, false);
+        from = i;
+      } else if (timeMs[i] < timeMs[from] || Number.isNaN(timeMs[from])) {
+        from = i;
+      }
+      previous = i;
     }
-    if (nextSegment < segmentStarts.length && i >= segmentStarts[nextSegment]) {
-      while (segmentStarts[nextSegment] <= i) nextSegment++;
-      close(from, previous, false);
-      close(previous, i, true);
-      from = i;
-    } else if (timeMs[i] - timeMs[from] >= LEG_MS) {
-      close(from, i, false);
-      from = i;
-    } else if (timeMs[i] < timeMs[from] || Number.isNaN(timeMs[from])) {
-      from = i;
-    }
-    previous = i;
-  }
+  });
   close(from, previous, false);
   return legs;
 }

@@ -1,4 +1,6 @@
 import { metresBetween } from '../geo/positions.ts';
+import { inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { IndexRange } from '../track/track.ts';
@@ -13,17 +15,20 @@ const BYPASS_SHARE = 0.4;
 const NEIGHBOUR_STEPS = 15;
 
 /** Runs of points that leap away from the ride and back, and runs stranded at either end of a segment. */
-export function findSpikes(ride: Measured): IndexRange[] {
+export function* spikeSteps(ride: Measured): Steps<IndexRange[]> {
   const { distancesM } = ride;
   const spikes: IndexRange[] = [];
   for (const segment of segmentsOf(ride.track)) {
-    for (let i = segment.start + 1; i < segment.end; i++) {
-      if (distancesM[i] - distancesM[i - 1] < LEAST_LEAP.metres) continue;
-      const spike = spikeAtLeap(ride, segment, i);
-      if (!spike || spike.start < (spikes.at(-1)?.end ?? 0)) continue;
-      spikes.push(spike);
-      i = spike.end;
-    }
+    yield* inSteps({ start: segment.start + 1, end: segment.end }, (start, end) => {
+      // A spike may reach on from the step before.
+      for (let i = Math.max(start, (spikes.at(-1)?.end ?? 0) + 1); i < end; i++) {
+        if (distancesM[i] - distancesM[i - 1] < LEAST_LEAP.metres) continue;
+        const spike = spikeAtLeap(ride, segment, i);
+        if (!spike || spike.start < (spikes.at(-1)?.end ?? 0)) continue;
+        spikes.push(spike);
+        i = spike.end;
+      }
+    });
   }
   return spikes;
 }

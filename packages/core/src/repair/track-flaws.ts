@@ -1,8 +1,9 @@
+import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 import type { Repair } from './repair.ts';
-import { findSpikes } from './spikes.ts';
-import { findVehicleStretches } from './vehicle.ts';
+import { spikeSteps } from './spikes.ts';
+import { vehicleSteps } from './vehicle.ts';
 
 export type VehiclePlace = 'start' | 'middle' | 'end' | 'several';
 
@@ -20,9 +21,9 @@ export type TrackFlaw = { readonly repair: Repair } & (
 );
 
 /** The recorder drops jumps by itself, so only `isImported` rides are offered the removal of spikes. */
-export function findTrackFlaws(ride: Measured, isImported: boolean): TrackFlaw[] {
-  const spikes = findSpikes(ride);
-  const stretches = findVehicleStretches(ride.track, spikes);
+export function* flawSteps(ride: Measured, isImported: boolean): Steps<TrackFlaw[]> {
+  const spikes = yield* spikeSteps(ride);
+  const stretches = yield* vehicleSteps(ride.track, spikes);
   const flaws: TrackFlaw[] = [];
   if (isImported && spikes.length > 0) {
     flaws.push({ kind: 'spikes', count: spikes.length, repair: { type: 'despike', ranges: spikes } });

@@ -1,7 +1,8 @@
+import type { Steps } from '../track/steps.ts';
 import type { IndexRange, Track } from '../track/track.ts';
-import { hopsOf, standingLegs } from './hops.ts';
+import { hopsOf, standingSteps } from './hops.ts';
 import type { Hop } from './hops.ts';
-import { gradeOf, legsOf } from './legs.ts';
+import { gradeOf, legSteps } from './legs.ts';
 import type { Leg } from './legs.ts';
 import { legsOnBoard } from './on-board.ts';
 
@@ -34,22 +35,27 @@ interface Stretch {
 }
 
 /** The parts of a track that were travelled by car or train, in order. `spikes` are left out of the reckoning. */
-export function findVehicleStretches(track: Track, spikes: readonly IndexRange[]): IndexRange[] {
-  const legs = legsOf(track, spikes);
+export function* vehicleSteps(track: Track, spikes: readonly IndexRange[]): Steps<IndexRange[]> {
+  const legs = yield* legSteps(track, spikes);
   if (!legs.some(({ speedMps }) => speedMps > LEAST_LEVEL_LIMIT_MPS)) return [];
   const usualMps = usualSpeedMps(legs);
+  yield;
   const levelLimitMps = Math.max(LEAST_LEVEL_LIMIT_MPS, USUAL_SPEED_FACTOR * usualMps);
   const hasElevation = track.elevM?.some((elevM) => Math.abs(elevM) > 0) ?? false;
-  const standing = standingLegs(track, legs);
-  const evidence = evidenceOf(legs, hopsOf(legs, standing), levelLimitMps, hasElevation);
+  const standing = yield* standingSteps(track, legs);
+  const hops = hopsOf(legs, standing);
+  yield;
+  const evidence = evidenceOf(legs, hops, levelLimitMps, hasElevation);
   const pace = {
     briskMps: Math.min(BRISK_FACTOR * usualMps, LEAST_LEVEL_LIMIT_MPS),
     fastMps: LEAST_LEVEL_LIMIT_MPS,
   };
 
+  yield;
   const found: IndexRange[] = [];
   for (const { first, last, evidenceM } of gatherEvidence(legs, evidence, levelLimitMps)) {
     if (evidenceM < LEAST_EVIDENCE_M.atAnEnd) continue;
+    yield;
     const from = first - legsOnBoard(hopsOf(legs.slice(0, first).reverse(), standing), pace, 'before');
     const to = last + legsOnBoard(hopsOf(legs.slice(last + 1), standing), pace, 'after');
     const reachesStart = from === 0;

@@ -1,7 +1,7 @@
 import { unwrapLons } from '../geo/bounds.ts';
 import { lonScaleAt, METRES_PER_DEGREE } from '../geo/distance.ts';
 import { extent } from '../math/extent.ts';
-import { finish, POINTS_PER_STEP } from './steps.ts';
+import { finish, inSteps, POINTS_PER_STEP } from './steps.ts';
 import type { Steps } from './steps.ts';
 import { segmentsOf } from './track.ts';
 import type { Track } from './track.ts';
@@ -10,6 +10,11 @@ import type { Track } from './track.ts';
 const FINEST_M = 1;
 /** Deeper splits go by halves, which keeps a zigzag from taking quadratic time. */
 const DEEPEST_FREE_SPLIT = 40;
+
+interface Farthest {
+  index: number;
+  squared: number;
+}
 
 /**
  * For each point, the largest Douglas-Peucker tolerance that keeps it; Infinity for the ends of segments.
@@ -22,23 +27,25 @@ export function significanceM(track: Track): Float64Array {
 export function* significanceSteps(track: Track): Steps<Float64Array> {
   const [south, north] = extent(track.lat);
   const lonScale = lonScaleAt((south + north) / 2);
-  const unwrapped = unwrapLons(track.lon);
   yield;
-  const x = unwrapped.map((lon) => lon * lonScale);
+  const x = unwrapLons(track.lon);
+  yield* inSteps({ start: 0, end: track.length }, (start, end) => {
+    for (let i = start; i < end; i++) x[i] *= lonScale;
+  });
   const y = track.lat;
   const significance = new Float64Array(track.length);
   const waiting: Parameters<typeof rank>[] = [];
   const rankLater: typeof rank = (...range) => void waiting.push(range);
 
-  const rank = (first: number, last: number, ceilingM: number, depth: number): void => {
+  /** Of the points from `start` to `end`, the one farthest from the line, if it is farther than `best`. */
+  const farthestOf = (first: number, last: number, start: number, end: number, best: Farthest): void => {
     const x0 = x[first];
     const y0 = y[first];
     const dx = x[last] - x0;
     const dy = y[last] - y0;
     const inverseLength = 1 / (dx * dx + dy * dy || Infinity);
-    let farthest = first;
-    let farthestSquared = 0;
-    for (let i = first + 1; i < last; i++) {
+    let { index: farthest, squared: farthestSquared } = best;
+    for (let i = start; i < end; i++) {
       let px = x[i] - x0;
       let py = y[i] - y0;
       const along = (px * dx + py * dy) * inverseLength;
@@ -52,9 +59,20 @@ export function* significanceSteps(track: Track): Steps<Float64Array> {
         farthestSquared = squared;
       }
     }
-    const offM = Math.min(Math.sqrt(farthestSquared) * METRES_PER_DEGREE, ceilingM);
+    best.index = farthest;
+    best.squared = farthestSquared;
+  };
+
+  const rank = (first: number, last: number, ceilingM: number, depth: number): void => {
+    const best = { index: first, squared: 0 };
+    farthestOf(first, last, first + 1, last, best);
+    splitAt(best, first, last, ceilingM, depth);
+  };
+
+  const splitAt = (best: Farthest, first: number, last: number, ceilingM: number, depth: number): void => {
+    const offM = Math.min(Math.sqrt(best.squared) * METRES_PER_DEGREE, ceilingM);
     if (offM < FINEST_M) return;
-    const split = depth < DEEPEST_FREE_SPLIT ? farthest : (first + last) >>> 1;
+    const split = depth < DEEPEST_FREE_SPLIT ? best.index : (first + last) >>> 1;
     significance[split] = offM;
     const rankPart = last - first > POINTS_PER_STEP ? rankLater : rank;
     if (split - first > 1) rankPart(first, split, offM, depth + 1);
@@ -66,26 +84,51 @@ export function* significanceSteps(track: Track): Steps<Float64Array> {
     rankLater(start, end - 1, Infinity, 0);
   }
   for (let range = waiting.pop(); range; range = waiting.pop()) {
-    yield;
-    rank(...range);
+    const [first, last] = range;
+    const best = { index: first, squared: 0 };
+    yield* inSteps({ start: first + 1, end: last }, (start, end) =>
+      farthestOf(first, last, start, end, best),
+    );
+    splitAt(best, ...range);
   }
   return significance;
 }
 
 /** The indices of the points that a tolerance keeps, for `pickPoints`. */
 export function indicesAbove(significance: Float64Array, toleranceM: number): number[] {
+  return finish(indicesAboveSteps(significance, toleranceM));
+}
+
+export function* indicesAboveSteps(significance: Float64Array, toleranceM: number): Steps<number[]> {
   const indices: number[] = [];
-  for (let i = 0; i < significance.length; i++) if (significance[i] > toleranceM) indices.push(i);
+  yield* inSteps({ start: 0, end: significance.length }, (start, end) => {
+    for (let i = start; i < end; i++) if (significance[i] > toleranceM) indices.push(i);
+  });
   return indices;
 }
 
 /** The indices of the `count` points that matter most, in track order. */
 export function mostSignificant(significance: Float64Array, count: number): number[] {
-  const ranked = indicesAbove(significance, 0);
+  return finish(mostSignificantSteps(significance, count));
+}
+
+export function* mostSignificantSteps(significance: Float64Array, count: number): Steps<number[]> {
+  const ranked = yield* indicesAboveSteps(significance, 0);
   if (ranked.length <= count) return ranked;
-  const cutOffM = Float64Array.from(ranked, (index) => significance[index]).sort()[ranked.length - count];
-  const tied = ranked.filter((index) => significance[index] === cutOffM);
-  const kept = ranked.filter((index) => significance[index] > cutOffM);
+  const all = { start: 0, end: ranked.length };
+  const valuesM = new Float64Array(ranked.length);
+  yield* inSteps(all, (start, end) => {
+    for (let i = start; i < end; i++) valuesM[i] = significance[ranked[i]];
+  });
+  const cutOffM = valuesM.sort()[ranked.length - count];
+  const tied: number[] = [];
+  const kept: number[] = [];
+  yield* inSteps(all, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const valueM = significance[ranked[i]];
+      if (valueM >= cutOffM) (valueM > cutOffM ? kept : tied).push(ranked[i]);
+    }
+  });
   // Ties share the places left evenly, so that no end of the ride is lost.
   const places = count - kept.length;
   for (let i = 0; i < places; i++) kept.push(tied[Math.round((i * (tied.length - 1)) / (places - 1 || 1))]);

@@ -2,7 +2,8 @@ import { unwrapLons } from '../geo/bounds.ts';
 import { lonScaleAt } from '../geo/distance.ts';
 import { extent } from '../math/extent.ts';
 import { pickPoints } from './edit.ts';
-import { mostSignificant } from './simplify.ts';
+import { mostSignificantSteps } from './simplify.ts';
+import type { Steps } from './steps.ts';
 import type { Survey } from './survey.ts';
 import type { Track } from './track.ts';
 
@@ -10,8 +11,11 @@ const THUMBNAIL_BOX = { width: 100, height: 100 };
 const THUMBNAIL_POINTS = 64;
 
 /** The route for lists. Gaps are bridged: at this size they are noise. */
-export function thumbnailPath({ track, significanceM }: Pick<Survey, 'track' | 'significanceM'>): string {
-  const corners = pickPoints(track, mostSignificant(significanceM, THUMBNAIL_POINTS));
+export function* thumbnailSteps({
+  track,
+  significanceM,
+}: Pick<Survey, 'track' | 'significanceM'>): Steps<string> {
+  const corners = pickPoints(track, yield* mostSignificantSteps(significanceM, THUMBNAIL_POINTS));
   return svgPathOf({ ...corners, segmentStarts: [0] }, THUMBNAIL_BOX);
 }
 

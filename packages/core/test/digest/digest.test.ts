@@ -2,20 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { decodeDigest, encodeDigest } from '../../src/digest/codec.ts';
-import { DIGEST_LINE_POINTS, digestOf } from '../../src/digest/digest.ts';
+import { DIGEST_LINE_POINTS, digestSteps } from '../../src/digest/digest.ts';
 import { averageOf, readingAt } from '../../src/digest/profile.ts';
 import { lineBetween, positionAlong } from '../../src/digest/route-line.ts';
 import { SHADE_COUNT, shadingOf } from '../../src/digest/shading.ts';
 import { splitSpeedMps } from '../../src/digest/splits.ts';
 import { distanceBetweenM, offsetByM } from '../../src/geo/distance.ts';
+import { finish } from '../../src/track/steps.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { pointAt } from '../../src/track/track.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide, RIDE_START_MS } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
 
-const digest = (options) => digestOf(surveyRide(generateRide(options)));
-const digestOfPoints = (points) => digestOf(surveyRide({ track: trackOf([points]), pauses: [] }));
+const digest = (options) => finish(digestSteps(surveyRide(generateRide(options))));
+const digestOfPoints = (points) => finish(digestSteps(surveyRide({ track: trackOf([points]), pauses: [] })));
 
 /** Due north: 2 km up a 5% slope at 4 m/s and 160 bpm, then 1.5 km on the flat at 10 m/s and 120 bpm. */
 function hillPoints() {
@@ -92,7 +93,7 @@ test('stops are placed at the distance and moving time where they began', () => 
       ],
     }),
   );
-  const placed = digestOf(survey).stops.map(({ distanceM, movingS }) => [distanceM, movingS]);
+  const placed = finish(digestSteps(survey)).stops.map(({ distanceM, movingS }) => [distanceM, movingS]);
   assert.deepEqual(placed, [
     [survey.distancesM[99], 99],
     [survey.distancesM[299], 298],
@@ -101,7 +102,7 @@ test('stops are placed at the distance and moving time where they began', () => 
 
 test('the digest of a 100,000-point ride stays under 24 KB, and its line near the track', () => {
   const survey = surveyRide(generateRide({ points: 100_000, sensors: true }));
-  const long = digestOf(survey);
+  const long = finish(digestSteps(survey));
   assert.ok(encodeDigest(long).length < 24_000);
   assert.equal(long.line.length, DIGEST_LINE_POINTS);
   for (let i = 0; i < 100_000; i += 997) {
@@ -155,7 +156,7 @@ test('any track, however odd, gives a digest that survives storage and reads as 
   const segments = fc.array(fc.array(point, { minLength: 1, maxLength: 6 }), { minLength: 1, maxLength: 3 });
   await fc.assert(
     fc.property(segments, (points) => {
-      const made = digestOf(surveyRide({ track: trackOf(points), pauses: [] }));
+      const made = finish(digestSteps(surveyRide({ track: trackOf(points), pauses: [] })));
       const stored = decodeDigest(encodeDigest(made));
       assert.deepEqual(stored.line.segmentStarts, made.line.segmentStarts);
       assert.equal(stored.splits.metric.length, made.splits.metric.length);

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { digestOf } from '../../src/digest/digest.ts';
+import { digestSteps } from '../../src/digest/digest.ts';
 import { LONGEST_HOLD_S, Timeline } from '../../src/digest/playback.ts';
+import { finish } from '../../src/track/steps.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { generateRide } from '../support/rides.ts';
 
 function timelineOf(options) {
-  const { profile, stops } = digestOf(surveyRide(generateRide(options)));
+  const { profile, stops } = finish(digestSteps(surveyRide(generateRide(options))));
   return { timeline: new Timeline(profile, stops), profile, stops };
 }
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { comparableTimesS } from '../../src/follow/ranking.ts';
 import { routeOf } from '../../src/follow/route.ts';
-import { outlineOf } from '../../src/follow/same-route.ts';
+import { outlineSteps } from '../../src/follow/same-route.ts';
 import { splitSteps } from '../../src/follow/splits.ts';
 import { finish } from '../../src/track/steps.ts';
 import { cumulativeMovingS } from '../../src/track/survey.ts';
@@ -90,7 +90,7 @@ test('a gap before a wrong guess of the pass is found out wins nothing', () => {
 });
 
 function timesOf(rides) {
-  const outline = outlineOf(rides[0].track);
+  const outline = finish(outlineSteps(rides[0].track));
   return comparableTimesS(
     rides.map((ride) => finish(splitSteps(outline, ride.track, cumulativeMovingS(ride)))),
   );

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isSameRoute, landmarkOf, leewayOfM, outlineOf } from '../../src/follow/same-route.ts';
+import { isSameRoute, landmarkOf, leewayOfM, outlineSteps } from '../../src/follow/same-route.ts';
 import { distanceBetweenM } from '../../src/geo/distance.ts';
+import { finish } from '../../src/track/steps.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { corners, pointsOf, pointsThrough, realRides } from '../support/journeys.ts';
 import { trackOf } from '../support/tracks.ts';
 
 const LOOP = '0,0 3000,0 3000,2000 0,2000 0,0';
-const outlineThrough = (shape, options) => outlineOf(trackOf([pointsThrough(corners(shape), options)]));
+const outlineThrough = (shape, options) =>
+  finish(outlineSteps(trackOf([pointsThrough(corners(shape), options)])));
 
 for (const [what, shape, options] of [
   ['at another speed, with jitter', LOOP, { speedMps: 3, jitterM: 8 }],
@@ -46,7 +48,7 @@ test(
     const rides = (await realRides()).map(({ file, ride }) => ({
       file,
       ride,
-      outline: outlineOf(ride.track),
+      outline: finish(outlineSteps(ride.track)),
     }));
     const pairs = rides.flatMap((a) =>
       rides
@@ -59,7 +61,7 @@ test(
     ]);
     for (const { file, ride, outline } of rides) {
       const sparse = trackOf([pointsOf(ride.track).filter((_, i) => i % 3 === 1)]);
-      assert.ok(isSameRoute(outline, outlineOf(sparse)), `${file} logged less often`);
+      assert.ok(isSameRoute(outline, finish(outlineSteps(sparse))), `${file} logged less often`);
     }
   },
 );

@@ -5,12 +5,14 @@ import { boundsOf } from '../../src/geo/bounds.ts';
 import { haversineM, offsetByM } from '../../src/geo/distance.ts';
 import { edgesOf, GRID_SIZES, KEYS_PER_COLUMN, windowOn } from '../../src/heatmap/grid.ts';
 import { heatLayersOf } from '../../src/heatmap/layers.ts';
-import { traceOf } from '../../src/heatmap/trace.ts';
+import { traceSteps } from '../../src/heatmap/trace.ts';
+import { finish } from '../../src/track/steps.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
 
-const traceOfSegments = (...segments) => traceOf(surveyRide({ track: trackOf(segments), pauses: [] }));
+const traceOfSegments = (...segments) =>
+  finish(traceSteps(surveyRide({ track: trackOf(segments), pauses: [] })));
 const east = (fromM, toM) =>
   Array.from({ length: (toM - fromM) / 10 + 1 }, (_, i) => ({
     ...offsetByM(BERLIN, fromM + 10 * i, 0),
@@ -39,7 +41,7 @@ test('the drawn line and the ride stay within a cell or two of each other, on th
   await fc.assert(
     fc.property(start, fc.integer({ min: 1, max: 1000 }), (from, seed) => {
       const ride = generateRide({ start: from, seed, points: 400 });
-      const [{ paths }] = draw(traceOf(surveyRide(ride)), 0);
+      const [{ paths }] = draw(finish(traceSteps(surveyRide(ride))), 0);
       const drawn = paths.flat();
       const ridden = Array.from(ride.track.lat, (lat, i) => [ride.track.lon[i], lat]);
       const isNear =

@@ -3,10 +3,11 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
-import { effortsOf } from '../../src/records/records.ts';
+import { effortSteps } from '../../src/records/records.ts';
 import { fastestS } from '../../src/records/stretches.ts';
 import { combineSummaries } from '../../src/records/summary.ts';
 import { fractionalIndexOf, interpolate } from '../../src/track/interpolation.ts';
+import { finish } from '../../src/track/steps.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { assertNear } from '../support/near.ts';
 import { seededRandom } from '../support/random.ts';
@@ -24,7 +25,7 @@ function north(lengthM, speedMps, { fromM = 0, atS = 0 } = {}) {
 
 function efforts(...segments) {
   const survey = surveyRide({ track: trackOf(segments), pauses: [] });
-  return effortsOf(survey, computeFigures(survey));
+  return finish(effortSteps(survey, computeFigures(survey)));
 }
 
 test('the fastest 10 km is found in the middle of a ride, and distances not reached have no record', () => {

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
-import { findTrackFlaws } from '../../src/repair/track-flaws.ts';
+import { flawSteps } from '../../src/repair/track-flaws.ts';
 import { applyRepair } from '../../src/repair/repair.ts';
 import { sliceTrack } from '../../src/track/edit.ts';
+import { finish } from '../../src/track/steps.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { continued, jittered, JOURNEYS, realRides, townStreets } from '../support/journeys.ts';
@@ -20,7 +21,7 @@ const secondsOf = (phases) => phases.reduce((sum, { seconds }) => sum + Math.cei
 
 /** Takes the offered fix, and expects what is left to be the points of `ridden`, give or take the roll into a stop. */
 function assertLeaves(track, ridden, place, what) {
-  const flaws = findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, false);
+  const flaws = finish(flawSteps({ track, distancesM: cumulativeDistancesM(track) }, false));
   assert.deepEqual(
     flaws.map((flaw) => flaw.place),
     [place],
@@ -94,7 +95,7 @@ test('a sprint or a descent to the car park stays', () => {
 
 test('the ride home from the station stays', () => {
   const track = continued(DOOR, [street(20, 20), LOADING, street(25, 140), street(2.5, 20)]);
-  const [{ place }] = findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, false);
+  const [{ place }] = finish(flawSteps({ track, distancesM: cumulativeDistancesM(track) }, false));
   assert.equal(place, 'middle');
 });
 

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { offsetByM } from '../../src/geo/distance.ts';
-import { findTrackFlaws } from '../../src/repair/track-flaws.ts';
+import { flawSteps } from '../../src/repair/track-flaws.ts';
 import { applyRepair } from '../../src/repair/repair.ts';
+import { finish } from '../../src/track/steps.ts';
 import { cumulativeDistancesM } from '../../src/track/survey.ts';
 import { skipWithoutCorpus } from '../support/corpus.ts';
 import { continued, corners, JOURNEYS, pointsOf, pointsThrough, realRides } from '../support/journeys.ts';
@@ -11,7 +12,7 @@ import { generateRide } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
 
 const flawsOf = (track, isImported = true) =>
-  findTrackFlaws({ track, distancesM: cumulativeDistancesM(track) }, isImported);
+  finish(flawSteps({ track, distancesM: cumulativeDistancesM(track) }, isImported));
 const lengthM = (track) => cumulativeDistancesM(track).at(-1);
 const BOARDING = { kmh: 0, seconds: 240 };
 const CYCLING = { kmh: 24, seconds: 900 };

@@ -7,8 +7,9 @@ import { decodeTrack, encodeTrack } from '../../src/track/codec.ts';
 import { joinTracks, pickPoints, sliceTrack } from '../../src/track/edit.ts';
 import { fractionalIndexOf, positionAt } from '../../src/track/interpolation.ts';
 import { indicesAbove, mostSignificant, significanceM } from '../../src/track/simplify.ts';
+import { finish } from '../../src/track/steps.ts';
 import { cumulativeMovingS, surveyRide } from '../../src/track/survey.ts';
-import { thumbnailPath } from '../../src/track/thumbnail.ts';
+import { thumbnailSteps } from '../../src/track/thumbnail.ts';
 import { pointsOf } from '../support/journeys.ts';
 import { assertNear } from '../support/near.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
@@ -117,11 +118,13 @@ test('simplifying keeps the corners that a tolerance calls for, and never more p
 
 test('a thumbnail fills its square with north up, and one point is its middle', () => {
   const pathOf = (corners) =>
-    thumbnailPath(
-      surveyRide({
-        track: trackOf([corners.map(([east, north]) => offsetByM(BERLIN, east, north))]),
-        pauses: [],
-      }),
+    finish(
+      thumbnailSteps(
+        surveyRide({
+          track: trackOf([corners.map(([east, north]) => offsetByM(BERLIN, east, north))]),
+          pauses: [],
+        }),
+      ),
     );
   assert.equal(
     pathOf([

@@ -1,6 +1,6 @@
 import { decodeDigest } from '@bike/core/digest/codec';
 import type { Digest } from '@bike/core/digest/digest';
-import { routeLineOf } from '@bike/core/digest/route-line';
+import { routeLineSteps } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
 import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
@@ -35,7 +35,7 @@ export function createDigests(context: Context): Digests {
     async fineLine(tripId) {
       const pace = pacer();
       const survey = await finishPaced(surveySteps(await context.trips.ride(tripId, pace)), pace);
-      return routeLineOf(survey, FINE_LINE_POINTS);
+      return finishPaced(routeLineSteps(survey, FINE_LINE_POINTS), pace);
     },
   };
 }

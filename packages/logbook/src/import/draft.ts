@@ -4,8 +4,10 @@ import type { ReadOptions } from '@bike/core/formats/read';
 import { isPlannedRoute } from '@bike/core/formats/route-file';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { extentOf } from '@bike/core/math/extent';
-import { findPauses } from '@bike/core/pauses/find-pauses';
+import type { Pace } from '@bike/core/pace';
+import { pauseSteps } from '@bike/core/pauses/find-pauses';
 import { isTimeZone } from '@bike/core/time/local-time';
+import { finishPaced } from '@bike/core/track/steps';
 import { positionOf } from '@bike/core/track/track';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
@@ -45,11 +47,15 @@ export async function draftFromFile(
     description: labels.notes || file.description,
     origin: labels.isRoute ? 'route' : file.origin,
   };
-  return { file, draft: await draftOf(labelled, naming) };
+  return { file, draft: await draftOf(labelled, naming, options.pace) };
 }
 
 /** Pauses count against moving time only: points and segments stay as they are. */
-async function draftOf(file: RouteFile, { placeNamer, clock, locale }: Naming): Promise<ImportedDraft> {
+async function draftOf(
+  file: RouteFile,
+  { placeNamer, clock, locale }: Naming,
+  pace?: Pace,
+): Promise<ImportedDraft> {
   const { track } = file;
   const start = positionOf(track, 0);
   const zoneAtStart = lookUpTimeZone(start.lat, start.lon);
@@ -64,6 +70,6 @@ async function draftOf(file: RouteFile, { placeNamer, clock, locale }: Naming): 
     source: 'imported',
     kind: isRoute ? 'route' : 'ride',
     timeZone,
-    ride: { track, pauses: findPauses(track) },
+    ride: { track, pauses: await finishPaced(pauseSteps(track), pace) },
   };
 }

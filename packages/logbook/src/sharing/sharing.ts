@@ -1,4 +1,4 @@
-import { profileOf } from '@bike/core/digest/profile';
+import { profileSteps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import { figureSteps } from '@bike/core/figures/figures';
 import { safeFileName } from '@bike/core/formats/file-name';
@@ -154,7 +154,7 @@ export function createSharing(context: Context): Sharing {
         // The rider's notes stay behind: they are private, and may name the door.
         document: { name: sharedName(await context.trips.get(tripId)), line, track, media },
         figures: await finishPaced(figureSteps(survey), pace),
-        profile: profileOf(survey),
+        profile: await finishPaced(profileSteps(survey), pace),
         outline,
       };
       return { ride, ...choices };

@@ -1,5 +1,6 @@
 import { encodeDigest } from '@bike/core/digest/codec';
-import { digestOf } from '@bike/core/digest/digest';
+import { digestSteps } from '@bike/core/digest/digest';
+import { finishPaced } from '@bike/core/track/steps';
 import { tripDigests } from '../../digests/schema.ts';
 import { derivation } from '../derivation.ts';
 import { survey } from './ride.ts';
@@ -8,8 +9,8 @@ export const digest = derivation({
   name: 'digest',
   version: 1,
   needs: { survey },
-  async compute(_, inputs) {
-    const content = digestOf(inputs.survey);
+  async compute({ pace }, inputs) {
+    const content = await finishPaced(digestSteps(inputs.survey), pace);
     return { content, data: encodeDigest(content) };
   },
   async store(tx, { data }, { trip }) {

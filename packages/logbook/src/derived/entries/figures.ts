@@ -1,6 +1,6 @@
 import { figureSteps } from '@bike/core/figures/figures';
 import { finishPaced } from '@bike/core/track/steps';
-import { thumbnailPath } from '@bike/core/track/thumbnail';
+import { thumbnailSteps } from '@bike/core/track/thumbnail';
 import { derivation } from '../derivation.ts';
 import { pauses, survey } from './ride.ts';
 
@@ -16,6 +16,6 @@ export const thumbnail = derivation({
   name: 'thumbnail',
   version: 1,
   needs: { survey },
-  compute: async (_, inputs) => thumbnailPath(inputs.survey),
+  compute: ({ pace }, inputs) => finishPaced(thumbnailSteps(inputs.survey), pace),
   columns: (path) => ({ thumbnail: path }),
 });

@@ -1,6 +1,7 @@
-import { edgesOf } from '@bike/core/heatmap/grid';
-import { traceOf } from '@bike/core/heatmap/trace';
+import { edgesOf, edgeSteps } from '@bike/core/heatmap/grid';
+import { traceSteps } from '@bike/core/heatmap/trace';
 import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
+import { finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
 import type { Reader } from '../../db/database.ts';
 import { countChangeOf, counts } from '../../overview/counting.ts';
@@ -13,7 +14,8 @@ export const trace = derivation({
   name: 'trace',
   version: 1,
   needs: { survey },
-  compute: async ({ kind }, inputs) => (kind === 'ride' ? traceOf(inputs.survey) : null),
+  compute: async ({ kind, pace }, inputs) =>
+    kind === 'ride' ? await finishPaced(traceSteps(inputs.survey), pace) : null,
 });
 
 /** A ride is counted out by the edges of its stored trace, so a new grid also needs both tables emptied by a migration. */
@@ -21,10 +23,10 @@ export const heat = derivation({
   name: 'heat',
   version: 1,
   needs: { trace },
-  async compute(_, inputs) {
+  async compute({ pace }, inputs) {
     if (!inputs.trace) return null;
     const [data] = encodeTrack(inputs.trace);
-    return { data, edges: edgesOf(decodeTrack([data])) };
+    return { data, edges: await finishPaced(edgeSteps(decodeTrack([data])), pace) };
   },
   async store(tx, value, { trip }) {
     if (!value) return;

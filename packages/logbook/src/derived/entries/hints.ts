@@ -1,4 +1,5 @@
-import { findTrackFlaws } from '@bike/core/repair/track-flaws';
+import { flawSteps } from '@bike/core/repair/track-flaws';
+import { finishPaced } from '@bike/core/track/steps';
 import { and, eq, inArray } from 'drizzle-orm';
 import { repairHints } from '../../repair/schema.ts';
 import { derivation } from '../derivation.ts';
@@ -8,9 +9,11 @@ export const hints = derivation({
   name: 'hints',
   version: 1,
   needs: { survey },
-  compute: async ({ kind, source, given }, inputs) =>
+  compute: async ({ kind, source, given, pace }, inputs) =>
     // A planned route's times and corners are made up, so they prove nothing.
-    kind === 'route' && given.track.timeMs ? [] : findTrackFlaws(inputs.survey, source === 'imported'),
+    kind === 'route' && given.track.timeMs
+      ? []
+      : await finishPaced(flawSteps(inputs.survey, source === 'imported'), pace),
   /** A rider who has said no is not asked again, neither by new rules nor after some other repair. */
   async store(tx, flaws, { trip: { id: tripId }, replaces }) {
     await tx

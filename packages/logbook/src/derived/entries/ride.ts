@@ -1,4 +1,4 @@
-import { findPauses } from '@bike/core/pauses/find-pauses';
+import { pauseSteps } from '@bike/core/pauses/find-pauses';
 import type { Ride } from '@bike/core/track/ride';
 import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
@@ -18,8 +18,8 @@ export const pauses = derivation({
   name: 'pauses',
   version: 1,
   needs: {},
-  compute: async ({ source, given }) =>
-    hasFoundPauses(source, given) ? findPauses(given.track) : given.pauses,
+  compute: async ({ source, given, pace }) =>
+    hasFoundPauses(source, given) ? await finishPaced(pauseSteps(given.track), pace) : given.pauses,
   async store(tx, found, { trip }) {
     await tx
       .insert(tripPauses)

@@ -1,4 +1,4 @@
-import { outlineOf } from '@bike/core/follow/same-route';
+import { outlineSteps } from '@bike/core/follow/same-route';
 import { splitSteps } from '@bike/core/follow/splits';
 import { finishPaced } from '@bike/core/track/steps';
 import { fileUnderRoute, findRoute, forget, storeSplits } from '../../follow/known-routes.ts';
@@ -10,8 +10,8 @@ export const route = derivation({
   name: 'route',
   version: 1,
   needs: {},
-  async compute({ id, given, db }) {
-    const outline = outlineOf(given.track);
+  async compute({ id, given, db, pace }) {
+    const outline = await finishPaced(outlineSteps(given.track), pace);
     return { outline, known: await findRoute(db, id, outline) };
   },
   store: (tx, { outline, known }, { trip }) => fileUnderRoute(tx, trip.id, outline, known),

@@ -1,6 +1,7 @@
 import { boundsOf } from '@bike/core/geo/bounds';
-import { effortsOf } from '@bike/core/records/records';
+import { effortSteps } from '@bike/core/records/records';
 import type { Summary } from '@bike/core/records/summary';
+import { finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
 import type { Reader } from '../../db/database.ts';
 import { countChangeOf, counts } from '../../overview/counting.ts';
@@ -15,7 +16,8 @@ export const records = derivation({
   name: 'records',
   version: 1,
   needs: { survey, figures },
-  compute: async ({ kind }, inputs) => (kind === 'ride' ? effortsOf(inputs.survey, inputs.figures) : {}),
+  compute: async ({ kind, pace }, inputs) =>
+    kind === 'ride' ? await finishPaced(effortSteps(inputs.survey, inputs.figures), pace) : {},
 });
 
 export const summary = derivation({
