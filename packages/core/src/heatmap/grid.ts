@@ -1,7 +1,6 @@
 import { unwrapLons } from '../geo/bounds.ts';
 import type { Bounds } from '../geo/bounds.ts';
 import { mercatorY } from '../geo/mercator.ts';
-import { finish } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
@@ -47,10 +46,6 @@ export function edgeOfKey(key: number): Edge {
 }
 
 /** The edges that a line passes at every level, each once however often it does. */
-export function edgesOf(trace: Track): number[] {
-  return finish(edgeSteps(trace));
-}
-
 export function* edgeSteps(trace: Track): Steps<number[]> {
   const x = unwrapLons(trace.lon).map((lon) => lon / 360 + 0.5);
   const y = trace.lat.map(mercatorY);

@@ -3,13 +3,15 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { boundsOf } from '../../src/geo/bounds.ts';
 import { haversineM, offsetByM } from '../../src/geo/distance.ts';
-import { edgesOf, GRID_SIZES, KEYS_PER_COLUMN, windowOn } from '../../src/heatmap/grid.ts';
+import { edgeSteps, GRID_SIZES, KEYS_PER_COLUMN, windowOn } from '../../src/heatmap/grid.ts';
 import { heatLayersOf } from '../../src/heatmap/layers.ts';
 import { traceSteps } from '../../src/heatmap/trace.ts';
 import { finish } from '../../src/track/steps.ts';
 import { surveyRide } from '../../src/track/survey.ts';
 import { BERLIN, generateRide } from '../support/rides.ts';
 import { trackOf } from '../support/tracks.ts';
+
+const edgesOf = (trace) => finish(edgeSteps(trace));
 
 const traceOfSegments = (...segments) =>
   finish(traceSteps(surveyRide({ track: trackOf(segments), pauses: [] })));

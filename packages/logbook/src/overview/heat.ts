@@ -1,11 +1,19 @@
 import { yearOf } from '@bike/core/calendar/days';
 import type { Day, DayRange } from '@bike/core/calendar/days';
 import type { Bounds } from '@bike/core/geo/bounds';
-import { EDGE_KEYS, GRID_SIZES, KEYS_PER_COLUMN, levelFor, windowOn } from '@bike/core/heatmap/grid';
+import {
+  EDGE_KEYS,
+  edgeSteps,
+  GRID_SIZES,
+  KEYS_PER_COLUMN,
+  levelFor,
+  windowOn,
+} from '@bike/core/heatmap/grid';
 import type { GridWindow } from '@bike/core/heatmap/grid';
 import { heatLayersOf } from '@bike/core/heatmap/layers';
 import type { CountedEdge, HeatLayer } from '@bike/core/heatmap/layers';
 import { decodeTrack } from '@bike/core/track/codec';
+import type { Steps } from '@bike/core/track/steps';
 import type { Track } from '@bike/core/track/track';
 import { eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
@@ -26,14 +34,15 @@ function idOf(scope: number, key: number | SQL): SQL {
   return sql`cast(${scope} as integer) * ${sql.raw(String(EDGE_KEYS))} + cast(${key} as integer)`;
 }
 
+/** A trace's edges as `changeHeat` takes them: in JSON, and in order, which SQLite inserts fastest. */
+export function* edgeListSteps(trace: Uint8Array): Steps<string> {
+  const edges = Float64Array.from(yield* edgeSteps(decodeTrack([trace]))).sort();
+  yield;
+  return `[${edges.join()}]`;
+}
+
 /** Counts a ride's edges in, or out again. */
-export async function changeHeat(
-  tx: Transaction,
-  day: Day,
-  keys: readonly number[],
-  by: 1 | -1,
-): Promise<void> {
-  const edges = JSON.stringify(keys);
+export async function changeHeat(tx: Transaction, day: Day, edges: string, by: 1 | -1): Promise<void> {
   for (const scope of [ALL_TIME, scopeOfYear(day)]) {
     const ids = sql`select ${idOf(scope, sql`value`)} as id from json_each(${edges})`;
     if (by > 0) {

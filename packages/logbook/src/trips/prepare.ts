@@ -53,6 +53,7 @@ export async function prepareTrip(
     startPlace: draft.startPlace === undefined ? await placeLabelAt(placeNamer, start) : draft.startPlace,
     updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
   });
+  await pace?.();
   const { id, source } = fields;
   const computed = await rules.compute({ id, kind, source, given: { track, pauses }, db, pace });
   const trip: Trip = {

@@ -2,17 +2,24 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import Sqlite from 'better-sqlite3';
 import { openDevice } from '../support/device.ts';
 
 const SAMPLE = new URL('../samples/database-v1.db.gz', import.meta.url);
 const [RIDE, ROUTE, DELETED] = [1, 2, 3].map((n) => `0a000000-0000-4000-8000-00000000000${n}`);
 
-test('a database of version 1 opens whole, with the ride that was being recorded', async (t) => {
+/** `change` is SQL that runs on the sample before it is migrated. */
+async function openSample(t, change = '') {
   const device = await openDevice(t);
   await device.ports.sql.kill();
   writeFileSync(device.databasePath, gunzipSync(readFileSync(SAMPLE)));
+  new Sqlite(device.databasePath).exec(change).close();
   device.ports.network.set('offline');
-  const { trips, digests, overview, settings, backup, recording } = await device.relaunch();
+  return device.relaunch();
+}
+
+test('a database of version 1 opens whole, with the ride that was being recorded', async (t) => {
+  const { trips, digests, overview, settings, backup, recording } = await openSample(t);
   const { sync } = backup;
 
   const { name, notes, bike, distanceM, totalS, movingS, startPlace } = await trips.get(RIDE);
@@ -41,4 +48,35 @@ test('a database of version 1 opens whole, with the ride that was being recorded
   await recording.stop();
   const saved = await recording.save('Found again');
   assert.deepEqual([Math.round(saved.distanceM), saved.followedTripId], [360, ROUTE]);
+});
+
+test('the trips of version 1 have their heatmap at once, and are rebuilt without being changed', async (t) => {
+  const { trips, overview, derived } = await openSample(t);
+  const read = async () => {
+    const period = await overview.period('all');
+    const { traces } = await overview.heatmap(period, period.summary.bounds);
+    return {
+      traces,
+      totalM: period.summary.distanceM,
+      all: await Promise.all([RIDE, ROUTE, DELETED].map(trips.get)),
+    };
+  };
+  const before = await read();
+  assert.equal(before.traces.length, 1);
+  assert.equal(await derived.rebuild(), 0);
+  assert.deepEqual(await read(), before);
+});
+
+test('version 1 goes on following what it followed, and not a plan that was left behind', async (t) => {
+  const planFor = (id) =>
+    `DELETE FROM follow_plans; INSERT INTO follow_plans VALUES ('${id}', 'reverse', 0, 0);`;
+  for (const [change, expected] of [
+    [planFor(ROUTE), [ROUTE, 'reverse']],
+    [planFor(RIDE), [ROUTE, 'forward']],
+    [`${planFor(ROUTE)} DELETE FROM recording_follows`, [null, undefined]],
+  ]) {
+    const { recording, follow } = await openSample(t, change);
+    await follow.caughtUp();
+    assert.deepEqual([recording.followedTripId(), follow.current()?.direction], expected);
+  }
 });

@@ -1,11 +1,10 @@
-import { edgesOf, edgeSteps } from '@bike/core/heatmap/grid';
 import { traceSteps } from '@bike/core/heatmap/trace';
-import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
-import { finishPaced } from '@bike/core/track/steps';
+import { encodeTrack } from '@bike/core/track/codec';
+import { finish, finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
 import type { Reader } from '../../db/database.ts';
 import { countChangeOf, counts } from '../../overview/counting.ts';
-import { changeHeat } from '../../overview/heat.ts';
+import { changeHeat, edgeListSteps } from '../../overview/heat.ts';
 import { rideTraces } from '../../overview/schema.ts';
 import { derivation } from '../derivation.ts';
 import { survey } from './ride.ts';
@@ -26,7 +25,7 @@ export const heat = derivation({
   async compute({ pace }, inputs) {
     if (!inputs.trace) return null;
     const [data] = encodeTrack(inputs.trace);
-    return { data, edges: await finishPaced(edgeSteps(decodeTrack([data])), pace) };
+    return { data, edges: await finishPaced(edgeListSteps(data), pace) };
   },
   async store(tx, value, { trip }) {
     if (!value) return;
@@ -38,14 +37,14 @@ export const heat = derivation({
       .values({ tripId: trip.id, trace: data })
       .onConflictDoUpdate({ target: rideTraces.tripId, set: { trace: data } });
     if (!counts(trip)) return;
-    if (before) await changeHeat(tx, trip.localDate, edgesOf(decodeTrack([before])), -1);
+    if (before) await changeHeat(tx, trip.localDate, finish(edgeListSteps(before)), -1);
     await changeHeat(tx, trip.localDate, edges, 1);
   },
   async onChange(tx, event) {
     const by = countChangeOf(event);
     if (!by) return;
     const data = await storedTrace(tx, event.trip.id);
-    if (data) await changeHeat(tx, event.trip.localDate, edgesOf(decodeTrack([data])), by);
+    if (data) await changeHeat(tx, event.trip.localDate, finish(edgeListSteps(data)), by);
   },
 });
 
