@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { globSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { extractor } from '@lingui/cli/api';
+import { extractor, getCatalogs } from '@lingui/cli/api';
 import { getConfig, type ExtractedMessage } from '@lingui/conf';
 import { compileMessageOrThrow, type CompiledMessage } from '@lingui/message-utils/compileMessage';
 import { Linter } from 'eslint';
@@ -40,8 +39,9 @@ function check({ id, message = id, placeholders = {} }: ExtractedMessage): void 
 
 test('every message is extracted, is well formed, and gets just the values that it names', async () => {
   let total = 0;
-  for (const file of globSync('apps/*/src/**/*.{ts,tsx}', { cwd: ROOT })) {
-    const code = readFileSync(join(ROOT, file), 'utf8');
+  const [catalogue] = await getCatalogs(linguiConfig);
+  for (const file of catalogue.sourcePaths) {
+    const code = readFileSync(file, 'utf8');
     const calls = code.match(/\bi18n\.t\(/g)?.length;
     if (!calls) continue;
     const found = await messagesIn(file, code);
@@ -72,6 +72,7 @@ for (const [code, allowed] of [
   ["() => navigation.navigate('Record')", true],
   ['() => <Row title="Trips" />', false],
   ['() => <Row note="unchanged" />', false],
+  ["() => ({ note: 'unchanged' })", false],
   ['() => <Text>{count} left</Text>', false],
   ["() => showToast('Moved to Recently deleted')", false],
   ["() => showToast('Done.')", false],

@@ -35,7 +35,7 @@ const NOT_FOR_RIDERS = {
 
 const MESSAGE = 'CallExpression[callee.object.name="i18n"][callee.property.name="t"]';
 const WORD_PROPS =
-  'label|aria-label|accessibilityLabel|title|subtitle|message|footer|note|detail|placeholder';
+  '/^(label|aria-label|accessibilityLabel|title|subtitle|message|footer|note|detail|placeholder)$/';
 
 const BANNED = [
   [`${MESSAGE}:not(:function *)`, 'The language is not known while modules load. Call it from a function.'],
@@ -47,7 +47,7 @@ const BANNED = [
   [
     [
       'JSXText[value=/[a-z]/i]',
-      `JSXAttribute[name.name=/^(${WORD_PROPS})$/] > Literal[value=/[a-z]/]`,
+      `:matches(JSXAttribute[name.name=${WORD_PROPS}], Property[key.name=${WORD_PROPS}]) > Literal[value=/^[a-z]+$/]`,
       ':not(NewExpression, Property[key.name="id"]) > TemplateLiteral > TemplateElement[value.raw=/^ [a-z]{2}|[a-z]{2} $/]',
     ].join(', '),
     'Put the whole sentence in i18n.t.',

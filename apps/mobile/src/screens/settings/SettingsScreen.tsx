@@ -1,3 +1,4 @@
+import { UNITS } from '@bike/core/units/units';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
@@ -24,9 +25,9 @@ import { HealthRow } from '../health/HealthRow';
 import { ChoiceRow } from './ChoiceRow';
 import { LineSection } from './LineSection';
 
-const UNITS = [
-  { value: 'metric', label: 'km/h' },
-  { value: 'imperial', label: 'mph' },
+const UNIT_OPTIONS = [
+  { value: 'metric', label: UNITS.metric.speed.symbol },
+  { value: 'imperial', label: UNITS.imperial.speed.symbol },
 ] as const;
 const unitNames = () => ({ metric: i18n.t('Kilometres, metres'), imperial: i18n.t('Miles, feet') });
 /** Every day that some region starts its week on. */
@@ -61,7 +62,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           trailing={
             <SegmentedControl
               label={i18n.t('Units')}
-              options={UNITS}
+              options={UNIT_OPTIONS}
               value={settings.units}
               onChange={(units) => update({ units })}
             />
