@@ -9,7 +9,7 @@ const LONGEST_INTERVAL_MS = 120_000;
 const REGULAR_INTERVALS = 2.5;
 const JITTER_M = 30;
 /** Fewer fixes than this may be cached or stray, and say nothing about a clock. */
-const FIXES_TO_TRUST = 5;
+export const FIXES_TO_TRUST = 5;
 const LIVE_FOR_MS = 3_000;
 const MAX_STRAY_THREADS = 4;
 

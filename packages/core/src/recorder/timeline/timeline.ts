@@ -5,6 +5,7 @@ import type { FixEntry, LogEntry } from '../ride-log.ts';
 import type { HeardFix } from './heard-fix.ts';
 import { FixPlacer } from './place-fixes.ts';
 import { datingShiftMs, placePress, placeStart } from './place-presses.ts';
+import { restampStrays } from './strays.ts';
 import { intervalOf, threadsOf } from './threads.ts';
 
 /** An entry of the log at its place on the time line. */
@@ -32,6 +33,7 @@ export interface Timeline {
  */
 export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null = null): Timeline {
   const heard = heardFixesOf(entries);
+  restampStrays(heard);
   const intervalMs = intervalOf(heard);
   const placer = new FixPlacer(intervalMs, (fix) => heard[heard.indexOf(fix) - 1]);
   threadsOf(heard, intervalMs).forEach((thread, i, all) => placer.place(thread, i === all.length - 1));
