@@ -6,7 +6,7 @@ export default defineConfig({
   catalogs: [
     {
       path: '<rootDir>/packages/messages/generated/{locale}',
-      include: ['<rootDir>/apps/*/src/**/*.{ts,tsx}'],
+      include: ['<rootDir>/apps/*/src/**/*.{ts,tsx}', '<rootDir>/packages/messages/src/**/*.ts'],
       exclude: ['**/*.d.ts'],
     },
   ],

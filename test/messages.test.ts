@@ -42,7 +42,7 @@ test('every message is extracted, is well formed, and gets just the values that 
   const [catalogue] = await getCatalogs(linguiConfig);
   for (const file of catalogue.sourcePaths) {
     const code = readFileSync(file, 'utf8');
-    const calls = code.match(/\bi18n\.t\(/g)?.length;
+    const calls = code.match(/(?<!`)\bi18n\.t\(/g)?.length;
     if (!calls) continue;
     const found = await messagesIn(file, code);
     assert.equal(found.length, calls, `A message in ${file} is not a literal.`);

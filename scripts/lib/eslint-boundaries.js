@@ -1,4 +1,4 @@
-// Who may import what. Imports run one way: apps → logbook → core, and logbook → protocol ← server.
+// Who may import what. Imports run one way: apps → messages → logbook → core, and logbook → protocol ← server.
 // Only apps may import messages: core and the logbook speak in codes.
 import { builtinModules } from 'node:module';
 
@@ -48,7 +48,8 @@ const LOGBOOK = [onlyWorkspaces('core', 'protocol'), REACT];
 const APP = [onlyWorkspaces('core', 'logbook', 'messages'), NODE, PRESSABLE];
 
 export const boundaries = [
-  importsOf('packages/{core,messages,protocol}/src', onlyWorkspaces(), REACT, NODE),
+  importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
+  importsOf('packages/messages/src', onlyWorkspaces('core', 'logbook'), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),

@@ -5,6 +5,7 @@ import { draftFromFile } from '@bike/logbook/import/draft';
 import type { DraftedFile } from '@bike/logbook/import/draft';
 import { openNodeFile } from '@bike/logbook/node/files';
 import { nodePlaceNamer } from '@bike/logbook/node/place-namer';
+import { i18n } from '@bike/messages/i18n';
 import { explainFailure } from './explain-failure.ts';
 import type { Failure } from './summary.ts';
 
@@ -14,16 +15,16 @@ const naming = { placeNamer: nodePlaceNamer(), clock: systemClock, locale: 'en-G
 export async function readRoute(path: string): Promise<DraftedFile> {
   // A pipe has no size, and would pass for an empty file.
   if ((await stat(path)).isFIFO())
-    throw new Error('A pipe cannot be read. Save its content to a file first.');
+    throw new Error(i18n.t('A pipe cannot be read. Save its content to a file first.'));
   return draftFromFile(await openNodeFile(path), naming);
 }
 
 /** A file that is missing or may not be read counts as invalid. */
 export function failureOf(path: string, error: unknown): Failure {
-  const problem = error instanceof FileError ? error.problem : null;
+  const fault = error instanceof FileError ? error.fault : null;
   return {
     file: path,
-    error: problem === 'no-route' || problem === 'too-large' ? problem : 'invalid',
+    error: fault === 'no-route' || fault === 'too-large' ? fault : 'invalid',
     message: explainFailure(error, 'read'),
   };
 }

@@ -50,4 +50,5 @@ ALTER TABLE `ride_summaries` DROP COLUMN `trace`;--> statement-breakpoint
 DELETE FROM `follow_plans` WHERE `trip_id` NOT IN (SELECT `trip_id` FROM `recording_follows`);--> statement-breakpoint
 INSERT OR IGNORE INTO `follow_plans` (`trip_id`, `direction`, `since_ms`)
 SELECT `trip_id`, 'forward', 0 FROM `recording_follows` WHERE `trip_id` IN (SELECT `id` FROM `trips`);--> statement-breakpoint
-DROP TABLE `recording_follows`;
+DROP TABLE `recording_follows`;--> statement-breakpoint
+UPDATE `bulk_results` SET `detail` = json_array(json_object('code', 'as-written', 'text', `detail`)) WHERE `detail` IS NOT NULL;

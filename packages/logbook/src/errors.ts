@@ -1,8 +1,18 @@
+import { FileError } from '@bike/core/formats/file-error';
 import { DrizzleQueryError } from 'drizzle-orm/errors';
+import type { Problem } from './problems.ts';
 
-/** A failure whose message is written for the rider: what happened, and what to do. */
+/** A failure that the app foresees, and can tell the rider what to do about. */
 export class RiderError extends Error {
   override name = 'RiderError';
+  readonly code: Problem['code'];
+  readonly problem: Problem;
+
+  constructor(problem: Problem, options?: ErrorOptions) {
+    super(problem.code, options);
+    this.code = problem.code;
+    this.problem = problem;
+  }
 }
 
 // SQLite reports an I/O error for a browser's quota, and for a WAL index that cannot grow.
@@ -26,12 +36,12 @@ export function withoutStatement(error: unknown): unknown {
   return error instanceof DrizzleQueryError && error.cause ? error.cause : error;
 }
 
-/** A sentence to show for any failure. */
-export function explain(failure: unknown): string {
+/** Any failure, as a code. */
+export function problemOf(failure: unknown): Problem {
   const error = withoutStatement(failure);
-  if (isDiskFull(error)) return 'This device’s storage is full. Free some space and try again.';
-  if (isCodeMissing(error))
-    return 'Part of the app has yet to download. Check your connection and try again.';
-  if (error instanceof RiderError) return error.message;
-  return `Something went wrong (${error instanceof Error ? error.message : String(error)}). Please try again.`;
+  if (isDiskFull(error)) return { code: 'disk-full' };
+  if (isCodeMissing(error)) return { code: 'code-missing' };
+  if (error instanceof RiderError) return error.problem;
+  if (error instanceof FileError) return { code: 'bad-file', fault: error.fault, detail: error.detail };
+  return { code: 'unexpected', diagnosis: error instanceof Error ? error.message : String(error) };
 }

@@ -5,6 +5,7 @@ import type { Context } from './context.ts';
 import type { Derivation } from './derived/derivation.ts';
 import { createDigests } from './digests/digests.ts';
 import { createExports } from './export/exports.ts';
+import type { ExportPorts } from './export/ports.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
 import { createHealth } from './health/health.ts';
@@ -20,7 +21,8 @@ import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
 
-export interface Ports extends BasePorts, RecordingPorts, HttpPorts, MediaPorts, HealthPorts, CloudPorts {}
+export interface Ports
+  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, CloudPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 
@@ -59,11 +61,11 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     digests: createDigests(context),
     overview: createOverview(context),
     imports: createImports(context, ports, media),
-    exports: createExports(context, media),
+    exports: createExports(context, ports, media),
     health: createHealth(context, ports),
     follow: createFollow(context, recording),
     repair: createRepair(context),
-    sharing: createSharing(context),
+    sharing: createSharing(context, ports),
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.

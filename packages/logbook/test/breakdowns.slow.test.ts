@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ride } from '@bike/core/testing/fixes';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { stravaGpx } from '@bike/core/testing/route-files';
-import { explain } from '../src/errors.ts';
+import { problemOf } from '../src/errors.ts';
 import { importAll, offer, offerContent } from './support/archives.ts';
 import { breakAtWrite } from './support/breakdowns.ts';
 import { copyOf, livedInDevice, outcomeOf, photo } from './support/lived-in-device.ts';
@@ -80,7 +80,7 @@ async function attempt({ prepare, act }, nth, how) {
     const prepared = await prepare?.(device);
     await device.logbook.outbox.idle();
     const breakdown = breakAtWrite(device, nth, how);
-    const acted = act(device.logbook, device.ids, prepared).then(() => null, explain);
+    const acted = act(device.logbook, device.ids, prepared).then(() => null, problemOf);
     const settled = acted.finally(device.logbook.outbox.idle);
     await (how === 'killed' ? Promise.race([settled, breakdown.struck]) : settled);
     const failure = await Promise.race([acted, Promise.resolve('cut short')]);
@@ -101,7 +101,7 @@ for (const [name, entry] of Object.entries(ACTIONS)) {
     for (let nth = 1; ; nth++) {
       const full = await attempt(action, nth, 'full');
       if (!full.hasStruck) return assert.ok(nth > 1);
-      if (full.failure) assert.match(full.failure, /storage is full/);
+      if (full.failure) assert.deepEqual(full.failure, { code: 'disk-full' });
       assert.deepEqual([nth, full.outcome], [nth, (full.failure ? notDone : done).outcome]);
 
       const killed = await attempt(action, nth, 'killed');

@@ -1,6 +1,6 @@
 import type { Fix } from '@bike/core/recorder/fix';
 import { decodeTextFile } from '@bike/core/text/decode';
-import { RiderError } from '@bike/logbook/errors';
+import { i18n } from '@bike/messages/i18n';
 import Papa from 'papaparse';
 
 const COLUMNS = ['timeMs', 'lat', 'lon', 'elevM', 'speedMps', 'accuracyM'] as const;
@@ -16,7 +16,8 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
   const text = decodeTextFile(bytes);
   // The header alone decides the delimiter, since a title above it or decimal commas below would mislead.
   const headerAt = text.search(/^.*\btimeMs\b/im);
-  if (headerAt < 0) throw new RiderError(`No header row. It must name ${REQUIRED.join(', ')}.`);
+  if (headerAt < 0)
+    throw new Error(i18n.t('No header row. It must name {columns}.', { columns: REQUIRED.join(', ') }));
   const firstLine = text.slice(0, headerAt).split(/\r\n|\r|\n/).length;
   const table = text.slice(headerAt).replace(/\r\n?/g, '\n');
   const { delimiter } = Papa.parse(table.slice(0, `${table}\n`.indexOf('\n'))).meta;
@@ -29,14 +30,24 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
     const line = firstLine + index + 1;
     const used = row.findLastIndex((cell) => cell.trim() !== '') + 1;
     if (used > header.length || row.length <= Math.max(places.timeMs, places.lat, places.lon)) {
-      throw new RiderError(`Line ${line} has ${row.length} values, but the header names ${header.length}.`);
+      throw new Error(
+        i18n.t('Line {line} has {found} values, but the header names {named}.', {
+          line,
+          found: row.length,
+          named: header.length,
+        }),
+      );
     }
     const [timeMs, lat, lon, elevM, speedMps, accuracyM] = COLUMNS.map((column) => {
       const cell = row[places[column]]?.trim() ?? '';
       const number = delimiter === ',' ? cell : cell.replace(',', '.');
       if (cell === '' || DECIMAL.test(number)) return cell === '' ? null : Number(number);
-      throw new RiderError(
-        `Line ${line}: ${column} is "${cell.slice(0, 40)}". Write a plain number, or leave it empty.`,
+      throw new Error(
+        i18n.t('Line {line}: {column} is "{cell}". Write a plain number, or leave it empty.', {
+          line,
+          column,
+          cell: cell.slice(0, 40),
+        }),
       );
     });
     if (timeMs === null || !Number.isSafeInteger(Math.round(timeMs))) throw noTime(line);
@@ -50,14 +61,15 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
   return fixes;
 }
 
-function noTime(line: number): RiderError {
-  return new RiderError(`Line ${line}: timeMs must be a time in milliseconds since 1970.`);
+function noTime(line: number): Error {
+  return new Error(i18n.t('Line {line}: timeMs must be a time in milliseconds since 1970.', { line }));
 }
 
 function placesOf(header: readonly string[]): Record<Column, number> {
   const names = header.map((name) => name.trim().toLowerCase());
   const missing = REQUIRED.filter((column) => !names.includes(column.toLowerCase()));
-  if (missing.length > 0) throw new RiderError(`The header row does not name ${missing.join(', ')}.`);
+  if (missing.length > 0)
+    throw new Error(i18n.t('The header row does not name {columns}.', { columns: missing.join(', ') }));
   const places = COLUMNS.map((column) => [column, names.indexOf(column.toLowerCase())]);
   return Object.fromEntries(places) as Record<Column, number>;
 }

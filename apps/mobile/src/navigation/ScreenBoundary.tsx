@@ -1,4 +1,5 @@
-import { explain, isCodeMissing } from '@bike/logbook/errors';
+import { isCodeMissing } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

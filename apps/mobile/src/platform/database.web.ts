@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@bike/logbook/db/connection';
-import { RiderError } from '@bike/logbook/errors';
+import { WordedError } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { connectionOf } from './sqlite-connection';
 
@@ -14,8 +15,10 @@ let tabLock: Promise<void> | undefined;
 
 export async function openDatabase(name: string): Promise<SqlConnection> {
   if (!window.isSecureContext) {
-    throw new RiderError(
-      'A browser stores trips only for HTTPS addresses and localhost. Open the app at such an address.',
+    throw new WordedError(
+      i18n.t(
+        'A browser stores trips only for HTTPS addresses and localhost. Open the app at such an address.',
+      ),
     );
   }
   await (tabLock ??= claimForThisTab(name));
@@ -41,7 +44,9 @@ async function openOnceFree(name: string, triesLeft = RETRY.times): Promise<SQLi
 
 async function giveUpStarting(): Promise<never> {
   await wait(START_WAIT_MS);
-  throw new RiderError('The app has not finished loading. Check your connection, and reload the page.');
+  throw new WordedError(
+    i18n.t('The app has not finished loading. Check your connection, and reload the page.'),
+  );
 }
 
 function claimForThisTab(name: string): Promise<void> {
@@ -52,8 +57,10 @@ function claimForThisTab(name: string): Promise<void> {
       .catch(() => {
         tabLock = undefined;
         reject(
-          new RiderError(
-            'The app is open in another tab, and only one can hold your trips. Use that tab, or close it and try again here.',
+          new WordedError(
+            i18n.t(
+              'The app is open in another tab, and only one can hold your trips. Use that tab, or close it and try again here.',
+            ),
           ),
         );
       });

@@ -1,6 +1,7 @@
-import { RiderError } from '@bike/logbook/errors';
 import type { LocalFile } from '@bike/logbook/files/ports';
 import type { MediaSource } from '@bike/logbook/media/place-files';
+import { WordedError } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -15,7 +16,7 @@ export async function withPickedMedia(take: (sources: MediaSource[]) => Promise<
     quality: 1,
     assetRepresentationMode: 'current',
   });
-  if (errorCode) throw new RiderError('The chosen files could not be opened. Try fewer at a time.');
+  if (errorCode) throw new WordedError(i18n.t('The chosen files could not be opened. Try fewer at a time.'));
   const picked = assets.flatMap(({ uri, fileName }) => (uri ? [{ copy: new File(uri), fileName }] : []));
   if (picked.length === 0) return;
   try {

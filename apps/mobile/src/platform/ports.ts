@@ -1,5 +1,6 @@
 import { systemClock } from '@bike/logbook/clock';
 import type { Ports } from '@bike/logbook/logbook';
+import { fileWords } from '@bike/messages/file-words';
 import { randomUUID } from 'expo-crypto';
 import { cloudPorts } from './cloud-ports';
 import { openDatabase } from './database';
@@ -19,6 +20,7 @@ export async function openPorts(): Promise<Ports> {
     clock: systemClock,
     locale: deviceLocale(),
     region: deviceRegion(),
+    fileWords,
     newId: randomUUID,
     http,
     ...cloudPorts,

@@ -1,5 +1,5 @@
-import { explain } from '@bike/logbook/errors';
 import type { Logbook } from '@bike/logbook/logbook';
+import { explain } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';

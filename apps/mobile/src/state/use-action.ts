@@ -1,4 +1,4 @@
-import { explain } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
 import { useRef, useState } from 'react';
 import { showToast } from '../ui/toast';
 

@@ -1,5 +1,5 @@
-import { explain } from '@bike/logbook/errors';
 import type { SettingValues } from '@bike/logbook/settings/values';
+import { explain } from '@bike/messages/explain';
 import { showToast } from '../ui/toast';
 import { useLogbook } from './use-logbook';
 

@@ -1,4 +1,4 @@
-import { explain } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
 import type { ReactElement } from 'react';
 import { ErrorState, Loading } from './states';
 

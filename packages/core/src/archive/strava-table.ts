@@ -54,13 +54,13 @@ const NUMBER = /^\d[\d.,]*$/;
 /** Null where the columns cannot be recognised. Dates and figures are never read: the tracks have them. */
 export function readStravaTable(bytes: Uint8Array): Listing[] | null {
   const text = decodeTextFile(bytes);
-  if (hasTooManyCells(text)) throw new FileError('too-large', 'over eight million cells');
+  if (hasTooManyCells(text)) throw new FileError('too-large', { code: 'over-cells' });
   const { data: parsed, meta } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     skipEmptyLines: 'greedy',
     preview: MAX_ROWS,
     fastMode: false,
   });
-  if (meta.truncated) throw new FileError('too-large', `over ${MAX_ROWS.toLocaleString('en')} rows`);
+  if (meta.truncated) throw new FileError('too-large', { code: 'over-rows', rows: MAX_ROWS });
   const table = recognise(parsed.map((row) => row.map((cell) => cell.trim())));
   return (
     table && table.rows.map((row) => listingOf(row, table.columns)).filter(({ path, name }) => path || name)

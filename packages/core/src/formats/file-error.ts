@@ -1,7 +1,7 @@
 export const MAX_FILE_MB = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 
-export type FileProblem =
+export type FileFault =
   | 'no-route'
   | 'too-large'
   | 'empty'
@@ -12,31 +12,45 @@ export type FileProblem =
   /** A ZIP that is not a KMZ. It is read entry by entry instead. */
   | 'archive';
 
-const MESSAGES: Record<FileProblem, string> = {
-  'no-route': 'No route found in file',
-  'too-large': 'The file is too large',
-  empty: 'The file is empty',
-  'cut-off': 'The file is cut off',
-  malformed: 'The file is malformed',
-  'web-page': 'This is a web page, not a route file',
-  'unknown-format': 'This is not a GPX, KML, KMZ, FIT or TCX file',
-  archive: 'This is a ZIP archive, not a single route file',
-};
+/** The place or the limit. */
+export type FileDetail =
+  | { readonly code: 'over-size'; readonly megabytes: number }
+  | { readonly code: 'over-rows'; readonly rows: number }
+  | { readonly code: 'bad-fit-message' | 'undefined-fit-message'; readonly offset: number }
+  | { readonly code: 'unknown-compression'; readonly method: number }
+  | { readonly code: 'unknown-encoding'; readonly encoding: string }
+  | ({ readonly line: number } & XmlFault)
+  | {
+      readonly code:
+        | 'over-points'
+        | 'over-cells'
+        | 'over-packed'
+        | 'no-track-in-zip'
+        | 'password'
+        | 'bad-compression'
+        | 'bad-checksum'
+        | 'bad-zip-directory'
+        | 'longer-than-stated';
+    };
+
+export type XmlFault =
+  | { readonly code: 'xml-too-deep' | 'xml-after-end' }
+  | { readonly code: 'bad-xml'; readonly parserSays: string };
 
 /** Why a file gives no track. Readers throw nothing else on account of a file's content. */
 export class FileError extends Error {
   override readonly name = 'FileError';
-  readonly problem: FileProblem;
-  /** The place or the limit, such as "line 12: closing tag mismatch". */
-  readonly detail: string | null;
+  readonly fault: FileFault;
+  readonly detail: FileDetail | null;
 
-  constructor(problem: FileProblem, detail: string | null = null) {
-    super(detail ? `${MESSAGES[problem]} (${detail})` : MESSAGES[problem]);
-    this.problem = problem;
+  constructor(fault: FileFault, detail: FileDetail | null = null) {
+    super(fault);
+    this.fault = fault;
     this.detail = detail;
   }
 }
 
 export function refuseOver(maxBytes: number, sizeBytes: number): void {
-  if (sizeBytes > maxBytes) throw new FileError('too-large', `over ${Math.round(maxBytes / 2 ** 20)} MB`);
+  if (sizeBytes > maxBytes)
+    throw new FileError('too-large', { code: 'over-size', megabytes: Math.round(maxBytes / 2 ** 20) });
 }

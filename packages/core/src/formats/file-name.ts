@@ -4,8 +4,12 @@ const LONGEST_STEM = 56;
 const UNSAFE = /[\\/:*?"<>|%#[\]\p{Cc}\p{Cs}\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=$|\.)/i;
 
-/** A name that every system accepts as one visible file, as close to `title` as that allows. */
-export function safeFileName(title: string, extension: string): string {
+/** A name that every system accepts as one visible file, as close to `title` as that allows, or else `untitled`. */
+export function safeFileName(title: string, extension: string, untitled: string): string {
+  return `${stemOf(title) || stemOf(untitled)}.${extension}`;
+}
+
+function stemOf(title: string): string {
   const cleaned = title
     .normalize('NFC')
     .replace(UNSAFE, ' ')
@@ -15,5 +19,5 @@ export function safeFileName(title: string, extension: string): string {
     .slice(0, LONGEST_STEM)
     .join('')
     .replace(/[. ]+$/, '');
-  return `${stem.replace(WINDOWS_DEVICE, '$1_') || 'Trip'}.${extension}`;
+  return stem.replace(WINDOWS_DEVICE, '$1_');
 }

@@ -43,7 +43,7 @@ export function readRouteStream(chunks: Chunks, maxBytes = MAX_FILE_BYTES): Prom
 
 async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile> {
   const { maxBytes, expectedBytes, wrappings } = reading;
-  if (wrappings > MAX_WRAPPINGS) throw new FileError('malformed', 'it is packed too many times over');
+  if (wrappings > MAX_WRAPPINGS) throw new FileError('malformed', { code: 'over-packed' });
   const { head, content } = await peek(limited(chunks, maxBytes));
   if (isGzip(head)) return readWrapped(gunzip(content), { ...reading, wrappings: wrappings + 1 });
   if (isZip(head)) return readKmz(bytesSource(await collectBytes(content)), reading);

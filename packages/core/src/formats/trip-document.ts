@@ -5,6 +5,7 @@ import { encodeText } from './xml/text.ts';
 
 export interface MediaPin extends LatLon {
   readonly kind: 'photo' | 'video';
+  readonly name?: string;
   readonly takenAtMs?: number;
 }
 

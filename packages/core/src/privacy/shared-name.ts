@@ -20,7 +20,7 @@ export interface NamedRide {
 
 /**
  * Many recorders name a ride after its starting place or time, and the time would tell how long the way from the
- * door took. What only looks like a time of day, as in "Sub 3:00 attempt", stays.
+ * door took. What only looks like a time of day, as in "Sub 3:00 attempt", stays. Nothing may be left.
  */
 export function sharedName({ name, startedAtMs, endedAtMs, timeZone }: NamedRide): string {
   const readingsMs = [startedAtMs, endedAtMs].flatMap((ms) => [ms, wallClockMs(ms, timeZone)]);
@@ -36,5 +36,5 @@ export function sharedName({ name, startedAtMs, endedAtMs, timeZone }: NamedRide
         ? ''
         : reading,
   );
-  return shared.replace(/ {2,}/g, ' ').trim() || 'Ride';
+  return shared.replace(/ {2,}/g, ' ').trim();
 }

@@ -96,6 +96,10 @@ test('the sport is told in the account’s language, else by the file, else take
 });
 
 test('a table with more rows than an import has files is refused, as is one of millions of columns', () => {
-  assert.throws(() => readStravaTable(Buffer.from(','.repeat(8_000_001))), /over eight million cells/);
-  assert.throws(() => readStravaTable(Buffer.from('1,a\n'.repeat(200_001))), /over 200,000 rows/);
+  assert.throws(() => readStravaTable(Buffer.from(','.repeat(8_000_001))), {
+    detail: { code: 'over-cells' },
+  });
+  assert.throws(() => readStravaTable(Buffer.from('1,a\n'.repeat(200_001))), {
+    detail: { code: 'over-rows', rows: 200_000 },
+  });
 });

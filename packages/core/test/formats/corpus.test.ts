@@ -17,8 +17,8 @@ describe('real files', { skip: skipWithoutCorpus }, () => {
   for (const expected of corpusFiles()) {
     test(expected.file, async () => {
       if (expected.outcome !== 'route') {
-        const isExpected = ({ name, problem }) =>
-          name === 'FileError' && (problem === 'no-route') === (expected.outcome === 'no-route');
+        const isExpected = ({ name, fault }) =>
+          name === 'FileError' && (fault === 'no-route') === (expected.outcome === 'no-route');
         return assert.rejects(read(expected), isExpected);
       }
       const file = await read(expected);

@@ -23,7 +23,7 @@ const awkward = trackOf([
 const DOCUMENTS = [
   {
     track: ride,
-    media: [{ kind: 'video', takenAtMs: RIDE_START_MS, lat: 52.5, lon: 13.4 }],
+    media: [{ kind: 'video', name: 'Video 1', takenAtMs: RIDE_START_MS, lat: 52.5, lon: 13.4 }],
     line: { color: '#112233', width: 6 },
   },
   {
@@ -108,13 +108,13 @@ test('any name stays text in the XML', async () => {
 test('any name gives one safe file name', async () => {
   assert.deepEqual(
     ['Zürich, 6 Jan 🚲', '../../etc/x', 'a:[b]?', ' . ', 'NUL', 'ride\u202egpj'].map((name) =>
-      safeFileName(name, 'gpx'),
+      safeFileName(name, 'gpx', 'Trip'),
     ),
     ['Zürich, 6 Jan 🚲.gpx', 'etc x.gpx', 'a b.gpx', 'Trip.gpx', 'NUL_.gpx', 'ride gpj.gpx'],
   );
   await fc.assert(
     fc.property(anyText, (name) => {
-      const fileName = safeFileName(name, 'gpx');
+      const fileName = safeFileName(name, 'gpx', 'Trip');
       assert.match(fileName, /^[^. -][^\\/:*?"<>|\p{Cc}]*\.gpx$/u);
       assert.ok(fileName.isWellFormed() && Buffer.byteLength(fileName) <= 255);
     }),

@@ -33,7 +33,7 @@ const SAMPLES = {
 };
 
 test('what is not a route file is named for what it is', async () => {
-  for (const [problem, contents] of Object.entries({
+  for (const [fault, contents] of Object.entries({
     empty: ['', ' \n'],
     'web-page': [
       '<!doctype html><meta charset=utf-8><p>Sign in',
@@ -43,7 +43,7 @@ test('what is not a route file is named for what it is', async () => {
     'unknown-format': ['{"type":"Feature"}', 'lat,lon\n1,2', '<svg/>', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
     'no-route': ['<gpx/>', '<kml></kml>', '<gpx><trk><trkseg><trkpt lat="0" lon="0"/></trkseg></trk></gpx>'],
   })) {
-    for (const content of contents) await assert.rejects(readContent(content), { problem }, String(content));
+    for (const content of contents) await assert.rejects(readContent(content), { fault }, String(content));
   }
 });
 
@@ -54,7 +54,7 @@ test('a file that ends early is cut off, wherever it ends', async () => {
     for (let length = 12; length < contentBytes; length += 19) {
       await assert.rejects(
         readContent(bytes.subarray(0, length)),
-        { problem: 'cut-off' },
+        { fault: 'cut-off' },
         `${name} at ${length}`,
       );
     }
@@ -70,10 +70,10 @@ test('a malformed file is reported with its line, however deep into the file', a
       ['<ele>', '< ele>'],
     ]) {
       const broken = lines.with(index, lines[index].replace(from, to)).join('\r\n');
-      await assert.rejects(readContent(broken), {
-        problem: 'malformed',
-        message: new RegExp(`\\(line ${index + 1}: `),
-      });
+      await assert.rejects(
+        readContent(broken),
+        ({ fault, detail }) => fault === 'malformed' && detail.line === index + 1,
+      );
     }
   }
 });
@@ -82,7 +82,8 @@ test('a file over 20 MB is refused without being read', async () => {
   let bytesRead = 0;
   const read = async (_, length) => new Uint8Array((bytesRead += length) && length);
   await assert.rejects(readRouteFile({ sizeBytes: MAX_FILE_BYTES + 1, read }), {
-    message: 'The file is too large (over 20 MB)',
+    fault: 'too-large',
+    detail: { code: 'over-size', megabytes: 20 },
   });
   assert.equal(bytesRead, 4);
   assert.equal((await readContent(stravaGpx(track).padEnd(MAX_FILE_BYTES))).track.length, 12);
@@ -93,20 +94,18 @@ test('unpacking stops at the limit, whatever the file claims', async () => {
   const lying = Buffer.from(kmzOf(kml));
   lying.writeUInt32LE(100, lying.lastIndexOf('PK\x01\x02') + 24);
   for (const content of [gzipSync(kml), kmzOf(kml), lying]) {
-    await assert.rejects(readContent(content, { maxBytes: 2 ** 20 }), { problem: 'too-large' });
+    await assert.rejects(readContent(content, { maxBytes: 2 ** 20 }), { fault: 'too-large' });
   }
-  await assert.rejects(
-    readContent([1, 2, 3, 4].reduce((bytes) => gzipSync(bytes), SAMPLES.gpx)),
-    /packed too many times/,
-  );
+  await assert.rejects(readContent([1, 2, 3, 4].reduce((bytes) => gzipSync(bytes), SAMPLES.gpx)), {
+    detail: { code: 'over-packed' },
+  });
 });
 
 test('absurd nesting is refused within the first piece', async () => {
   let pieces = 0;
-  await assert.rejects(
-    readContent(`<gpx>${'<a>'.repeat(3e6)}`, { pace: () => void pieces++ }),
-    /nested too deeply/,
-  );
+  await assert.rejects(readContent(`<gpx>${'<a>'.repeat(3e6)}`, { pace: () => void pieces++ }), {
+    detail: { code: 'xml-too-deep', line: 1 },
+  });
   assert.equal(pieces, 0);
 });
 
@@ -154,7 +153,7 @@ const mutations = fc.array(
 
 for (const [name, sample] of Object.entries(SAMPLES)) {
   test(`a mutated ${name} file gives a sound trip or a FileError`, async () => {
-    const problems = new Set();
+    const faults = new Set();
     const mutate = (bytes, { at, inPlace, removed, insertion }) => {
       const start = Math.floor((at / 10_000) * bytes.length);
       return concatBytes([
@@ -167,10 +166,10 @@ for (const [name, sample] of Object.entries(SAMPLES)) {
       fc.asyncProperty(mutations, async (changes) => {
         const file = await readContent(changes.reduce(mutate, sample)).catch((error) => {
           if (!(error instanceof FileError)) throw error;
-          problems.add(error.problem);
+          faults.add(error.fault);
         });
         if (!file) return;
-        problems.add('none');
+        faults.add('none');
         const { track } = file;
         assert.ok(track.length > 0 && track.lat.every((lat, i) => isPosition(lat, track.lon[i])));
         const figures = computeFigures({ track, pauses: findPauses(track) });
@@ -182,7 +181,7 @@ for (const [name, sample] of Object.entries(SAMPLES)) {
       }),
       { seed: 20, numRuns: Number(process.env.PROPERTY_RUNS ?? 500) },
     );
-    assert.ok(problems.has('none') && problems.size > 1, [...problems].join());
+    assert.ok(faults.has('none') && faults.size > 1, [...faults].join());
   });
 }
 
@@ -192,5 +191,5 @@ test('a small file of over two million points is refused', async () => {
   const most = '1,1 '.repeat(2_000_000);
   // An empty position takes the last points off the path that adds many at once.
   for (const last of ['2,2', '0,0 2,2'])
-    await assert.rejects(readContent(kmlOf(most + last)), { message: /over two million points/ });
+    await assert.rejects(readContent(kmlOf(most + last)), { detail: { code: 'over-points' } });
 });

@@ -120,7 +120,7 @@ test('points inside comments and CDATA do not count, even among points of a know
 test('files joined end to end are read as one, and elements in any script are passed over', async () => {
   const file = gpx(trk(point(1, '<höhe>1</höhe>') + point(2, '<höhe>2</höhe>')) + '<高度/>');
   assert.deepEqual((await readContent(file + file)).track.segmentStarts, [0, 2]);
-  await assert.rejects(readContent(`${file}\n<br>`), /line 2: content after the end/);
+  await assert.rejects(readContent(`${file}\n<br>`), { detail: { code: 'xml-after-end', line: 2 } });
 });
 
 test('only a track in which time passes is a ride', async () => {

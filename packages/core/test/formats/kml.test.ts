@@ -52,7 +52,7 @@ test('each LineString is a segment, and places, polygons and links are only coun
   const { track, origin, leftOut } = await readContent(kml(`${placemark('A', geometry)}<NetworkLink/>`));
   assert.deepEqual([[...track.lon], track.segmentStarts, origin], [[8, 9, 7, 6], [0, 2], 'line']);
   assert.deepEqual(leftOut, { emptyPoints: 0, waypoints: 1, lines: 0, polygons: 1, links: 1 });
-  await assert.rejects(readContent(kml(others)), { message: 'No route found in file' });
+  await assert.rejects(readContent(kml(others)), { fault: 'no-route' });
 });
 
 test('a Track wins over a LineString, and its lists are paired before empty positions are dropped', async () => {
@@ -101,9 +101,9 @@ test('a ZIP is a KMZ when it has a doc.kml or a single KML, and else an archive'
     const { format, track } = await readContent(zipOf(entries));
     assert.deepEqual([format, track.length], ['kmz', 2]);
   }
-  await assert.rejects(readContent(zipOf({ 'a.kml': main, 'b.kml': other })), { problem: 'archive' });
+  await assert.rejects(readContent(zipOf({ 'a.kml': main, 'b.kml': other })), { fault: 'archive' });
   await assert.rejects(readContent(zipOf({ 'a.kml': main, 'activities/1.fit.gz': '' })), {
-    problem: 'archive',
+    fault: 'archive',
   });
-  await assert.rejects(readContent(zipOf({ 'hello.txt': '' })), { problem: 'unknown-format' });
+  await assert.rejects(readContent(zipOf({ 'hello.txt': '' })), { fault: 'unknown-format' });
 });

@@ -85,6 +85,6 @@ test('gzip may come in several parts, and padding after it is passed over', asyn
   for (const padding of [0, 1, 3, 4, 512, 20_000].flatMap((n) => [Buffer.alloc(n), Buffer.alloc(n, '\n')])) {
     assert.deepEqual(await readContent(Buffer.concat([...parts, padding])), expected);
   }
-  await assert.rejects(readContent(Buffer.concat([parts[0], Buffer.alloc(512)])), { problem: 'cut-off' });
-  await assert.rejects(readContent(Buffer.from(parts[0]).fill(7, 2, 3)), { problem: 'malformed' });
+  await assert.rejects(readContent(Buffer.concat([parts[0], Buffer.alloc(512)])), { fault: 'cut-off' });
+  await assert.rejects(readContent(Buffer.from(parts[0]).fill(7, 2, 3)), { fault: 'malformed' });
 });

@@ -51,13 +51,13 @@ test('ZIP64 records take the place of the sizes and offsets that point to them',
 });
 
 test('a password and an unknown compression are named', async () => {
-  for (const [field, value, message] of [
-    [8, 1, /password/],
-    [10, 14, /method 14/],
+  for (const [field, value, detail] of [
+    [8, 1, { code: 'password' }],
+    [10, 14, { code: 'unknown-compression', method: 14 }],
   ]) {
     const zip = Buffer.from(zipSync({ a: bytesOf('hello') }));
     zip[zip.indexOf('PK\x01\x02') + field] = value;
-    await assert.rejects(unzip(zip), message);
+    await assert.rejects(unzip(zip), { detail });
   }
 });
 
@@ -66,6 +66,6 @@ test('one changed bit in an entry is found, stored or deflated', async () => {
   for (const level of [0, 6]) {
     const zip = Buffer.from(zipSync({ a: [noise, { level }] }));
     zip[zip.indexOf('PK\x01\x02') - 10] ^= 1;
-    await assert.rejects(unzip(zip), /damaged inside its ZIP/);
+    await assert.rejects(unzip(zip), { detail: { code: 'bad-checksum' } });
   }
 });

@@ -10,7 +10,7 @@ export async function migrate(
 ): Promise<void> {
   const [[version]] = (await connection.query('PRAGMA user_version', [])) as number[][];
   if (version > migrations.length) {
-    throw new RiderError('Your trips were saved by a newer version of the app. Update the app to open them.');
+    throw new RiderError({ code: 'database-newer' });
   }
   if (version < migrations.length) {
     // Foreign keys are off so that a migration can rebuild a table without emptying those that refer to it.

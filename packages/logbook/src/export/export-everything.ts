@@ -19,6 +19,7 @@ import { trips } from '../trips/schema.ts';
 import type { Trip, WholeTrip } from '../trips/trip.ts';
 import { encodeManifest, MANIFEST_NAME } from '../serialization/manifest.ts';
 import type { Manifest } from '../serialization/manifest.ts';
+import type { ExportPorts } from './ports.ts';
 import { uniquePaths } from './unique-paths.ts';
 
 export interface ExportedLibrary extends ExportedFile {
@@ -36,7 +37,7 @@ const EXPORTS_FOLDER = `${SCRATCH_FOLDER}/archives`;
 /** Writes every trip outside Recently deleted to one ZIP, holding one trip in memory at a time. */
 export async function exportEverything(
   context: Context,
-  { media, documentOf }: { media: Media; documentOf: Exports['documentOf'] },
+  { media, documentOf, fileWords }: ExportPorts & { media: Media; documentOf: Exports['documentOf'] },
   job: Job,
 ): Promise<ExportedLibrary> {
   const { db, files, settings, clock, newId } = context;
@@ -113,7 +114,7 @@ export async function exportEverything(
 
   // An earlier archive may be as large as this one.
   await files.delete(EXPORTS_FOLDER);
-  const fileName = `Bike trips ${localDateOf(clock.nowMs(), clock.timeZone())}.zip`;
+  const fileName = `${fileWords.archive(localDateOf(clock.nowMs(), clock.timeZone()))}.zip`;
   const file = await writeFile(files, `${EXPORTS_FOLDER}/${newId()}/${fileName}`, writeZip(inputs()));
   return {
     file,

@@ -13,6 +13,7 @@ import { isKept } from '../trips/conditions.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
 import type { WholeTrip } from '../trips/trip.ts';
 import type { ExportedLibrary } from './export-everything.ts';
+import type { ExportPorts } from './ports.ts';
 
 /** A file for the share sheet. It is deleted at the next launch. */
 export interface ExportedFile {
@@ -39,7 +40,7 @@ export function documentFrom(
   return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
 }
 
-export function createExports(context: Context, media: Media): Exports {
+export function createExports(context: Context, { fileWords }: ExportPorts, media: Media): Exports {
   const { db, settings, files, newId } = context;
   const documentOf = async (tripId: string): Promise<TripDocument> =>
     documentFrom(await context.trips.whole(tripId, pacer()), settings.current());
@@ -48,13 +49,15 @@ export function createExports(context: Context, media: Media): Exports {
     const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');
     const { safeFileName } = await import('@bike/core/formats/file-name');
     const pace = pacer();
+    const pins = document.media?.map((pin, index) => ({ ...pin, name: fileWords.pin(pin.kind, index + 1) }));
     async function* pieces(): AsyncIterable<Uint8Array> {
-      for (const piece of writeRouteFile(format, document)) {
+      for (const piece of writeRouteFile(format, { ...document, media: pins })) {
         yield piece;
         await pace();
       }
     }
-    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${safeFileName(document.name, format)}`;
+    const fileName = safeFileName(document.name, format, fileWords.untitledFile());
+    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${fileName}`;
     return { file: await writeFile(files, path, pieces()), mimeType: EXPORT_FORMATS[format].mimeType };
   }
 
@@ -73,7 +76,7 @@ export function createExports(context: Context, media: Media): Exports {
     },
     async exportEverything(job = {}) {
       const { exportEverything } = await import('./export-everything.ts');
-      return exportEverything(context, { media, documentOf }, job);
+      return exportEverything(context, { media, documentOf, fileWords }, job);
     },
   };
 }

@@ -12,7 +12,7 @@ export function uniquePaths(): (
   const taken = new Set<string>();
   const lastNumbers = new Map<string, number>();
   return (folder, { name, localDate }, extension) => {
-    const first = `${folder}/${localDate.slice(0, 4)}/${safeFileName(`${localDate} ${name}`, extension)}`;
+    const first = `${folder}/${localDate.slice(0, 4)}/${safeFileName(`${localDate} ${name}`, extension, localDate)}`;
     let path = first;
     let number = lastNumbers.get(foldPath(first)) ?? 1;
     while (taken.has(foldPath(path))) path = first.replace(/\.\w+$/, ` (${++number})$&`);

@@ -95,7 +95,7 @@ export function createFollow(context: Context, recording: Recording): Follow {
 
   async function routeFor({ tripId, direction }: FollowPlan): Promise<Route> {
     const { kind, deletedAtMs } = await trips.get(tripId);
-    if (deletedAtMs !== null) throw new RiderError('This trip has been deleted. Restore it to follow it.');
+    if (deletedAtMs !== null) throw new RiderError({ code: 'followed-trip-deleted' });
     const pace = pacer();
     return finishPaced(routeSteps(await trips.ride(tripId, pace), direction, kind === 'ride'), pace);
   }

@@ -4,7 +4,7 @@ const refuse = (): Promise<never> => Promise.reject(new Error('This device has n
 
 /** For the browser. */
 export const noHealthStore: HealthStore = {
-  name: 'Health',
+  name: '',
   access: async () => 'absent',
   requestAccess: refuse,
   openSettings: refuse,

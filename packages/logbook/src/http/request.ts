@@ -1,8 +1,10 @@
 import { bytesSource, chunksOf } from '@bike/core/formats/packing/bytes';
 import type { Chunks } from '@bike/core/formats/packing/bytes';
 import type { Clock } from '../clock.ts';
+import { RiderError } from '../errors.ts';
 import type { Job } from '../pace.ts';
 import type { Http, HttpHead, HttpRequest, HttpResponse, Upload } from './ports.ts';
+import type { HttpProblem } from './problems.ts';
 import { createWatchdog } from './watchdog.ts';
 import type { Watchdog } from './watchdog.ts';
 
@@ -25,13 +27,11 @@ export interface Reply extends HttpHead {
 }
 
 /** No answer came, or it ended part-way. 30 s without progress count as that. */
-export class HttpError extends Error {
+export class HttpError extends RiderError {
   override name = 'HttpError';
-  readonly problem: 'unreachable' | 'blocked' | 'broken-off';
 
-  constructor(problem: HttpError['problem'], cause: unknown) {
-    super(problem, { cause });
-    this.problem = problem;
+  constructor(code: HttpProblem['code'], cause: unknown) {
+    super({ code }, { cause });
   }
 }
 
@@ -71,7 +71,7 @@ async function upload(
   };
   const { text, ...head } = await http
     .upload(url, { headers, body, signal, onProgress })
-    .catch((cause: unknown) => Promise.reject(new HttpError('unreachable', cause)));
+    .catch((cause: unknown) => Promise.reject(new HttpError('http-unreachable', cause)));
   return { ...head, chunks: chunksOf(bytesSource(new TextEncoder().encode(text))), close: abort };
 }
 
@@ -87,7 +87,7 @@ async function fetchReply(
     .fetch(url, { method, headers, body, isOwnServer, signal })
     .catch(async (cause: unknown) => {
       const isBlocked = !isOwnServer && (await http.isBlockedBySite(url, signal));
-      throw new HttpError(isBlocked ? 'blocked' : 'unreachable', cause);
+      throw new HttpError(isBlocked ? 'http-blocked' : 'http-unreachable', cause);
     });
   const chunks = receive(response, watchdog, job);
   return { status: response.status, headers: response.headers, chunks, close: watchdog.abort };
@@ -102,7 +102,7 @@ async function* receive(response: HttpResponse, { watch }: Watchdog, { onProgres
   async function next(): Promise<Uint8Array | undefined> {
     const { value } = await reader
       .read()
-      .catch((cause: unknown) => Promise.reject(new HttpError('broken-off', cause)));
+      .catch((cause: unknown) => Promise.reject(new HttpError('http-broken-off', cause)));
     if (!value) return undefined;
     done += value.length;
     onProgress?.({ done, total: done <= statedBytes ? statedBytes : null });

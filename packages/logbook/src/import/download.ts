@@ -1,13 +1,13 @@
 import { MAX_FILE_BYTES, refuseOver } from '@bike/core/formats/file-error';
 import { limited } from '@bike/core/formats/packing/bytes';
 import type { Context } from '../context.ts';
+import { RiderError } from '../errors.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
 import { sendRequest, statedBytesOf } from '../http/request.ts';
 import type { HttpNeeds } from '../http/request.ts';
 import type { Job } from '../pace.ts';
-import { DownloadRefused } from './problems.ts';
 
 /** The web address in what a rider pasted, or null. `https://` may be left out. */
 export function webAddressOf(typed: string): string | null {
@@ -27,7 +27,7 @@ export async function download(
 ): Promise<LocalFile> {
   const reply = await sendRequest(needs, url, { method: 'GET' }, job);
   try {
-    if (reply.status >= 300) throw new DownloadRefused(reply.status);
+    if (reply.status >= 300) throw new RiderError({ code: 'download-refused', status: reply.status });
     refuseOver(MAX_FILE_BYTES, statedBytesOf(reply) ?? 0);
     const path = `${SCRATCH_FOLDER}/downloads/${needs.newId()}/Download`;
     return await writeFile(needs.files, path, limited(reply.chunks, MAX_FILE_BYTES));

@@ -13,7 +13,7 @@ import type { BulkImport } from './bulk/bulk-import.ts';
 import { download } from './download.ts';
 import type { ImportPreview } from './preview.ts';
 
-/** Imports one file at a time, or many with `bulk`. `explainImportFailure` words what `download` and `preview` throw. */
+/** Imports one file at a time, or many with `bulk`. */
 export interface Imports {
   download(url: string, job?: Job): Promise<LocalFile>;
   preview(source: ByteSource, job?: Job): Promise<ImportPreview>;
@@ -33,7 +33,7 @@ export function createImports(context: Context, { http }: HttpPorts, media: Medi
       return previewFile(context, source, job);
     },
     async save({ draft, isTooShort }, name = draft.name) {
-      if (isTooShort) throw new RiderError(`A trip needs at least 2 points and ${MIN_TRIP_DISTANCE_M} m.`);
+      if (isTooShort) throw new RiderError({ code: 'import-too-short', minDistanceM: MIN_TRIP_DISTANCE_M });
       const prepared = await trips.prepare({ ...draft, name }, pacer());
       return db.write(async (tx) => {
         const writer = trips.within(tx);

@@ -30,9 +30,12 @@ export function createFeed(
         return;
       }
       await location.start(onFixes).catch((cause: unknown) => {
-        throw new RiderError('Location could not be started. Check that it is on and allowed for this app.', {
-          cause,
-        });
+        throw new RiderError(
+          { code: 'location-not-started' },
+          {
+            cause,
+          },
+        );
       });
     },
     async stop() {

@@ -89,7 +89,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   async function withWholeRide<Result>(work: (ride: ActiveRide) => Promise<Result>): Promise<Result> {
     await active?.course.loadTrack();
     return mutex.runExclusive(() => {
-      if (!active) throw new RiderError('No ride is being recorded.');
+      if (!active) throw new RiderError({ code: 'not-recording' });
       return work(active);
     });
   }
@@ -185,11 +185,10 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     setDraftName: (name) => change((ride) => ride.setDraftName(name)),
     save: (name, { until } = {}) =>
       withWholeRide(async (ride) => {
-        if (!until && ride.hasRiddenSinceStop())
-          throw new RiderError('You have ridden on since Stop. Choose whether that belongs to this ride.');
+        if (!until && ride.hasRiddenSinceStop()) throw new RiderError({ code: 'ridden-since-stop' });
         const choices = { name, until: until ?? 'stop', followedTripId: followed.id() };
         const prepared = await prepareRecordedTrip(ride, choices, naming);
-        if (!prepared) throw new RiderError(`A ride under ${MIN_TRIP_DISTANCE_M} m is too short to save.`);
+        if (!prepared) throw new RiderError({ code: 'ride-too-short', minDistanceM: MIN_TRIP_DISTANCE_M });
         await end(ride, async (tx) => {
           await trips.within(tx).add(prepared);
           await followed.set(tx, null);

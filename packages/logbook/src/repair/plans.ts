@@ -9,6 +9,7 @@ import { hasFoundPauses } from '../derived/entries/ride.ts';
 import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 import { labelsAfterRepair } from './labels.ts';
+import type { RepairProblem } from './problems.ts';
 
 /** What a repair would do. Making one changes nothing. */
 export interface RepairPlan {
@@ -16,8 +17,8 @@ export interface RepairPlan {
   readonly results: readonly { readonly draft: TripDraft; readonly figures: Figures }[];
   /** Photos and videos from a stretch that is cut. They stay with the original. */
   readonly mediaLeftBehind: number;
-  /** Why it cannot be applied, for the rider. */
-  readonly problem: string | null;
+  /** Why it cannot be applied. */
+  readonly problem: RepairProblem | null;
 }
 
 export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
@@ -47,7 +48,7 @@ export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
 function planOf(
   originals: readonly WholeTrip[],
   drafts: readonly TripDraft[],
-  problem: string | null,
+  problem: RepairProblem | null,
 ): RepairPlan {
   const results = drafts.map((draft) => ({ draft, figures: figuresOnceSaved(draft) }));
   const isTooShort = results.some(({ draft, figures }) =>
@@ -58,7 +59,7 @@ function planOf(
     originals,
     results,
     mediaLeftBehind: originals.flatMap((trip) => trip.media).filter(({ id }) => !keptIds.has(id)).length,
-    problem: problem ?? (isTooShort ? `A trip must be at least ${MIN_TRIP_DISTANCE_M} m long.` : null),
+    problem: problem ?? (isTooShort ? { code: 'repair-too-short', minDistanceM: MIN_TRIP_DISTANCE_M } : null),
   };
 }
 
@@ -74,13 +75,13 @@ function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<Trip
   return { ...combineFields(INHERITED_FIELDS, originals), startedAtMs };
 }
 
-function mergeProblem(originals: readonly WholeTrip[]): string | null {
-  if (originals.length < 2) return 'Choose at least two trips to merge.';
+function mergeProblem(originals: readonly WholeTrip[]): RepairProblem | null {
+  if (originals.length < 2) return { code: 'merge-needs-two' };
   if (originals.some(({ kind }) => kind !== originals[0].kind)) {
-    return 'A ride cannot be merged with a route, which has no times. Choose only rides, or only routes.';
+    return { code: 'merge-mixes-kinds' };
   }
   const spans = originals.map(({ ride }) => timeSpanOf(ride.track));
   const late = spans.findIndex(([startMs], i) => i > 0 && startMs < spans[i - 1][1]);
   if (late < 0) return null;
-  return `“${originals[late - 1].name}” and “${originals[late].name}” overlap in time. Trim one of them first.`;
+  return { code: 'merge-overlaps', earlierName: originals[late - 1].name, laterName: originals[late].name };
 }

@@ -53,10 +53,10 @@ export function createRepair(context: Context): Repairs {
       const ids = [...new Set(tripIds)];
       const chosen = await Promise.all(ids.map((id) => trips.get(id)));
       if (chosen.length === 0 || chosen.some(({ deletedAtMs }) => deletedAtMs !== null)) {
-        throw new RiderError('One of these trips has been deleted. Choose the trips to merge again.');
+        throw new RiderError({ code: 'merge-trip-deleted' });
       }
       if (chosen.reduce((sum, trip) => sum + trip.pointCount, 0) > MAX_MERGED_POINTS) {
-        throw new RiderError('Together these trips have over a million points. Merge fewer of them.');
+        throw new RiderError({ code: 'merge-too-large' });
       }
       return planMerge(await Promise.all(ids.map((id) => trips.whole(id))));
     },
@@ -69,5 +69,5 @@ export function createRepair(context: Context): Repairs {
 async function unchanged(reader: TripReader, original: WholeTrip): Promise<Trip> {
   const trip = await reader.get(original.id);
   if (trip.deletedAtMs === null && trip.updatedAtMs === original.updatedAtMs) return trip;
-  throw new RiderError(`“${trip.name}” has changed or been deleted meanwhile, so nothing was repaired.`);
+  throw new RiderError({ code: 'repair-outdated', name: trip.name });
 }

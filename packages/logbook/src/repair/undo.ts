@@ -73,7 +73,7 @@ function withMedia(reader: TripReader, ids: readonly string[]): Promise<TripWith
 
 async function getUndoable(db: Reader, tripId: string): Promise<PastRepair> {
   const past = await findUndoable(db, tripId);
-  if (!past) throw new RiderError('This repair can no longer be undone. Look in Recently deleted.');
+  if (!past) throw new RiderError({ code: 'repair-not-undoable' });
   return past;
 }
 

@@ -29,9 +29,5 @@ export function decodeManifest(bytes: Uint8Array): Manifest | null {
   if (!text.includes(FORMAT)) return null;
   const manifest = decodeVersioned(text, FORMAT_VERSION, (json) => manifestSchema.parse(json));
   if (!(manifest instanceof UnreadableObject)) return manifest;
-  throw new RiderError(
-    manifest.reason === 'newer'
-      ? 'A newer version of the app made this archive, so only its GPX files are read. Update the app to restore all of it.'
-      : 'The manifest is damaged, so only the GPX files are read.',
-  );
+  throw new RiderError({ code: `manifest-${manifest.reason}` });
 }

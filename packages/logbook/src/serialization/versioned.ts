@@ -6,7 +6,7 @@ export class UnreadableObject extends RiderError {
   readonly reason: 'damaged' | 'newer';
 
   constructor(reason: 'damaged' | 'newer') {
-    super(reason === 'newer' ? 'It was backed up by a newer version of the app.' : 'Its backup is damaged.');
+    super({ code: `object-${reason}` });
     this.reason = reason;
   }
 }

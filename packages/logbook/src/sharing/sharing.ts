@@ -22,6 +22,7 @@ import { desc } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { documentFrom } from '../export/exports.ts';
 import type { ExportedFile } from '../export/exports.ts';
+import type { ExportPorts } from '../export/ports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
 import { isKept } from '../trips/conditions.ts';
@@ -80,7 +81,7 @@ export interface Sharing {
   preview(tripId: string, showsEnds: boolean, shownStayIds?: readonly number[]): Promise<SharePreview>;
 }
 
-export function createSharing(context: Context): Sharing {
+export function createSharing(context: Context, { fileWords }: ExportPorts): Sharing {
   const hiddenAreas = createHiddenAreas(context);
   return {
     areas: hiddenAreas,
@@ -105,7 +106,7 @@ export function createSharing(context: Context): Sharing {
       };
     },
     async writePicture(name, pngBase64) {
-      const path = `${SCRATCH_FOLDER}/${context.newId()}/${safeFileName(name, 'png')}`;
+      const path = `${SCRATCH_FOLDER}/${context.newId()}/${safeFileName(name, 'png', fileWords.untitledFile())}`;
       return {
         file: await writeFile(context.files, path, [base64.toByteArray(pngBase64)]),
         mimeType: 'image/png',
@@ -152,7 +153,12 @@ export function createSharing(context: Context): Sharing {
       ).map(({ kind, lat, lon }) => ({ kind, lat, lon }));
       const ride = {
         // The rider's notes stay behind: they are private, and may name the door.
-        document: { name: sharedName(await context.trips.get(tripId)), line, track, media },
+        document: {
+          name: sharedName(await context.trips.get(tripId)) || fileWords.untitledRide(),
+          line,
+          track,
+          media,
+        },
         figures: await finishPaced(figureSteps(survey), pace),
         profile: await finishPaced(profileSteps(survey), pace),
         outline,

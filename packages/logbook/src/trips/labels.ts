@@ -1,13 +1,14 @@
 import { RiderError } from '../errors.ts';
+import type { TripProblem } from './problems.ts';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTES_LENGTH = 20_000;
 
 /** Why a typed name cannot be saved, or null when it can. */
-export function nameProblem(name: string): string | null {
+export function nameProblem(name: string): TripProblem | null {
   const { length } = [...oneLine(name)];
-  if (length === 0) return 'Enter a name.';
-  return length > MAX_NAME_LENGTH ? `Use at most ${MAX_NAME_LENGTH} characters.` : null;
+  if (length === 0) return { code: 'name-empty' };
+  return length > MAX_NAME_LENGTH ? { code: 'name-too-long', max: MAX_NAME_LENGTH } : null;
 }
 
 /** Shortens a name that came from a file, without cutting a character in half. */
@@ -33,7 +34,7 @@ export function tidyName(name: string): string {
 /** Throws when the notes are too long. */
 export function tidyNotes(notes: string): string {
   if (notes.length > MAX_NOTES_LENGTH)
-    throw new RiderError(`Notes hold at most ${MAX_NOTES_LENGTH} characters.`);
+    throw new RiderError({ code: 'notes-too-long', max: MAX_NOTES_LENGTH });
   return notes.replaceAll('\0', '');
 }
 

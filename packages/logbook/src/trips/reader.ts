@@ -59,5 +59,5 @@ export function tripReader(db: Reader): TripReader {
 }
 
 function failAsErased(): never {
-  throw new RiderError('This trip is no longer on this device.');
+  throw new RiderError({ code: 'trip-gone' });
 }

@@ -56,7 +56,7 @@ test('a migration that fails leaves the database as it was, and a newer database
   const first = ['create table rides (name)', "insert into rides values ('kept')"];
   await migrate(connection, [first]);
   await assert.rejects(migrate(connection, [first, ['delete from rides', 'not sql']]), /syntax error/);
-  await assert.rejects(migrate(connection, []), /newer version/);
+  await assert.rejects(migrate(connection, []), { code: 'database-newer' });
   await migrate(connection, [first, ['alter table rides add bike']]);
   assert.deepEqual(await connection.query('select * from rides', []), [['kept', null]]);
 });

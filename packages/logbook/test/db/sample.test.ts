@@ -18,6 +18,19 @@ async function openSample(t, change = '') {
   return device.relaunch();
 }
 
+test('the report of an import that version 1 stored in English still says what it did', async (t) => {
+  const { imports } = await openSample(
+    t,
+    `insert into bulk_imports (id, state, file_names, choices, total) values ('a', 'finished', '[]', '{}', 2);
+     insert into bulk_results (import_id, key, outcome, title, detail)
+     values ('a', '0', 'duplicate', 'Loop', 'Same as “The "long" one”'), ('a', '1', 'imported', 'Hill', null)`,
+  );
+  assert.deepEqual(
+    (await imports.bulk.report()).map(({ remarks }) => remarks),
+    [[{ code: 'as-written', text: 'Same as “The "long" one”' }], null],
+  );
+});
+
 test('a database of version 1 opens whole, with the ride that was being recorded', async (t) => {
   const { trips, digests, overview, settings, backup, recording } = await openSample(t);
   const { sync } = backup;

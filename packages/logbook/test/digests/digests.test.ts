@@ -54,7 +54,7 @@ test('erasing a trip erases its digest', async (t) => {
   const trip = await trips.add(tripDraft());
   await trips.remove([trip.id]);
   await trips.erase([trip.id]);
-  await assert.rejects(digests.get(trip.id), /no longer on this device/);
+  await assert.rejects(digests.get(trip.id), { code: 'trip-gone' });
 });
 
 test('the screen gets turns while the fine line is made', async (t) => {

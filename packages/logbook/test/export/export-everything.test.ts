@@ -94,7 +94,7 @@ test('photos of the phone’s library are copied, and what cannot be read is nam
   assert.deepEqual([tripCount, mediaCount, missingMediaCount, unreadableTripNames], [1, 1, 1, ['Damaged']]);
   const wiped = await openDevice(t);
   const { results } = await importAll(wiped.logbook, [offer(file)]);
-  assert.match(results[0].detail, /photo or video is missing/);
+  assert.deepEqual(results[0].remarks, [{ code: 'media-missing', count: 1 }]);
   await trips.remove([damaged.id]);
   assert.deepEqual(await libraryOf(wiped), await libraryOf(source));
 });
@@ -146,13 +146,13 @@ test('where a record or the manifest cannot be used, the GPX files still bring t
 
   const badRecord = await importChanged({ [manifest.trips[0].record]: '{"version":1' });
   assert.equal(badRecord.imported, 5);
-  assert.match(badRecord.results[0].detail, /from its GPX file alone/);
+  assert.deepEqual(badRecord.results[0].remarks, [{ code: 'from-gpx-alone' }]);
   for (const [text, reason] of [
-    [JSON.stringify({ ...manifest, version: 2 }), /newer version/],
-    [JSON.stringify(manifest).slice(0, 90), /damaged/],
+    [JSON.stringify({ ...manifest, version: 2 }), { code: 'manifest-newer' }],
+    [JSON.stringify(manifest).slice(0, 90), { code: 'manifest-damaged' }],
   ]) {
     const { results, imported } = await importChanged({ 'manifest.json': text });
-    assert.match(results[0].detail, reason);
+    assert.deepEqual(results[0].remarks, [reason]);
     assert.equal(imported, 4);
   }
 });
@@ -165,10 +165,10 @@ test('a photo or a record that was damaged in the archive is never taken for who
   zip.write('B', zip.indexOf('"name":"Auckland","notes"') + '"name":"'.length);
   const wiped = await openDevice(t);
   const { results } = await importAll(wiped.logbook, [offerContent('a.zip', zip)]);
-  assert.deepEqual(results.map(({ detail }) => detail).filter(Boolean), [
-    'Its record is unreadable, so it comes from its GPX file alone',
-    'A photo or video is missing or unreadable',
-    'A photo or video is missing or unreadable',
+  assert.deepEqual(results.map(({ remarks }) => remarks).filter(Boolean), [
+    [{ code: 'from-gpx-alone' }],
+    [{ code: 'media-missing', count: 1 }],
+    [{ code: 'media-missing', count: 1 }],
   ]);
   assert.equal((await tripsOf(wiped))[0].name, 'Auckland');
 });

@@ -105,7 +105,7 @@ test('deleting the followed trip ends the following and not the recording', asyn
   const { trips, follow, recording } = device.logbook;
   await rideFor(20);
   await trips.remove([earlier.id]);
-  await assert.rejects(follow.start(earlier.id), /has been deleted/);
+  await assert.rejects(follow.start(earlier.id), { code: 'followed-trip-deleted' });
   await trips.erase([earlier.id]);
   await rideFor();
   assert.deepEqual([follow.current(), alarms()], [null, []]);

@@ -105,6 +105,6 @@ test('only another site is asked whether it blocks the browser', async () => {
   needs.http.around = () => Promise.reject(new TypeError('Failed to fetch'));
   needs.http.isBlockedBySite = async () => true;
   const url = 'http://127.0.0.1/';
-  await assert.rejects(sendRequest(needs, url), { problem: 'blocked' });
-  await assert.rejects(sendRequest(needs, url, { isOwnServer: true }), { problem: 'unreachable' });
+  await assert.rejects(sendRequest(needs, url), { code: 'http-blocked' });
+  await assert.rejects(sendRequest(needs, url, { isOwnServer: true }), { code: 'http-unreachable' });
 });

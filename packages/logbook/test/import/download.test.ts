@@ -4,14 +4,16 @@ import { gzipSync } from 'node:zlib';
 import { generateRide } from '@bike/core/testing/rides';
 import { stravaGpx } from '@bike/core/testing/route-files';
 import { webAddressOf } from '../../src/import/download.ts';
-import { explainImportFailure } from '../../src/import/problems.ts';
+import { problemOf } from '../../src/errors.ts';
 import { fractionOf } from '../../src/pace.ts';
 import { openDevice } from '../support/device.ts';
 import { serve } from '../support/serve.ts';
 
 const gpx = stravaGpx(generateRide().track);
 
-const titleOf = (work) => work.then(assert.fail, (error) => explainImportFailure(error).title);
+const failureOf = (work) => work.then(assert.fail, problemOf);
+const badFile = (fault, detail = null) => ({ code: 'bad-file', fault, detail });
+const TOO_LARGE = badFile('too-large', { code: 'over-size', megabytes: 20 });
 
 test('a link is followed through redirects, whatever type the site names', async (t) => {
   const { imports } = (await openDevice(t)).logbook;
@@ -26,45 +28,42 @@ test('a link is followed through redirects, whatever type the site names', async
   assert.deepEqual([(await imports.preview(file)).file.track.length, fractions.at(-1)], [600, 1]);
 });
 
-test('each failure of a download has its own message', async (t) => {
+test('each failure of a download has its own code', async (t) => {
   const { imports } = (await openDevice(t)).logbook;
   const megabyte = Buffer.alloc(2 ** 20, ' ');
   const endless = (response) => response.write(megabyte, (error) => error || endless(response));
   const cases = [
-    ['The site did not send the file (HTTP 404)', (response) => response.writeHead(404).end(gpx)],
+    [{ code: 'download-refused', status: 404 }, (response) => response.writeHead(404).end(gpx)],
+    [badFile('web-page'), (response) => response.end('<!DOCTYPE html><title>Sign in</title>')],
+    [badFile('empty'), (response) => response.writeHead(204).end()],
+    [TOO_LARGE, (response) => response.writeHead(200, { 'content-length': 21 * 2 ** 20 }).flushHeaders()],
+    [TOO_LARGE, endless],
     [
-      'This is a web page, not a route file',
-      (response) => response.end('<!DOCTYPE html><title>Sign in</title>'),
-    ],
-    ['The file is empty', (response) => response.writeHead(204).end()],
-    [
-      'The file is too large (over 20 MB)',
-      (response) => response.writeHead(200, { 'content-length': 21 * 2 ** 20 }).flushHeaders(),
-    ],
-    ['The file is too large (over 20 MB)', endless],
-    [
-      'The file is too large (over 20 MB)',
+      TOO_LARGE,
       (response) =>
         response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipSync(gpx.padEnd(21 * 2 ** 20))),
     ],
-    ['The download broke off', (response) => response.write(gpx.slice(0, 99), () => response.socket.end())],
+    [
+      { code: 'http-broken-off' },
+      (response) => response.write(gpx.slice(0, 99), () => response.socket.end()),
+    ],
   ];
   const { url, server } = await serve(t, (request, response) => cases[request.url.slice(1)][1](response));
-  for (const [index, [title]] of cases.entries())
-    assert.equal(await titleOf(imports.download(url + index).then(imports.preview)), title);
+  for (const [index, [problem]] of cases.entries())
+    assert.deepEqual(await failureOf(imports.download(url + index).then(imports.preview)), problem);
   server.close().closeAllConnections();
-  assert.equal(await titleOf(imports.download(url)), 'Can’t reach this address');
+  assert.deepEqual(await failureOf(imports.download(url)), { code: 'http-unreachable' });
 });
 
 test('30 s of silence ends a download, and so does Cancel', async (t) => {
   const { logbook, clock } = await openDevice(t);
   const silent = await serve(t, () => clock.advance(30_000));
-  assert.equal(await titleOf(logbook.imports.download(silent.url)), 'Can’t reach this address');
+  assert.deepEqual(await failureOf(logbook.imports.download(silent.url)), { code: 'http-unreachable' });
 
   const { url } = await serve(t, (_, response) => response.write('<gpx>'));
-  assert.equal(
-    await titleOf(logbook.imports.download(url, { onProgress: () => clock.advance(30_000) })),
-    'The download broke off',
+  assert.deepEqual(
+    await failureOf(logbook.imports.download(url, { onProgress: () => clock.advance(30_000) })),
+    { code: 'http-broken-off' },
   );
   const controller = new AbortController();
   const job = { signal: controller.signal, onProgress: () => controller.abort() };

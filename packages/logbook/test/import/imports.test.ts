@@ -97,7 +97,9 @@ test('a route that is too short, a cancelled reading and a full disk save nothin
   const device = await openDevice(t);
   const { logbook } = device;
   const short = await previewOf(logbook, stravaGpx(trackOf([[BERLIN, offsetByM(BERLIN, 49, 0)]])));
-  await assert.rejects(logbook.imports.save(short), /at least 2 points and 50 m/);
+  await assert.rejects(logbook.imports.save(short), {
+    problem: { code: 'import-too-short', minDistanceM: 50 },
+  });
   await assert.rejects(previewOf(logbook, stravaGpx(track), { signal: AbortSignal.abort() }), {
     name: 'CancelledError',
   });

@@ -9,7 +9,7 @@ import { ride, stand } from '@bike/core/testing/fixes';
 import { seededRandom } from '@bike/core/testing/random';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { build } from 'esbuild';
-import { explain } from '../../src/errors.ts';
+import { problemOf } from '../../src/errors.ts';
 import { openDevice } from '../support/device.ts';
 import { countRows, loggedStamps, rideOn } from '../support/recording.ts';
 
@@ -130,7 +130,7 @@ test('whichever write of Stop and Save fails, the ride is in exactly one place a
     await device.logbook.recording.stop();
     await device.logbook.recording
       .save('Ride')
-      .catch((error) => assert.match(explain(error), /storage is full/));
+      .catch((error) => assert.equal(problemOf(error).code, 'disk-full'));
     const { recording, trips } = await device.relaunch();
     assert.equal((await countRows(device, 'trips')) + (await countRows(device, 'recording_sessions')), 1);
     if (recording.current()) await recording.save('Ride');

@@ -87,7 +87,7 @@ test('a short ride can only be discarded, and a discarded long one goes to Recen
   await rideOn(device, [ride(8)]);
   await recording.stop();
   assert.equal((await recording.summary()).isTooShort, true);
-  await assert.rejects(recording.save('Short'), /too short/);
+  await assert.rejects(recording.save('Short'), { code: 'ride-too-short' });
   await recording.discard();
   assert.equal(await countRows(device, 'trips'), 0);
 
@@ -181,7 +181,7 @@ test('when location cannot start there is no ride, and updates without a ride ar
   const device = await openDevice(t);
   const { location } = device.ports;
   location.start = () => Promise.reject(new Error('Not authorized'));
-  await assert.rejects(device.logbook.recording.start(), /Location could not be started/);
+  await assert.rejects(device.logbook.recording.start(), { code: 'location-not-started' });
   const logbook = await device.relaunch();
   assert.equal(logbook.recording.current(), null);
   for (const notice of [() => logbook.resume(), () => logbook.recording.receive(generateFixes([ride(1)]))]) {

@@ -32,7 +32,7 @@ test('a rider who rides on after Stop is told once, and Save must be told what t
     assert.deepEqual(device.ports.presenter.alerts(), ['riding-while-stopped']);
     assertNear(recording.current().distanceM, 1000, 1);
     assertNear(recording.current().riddenSinceStopM, 5000, 25);
-    await assert.rejects(recording.save('Ride'), /ridden on since Stop/);
+    await assert.rejects(recording.save('Ride'), { code: 'ridden-since-stop' });
     const { figures, withRidingSince } = await recording.summary();
     const trip = await recording.save('Ride', { until });
     assertNear(trip.distanceM, distanceM, 25);

@@ -48,7 +48,7 @@ test('a repair saves the figures that it showed, keeps the labels, and can be un
   await repair.undo(trimmed.id);
   assert.deepEqual(await liveIds(device), [original.id]);
   assert.deepEqual(await trips.media(original.id), media);
-  await assert.rejects(repair.undo(trimmed.id), /no longer be undone/);
+  await assert.rejects(repair.undo(trimmed.id), { code: 'repair-not-undoable' });
 });
 
 for (const [what, ride] of [
@@ -126,16 +126,17 @@ test('what cannot be repaired says why', async (t) => {
     await add({ startMs: RIDE_START_MS + 5000 }),
     await add({ times: false }),
   ];
-  await assert.rejects(repair.applyTo(ride, { type: 'split', at: 0 }), /at least 50 m/);
-  await assert.rejects(
-    repair.applyTo(ride, { type: 'cut', ranges: [{ start: 0, end: 600 }] }),
-    /at least 50 m/,
-  );
-  await assert.rejects(repair.apply(await repair.planMerge([ride, overlapping])), /overlap in time/);
-  assert.match((await repair.planMerge([ride, route])).problem, /only rides, or only routes/);
-  assert.match((await repair.planMerge([ride, ride])).problem, /at least two/);
+  await assert.rejects(repair.applyTo(ride, { type: 'split', at: 0 }), {
+    problem: { code: 'repair-too-short', minDistanceM: 50 },
+  });
+  await assert.rejects(repair.applyTo(ride, { type: 'cut', ranges: [{ start: 0, end: 600 }] }), {
+    problem: { code: 'repair-too-short', minDistanceM: 50 },
+  });
+  await assert.rejects(repair.apply(await repair.planMerge([ride, overlapping])), { code: 'merge-overlaps' });
+  assert.deepEqual((await repair.planMerge([ride, route])).problem, { code: 'merge-mixes-kinds' });
+  assert.deepEqual((await repair.planMerge([ride, ride])).problem, { code: 'merge-needs-two' });
   await trips.remove([route]);
-  await assert.rejects(repair.planMerge([ride, route]), /has been deleted/);
+  await assert.rejects(repair.planMerge([ride, route]), { code: 'merge-trip-deleted' });
 });
 
 test('the health sample follows a repair and its undo', async (t) => {

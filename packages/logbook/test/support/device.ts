@@ -6,6 +6,7 @@ import { openLogbook } from '../../src/logbook.ts';
 import { nodePorts } from '../../src/node/ports.ts';
 import { testClock } from './clock.ts';
 import { cloudTestPorts } from './cloud-ports.ts';
+import { exportTestPorts } from './export-ports.ts';
 import { healthTestPorts } from './health-ports.ts';
 import { mediaTestPorts } from './media-ports.ts';
 import { recordingTestPorts } from './recording-ports.ts';
@@ -26,6 +27,7 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     ...mediaTestPorts(),
     ...healthTestPorts(),
     ...cloudTestPorts(),
+    ...exportTestPorts(),
     ...overrides,
   };
 

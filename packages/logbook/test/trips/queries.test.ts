@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ride } from '@bike/core/testing/fixes';
 import { DAY_MS } from '@bike/core/time/durations';
-import { explain } from '../../src/errors.ts';
+import { problemOf } from '../../src/errors.ts';
 import { portableFields } from '../../src/serialization/portable-trip.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { rideOn } from '../support/recording.ts';
@@ -171,7 +171,10 @@ test('a new recording gets the bike of the last recorded ride, or none if that h
 test('a read that fails is explained by its cause, not its statement', async (t) => {
   const { names, device } = await libraryOf(t, []);
   await device.ports.sql.query('alter table trips rename to lost', []);
-  assert.match(await names({}).catch(explain), /^Something went wrong \(no such table: trips\)/);
+  assert.deepEqual(await names({}).catch(problemOf), {
+    code: 'unexpected',
+    diagnosis: 'no such table: trips',
+  });
 });
 
 test('a trip from a device that knows newer time zones is taken in and listed', async (t) => {

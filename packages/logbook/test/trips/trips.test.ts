@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { DAY_MS } from '@bike/core/time/durations';
-import { explain } from '../../src/errors.ts';
+import { problemOf } from '../../src/errors.ts';
 import { CancelledError } from '../../src/pace.ts';
 import { fitName } from '../../src/trips/labels.ts';
 import { TRIPS_PER_TRANSACTION } from '../../src/trips/trips.ts';
@@ -42,8 +42,10 @@ test('a trip without times is a route, dated by its import and outside the total
 test('a name must have 1 to 80 characters, and one from a file is cut between characters', async (t) => {
   const { logbook } = await openDevice(t);
   const { id } = await logbook.trips.add(tripDraft({ name: '🚲'.repeat(80) }));
-  await assert.rejects(logbook.trips.edit(id, { name: ' ' }), /Enter a name/);
-  await assert.rejects(logbook.trips.edit(id, { name: 'x'.repeat(81) }), /at most 80/);
+  await assert.rejects(logbook.trips.edit(id, { name: ' ' }), { code: 'name-empty' });
+  await assert.rejects(logbook.trips.edit(id, { name: 'x'.repeat(81) }), {
+    problem: { code: 'name-too-long', max: 80 },
+  });
   assert.equal(fitName('🚲'.repeat(81)), `${'🚲'.repeat(79)}…`);
 });
 
@@ -93,7 +95,7 @@ test('a save that fails at any write says that the disk is full, and stores noth
       (thrown) => thrown,
     );
     if (!error) return assert.ok(n > 4);
-    assert.match(explain(error), /storage is full/);
+    assert.equal(problemOf(error).code, 'disk-full');
     assert.deepEqual(
       await ports.sql.query('select count(*) from trips union all select count(*) from track_chunks'),
       [[0], [0]],

@@ -1,5 +1,5 @@
-import { explain } from '@bike/logbook/errors';
 import { parseServerUrl } from '@bike/logbook/backup/account/server-url';
+import { explain } from '@bike/messages/explain';
 import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import type { ReactElement } from 'react';

@@ -1,4 +1,5 @@
 import type { BackupStatus } from '@bike/logbook/backup/sync/statuses';
+import { wordProblem } from '@bike/messages/explain';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
@@ -40,7 +41,11 @@ export function SyncNotices({
         />
       ) : (
         problem && (
-          <Banner tone="warning" title="Backup is held up, and will be tried again" message={problem} />
+          <Banner
+            tone="warning"
+            title="Backup is held up, and will be tried again"
+            message={wordProblem(problem)}
+          />
         )
       )}
       {quota > 0 && (

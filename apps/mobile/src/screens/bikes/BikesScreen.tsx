@@ -1,5 +1,5 @@
 import type { Bike } from '@bike/logbook/trips/bikes';
-import { nameProblem } from '@bike/logbook/trips/labels';
+import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import BikeIcon from 'lucide-react-native/icons/bike';
@@ -60,7 +60,7 @@ function BikeRow({ name, trips, distanceM }: Bike): ReactElement {
       message,
       label: i18n.t('Name'),
       initialValue: name,
-      validate: nameProblem,
+      validate: whyNotAName,
       save: (typed) =>
         dialogs.showProgress(i18n.t('Renaming “{name}”', { name }), (job) => bikes.rename(name, typed, job)),
     });

@@ -1,4 +1,4 @@
-import { nameProblem } from '@bike/logbook/trips/labels';
+import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import Plus from 'lucide-react-native/icons/plus';
 import { useAction, type Action } from '../../state/use-action';
@@ -46,7 +46,7 @@ export function useChooseBike(
         title: i18n.t('New bike'),
         label: i18n.t('Name'),
         placeholder: i18n.t('Gravel bike'),
-        validate: nameProblem,
+        validate: whyNotAName,
         save: assign,
       });
     } else if (choice !== null) {

@@ -1,5 +1,5 @@
 import type { ExportedLibrary } from '@bike/logbook/export/export-everything';
-import { explain } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
 import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';

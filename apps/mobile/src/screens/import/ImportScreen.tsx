@@ -1,4 +1,4 @@
-import { explainImportFailure } from '@bike/logbook/import/problems';
+import { explainImportFailure } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';

@@ -1,6 +1,6 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { ImportPreview } from '@bike/logbook/import/preview';
-import { nameProblem } from '@bike/logbook/trips/labels';
+import { whyNotAName } from '@bike/messages/explain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
@@ -30,7 +30,7 @@ export function Preview({ preview, onChooseAnother }: PreviewProps): ReactElemen
   const navigation = useNavigation();
   const format = useFormat();
   const [name, setName] = useState(draft.name);
-  const problem = nameProblem(name);
+  const problem = whyNotAName(name);
   const note = routeNote(preview);
 
   const saving = useAction(async () => {

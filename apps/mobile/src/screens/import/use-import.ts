@@ -39,7 +39,7 @@ async function read(imports: Logbook['imports'], files: readonly OfferedFile[], 
   try {
     return { preview: await imports.preview(await files[0].open(), job) };
   } catch (error) {
-    if (error instanceof FileError && error.problem === 'archive') return { many: files };
+    if (error instanceof FileError && error.fault === 'archive') return { many: files };
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { RideSummary } from '@bike/logbook/recording/summary';
-import { nameProblem } from '@bike/logbook/trips/labels';
+import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -24,7 +24,7 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
   const [error, setError] = useState<string | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const save = useAction(async (until?: 'stop' | 'now') => {
-    const problem = nameProblem(name);
+    const problem = whyNotAName(name);
     setError(problem);
     if (problem) return;
     const trip = await recording.save(name, { until });

@@ -1,6 +1,6 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
-import { explain } from '@bike/logbook/errors';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { explain } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
-import { explain } from '@bike/logbook/errors';
 import type { RepairPlan } from '@bike/logbook/repair/plans';
+import { explain, wordProblem } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -32,7 +32,7 @@ export function MergeScreen({ route }: StaticScreenProps<{ tripIds: string[] }>)
     read: ({ repair }) => repair.planMerge(tripIds),
   });
   if (plan?.problem === null) return <MergePreview plan={plan} />;
-  const problem = plan?.problem ?? (error && explain(error));
+  const problem = plan?.problem ? wordProblem(plan.problem) : error && explain(error);
   return (
     <Screen>
       {problem ? (

@@ -6,6 +6,7 @@ import { cumulativeDistancesM } from '@bike/core/track/survey';
 import { planRepair } from '@bike/logbook/repair/plans';
 import type { RepairPlan } from '@bike/logbook/repair/plans';
 import type { Trip, WholeTrip } from '@bike/logbook/trips/trip';
+import { wordProblem } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
@@ -86,7 +87,7 @@ export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps
         onChange={setSelection}
       />
       {preview?.problem ? (
-        <Banner tone="warning" message={preview.problem} />
+        <Banner tone="warning" message={wordProblem(preview.problem)} />
       ) : (
         <NewFigures before={trip} plan={preview} />
       )}

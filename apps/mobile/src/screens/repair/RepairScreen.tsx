@@ -1,4 +1,4 @@
-import { explain } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';

@@ -1,8 +1,8 @@
 import { withoutGaps } from '@bike/core/digest/profile';
 import { extent } from '@bike/core/math/extent';
 import { svgPathOf } from '@bike/core/track/thumbnail';
-import { RiderError } from '@bike/logbook/errors';
 import type { SharedRide } from '@bike/logbook/sharing/sharing';
+import { WordedError } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';
 import type { ReactElement, Ref } from 'react';
@@ -100,7 +100,7 @@ export function RidePicture({ ride, ref }: { ride: SharedRide; ref: Ref<Svg> }):
 export function pngOf(picture: Svg | null): Promise<string> {
   return new Promise((resolve, reject) => {
     const settle = (png?: string): void =>
-      png ? resolve(png) : reject(new RiderError('The picture could not be drawn. Try again.'));
+      png ? resolve(png) : reject(new WordedError(i18n.t('The picture could not be drawn. Try again.')));
     if (picture) picture.toDataURL(settle, CAPTURE.options);
     else settle();
   });

@@ -1,6 +1,6 @@
 import type { ExportFormat } from '@bike/core/formats/write';
 import type { SharedRide, SharePreview } from '@bike/logbook/sharing/sharing';
-import { nameProblem } from '@bike/logbook/trips/labels';
+import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -68,7 +68,7 @@ export function ShareEditor({ tripId, preview, isCurrent, shown, onShow }: Share
       title: i18n.t('Share it as'),
       label: i18n.t('Name'),
       initialValue,
-      validate: nameProblem,
+      validate: whyNotAName,
     };
     setName((await dialogs.prompt(question)) ?? name);
   });

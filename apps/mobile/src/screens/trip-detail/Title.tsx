@@ -1,5 +1,5 @@
-import { nameProblem } from '@bike/logbook/trips/labels';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -24,7 +24,7 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
       title: i18n.t('Rename trip'),
       label: i18n.t('Name'),
       initialValue: trip.name,
-      validate: nameProblem,
+      validate: whyNotAName,
       save: (name) => trips.edit(trip.id, { name }),
     });
   const isLong = trip.name.length > LONGEST_LARGE_NAME;

@@ -59,7 +59,7 @@ export class FitReader implements RouteReader {
     } catch {
       // Reported below, like the failures that the decoder passes to its callback.
     }
-    if (!messages) throw new FileError('malformed', `before byte ${endOffset}: a message cannot be decoded`);
+    if (!messages) throw new FileError('malformed', { code: 'bad-fit-message', offset: endOffset });
     this.addRecords(messages);
     this.noteTimer(messages);
     this.noteLabels(messages);

@@ -81,7 +81,7 @@ export class FitSlicer {
     const isCompressed = (flags & IS_COMPRESSED) !== 0;
     if (!isCompressed && flags & IS_DEFINITION) return this.takeDefinition(bytes.subarray(at));
     const definition = this.definitions.get(isCompressed ? (flags >> 5) & 3 : flags & 15);
-    if (!definition) throw new FileError('malformed', `byte ${this.offset}: a message without a definition`);
+    if (!definition) throw new FileError('malformed', { code: 'undefined-fit-message', offset: this.offset });
     const length =
       definition.messageBytes -
       (isCompressed && definition.hasTimestamp && definition.bytes[6] === TIMESTAMP_FIELD ? 4 : 0);

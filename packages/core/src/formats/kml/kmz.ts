@@ -21,7 +21,7 @@ export async function findKmlEntry(source: ByteSource): Promise<ZipEntry> {
     if (isKml) found = entry;
   }
   if (archiveSigns > 0) throw new FileError('archive');
-  if (!found) throw new FileError('unknown-format', 'a ZIP without any of them inside');
+  if (!found) throw new FileError('unknown-format', { code: 'no-track-in-zip' });
   return found;
 }
 

@@ -46,12 +46,11 @@ function tuple(track: Track, index: number): string {
   return `${formatDegrees(track.lon[index])},${formatDegrees(track.lat[index])}${altitude}\n`;
 }
 
-function placemark({ kind, takenAtMs, lat, lon }: MediaPin, index: number): string {
+function placemark({ name, takenAtMs, lat, lon }: MediaPin): string {
   const stamp =
     takenAtMs === undefined ? '' : `      <TimeStamp><when>${formatTime(takenAtMs)}</when></TimeStamp>\n`;
   return `    <Placemark>
-      <name>${kind === 'photo' ? 'Photo' : 'Video'} ${index + 1}</name>
-${stamp}      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
+${textElement('      ', 'name', name)}${stamp}      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
     </Placemark>\n`;
 }
 

@@ -64,5 +64,5 @@ async function* unpack(packed: Chunks, Inflater: typeof Gunzip | typeof Inflate)
 }
 
 function damaged(): FileError {
-  return new FileError('malformed', 'its compressed data is damaged');
+  return new FileError('malformed', { code: 'bad-compression' });
 }

@@ -80,9 +80,9 @@ export async function claimedEntryCount(source: ByteSource): Promise<number> {
  * shows only after the last chunk, so the caller keeps nothing until then.
  */
 export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: Pace): Chunks {
-  if (entry.isEncrypted) throw new FileError('malformed', 'it is protected by a password');
+  if (entry.isEncrypted) throw new FileError('malformed', { code: 'password' });
   if (entry.method !== STORED && entry.method !== DEFLATED) {
-    throw new FileError('malformed', `compression method ${entry.method} is not supported`);
+    throw new FileError('malformed', { code: 'unknown-compression', method: entry.method });
   }
   const header = viewOf(await readExactly(source, entry.headerOffset, LOCAL_BYTES));
   if (header.getUint32(0, true) !== SIGNATURE.local) throw damaged();
@@ -96,7 +96,7 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: P
     checksum = CRC32.buf(chunk, checksum);
     yield chunk;
   }
-  if (checksum !== entry.checksum) throw new FileError('malformed', 'it was damaged inside its ZIP');
+  if (checksum !== entry.checksum) throw new FileError('malformed', { code: 'bad-checksum' });
 }
 
 async function findDirectory(source: ByteSource): Promise<{ start: number; end: number; count: number }> {
@@ -134,5 +134,5 @@ async function readExactly(source: ByteSource, offset: number, length: number): 
 }
 
 function damaged(): FileError {
-  return new FileError('malformed', 'its ZIP directory is damaged');
+  return new FileError('malformed', { code: 'bad-zip-directory' });
 }

@@ -34,7 +34,7 @@ export class XmlReader implements RouteReader {
     try {
       this.decoder = new TextDecoder(encoding);
     } catch {
-      throw new FileError('malformed', `the encoding ${encoding} is not supported`);
+      throw new FileError('malformed', { code: 'unknown-encoding', encoding });
     }
   }
 

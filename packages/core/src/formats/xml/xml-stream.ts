@@ -3,6 +3,7 @@
 import { Parser } from 'saxen';
 import type { GetContext } from 'saxen';
 import { FileError } from '../file-error.ts';
+import type { XmlFault } from '../file-error.ts';
 
 export type GetAttribute = (name: string) => string | undefined;
 
@@ -60,7 +61,9 @@ export class XmlStream {
       .on('attention', (markup) => {
         if (/^<!doctype\s+html/i.test(markup)) throw new FileError('web-page');
       })
-      .on('error', (error, getContext) => this.fail(error.message, getContext));
+      .on('error', (error, getContext) =>
+        this.fail({ code: 'bad-xml', parserSays: error.message }, getContext),
+      );
   }
 
   write(text: string): void {
@@ -95,7 +98,7 @@ export class XmlStream {
 
   private open(qualifiedName: string): void {
     const { path } = this;
-    if (path.length === MAX_DEPTH) this.fail('elements are nested too deeply', this.getContext);
+    if (path.length === MAX_DEPTH) this.fail({ code: 'xml-too-deep' }, this.getContext);
     let name = this.localNames.get(qualifiedName);
     if (name === undefined) {
       name = localName(qualifiedName);
@@ -103,7 +106,7 @@ export class XmlStream {
     }
     // Files that were joined end to end are read as one.
     if (path.length === 0 && (this.root ??= name) !== name)
-      this.fail('content after the end', this.getContext);
+      this.fail({ code: 'xml-after-end' }, this.getContext);
     this.tagCount++;
     this.events.open(name, path[path.length - 1] ?? '', this.attribute);
     path.push(name);
@@ -120,10 +123,10 @@ export class XmlStream {
     this.getAttributes()[name] ??
     new RegExp(`[\\s:"']${name}\\s*=\\s*["']([^"']*)`).exec(this.getContext().data ?? '')?.[1];
 
-  private fail(reason: string, getContext: GetContext): never {
+  private fail(fault: XmlFault, getContext: GetContext): never {
     const linesIn = countLines(this.piece.slice(0, this.parsedFrom)) + getContext().line;
     const line = this.lineOfPiece() + Math.min(linesIn, countLines(this.piece));
-    throw new FileError('malformed', `line ${line}: ${reason}`);
+    throw new FileError('malformed', { ...fault, line });
   }
 }
 

@@ -4,7 +4,7 @@ import type { Backend } from '../client/backend.ts';
 import { failedWith } from '../client/cloud-store.ts';
 import type { CloudPorts } from '../client/ports.ts';
 import type { Context } from '../../context.ts';
-import { explain, RiderError } from '../../errors.ts';
+import { problemOf, RiderError } from '../../errors.ts';
 import type { Sync } from '../sync/sync.ts';
 import { parseServerUrl } from './server-url.ts';
 
@@ -28,7 +28,7 @@ export function backendProvider({ settings, clock }: Context, ports: CloudPorts)
   return async () => {
     const { connectBackend } = await import('../client/backend.ts');
     const url = settings.current().serverUrl ?? ports.defaultServerUrl;
-    if (url === null) throw new RiderError('Enter your server’s address first.');
+    if (url === null) throw new RiderError({ code: 'no-server' });
     if (connected?.url !== url) connected = { url, backend: connectBackend(url, ports, clock) };
     return connected.backend;
   };
@@ -47,16 +47,14 @@ export function createAccount(
       return await step(await backend());
     } catch (error) {
       if (!failedWith(error, 'unreachable')) throw error;
-      throw new RiderError(
-        "Can't reach sign-in. Check your connection and the server’s address, then try again.",
-      );
+      throw new RiderError({ code: 'sign-in-unreachable' });
     }
   }
 
   return {
     serverUrl,
     async setServerUrl(typed) {
-      if (sync.rider()) throw new RiderError('Sign out before changing the server.');
+      if (sync.rider()) throw new RiderError({ code: 'server-in-use' });
       await settings.update({ serverUrl: parseServerUrl(typed) });
     },
     requestCode: (email) => signingIn((server) => server.requestCode(email)),
@@ -73,9 +71,7 @@ export function createAccount(
     async deleteAccount() {
       await (await backend()).deleteAccount();
       await sync.end({ forget: true }).catch((error: unknown) => {
-        throw new RiderError(
-          `Your account is deleted, but this device has yet to sign out. ${explain(error)}`,
-        );
+        throw new RiderError({ code: 'deleted-but-signed-in', because: problemOf(error) });
       });
     },
   };

@@ -10,11 +10,11 @@ export function parseServerUrl(typed: string): string {
   const hasScheme = text.includes('://');
   const url = urlOf(hasScheme ? text : `https://${text}`);
   if (!url || !/^https?:$/.test(url.protocol) || url.username || url.search || /\s/.test(text)) {
-    throw new RiderError('Enter the server’s address, such as https://rides.example.com.');
+    throw new RiderError({ code: 'bad-server-url' });
   }
   const isLocal = LOCAL_HOST.test(url.hostname);
   if (url.protocol === 'http:' && !isLocal) {
-    throw new RiderError('Use an https:// address. Plain http:// is only for a server on your own network.');
+    throw new RiderError({ code: 'insecure-server-url' });
   }
   const protocol = !hasScheme && isLocal && url.port ? 'http:' : url.protocol;
   return `${protocol}//${url.host}${url.pathname.replace(/\/+$/, '')}`;

@@ -40,7 +40,7 @@ export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts,
     if (session) return session;
     // A phone set up from another's backup has its database, but not its keychain.
     const secret = await secrets.read();
-    if (secret === null) throw new CloudError('session_ended', 'Sign in again to go on backing up.');
+    if (secret === null) throw new CloudError('session_ended');
     return (session ??= sessionReply.parse(JSON.parse(secret)));
   }
 
@@ -99,6 +99,8 @@ export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts,
 
 function checked<Body>(schema: z.ZodType<Body>, typed: unknown): Body {
   const result = schema.safeParse(typed);
-  if (!result.success) throw new RiderError(result.error.issues[0].message);
-  return result.data;
+  if (result.success) return result.data;
+  const [{ path, code }] = result.error.issues;
+  if (path[0] === 'code') throw new RiderError({ code: 'bad-sign-in-code' });
+  throw new RiderError({ code: code === 'too_big' ? 'email-too-long' : 'bad-email' });
 }

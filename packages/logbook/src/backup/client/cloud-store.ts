@@ -1,9 +1,9 @@
 import type { Chunks } from '@bike/core/formats/packing/bytes';
-import type { ErrorCode } from '@bike/protocol/errors';
 import type { ObjectInfo } from '@bike/protocol/objects';
 import { RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
 import type { Job } from '../../pace.ts';
+import type { CloudProblem } from '../problems.ts';
 
 export interface CloudObject {
   readonly etag: string;
@@ -26,19 +26,14 @@ export interface CloudStore {
   delete(key: string, ifMatch?: string): Promise<void>;
 }
 
-export type CloudErrorCode = ErrorCode | 'unreachable';
-
 export class CloudError extends RiderError {
-  readonly code: CloudErrorCode;
-
-  constructor(code: CloudErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.code = code;
+  constructor(code: CloudProblem['code'], serverSays: string | null = null, options?: ErrorOptions) {
+    super({ code, serverSays }, options);
   }
 }
 
-export function failedWith(error: unknown, ...codes: CloudErrorCode[]): error is CloudError {
-  return error instanceof CloudError && codes.includes(error.code);
+export function failedWith(error: unknown, ...codes: CloudProblem['code'][]): error is CloudError {
+  return error instanceof CloudError && codes.some((code) => code === error.code);
 }
 
 export async function textOf(chunks: Chunks): Promise<string> {

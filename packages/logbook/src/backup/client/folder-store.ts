@@ -25,7 +25,7 @@ export function folderCloudStore(files: FileStore, newId: () => string): CloudSt
     return mutex.runExclusive(async () => {
       const file = await files.open(pathOf(key));
       if (ifMatch !== undefined && ifMatch !== (file && (await etagOf(file)))) {
-        throw new CloudError('precondition_failed', 'The object has changed.');
+        throw new CloudError('precondition_failed');
       }
       return work();
     });

@@ -66,7 +66,5 @@ function rethrow(error: unknown): never {
 }
 
 export function unreachable(cause?: unknown): CloudError {
-  return new CloudError('unreachable', 'Can’t reach the server. Check your connection and try again.', {
-    cause,
-  });
+  return new CloudError('unreachable', null, { cause });
 }

@@ -1,9 +1,9 @@
-import { failedWith } from '../client/cloud-store.ts';
 import type { CloudStore } from '../client/cloud-store.ts';
 import type { Connection, Network } from '../client/ports.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
-import { explain } from '../../errors.ts';
+import { problemOf } from '../../errors.ts';
+import type { Problem } from '../../problems.ts';
 import { updateLink } from './links.ts';
 import type { Obstacle } from './links.ts';
 import type { AccountStore } from './account-store.ts';
@@ -22,7 +22,7 @@ export interface SyncActivity {
   readonly progress: FetchProgress | null;
   readonly report: SyncReport | null;
   /** Why a job failed, until that job succeeds. It is retried by itself. */
-  readonly problem: string | null;
+  readonly problem: Problem | null;
   readonly needsSignIn: boolean;
 }
 
@@ -45,7 +45,7 @@ export function createRunner(
   const AT_REST = { progress: null, report: null, problem: null, needsSignIn: false };
   let activity: SyncActivity = { ...AT_REST, isOffline: false };
   let running = new AbortController();
-  const failures = new Map<string, unknown>();
+  const failures = new Map<string, Problem>();
 
   function show(change: Partial<SyncActivity>): void {
     if (Object.entries(change).every(([key, value]) => activity[key as keyof SyncActivity] === value)) return;
@@ -54,9 +54,9 @@ export function createRunner(
   }
 
   function showFailures(): void {
-    const errors = [...failures.values()];
-    const needsSignIn = errors.some((error) => failedWith(error, 'session_ended'));
-    show({ problem: errors.length > 0 ? explain(errors[0]) : null, needsSignIn });
+    const problems = [...failures.values()];
+    const needsSignIn = problems.some(({ code }) => code === 'session_ended');
+    show({ problem: problems.at(0) ?? null, needsSignIn });
   }
 
   async function currentConnection(): Promise<Connection> {
@@ -95,7 +95,7 @@ export function createRunner(
     } catch (error) {
       if (signal.aborted) return 'wait';
       if ((await currentConnection()) === 'offline') return await hold(job, 'offline');
-      failures.set(key, error);
+      failures.set(key, problemOf(error));
       await hold(job, 'failed');
       throw error;
     } finally {

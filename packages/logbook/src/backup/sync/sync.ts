@@ -40,7 +40,7 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
 
   function userId(): string {
     const rider = accounts.current();
-    if (!rider) throw new RiderError('Sign in first, under Settings and Account.');
+    if (!rider) throw new RiderError({ code: 'signed-out' });
     return rider.userId;
   }
 

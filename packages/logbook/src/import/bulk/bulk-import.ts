@@ -4,6 +4,7 @@ import { RiderError } from '../../errors.ts';
 import type { Media } from '../../media/media.ts';
 import { pacer } from '../../pace.ts';
 import type { Job } from '../../pace.ts';
+import type { Problem } from '../../problems.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult, ImportChoices } from './schema.ts';
 import type { ChosenFile, Contents } from './sources.ts';
@@ -21,7 +22,7 @@ export interface PreparedImport {
 
 export interface BulkImportStatus extends BulkImportRow {
   /** Why the work is waiting for `retry`. */
-  readonly problem: string | null;
+  readonly problem: Problem | null;
 }
 
 /** Imports many files, or ZIPs of them, one import at a time. Changes announce `BULK_IMPORT_TOPIC`. */
@@ -74,7 +75,7 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
       return db.write(async (tx) => {
         if (hasStarted) return;
         if ((await tx.select().from(bulkImports)).some(isUnderWay)) {
-          throw new RiderError('Another import is running. Wait for it to end, or cancel it.');
+          throw new RiderError({ code: 'import-running' });
         }
         const fileNames = files.map(({ name }) => name);
         await tx.delete(bulkImports);

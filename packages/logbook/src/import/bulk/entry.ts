@@ -27,7 +27,7 @@ export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry): Entr
     let sizeBytes = 0;
     for await (const chunk of entryChunks(zip, entry)) {
       sizeBytes += chunk.length;
-      if (sizeBytes > entry.sizeBytes) throw new FileError('malformed', 'it is longer than its ZIP says');
+      if (sizeBytes > entry.sizeBytes) throw new FileError('malformed', { code: 'longer-than-stated' });
       yield chunk;
       await pace(sizeBytes / entry.sizeBytes);
     }

@@ -81,9 +81,7 @@ async function readTable(plan: Plan, table: Entry, pace: Pace): Promise<Listing[
   try {
     const listings = readStravaTable(await readEntry(table, pace, MAX_TABLE_BYTES));
     if (listings) return listings;
-    throw new RiderError(
-      'Its columns were not recognised, so the rides come without their names, notes, bikes and photos',
-    );
+    throw new RiderError({ code: 'unknown-columns' });
   } catch (error) {
     plan.tasks.push(failedTask(table.key, table.name, error));
     return [];
@@ -97,6 +95,6 @@ function stemOf(path: string): string {
 
 function verdictWithoutTrack({ path, sport }: Listing): Verdict {
   return path && activityKindOf(sport, null) !== 'other-sport'
-    ? { outcome: 'failed', detail: 'Its file is not in the archive' }
-    : { outcome: 'no-route', detail: 'Strava has no file for it' };
+    ? { outcome: 'failed', remarks: [{ code: 'listed-file-missing' }] }
+    : { outcome: 'no-route', remarks: [{ code: 'no-file-at-strava' }] };
 }

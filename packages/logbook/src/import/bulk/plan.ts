@@ -31,7 +31,9 @@ const MAY_BE_A_TRACK = /^[^.]+(\.gz)?$|^[^.].*\.(gpx|kml|kmz|fit|tcx|xml)(\.gz)?
 const ENTRIES_PER_STEP = 500;
 
 class TooManyEntries extends RiderError {
-  override message = `An import takes at most ${MAX_ENTRIES.toLocaleString('en')} files. Split the archive and import each part.`;
+  constructor() {
+    super({ code: 'too-many-files', max: MAX_ENTRIES });
+  }
 }
 
 /** Reads directories, tables and manifests, but no track. */

@@ -6,7 +6,7 @@ import type { MediaItem } from '../../trips/media-item.ts';
 import type { WholeTrip } from '../../trips/trip.ts';
 import { readEntry } from './entry.ts';
 import { readTrack } from './read-track.ts';
-import { missingMediaNote, rethrowUnlessEntrysFault } from './task.ts';
+import { missingMediaRemarks, rethrowUnlessEntrysFault } from './task.ts';
 import type { OwnTripTask, Verdict, TaskTools } from './task.ts';
 
 /** Brings back a trip of Export everything as it was. A trip that is in the library already stays as it is. */
@@ -15,21 +15,25 @@ export async function readOwnTrip(task: OwnTripTask, tools: TaskTools): Promise<
   const known = await context.trips.find(task.tripId);
   if (known?.deletedAtMs === null) return { outcome: 'duplicate' };
   if (known?.deletedBecause === 'repaired')
-    return { outcome: 'duplicate', detail: 'You have repaired it since' };
+    return { outcome: 'duplicate', remarks: [{ code: 'repaired-since' }] };
   const trip = await readRecord(task, tools);
   if (!trip) return readGpxInstead(task, tools);
 
   const duplicate = await findDuplicate(context, trip);
   // Two trips that the exported library held side by side both come back.
   if (duplicate && !task.archive.tripIds.has(duplicate.id)) {
-    return { outcome: 'duplicate', detail: `Same as “${duplicate.name}”` };
+    return { outcome: 'duplicate', remarks: [{ code: 'same-as', name: duplicate.name }] };
   }
-  if (known) return { outcome: 'imported', detail: 'Taken out of Recently deleted', restoreId: known.id };
+  if (known) return { outcome: 'imported', remarks: [{ code: 'undeleted' }], restoreId: known.id };
 
   const media: MediaItem[] = [];
   for (const item of trip.media) media.push({ ...item, filePath: await storeMedia(item, task, tools) });
-  const detail = missingMediaNote(media.filter(({ filePath }) => filePath === null).length);
-  return { outcome: 'imported', detail, add: await context.trips.prepare({ ...trip, media }, () => pace(1)) };
+  const remarks = missingMediaRemarks(media.filter(({ filePath }) => filePath === null).length);
+  return {
+    outcome: 'imported',
+    remarks,
+    add: await context.trips.prepare({ ...trip, media }, () => pace(1)),
+  };
 }
 
 async function readRecord({ tripId, record }: OwnTripTask, { pace }: TaskTools): Promise<WholeTrip | null> {
@@ -39,11 +43,9 @@ async function readRecord({ tripId, record }: OwnTripTask, { pace }: TaskTools):
 }
 
 async function readGpxInstead({ gpx }: OwnTripTask, tools: TaskTools): Promise<Verdict> {
-  if (!gpx) throw new RiderError('Its record is unreadable, and its GPX file is not in the archive');
+  if (!gpx) throw new RiderError({ code: 'record-and-gpx-missing' });
   const verdict = await readTrack({ entry: gpx, listing: null, isRoute: false, media: [] }, tools);
-  return verdict.add
-    ? { ...verdict, detail: 'Its record is unreadable, so it comes from its GPX file alone' }
-    : verdict;
+  return verdict.add ? { ...verdict, remarks: [{ code: 'from-gpx-alone' }] } : verdict;
 }
 
 /** A pin whose file is missing stays on the map, shown as unavailable. */

@@ -9,14 +9,9 @@ import type { MediaItem } from '../../trips/media-item.ts';
 import type { PreparedTrip } from '../../trips/prepare.ts';
 import type { Entry } from './entry.ts';
 import { MAX_ENTRY_BYTES } from './limits.ts';
-import { missingMediaNote, rethrowUnlessEntrysFault } from './task.ts';
+import type { Remark } from './remarks.ts';
+import { missingMediaRemarks, rethrowUnlessEntrysFault } from './task.ts';
 import type { TrackTask, Verdict, TaskTools } from './task.ts';
-
-const NOT_IN_TOTALS = {
-  ride: undefined,
-  'virtual-ride': 'A virtual ride, left out of totals and records',
-  'other-sport': 'Another sport, left out of totals and records',
-};
 
 /** Turns a track file into a trip, or says why not. It saves nothing but copies of the media. */
 export async function readTrack(
@@ -25,8 +20,9 @@ export async function readTrack(
 ): Promise<Verdict> {
   const { context, choices, pace } = tools;
   const listedSport = listing?.sport || null;
+  const sportRemarks: Remark[] = listedSport ? [{ code: 'listed-sport', sport: listedSport }] : [];
   if (!choices.otherSports && activityKindOf(listedSport, null) === 'other-sport') {
-    return { outcome: 'other-sport', detail: listing?.sport };
+    return { outcome: 'other-sport', remarks: sportRemarks };
   }
   refuseOver(MAX_ENTRY_BYTES, entry.sizeBytes);
   const { file, draft: read } = await draftFromFile(entry.chunks(pace), context, {
@@ -35,18 +31,19 @@ export async function readTrack(
   });
   const kind = activityKindOf(listedSport, file.sport);
   if (!choices.otherSports && kind === 'other-sport')
-    return { outcome: 'other-sport', detail: listing?.sport };
+    return { outcome: 'other-sport', remarks: sportRemarks };
 
   const draft = { ...read, bike: kind === 'other-sport' ? null : listing?.gear };
   const duplicate = await findDuplicate(context, draft);
-  if (duplicate) return { outcome: 'duplicate', title: draft.name, detail: `Same as “${duplicate.name}”` };
+  if (duplicate)
+    return { outcome: 'duplicate', title: draft.name, remarks: [{ code: 'same-as', name: duplicate.name }] };
 
   const prepared = await context.trips.prepare({ ...draft, inTotals: kind === 'ride' }, () => pace(1));
   const { name, pointCount, distanceM } = prepared.trip;
   if (isTooShortToSave(pointCount, distanceM)) return { outcome: 'too-short' };
   const { items, missing } = await takeMedia(media, prepared, tools);
-  const detail = [NOT_IN_TOTALS[kind], missingMediaNote(missing)].filter(Boolean).join('. ');
-  return { outcome: 'imported', title: name, detail, add: { ...prepared, media: items } };
+  const remarks = [...(kind === 'ride' ? [] : [{ code: kind }]), ...missingMediaRemarks(missing)];
+  return { outcome: 'imported', title: name, remarks, add: { ...prepared, media: items } };
 }
 
 /** A photo that is bad never costs its ride. */

@@ -45,7 +45,7 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
 
   function commit(
     task: Task,
-    { outcome, title = task.title, detail, add, restoreId }: Verdict,
+    { outcome, title = task.title, remarks, add, restoreId }: Verdict,
   ): Promise<void> {
     return db.write(async (tx) => {
       throwIfCancelled({ signal });
@@ -58,7 +58,7 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
         outcome,
         title: fitName(title),
         fileName: task.fileName === title ? null : task.fileName?.slice(-LONGEST_FILE_NAME),
-        detail: detail || null,
+        remarks: remarks?.length ? remarks : null,
         tripId: add?.trip.id ?? restoreId,
       });
       const tally = outcome === 'imported' || outcome === 'failed' ? outcome : 'skipped';
@@ -80,8 +80,7 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
   for (const task of tasks) {
     await pace(0);
     try {
-      if (task === tasks[0] && row.strikes >= MAX_STRIKES)
-        throw new RiderError('The app closed each time that it read this file');
+      if (task === tasks[0] && row.strikes >= MAX_STRIKES) throw new RiderError({ code: 'entry-closes-app' });
       await commit(task, await judge(task));
     } catch (error) {
       await commit(task, verdictOfFailure(error));

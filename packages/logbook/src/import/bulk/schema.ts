@@ -1,4 +1,5 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Remark } from './remarks.ts';
 
 export interface ImportChoices {
   readonly otherSports: boolean;
@@ -36,7 +37,7 @@ export const bulkResults = sqliteTable(
     title: text().notNull(),
     /** The entry's name, where the title is not that already. */
     fileName: text(),
-    detail: text(),
+    remarks: text('detail', { mode: 'json' }).$type<readonly Remark[]>(),
     /** The trip that was added. */
     tripId: text(),
   },

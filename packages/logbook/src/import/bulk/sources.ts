@@ -7,6 +7,7 @@ import { unpackEntry } from './entry.ts';
 import { keptFolderOf, scratchFolderOf } from './folders.ts';
 import { planImport } from './plan.ts';
 import type { Source } from './plan.ts';
+import type { Remark } from './remarks.ts';
 import { rethrowUnlessEntrysFault } from './task.ts';
 import type { Plan } from './task.ts';
 
@@ -25,12 +26,14 @@ export interface Contents {
   readonly hasTrackFiles: boolean;
   readonly hasSettings: boolean;
   /** Files that are already known to fail. */
-  readonly problems: readonly { readonly key: string; readonly title: string; readonly detail?: string }[];
+  readonly problems: readonly {
+    readonly key: string;
+    readonly title: string;
+    readonly remarks?: readonly Remark[];
+  }[];
 }
 
 type Needs = Pick<Context, 'files' | 'newId'>;
-
-const GONE = 'It could not be opened. Choose it again.';
 
 /** Takes the chosen files into the app's keeping, and plans their import. */
 export async function keepAndPlan(
@@ -47,7 +50,7 @@ export async function keepAndPlan(
       .open()
       .then((file) => context.files.adopt(`${keptFolderOf(importId)}/${index}`, paced(file, paceFile)))
       .catch(rethrowUnlessEntrysFault);
-    sources.push({ name: each.name, file: kept ?? new RiderError(GONE) });
+    sources.push({ name: each.name, file: kept ?? new RiderError({ code: 'chosen-file-gone' }) });
   }
   return planOf(context, importId, sources, pace);
 }
@@ -73,7 +76,7 @@ export async function planKept(
   const sources: Source[] = [];
   for (const [index, name] of names.entries()) {
     const kept = await context.files.open(`${keptFolderOf(importId)}/${index}`);
-    sources.push({ name, file: kept ?? new RiderError(GONE) });
+    sources.push({ name, file: kept ?? new RiderError({ code: 'chosen-file-gone' }) });
   }
   return planOf(context, importId, sources, pace);
 }
@@ -107,7 +110,7 @@ export function contentsOf({ tasks, settings }: Plan): Contents {
     hasSettings: settings.length > 0,
     problems: tasks.flatMap((task) =>
       task.type === 'settled' && task.verdict.outcome === 'failed'
-        ? [{ key: task.key, title: task.title, detail: task.verdict.detail }]
+        ? [{ key: task.key, title: task.title, remarks: task.verdict.remarks }]
         : [],
     ),
   };

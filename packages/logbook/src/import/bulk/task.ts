@@ -1,14 +1,14 @@
 import type { Listing } from '@bike/core/archive/strava-table';
-import { FileError } from '@bike/core/formats/file-error';
 import type { Pace } from '@bike/core/pace';
 import type { Context } from '../../context.ts';
-import { isCodeMissing, isDiskFull, RiderError } from '../../errors.ts';
+import { isCodeMissing, isDiskFull, problemOf } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
 import type { Media } from '../../media/media.ts';
 import { CancelledError } from '../../pace.ts';
 import type { SettingEntry } from '../../settings/entries.ts';
 import type { PreparedTrip } from '../../trips/prepare.ts';
 import type { Entry } from './entry.ts';
+import type { Remark } from './remarks.ts';
 import type { BulkResult, ImportChoices } from './schema.ts';
 
 export type Outcome = BulkResult['outcome'];
@@ -17,7 +17,7 @@ export type Outcome = BulkResult['outcome'];
 export interface Verdict {
   readonly outcome: Outcome;
   readonly title?: string;
-  readonly detail?: string;
+  readonly remarks?: readonly Remark[];
   readonly add?: PreparedTrip;
   readonly restoreId?: string;
 }
@@ -75,9 +75,11 @@ export interface TaskTools {
 /** The verdict on an entry that threw. What is not that entry's fault is thrown on. */
 export function verdictOfFailure(error: unknown): Verdict {
   rethrowUnlessEntrysFault(error);
-  if (error instanceof FileError && error.problem === 'no-route') return { outcome: 'no-route' };
-  const isWorded = error instanceof FileError || error instanceof RiderError;
-  return { outcome: 'failed', detail: isWorded ? error.message : `It could not be read (${String(error)})` };
+  const problem = problemOf(error);
+  if (problem.code === 'bad-file' && problem.fault === 'no-route') return { outcome: 'no-route' };
+  const remark: Remark =
+    problem.code === 'unexpected' ? { code: 'unreadable-entry', diagnosis: String(error) } : problem;
+  return { outcome: 'failed', remarks: [remark] };
 }
 
 /** Gives null for an entry that is bad. */
@@ -90,9 +92,6 @@ export function failedTask(key: string, title: string, error: unknown): SettledT
   return { type: 'settled', key, title, fileName: null, verdict: verdictOfFailure(error) };
 }
 
-export function missingMediaNote(count: number): string | undefined {
-  if (count === 0) return undefined;
-  return count === 1
-    ? 'A photo or video is missing or unreadable'
-    : `${count} photos or videos are missing or unreadable`;
+export function missingMediaRemarks(count: number): Remark[] {
+  return count > 0 ? [{ code: 'media-missing', count }] : [];
 }

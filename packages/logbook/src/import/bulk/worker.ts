@@ -1,10 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
-import { explain } from '../../errors.ts';
+import { problemOf } from '../../errors.ts';
 import type { Media } from '../../media/media.ts';
 import type { Queue } from '../../outbox/outbox.ts';
 import { CancelledError, pacer } from '../../pace.ts';
+import type { Problem } from '../../problems.ts';
 import { keptFolderOf, scratchFolderOf } from './folders.ts';
 import { bulkImports } from './schema.ts';
 import type { BulkImportRow } from './schema.ts';
@@ -22,7 +23,7 @@ export interface Worker {
   /** The imports whose files this launch has taken in and still needs. The plan is null while it is being made. */
   readonly held: Map<string, Plan | null>;
   /** Why the work is waiting, such as a full disk. */
-  problemOf(id: string): string | null;
+  problemOf(id: string): Problem | null;
   abort(): void;
 }
 
@@ -47,14 +48,14 @@ export function createWorker(context: Context, media: Media): Worker {
   const { db, files, outbox, changes } = context;
   const held = new Map<string, Plan | null>();
   let controller = new AbortController();
-  const problems = new Map<string, string>();
+  const problems = new Map<string, Problem>();
 
   async function setStrikes(id: string, strikes: number): Promise<void> {
     await db.write((tx) => tx.update(bulkImports).set({ strikes }).where(eq(bulkImports.id, id)));
   }
 
   async function putOnHold(id: string, error: unknown): Promise<void> {
-    problems.set(id, explain(error));
+    problems.set(id, problemOf(error));
     changes.announce(BULK_IMPORT_TOPIC);
     // The app did not close, so the next entry is not to blame. A full disk may refuse even this.
     await setStrikes(id, 0).catch(() => undefined);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseServerUrl } from '../../../src/backup/account/server-url.ts';
-import { explain } from '../../../src/errors.ts';
+import { problemOf } from '../../../src/errors.ts';
 import { openDevice, tripDraft } from '../../support/device.ts';
 import { EMAIL, liveTrips, openCloud, settle } from '../../support/riders.ts';
 
@@ -25,26 +25,30 @@ test('a server address is HTTPS unless it is local', () => {
     'http://127.0.0.1.example.com',
     'http://172.32.0.1',
   ]) {
-    assert.throws(() => parseServerUrl(typed), /Use an https/, typed);
+    assert.throws(() => parseServerUrl(typed), { code: 'insecure-server-url' }, typed);
   }
   for (const typed of ['', 'ftp://example.com', 'two words', 'https://me:pw@example.com']) {
-    assert.throws(() => parseServerUrl(typed), /Enter the server/, typed);
+    assert.throws(() => parseServerUrl(typed), { code: 'bad-server-url' }, typed);
   }
 });
 
 test('sign-in explains a bad address, a wrong code, a server out of reach and a site that is no server', async (t) => {
   const { server } = await openCloud(t);
   const { logbook, ports } = await openDevice(t, { defaultServerUrl: server.url });
-  await assert.rejects(logbook.backup.account.requestCode('rider'), /Enter an e-mail address/);
+  await assert.rejects(logbook.backup.account.requestCode('rider'), { code: 'bad-email' });
+  await assert.rejects(logbook.backup.account.requestCode('r'.repeat(250) + EMAIL), {
+    code: 'email-too-long',
+  });
+  await assert.rejects(logbook.backup.account.signIn(EMAIL, '123'), { code: 'bad-sign-in-code' });
   await logbook.backup.account.requestCode(EMAIL);
   await assert.rejects(
     logbook.backup.account.signIn(EMAIL, server.lastCode(EMAIL) === '000000' ? '111111' : '000000'),
     { code: 'wrong_code' },
   );
   ports.http.around = async () => new Response('<html>Log in to this Wi-Fi</html>');
-  await assert.rejects(logbook.backup.account.requestCode(EMAIL), /Can't reach sign-in/);
+  await assert.rejects(logbook.backup.account.requestCode(EMAIL), { code: 'sign-in-unreachable' });
   ports.network.set('offline');
-  await assert.rejects(logbook.backup.account.requestCode(EMAIL), /Can't reach sign-in/);
+  await assert.rejects(logbook.backup.account.requestCode(EMAIL), { code: 'sign-in-unreachable' });
   assert.equal(logbook.backup.sync.rider(), null);
 });
 
@@ -54,7 +58,9 @@ test('signing in sends nothing until the rider backs up, and the server cannot b
   await device.logbook.settings.update({ lineWidth: 8 });
   await settle(device);
   assert.equal((await device.logbook.backup.account.usage()).objectCount, 0);
-  await assert.rejects(device.logbook.backup.account.setServerUrl('https://example.com'), /Sign out before/);
+  await assert.rejects(device.logbook.backup.account.setServerUrl('https://example.com'), {
+    code: 'server-in-use',
+  });
 });
 
 test('an expired token is refreshed once, also after a relaunch', async (t) => {
@@ -161,8 +167,8 @@ test('on a new server, the trips of the old one are backed up together once the 
 test('a full disk does not hide that the account has been deleted', async (t) => {
   const device = await (await openCloud(t)).device();
   device.ports.sql.failWrite(1);
-  const message = await device.logbook.backup.account.deleteAccount().catch(explain);
-  assert.match(message, /account is deleted.*storage is full/);
+  const problem = await device.logbook.backup.account.deleteAccount().catch(problemOf);
+  assert.deepEqual(problem, { code: 'deleted-but-signed-in', because: { code: 'disk-full' } });
 });
 
 test('deleting the account keeps the trips here, free for a new account', async (t) => {

@@ -67,7 +67,7 @@ test('a file that closes the app at every launch is given up, and the rest are i
     results.map(({ outcome }) => outcome),
     ['imported', 'failed', 'imported'],
   );
-  assert.match(results[1].detail, /app closed each time/);
+  assert.deepEqual(results[1].remarks, [{ code: 'entry-closes-app' }]);
 });
 
 test('a full disk puts the import on hold at any write, and it goes on once there is room', async (t) => {
@@ -76,7 +76,7 @@ test('a full disk puts the import on hold at any write, and it goes on once ther
     await startImport(device.logbook, STRAVA);
     device.ports.sql.failWrite(nth, { andLater: true });
     await device.logbook.outbox.idle();
-    assert.match((await statusOf(device)).problem, /storage is full/);
+    assert.deepEqual((await statusOf(device)).problem, { code: 'disk-full' });
     device.ports.sql.heal();
     await device.logbook.imports.bulk.retry();
     await device.logbook.outbox.idle();
@@ -89,7 +89,7 @@ test('code that has yet to download holds the import, and blames no ride', async
   const device = await openDevice(t);
   t.mock.method(device.logbook.trips, 'prepare', () => Promise.reject(missing), { times: 1 });
   const { problem, failed } = await importAll(device.logbook, ridesOf(1));
-  assert.deepEqual([/yet to download/.test(problem), failed], [true, 0]);
+  assert.deepEqual([problem, failed], [{ code: 'code-missing' }, 0]);
   await device.logbook.imports.bulk.retry();
   assert.equal((await statusOf(device)).imported, 1);
 });
@@ -103,7 +103,7 @@ test('no room for a photo holds the import launch after launch, and blames no ri
     await device.relaunch();
     device.ports.files.create = () => Promise.reject(new Error('ENOSPC: no space left on device'));
     await device.logbook.resume();
-    assert.match((await statusOf(device)).problem, /storage is full/);
+    assert.deepEqual((await statusOf(device)).problem, { code: 'disk-full' });
   }
   await relaunchToEnd(device);
   await assertWholeExport(device);
@@ -146,7 +146,7 @@ test('starting twice starts once, and a second import waits for the first', asyn
   await Promise.all([
     first.start(choices),
     first.start(choices),
-    assert.rejects(second.start(choices), /Another import/),
+    assert.rejects(second.start(choices), { code: 'import-running' }),
   ]);
   await first.discard();
   await device.logbook.outbox.idle();

@@ -61,10 +61,10 @@ test('a track with one changed digit fails by its checksum, in a ZIP and in a gz
     offerContent('b.gpx.gz', damage(gzipSync(gpx(1), { level: 0 }))),
   ]);
   assert.deepEqual(
-    results.map(({ detail }) => detail),
+    results.map(({ remarks }) => remarks),
     [
-      'The file is malformed (it was damaged inside its ZIP)',
-      'The file is malformed (its compressed data is damaged)',
+      [{ code: 'bad-file', fault: 'malformed', detail: { code: 'bad-checksum' } }],
+      [{ code: 'bad-file', fault: 'malformed', detail: { code: 'bad-compression' } }],
     ],
   );
 });
@@ -110,8 +110,12 @@ test('an entry may pass 20 MB, but neither the limit nor the size that its ZIP c
     offerContent('lying.zip', claiming(100, zipOf({ 'lying.gpx': gpx(2) }))),
   ]);
   assert.deepEqual(
-    results.map(({ detail }) => detail),
-    [null, 'The file is too large (over 128 MB)', 'The file is malformed (it is longer than its ZIP says)'],
+    results.map(({ remarks }) => remarks),
+    [
+      null,
+      [{ code: 'bad-file', fault: 'too-large', detail: { code: 'over-size', megabytes: 128 } }],
+      [{ code: 'bad-file', fault: 'malformed', detail: { code: 'longer-than-stated' } }],
+    ],
   );
   assert.equal((await tripsOf(device)).length, 1);
 });
@@ -127,7 +131,9 @@ test('a ZIP that claims more entries than the limit is refused at once', async (
   const files = [
     offerContent('crowded.zip', Buffer.concat([zip.subarray(0, -22), zip64End, zip.subarray(-22)])),
   ];
-  await assert.rejects(device.logbook.imports.bulk.prepare(files), /at most 200,000 files/);
+  await assert.rejects(device.logbook.imports.bulk.prepare(files), {
+    problem: { code: 'too-many-files', max: 200_000 },
+  });
   await device.logbook.outbox.idle();
   assert.deepEqual(await device.ports.files.list('imports'), []);
 });

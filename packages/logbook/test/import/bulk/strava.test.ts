@@ -48,7 +48,7 @@ for (const language of ['en', 'de']) {
         'Left behind: failed',
       ],
     );
-    assert.match(results.find(({ title }) => title === 'Corrupt').detail, /cut off/);
+    assert.equal(results.find(({ title }) => title === 'Corrupt').remarks[0].fault, 'cut-off');
   });
 }
 
@@ -69,7 +69,7 @@ test('photos are pinned by their time, or halfway when they tell nothing, and a 
   const [bare] = await trips.media(results[0].tripId);
   assert.deepEqual([bare.placedBy, bare.takenAtMs], ['interpolated', trackOfDay(0).timeMs[60]]);
   assert.equal((await media.openOriginal(bare)).sizeBytes, stravaEntries()['media/bare.jpg'].length);
-  assert.match(results[0].detail, /photo or video is missing/);
+  assert.deepEqual(results[0].remarks, [{ code: 'media-missing', count: 1 }]);
 });
 
 test('importing it again adds nothing, and other sports come when asked, outside the totals', async (t) => {
@@ -94,7 +94,7 @@ test('with a table that is not recognised the tracks come all the same, and thei
     exportOf({ ...stravaEntries(), 'activities.csv': 'a,b\n1,2\n' }),
   );
   assert.equal(imported, ALL_NAMES.length);
-  assert.match(results[0].detail, /columns were not recognised/);
+  assert.deepEqual(results[0].remarks, [{ code: 'unknown-columns' }]);
   assert.equal(results.find(({ outcome }) => outcome === 'other-sport').title, 'activities/105.fit');
 });
 

@@ -1,4 +1,5 @@
 import { isUnderWay } from '@bike/logbook/import/bulk/bulk-import';
+import { wordProblem } from '@bike/messages/explain';
 import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
@@ -19,7 +20,13 @@ export function BulkImportBanner(): ReactElement | null {
       tone={status.problem ? 'warning' : status.state === 'finished' ? 'accent' : 'info'}
       icon={isWorking ? FileDown : undefined}
       title={headlineOf(status, format)}
-      message={status.problem ?? (isWorking ? progressOf(status, format).detail : 'See the report')}
+      message={
+        status.problem
+          ? wordProblem(status.problem)
+          : isWorking
+            ? progressOf(status, format).detail
+            : 'See the report'
+      }
       onPress={() => navigation.navigate('BulkImport')}
     />
   );

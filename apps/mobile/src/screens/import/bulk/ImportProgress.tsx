@@ -1,4 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { wordProblem } from '@bike/messages/explain';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../../platform/keep-awake';
@@ -24,7 +25,11 @@ export function ImportProgress({ status }: { status: BulkImportStatus }): ReactE
   return (
     <Screen>
       {status.problem && (
-        <Banner tone="danger" message={status.problem} action={{ label: 'Try again', onPress: retry.run }} />
+        <Banner
+          tone="danger"
+          message={wordProblem(status.problem)}
+          action={{ label: 'Try again', onPress: retry.run }}
+        />
       )}
       <Section
         padded

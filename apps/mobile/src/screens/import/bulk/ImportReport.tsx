@@ -1,4 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { wordRemarks } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo } from 'react';
@@ -40,9 +41,9 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
     navigation.dispatch(StackActions.popTo('Trips'));
   });
 
-  function renderRow({ title, fileName, detail, tripId }: ReportLine): ReactElement {
+  function renderRow({ title, fileName, remarks, tripId }: ReportLine): ReactElement {
     const open = tripId && !isUndone ? () => navigation.navigate('TripDetail', { tripId }) : undefined;
-    const subtitle = [detail, fileName].filter(Boolean).join('\n');
+    const subtitle = [wordRemarks(remarks), fileName].filter(Boolean).join('\n');
     return <Row title={title} subtitle={subtitle} chevron={open !== undefined} onPress={open} />;
   }
 

@@ -1,5 +1,6 @@
 import type { PreparedImport } from '@bike/logbook/import/bulk/bulk-import';
-import { explain } from '@bike/logbook/errors';
+import { explain } from '@bike/messages/explain';
+import { wordRemarks } from '@bike/messages/import';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -53,7 +54,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   return (
     <Refusal
       title="No rides found"
-      message={problems[0]?.detail ?? 'There is no GPX, KML, KMZ, FIT or TCX file in it.'}
+      message={wordRemarks(problems[0]?.remarks) ?? 'There is no GPX, KML, KMZ, FIT or TCX file in it.'}
     />
   );
 }
@@ -126,8 +127,8 @@ function Choices({
           )}
         </Section>
       )}
-      {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, detail }) => (
-        <Banner key={key} tone="warning" title={`Can’t use “${title}”`} message={detail} />
+      {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, remarks }) => (
+        <Banner key={key} tone="warning" title={`Can’t use “${title}”`} message={wordRemarks(remarks)} />
       ))}
     </Screen>
   );

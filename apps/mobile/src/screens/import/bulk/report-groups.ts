@@ -24,7 +24,7 @@ export function reportGroups(
       const items = results
         .filter(({ outcome }) => outcome === key)
         .map((result) => ({ ...result, id: result.key }))
-        .sort((a, b) => Number(b.detail !== null) - Number(a.detail !== null));
+        .sort((a, b) => Number(b.remarks !== null) - Number(a.remarks !== null));
       return { key, title, detail: format.number(items.length), items };
     })
     .filter(({ items }) => items.length > 0);

@@ -1,0 +1,3 @@
+export interface HttpProblem {
+  readonly code: 'http-unreachable' | 'http-blocked' | 'http-broken-off';
+}

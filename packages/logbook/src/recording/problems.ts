@@ -1,0 +1,3 @@
+export type RecordingProblem =
+  | { readonly code: 'location-not-started' | 'not-recording' | 'ridden-since-stop' }
+  | { readonly code: 'ride-too-short'; readonly minDistanceM: number };

@@ -1,0 +1,12 @@
+export type RepairProblem =
+  | {
+      readonly code:
+        | 'merge-needs-two'
+        | 'merge-mixes-kinds'
+        | 'merge-trip-deleted'
+        | 'merge-too-large'
+        | 'repair-not-undoable';
+    }
+  | { readonly code: 'merge-overlaps'; readonly earlierName: string; readonly laterName: string }
+  | { readonly code: 'repair-too-short'; readonly minDistanceM: number }
+  | { readonly code: 'repair-outdated'; readonly name: string };

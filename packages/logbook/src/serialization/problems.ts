@@ -1,0 +1,3 @@
+export interface SerializationProblem {
+  readonly code: 'object-damaged' | 'object-newer' | 'manifest-damaged' | 'manifest-newer';
+}
