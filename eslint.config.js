@@ -6,7 +6,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 import { boundaries } from './scripts/lib/eslint-boundaries.js';
-import { messages } from './scripts/lib/eslint-messages.js';
+import { codesOnly, messages } from './scripts/lib/eslint-messages.js';
 
 const SOURCE = ['{packages,apps}/*/src/**/*.{ts,tsx}', 'apps/mobile/index.ts'];
 const TOOLS = ['scripts/**/*.ts', 'packages/*/scripts/**/*.ts', 'bench/main.ts', 'bench/harness/*.ts'];
@@ -77,4 +77,5 @@ export default defineConfig(
   },
   boundaries,
   messages,
+  codesOnly,
 );

@@ -6,7 +6,7 @@ import { getConfig, type ExtractedMessage } from '@lingui/conf';
 import { compileMessageOrThrow, type CompiledMessage } from '@lingui/message-utils/compileMessage';
 import { Linter } from 'eslint';
 import ts from 'typescript-eslint';
-import { messages as lintRules } from '../scripts/lib/eslint-messages.js';
+import { codesOnly, messages as lintRules } from '../scripts/lib/eslint-messages.js';
 import { ROOT } from '../scripts/lib/paths.ts';
 
 const linguiConfig = getConfig({ cwd: ROOT });
@@ -86,5 +86,21 @@ for (const [code, allowed] of [
     const config = [{ ...lintRules, languageOptions: { parser: ts.parser } }] as Linter.Config[];
     const rules = new Linter().verify(code, config, 'apps/mobile/src/a.tsx').map(({ ruleId }) => ruleId);
     assert.match(rules.join(), allowed ? /^$/ : /^(lingui|no-restricted-syntax)/);
+  });
+}
+
+for (const [code, allowed] of [
+  ["throw new RiderError({ code: 'trip-gone' })", true],
+  ["sql.query('PRAGMA user_version')", true],
+  ["throw new RiderError('This trip is gone.')", false],
+  ['const detail = `${count} photos are missing`', false],
+  ["const name = typed || 'Ride'", false],
+] as const) {
+  test(`in core and the logbook, the linter ${allowed ? 'allows' : 'refuses'} ${code}`, () => {
+    const config = [{ ...codesOnly, languageOptions: { parser: ts.parser } }] as Linter.Config[];
+    for (const file of ['packages/core/src/a.ts', 'packages/logbook/src/a.ts']) {
+      const rules = new Linter().verify(code, config, file).map(({ ruleId }) => ruleId);
+      assert.match(rules.join(), allowed ? /^$/ : /^lingui/);
+    }
   });
 }

@@ -9,6 +9,7 @@ const NOT_FOR_RIDERS = {
     'rgba\\(',
     'sans-serif$',
     '^M\\d',
+    '^--[a-z]+ <[a-z]+>$',
     '^(Lucide|Timezone Boundary Builder)$',
   ],
   ignoreNames: [
@@ -24,14 +25,23 @@ const NOT_FOR_RIDERS = {
   ignoreFunctions: [
     'i18n.t',
     'Error',
+    'RangeError',
     'Symbol',
-    'RiderError',
+
     'navigation.*',
     'StackActions.*',
     '*.includes',
     '*.startsWith',
   ],
 };
+
+/** XML, SQL, HTTP, and the names of elements in KML and TCX. */
+const FOR_MACHINES = [
+  '<[?/]?[a-zA-Z]',
+  '^\\s*(PRAGMA|BEGIN|SELECT) ',
+  '^Bearer\\b',
+  '^(Activity|Cadence|Course|Document|Folder|Lap|Name|Notes|Placemark|Point|Polygon|Speed|Sport|Time|Track|Trackpoint|Value|Watts)$',
+];
 
 const MESSAGE = 'CallExpression[callee.object.name="i18n"][callee.property.name="t"]';
 const WORD_PROPS =
@@ -59,11 +69,22 @@ const BANNED = [
 ];
 
 export const messages = {
-  files: ['apps/mobile/src/**/*.{ts,tsx}'],
-  ignores: ['apps/mobile/src/screens/{import,export,backup}/**', 'apps/mobile/src/screens/media/wording.ts'],
+  files: ['apps/{cli,mobile}/src/**/*.{ts,tsx}', 'packages/messages/src/**'],
   plugins: { lingui },
   rules: {
     'lingui/no-unlocalized-strings': ['error', NOT_FOR_RIDERS],
     'no-restricted-syntax': ['error', ...BANNED.map(([selector, message]) => ({ selector, message }))],
+  },
+};
+
+/** Core and the logbook cannot import the catalogue, so a text there has to become a code. */
+export const codesOnly = {
+  files: ['packages/{core,logbook}/src/**/*.ts'],
+  plugins: { lingui },
+  rules: {
+    'lingui/no-unlocalized-strings': [
+      'error',
+      { ...NOT_FOR_RIDERS, ignore: [...NOT_FOR_RIDERS.ignore, ...FOR_MACHINES] },
+    ],
   },
 };

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { convertCommand } from './commands/convert.ts';
@@ -19,8 +20,7 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   throw error;
 });
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  program.error(`error: ${error instanceof Error ? error.message : String(error)}`);
-}
+await program.parseAsync().catch((error: unknown) => {
+  const reason = error instanceof Error ? error.message : String(error);
+  program.error(i18n.t('error: {reason}', { reason }));
+});

@@ -2,6 +2,7 @@ import { computeFigures } from '@bike/core/figures/figures';
 import { extentOf } from '@bike/core/math/extent';
 import type { Figures, Ride } from '@bike/core/track/ride';
 import { DASH } from '@bike/core/units/number-format';
+import { i18n } from '@bike/messages/i18n';
 
 /** One file's line. `points`, `segments` and `pauses` are counts. */
 export interface Summary extends Figures {
@@ -62,22 +63,22 @@ const kmh = (speedMps: number): string => (speedMps > 0 ? (speedMps * 3.6).toFix
 /** A name comes from a file, and must not steer the terminal. */
 const printable = (text: string): string => text.replace(/\p{Cc}/gu, ' ');
 
-const COLUMNS: readonly Column[] = [
-  { title: 'File', cell: ({ file }) => printable(file), isText: true },
-  { title: 'Name', cell: ({ name }) => printable(name), isText: true },
-  { title: 'Points', cell: ({ points }) => String(points) },
-  { title: 'Pauses', cell: ({ pauses }) => String(pauses) },
-  { title: 'km', cell: ({ distanceM }) => (distanceM / 1000).toFixed(2) },
-  { title: 'Total', cell: ({ totalS }) => (totalS > 0 ? clock(totalS) : DASH) },
-  { title: 'Moving', cell: ({ totalS, movingS }) => (totalS > 0 ? clock(movingS) : DASH) },
-  { title: 'Avg km/h', cell: ({ avgSpeedMps }) => kmh(avgSpeedMps) },
-  { title: 'Max km/h', cell: ({ maxSpeedMps }) => kmh(maxSpeedMps) },
-  { title: 'Gain m', cell: ({ elevGainM }) => elevGainM?.toFixed(0) ?? DASH },
-  { title: 'Loss m', cell: ({ elevLossM }) => elevLossM?.toFixed(0) ?? DASH },
+const columnsOfTable = (): readonly Column[] => [
+  { title: i18n.t('File'), cell: ({ file }) => printable(file), isText: true },
+  { title: i18n.t('Name'), cell: ({ name }) => printable(name), isText: true },
+  { title: i18n.t('Points'), cell: ({ points }) => String(points) },
+  { title: i18n.t('Pauses'), cell: ({ pauses }) => String(pauses) },
+  { title: i18n.t('km'), cell: ({ distanceM }) => (distanceM / 1000).toFixed(2) },
+  { title: i18n.t('Total'), cell: ({ totalS }) => (totalS > 0 ? clock(totalS) : DASH) },
+  { title: i18n.t('Moving'), cell: ({ totalS, movingS }) => (totalS > 0 ? clock(movingS) : DASH) },
+  { title: i18n.t('Avg km/h'), cell: ({ avgSpeedMps }) => kmh(avgSpeedMps) },
+  { title: i18n.t('Max km/h'), cell: ({ maxSpeedMps }) => kmh(maxSpeedMps) },
+  { title: i18n.t('Gain m'), cell: ({ elevGainM }) => elevGainM?.toFixed(0) ?? DASH },
+  { title: i18n.t('Loss m'), cell: ({ elevLossM }) => elevLossM?.toFixed(0) ?? DASH },
 ];
 
 function tableOf(summaries: readonly Summary[]): string {
-  const columns = COLUMNS.map(({ title, cell, isText }) => {
+  const columns = columnsOfTable().map(({ title, cell, isText }) => {
     const cells = [title, ...summaries.map(cell)];
     const width = Math.max(...cells.map((text) => text.length));
     return cells.map((text) => (isText ? text.padEnd(width) : text.padStart(width)));

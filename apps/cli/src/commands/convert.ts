@@ -1,5 +1,6 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
+import { i18n } from '@bike/messages/i18n';
 import { Command } from 'commander';
 import { explainFailure } from '../explain-failure.ts';
 
@@ -7,15 +8,17 @@ const OUTPUT_NAME = /\.(gpx|kml|kmz)(\.gz)?$/;
 
 export function convertCommand(): Command {
   return new Command('convert')
-    .description('write a GPX, KML, KMZ, FIT or TCX file in the format that the extension of <out> names')
+    .description(
+      i18n.t('write a GPX, KML, KMZ, FIT or TCX file in the format that the extension of <out> names'),
+    )
     .argument('<in>')
-    .argument('<out>', 'ends in .gpx, .kml or .kmz, and may add .gz')
+    .argument('<out>', i18n.t('ends in .gpx, .kml or .kmz, and may add .gz'))
     .action(convert);
 }
 
 async function convert(inPath: string, outPath: string): Promise<void> {
   const [, extension, gzip] = OUTPUT_NAME.exec(outPath.toLowerCase()) ?? [];
-  if (!extension) throw new Error(`${outPath}: the name must end in .gpx, .kml or .kmz`);
+  if (!extension) throw new Error(i18n.t('{outPath}: the name must end in .gpx, .kml or .kmz', { outPath }));
   const { failureOf, readRoute } = await import('../read-route.ts');
   const { writeRouteFile } = await import('@bike/core/formats/write');
   const { packKmz } = await import('@bike/core/formats/kml/kmz');

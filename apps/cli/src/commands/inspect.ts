@@ -1,10 +1,11 @@
+import { i18n } from '@bike/messages/i18n';
 import { Command } from 'commander';
 
 export function inspectCommand(): Command {
   return new Command('inspect')
-    .description('print the figures of GPX, KML, KMZ, FIT and TCX files, gzipped or not')
+    .description(i18n.t('print the figures of GPX, KML, KMZ, FIT and TCX files, gzipped or not'))
     .argument('<file...>')
-    .option('--json', 'print one line of JSON for each file')
+    .option('--json', i18n.t('print one line of JSON for each file'))
     .action(inspect);
 }
 

@@ -8,6 +8,8 @@ import { openContext } from '@bike/logbook/context';
 import { nodePorts } from '@bike/logbook/node/ports';
 import { noReceiver } from '@bike/logbook/recording/no-receiver';
 import { createRecording } from '@bike/logbook/recording/recording';
+import { wordProblem } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { explainFailure } from '../explain-failure.ts';
 import { summarise } from '../summary.ts';
 import type { Failure, Summary } from '../summary.ts';
@@ -22,10 +24,14 @@ export async function replayFile(file: string): Promise<Summary | Failure> {
     // `end` is inclusive. A pipe has no size to ask for.
     const bytes = await buffer(createReadStream(file, { end: MAX_MIB * 2 ** 20 }));
     if (bytes.length > MAX_MIB * 2 ** 20) {
-      return { file, error: 'too-large', message: `The file is over ${MAX_MIB} MB.` };
+      return {
+        file,
+        error: 'too-large',
+        message: i18n.t('The file is over {megabytes} MB.', { megabytes: MAX_MIB }),
+      };
     }
     const fixes = readFixesCsv(bytes);
-    if (fixes.length === 0) return { file, error: 'no-route', message: 'The file holds no fixes.' };
+    if (fixes.length === 0) return { file, error: 'no-route', message: i18n.t('The file holds no fixes.') };
     return await record(file, fixes);
   } catch (error) {
     return { file, error: 'invalid', message: explainFailure(error, 'read') };
@@ -48,7 +54,7 @@ async function record(file: string, fixes: readonly Fix[]): Promise<Summary | Fa
       return {
         file,
         error: 'too-short',
-        message: `A ride under ${MIN_TRIP_DISTANCE_M} m is too short to save.`,
+        message: wordProblem({ code: 'ride-too-short', minDistanceM: MIN_TRIP_DISTANCE_M }),
       };
     }
     const trip = await recording.save(defaultName);

@@ -36,8 +36,6 @@ interface Measures<Written> {
 export interface NumberFormat extends Measures<string> {
   readonly units: Units;
   readonly parts: Measures<Parts>;
-  /** "1 trip", "5,000 trips" */
-  count(count: number, singular: string, plural?: string): string;
 }
 
 const UNKNOWN: Parts = [{ number: DASH }];
@@ -129,7 +127,5 @@ export function createNumberFormat(locale: string, system: UnitSystem): NumberFo
     clock: inText(parts.clock),
     percent: inText(parts.percent),
     bytes: inText(parts.bytes),
-    count: (count, singular, plural = `${singular}s`) =>
-      `${textOf(parts.number(count))} ${count === 1 ? singular : plural}`,
   };
 }

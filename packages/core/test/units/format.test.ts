@@ -84,7 +84,6 @@ test('sizes and counts', () => {
     '20 MB',
     '5 GB',
   ]);
-  assert.deepEqual([metric.count(1, 'trip'), metric.count(5000, 'trip')], ['1 trip', '5,000 trips']);
 });
 
 test('a date is shown in the time zone that is asked for', () => {

@@ -1,4 +1,5 @@
 import type { CloudRider } from '@bike/logbook/backup/sync/links';
+import { i18n } from '@bike/messages/i18n';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
@@ -25,42 +26,50 @@ export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled
     enabled: isSettled,
   });
   const signOut = useAction(async () => {
-    const message = 'Your trips stay on this device and in the cloud, but are no longer kept in step.';
-    if (await dialogs.confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))
+    const message = i18n.t(
+      'Your trips stay on this device and in the cloud, but are no longer kept in step.',
+    );
+    if (await dialogs.confirm({ title: i18n.t('Sign out?'), message, confirmLabel: i18n.t('Sign out') }))
       await account.signOut();
   });
   const deleteAccount = useAction(async () => {
-    const message =
-      'Everything in your cloud is deleted for good, including whatever has not been restored to a device. The trips on this device stay.';
+    const message = i18n.t(
+      'Everything in your cloud is deleted for good, including whatever has not been restored to a device. The trips on this device stay.',
+    );
     if (
       await dialogs.confirm({
-        title: 'Delete your account?',
+        title: i18n.t('Delete your account?'),
         message,
-        confirmLabel: 'Delete account',
+        confirmLabel: i18n.t('Delete account'),
         destructive: true,
       })
     ) {
       await account.deleteAccount();
     }
   });
-  const noUsage = usage.isError ? 'Not known while the server is out of reach' : 'Checking…';
+  const noUsage = usage.isError ? i18n.t('Not known while the server is out of reach') : i18n.t('Checking…');
 
   return (
     <>
-      <Section title="Signed in">
-        <Row title="E-mail address" subtitle={rider.email} icon={User} />
-        <Row title="Server" subtitle={account.serverUrl() ?? undefined} icon={Server} />
+      <Section title={i18n.t('Signed in')}>
+        <Row title={i18n.t('E-mail address')} subtitle={rider.email} icon={User} />
+        <Row title={i18n.t('Server')} subtitle={account.serverUrl() ?? undefined} icon={Server} />
         <Row
-          title="Cloud usage"
+          title={i18n.t('Cloud usage')}
           subtitle={
-            usage.data ? `${bytes(usage.data.usedBytes)} of ${bytes(usage.data.quotaBytes)}` : noUsage
+            usage.data
+              ? i18n.t('{used} of {quota}', {
+                  used: bytes(usage.data.usedBytes),
+                  quota: bytes(usage.data.quotaBytes),
+                })
+              : noUsage
           }
           icon={HardDrive}
         />
       </Section>
       <Section>
-        <Row title="Sign out" icon={LogOut} onPress={signOut.run} />
-        <Row title="Delete account" icon={Trash} tone="danger" onPress={deleteAccount.run} />
+        <Row title={i18n.t('Sign out')} icon={LogOut} onPress={signOut.run} />
+        <Row title={i18n.t('Delete account')} icon={Trash} tone="danger" onPress={deleteAccount.run} />
       </Section>
     </>
   );

@@ -48,7 +48,9 @@ export function Backup({
   const backUp = useAction(async () => {
     await sync.backUpAll();
     if (synced === total)
-      showToast(total === 0 ? 'There are no trips to back up yet.' : 'Every trip is backed up.');
+      showToast(
+        total === 0 ? i18n.t('There are no trips to back up yet.') : i18n.t('Every trip is backed up.'),
+      );
   });
   const backUpOthers = useAction(() => sync.backUpAll({ withOtherAccounts: true }));
   const [hasAskedToRestore, setAskedToRestore] = useState(false);
@@ -76,37 +78,47 @@ export function Backup({
       {rider.backsUpNew === null && synced > 0 && (
         <Banner
           tone="accent"
-          title="Back up new trips automatically?"
-          message="Each trip goes to your server as soon as it is saved."
-          action={{ label: 'Turn on', onPress: () => setBacksUpNew.run(true) }}
+          title={i18n.t('Back up new trips automatically?')}
+          message={i18n.t('Each trip goes to your server as soon as it is saved.')}
+          action={{ label: i18n.t('Turn on'), onPress: () => setBacksUpNew.run(true) }}
           onDismiss={() => setBacksUpNew.run(false)}
         />
       )}
-      <Section title="Backup" padded>
+      <Section title={i18n.t('Backup')} padded>
         <FigureGrid>
-          <Figure label="Backed up" value={tripsInParts(synced, format)} />
-          <Figure label="Not backed up" value={tripsInParts(total - synced, format)} />
+          <Figure label={i18n.t('Backed up')} value={tripsInParts(synced, format)} />
+          <Figure label={i18n.t('Not backed up')} value={tripsInParts(total - synced, format)} />
         </FigureGrid>
         {uploading > 0 ? (
           <ProgressBar
-            label="Backing up"
+            label={i18n.t('Backing up')}
             fraction={synced / (synced + uploading)}
-            detail={`${format.count(uploading, 'trip')} to go`}
+            detail={i18n.t('{uploading, plural, one {# trip} other {# trips}} to go', { uploading })}
             onCancel={cancelBackup.run}
           />
         ) : (
-          <Button label="Back up all" icon={CloudUpload} onPress={backUp.run} busy={backUp.isBusy} />
+          <Button
+            label={i18n.t('Back up all')}
+            icon={CloudUpload}
+            onPress={backUp.run}
+            busy={backUp.isBusy}
+          />
         )}
         {progress ? (
           <ProgressBar
-            label={progress.of === 'trips' ? 'Restoring trips' : 'Restoring photos and videos'}
+            label={
+              progress.of === 'trips' ? i18n.t('Restoring trips') : i18n.t('Restoring photos and videos')
+            }
             fraction={progress.done / progress.total}
-            detail={`${format.number(progress.done)} of ${format.number(progress.total)}`}
+            detail={i18n.t('{done} of {total}', {
+              done: format.number(progress.done),
+              total: format.number(progress.total),
+            })}
             onCancel={cancelRestore.run}
           />
         ) : (
           <Button
-            label="Restore"
+            label={i18n.t('Restore')}
             variant="tinted"
             icon={CloudDownload}
             onPress={restore.run}
@@ -115,10 +127,14 @@ export function Backup({
         )}
       </Section>
       <Section>
-        <SwitchRow title="Back up new trips" value={rider.backsUpNew ?? false} onChange={setBacksUpNew.run} />
         <SwitchRow
-          title="Videos on mobile data"
-          subtitle="Otherwise they wait for Wi-Fi"
+          title={i18n.t('Back up new trips')}
+          value={rider.backsUpNew ?? false}
+          onChange={setBacksUpNew.run}
+        />
+        <SwitchRow
+          title={i18n.t('Videos on mobile data')}
+          subtitle={i18n.t('Otherwise they wait for Wi-Fi')}
           value={videosOnMobileData}
           onChange={setVideos.run}
         />

@@ -15,7 +15,7 @@ export function CloudBadge({ state }: { state: CloudState }): ReactElement | nul
     <View style={styles.badge}>
       <Icon icon={icon} size={14} color={color} />
       <Text variant="caption" color={color}>
-        {word}
+        {word()}
       </Text>
     </View>
   );

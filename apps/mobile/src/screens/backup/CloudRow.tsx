@@ -1,5 +1,6 @@
 import type { BackupStatus } from '@bike/logbook/backup/sync/statuses';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -12,14 +13,14 @@ import { Row } from '../../ui/Row';
 import { CloudBadge } from './CloudBadge';
 import { useRider } from './use-cloud';
 
-const NOTES: Partial<Record<BackupStatus, string>> = {
-  offline: 'Uploads when you are back online',
-  wifi: 'Waiting for Wi-Fi, because it has a video',
-  quota: 'Cloud storage full',
-  unreadable: 'Update the app to sync this trip',
-  failed: 'The upload failed, and will be tried again',
-  removing: 'Being removed from the cloud',
-  otherAccount: 'Backed up to another account',
+const NOTES: Partial<Record<BackupStatus, () => string>> = {
+  offline: () => i18n.t('Uploads when you are back online'),
+  wifi: () => i18n.t('Waiting for Wi-Fi, because it has a video'),
+  quota: () => i18n.t('Cloud storage full'),
+  unreadable: () => i18n.t('Update the app to sync this trip'),
+  failed: () => i18n.t('The upload failed, and will be tried again'),
+  removing: () => i18n.t('Being removed from the cloud'),
+  otherAccount: () => i18n.t('Backed up to another account'),
 };
 const NOT_WANTED: readonly BackupStatus[] = ['local', 'removing', 'otherAccount'];
 const STUCK: readonly BackupStatus[] = ['quota', 'failed'];
@@ -30,8 +31,8 @@ export function CloudRow({ trip }: { trip: Trip }): ReactElement {
   if (rider) return <SignedInRows trip={trip} userId={rider.userId} />;
   return (
     <Row
-      title="Upload to cloud"
-      subtitle="Sign in to back up your trips"
+      title={i18n.t('Upload to cloud')}
+      subtitle={i18n.t('Sign in to back up your trips')}
       icon={CloudUpload}
       chevron
       onPress={() => navigation.navigate('Account')}
@@ -49,28 +50,36 @@ function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactEl
   });
   const upload = useAction(() => sync.upload(trip.id));
   const remove = useAction(async () => {
-    const message =
-      'The trip and its photos and videos are deleted from the server. Each device keeps its own copy.';
+    const message = i18n.t(
+      'The trip and its photos and videos are deleted from the server. Each device keeps its own copy.',
+    );
     if (
       await dialogs.confirm({
-        title: 'Remove from cloud?',
+        title: i18n.t('Remove from cloud?'),
         message,
-        confirmLabel: 'Remove',
+        confirmLabel: i18n.t('Remove'),
         destructive: true,
       })
     ) {
       await sync.removeFromCloud(trip.id);
     }
   });
-  const details = { subtitle: NOTES[status], trailing: <CloudBadge state={trip.cloudState} /> };
+  const details = { subtitle: NOTES[status]?.(), trailing: <CloudBadge state={trip.cloudState} /> };
 
   if (NOT_WANTED.includes(status))
-    return <Row title="Upload to cloud" icon={CloudUpload} onPress={upload.run} {...details} />;
+    return <Row title={i18n.t('Upload to cloud')} icon={CloudUpload} onPress={upload.run} {...details} />;
   const isStuck = STUCK.includes(status);
   return (
     <>
-      {isStuck && <Row title="Try the upload again" icon={CloudUpload} onPress={upload.run} {...details} />}
-      <Row title="Remove from cloud" icon={CloudOff} onPress={remove.run} {...(!isStuck && details)} />
+      {isStuck && (
+        <Row title={i18n.t('Try the upload again')} icon={CloudUpload} onPress={upload.run} {...details} />
+      )}
+      <Row
+        title={i18n.t('Remove from cloud')}
+        icon={CloudOff}
+        onPress={remove.run}
+        {...(!isStuck && details)}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
@@ -29,18 +30,18 @@ export function CodeForm({ email, onBack, onSignedIn }: CodeFormProps): ReactEle
     await account.requestCode(email);
     setCode('');
     setProblem(null);
-    showToast('A new code is on its way.');
+    showToast(i18n.t('A new code is on its way.'));
   });
 
   return (
-    <Screen footer={<Button label="Sign in" onPress={signIn.run} busy={signIn.isBusy} />}>
+    <Screen footer={<Button label={i18n.t('Sign in')} onPress={signIn.run} busy={signIn.isBusy} />}>
       <Section padded>
-        <Text variant="heading">Check your e-mail</Text>
+        <Text variant="heading">{i18n.t('Check your e-mail')}</Text>
         <Text variant="callout" color="secondary">
-          A code is on its way to {email}. It works for ten minutes.
+          {i18n.t('A code is on its way to {email}. It works for ten minutes.', { email })}
         </Text>
         <TextField
-          label="Code"
+          label={i18n.t('Code')}
           error={problem}
           value={code}
           onChangeText={setCode}
@@ -51,8 +52,8 @@ export function CodeForm({ email, onBack, onSignedIn }: CodeFormProps): ReactEle
         />
       </Section>
       <Section>
-        <Row title="Send a new code" tone="accent" onPress={resend.run} busy={resend.isBusy} />
-        <Row title="Use another address" tone="accent" onPress={onBack} />
+        <Row title={i18n.t('Send a new code')} tone="accent" onPress={resend.run} busy={resend.isBusy} />
+        <Row title={i18n.t('Use another address')} tone="accent" onPress={onBack} />
       </Section>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { parseServerUrl } from '@bike/logbook/backup/account/server-url';
 import { explain } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -30,16 +31,17 @@ export function EmailForm({ email, onChange, onSent }: EmailFormProps): ReactEle
   }, setProblem);
 
   return (
-    <Screen footer={<Button label="Send code" onPress={send.run} busy={send.isBusy} />}>
+    <Screen footer={<Button label={i18n.t('Send code')} onPress={send.run} busy={send.isBusy} />}>
       <Section padded>
-        <Text variant="heading">A lost phone loses nothing</Text>
+        <Text variant="heading">{i18n.t('A lost phone loses nothing')}</Text>
         <Text variant="callout" color="secondary">
-          Sign in to back up trips, photos and videos, and to restore them on another device. Everything else
-          works without an account.
+          {i18n.t(
+            'Sign in to back up trips, photos and videos, and to restore them on another device. Everything else works without an account.',
+          )}
         </Text>
         <TextField
-          label="E-mail address"
-          hint="You get a six-digit code. There is no password."
+          label={i18n.t('E-mail address')}
+          hint={i18n.t('You get a six-digit code. There is no password.')}
           error={problem}
           value={email}
           onChangeText={onChange}
@@ -51,7 +53,7 @@ export function EmailForm({ email, onChange, onSent }: EmailFormProps): ReactEle
           enterKeyHint="send"
         />
       </Section>
-      <Section footer="Backups go to this server and nowhere else. You can run your own.">
+      <Section footer={i18n.t('Backups go to this server and nowhere else. You can run your own.')}>
         <ServerRow />
       </Section>
     </Screen>
@@ -64,8 +66,8 @@ function ServerRow(): ReactElement {
   const serverUrl = useSettings().serverUrl ?? account.serverUrl();
   const change = useAction(async () => {
     const typed = await dialogs.prompt({
-      title: 'Server',
-      label: 'Server address',
+      title: i18n.t('Server'),
+      label: i18n.t('Server address'),
       initialValue: serverUrl ?? '',
       inputMode: 'url',
       validate: serverUrlProblem,
@@ -74,8 +76,8 @@ function ServerRow(): ReactElement {
   });
   return (
     <Row
-      title="Server"
-      subtitle={serverUrl ?? 'Enter its address'}
+      title={i18n.t('Server')}
+      subtitle={serverUrl ?? i18n.t('Enter its address')}
       icon={Server}
       chevron
       onPress={change.run}

@@ -1,9 +1,9 @@
 import type { BackupStatus } from '@bike/logbook/backup/sync/statuses';
 import { wordProblem } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
-import { useFormat } from '../../ui/use-format';
-import { countMedia } from '../media/wording';
+
 import { useSyncActivity } from './use-cloud';
 
 interface SyncNoticesProps {
@@ -20,8 +20,6 @@ export function SyncNotices({
   onSignInAgain,
   onBackUpOthers,
 }: SyncNoticesProps): ReactElement {
-  const format = useFormat();
-  const { count } = format;
   const { isOffline, needsSignIn, problem, progress, report } = useSyncActivity();
   const { quota = 0, wifi = 0, otherAccount = 0 } = counts;
   const { fetched = 0, restorable = 0, videosWaiting = 0, damaged = 0, newer = 0 } = report ?? {};
@@ -31,19 +29,22 @@ export function SyncNotices({
   return (
     <>
       {isOffline ? (
-        <Banner title="You are offline" message="Backup goes on by itself when you are back online." />
+        <Banner
+          title={i18n.t('You are offline')}
+          message={i18n.t('Backup goes on by itself when you are back online.')}
+        />
       ) : needsSignIn ? (
         <Banner
           tone="warning"
-          title="Your session has ended"
-          message="Backup goes on once you have signed in."
-          action={{ label: 'Sign in again', onPress: onSignInAgain }}
+          title={i18n.t('Your session has ended')}
+          message={i18n.t('Backup goes on once you have signed in.')}
+          action={{ label: i18n.t('Sign in again'), onPress: onSignInAgain }}
         />
       ) : (
         problem && (
           <Banner
             tone="warning"
-            title="Backup is held up, and will be tried again"
+            title={i18n.t('Backup is held up, and will be tried again')}
             message={wordProblem(problem)}
           />
         )
@@ -51,52 +52,76 @@ export function SyncNotices({
       {quota > 0 && (
         <Banner
           tone="danger"
-          title="Cloud storage full"
-          message={`${count(quota, 'trip')} did not fit. Remove some trips from the cloud, then tap Back up all.`}
+          title={i18n.t('Cloud storage full')}
+          message={i18n.t(
+            '{quota, plural, one {# trip} other {# trips}} did not fit. Remove some trips from the cloud, then tap Back up all.',
+            { quota },
+          )}
         />
       )}
       {wifi + videosWaiting > 0 && (
         <Banner
-          title="Waiting for Wi-Fi"
-          message="Videos, and the trips that they go up with, move once you are on Wi-Fi."
+          title={i18n.t('Waiting for Wi-Fi')}
+          message={i18n.t('Videos, and the trips that they go up with, move once you are on Wi-Fi.')}
         />
       )}
-      {fetched > 0 && <Banner tone="accent" title={`${count(fetched, 'trip')} restored`} />}
+      {fetched > 0 && (
+        <Banner
+          tone="accent"
+          title={i18n.t('{fetched, plural, one {# trip} other {# trips}} restored', { fetched })}
+        />
+      )}
       {hasAskedToRestore && hasEverything && (
-        <Banner tone="accent" title="Every trip in your cloud is on this device" />
+        <Banner tone="accent" title={i18n.t('Every trip in your cloud is on this device')} />
       )}
       {restorable + restorableMedia > 0 && (
         <Banner
-          title={`${restorable > 0 ? count(restorable, 'trip') : countMedia(restorableMedia, format)} only in the cloud`}
-          message="Tap Restore to bring them to this device."
+          title={
+            restorable > 0
+              ? i18n.t('{restorable, plural, one {# trip} other {# trips}} only in the cloud', { restorable })
+              : i18n.t(
+                  '{restorableMedia, plural, one {# photo or video} other {# photos and videos}} only in the cloud',
+                  { restorableMedia },
+                )
+          }
+          message={i18n.t('Tap Restore to bring them to this device.')}
         />
       )}
       {mediaLeftOut > 0 && (
         <Banner
           tone="warning"
-          title={`${countMedia(mediaLeftOut, format)} not backed up`}
-          message="An original that is gone, out of the app’s reach or over 4 GB is left out. Check that the app may use your photos."
+          title={i18n.t(
+            '{mediaLeftOut, plural, one {# photo or video} other {# photos and videos}} not backed up',
+            { mediaLeftOut },
+          )}
+          message={i18n.t(
+            'An original that is gone, out of the app’s reach or over 4 GB is left out. Check that the app may use your photos.',
+          )}
         />
       )}
       {damaged > 0 && (
         <Banner
           tone="warning"
-          title={`${count(damaged, 'trip')} could not be read`}
-          message="The copy in the cloud is damaged. A device that still has the trip mends it when it next syncs."
+          title={i18n.t('{damaged, plural, one {# trip} other {# trips}} could not be read', { damaged })}
+          message={i18n.t(
+            'The copy in the cloud is damaged. A device that still has the trip mends it when it next syncs.',
+          )}
         />
       )}
       {newer > 0 && (
         <Banner
           tone="warning"
-          title={`${count(newer, 'trip')} from a newer version`}
-          message="Update the app, then tap Restore."
+          title={i18n.t('{newer, plural, one {# trip} other {# trips}} from a newer version', { newer })}
+          message={i18n.t('Update the app, then tap Restore.')}
         />
       )}
       {otherAccount > 0 && (
         <Banner
-          title={`${count(otherAccount, 'trip')} from another account`}
-          message="Back up all leaves these out."
-          action={{ label: 'Back up here too', onPress: onBackUpOthers }}
+          title={i18n.t('{otherAccount, plural, one {# trip} other {# trips}} from another account', {
+            otherAccount,
+          })}
+          message={i18n.t('Back up all leaves these out.')}
+          action={{ label: i18n.t('Back up here too'), onPress: onBackUpOthers }}
         />
       )}
     </>

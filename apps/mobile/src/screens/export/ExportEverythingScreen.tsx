@@ -1,5 +1,6 @@
 import type { ExportedLibrary } from '@bike/logbook/export/export-everything';
 import { explain } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
@@ -15,7 +16,6 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import { shareExported } from './share-exported';
-import { countMedia } from '../media/wording';
 import { useExportEverything } from './use-export-everything';
 
 export function ExportEverythingScreen(): ReactElement {
@@ -31,25 +31,29 @@ export function ExportEverythingScreen(): ReactElement {
   const footer =
     state.step === 'ready' ? (
       <Button
-        label="Save the archive"
+        label={i18n.t('Save the archive')}
         icon={Share}
         onPress={() => share.run(state.result)}
         busy={share.isBusy}
       />
     ) : (
-      <Button label="Make the archive" onPress={start} busy={state.step === 'working'} />
+      <Button label={i18n.t('Make the archive')} onPress={start} busy={state.step === 'working'} />
     );
 
   return (
     <Screen footer={footer}>
       {state.step === 'failed' && (
-        <Banner tone="danger" title="The archive could not be made" message={explain(state.error)} />
+        <Banner
+          tone="danger"
+          title={i18n.t('The archive could not be made')}
+          message={explain(state.error)}
+        />
       )}
       {state.step === 'working' && (
         <Section padded>
           <ProgressBar
-            label="Making the archive"
-            detail="Keep this screen open"
+            label={i18n.t('Making the archive')}
+            detail={i18n.t('Keep this screen open')}
             fraction={state.fraction}
             onCancel={cancel}
           />
@@ -57,22 +61,28 @@ export function ExportEverythingScreen(): ReactElement {
       )}
       {state.step === 'ready' && <Outcome exported={state.result} />}
       <Section
-        title="One ZIP file, no account needed"
-        footer="Import it in this app to get the same library back. It holds your whole tracks, hidden areas included, so keep it to yourself. Recently deleted is left out."
+        title={i18n.t('One ZIP file, no account needed')}
+        footer={i18n.t(
+          'Import it in this app to get the same library back. It holds your whole tracks, hidden areas included, so keep it to yourself. Recently deleted is left out.',
+        )}
       >
         <Row
           icon={Route}
-          title="Trips"
-          subtitle="As GPX files that any tool opens"
+          title={i18n.t('Trips')}
+          subtitle={i18n.t('As GPX files that any tool opens')}
           value={format.number(counts?.tripCount)}
         />
         <Row
           icon={Images}
-          title="Photos and videos"
-          subtitle="The originals"
+          title={i18n.t('Photos and videos')}
+          subtitle={i18n.t('The originals')}
           value={format.number(counts?.mediaCount)}
         />
-        <Row icon={Settings} title="Everything else" subtitle="Notes, bikes, pauses, pins and settings" />
+        <Row
+          icon={Settings}
+          title={i18n.t('Everything else')}
+          subtitle={i18n.t('Notes, bikes, pauses, pins and settings')}
+        />
       </Section>
     </Screen>
   );
@@ -85,20 +95,30 @@ function Outcome({ exported }: { exported: ExportedLibrary }): ReactElement {
     <>
       <Banner
         tone="accent"
-        title="The archive is ready"
-        message={`${format.count(tripCount, 'trip')}, ${format.bytes(file.sizeBytes)}. Save it somewhere outside this app.`}
+        title={i18n.t('The archive is ready')}
+        message={i18n.t(
+          '{tripCount, plural, one {# trip} other {# trips}}, {size}. Save it somewhere outside this app.',
+          { tripCount, size: format.bytes(file.sizeBytes) },
+        )}
       />
       {missingMediaCount > 0 && (
         <Banner
           tone="warning"
-          title={`${countMedia(missingMediaCount, format)} left out`}
-          message="The app can’t open what was deleted from your photo library, or is only in the cloud while you are offline. The pins are kept."
+          title={i18n.t(
+            '{missingMediaCount, plural, one {# photo or video} other {# photos and videos}} left out',
+            { missingMediaCount },
+          )}
+          message={i18n.t(
+            'The app can’t open what was deleted from your photo library, or is only in the cloud while you are offline. The pins are kept.',
+          )}
         />
       )}
       {unreadableTripNames.length > 0 && (
         <Banner
           tone="danger"
-          title={`${format.count(unreadableTripNames.length, 'trip')} could not be read`}
+          title={i18n.t('{count, plural, one {# trip} other {# trips}} could not be read', {
+            count: unreadableTripNames.length,
+          })}
           message={unreadableTripNames.join(', ')}
         />
       )}

@@ -1,5 +1,6 @@
 import type { ExportFormat } from '@bike/core/formats/write';
 import type { Trip } from '@bike/logbook/trips/trip';
+import { i18n } from '@bike/messages/i18n';
 import Earth from 'lucide-react-native/icons/earth';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
@@ -17,15 +18,15 @@ export function ExportRows({ trip }: { trip: Trip }): ReactElement {
         trip={trip}
         format="gpx"
         icon={FileDown}
-        title="Export GPX"
-        subtitle="The whole trip, for other apps and devices"
+        title={i18n.t('Export GPX')}
+        subtitle={i18n.t('The whole trip, for other apps and devices')}
       />
       <ExportRow
         trip={trip}
         format="kml"
         icon={Earth}
-        title="Export KML"
-        subtitle="For Google Earth, without times"
+        title={i18n.t('Export KML')}
+        subtitle={i18n.t('For Google Earth, without times')}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, useState } from 'react';
@@ -30,7 +31,11 @@ export function IncomingFiles(): ReactElement | null {
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
       <View style={[styles.target, { borderColor: colors.graphic }]}>
-        <EmptyState icon={FileUp} title="Drop to import" message="GPX, KML, KMZ, FIT, TCX or a ZIP of them" />
+        <EmptyState
+          icon={FileUp}
+          title={i18n.t('Drop to import')}
+          message={i18n.t('GPX, KML, KMZ, FIT, TCX or a ZIP of them')}
+        />
       </View>
     </View>
   );

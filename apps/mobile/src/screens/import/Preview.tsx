@@ -1,6 +1,7 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import type { ImportPreview } from '@bike/logbook/import/preview';
 import { whyNotAName } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { useMemo, useState } from 'react';
@@ -39,10 +40,10 @@ export function Preview({ preview, onChooseAnother }: PreviewProps): ReactElemen
   });
 
   const footer = isTooShort ? (
-    <Button label="Choose another file" onPress={onChooseAnother} />
+    <Button label={i18n.t('Choose another file')} onPress={onChooseAnother} />
   ) : (
     <Button
-      label={duplicateOf ? 'Save anyway' : 'Save'}
+      label={duplicateOf ? i18n.t('Save anyway') : i18n.t('Save')}
       disabled={problem !== null}
       busy={saving.isBusy}
       onPress={saving.run}
@@ -53,25 +54,40 @@ export function Preview({ preview, onChooseAnother }: PreviewProps): ReactElemen
       {isTooShort && (
         <Banner
           tone="warning"
-          title="Too short to save"
-          message={`A trip needs at least 2 points and ${format.shortDistance(MIN_TRIP_DISTANCE_M)}.`}
+          title={i18n.t('Too short to save')}
+          message={i18n.t('A trip needs at least 2 points and {distance}.', {
+            distance: format.shortDistance(MIN_TRIP_DISTANCE_M),
+          })}
         />
       )}
       {duplicateOf && (
         <Banner
           tone="warning"
-          title={`You already have this ${draft.kind}`}
-          message={`“${duplicateOf.name}”, ${format.date(duplicateOf.startedAtMs, duplicateOf.timeZone)}`}
+          title={
+            draft.kind === 'ride'
+              ? i18n.t('You already have this ride')
+              : i18n.t('You already have this route')
+          }
+          message={i18n.t('“{name}”, {date}', {
+            name: duplicateOf.name,
+            date: format.date(duplicateOf.startedAtMs, duplicateOf.timeZone),
+          })}
           action={{
-            label: 'Open it',
+            label: i18n.t('Open it'),
             onPress: () => navigation.navigate('TripDetail', { tripId: duplicateOf.id }),
           }}
         />
       )}
       {!isTooShort && (
-        <TextField label="Name" value={name} error={problem} onChangeText={setName} enterKeyHint="done" />
+        <TextField
+          label={i18n.t('Name')}
+          value={name}
+          error={problem}
+          onChangeText={setName}
+          enterKeyHint="done"
+        />
       )}
-      {note && !isTooShort && <Banner icon={Route} title="This is a route" message={note} />}
+      {note && !isTooShort && <Banner icon={Route} title={i18n.t('This is a route')} message={note} />}
       <PreviewFacts preview={preview} />
     </MapLayout>
   );
@@ -82,5 +98,5 @@ function PreviewMap({ outline }: Pick<ImportPreview, 'outline'>): ReactElement {
   const paths = useMemo(() => exactPathsOf(outline), [outline]);
   const lines = useMemo(() => [{ id: 'route', paths, ...style }], [paths, style]);
   const markers = useMemo(() => endMarkers(paths), [paths]);
-  return <MapView label="The route in the file" lines={lines} markers={markers} />;
+  return <MapView label={i18n.t('The route in the file')} lines={lines} markers={markers} />;
 }

@@ -1,5 +1,6 @@
 import { extentOf } from '@bike/core/math/extent';
 import type { ImportPreview } from '@bike/logbook/import/preview';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
 import { Figure, FigureGrid } from '../../ui/Figure';
@@ -9,9 +10,9 @@ import { useFormat } from '../../ui/use-format';
 import { leftOutNotes } from './preview-notes';
 
 const SENSORS = [
-  ['heartRateBpm', 'Heart rate'],
-  ['cadenceRpm', 'Cadence'],
-  ['powerW', 'Power'],
+  ['heartRateBpm', () => i18n.t('Heart rate')],
+  ['cadenceRpm', () => i18n.t('Cadence')],
+  ['powerW', () => i18n.t('Power')],
 ] as const;
 
 /** What the file holds, and what of it is left out. */
@@ -26,36 +27,38 @@ export function PreviewFacts({
     () => (draft.kind === 'ride' ? extentOf(track.timeMs)?.min : undefined),
     [draft, track],
   );
-  const sensors = SENSORS.filter(([column]) => track[column]).map(([, label]) => label);
-  const leftOut = leftOutNotes(file.leftOut, format.count);
+  const sensors = SENSORS.filter(([column]) => track[column]).map(([, label]) => label());
+  const leftOut = leftOutNotes(file.leftOut);
   return (
     <>
       <Section padded>
         <FigureGrid>
-          <Figure label="Distance" value={format.parts.distance(figures.distanceM)} />
-          <Figure label="Points" value={format.parts.number(track.length)} />
+          <Figure label={i18n.t('Distance')} value={format.parts.distance(figures.distanceM)} />
+          <Figure label={i18n.t('Points')} value={format.parts.number(track.length)} />
           <Figure
-            label="Moving time"
+            label={i18n.t('Moving time')}
             value={startMs === undefined ? null : format.parts.duration(figures.movingS)}
           />
           <Figure
-            label="Elevation gain"
+            label={i18n.t('Elevation gain')}
             value={figures.elevGainM === null ? null : format.parts.elevation(figures.elevGainM)}
           />
         </FigureGrid>
       </Section>
       {leftOut.length > 0 && (
-        <Section title="Left out">
+        <Section title={i18n.t('Left out')}>
           {leftOut.map((note) => (
             <Row key={note} title={note} />
           ))}
         </Section>
       )}
-      <Section title="In the file">
-        {startMs !== undefined && <Row title="Start" value={format.dateTime(startMs, draft.timeZone)} />}
-        <Row title="Format" value={file.format.toUpperCase()} />
-        <Row title="Segments" value={format.number(track.segmentStarts.length)} />
-        {sensors.length > 0 && <Row title="Sensors" subtitle={sensors.join(', ')} />}
+      <Section title={i18n.t('In the file')}>
+        {startMs !== undefined && (
+          <Row title={i18n.t('Start')} value={format.dateTime(startMs, draft.timeZone)} />
+        )}
+        <Row title={i18n.t('Format')} value={file.format.toUpperCase()} />
+        <Row title={i18n.t('Segments')} value={format.number(track.segmentStarts.length)} />
+        {sensors.length > 0 && <Row title={i18n.t('Sensors')} subtitle={sensors.join(', ')} />}
       </Section>
     </>
   );

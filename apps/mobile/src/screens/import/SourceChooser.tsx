@@ -1,5 +1,6 @@
 import { MAX_FILE_MB } from '@bike/core/formats/file-error';
 import { webAddressOf } from '@bike/logbook/import/download';
+import { i18n } from '@bike/messages/i18n';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
@@ -37,26 +38,28 @@ export function SourceChooser({ link, onChangeLink, onChoose }: SourceChooserPro
     <>
       <Section
         padded
-        title="From a file"
+        title={i18n.t('From a file')}
         footer={
           canDropFiles
-            ? 'You can also drop files on any screen.'
-            : 'You can also open a mail attachment with this app.'
+            ? i18n.t('You can also drop files on any screen.')
+            : i18n.t('You can also open a mail attachment with this app.')
         }
       >
         <Text variant="callout" color="secondary">
-          GPX, KML, KMZ, FIT or TCX, up to {MAX_FILE_MB}&nbsp;MB. To bring in many rides, choose several files
-          or a ZIP, such as your Strava export.
+          {i18n.t(
+            'GPX, KML, KMZ, FIT or TCX, up to {megabytes}\u00a0MB. To bring in many rides, choose several files or a ZIP, such as your Strava export.',
+            { megabytes: MAX_FILE_MB },
+          )}
         </Text>
-        <Button label="Choose files" icon={FileUp} onPress={picking.run} />
+        <Button label={i18n.t('Choose files')} icon={FileUp} onPress={picking.run} />
       </Section>
-      <Section padded title="From the web">
+      <Section padded title={i18n.t('From the web')}>
         <TextField
-          label="Link to a file"
-          placeholder="https://"
+          label={i18n.t('Link to a file')}
+          placeholder={i18n.t('https://')}
           icon={Link}
           value={link}
-          error={link === rejectedLink ? 'Enter a web address that starts with https://' : null}
+          error={link === rejectedLink ? i18n.t('Enter a web address that starts with https://') : null}
           onChangeText={onChangeLink}
           onSubmitEditing={download}
           inputMode="url"
@@ -64,7 +67,7 @@ export function SourceChooser({ link, onChangeLink, onChoose }: SourceChooserPro
           autoCapitalize="none"
           autoCorrect={false}
         />
-        <Button label="Download" variant="secondary" onPress={download} />
+        <Button label={i18n.t('Download')} variant="secondary" onPress={download} />
       </Section>
     </>
   );

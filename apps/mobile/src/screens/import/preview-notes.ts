@@ -1,32 +1,33 @@
 import type { LeftOut, PointOrigin } from '@bike/core/formats/route-file';
 import type { ImportPreview } from '@bike/logbook/import/preview';
+import { i18n } from '@bike/messages/i18n';
 
-type Count = (count: number, noun: string) => string;
-
-const WHY_A_ROUTE: Record<PointOrigin, string> = {
-  track: 'The track has no times.',
-  line: 'The file has a line without times.',
-  course: 'The file is a planned course.',
-  route: 'The file has no recorded track, so its planned route is used.',
-  waypoints: 'The file has no track and no route, so its waypoints are joined in order.',
+const WHY_A_ROUTE: Record<PointOrigin, () => string> = {
+  track: () => i18n.t('The track has no times.'),
+  line: () => i18n.t('The file has a line without times.'),
+  course: () => i18n.t('The file is a planned course.'),
+  route: () => i18n.t('The file has no recorded track, so its planned route is used.'),
+  waypoints: () => i18n.t('The file has no track and no route, so its waypoints are joined in order.'),
 };
 
 /** Null for a ride. */
 export function routeNote({ file, draft }: ImportPreview): string | null {
   if (draft.kind === 'ride') return null;
-  return `${WHY_A_ROUTE[file.origin]} You can follow it, and it stays out of your totals and records.`;
+  return i18n.t('{why} You can follow it, and it stays out of your totals and records.', {
+    why: WHY_A_ROUTE[file.origin](),
+  });
 }
 
-export function leftOutNotes(
-  { emptyPoints, waypoints, lines, polygons, links }: LeftOut,
-  count: Count,
-): string[] {
+export function leftOutNotes({ emptyPoints, waypoints, lines, polygons, links }: LeftOut): string[] {
   const notes: [number, string][] = [
-    [emptyPoints, `${count(emptyPoints, 'point')} without a position`],
-    [waypoints, count(waypoints, 'waypoint')],
-    [lines, `${count(lines, 'line')} beside the recorded track`],
-    [polygons, count(polygons, 'polygon')],
-    [links, `${count(links, 'link')} to other files`],
+    [
+      emptyPoints,
+      i18n.t('{emptyPoints, plural, one {# point} other {# points}} without a position', { emptyPoints }),
+    ],
+    [waypoints, i18n.t('{waypoints, plural, one {# waypoint} other {# waypoints}}', { waypoints })],
+    [lines, i18n.t('{lines, plural, one {# line} other {# lines}} beside the recorded track', { lines })],
+    [polygons, i18n.t('{polygons, plural, one {# polygon} other {# polygons}}', { polygons })],
+    [links, i18n.t('{links, plural, one {# link} other {# links}} to other files', { links })],
   ];
   return notes.filter(([amount]) => amount > 0).map(([, note]) => note);
 }

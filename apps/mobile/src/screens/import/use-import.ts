@@ -2,6 +2,7 @@ import { FileError } from '@bike/core/formats/file-error';
 import type { ImportPreview } from '@bike/logbook/import/preview';
 import type { Logbook } from '@bike/logbook/logbook';
 import type { Job } from '@bike/logbook/pace';
+import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import { offerOf } from '../../platform/offered-file';
 import type { OfferedFile } from '../../platform/offered-file';
@@ -30,8 +31,8 @@ export function useImport(source: ImportSource | null): { state: JobState<Found>
     download.step === 'ready' ? download.result : source && 'files' in source ? source.files : null;
   const reading = useJob(useMemo(() => files && ((job: Job) => read(imports, files, job)), [imports, files]));
   return download.step === 'working' || download.step === 'failed'
-    ? { state: download, label: 'Downloading' }
-    : { state: reading, label: 'Reading the file' };
+    ? { state: download, label: i18n.t('Downloading') }
+    : { state: reading, label: i18n.t('Reading the file') };
 }
 
 async function read(imports: Logbook['imports'], files: readonly OfferedFile[], job: Job): Promise<Found> {

@@ -56,11 +56,6 @@ export function countOf(shots: readonly Pick<Shot, 'kind'>[]): string {
   );
 }
 
-/** Where the kinds are not known. */
-export function countMedia(count: number, format: Format): string {
-  return format.count(count, 'photo or video', 'photos and videos');
-}
-
 export function attachedNotice(attached: number, unplaced: number): string {
   if (unplaced === 0)
     return i18n.t('{attached, plural, one {# item} other {# items}} attached', { attached });

@@ -1,5 +1,6 @@
 import { isUnderWay } from '@bike/logbook/import/bulk/bulk-import';
 import { wordProblem } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
@@ -19,13 +20,13 @@ export function BulkImportBanner(): ReactElement | null {
     <Banner
       tone={status.problem ? 'warning' : status.state === 'finished' ? 'accent' : 'info'}
       icon={isWorking ? FileDown : undefined}
-      title={headlineOf(status, format)}
+      title={headlineOf(status)}
       message={
         status.problem
           ? wordProblem(status.problem)
           : isWorking
             ? progressOf(status, format).detail
-            : 'See the report'
+            : i18n.t('See the report')
       }
       onPress={() => navigation.navigate('BulkImport')}
     />

@@ -1,4 +1,5 @@
 import { isUnderWay } from '@bike/logbook/import/bulk/bulk-import';
+import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
@@ -46,8 +47,10 @@ export function BulkImportScreen({ route }: StaticScreenProps<{ files?: string }
       ) : (
         <EmptyState
           icon={FolderArchive}
-          title="Bring all your rides"
-          message="Choose many files at once, or a ZIP of them, such as your export from Strava or from this app."
+          title={i18n.t('Bring all your rides')}
+          message={i18n.t(
+            'Choose many files at once, or a ZIP of them, such as your export from Strava or from this app.',
+          )}
         >
           <ChooseFilesButton />
         </EmptyState>

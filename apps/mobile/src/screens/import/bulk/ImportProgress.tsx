@@ -1,5 +1,6 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
 import { wordProblem } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../../platform/keep-awake';
@@ -28,15 +29,17 @@ export function ImportProgress({ status }: { status: BulkImportStatus }): ReactE
         <Banner
           tone="danger"
           message={wordProblem(status.problem)}
-          action={{ label: 'Try again', onPress: retry.run }}
+          action={{ label: i18n.t('Try again'), onPress: retry.run }}
         />
       )}
       <Section
         padded
-        footer="You can leave this screen. If the app is closed, it carries on when you open it again."
+        footer={i18n.t(
+          'You can leave this screen. If the app is closed, it carries on when you open it again.',
+        )}
       >
         <ProgressBar
-          label={headlineOf(status, format)}
+          label={headlineOf(status)}
           {...progressOf(status, format)}
           onCancel={status.state === 'running' ? cancel.run : undefined}
         />

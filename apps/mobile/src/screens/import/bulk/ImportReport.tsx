@@ -1,4 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { i18n } from '@bike/messages/i18n';
 import { wordRemarks } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -48,7 +49,10 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
   }
 
   return (
-    <Screen scroll={false} footer={<Button label="Done" onPress={finish.run} busy={finish.isBusy} />}>
+    <Screen
+      scroll={false}
+      footer={<Button label={i18n.t('Done')} onPress={finish.run} busy={finish.isBusy} />}
+    >
       <GroupedList
         header={<Summary status={status} />}
         groups={groups}
@@ -64,10 +68,19 @@ function Summary({ status }: { status: BulkImportStatus }): ReactElement {
   const dialogs = useDialogs();
   const format = useFormat();
   const undo = useAction(async () => {
+    const { imported } = status;
     const isSure = await dialogs.confirm({
-      title: 'Undo this import?',
-      message: `${format.count(status.imported, 'trip')} will go to Recently deleted for 30 days.${status.choices.settings ? ' The settings that it restored stay.' : ''}`,
-      confirmLabel: 'Undo import',
+      title: i18n.t('Undo this import?'),
+      message: status.choices.settings
+        ? i18n.t(
+            '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days. The settings that it restored stay.',
+            { imported },
+          )
+        : i18n.t(
+            '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days.',
+            { imported },
+          ),
+      confirmLabel: i18n.t('Undo import'),
       destructive: true,
     });
     if (isSure) await bulkImport.undo();
@@ -77,19 +90,20 @@ function Summary({ status }: { status: BulkImportStatus }): ReactElement {
     <>
       <Section padded>
         <Text role="heading" aria-level={2} variant="heading">
-          {headlineOf(status, format)}
+          {headlineOf(status)}
         </Text>
         <Tally status={status} />
         {status.state === 'cancelled' && (
           <Text variant="callout" color="secondary">
-            It stopped after {progressOf(status, format).detail}. Choose the same files again to import the
-            rest.
+            {i18n.t('It stopped after {progress}. Choose the same files again to import the rest.', {
+              progress: progressOf(status, format).detail,
+            })}
           </Text>
         )}
       </Section>
       {status.state !== 'undone' && status.imported > 0 && (
         <Section>
-          <Row title="Undo this import" icon={Undo2} tone="danger" onPress={undo.run} />
+          <Row title={i18n.t('Undo this import')} icon={Undo2} tone="danger" onPress={undo.run} />
         </Section>
       )}
     </>

@@ -1,5 +1,6 @@
 import type { PreparedImport } from '@bike/logbook/import/bulk/bulk-import';
 import { explain } from '@bike/messages/explain';
+import { i18n } from '@bike/messages/i18n';
 import { wordRemarks } from '@bike/messages/import';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -33,7 +34,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   const navigation = useNavigation();
   const preparation = usePreparedImport(props.files);
   if (preparation.step === 'failed')
-    return <Refusal title="These files can’t be imported" message={explain(preparation.error)} />;
+    return <Refusal title={i18n.t('These files can’t be imported')} message={explain(preparation.error)} />;
   if (preparation.step !== 'ready') {
     const fraction =
       preparation.step === 'working' && preparation.fraction !== 1 ? preparation.fraction : null;
@@ -41,7 +42,7 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
       <Screen>
         <Section padded>
           <ProgressBar
-            label="Looking through the files"
+            label={i18n.t('Looking through the files')}
             fraction={fraction}
             onCancel={() => navigation.goBack()}
           />
@@ -53,8 +54,10 @@ export function ImportReview(props: ImportReviewProps): ReactElement {
   if (trackCount > 0 || hasSettings) return <Choices {...props} prepared={preparation.result} />;
   return (
     <Refusal
-      title="No rides found"
-      message={wordRemarks(problems[0]?.remarks) ?? 'There is no GPX, KML, KMZ, FIT or TCX file in it.'}
+      title={i18n.t('No rides found')}
+      message={
+        wordRemarks(problems[0]?.remarks) ?? i18n.t('There is no GPX, KML, KMZ, FIT or TCX file in it.')
+      }
     />
   );
 }
@@ -86,41 +89,64 @@ function Choices({
 
   return (
     <Screen
-      footer={<Button label="Import" onPress={start.run} busy={start.isBusy} disabled={isAnotherRunning} />}
+      footer={
+        <Button
+          label={i18n.t('Import')}
+          onPress={start.run}
+          busy={start.isBusy}
+          disabled={isAnotherRunning}
+        />
+      }
     >
       {isAnotherRunning && !start.isBusy && (
         <Banner
           tone="warning"
-          title="Another import is running"
-          message="You can start this one when it ends."
+          title={i18n.t('Another import is running')}
+          message={i18n.t('You can start this one when it ends.')}
         />
       )}
       <Section
         padded
-        footer="Rides that you already have are skipped, and you can undo the whole import afterwards."
+        footer={i18n.t(
+          'Rides that you already have are skipped, and you can undo the whole import afterwards.',
+        )}
       >
         <Text role="heading" aria-level={2} variant="heading">
-          {files.length === 1 ? files[0].name : format.count(files.length, 'file')}
+          {files.length === 1
+            ? files[0].name
+            : i18n.t('{count, plural, one {# file} other {# files}}', { count: files.length })}
         </Text>
         <FigureGrid>
-          <Figure label={hasTrackFiles ? 'Tracks' : 'Trips'} value={format.parts.number(trackCount)} />
-          {mediaCount > 0 && <Figure label="Photos and videos" value={format.parts.number(mediaCount)} />}
+          <Figure
+            label={hasTrackFiles ? i18n.t('Tracks') : i18n.t('Trips')}
+            value={format.parts.number(trackCount)}
+          />
+          {mediaCount > 0 && (
+            <Figure label={i18n.t('Photos and videos')} value={format.parts.number(mediaCount)} />
+          )}
         </FigureGrid>
       </Section>
       {(hasTrackFiles || hasSettings) && (
-        <Section title="Also import">
+        <Section title={i18n.t('Also import')}>
           {hasTrackFiles && (
             <SwitchRow
-              title="Other sports"
-              subtitle={`Runs, hikes and the like${otherSportCount > 0 ? ` (${format.count(otherSportCount, 'track')})` : ''}. They stay out of your totals.`}
+              title={i18n.t('Other sports')}
+              subtitle={
+                otherSportCount > 0
+                  ? i18n.t(
+                      'Runs, hikes and the like ({otherSportCount, plural, one {# track} other {# tracks}}). They stay out of your totals.',
+                      { otherSportCount },
+                    )
+                  : i18n.t('Runs, hikes and the like. They stay out of your totals.')
+              }
               value={otherSports}
               onChange={setOtherSports}
             />
           )}
           {hasSettings && (
             <SwitchRow
-              title="Settings and hidden areas"
-              subtitle="What you have changed since the export stays."
+              title={i18n.t('Settings and hidden areas')}
+              subtitle={i18n.t('What you have changed since the export stays.')}
               value={settings}
               onChange={setSettings}
             />
@@ -128,7 +154,12 @@ function Choices({
         </Section>
       )}
       {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, remarks }) => (
-        <Banner key={key} tone="warning" title={`Can’t use “${title}”`} message={wordRemarks(remarks)} />
+        <Banner
+          key={key}
+          tone="warning"
+          title={i18n.t('Can’t use “{title}”', { title })}
+          message={wordRemarks(remarks)}
+        />
       ))}
     </Screen>
   );

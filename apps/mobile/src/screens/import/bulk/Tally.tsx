@@ -1,4 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Figure, FigureGrid } from '../../../ui/Figure';
 import { useFormat } from '../../../ui/use-format';
@@ -7,9 +8,9 @@ export function Tally({ status }: { status: BulkImportStatus }): ReactElement {
   const format = useFormat();
   return (
     <FigureGrid columns={3}>
-      <Figure label="Imported" value={format.parts.number(status.imported - status.undone)} />
-      <Figure label="Skipped" value={format.parts.number(status.skipped)} />
-      <Figure label="Failed" value={format.parts.number(status.failed)} />
+      <Figure label={i18n.t('Imported')} value={format.parts.number(status.imported - status.undone)} />
+      <Figure label={i18n.t('Skipped')} value={format.parts.number(status.skipped)} />
+      <Figure label={i18n.t('Failed')} value={format.parts.number(status.failed)} />
     </FigureGrid>
   );
 }

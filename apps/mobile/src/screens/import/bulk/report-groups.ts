@@ -1,25 +1,26 @@
 import type { BulkResult } from '@bike/logbook/import/bulk/schema';
+import { i18n } from '@bike/messages/i18n';
 import type { Group } from '../../../ui/GroupedList';
 import type { Format } from '../../../ui/use-format';
 
 export type ReportLine = BulkResult & { readonly id: string };
 
 /** What needs a look comes first. */
-const TITLES: Record<BulkResult['outcome'], string> = {
-  failed: 'Failed',
-  'no-route': 'Skipped: no route',
-  'too-short': 'Skipped: too short',
-  'other-sport': 'Skipped: other sports',
-  duplicate: 'Skipped: already in your trips',
-  imported: 'Imported',
-};
+const titlesOf = (isUndone: boolean): Record<BulkResult['outcome'], string> => ({
+  failed: i18n.t('Failed'),
+  'no-route': i18n.t('Skipped: no route'),
+  'too-short': i18n.t('Skipped: too short'),
+  'other-sport': i18n.t('Skipped: other sports'),
+  duplicate: i18n.t('Skipped: already in your trips'),
+  imported: isUndone ? i18n.t('Moved to Recently deleted') : i18n.t('Imported'),
+});
 
 export function reportGroups(
   results: readonly BulkResult[],
   isUndone: boolean,
   format: Format,
 ): Group<ReportLine>[] {
-  return Object.entries(isUndone ? { ...TITLES, imported: 'Moved to Recently deleted' } : TITLES)
+  return Object.entries(titlesOf(isUndone))
     .map(([key, title]) => {
       const items = results
         .filter(({ outcome }) => outcome === key)
