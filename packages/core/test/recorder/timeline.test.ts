@@ -13,6 +13,24 @@ const LOGS = {
   'with a tunnel': FIXES.filter((_, i) => i < 100 || i > 160),
 };
 
+test('a clock set back at any point, among fixes that come now thick and now thin, moves nothing', () => {
+  const fixes = FIXES.filter((_, s) => s % 60 < 12 || s % 6 === 0);
+  const truth = record(fixes);
+  for (let first = 100; first < 120; first++) {
+    const set = fixes.map((fix, i) => (i < first ? fix : { ...fix, timeMs: fix.timeMs - 5 * MINUTE_MS }));
+    const [before, late, after] = [
+      set.slice(0, first - 3),
+      set.slice(first - 3, first + 3),
+      set.slice(first + 3),
+    ];
+    for (const log of [set, [...before, ...after.slice(0, 20), ...late, ...after.slice(20)]]) {
+      const found = record(log);
+      assertNear(found.distanceM, truth.distanceM, truth.distanceM / 100);
+      assertNear(found.movingS, truth.movingS, 12);
+    }
+  }
+});
+
 for (const [name, fixes] of Object.entries(LOGS)) {
   test(`stray stamps move nothing among fixes ${name}`, () => {
     const truth = record(fixes);

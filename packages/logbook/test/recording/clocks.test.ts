@@ -92,6 +92,27 @@ for (const [name, faults, dateErrorMs = 0] of [
   });
 }
 
+const bothFrom = (second, ms) => ({ stampMs: from(second, ms), phoneMs: from(second, ms) });
+const silent = (leg) => ({ ...leg, isSilent: true });
+
+test('a phone that corrects its clock between Start and the first fixes loses none of the ride', async () => {
+  const searching = { legs: [silent(stand(20)), ride(120)] };
+  for (const outing of [{ legs: [ride(120)] }, searching, { ...searching, kills: { 5: 10 } }]) {
+    const truth = (await rideThrough(outing)).trip;
+    for (const byMs of [-HOUR_MS, -40_000, HOUR_MS]) {
+      const { live, trip } = await rideThrough(outing, bothFrom(2, byMs));
+      for (const { distanceM } of [live, trip]) assertNear(distanceM, truth.distanceM, 7);
+    }
+  }
+});
+
+test('a stop without fixes keeps its length when both clocks are set back in it', async () => {
+  const legs = [ride(100), silent(stand(100)), ride(100)];
+  const { trip } = await rideThrough({ legs }, bothFrom(150, -HOUR_MS));
+  assertNear(trip.totalS, 300, 1);
+  assertNear(trip.movingS, 200, 2);
+});
+
 function randomOuting(random) {
   const between = (min, max) => min + Math.floor(random() * (max - min + 1));
   const pick = (choices) => choices[between(0, choices.length - 1)];

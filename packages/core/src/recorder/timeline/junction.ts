@@ -61,10 +61,9 @@ export class Junction {
 
   gapWithoutStampsMs(): number {
     const [witnessedMs] = this.witnessedGapsMs().filter((gapMs) => gapMs < YEAR_MS);
-    return (
-      witnessedMs ??
-      (this.isAdjacent ? this.intervalMs : Math.max(Math.round(this.travelMs), this.intervalMs))
-    );
+    // Sleep only ever takes from the uptime, so at least that much has passed.
+    const leastMs = Math.max(Math.round(this.gapByUptimeMs()) || 0, this.intervalMs);
+    return witnessedMs ?? (this.isAdjacent ? leastMs : Math.max(Math.round(this.travelMs), leastMs));
   }
 
   /** The uptime comes first, but only where the way shows that the phone did not sleep through a stop. */
@@ -72,11 +71,15 @@ export class Junction {
     const { placed, thread } = this;
     // One delivery has one time of arrival, which tells nothing of the time within it.
     if (wallClock(placed[0]) === wallClock(lastOf(thread))) return [];
-    const byUptimeMs = this.gapByMs(uptimeClock(lastOf(placed).launch));
+    const byUptimeMs = this.gapByUptimeMs();
     const wasAwake = this.isRiding && this.misfitMs(byUptimeMs) <= CLOCK_TOLERANCE_MS + this.travelMs / 4;
     return [wasAwake ? byUptimeMs : NaN, this.gapByMs(wallClock)]
       .filter((gapMs) => gapMs > -CLOCK_TOLERANCE_MS)
       .map((gapMs) => Math.max(Math.round(gapMs), this.intervalMs));
+  }
+
+  private gapByUptimeMs(): number {
+    return this.gapByMs(uptimeClock(lastOf(this.placed).launch));
   }
 
   private gapByMs(clock: PhoneClock): number {

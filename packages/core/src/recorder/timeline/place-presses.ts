@@ -1,5 +1,5 @@
 import type { LogEntry } from '../ride-log.ts';
-import { CLOCK_TOLERANCE_MS, leastLagMs, wallClock } from './heard-fix.ts';
+import { CLOCK_TOLERANCE_MS, leastLagMs, uptimeClock, wallClock } from './heard-fix.ts';
 import type { HeardFix } from './heard-fix.ts';
 import { YEAR_MS } from './junction.ts';
 import { isShort, isSustained } from './threads.ts';
@@ -30,14 +30,28 @@ export function datingShiftMs(threads: readonly Thread[]): number {
 }
 
 /** Where Start lies on the time line. What precedes it was cached. */
-export function placeStart(pressedAtMs: number, threads: readonly Thread[]): number {
+export function placeStart(start: LogEntry, threads: readonly Thread[]): number {
+  const pressedAtMs = start.arrivedAtMs ?? 0;
   const [witness] = witnessesAmong(threads);
-  const startMs = pressedAtMs - beyondTolerance((witness && lagOf(witness)) || 0);
+  const startMs = witness ? startSeenFrom(witness, start) : pressedAtMs;
   // What both clocks put after Start is no cached position, however quickly it arrived.
   const surelyLater = threads.map((thread) =>
     isShort(thread) ? undefined : thread.find(({ entry }) => entry.timeMs >= pressedAtMs),
   );
   return Math.round(surelyLater.reduce((ms, fix) => Math.min(ms, fix?.timeMs ?? ms), startMs));
+}
+
+/**
+ * By the phone's clock, unless that was set back after Start, which would put the ride before it. The uptime tells
+ * of that, and after a relaunch the arrival of the fixes still does.
+ */
+function startSeenFrom(witness: Thread, { arrivedAtMs, uptimeMs }: LogEntry): number {
+  const byClockMs = (arrivedAtMs ?? 0) - beyondTolerance(lagOf(witness) || 0);
+  const latestMs = [
+    (uptimeMs ?? NaN) - leastLagMs(witness, 0, 1, uptimeClock(0), FIXES_FOR_START),
+    wallClock(witness[0]) - lagOf(witness),
+  ];
+  return Math.min(byClockMs, ...latestMs.filter((ms) => ms < byClockMs - CLOCK_TOLERANCE_MS));
 }
 
 /**

@@ -5,6 +5,7 @@ import type { HeardFix } from './heard-fix.ts';
 
 const USUAL_INTERVAL_MS = 1_000;
 const LONGEST_INTERVAL_MS = 120_000;
+const USUAL_SHARE = 0.9;
 /** One missed fix does not break a thread. */
 const REGULAR_INTERVALS = 2.5;
 const JITTER_M = 30;
@@ -25,12 +26,13 @@ export function isSustained(thread: Thread): boolean {
   return !isShort(thread) && !(wallClock(lastOf(thread)) - wallClock(thread[0]) < LIVE_FOR_MS);
 }
 
-/** The median time from one fix to the next. */
+/** The time within which a fix usually follows the last. A median would shred the log of a receiver that skips at will. */
 export function intervalOf(fixes: readonly HeardFix[]): number {
   const stamps = Float64Array.from(fixes, (fix) => fix.timeMs).sort();
   const steps = stamps.map((ms, i) => ms - stamps[i - 1]).filter((ms) => ms > 0);
   if (steps.length < FIXES_TO_TRUST) return USUAL_INTERVAL_MS;
-  return Math.min(Math.max(steps.sort()[steps.length >> 1], USUAL_INTERVAL_MS), LONGEST_INTERVAL_MS);
+  const usualMs = steps.sort()[Math.floor(USUAL_SHARE * (steps.length - 1))];
+  return Math.min(Math.max(usualMs, USUAL_INTERVAL_MS), LONGEST_INTERVAL_MS);
 }
 
 export function isRegular(stepMs: number, intervalMs: number): boolean {

@@ -41,7 +41,7 @@ export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null =
   const shiftMs = anchor ? anchor.atMs - heard[0].timeMs : datingShiftMs(threads);
   for (const fix of placed) fix.timeMs += shiftMs;
 
-  const startMs = anchor?.startMs ?? placeStart(entries[0].arrivedAtMs ?? 0, threads);
+  const startMs = anchor?.startMs ?? placeStart(entries[0], threads);
   const arrived = placed.filter(({ timeMs }) => timeMs >= startMs).sort((a, b) => a.entry.seq - b.entry.seq);
   const events: RideEvent[] = placed.map(({ entry, timeMs }) => ({ entry, atMs: timeMs }));
   // Just before Start, since a mark takes effect after the fixes of its moment.
