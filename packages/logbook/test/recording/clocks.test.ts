@@ -70,6 +70,10 @@ for (const [name, faults, dateErrorMs = 0] of [
   ['a last fix a day ahead', { stampMs: only([600], DAY_MS) }],
   ['three fixes in 1970', { stampMs: only([200, 201, 202], -TEST_NOW_MS) }],
   ['a receiver set back 40 s', { stampMs: from(200, -40_000) }],
+  [
+    'a late batch whose stamps follow those of a receiver that was set back',
+    { stampMs: from(210, -40_000), delayS: (s) => (s > 190 && s <= 200 ? 231 - s : 0) },
+  ],
   ['both clocks set back an hour', { stampMs: from(200, -HOUR_MS), phoneMs: from(200, -HOUR_MS) }],
   ['both clocks set ahead an hour', { stampMs: from(200, HOUR_MS), phoneMs: from(200, HOUR_MS) }],
   ['the phone set ahead just before Pause', { phoneMs: from(400, HOUR_MS) }],
@@ -111,6 +115,18 @@ test('a stop without fixes keeps its length when both clocks are set back in it'
   const { trip } = await rideThrough({ legs }, bothFrom(150, -HOUR_MS));
   assertNear(trip.totalS, 300, 1);
   assertNear(trip.movingS, 200, 2);
+});
+
+test('both clocks set ahead in a tunnel that slows the rider down leave it a tunnel', async () => {
+  const legs = [ride(100, 9), silent(ride(45, 6)), ride(100, 9)];
+  const { trip } = await rideThrough({ legs }, bothFrom(120, HOUR_MS));
+  assertNear(trip.movingS, 245, 1);
+});
+
+test('a step of the clocks shortly before a tunnel is not counted again in it', async () => {
+  const legs = [ride(100, 3), silent(ride(22, 6)), ride(100, 3)];
+  const { trip } = await rideThrough({ legs }, bothFrom(50, 15_000));
+  assertNear(trip.movingS, 222, 1);
 });
 
 function randomOuting(random) {

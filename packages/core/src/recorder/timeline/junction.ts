@@ -42,6 +42,8 @@ export class Junction {
 
   /** The stamps say `stampedMs`. They are believed unless a clock of the phone disagrees and the way bears it out. */
   gapAheadMs(stampedMs: number, isLast: boolean): number {
+    // Nobody can set the uptime, so stamps that it confirms are right.
+    if (Math.abs(this.gapByUptimeMs() - stampedMs) < CLOCK_TOLERANCE_MS) return stampedMs;
     const overrules = (gapMs: number): boolean =>
       Math.abs(gapMs - stampedMs) >= CLOCK_TOLERANCE_MS &&
       this.misfitMs(gapMs) < this.misfitMs(stampedMs) / 2 &&
@@ -72,7 +74,7 @@ export class Junction {
     // One delivery has one time of arrival, which tells nothing of the time within it.
     if (wallClock(placed[0]) === wallClock(lastOf(thread))) return [];
     const byUptimeMs = this.gapByUptimeMs();
-    const wasAwake = this.isRiding && this.misfitMs(byUptimeMs) <= CLOCK_TOLERANCE_MS + this.travelMs / 4;
+    const wasAwake = this.isRiding && this.misfitMs(byUptimeMs) <= CLOCK_TOLERANCE_MS + this.travelMs / 2;
     return [wasAwake ? byUptimeMs : NaN, this.gapByMs(wallClock)]
       .filter((gapMs) => gapMs > -CLOCK_TOLERANCE_MS)
       .map((gapMs) => Math.max(Math.round(gapMs), this.intervalMs));

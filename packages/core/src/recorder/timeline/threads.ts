@@ -17,6 +17,13 @@ const MAX_STRAY_THREADS = 4;
 /** Fixes whose stamps follow each other without a gap, so that they are surely on one clock. In time order. */
 export type Thread = readonly HeardFix[];
 
+/** Fixes that followed each other in arrival, in their stamps and in space. */
+interface Run {
+  readonly fixes: HeardFix[];
+  /** The fix that it follows in all but space. It is a GPS jump, or a late batch whose stamps fit by chance. */
+  readonly leapsFrom: HeardFix | null;
+}
+
 export const lastOf = (thread: Thread): HeardFix => thread[thread.length - 1];
 
 export const isShort = (thread: Thread): boolean => thread.length < FIXES_TO_TRUST;
@@ -41,27 +48,30 @@ export function isRegular(stepMs: number, intervalMs: number): boolean {
 
 /** The threads of fixes that are in order of arrival, themselves in the order in which they began to arrive. */
 export function threadsOf(fixes: readonly HeardFix[], intervalMs: number): Thread[] {
-  const runs: HeardFix[][] = [];
+  const runs: Run[] = [];
   fixes.forEach((fix, i) => {
-    if (i > 0 && isRegular(fix.timeMs - fixes[i - 1].timeMs, intervalMs)) runs[runs.length - 1].push(fix);
-    else runs.push([fix]);
+    const before = fixes[i - 1];
+    const isNext = i > 0 && isRegular(fix.timeMs - before.timeMs, intervalMs);
+    if (isNext && isInReach(before, fix)) runs[runs.length - 1].fixes.push(fix);
+    else runs.push({ fixes: [fix], leapsFrom: isNext ? before : null });
   });
   return withStraysMended(joinRuns(runs, intervalMs), intervalMs);
 }
 
+function isInReach(from: HeardFix, to: HeardFix, inMs = to.timeMs - from.timeMs): boolean {
+  return inMs > 0 && distanceBetweenM(from, to) <= JITTER_M + (MAX_SPEED_MPS * inMs) / 1000;
+}
+
 /** Puts late batches back: each run goes on from the nearest one that ends just before it. */
-function joinRuns(runs: HeardFix[][], intervalMs: number): Thread[] {
+function joinRuns(runs: Run[], intervalMs: number): Thread[] {
   const threads: { fixes: HeardFix[]; firstSeq: number }[] = [];
   let open: typeof threads = [];
-  for (const run of runs.sort((a, b) => a[0].timeMs - b[0].timeMs)) {
+  for (const { fixes: run, leapsFrom } of runs.sort((a, b) => a.fixes[0].timeMs - b.fixes[0].timeMs)) {
     const [first] = run;
     open = open.filter(({ fixes }) => first.timeMs - lastOf(fixes).timeMs <= REGULAR_INTERVALS * intervalMs);
     const stepM = ({ fixes }: (typeof threads)[number]): number => distanceBetweenM(lastOf(fixes), first);
     const [earlier] = open
-      .filter((thread) => {
-        const stepMs = first.timeMs - lastOf(thread.fixes).timeMs;
-        return stepMs > 0 && stepM(thread) <= JITTER_M + (MAX_SPEED_MPS * stepMs) / 1000;
-      })
+      .filter(({ fixes }) => lastOf(fixes) === leapsFrom || isInReach(lastOf(fixes), first))
       .sort((a, b) => stepM(a) - stepM(b));
     if (earlier) {
       for (const fix of run) earlier.fixes.push(fix);
@@ -100,10 +110,10 @@ function fillsGap(before: HeardFix, strays: readonly Thread[], after: HeardFix, 
     timeMs < before.timeMs - CLOCK_TOLERANCE_MS || timeMs > after.timeMs;
   if (!isInOrder(before, first) || !isInOrder(last, after) || !strays.some(isAstray)) return false;
   const neededMs = (strays.reduce((sum, { length }) => sum + length, 0) + 1) * intervalMs;
-  const reachM = JITTER_M + (MAX_SPEED_MPS * intervalMs) / 1000;
   return (
     Math.abs(after.timeMs - before.timeMs - neededMs) <= intervalMs &&
-    Math.max(distanceBetweenM(before, first), distanceBetweenM(last, after)) <= reachM
+    isInReach(before, first, intervalMs) &&
+    isInReach(last, after, intervalMs)
   );
 }
 
