@@ -92,6 +92,7 @@ test('what cannot be read for sure is refused with its line', () => {
   assert.throws(read('1781337600000,north,13,,,'), /Line 3: lat is "north"/);
   assert.throws(read('1781337600,52,13,,,'), /Line 3: timeMs must be a time in milliseconds/);
   assert.throws(read('1781337600000,52,5,13,4,30,5,6,0,4'), /Line 3 has 10 values/);
+  assert.throws(read('1781337600000'), /Line 3 has 1 value,/);
   assert.throws(() => readFixesCsv(Buffer.from('timeMs,lat\n')), /does not name lon/);
 });
 

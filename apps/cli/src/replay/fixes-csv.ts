@@ -31,11 +31,14 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
     const used = row.findLastIndex((cell) => cell.trim() !== '') + 1;
     if (used > header.length || row.length <= Math.max(places.timeMs, places.lat, places.lon)) {
       throw new Error(
-        i18n.t('Line {line} has {found} values, but the header names {named}.', {
-          line,
-          found: row.length,
-          named: header.length,
-        }),
+        i18n.t(
+          'Line {line} has {found, plural, one {# value} other {# values}}, but the header names {named}.',
+          {
+            line,
+            found: row.length,
+            named: header.length,
+          },
+        ),
       );
     }
     const [timeMs, lat, lon, elevM, speedMps, accuracyM] = COLUMNS.map((column) => {
