@@ -23,6 +23,11 @@ export async function serve(
   if (!settings.smtpUrl) {
     console.log(`No BIKE_SMTP_URL is set, so sign-in codes appear here and in ${join(dataDir, 'outbox')}`);
   }
+  if (settings.allowed === 'existing') {
+    console.log(
+      'No BIKE_ALLOW is set, so nobody can make a new account. List addresses, or give * for everyone.',
+    );
+  }
   await stopAsked;
   await server.close();
 }

@@ -3,6 +3,7 @@ import { type CodeSender, createCodeSender } from './auth/code-sender.ts';
 import { type Codes, createCodes } from './auth/codes.ts';
 import { createSessions, type Sessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
+import { createKeyrings, type Keyrings } from './encryption/keyrings.ts';
 import { createCatalog } from './objects/catalog.ts';
 import { createLooseBlobs, type LooseBlobs } from './objects/loose-blobs.ts';
 import { createObjects, type Objects } from './objects/objects.ts';
@@ -14,6 +15,7 @@ export interface Services {
   codeSender: CodeSender;
   clientLimit: ClientLimit;
   sessions: Sessions;
+  keyrings: Keyrings;
   looseBlobs: LooseBlobs;
   objects: Objects;
   upload: Upload;
@@ -28,6 +30,7 @@ export async function createServices(context: Context): Promise<Services> {
     codeSender: createCodeSender(context, codes),
     clientLimit: createClientLimit(context),
     sessions: await createSessions(context),
+    keyrings: createKeyrings(context, catalog),
     looseBlobs,
     objects: createObjects(context, catalog, looseBlobs),
     upload: createUpload(context, catalog, looseBlobs),

@@ -13,7 +13,14 @@ const variables = z
     BIKE_SECRET: z.string().min(32, 'Give at least 32 random characters.').optional(),
     BIKE_QUOTA: size.prefault('10GB'),
     BIKE_ALLOW: list
-      .pipe(z.array(z.string().toLowerCase().includes('@', 'List addresses and @domains.')))
+      .pipe(
+        z.array(
+          z
+            .string()
+            .toLowerCase()
+            .regex(/@|^\*$/, 'List addresses and @domains, or give * for everyone.'),
+        ),
+      )
       .optional(),
     BIKE_TRUST_PROXY: list.optional(),
     BIKE_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -52,14 +59,20 @@ export interface S3Settings {
 export interface Settings {
   secret?: string;
   quotaBytes: number;
-  /** Addresses and @domains that may sign in. Absent means everyone. */
-  allowList?: string[];
+  /** Who may sign in: a list of addresses and @domains, or only those who have an account. */
+  allowed: string[] | 'existing' | 'everyone';
   trustedProxies?: string[];
   logLevel: string;
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
   s3?: S3Settings;
+}
+
+function whoIsAllowed(listed: string[] | undefined, smtpUrl: string | undefined): Settings['allowed'] {
+  if (listed) return listed.includes('*') ? 'everyone' : listed;
+  // Without mail only the operator sees the codes, and so decides who comes in.
+  return smtpUrl ? 'existing' : 'everyone';
 }
 
 /** An empty variable counts as unset. The error names each wrong variable, never its value. */
@@ -79,7 +92,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return {
     secret: given.BIKE_SECRET,
     quotaBytes: given.BIKE_QUOTA,
-    allowList: given.BIKE_ALLOW,
+    allowed: whoIsAllowed(given.BIKE_ALLOW, given.BIKE_SMTP_URL),
     trustedProxies: given.BIKE_TRUST_PROXY,
     logLevel: given.BIKE_LOG_LEVEL,
     databaseUrl: given.BIKE_DATABASE_URL,

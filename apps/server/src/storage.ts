@@ -5,6 +5,8 @@ import { openFolder } from './blobs/folder.ts';
 import type { Database } from './db/database.ts';
 import type { Settings } from './settings.ts';
 
+export const DATABASE_FILE = 'server.db';
+
 // Drivers load on demand, so that a small server does not carry the AWS SDK in its memory.
 
 export async function openDatabase(
@@ -14,7 +16,7 @@ export async function openDatabase(
 ): Promise<Database> {
   try {
     if (databaseUrl) return await (await import('./db/postgres.ts')).openPostgres(databaseUrl, onError);
-    const path = join(dataDir, 'server.db');
+    const path = join(dataDir, DATABASE_FILE);
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     // SQLite would make the file readable by everyone; its journal takes the file's mode.
     await writeFile(path, '', { flag: 'a', mode: 0o600 });

@@ -84,7 +84,10 @@ test('bad bodies get a clear refusal', async () => {
 test('the OpenAPI description covers every route, from the schemas that validate it', async () => {
   const api = await (await get('/openapi.json')).json();
   const object = `${paths.objects}/{key}`;
-  assert.deepEqual(Object.keys(api.paths).sort(), [...Object.values(paths), object].sort());
+  assert.deepEqual(
+    Object.keys(api.paths).sort(),
+    [...Object.values(paths), object, `${paths.devices}/{id}`].sort(),
+  );
   assert.deepEqual(Object.keys(api.paths[object]).sort(), ['delete', 'get', 'put']);
   assert.deepEqual(api.paths[object].put.security, [{ accessToken: [] }]);
   assert.ok(api.paths[object].put.requestBody.content['application/octet-stream']);

@@ -1,5 +1,5 @@
 import { openBackup } from './backup/backup.ts';
-import type { CloudPorts } from './backup/client/ports.ts';
+import type { BackupPorts } from './backup/backup.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
 import type { Derivation } from './derived/derivation.ts';
@@ -22,7 +22,7 @@ import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
 
 export interface Ports
-  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, CloudPorts {}
+  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, BackupPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 

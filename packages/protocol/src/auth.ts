@@ -22,7 +22,18 @@ export const requestCodeReply = z.object({
   resendAfterS: z.number().int(),
 });
 
-export const verifyCodeBody = z.object({ email: emailAddress, code: signInCode });
+export const MAX_DEVICE_NAME_LENGTH = 80;
+
+export const verifyCodeBody = z.object({
+  email: emailAddress,
+  code: signInCode,
+  deviceName: z
+    .string()
+    .max(MAX_DEVICE_NAME_LENGTH)
+    .regex(/^[^\0]*$/)
+    .optional()
+    .describe('For the list of devices.'),
+});
 
 /** The body of both refresh and sign-out. */
 export const refreshBody = z.object({ refreshToken: z.string().min(1).max(512) });
@@ -34,5 +45,16 @@ export const sessionReply = z.object({
   expiresIn: z.number().int().describe('Seconds for which the access token works.'),
 });
 
+const device = z.object({
+  id: z.uuid(),
+  name: z.string().nullable(),
+  signedInAtMs: z.number().int().nullable().describe('Null for a sign-in before release 2.0.0.'),
+  seenAtMs: z.number().int().describe('When it last got tokens.'),
+  isThisOne: z.boolean(),
+});
+
+export const devicesReply = z.object({ devices: z.array(device).describe('The last seen first.') });
+
+export type Device = z.infer<typeof device>;
 export type RequestCodeReply = z.infer<typeof requestCodeReply>;
 export type SessionReply = z.infer<typeof sessionReply>;

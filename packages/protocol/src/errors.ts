@@ -13,6 +13,8 @@ export const errorStatus = {
   session_ended: 401,
   forbidden: 403,
   not_found: 404,
+  /** The request names a keyring that has been replaced. */
+  encryption_changed: 409,
   precondition_failed: 412,
   too_large: 413,
   resend_too_soon: 429,

@@ -14,8 +14,9 @@ const MAX_PAGE_SIZE = 5000;
 /** One row of a list, and the reply to PUT. */
 export const objectInfo = z.object({
   key: z.string(),
-  etag: z.string().describe('As in the ETag header, quotes included. It changes with every write.'),
+  etag: z.string().describe('As in the ETag header, quotes included. It changes with the content.'),
   sizeBytes: z.number().int(),
+  isSealed: z.literal(true).optional().describe('Present on an encrypted object.'),
 });
 
 const keyPart = z.string().regex(/^[A-Za-z0-9/.-]{1,128}$/, 'Give the beginning of an object key.');

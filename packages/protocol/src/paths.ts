@@ -6,6 +6,8 @@ export const paths = {
   refresh: '/auth/refresh',
   signOut: '/auth/sign-out',
   account: '/auth/account',
+  devices: '/auth/devices',
+  encryption: '/cloud/encryption',
   usage: '/cloud/usage',
   objects: '/cloud/objects',
 } as const;

@@ -27,7 +27,10 @@ function explain(error: unknown): string {
 function environmentHelp(): string {
   const variables: [names: string[], meaning: string][] = [
     [['BIKE_SMTP_URL', 'BIKE_MAIL_FROM'], i18n.t('send sign-in codes by mail instead of showing them here')],
-    [['BIKE_ALLOW'], i18n.t('addresses and @domains that may sign in (default: all)')],
+    [
+      ['BIKE_ALLOW'],
+      i18n.t('addresses and @domains that may sign in, or * for everyone; with SMTP, new accounts need it'),
+    ],
     [['BIKE_QUOTA'], i18n.t('storage for each rider (default: 10GB)')],
     [['BIKE_TRUST_PROXY'], i18n.t('addresses of the reverse proxies in front')],
     [['BIKE_DATABASE_URL', 'BIKE_SECRET'], i18n.t('use PostgreSQL')],

@@ -6,12 +6,14 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-const KEY = 'session';
-// A backup goes on while the phone is locked, and a token must not follow an iCloud backup to another phone.
+// A backup goes on while the phone is locked, and a token or key must not follow an iCloud backup to another phone.
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const secrets: SecretStore = {
-  read: () => getItemAsync(KEY, OPTIONS),
-  write: (secret) => setItemAsync(KEY, secret, OPTIONS),
-  clear: () => deleteItemAsync(KEY, OPTIONS),
-};
+const entry = (key: string): SecretStore => ({
+  read: () => getItemAsync(key, OPTIONS),
+  write: (secret) => setItemAsync(key, secret, OPTIONS),
+  clear: () => deleteItemAsync(key, OPTIONS),
+});
+
+export const secrets = entry('session');
+export const keyStore = entry('encryption');

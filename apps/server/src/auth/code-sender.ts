@@ -10,7 +10,7 @@ export interface CodeSender {
 }
 
 export function createCodeSender(
-  { mailer, settings, log }: Pick<Context, 'mailer' | 'settings' | 'log'>,
+  { db, mailer, settings, log }: Pick<Context, 'db' | 'mailer' | 'settings' | 'log'>,
   codes: Codes,
 ): CodeSender {
   const underWay = new Set<Promise<boolean>>();
@@ -27,14 +27,14 @@ export function createCodeSender(
   return {
     async send(email) {
       const code = await codes.issue(email);
-      if (settings.allowList) {
-        // Waiting for the mail server would show, by the delay or by a failure, who is on the list.
-        if (!isAllowed(settings, email)) return;
+      if (settings.allowed !== 'everyone') {
+        // Waiting for the mail server would show, by the delay or by a failure, who is allowed.
+        if (!(await isAllowed(db.read, settings, email))) return;
         const delivery = deliver(email, code).finally(() => underWay.delete(delivery));
         underWay.add(delivery);
       } else if (!(await deliver(email, code))) {
         await codes.withdraw(email, code);
-        throw new Refusal('mail_failed', 'The e-mail could not be sent. Check the address and try again.');
+        throw new Refusal('mail_failed', 'The server could not send the e-mail. Try again later.');
       }
     },
     async idle() {

@@ -38,7 +38,7 @@ export const authRoutes: FastifyPluginAsyncZod<Services> = async (
     { schema: { summary: 'Sign in with a code', body: verifyCodeBody, response: { 200: sessionReply } } },
     async ({ body }) => {
       await codes.redeem(body.email, body.code);
-      return sessions.start(body.email);
+      return sessions.start(body.email, body.deviceName);
     },
   );
 

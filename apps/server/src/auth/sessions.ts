@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SessionReply } from '@bike/protocol/auth';
+import type { Device, SessionReply } from '@bike/protocol/auth';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
 import { precompile } from '../db/precompile.ts';
@@ -17,11 +17,14 @@ const IDLE_LIFE_MS = 365 * DAY_MS;
 /** A session is one device's sign-in: a family of refresh tokens, each replaced by the next. */
 export interface Sessions {
   /** Makes the account too, at the first sign-in. */
-  start(email: string): Promise<SessionReply>;
+  start(email: string, deviceName?: string): Promise<SessionReply>;
   refresh(refreshToken: string): Promise<SessionReply>;
   end(refreshToken: string): Promise<void>;
-  /** The user that an Authorization header speaks for. */
-  authenticate(header: string | undefined): Promise<string>;
+  devices(caller: Caller): Promise<Device[]>;
+  /** One that is not the user's, or has ended, is no error. */
+  endDevice(userId: string, sessionId: string): Promise<void>;
+  /** Whom an Authorization header speaks for. */
+  authenticate(header: string | undefined): Promise<Caller>;
   prune(): Promise<void>;
 }
 
@@ -70,7 +73,7 @@ export async function createSessions(
       .where('users.id', '=', session.userId)
       .executeTakeFirstOrThrow();
     const isReplayed = used_at !== null && now() > used_at + GRACE_MS;
-    if (isReplayed || !isAllowed(settings, email)) {
+    if (isReplayed || !(await isAllowed(tx, settings, email))) {
       await tx.deleteFrom('sessions').where('id', '=', session.sessionId).execute();
       return null;
     }
@@ -86,22 +89,28 @@ export async function createSessions(
   }
 
   return {
-    async start(email) {
+    async start(email, deviceName) {
       // An unlisted address is sent no code, but one could be guessed.
-      if (!isAllowed(settings, email))
+      if (!(await isAllowed(db.read, settings, email)))
         throw new Refusal('forbidden', 'This address may not use this server.');
       const sessionId = randomUUID();
       const refreshToken = randomToken();
       const userId = await db.write(async (tx) => {
         const user = await tx
           .insertInto('users')
-          .values({ id: randomUUID(), email, used_bytes: 0, object_count: 0 })
+          .values({ id: randomUUID(), email, used_bytes: 0, object_count: 0, keyring: null })
           .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
           .returning('id')
           .executeTakeFirstOrThrow();
         await tx
           .insertInto('sessions')
-          .values({ id: sessionId, user_id: user.id, refreshed_at: now() })
+          .values({
+            id: sessionId,
+            user_id: user.id,
+            refreshed_at: now(),
+            started_at: now(),
+            device_name: deviceName ?? null,
+          })
           .execute();
         await addToken(tx, sessionId, refreshToken);
         return user.id;
@@ -122,13 +131,28 @@ export async function createSessions(
         await tx.deleteFrom('sessions').where('id', '=', sessionIdOf(token)).execute();
       }),
 
+    async devices({ userId, sessionId }) {
+      const rows = await db.read
+        .selectFrom('sessions')
+        .select(['id', 'device_name as name', 'started_at as signedInAtMs', 'refreshed_at as seenAtMs'])
+        .where('user_id', '=', userId)
+        .orderBy('refreshed_at', 'desc')
+        .execute();
+      return rows.map((row) => ({ ...row, isThisOne: row.id === sessionId }));
+    },
+
+    endDevice: (userId, sessionId) =>
+      db.write(async (tx) => {
+        await tx.deleteFrom('sessions').where('id', '=', sessionId).where('user_id', '=', userId).execute();
+      }),
+
     async authenticate(header) {
       const token = header?.match(/^Bearer +(\S+)$/i)?.[1];
       const caller = token && (await accessTokens.verify(token));
       if (!caller) throw notSignedIn();
       // Asked every time, so that sign-out and account deletion take hold at once on every instance.
       if (!(await findSession(db.read, caller.sessionId))) throw notSignedIn();
-      return caller.userId;
+      return caller;
     },
 
     async prune() {

@@ -10,5 +10,7 @@ export interface Database {
    * query. To decide on a row, begin by writing to it: that locks it on PostgreSQL as on SQLite.
    */
   write<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
+  /** Clears the files of what deleted rows have left in them. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

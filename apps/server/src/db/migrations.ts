@@ -32,6 +32,18 @@ function migrations(byteOrder: string): Record<string, Migration> {
         for (const statement of statements) await statement.execute(db);
       },
     },
+    '0002': {
+      async up(db) {
+        const statements = [
+          sql`alter table users add column keyring text`,
+          sql`alter table sessions add column started_at bigint`,
+          sql`alter table sessions add column device_name text`,
+          sql`alter table objects add column is_sealed integer not null default 0`,
+          sql`alter table objects add column kept_etag text`,
+        ];
+        for (const statement of statements) await statement.execute(db);
+      },
+    },
   };
 }
 

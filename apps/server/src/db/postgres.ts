@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database.ts';
 import { migrate } from './migrations.ts';
@@ -30,5 +30,10 @@ export async function openPostgres(url: string, onError: (error: Error) => void)
   }
   // Under a stricter default, a writer that waited for a row's lock would fail instead of taking its turn.
   const transaction = db.transaction().setIsolationLevel('read committed');
-  return { read: db, write: (work) => transaction.execute(work), close: () => db.destroy() };
+  return {
+    read: db,
+    write: (work) => transaction.execute(work),
+    scrub: async () => void (await sql`vacuum objects`.execute(db)),
+    close: () => db.destroy(),
+  };
 }

@@ -1,6 +1,13 @@
 /** Times are milliseconds since 1970, which both databases store and compare alike. */
 export interface Tables {
-  users: { id: string; email: string; used_bytes: number; object_count: number };
+  users: {
+    id: string;
+    email: string;
+    used_bytes: number;
+    object_count: number;
+    /** As JSON. Null for an account that was never encrypted. */
+    keyring: string | null;
+  };
   sign_in_codes: {
     address_hash: string;
     /** Null once the code is used or out of tries. */
@@ -11,10 +18,24 @@ export interface Tables {
     day_sends: number;
     day_failures: number;
   };
-  sessions: { id: string; user_id: string; refreshed_at: number };
+  sessions: {
+    id: string;
+    user_id: string;
+    refreshed_at: number;
+    started_at: number | null;
+    device_name: string | null;
+  };
   refresh_tokens: { token_hash: string; session_id: string; used_at: number | null };
   client_calls: { client_hash: string; calls: number; resets_at: number };
-  objects: { key: string; user_id: string; blob_id: string; size_bytes: number };
+  objects: {
+    key: string;
+    user_id: string;
+    blob_id: string;
+    size_bytes: number;
+    is_sealed: number;
+    /** The ETag from before a conversion. Otherwise the blob's id is the ETag. */
+    kept_etag: string | null;
+  };
   /** Blobs that no object names: uploads under way, and what is waiting to be erased. */
   loose_blobs: { id: string; keep_until: number };
 }

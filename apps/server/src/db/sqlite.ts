@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { batched } from '../batched.ts';
 import type { Database, Queries } from './database.ts';
@@ -59,6 +59,17 @@ export async function openSqlite(path: string): Promise<Database> {
         return db.transaction().execute(work);
       }
     },
+    async scrub() {
+      await sql`vacuum`.execute(db);
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    },
     close: () => db.destroy(),
   };
+}
+
+/** Opens a copy, as of one moment, of a database that may be in use. */
+export async function openSqliteCopy(path: string, copyPath: string): Promise<Database> {
+  const original = new Sqlite(path, { readonly: true });
+  await original.backup(copyPath).finally(() => original.close());
+  return openSqlite(copyPath);
 }

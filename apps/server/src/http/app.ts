@@ -1,8 +1,10 @@
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { deviceRoutes } from '../auth/device-routes.ts';
 import { authRoutes } from '../auth/routes.ts';
 import type { Database } from '../db/database.ts';
+import { encryptionRoutes } from '../encryption/routes.ts';
 import { MAX_UPLOAD_MS } from '../objects/loose-blobs.ts';
 import { objectRoutes } from '../objects/routes.ts';
 import type { Services } from '../services.ts';
@@ -56,6 +58,8 @@ export async function addRoutes(
     });
     addHealthRoute(api, db);
     await api.register(authRoutes, services);
+    await api.register(deviceRoutes, services);
+    await api.register(encryptionRoutes, services);
     await api.register(objectRoutes, services);
   });
   await app.register(webApp, { webRoot });

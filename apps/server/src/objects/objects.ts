@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import type { ListQuery, ListReply, UsageReply } from '@bike/protocol/objects';
 import type { Context } from '../context.ts';
+import { type Asker, keyringOf, refuseOutdated } from '../encryption/guard.ts';
 import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
 import { type Catalog, etagOf } from './catalog.ts';
 import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
@@ -20,7 +21,7 @@ export interface Download {
 export interface Objects {
   get(target: Target): Promise<Download>;
   delete(target: Target): Promise<void>;
-  list(query: ListQuery): Promise<ListReply>;
+  list(asker: Asker, query: ListQuery): Promise<ListReply>;
   usage(userId: string): Promise<UsageReply>;
   /** Deletes the user, with every session and object. */
   deleteAccount(userId: string): Promise<void>;
@@ -31,11 +32,18 @@ export function createObjects(
   catalog: Catalog,
   loose: LooseBlobs,
 ): Objects {
+  /** Asked after the reading, so that an object which a conversion moved meanwhile does not pass for missing. */
+  async function unlessOutdated<Found>(asker: Asker, found: Found): Promise<Found> {
+    const usage = await catalog.usage(db.read, asker.userId);
+    unlessRefused(usage ? refuseOutdated(asker, keyringOf(usage)) : notSignedIn());
+    return found;
+  }
+
   return {
     async get(target) {
       // A write may erase the blob between looking it up and opening it; then the key names a newer one.
       for (let missingId: string | undefined; ;) {
-        const entry = await catalog.entry(db.read, target.key);
+        const entry = await unlessOutdated(target, await catalog.entry(db.read, target.key));
         if (!entry) throw new Refusal('not_found', 'There is no such object.');
         if (entry.blob_id === missingId) throw new Error(`Blob ${missingId} is missing from the store.`);
 
@@ -52,17 +60,19 @@ export function createObjects(
       const outcome = await db.write(async (tx) => {
         const usage = await catalog.lockUsage(tx, target.userId);
         if (!usage) return notSignedIn();
-        const entry = await catalog.entry(tx, target.key);
+        const refusal = refuseOutdated(target, keyringOf(usage));
+        if (refusal) return refusal;
+        const entry = await catalog.current(tx, target);
         if (!allowsWrite(target, entry && etagOf(entry))) return preconditionFailed();
         if (!entry) return [];
-        await catalog.replace(tx, target, entry, undefined);
+        await catalog.replace(tx, target.userId, entry, undefined);
         await loose.condemn(tx, entry.blob_id);
         return [entry.blob_id];
       });
       await loose.erase(unlessRefused(outcome));
     },
 
-    list: (query) => catalog.list(query),
+    list: async (asker, query) => unlessOutdated(asker, await catalog.list(query)),
 
     async usage(userId) {
       const usage = await catalog.usage(db.read, userId);

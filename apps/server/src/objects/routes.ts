@@ -1,10 +1,11 @@
+import { encryptionHeaders } from '@bike/protocol/encryption';
 import { userPrefix } from '@bike/protocol/keys';
 import { listQuery, listReply, objectInfo, usageReply } from '@bike/protocol/objects';
 import { paths } from '@bike/protocol/paths';
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginCallbackZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { requireSignIn } from '../http/signed-in.ts';
+import { askerOf, requireSignIn } from '../http/signed-in.ts';
 import type { Services } from '../services.ts';
 import { notYours, type Target, targetOf } from './target.ts';
 
@@ -21,11 +22,17 @@ const INERT_DOWNLOAD = {
 
 const bytesBody = { content: { 'application/octet-stream': { schema: z.unknown() } } };
 
-const target = ({ userId, params, headers }: FastifyRequest): Target =>
-  targetOf(userId, (params as { '*': string })['*'], {
+function target(request: FastifyRequest): Target {
+  const { params, headers } = request;
+  return targetOf({
+    ...askerOf(request),
+    key: (params as { '*': string })['*'],
+    formerKey: headers[encryptionHeaders.formerKey]?.toString(),
+    isConversion: encryptionHeaders.conversion in headers,
     ifMatch: headers['if-match'],
     ifNoneMatch: headers['if-none-match'],
   });
+}
 
 export const objectRoutes: FastifyPluginCallbackZod<Services> = (
   app,
@@ -90,9 +97,9 @@ export const objectRoutes: FastifyPluginCallbackZod<Services> = (
   app.get(
     paths.objects,
     { schema: { summary: 'List objects', querystring: listQuery, response: { 200: listReply } } },
-    ({ userId, query }) => {
-      if (!query.prefix.startsWith(userPrefix(userId))) throw notYours();
-      return objects.list(query);
+    (request) => {
+      if (!request.query.prefix.startsWith(userPrefix(request.userId))) throw notYours();
+      return objects.list(askerOf(request), request.query);
     },
   );
 

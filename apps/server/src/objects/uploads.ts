@@ -1,7 +1,9 @@
+import { isConverting, phaseOf, sealingAllowanceBytes, writesSealed } from '@bike/protocol/encryption';
 import { maxObjectBytes, type ObjectInfo } from '@bike/protocol/objects';
 import bytes from 'bytes';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
+import { keyringOf, refuseOutdated } from '../encryption/guard.ts';
 import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
 import { MINUTE_MS } from '../time.ts';
 import { type Catalog, type Entry, etagOf, infoOf, type Usage } from './catalog.ts';
@@ -13,6 +15,8 @@ import type { Target } from './target.ts';
 const MAX_OBJECTS_PER_USER = 500_000;
 /** What a user's unfinished uploads may hold beyond one quota's worth. */
 const ARRIVING_SLACK_BYTES = 64 * 1024 * 1024;
+
+type Blob = Pick<Entry, 'blob_id' | 'size_bytes'>;
 
 /** `declaredBytes` is the Content-Length, or 0 where the body comes without one. */
 export type Upload = (
@@ -45,14 +49,20 @@ export function createUpload(
     old: Entry | undefined,
     sizeBytes: number,
   ): Refusal | undefined {
+    const keyring = keyringOf(usage);
+    const refusal = refuseOutdated(target, keyring);
+    if (refusal) return refusal;
+    if (target.isConversion && !(old && isConverting(phaseOf(keyring)))) return preconditionFailed();
+    const isSealed = writesSealed(phaseOf(keyring));
     const limitBytes = maxObjectBytes[target.kind];
-    if (sizeBytes > limitBytes) {
+    if (sizeBytes > limitBytes + (isSealed ? sealingAllowanceBytes(limitBytes) : 0)) {
       return new Refusal('too_large', `A ${target.kind} object can be ${bytes.format(limitBytes)} at most.`);
     }
     if (!allowsWrite(target, old && etagOf(old))) return preconditionFailed();
-    // Shrinking always works, even over the quota: it is how a tombstone makes room.
+    // Shrinking always works, even over the quota: it is how a tombstone makes room. So does sealing.
     const growthBytes = sizeBytes - (old?.size_bytes ?? 0);
-    const isOverQuota = growthBytes > 0 && usage.used_bytes + growthBytes > settings.quotaBytes;
+    const freeBytes = isSealed && old?.is_sealed === 0 ? sealingAllowanceBytes(old.size_bytes) : 0;
+    const isOverQuota = growthBytes > freeBytes && usage.used_bytes + growthBytes > settings.quotaBytes;
     if (isOverQuota || (!old && usage.object_count >= MAX_OBJECTS_PER_USER)) {
       return new Refusal('quota_full', 'Cloud storage full');
     }
@@ -63,7 +73,7 @@ export function createUpload(
     userId: string,
     body: AsyncIterable<Buffer>,
     checkSize: (sizeBytes: number) => void,
-  ): Promise<Entry> {
+  ): Promise<Blob> {
     const entry = { blob_id: await loose.begin(), size_bytes: 0 };
     async function* metered(): AsyncGenerator<Buffer> {
       for await (const chunk of body) {
@@ -88,34 +98,42 @@ export function createUpload(
     }
   }
 
-  /** Gives the blobs that the write replaced. */
-  async function commit(tx: Queries, target: Target, entry: Entry): Promise<string[] | Refusal> {
+  async function commit(
+    tx: Queries,
+    target: Target,
+    blob: Blob,
+  ): Promise<{ entry: Entry; old?: Entry } | Refusal> {
     const usage = await catalog.lockUsage(tx, target.userId);
     if (!usage) return notSignedIn();
-    const old = await catalog.entry(tx, target.key);
-    const refusal = judge(target, usage, old, entry.size_bytes);
+    const old = await catalog.current(tx, target);
+    const refusal = judge(target, usage, old, blob.size_bytes);
     if (refusal) return refusal;
-    if (!(await loose.adopt(tx, entry.blob_id))) {
+    if (!(await loose.adopt(tx, blob.blob_id))) {
       return new Refusal('unavailable', 'The upload was given up before it ended. Try again.');
     }
-    await catalog.replace(tx, target, old, entry);
-    if (!old) return [];
-    await loose.condemn(tx, old.blob_id);
-    return [old.blob_id];
+    const entry = {
+      ...blob,
+      key: target.key,
+      is_sealed: Number(writesSealed(phaseOf(keyringOf(usage)))),
+      kept_etag: old && target.isConversion ? etagOf(old) : null,
+    };
+    await catalog.replace(tx, target.userId, old, entry);
+    if (old) await loose.condemn(tx, old.blob_id);
+    return { entry, old };
   }
 
   return async (target, body, declaredBytes) => {
     const usage = await catalog.usage(db.read, target.userId);
     if (!usage) throw notSignedIn();
-    const old = await catalog.entry(db.read, target.key);
+    const old = await catalog.current(db.read, target);
     const checkSize = (sizeBytes: number): void => unlessRefused(judge(target, usage, old, sizeBytes));
     checkSize(declaredBytes);
 
-    const entry = await receive(target.userId, body, checkSize);
+    const blob = await receive(target.userId, body, checkSize);
     // If this throws, the commit may yet have happened. The blob stays, and a sweep can tell.
-    const outcome = await db.write((tx) => commit(tx, target, entry));
-    await loose.erase(outcome instanceof Refusal ? [entry.blob_id] : outcome);
-    unlessRefused(outcome);
-    return infoOf(target.key, entry);
+    const outcome = await db.write((tx) => commit(tx, target, blob));
+    const spent = outcome instanceof Refusal ? blob : outcome.old;
+    await loose.erase(spent ? [spent.blob_id] : []);
+    return infoOf(unlessRefused(outcome).entry);
   };
 }

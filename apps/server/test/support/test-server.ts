@@ -48,7 +48,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       dataDir,
       webRoot,
       now,
-      settings: readSettings({ BIKE_SMTP_URL: mailbox.smtpUrl, BIKE_QUOTA: quotaBytes?.toString(), ...env }),
+      settings: readSettings({
+        BIKE_SMTP_URL: mailbox.smtpUrl,
+        BIKE_ALLOW: '*',
+        BIKE_QUOTA: quotaBytes?.toString(),
+        ...env,
+      }),
       show: (line) => logLines.push(line),
       logStream: { write: (line) => logLines.push(line) },
     });

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@bike/protocol/errors';
 import type { Problem } from '../problems.ts';
+import type { EncryptionProblem } from './encryption/problems.ts';
 
 export interface CloudProblem {
   readonly code: ErrorCode | 'unreachable';
@@ -21,4 +22,5 @@ export type BackupProblem =
         | 'signed-out';
     }
   | { readonly code: 'deleted-but-signed-in'; readonly because: Problem }
-  | CloudProblem;
+  | CloudProblem
+  | EncryptionProblem;

@@ -1,10 +1,19 @@
 import { chunksOf } from '@bike/core/formats/packing/bytes';
+import { webCipher } from '../../src/backup/encryption/web-cipher.ts';
+
+function keychainEntry() {
+  let secret = null;
+  return {
+    read: async () => secret,
+    write: async (next) => void (secret = next),
+    clear: async () => void (secret = null),
+  };
+}
 
 /** Real HTTP through Node's fetch, a network that the test switches, and a keychain in memory. */
 export function cloudTestPorts() {
   const listeners = new Set();
   let connection = 'unmetered';
-  let secret = null;
 
   const http = {
     /** Each request so far, as "METHOD path". */
@@ -44,10 +53,9 @@ export function cloudTestPorts() {
         listeners.forEach((listener) => listener(next));
       },
     },
-    secrets: {
-      read: async () => secret,
-      write: async (next) => void (secret = next),
-      clear: async () => void (secret = null),
-    },
+    secrets: keychainEntry(),
+    keyStore: keychainEntry(),
+    cipher: webCipher(crypto),
+    deviceName: 'Test phone',
   };
 }

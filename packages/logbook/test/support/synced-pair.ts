@@ -1,11 +1,13 @@
 import { userPrefix } from '@bike/protocol/keys';
+import { backendCloudStore } from '../../src/backup/client/backend-store.ts';
 import { connectBackend } from '../../src/backup/client/backend.ts';
 import { writeFile } from '../../src/files/transfer.ts';
 import { TEST_NOW_MS } from './clock.ts';
 import { tripDraft } from './device.ts';
 import { openCloud, settle } from './riders.ts';
 
-export const storeOf = ({ ports }) => connectBackend(ports.defaultServerUrl, ports, ports.clock).store;
+export const storeOf = ({ ports }) =>
+  backendCloudStore(connectBackend(ports.defaultServerUrl, ports, ports.clock).send);
 export const userOf = (device) => device.logbook.backup.sync.rider().userId;
 export const get = (device, trip) => device.logbook.trips.get(trip.id);
 

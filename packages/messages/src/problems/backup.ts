@@ -20,6 +20,17 @@ export const backup = (wordCause: (problem: Problem) => string): Wording<BackupP
     i18n.t('Your account is deleted, but this device has yet to sign out. {reason}', {
       reason: wordCause(because),
     }),
+  'backup-locked': () =>
+    i18n.t('Your backup is encrypted. Enter its recovery key under Settings and Account.'),
+  'encryption-undone': () =>
+    i18n.t('The server no longer has your backup encrypted. Choose how to go on under Settings and Account.'),
+  'bad-recovery-key': () => i18n.t('A recovery key has 32 letters and digits, in eight groups.'),
+  'wrong-recovery-key': () =>
+    i18n.t('That key does not open this backup. Check it, and that it is the newest.'),
+  'keyring-changed': () =>
+    i18n.t('Your encryption settings were tampered with on the server, and are not used.'),
+  'server-cannot-encrypt': () => i18n.t('This server needs an update before it can hold encrypted backups.'),
+  encryption_changed: () => i18n.t('Another device has just changed the encryption. Try again.'),
   unreachable: () => i18n.t('Can’t reach the server. Check your connection and try again.'),
   unauthorized: () => i18n.t('Sign in, or refresh the session.'),
   wrong_code: () => i18n.t('That code is not right. Check the newest e-mail.'),
@@ -33,7 +44,8 @@ export const backup = (wordCause: (problem: Problem) => string): Wording<BackupP
   resend_too_soon: () => i18n.t('A code was just sent. Wait a minute to ask again.'),
   daily_limit: () => i18n.t('There were too many attempts for this address today. Try again tomorrow.'),
   internal: () => i18n.t('The server failed. Try again later.'),
-  mail_failed: () => i18n.t('The e-mail could not be sent. Check the address and try again.'),
+  mail_failed: () =>
+    i18n.t('The server could not send the e-mail. Try again later, or tell whoever runs it.'),
   quota_full: () => i18n.t('Cloud storage full'),
   bad_request: asTheServerSays,
   bad_key: asTheServerSays,

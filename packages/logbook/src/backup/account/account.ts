@@ -5,6 +5,7 @@ import { failedWith } from '../client/cloud-store.ts';
 import type { CloudPorts } from '../client/ports.ts';
 import type { Context } from '../../context.ts';
 import { problemOf, RiderError } from '../../errors.ts';
+import type { EncryptionLayer } from '../encryption/encryption.ts';
 import type { Sync } from '../sync/sync.ts';
 import { parseServerUrl } from './server-url.ts';
 
@@ -39,6 +40,7 @@ export function createAccount(
   ports: CloudPorts,
   sync: Sync,
   backend: () => Promise<Backend>,
+  leaving: EncryptionLayer['leaving'],
 ): Account {
   const serverUrl = (): string | null => settings.current().serverUrl ?? ports.defaultServerUrl;
 
@@ -61,16 +63,17 @@ export function createAccount(
     async signIn(email, code) {
       // Pinned, so that an update with another default server is not sent this one's tokens.
       await settings.update({ serverUrl: serverUrl() });
-      await sync.begin(await signingIn((server) => server.verifyCode(email, code)));
+      const identity = await signingIn((server) => server.verifyCode(email, code));
+      await leaving(() => sync.begin(identity));
     },
     async signOut() {
-      await sync.end();
+      await leaving(() => sync.end());
       await (await backend()).signOut();
     },
     usage: async () => (await backend()).usage(),
     async deleteAccount() {
       await (await backend()).deleteAccount();
-      await sync.end({ forget: true }).catch((error: unknown) => {
+      await leaving(() => sync.end({ forget: true }), { forget: true }).catch((error: unknown) => {
         throw new RiderError({ code: 'deleted-but-signed-in', because: problemOf(error) });
       });
     },

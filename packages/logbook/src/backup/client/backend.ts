@@ -1,36 +1,43 @@
 import {
+  devicesReply,
+  MAX_DEVICE_NAME_LENGTH,
   refreshBody,
   requestCodeBody,
   requestCodeReply,
   sessionReply,
   verifyCodeBody,
 } from '@bike/protocol/auth';
-import type { RequestCodeReply, SessionReply } from '@bike/protocol/auth';
+import type { Device, RequestCodeReply, SessionReply } from '@bike/protocol/auth';
 import { usageReply } from '@bike/protocol/objects';
 import type { UsageReply } from '@bike/protocol/objects';
 import { paths } from '@bike/protocol/paths';
 import type { z } from 'zod';
 import type { Clock } from '../../clock.ts';
 import { RiderError } from '../../errors.ts';
-import { backendCloudStore } from './backend-store.ts';
 import { CloudError, failedWith } from './cloud-store.ts';
-import type { CloudStore } from './cloud-store.ts';
 import type { CloudPorts } from './ports.ts';
 import { sender } from './requests.ts';
 import type { Send } from './requests.ts';
 
 /** One server, and this device's session with it. */
 export interface Backend {
-  readonly store: CloudStore;
+  /** Adds the session's token. */
+  readonly send: Send;
   requestCode(email: string): Promise<RequestCodeReply>;
   verifyCode(email: string, code: string): Promise<{ userId: string; email: string }>;
   /** Forgets the tokens even when the server cannot be told. */
   signOut(): Promise<void>;
   usage(): Promise<UsageReply>;
+  devices(): Promise<Device[]>;
+  signOutDevice(deviceId: string): Promise<void>;
   deleteAccount(): Promise<void>;
 }
 
-export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts, clock: Clock): Backend {
+export function connectBackend(
+  serverUrl: string,
+  { http, secrets, deviceName }: CloudPorts,
+  clock: Clock,
+): Backend {
   const send = sender(serverUrl, { http, clock });
   const post = (path: string, json: unknown): ReturnType<Send> => send({ method: 'POST', path, json });
   let session: SessionReply | undefined;
@@ -76,11 +83,15 @@ export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts,
   }
 
   return {
-    store: backendCloudStore(sendSigned),
+    send: sendSigned,
     requestCode: async (email) =>
       (await post(paths.requestCode, checked(requestCodeBody, { email }))).json(requestCodeReply),
     async verifyCode(email, code) {
-      const body = checked(verifyCodeBody, { email, code });
+      const body = checked(verifyCodeBody, {
+        email,
+        code,
+        deviceName: deviceName?.slice(0, MAX_DEVICE_NAME_LENGTH),
+      });
       return { userId: (await begin(paths.verifyCode, body)).userId, email: body.email };
     },
     async signOut() {
@@ -90,6 +101,11 @@ export function connectBackend(serverUrl: string, { http, secrets }: CloudPorts,
       if (ended) await post(paths.signOut, refreshBody.parse(ended)).catch(() => undefined);
     },
     usage: async () => (await sendSigned({ method: 'GET', path: paths.usage })).json(usageReply),
+    devices: async () =>
+      (await (await sendSigned({ method: 'GET', path: paths.devices })).json(devicesReply)).devices,
+    async signOutDevice(deviceId) {
+      await sendSigned({ method: 'DELETE', path: `${paths.devices}/${deviceId}` });
+    },
     async deleteAccount() {
       await sendSigned({ method: 'DELETE', path: paths.account });
       await forget();

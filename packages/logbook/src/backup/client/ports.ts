@@ -19,6 +19,8 @@ export interface SecretStore {
 export interface CloudPorts extends HttpPorts {
   readonly network: Network;
   readonly secrets: SecretStore;
+  /** For the account's list of devices. */
+  readonly deviceName: string | null;
   /** The server that this build offers until the rider names another. */
   readonly defaultServerUrl: string | null;
   /** Holds the objects in place of the server, in development and tests. */

@@ -99,6 +99,7 @@ test('30 s without progress is an error and is retried, while a slow upload that
   await upload(device);
 
   http.around = (send, line, { onProgress, signal }) => {
+    if (!line.startsWith('PUT')) return send();
     for (let i = 0; i < 4; i++) {
       device.clock.advance(29_000);
       onProgress();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { mediaKey, settingsKey, tripKey, tripsPrefix, userPrefix } from '@bike/protocol/keys';
+import { backendCloudStore } from '../../../src/backup/client/backend-store.ts';
 import { connectBackend } from '../../../src/backup/client/backend.ts';
 import { textOf } from '../../../src/backup/client/cloud-store.ts';
 import { folderCloudStore } from '../../../src/backup/client/folder-store.ts';
@@ -10,7 +11,8 @@ import { openCloud } from '../../support/riders.ts';
 
 const bytesOf = (text) => new TextEncoder().encode(text);
 const STORES = {
-  'the server': ({ ports }) => connectBackend(ports.defaultServerUrl, ports, ports.clock).store,
+  'the server': ({ ports }) =>
+    backendCloudStore(connectBackend(ports.defaultServerUrl, ports, ports.clock).send),
   'a local folder': ({ ports }) => folderCloudStore(ports.files, ports.newId),
 };
 

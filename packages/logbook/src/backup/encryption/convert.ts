@@ -1,0 +1,62 @@
+import { collectBytes } from '@bike/core/formats/packing/bytes';
+import { userPrefix } from '@bike/protocol/keys';
+import type { ObjectInfo } from '@bike/protocol/objects';
+import type { Context } from '../../context.ts';
+import type { LocalFile } from '../../files/ports.ts';
+import { throwIfCancelled } from '../../pace.ts';
+import type { Job } from '../../pace.ts';
+import { failedWith } from '../client/cloud-store.ts';
+import type { CloudStore } from '../client/cloud-store.ts';
+import { PLAIN_CHUNK_BYTES } from './envelope.ts';
+import { withScratchFile } from './sealed-store.ts';
+
+/** Above this an object is taken for a video. */
+const LARGEST_ON_MOBILE_DATA_BYTES = 16 * 1024 * 1024;
+
+export interface Conversion extends Job {
+  readonly userId: string;
+  /** Reads either form and writes the new one, under the same ETag. */
+  readonly store: CloudStore;
+  readonly toSealed: boolean;
+  readonly movesVideos: () => Promise<boolean>;
+}
+
+/**
+ * Brings each object into the new form. The server's listing says what is left, so any device can take it up at any
+ * point. One that fails holds up no other, and its failure is thrown at the end.
+ */
+export async function convertObjects(context: Context, conversion: Conversion): Promise<'done' | 'wifi'> {
+  const { userId, store, toSealed, movesVideos, signal, onProgress } = conversion;
+
+  async function convert({ key, sizeBytes }: ObjectInfo): Promise<void> {
+    const object = await store.getObject(key, { signal });
+    if (!object) return;
+    const put = (body: Uint8Array | LocalFile): Promise<string> =>
+      store.putObject(key, body, { ifMatch: object.etag, signal });
+    if (sizeBytes <= PLAIN_CHUNK_BYTES) await put(await collectBytes(object.chunks));
+    else await withScratchFile(context, object.chunks, conversion, put);
+  }
+
+  const all = await store.list(userPrefix(userId));
+  // The smallest first, which are the trips.
+  const left = all
+    .filter(({ isSealed = false }) => isSealed !== toSealed)
+    .sort((a, b) => a.sizeBytes - b.sizeBytes);
+  const failures: unknown[] = [];
+  let outcome: 'done' | 'wifi' = 'done';
+  for (const [index, info] of left.entries()) {
+    throwIfCancelled(conversion);
+    onProgress?.({ done: all.length - left.length + index, total: all.length });
+    if (info.sizeBytes > LARGEST_ON_MOBILE_DATA_BYTES && !(await movesVideos())) {
+      outcome = 'wifi';
+      break;
+    }
+    await convert(info).catch((error: unknown) => {
+      if (failedWith(error, 'unreachable', 'session_ended', 'encryption_changed')) throw error;
+      // Otherwise a device has written it meanwhile, and so in the new form.
+      if (!failedWith(error, 'precondition_failed')) failures.push(error);
+    });
+  }
+  if (failures.length > 0) throw failures[0];
+  return outcome;
+}

@@ -1,0 +1,92 @@
+import { concatBytes, viewOf } from '@bike/core/formats/packing/bytes';
+import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { UnreadableObject } from '../../serialization/versioned.ts';
+import type { Cipher } from './ports.ts';
+import { subkey } from './subkey.ts';
+
+const MAGIC = utf8ToBytes('BIKESEAL');
+const VERSION = 1;
+const SALT_BYTES = 32;
+const HEADER_BYTES = MAGIC.length + 1 + SALT_BYTES;
+const TAG_BYTES = 16;
+export const PLAIN_CHUNK_BYTES = 1024 * 1024;
+const SEALED_CHUNK_BYTES = PLAIN_CHUNK_BYTES + TAG_BYTES;
+
+/** Seals bytes of any length in chunks (the STREAM construction), so that they open only under their name. */
+export interface Envelope {
+  seal(name: string, plain: ByteSource): Chunks;
+  /** Throws an `UnreadableObject` at the first chunk that was changed, moved or cut off. */
+  open(name: string, sealed: Chunks): Chunks;
+}
+
+export const looksSealed = (bytes: Uint8Array): boolean => MAGIC.every((byte, at) => bytes[at] === byte);
+
+export function plainSizeOf(sealedBytes: number): number {
+  const bodyBytes = sealedBytes - HEADER_BYTES;
+  return Math.max(0, bodyBytes - Math.ceil(bodyBytes / SEALED_CHUNK_BYTES) * TAG_BYTES);
+}
+
+export function envelopeOf(cipher: Cipher, secret: Uint8Array): Envelope {
+  // Each sealing has a key of its own, so the nonces may count from zero.
+  const keyFor = (salt: Uint8Array) => cipher.importKey(subkey(secret, 'object', salt));
+
+  return {
+    async *seal(name, plain) {
+      const salt = cipher.randomBytes(SALT_BYTES);
+      const key = await keyFor(salt);
+      yield concatBytes([MAGIC, Uint8Array.of(VERSION), salt]);
+      const count = Math.max(1, Math.ceil(plain.sizeBytes / PLAIN_CHUNK_BYTES));
+      for (let index = 0; index < count; index++) {
+        const offset = index * PLAIN_CHUNK_BYTES;
+        const length = Math.min(PLAIN_CHUNK_BYTES, plain.sizeBytes - offset);
+        const chunk = await plain.read(offset, length);
+        if (chunk.length < length) throw new RangeError('The file is shorter than its size.');
+        yield await key.seal(nonceOf(index, index === count - 1), chunk, utf8ToBytes(name));
+      }
+    },
+
+    async *open(name, sealed) {
+      const pieces = piecesOf(sealed);
+      try {
+        const header = (await pieces.next()).value;
+        if (!header || header.isLast || !looksSealed(header.bytes)) throw new UnreadableObject('damaged');
+        const version = header.bytes[MAGIC.length];
+        if (version !== VERSION) throw new UnreadableObject(version > VERSION ? 'newer' : 'damaged');
+        const key = await keyFor(header.bytes.subarray(-SALT_BYTES));
+        let index = 0;
+        for await (const { bytes, isLast } of pieces) {
+          yield await key.open(nonceOf(index++, isLast), bytes, utf8ToBytes(name)).catch(() => {
+            throw new UnreadableObject('damaged');
+          });
+        }
+      } finally {
+        await pieces.return(undefined);
+      }
+    },
+  };
+}
+
+function nonceOf(index: number, isLast: boolean): Uint8Array {
+  const nonce = new Uint8Array(12);
+  viewOf(nonce).setUint32(7, index);
+  nonce[11] = Number(isLast);
+  return nonce;
+}
+
+/** The header and then each sealed chunk, however the bytes arrive. */
+async function* piecesOf(chunks: Chunks): AsyncGenerator<{ bytes: Uint8Array; isLast: boolean }, undefined> {
+  let parts: Uint8Array[] = [];
+  let roomBytes = HEADER_BYTES;
+  for await (let chunk of chunks) {
+    while (chunk.length > roomBytes) {
+      yield { bytes: concatBytes([...parts, chunk.subarray(0, roomBytes)]), isLast: false };
+      chunk = chunk.subarray(roomBytes);
+      parts = [];
+      roomBytes = SEALED_CHUNK_BYTES;
+    }
+    parts.push(chunk);
+    roomBytes -= chunk.length;
+  }
+  yield { bytes: concatBytes(parts), isLast: true };
+}
