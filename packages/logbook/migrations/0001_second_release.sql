@@ -51,4 +51,32 @@ DELETE FROM `follow_plans` WHERE `trip_id` NOT IN (SELECT `trip_id` FROM `record
 INSERT OR IGNORE INTO `follow_plans` (`trip_id`, `direction`, `since_ms`)
 SELECT `trip_id`, 'forward', 0 FROM `recording_follows` WHERE `trip_id` IN (SELECT `id` FROM `trips`);--> statement-breakpoint
 DROP TABLE `recording_follows`;--> statement-breakpoint
-UPDATE `bulk_results` SET `detail` = json_array(json_object('code', 'as-written', 'text', `detail`)) WHERE `detail` IS NOT NULL;
+UPDATE `bulk_results` SET `detail` = json_array(json_object('code', 'as-written', 'text', `detail`)) WHERE `detail` IS NOT NULL;--> statement-breakpoint
+CREATE TABLE `cloud_area_owners` (
+	`key` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cloud_unclaimed_trips` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+ALTER TABLE `cloud_accounts` ADD `server_url` text;--> statement-breakpoint
+ALTER TABLE `cloud_accounts` ADD `has_session_ended` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `cloud_accounts` ADD `hold_id` text;--> statement-breakpoint
+ALTER TABLE `cloud_accounts` ADD `hold` text;--> statement-breakpoint
+ALTER TABLE `cloud_links` ADD `owed_media_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `cloud_links` ADD `version` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE `cloud_links` ADD `pending_deletion` text;--> statement-breakpoint
+ALTER TABLE `cloud_links` ADD `is_replaced` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `cloud_links` ADD `has_bequest` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `identity` text;--> statement-breakpoint
+ALTER TABLE `trips` ADD `history` text;--> statement-breakpoint
+CREATE INDEX `trips_by_identity` ON `trips` (`identity`,`kind`,`started_at_ms`);--> statement-breakpoint
+UPDATE `cloud_accounts` SET `server_url` = (SELECT `value` ->> '$' FROM `settings` WHERE `key` = 'serverUrl') WHERE `is_signed_in`;--> statement-breakpoint
+INSERT OR IGNORE INTO `cloud_area_owners` SELECT `key`, `user_id` FROM `settings`, `cloud_accounts`
+WHERE `key` LIKE 'hiddenArea/%' AND `is_in_use` ORDER BY `cloud_accounts`.`rowid`;--> statement-breakpoint
+UPDATE `cloud_links` SET `life_count` = `life_count` - 1, `wish` = 'away', `synced_revision` = `revision`
+WHERE `life_count` % 2 = 1 AND `revision` <> `synced_revision`
+	AND (`wish` = 'none' OR `user_id` NOT IN (SELECT `user_id` FROM `cloud_accounts` WHERE `is_signed_in`));

@@ -6,9 +6,11 @@ import { shareMedia } from '@bike/core/repair/share-media';
 import { findPauses } from '@bike/core/pauses/find-pauses';
 import type { Figures } from '@bike/core/track/ride';
 import { hasFoundPauses } from '../derived/entries/ride.ts';
+import { historyAfterRepair } from '../trips/edits.ts';
 import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 import { labelsAfterRepair } from './labels.ts';
+import type { Labels } from './labels.ts';
 import type { RepairProblem } from './problems.ts';
 
 /** What a repair would do. Making one changes nothing. */
@@ -36,7 +38,7 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
 
 export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
   const originals = [...trips].sort((a, b) => a.startedAtMs - b.startedAtMs);
-  const draft: TripDraft = {
+  const draft = {
     ...inheritedFrom(originals, 0),
     ...labelsAfterRepair(originals, 1)[0],
     ride: chainRides(originals.map((trip) => trip.ride)),
@@ -47,18 +49,24 @@ export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
 
 function planOf(
   originals: readonly WholeTrip[],
-  drafts: readonly TripDraft[],
+  drafts: readonly (TripDraft & Labels)[],
   problem: RepairProblem | null,
 ): RepairPlan {
-  const results = drafts.map((draft) => ({ draft, figures: figuresOnceSaved(draft) }));
+  const keptIds = new Set(drafts.flatMap((draft) => draft.media ?? []).map(({ id }) => id));
+  const leftBehindIds = originals
+    .flatMap((trip) => trip.media.map(({ id }) => id))
+    .filter((id) => !keptIds.has(id));
+  const results = drafts.map((draft) => ({
+    draft: { ...draft, history: historyAfterRepair(originals, draft) },
+    figures: figuresOnceSaved(draft),
+  }));
   const isTooShort = results.some(({ draft, figures }) =>
     isTooShortToSave(draft.ride.track.length, figures.distanceM),
   );
-  const keptIds = new Set(drafts.flatMap((draft) => draft.media ?? []).map(({ id }) => id));
   return {
     originals,
     results,
-    mediaLeftBehind: originals.flatMap((trip) => trip.media).filter(({ id }) => !keptIds.has(id)).length,
+    mediaLeftBehind: leftBehindIds.length,
     problem: problem ?? (isTooShort ? { code: 'repair-too-short', minDistanceM: MIN_TRIP_DISTANCE_M } : null),
   };
 }

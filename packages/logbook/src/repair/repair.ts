@@ -7,6 +7,7 @@ import type { TripReader } from '../trips/reader.ts';
 import type { Trip, WholeTrip } from '../trips/trip.ts';
 import { createHints } from './hints.ts';
 import type { Hints } from './hints.ts';
+import { identitiesAfterRepair } from './identities.ts';
 import { planMerge, planRepair } from './plans.ts';
 import type { RepairPlan } from './plans.ts';
 import { repairs } from './schema.ts';
@@ -29,8 +30,13 @@ export function createRepair(context: Context): Repairs {
     if (problem) throw new RiderError(problem);
     const pace = pacer();
     const prepared: PreparedTrip[] = [];
-    for (const { draft } of results) prepared.push(await trips.prepare(draft, pace));
     const originalIds = originals.map(({ id }) => id);
+    const identities = identitiesAfterRepair(
+      await Promise.all(originalIds.map((id) => trips.get(id))),
+      results.map(({ draft }) => draft.ride.track),
+    );
+    for (const [i, { draft }] of results.entries())
+      prepared.push(await trips.prepare({ ...draft, identity: identities[i] }, pace));
     const resultIds = prepared.map(({ trip }) => trip.id);
     const mediaIds = prepared.flatMap(({ media }) => media.map(({ id }) => id));
     return db.write(async (tx) => {

@@ -5,6 +5,7 @@ import type { Context } from '../context.ts';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
+import { absorbing, historyOf } from '../trips/edits.ts';
 import { tripReader } from '../trips/reader.ts';
 import type { TripReader } from '../trips/reader.ts';
 import type { Trip } from '../trips/trip.ts';
@@ -50,15 +51,18 @@ export function createUndo({ db, trips }: Context): Undo {
       return db.write(async (tx) => {
         const { originalIds, resultIds, mediaIds } = await getUndoable(tx, tripId);
         const writer = trips.within(tx);
+        const results = await withMedia(writer, resultIds);
         const changes = changesSinceRepair({
           originals: await withMedia(writer, originalIds),
-          results: await withMedia(writer, resultIds),
+          results,
           mediaIds,
           ownerOf: (item) => (rides.length > 0 ? rideOfMedia(rides, item) : 0),
         });
         for (const [i, id] of originalIds.entries()) {
-          await writer.restore(id);
-          if (changes[i]) await writer.edit(id, changes[i]);
+          await writer.restore(id, results);
+          const trip = await (changes[i] ? writer.edit(id, changes[i]) : writer.get(id));
+          // So that no other device carries the same changes over again.
+          await writer.edit(id, { merged: { history: absorbing(historyOf(trip), results.map(historyOf)) } });
         }
         for (const id of resultIds) await writer.remove(id, 'repaired');
         return Promise.all(originalIds.map((id) => writer.get(id)));

@@ -7,7 +7,7 @@ import { isDeleted } from './deletion.ts';
 import { decodeVersioned, encodeVersioned } from './versioned.ts';
 import type { UnreadableObject } from './versioned.ts';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 export interface TripObject {
   /** Stored as `lifeCount`. */

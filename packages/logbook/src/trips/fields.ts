@@ -1,6 +1,10 @@
 import { integer, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 import { editable, inherited, own } from './field.ts';
+import { historySchema } from './history.ts';
+import type { History } from './history.ts';
+import { identitySchema } from './identity.ts';
+import type { RideIdentity } from './identity.ts';
 import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes } from './labels.ts';
 
 const KINDS = ['ride', 'route'] as const;
@@ -42,4 +46,8 @@ export const TRIP_FIELDS = {
   startedAtMs: own(integer().notNull(), instantMs),
   startPlace: own(text(), z.string().nullable()),
   updatedAtMs: own(integer().notNull(), instantMs),
+  /** Read it with `identityOf`. Null for a trip of the first release. */
+  identity: own(text({ mode: 'json' }).$type<RideIdentity>(), identitySchema.nullable().default(null)),
+  /** Read it with `historyOf`. */
+  history: own(text({ mode: 'json' }).$type<History>(), historySchema.nullable().default(null)),
 };

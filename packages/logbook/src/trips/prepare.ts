@@ -12,6 +12,7 @@ import type { Computed, Rules } from '../derived/rules.ts';
 import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { editedColumns, withDefaults } from './field-values.ts';
+import { identityOf } from './identity.ts';
 import type { MediaItem } from './media-item.ts';
 import { tripIdAt } from './trip-id.ts';
 import type { Trip, TripDraft } from './trip.ts';
@@ -56,7 +57,7 @@ export async function prepareTrip(
   await pace?.();
   const { id, source } = fields;
   const computed = await rules.compute({ id, kind, source, given: { track, pauses }, db, pace });
-  const trip: Trip = {
+  const row: Trip = {
     ...fields,
     ...editedColumns(fields),
     endedAtMs: lastMs === null ? startedAtMs : Math.max(lastMs, pauses.at(-1)?.endMs ?? lastMs),
@@ -71,5 +72,6 @@ export async function prepareTrip(
     cloudState: 'local',
     healthWritten: false,
   };
+  const trip = draft.identity === undefined ? { ...row, identity: identityOf(row) } : row;
   return { trip, survey: computed.valueOf(survey), computed, chunks, media: draft.media ?? [] };
 }

@@ -6,7 +6,9 @@ import { asc, eq } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
 import { FIELD_NAMES, pickFields } from './field-values.ts';
+import type { RideIdentity } from './identity.ts';
 import type { MediaItem } from './media-item.ts';
+import { overlappingTrips } from './same-outing.ts';
 import { mediaItems, trackChunks, tripPauses, trips } from './schema.ts';
 import type { Trip, WholeTrip } from './trip.ts';
 
@@ -15,6 +17,8 @@ export interface TripReader {
   find(id: string): Promise<Trip | null>;
   /** Throws when the trip has been erased, as `ride` and `whole` do. */
   get(id: string): Promise<Trip>;
+  /** Those that stand for some of the same riding. */
+  overlapping(identity: RideIdentity): Promise<Trip[]>;
   pauses(id: string): Promise<readonly Pause[]>;
   /** In the order in which they were taken. */
   media(id: string): Promise<MediaItem[]>;
@@ -27,6 +31,7 @@ export function tripReader(db: Reader): TripReader {
   const reader: TripReader = {
     find: async (id) => (await db.select().from(trips).where(eq(trips.id, id)).get()) ?? null,
     get: async (id) => (await reader.find(id)) ?? failAsErased(),
+    overlapping: (identity) => overlappingTrips(db, identity),
     pauses: async (id) =>
       (await db.select().from(tripPauses).where(eq(tripPauses.tripId, id)).get())?.pauses ?? [],
     media(tripId) {

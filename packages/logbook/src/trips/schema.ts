@@ -40,6 +40,7 @@ export const trips = sqliteTable(
   },
   (trip) => [
     index('trips_by_start').on(trip.deletedAtMs, trip.startedAtMs, trip.id),
+    index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
     index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),
     index('trips_by_distance').on(trip.deletedAtMs, trip.distanceM, trip.id, trip.searchText),

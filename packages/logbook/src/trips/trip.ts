@@ -23,15 +23,15 @@ export interface TripDraft extends FieldValues<Needed>, Partial<Omit<FieldValues
 /** A saved trip with nothing left out. Saving it on another device gives an equal trip. */
 export type WholeTrip = Required<TripDraft>;
 
-/** Who made a change: the rider on this device, sync, or the import of one of the app's own archives. */
-export type Origin = 'rider' | 'cloud' | 'archive';
+/** Who made a change: the rider on this device, sync, sync's settling of a ride that is there twice, or the import of one of the app's own archives. */
+export type Origin = 'rider' | 'cloud' | 'doubles' | 'archive';
 
 /** `trip` is the row after the change; for 'erased', which comes just before the rows go, as it was. */
 export type TripEvent = { readonly trip: Trip; readonly origin: Origin } & (
   | { readonly type: 'added'; readonly replaces: readonly Trip[] }
   | { readonly type: 'edited'; readonly before: Trip; readonly detached: readonly MediaItem[] }
   | { readonly type: 'deleted' }
-  | { readonly type: 'restored' }
+  | { readonly type: 'restored'; readonly replaces: readonly Pick<Trip, 'id'>[] }
   | { readonly type: 'erased'; readonly media: readonly MediaItem[] }
 );
 

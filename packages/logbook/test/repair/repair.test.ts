@@ -64,7 +64,13 @@ for (const [what, ride] of [
       ['Morning ride (1)', 'Morning ride (2)'],
     );
     const [merged] = await repair.apply(await repair.planMerge(idsOf(parts).reverse()));
-    const essence = async (id) => ({ ...(await trips.whole(id)), id: null, updatedAtMs: null });
+    const essence = async (id) => ({
+      ...(await trips.whole(id)),
+      id: null,
+      updatedAtMs: null,
+      identity: null,
+      history: null,
+    });
     assert.deepEqual(await essence(merged.id), await essence(original.id));
   });
 }

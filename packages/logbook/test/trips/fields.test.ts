@@ -19,6 +19,8 @@ const SAVED = {
   startedAtMs: 1_700_000_000_000,
   startPlace: 'Somewhere',
   updatedAtMs: 1_700_000_100_000,
+  identity: { stretches: [{ outing: 'coast', from: 0, to: 1e13 }], chosenAtMs: 5 },
+  history: { fields: { name: [[1, 2]] }, media: {} },
 };
 const EDITED = { name: 'Hill road', notes: 'Tailwind', bike: null, inTotals: true };
 

@@ -23,6 +23,11 @@ export function newLink({ userId, tripId }: LinkId): Link {
     syncedRevision: 0,
     etag: null,
     mediaIds: [],
+    owedMediaIds: [],
+    version: 1,
+    pendingDeletion: null,
+    isReplaced: false,
+    hasBequest: false,
     obstacle: null,
   };
 }

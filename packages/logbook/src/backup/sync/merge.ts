@@ -61,7 +61,12 @@ export async function mergeObject(
     const detachIds = ours.media
       .map((item) => item.id)
       .filter((mediaId) => !attach.some((item) => item.id === mediaId));
-    await writer.edit(trip.id, { ...pickFields(EDITABLE_FIELDS, other), updatedAtMs, attach, detachIds });
+    await writer.edit(trip.id, {
+      ...pickFields(EDITABLE_FIELDS, other),
+      merged: { updatedAtMs, history: other.history, identity: other.identity },
+      attach,
+      detachIds,
+    });
     return false;
   }
 

@@ -176,7 +176,7 @@ test('a repair from another device uses the photo that is here already', async (
 
 test('media stay in the cloud while a trip that cannot be read may name them', async (t) => {
   const { a, trips, media } = await openBackup(t, 2);
-  await put(a, trips[0].id, '{"version":2}'.padEnd(500));
+  await put(a, trips[0].id, '{"version":3}'.padEnd(500));
   await a.logbook.media.detach(trips[1].id, media[1].id);
   await settle(a, a);
   assert.equal((await storeOf(a).list(mediaKey(userOf(a), media[1].id))).length, 1);

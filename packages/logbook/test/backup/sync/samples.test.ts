@@ -32,6 +32,8 @@ test('a trip, settings and a tombstone of format 1 are read as they were written
     startedAtMs: 1781337600000,
     startPlace: 'Berlin, Germany',
     updatedAtMs: 1781697600000,
+    identity: null,
+    history: null,
   });
   const columns = ['lat', 'lon', 'timeMs', 'elevM', 'heartRateBpm', 'cadenceRpm', 'powerW'];
   assert.deepEqual(

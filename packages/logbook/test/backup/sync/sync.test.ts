@@ -190,7 +190,7 @@ test('restore takes the newest first, and a damaged or newer object stops nothin
   const spoil = (trip, text) =>
     storeOf(a).putObject(tripKey(userOf(a), trip.id), new TextEncoder().encode(text.padEnd(500)));
   await spoil(trips[3], '{"version":1,"lifeCount":0,"trip":{"name":');
-  await spoil(trips[1], '{"version":2}');
+  await spoil(trips[1], '{"version":3}');
 
   const b = await cloud.device();
   await b.logbook.backup.sync.restore();

@@ -142,7 +142,9 @@ test('the search for duplicates reads a range of an index, however large the lib
   const device = await openDevice(t);
   const route = gpx(1).replace(/<time>.*?<\/time>/g, '');
   await importAll(device.logbook, [offerContent('ride.gpx', gpx(0)), offerContent('route.gpx', route)]);
-  const searches = device.ports.sql.statements.filter((sql) => /from "trips" where .* between/.test(sql));
+  const searches = device.ports.sql.statements.filter((sql) =>
+    /from "trips" where (?!rowid).* between/.test(sql),
+  );
   assert.equal(searches.length, 2);
   for (const sql of searches) {
     const [[, , , plan]] = await device.ports.sql.query(
