@@ -5,6 +5,8 @@ const APP_ID = process.env.APP_ID ?? 'org.biketriprecorder.app';
 const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const GREEN = '#34D15F';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
+// expo-location's plugin sets the same key, and would delete it.
+const MOTION_USAGE = 'The barometer measures how much you climb, far better than GPS can.';
 
 const config: ExpoConfig = {
   name: 'Bike Trip Recorder',
@@ -64,12 +66,13 @@ const config: ExpoConfig = {
           'Choose Always so that your ride keeps recording while the screen is locked or you use another app.',
         locationFullAccuracyPermission: 'A route can only be recorded with your precise location.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_USAGE,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
+    ['expo-sensors', { motionPermission: MOTION_USAGE }],
     'expo-task-manager',
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#1A9E47', enableRemoteNotifications: false }],
     [

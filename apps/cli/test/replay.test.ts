@@ -8,6 +8,7 @@ import { corpusFixFiles, skipWithoutCorpus } from '@bike/core/testing/corpus';
 import { generateFixes, ride, stand } from '@bike/core/testing/fixes';
 import { median } from '@bike/core/testing/median';
 import { assertNear } from '@bike/core/testing/near';
+import { LANDS, phoneRide } from '@bike/core/testing/phone-rides';
 import { readFixesCsv } from '../src/replay/fixes-csv.ts';
 
 const dir = mkdtempSync(join(tmpdir(), 'bike-replay-'));
@@ -151,4 +152,23 @@ test('wrong stamps, late batches and repeats leave 9 km in 1,500 s as they are',
     ]),
     Object.keys(logs).map(() => [9000, 1500, 1500, '2026-06-13T08:00:00.000Z']),
   );
+});
+
+test('replay takes the climb from a pressure column, and refuses one in pascals', () => {
+  const { fixes, gainM } = phoneRide({
+    seconds: 1800,
+    land: LANDS.uneven,
+    heightNoiseM: 4,
+    air: () => 0,
+    verticalAccuracyM: 6,
+  });
+  const columns = [...HEADER, 'verticalAccuracyM', 'pressureHPa'];
+  const table = (factor) =>
+    [
+      columns,
+      ...fixes.map((fix) => columns.map((name) => fix[name] * (name === 'pressureHPa' ? factor : 1))),
+    ].join('\n');
+  const { lines } = replay('--json', file('hpa.csv', table(1)), file('pa.csv', table(100)));
+  assertNear(lines[0].elevGainM, gainM, 4);
+  assert.match(lines[1].message, /must be in hectopascals/);
 });

@@ -3,6 +3,7 @@ const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = requi
 
 const UNUSED_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.READ_MEDIA_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',

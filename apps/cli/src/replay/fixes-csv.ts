@@ -1,9 +1,19 @@
-import type { Fix } from '@bike/core/recorder/fix';
+import type { Fix, SensedFix } from '@bike/core/recorder/fix';
+import { isPossiblePressure } from '@bike/core/recorder/pressure-gauge';
 import { decodeTextFile } from '@bike/core/text/decode';
 import { i18n } from '@bike/messages/i18n';
 import Papa from 'papaparse';
 
-const COLUMNS = ['timeMs', 'lat', 'lon', 'elevM', 'speedMps', 'accuracyM'] as const;
+const COLUMNS = [
+  'timeMs',
+  'lat',
+  'lon',
+  'elevM',
+  'speedMps',
+  'accuracyM',
+  'verticalAccuracyM',
+  'pressureHPa',
+] as const;
 const REQUIRED = ['timeMs', 'lat', 'lon'] as const;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 /** From 1973 to 2286. Seconds and microseconds fall outside, and would be misread in silence. */
@@ -12,7 +22,7 @@ const TIMES_MS = { min: 1e11, max: 1e13 };
 type Column = (typeof COLUMNS)[number];
 
 /** The rows in the file's order. Columns are found by name; a row without a position is no fix. */
-export function readFixesCsv(bytes: Uint8Array): Fix[] {
+export function readFixesCsv(bytes: Uint8Array): SensedFix[] {
   const text = decodeTextFile(bytes);
   // The header alone decides the delimiter, since a title above it or decimal commas below would mislead.
   const headerAt = text.search(/^.*\btimeMs\b/im);
@@ -25,7 +35,7 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
   const places = placesOf(header);
 
   const lines: number[] = [];
-  const fixes = rows.flatMap((row, index) => {
+  const fixes = rows.flatMap((row, index): SensedFix[] => {
     if (row.every((cell) => cell.trim() === '')) return [];
     const line = firstLine + index + 1;
     const used = row.findLastIndex((cell) => cell.trim() !== '') + 1;
@@ -41,26 +51,35 @@ export function readFixesCsv(bytes: Uint8Array): Fix[] {
         ),
       );
     }
-    const [timeMs, lat, lon, elevM, speedMps, accuracyM] = COLUMNS.map((column) => {
-      const cell = row[places[column]]?.trim() ?? '';
-      const number = delimiter === ',' ? cell : cell.replace(',', '.');
-      if (cell === '' || DECIMAL.test(number)) return cell === '' ? null : Number(number);
-      throw new Error(
-        i18n.t('Line {line}: {column} is "{cell}". Write a plain number, or leave it empty.', {
-          line,
-          column,
-          cell: cell.slice(0, 40),
-        }),
-      );
-    });
+    const [timeMs, lat, lon, elevM, speedMps, accuracyM, verticalAccuracyM, pressureHPa] = COLUMNS.map(
+      (column) => {
+        const cell = row[places[column]]?.trim() ?? '';
+        const number = delimiter === ',' ? cell : cell.replace(',', '.');
+        if (cell === '' || DECIMAL.test(number)) return cell === '' ? null : Number(number);
+        throw new Error(
+          i18n.t('Line {line}: {column} is "{cell}". Write a plain number, or leave it empty.', {
+            line,
+            column,
+            cell: cell.slice(0, 40),
+          }),
+        );
+      },
+    );
     if (timeMs === null || !Number.isSafeInteger(Math.round(timeMs))) throw noTime(line);
     if (lat === null || lon === null) return [];
     lines.push(line);
-    return [{ timeMs, lat, lon, elevM, speedMps, accuracyM }];
+    const sensed = {
+      ...(verticalAccuracyM !== null && { verticalAccuracyM }),
+      ...(pressureHPa && { pressureHPa }),
+    };
+    return [{ timeMs, lat, lon, elevM, speedMps, accuracyM, ...sensed }];
   });
   // Some stamps may be wrong, as a receiver's are. A file in another unit has no right one.
   const isTime = ({ timeMs }: Fix): boolean => timeMs >= TIMES_MS.min && timeMs <= TIMES_MS.max;
   if (fixes.length > 0 && !fixes.some(isTime)) throw noTime(lines[0]);
+  const pressuresHPa = fixes.flatMap(({ pressureHPa }) => pressureHPa || []);
+  if (pressuresHPa.length > 0 && !pressuresHPa.some(isPossiblePressure))
+    throw new Error(i18n.t('pressureHPa must be in hectopascals, such as 1013.25.'));
   return fixes;
 }
 

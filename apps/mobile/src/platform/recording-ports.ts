@@ -1,11 +1,13 @@
 import type { CuePorts } from '@bike/logbook/cues/ports';
 import type { RecordingPorts } from '@bike/logbook/recording/ports';
+import { barometer } from './barometer';
 import { haptics } from './haptics';
 import { location } from './location';
 import { noticeAccess, notifier } from './notifier';
 
 export const recordingPorts: RecordingPorts & CuePorts = {
   location,
+  barometer,
   noticeAccess,
   cuePresenters: [haptics, notifier],
 };

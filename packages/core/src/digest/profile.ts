@@ -26,11 +26,12 @@ export type Reading = Readonly<Record<ProfileSeries, number | null>>;
 export function* profileSteps({
   track,
   distancesM,
+  heightsM,
   movingS,
-}: Pick<Survey, 'track' | 'distancesM' | 'movingS'>): Steps<Profile> {
+}: Pick<Survey, 'track' | 'distancesM' | 'heightsM' | 'movingS'>): Steps<Profile> {
   const distanceM = distancesM[distancesM.length - 1];
   const stepM = distanceM / (PROFILE_SAMPLES - 1);
-  const elevM = track.elevM && (yield* averaged(track.elevM, distancesM, stepM));
+  const elevM = heightsM && (yield* averaged(heightsM, distancesM, stepM));
   const totalS = movingS?.[movingS.length - 1];
   const times =
     movingS && totalS ? samples((i) => interpolate(movingS, fractionalIndexOf(distancesM, i * stepM))) : null;

@@ -1,13 +1,15 @@
-import { haversineM } from '../geo/distance.ts';
+import { steadyHeightSteps } from '../estimate/steady-heights.ts';
 import { extentOf } from '../math/extent.ts';
 import type { Extent } from '../math/extent.ts';
 import type { Figures, Pause, Ride } from '../track/ride.ts';
 import { finish, inSteps } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
+import { distanceSteps } from '../track/survey.ts';
+import type { Survey } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
 import { ClimbMeter } from './climb.ts';
-import { TopSpeedMeter } from './top-speed.ts';
+import { topSpeedSteps } from './top-speed.ts';
 
 export const MIN_TRIP_DISTANCE_M = 50;
 
@@ -19,8 +21,11 @@ export function computeFigures(ride: Ride): Figures {
   return finish(figureSteps(ride));
 }
 
-export function* figureSteps(ride: Ride): Steps<Figures> {
-  const { distanceM, maxSpeedMps } = yield* measurePath(ride);
+/** A survey of the ride saves measuring it again. */
+export function* figureSteps(ride: Ride & Partial<Pick<Survey, 'distancesM' | 'heightsM'>>): Steps<Figures> {
+  const { track, pauses } = ride;
+  const distancesM = ride.distancesM ?? (yield* distanceSteps(track));
+  const distanceM = distancesM[track.length - 1] ?? 0;
   const times = extentOf(ride.track.timeMs);
   yield;
   const totalMs = times ? times.max - times.min : 0;
@@ -31,8 +36,8 @@ export function* figureSteps(ride: Ride): Steps<Figures> {
     totalS: Math.round(totalMs / 1000),
     movingS,
     avgSpeedMps: movingS > 0 ? distanceM / movingS : 0,
-    maxSpeedMps,
-    ...(yield* measureElevation(ride.track)),
+    maxSpeedMps: yield* topSpeedSteps({ track, distancesM }, pauses),
+    ...(yield* measureElevation(track, ride.heightsM ?? (yield* steadyHeightSteps(track)))),
   };
 }
 
@@ -43,42 +48,10 @@ function pausedMsWithin(pauses: readonly Pause[], times: Extent): number {
   );
 }
 
-/** One pass for both figures, since the haversine is most of the cost of either. */
-function* measurePath({ track, pauses }: Ride): Steps<Pick<Figures, 'distanceM' | 'maxSpeedMps'>> {
-  const { lat, lon, timeMs, speedMps } = track;
-  const topSpeed = new TopSpeedMeter();
-  let distanceM = 0;
-  let nextPause = 0;
-  let pause: Pause | undefined = pauses[0];
-  for (const { start, end } of segmentsOf(track)) {
-    let lastTimeMs = timeMs ? timeMs[start] : NaN;
-    let lastTimedAtM = distanceM;
-    yield* inSteps({ start: start + 1, end }, (from, to) => {
-      for (let i = from; i < to; i++) {
-        distanceM += haversineM(lat[i - 1], lon[i - 1], lat[i], lon[i]);
-        const nowMs = timeMs ? timeMs[i] : NaN;
-        if (nowMs !== nowMs || nowMs === lastTimeMs) continue;
-        while (pause && pause.endMs < nowMs) pause = pauses[++nextPause];
-        const isPaused = pause && pause.startMs < nowMs;
-        if (nowMs > lastTimeMs && !isPaused) {
-          // A reported 0 may mean "unknown".
-          const reportedMps = speedMps ? speedMps[i] : 0;
-          topSpeed.add(
-            reportedMps > 0 ? reportedMps : ((distanceM - lastTimedAtM) * 1000) / (nowMs - lastTimeMs),
-          );
-        }
-        lastTimeMs = nowMs;
-        lastTimedAtM = distanceM;
-      }
-    });
-  }
-  return { distanceM, maxSpeedMps: topSpeed.topSpeedMps };
-}
-
 function* measureElevation(
   track: Track,
+  elevM: Float64Array | null,
 ): Steps<Pick<Figures, 'elevGainM' | 'elevLossM' | 'minElevM' | 'maxElevM'>> {
-  const { elevM } = track;
   const extent = extentOf(elevM);
   if (!elevM || !extent) return { elevGainM: null, elevLossM: null, minElevM: null, maxElevM: null };
   yield;

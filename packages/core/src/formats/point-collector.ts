@@ -1,10 +1,10 @@
 import { isPosition } from '../geo/distance.ts';
 import { TrackBuilder } from '../track/builder.ts';
-import type { OptionalColumn } from '../track/track.ts';
+import type { TripColumn } from '../track/track.ts';
 import { FileError } from './file-error.ts';
 
 /** Outside these a value is a writer's mark for "unknown", such as year 1, a pulse of 0 or an elevation of 1e25. */
-const PLAUSIBLE: Record<OptionalColumn, readonly [number, number]> = {
+const PLAUSIBLE: Record<TripColumn, readonly [number, number]> = {
   timeMs: [Date.UTC(1900, 0, 2), Date.UTC(2200, 0)],
   elevM: [-9000, 50_000],
   speedMps: [0, 400],
@@ -35,7 +35,7 @@ export class PointCollector extends TrackBuilder {
     return false;
   }
 
-  setIfPlausible(column: OptionalColumn, value: number | undefined, index = this.length - 1): void {
+  setIfPlausible(column: TripColumn, value: number | undefined, index = this.length - 1): void {
     const range = PLAUSIBLE[column];
     if (value !== undefined && value >= range[0] && value <= range[1]) this.set(column, value, index);
   }

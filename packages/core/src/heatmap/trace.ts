@@ -1,5 +1,5 @@
 import { metresBetween } from '../geo/positions.ts';
-import { spikeSteps } from '../repair/spikes.ts';
+import { spikeSteps } from '../estimate/spikes.ts';
 import { TrackBuilder } from '../track/builder.ts';
 import { pickPoints } from '../track/edit.ts';
 import { indicesAboveSteps, mostSignificantSteps } from '../track/simplify.ts';
@@ -16,7 +16,7 @@ const BRIDGED_GAP_M = 100;
 /** The positions of a ride, with just the detail that a heatmap shows. */
 export function* traceSteps(survey: Survey): Steps<Track> {
   const significance = survey.significanceM.slice();
-  for (const { start, end } of yield* spikeSteps(survey)) significance.fill(0, start, end);
+  for (const { start, end } of yield* spikeSteps(survey.track)) significance.fill(0, start, end);
   const detailed = yield* indicesAboveSteps(significance, TOLERANCE_M);
   const kept =
     detailed.length > MOST_POINTS ? yield* mostSignificantSteps(significance, MOST_POINTS) : detailed;

@@ -1,3 +1,4 @@
+import { credibleSpeedsOf } from '../estimate/credible-speeds.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { extentOf } from '../math/extent.ts';
 import type { Pause } from '../track/ride.ts';
@@ -27,9 +28,10 @@ export function* pauseSteps(track: Track): Steps<Pause[]> {
   const times = extentOf(timeMs);
   if (!timeMs || !times) return [];
   yield;
+  const believed = { ...track, speedMps: credibleSpeedsOf(track) };
   const movements: Movement[] = [];
   for (const segment of segmentsOf(track)) {
-    yield* movementSteps(timedSamples(track, timeMs, segment), (movement) => movements.push(movement));
+    yield* movementSteps(timedSamples(believed, timeMs, segment), (movement) => movements.push(movement));
   }
   movements.sort((a, b) => a.startMs - b.startMs);
 

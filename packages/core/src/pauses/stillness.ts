@@ -10,6 +10,8 @@ export class Stillness {
   windowStart: number;
   /** Since when the receiver has credibly reported under 1 km/h. */
   reportedSlowSince: number | null = null;
+  /** The latest sample at which the receiver had reported riding three times running, which no stop reaches back past. */
+  movedAt = -1;
   private readonly samples: Samples;
   private first: number;
   /** Android reports 0 for unknown, so a 0 says nothing until the receiver has shown that it knows speeds. */
@@ -40,13 +42,16 @@ export class Stillness {
     if (reportedMps > 0) this.knowsSpeed = true;
     if (reportedMps < SLOW_MPS && this.knowsSpeed) this.reportedSlowSince ??= index;
     else this.reportedSlowSince = null;
-    if (reportedMps >= MOVING_MPS) return false;
+    if (reportedMps >= MOVING_MPS) {
+      if (speedMps && Math.min(speedMps[index - 1], speedMps[index - 2]) >= MOVING_MPS) this.movedAt = index;
+      return false;
+    }
 
     const windowStartMs = timeMs[index] - MIN_PAUSE_MS;
     let from = this.windowStart;
     while (timeMs[from + 1] <= windowStartMs) from++;
     this.windowStart = from;
-    if (timeMs[from] > windowStartMs) return false;
+    if (timeMs[from] > windowStartMs || from < this.movedAt) return false;
 
     if (!needsPositions && this.reportedSlowSince !== null && this.reportedSlowSince <= from) {
       if (metresBetween(this.samples, from, index) < LEFT_SPOT_M / 2) return true;
@@ -75,6 +80,13 @@ export class Stillness {
     const middle = (from + to) >> 1;
     const excessM = metresBetween(samples, middle, to) - CREEP_MPS * secondsBetween(samples, middle, to);
     return excessM > 0 && excessM > jitterM(samples, from, to);
+  }
+
+  /** Over the last ten seconds, the receiver's own speeds have been those of a standstill. */
+  reportsStandstill(index: number): boolean {
+    const { speedMps } = this.samples;
+    const isReported = this.knowsSpeed && !!speedMps && speedMps[index] < MOVING_MPS;
+    return isReported && this.meanReportedMps(Math.min(this.windowStart, index), index) < SLOW_MPS;
   }
 
   private meanReportedMps(from: number, to: number): number {

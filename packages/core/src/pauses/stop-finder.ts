@@ -2,6 +2,8 @@ import { distanceBetweenM, wrapLon } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { meanPosition, metresBetween } from '../geo/positions.ts';
 import { positionOf } from '../track/track.ts';
+import { standsOfQueue } from './creeping.ts';
+import type { Span } from './creeping.ts';
 import { findEdgeOfStop } from './edge-of-stop.ts';
 import { driftM, jitterM, secondsBetween } from './samples.ts';
 import type { Samples } from './samples.ts';
@@ -16,12 +18,18 @@ const MAX_BACKDATING_MS = (1000 * LEFT_SPOT_M) / SLOW_MPS;
 /** A stop that the receiver reported outweighs this much drift of the positions; a silence outweighs any. */
 const ALLOWED_DRIFT_M = { positions: 0, speed: 10, silence: Infinity };
 
+/** While the receiver reports a standstill, its positions may drift this far. Some report 0 for a pushed bike. */
+const MOST_DRIFT_M = 90;
+/** Fixes that come this regularly are sparse, and the time between them is no silence. */
+const SPARSE_MS = { min: 5_000, max: 30_000 };
 const SETTLED_SPOT_WEIGHT = 100;
 
 /** Both indices are backdated. `last` equals `first` when the stop turned out to be none. */
 export interface StopListener {
   onStop(first: number): void;
   onGo(first: number, last: number): void;
+  /** Part of the stop, from this sample to the next, passed without a fix. */
+  onSilence?(before: number): void;
 }
 
 interface OpenStop {
@@ -38,17 +46,17 @@ interface OpenStop {
 export class StopFinder {
   private readonly samples: Samples;
   private readonly listener: StopListener;
-  private readonly stillness: Stillness | null;
+  private readonly stillness: Stillness;
   /** No stop reaches back before this sample. */
   private floor: number;
   private stop: OpenStop | null = null;
 
-  constructor(samples: Samples, first: number, listener: StopListener, findsStandstills = true) {
+  constructor(samples: Samples, first: number, listener: StopListener) {
     this.samples = samples;
     this.listener = listener;
     this.floor = first;
-    this.stillness = findsStandstills ? new Stillness(samples, first) : null;
-    this.stillness?.see(first);
+    this.stillness = new Stillness(samples, first);
+    this.stillness.see(first);
   }
 
   /** Where the rider stands, during a stop. */
@@ -65,21 +73,37 @@ export class StopFinder {
   /** Call with each index after the first, in order. */
   see(index: number): void {
     const { samples, stillness } = this;
-    if (endsSilenceInPlace(samples, index)) {
+    if (endsSilenceInPlace(samples, index) && !this.isPushing(index)) {
       this.seeSilence(index);
-    } else if (stillness) {
+    } else {
       const isStill = stillness.see(index, this.stop !== null);
       if (this.stop) this.watchForDeparture(this.stop, index, isStill);
       else if (isStill) this.open(stillness, index);
-    } else if (this.stop) {
-      this.close(this.stop, index - 1);
     }
   }
 
   /** Ends the run, and with it a stop that is still open. */
   finish(last: number): void {
     const { stop } = this;
-    if (stop) this.close(stop, stop.movingSince === null ? last : this.departure(stop, last));
+    if (stop) this.close(stop, stop.movingSince === null ? last : this.departure(stop, last), last);
+  }
+
+  /** A sparse step that keeps a pushing pace, by the receiver's own speed or together with the step before. */
+  private isPushing(index: number): boolean {
+    const { samples } = this;
+    const isSparse = (to: number): boolean => {
+      const stepMs = samples.timeMs[to] - samples.timeMs[to - 1];
+      return stepMs >= SPARSE_MS.min && stepMs <= SPARSE_MS.max;
+    };
+    const paceMps = (from: number): number =>
+      metresBetween(samples, from, index) / secondsBetween(samples, from, index);
+    if (!isSparse(index) || !isSparse(index - 1)) return false;
+    if (this.reportedMps(index) > 0)
+      return this.reportedMps(index) >= CREEP_MPS && paceMps(index - 1) >= SLOW_MPS;
+    const wasSlow =
+      metresBetween(samples, index - 2, index - 1) <
+      2 * MOVING_MPS * secondsBetween(samples, index - 2, index - 1);
+    return wasSlow && Math.min(paceMps(index - 1), paceMps(index - 2)) >= CREEP_MPS;
   }
 
   private seeSilence(index: number): void {
@@ -90,8 +114,9 @@ export class StopFinder {
     // Under a roof one fix is a poor guess at the spot, so what is known of it stays.
     const isSameSpot = earlier && !this.hasLeft(earlier, index);
     this.stop = isSameSpot ? { ...stop, spot: earlier.spot, spotWeight: earlier.spotWeight } : stop;
-    this.stillness?.restartAt(index);
+    this.stillness.restartAt(index);
     if (!earlier) this.listener.onStop(stop.first);
+    this.listener.onSilence?.(index - 1);
   }
 
   private open({ reportedSlowSince, windowStart }: Stillness, index: number): void {
@@ -122,7 +147,8 @@ export class StopFinder {
   }
 
   private arrival(index: number): number {
-    const { samples, floor } = this;
+    const { samples } = this;
+    const floor = Math.max(this.floor, this.stillness.movedAt);
     const earliestMs = samples.timeMs[index] - MAX_BACKDATING_MS;
     let from = index;
     while (metresBetween(samples, from, index) < LEFT_SPOT_M) {
@@ -137,11 +163,14 @@ export class StopFinder {
   private watchForDeparture(stop: OpenStop, index: number, isStill: boolean): void {
     const { samples } = this;
     if (isStill) stop.spot = towards(stop.spot, positionOf(samples, index), 1 / ++stop.spotWeight);
-    const isMoving = this.reportedMps(index) >= MOVING_MPS || this.hasLeft(stop, index);
+    const isReportedStill = this.stillness.reportsStandstill(index);
+    const isMoving =
+      this.reportedMps(index) >= MOVING_MPS ||
+      this.hasLeft(stop, index, isReportedStill ? MOST_DRIFT_M : LEFT_SPOT_M);
     stop.movingSince = isMoving ? (stop.movingSince ?? index) : null;
     if (stop.movingSince === null) return;
     if (samples.timeMs[index] - samples.timeMs[stop.movingSince] >= MOVING_CONFIRMED_MS) {
-      this.close(stop, this.departure(stop, index));
+      this.close(stop, this.departure(stop, index), index);
     }
   }
 
@@ -154,12 +183,29 @@ export class StopFinder {
     return findEdgeOfStop(this.samples, stillAt, index);
   }
 
-  private close({ first, allowedDriftM }: OpenStop, last: number): void {
+  private close({ first, allowedDriftM }: OpenStop, last: number, latest: number): void {
     this.stop = null;
     this.floor = last;
-    const wasStop = this.isStop(first, last, allowedDriftM);
-    if (!wasStop) this.stillness?.distrustZero();
+    // A receiver that said "standing" throughout, and then "moving", is right about both.
+    const isVouchedFor = allowedDriftM > 0 && this.reportedMps(last + 1) >= SLOW_MPS;
+    const stands = isVouchedFor ? null : standsOfQueue(this.samples, first, latest);
+    if (stands) return this.replaceWith(first, stands);
+    const wasStop = this.isStop(
+      first,
+      last,
+      isVouchedFor ? Math.max(allowedDriftM, MOST_DRIFT_M) : allowedDriftM,
+    );
+    if (!wasStop) this.stillness.distrustZero();
     this.listener.onGo(first, wasStop ? last : first);
+  }
+
+  private replaceWith(first: number, stands: readonly Span[]): void {
+    this.listener.onGo(first, first);
+    for (const [from, to] of stands) {
+      this.listener.onStop(from);
+      this.listener.onGo(from, to);
+      this.floor = to;
+    }
   }
 
   /** Jitter can make ten seconds of pushing look still; the stretch as a whole tells. */
@@ -175,8 +221,8 @@ export class StopFinder {
     return mayBeJitter && excessM < jitterM(samples, first, last);
   }
 
-  private hasLeft({ spot }: OpenStop, index: number): boolean {
-    return distanceBetweenM(spot, positionOf(this.samples, index)) >= LEFT_SPOT_M;
+  private hasLeft({ spot }: OpenStop, index: number, beyondM = LEFT_SPOT_M): boolean {
+    return distanceBetweenM(spot, positionOf(this.samples, index)) >= beyondM;
   }
 
   private reportedMps(index: number): number {

@@ -1,9 +1,8 @@
 import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { metresBetween } from '../geo/positions.ts';
-import { spikeSteps } from '../repair/spikes.ts';
+import { spikeSteps } from '../estimate/spikes.ts';
 import { finish } from '../track/steps.ts';
-import { cumulativeDistancesM } from '../track/survey.ts';
 import { positionOf } from '../track/track.ts';
 import type { IndexRange, Track } from '../track/track.ts';
 import { findVisits } from './stays.ts';
@@ -32,7 +31,7 @@ export interface Doors {
 
 export function doorsOf(track: Track): Doors {
   const { length } = track;
-  const spikes = finish(spikeSteps({ track, distancesM: cumulativeDistancesM(track) }));
+  const spikes = finish(spikeSteps(track));
   const endIndices = [0, length - 1, pastStrays(track, 0, 1), pastStrays(track, length - 1, -1)];
   const doors = [{ places: endIndices.map((i) => positionOf(track, i)), visits: [] as Visit[] }];
   for (const visit of findVisits(track)) {

@@ -1,49 +1,35 @@
 import { metresBetween } from '../geo/positions.ts';
 import { secondsBetween } from '../pauses/samples.ts';
 import type { Samples } from '../pauses/samples.ts';
-import type { Fix } from './fix.ts';
+import type { SensedFix } from './fix.ts';
 
 const SPEED_OVER_FIXES = 3;
 
-const known = (value: number): number | null => (value === value ? value : null);
-
-/** The accepted fixes of a ride, unthinned. */
+/** The accepted fixes of a stage, unthinned. */
 export class FixSeries implements Samples {
+  readonly fixes: SensedFix[] = [];
   readonly timeMs: number[] = [];
   readonly lat: number[] = [];
   readonly lon: number[] = [];
   readonly speedMps: number[] = [];
-  private readonly elevM: number[] = [];
-  private readonly accuracyM: number[] = [];
 
   /** -1 while there is none. */
   get last(): number {
     return this.timeMs.length - 1;
   }
 
-  push(fix: Fix): void {
+  push(fix: SensedFix): void {
+    const isSpeedKnown = fix.speedMps === null || fix.speedMps >= 0;
+    this.fixes.push(isSpeedKnown ? fix : { ...fix, speedMps: null });
     this.timeMs.push(fix.timeMs);
     this.lat.push(fix.lat);
     this.lon.push(fix.lon);
-    this.speedMps.push(fix.speedMps !== null && fix.speedMps >= 0 ? fix.speedMps : NaN);
-    this.elevM.push(fix.elevM ?? NaN);
-    this.accuracyM.push(fix.accuracyM ?? NaN);
+    this.speedMps.push(isSpeedKnown ? (fix.speedMps ?? NaN) : NaN);
   }
 
   dropAfter(index: number): void {
-    const { timeMs, lat, lon, speedMps, elevM, accuracyM } = this;
-    for (const column of [timeMs, lat, lon, speedMps, elevM, accuracyM]) column.length = index + 1;
-  }
-
-  fixAt(index: number): Fix {
-    return {
-      lat: this.lat[index],
-      lon: this.lon[index],
-      timeMs: this.timeMs[index],
-      elevM: known(this.elevM[index]),
-      speedMps: known(this.speedMps[index]),
-      accuracyM: known(this.accuracyM[index]),
-    };
+    const { fixes, timeMs, lat, lon, speedMps } = this;
+    for (const column of [fixes, timeMs, lat, lon, speedMps]) column.length = index + 1;
   }
 
   /** The reported speed, or where there is none, that of the last few fixes from `first` on. */

@@ -10,6 +10,12 @@ export interface Fix extends LatLon {
   readonly elevM: number | null;
   readonly speedMps: number | null;
   readonly accuracyM: number | null;
+  readonly verticalAccuracyM?: number | null;
+}
+
+/** A fix with what the other sensors read at its moment. */
+export interface SensedFix extends Fix {
+  readonly pressureHPa?: number | null;
 }
 
 export function isUsable({ lat, lon, accuracyM }: Pick<Fix, 'lat' | 'lon' | 'accuracyM'>): boolean {

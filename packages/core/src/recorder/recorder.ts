@@ -1,10 +1,11 @@
+import { latestHeightM } from '../estimate/barometer.ts';
 import { MIN_TRIP_DISTANCE_M } from '../figures/figures.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { StopFinder } from '../pauses/stop-finder.ts';
 import type { Pause, Ride } from '../track/ride.ts';
 import { FixSeries } from './fix-series.ts';
 import { isUsable } from './fix.ts';
-import type { Fix } from './fix.ts';
+import type { Fix, SensedFix } from './fix.ts';
 import { JumpFilter } from './jump-filter.ts';
 import type { Outvote } from './jump-filter.ts';
 import { RideDraft } from './ride-draft.ts';
@@ -61,6 +62,7 @@ export interface Progress extends Ride, Totals {
   /** The latest good position, also in a pause. */
   readonly lastFix: Fix | null;
   readonly speedMps: number;
+  readonly elevM: number | null;
   readonly autoPause: boolean;
   readonly stop: Stop | null;
   /** The rider has ridden on after Pause or Stop. */
@@ -93,12 +95,12 @@ export class Recorder {
     if (!carry) return;
     this.controls = carry.controls;
     this.lastFix = carry.lastFix;
-    if (this.isCarriedOn) this.jumps.judge(this.series.fixAt(this.series.last));
+    if (this.isCarriedOn) this.jumps.judge(this.series.fixes[this.series.last]);
     const stops = carry.run && this.beginRun();
     if (carry.run?.standsAt) stops?.takeOver(0, this.series.last, carry.run.standsAt);
   }
 
-  addFix(fix: Fix): void {
+  addFix(fix: SensedFix): void {
     if (fix.timeMs <= this.seenUntilMs || !isUsable(fix)) return;
     this.seenUntilMs = fix.timeMs;
     const { stop, manualPause } = this.controls;
@@ -135,14 +137,16 @@ export class Recorder {
   progress(): Progress {
     const { run, writer, lastFix } = this;
     const { autoPause, manualPause, stop } = this.controls;
-    const isMoving = run && !writer.isPaused;
+    const ride = writer.ride();
+    const isMoving = run && !writer.halt;
     return {
       ...{ lastFix, autoPause, stop },
       state: manualPause ? 'paused' : run && !isMoving && autoPause ? 'auto-paused' : 'recording',
       speedMps: isMoving ? this.series.latestSpeedMps(run.first) : 0,
+      elevM: latestHeightM(ride.track) ?? lastFix?.elevM ?? null,
       hasRiddenOff: hasRiddenOff(stop?.watch ?? manualPause),
       ...this.totals(),
-      ...writer.ride(),
+      ...ride,
     };
   }
 
@@ -159,7 +163,7 @@ export class Recorder {
     }
     const { track, pauses } = this.writer.ride();
     // A manual pause that Stop ended has no fix after it, and is no part of the trip.
-    return { track, pauses: this.writer.isPaused ? pauses.slice(0, -1) : pauses };
+    return { track, pauses: this.writer.halt ? pauses.slice(0, -1) : pauses };
   }
 
   private set(change: Partial<Controls>): void {
@@ -195,11 +199,18 @@ export class Recorder {
     this.lastFix = fix;
     if (this.run) {
       this.run.stops.see(series.last);
+      // With auto-pause off, a silence is a pause only while it lasts.
+      if (!this.controls.autoPause && writer.halt === 'auto') this.standFrom(series.last);
     } else {
       writer.resumeAt(series.last);
       this.beginRun();
     }
     writer.rideTo(series.last);
+  }
+
+  private standFrom(index: number): void {
+    this.writer.resumeAt(index);
+    this.writer.pauseAt(index, 'standing');
   }
 
   private yieldTo({ fixes, spikeLength }: Outvote): void {
@@ -232,10 +243,15 @@ export class Recorder {
   private beginRun(): StopFinder {
     const { series, writer } = this;
     const listener = {
-      onStop: (first: number): void => writer.pauseAt(first, 'auto'),
+      onStop: (first: number): void => writer.pauseAt(first, this.controls.autoPause ? 'auto' : 'standing'),
       onGo: (_first: number, last: number): void => writer.resumeAt(last),
+      onSilence(before: number): void {
+        if (writer.halt !== 'standing') return;
+        writer.resumeAt(before);
+        writer.pauseAt(before, 'auto');
+      },
     };
-    const stops = new StopFinder(series, series.last, listener, this.controls.autoPause);
+    const stops = new StopFinder(series, series.last, listener);
     this.run = { first: series.last, stops };
     return stops;
   }

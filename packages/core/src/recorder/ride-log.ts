@@ -4,7 +4,10 @@ import type { Fix } from './fix.ts';
 export type Press =
   'start' | 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'relaunch';
 
-export type Sample = ({ readonly kind: 'fix' } & Fix) | { readonly kind: Press };
+export type Sample =
+  | ({ readonly kind: 'fix' } & Fix)
+  | { readonly kind: 'pressure'; readonly hPa: number }
+  | { readonly kind: Press };
 
 /** When a sample reached the log. The samples of one delivery share their times. */
 export interface Arrival {
@@ -20,3 +23,4 @@ export interface Arrival {
 export type LogEntry = Sample & Arrival;
 
 export type FixEntry = Extract<LogEntry, { kind: 'fix' }>;
+export type PressureEntry = Extract<LogEntry, { kind: 'pressure' }>;

@@ -1,3 +1,4 @@
+import { JitterMeter } from '../estimate/jitter-meter.ts';
 import { metresBetween } from '../geo/positions.ts';
 import { MIN_PAUSE_MS } from '../pauses/thresholds.ts';
 import type { Pause, Ride } from '../track/ride.ts';
@@ -11,9 +12,12 @@ const POINT_EVERY_MS = 2_000;
 /** At a reported speed under this, 5 m before the 2 s are up can only be jitter. */
 const BY_TIME_UNDER_MPS = POINT_EVERY_M / (POINT_EVERY_MS / 1000);
 
+/** `standing` is a standstill with auto-pause off: it takes no points, and leaves no pause. */
+export type Halt = Pause['kind'] | 'standing';
+
 interface OpenPause {
   readonly first: number;
-  readonly kind: Pause['kind'];
+  readonly kind: Halt;
 }
 
 /** What one writer hands to the next. */
@@ -23,7 +27,7 @@ export interface WriterCarry {
   /** Both up to the last point. */
   readonly distanceM: number;
   readonly movingMs: number;
-  readonly openPause: Pause['kind'] | null;
+  readonly openPause: Halt | null;
 }
 
 /** Turns a series of fixes into a thinned track with pauses. A backdated pause takes points back. */
@@ -36,6 +40,7 @@ export class RideWriter {
   /** For each point of the track: which fix it is, and the distance up to it. */
   private readonly kept: number[] = [];
   private readonly distancesM: number[] = [];
+  private readonly jitter: JitterMeter;
   private nextFix = 0;
   private closedPausesMs = 0;
   private open: OpenPause | null = null;
@@ -47,6 +52,7 @@ export class RideWriter {
     this.builder = draft.builder;
     this.pauses = draft.pauses;
     this.before = { points: carry ? points - 1 : points, pauses, movingMs: carry?.movingMs ?? 0 };
+    this.jitter = new JitterMeter(this.before.points);
     if (!carry) return;
     this.kept.push(0);
     this.distancesM.push(carry.distanceM);
@@ -60,29 +66,32 @@ export class RideWriter {
     const point = this.kept.at(-1);
     if (point === undefined) return null;
     return {
-      fixes: [...new Set([point, series.last])].map((index) => series.fixAt(index)),
+      fixes: [...new Set([point, series.last])].map((index) => series.fixes[index]),
       distanceM: this.distanceM,
       movingMs: this.movingMsUntil(point),
       openPause: this.open?.kind ?? null,
     };
   }
 
-  get isPaused(): boolean {
-    return this.open !== null;
+  get halt(): Halt | null {
+    return this.open?.kind ?? null;
   }
 
+  /** As it will be once the points are smoothed. */
   get distanceM(): number {
-    return this.distancesM.at(-1) ?? 0;
+    const { builder } = this;
+    return (this.distancesM.at(-1) ?? 0) - this.jitter.jitterM(builder.length, () => builder.build());
   }
 
   get movingMs(): number {
     const { last } = this.series;
-    return last < 0 ? 0 : this.movingMsUntil(this.open?.first ?? last);
+    return last < 0 ? 0 : this.movingMsUntil(this.open && this.halt !== 'standing' ? this.open.first : last);
   }
 
   /** A pause that is still open lasts until the latest fix. */
   ride(): Ride {
-    const open = this.open ? [this.pauseUntil(this.open, this.series.last)] : [];
+    const { first = 0, kind = 'standing' } = this.open ?? {};
+    const open = kind === 'standing' ? [] : [this.pauseBetween(first, this.series.last, kind)];
     return { track: this.builder.build(), pauses: this.pauses.concat(open) };
   }
 
@@ -110,10 +119,10 @@ export class RideWriter {
     this.keepOnce(index);
   }
 
-  pauseAt(index: number, kind: Pause['kind']): void {
+  pauseAt(index: number, kind: Halt): void {
     this.endAt(index);
     const previous = this.latestPause();
-    if (previous?.endMs !== this.series.timeMs[index]) {
+    if (kind === 'standing' || previous?.endMs !== this.series.timeMs[index]) {
       this.open = { first: index, kind };
       return;
     }
@@ -139,8 +148,12 @@ export class RideWriter {
     if (!open) return;
     this.open = null;
     this.nextFix = index + 1;
-    if (index === open.first) return;
-    const pause = this.pauseUntil(open, index);
+    if (index <= open.first) {
+      this.nextFix = open.first + 1;
+      return;
+    }
+    if (open.kind === 'standing') return this.keepOnce(index);
+    const pause = this.pauseBetween(open.first, index, open.kind);
     const durationMs = pause.endMs - pause.startMs;
     // The second or so of a leap is a gap in the line, but the rider did not stop.
     if (pause.kind !== 'auto' || durationMs >= MIN_PAUSE_MS) {
@@ -168,7 +181,7 @@ export class RideWriter {
     this.open = { first, kind };
   }
 
-  private pauseUntil({ first, kind }: OpenPause, last: number): Pause {
+  private pauseBetween(first: number, last: number, kind: Pause['kind']): Pause {
     const { timeMs } = this.series;
     return { ...positionOf(this.series, first), startMs: timeMs[first], endMs: timeMs[last], kind };
   }
@@ -179,9 +192,9 @@ export class RideWriter {
   }
 
   private keep(index: number, stepM: number): void {
-    this.distancesM.push(this.distanceM + stepM);
+    this.distancesM.push((this.distancesM.at(-1) ?? 0) + stepM);
     this.kept.push(index);
-    this.builder.addPoint(this.series.fixAt(index));
+    this.builder.addPoint(this.series.fixes[index]);
   }
 
   private takeBackAfter(index: number): void {
@@ -189,5 +202,6 @@ export class RideWriter {
     this.kept.length = length;
     this.distancesM.length = length;
     this.builder.truncate(this.before.points + length);
+    this.jitter.forgetFrom(this.builder.length);
   }
 }

@@ -1,5 +1,6 @@
 import type { Ride } from '../track/ride.ts';
 import { isUsable } from './fix.ts';
+import { PressureGauge } from './pressure-gauge.ts';
 import { Recorder } from './recorder.ts';
 import type { Carry, Progress, Totals } from './recorder.ts';
 import { RideDraft } from './ride-draft.ts';
@@ -47,6 +48,9 @@ export class Stage {
   private readonly base: DraftSize;
   private timeline!: Timeline;
   private recorder!: Recorder;
+  private gauge!: PressureGauge;
+  /** By the `seq` of each fix that has one. */
+  private readonly pressuresHPa = new Map<number, number>();
   private doubtsLeft = 0;
   private lastTriedToSettleAt = 0;
 
@@ -74,12 +78,18 @@ export class Stage {
     for (const entry of entries) {
       if (entry.kind === 'fix' && !isUsable(entry)) continue;
       this.entries.push(entry);
+      if (entry.kind === 'pressure') {
+        this.gauge.addReading(entry);
+        continue;
+      }
       const event = entry.kind === 'fix' ? this.nextInOrder(entry) : null;
       this.doubtsLeft = event ? this.doubtsLeft - 1 : FIXES_OF_DOUBT;
       isInOrder &&= this.doubtsLeft < 0;
       if (!event) continue;
       this.timeline.events.push(event);
-      if (isInOrder) feed(this.recorder, event);
+      if (!isInOrder || event.mark) continue;
+      this.notePressure(event.entry, event.atMs);
+      this.feed(this.recorder, event);
     }
     if (!isInOrder) this.remake();
   }
@@ -98,14 +108,14 @@ export class Stage {
     return stragglers.length < MIN_STRAGGLERS ? null : stragglers[0].atMs;
   }
 
-  /** Whether the stage has grown by `entryCount` since it began, or since `settle` last found no seam. */
-  hasGrownBy(entryCount: number): boolean {
-    return this.entries.length - this.lastTriedToSettleAt >= entryCount;
+  /** Whether the stage has grown by `eventCount` since it began, or since `settle` last found no seam. */
+  hasGrownBy(eventCount: number): boolean {
+    return this.events.length - this.lastTriedToSettleAt >= eventCount;
   }
 
   /** Closes all but the last `keptEvents` or so. This stage is spent afterwards, unless the result is null. */
   settle(keptEvents: number): Settled | null {
-    this.lastTriedToSettleAt = this.entries.length;
+    this.lastTriedToSettleAt = this.events.length;
     const { events, startMs } = this.timeline;
     const last = chooseSeam(events, keptEvents, this.progress(), this.seam?.atMs ?? startMs);
     if (last === null) return null;
@@ -130,14 +140,38 @@ export class Stage {
 
   private remake(): void {
     this.timeline = timelineOf(this.entries, this.seam);
+    this.notePressures();
     this.recorder = this.replay(this.timeline.events);
+  }
+
+  private notePressures(): void {
+    this.gauge = new PressureGauge();
+    if (!this.entries.some(({ kind }) => kind === 'pressure')) return;
+    const placedAtMs = new Map(this.events.map(({ entry, atMs }) => [entry, atMs]));
+    for (const entry of this.entries) {
+      const atMs = placedAtMs.get(entry);
+      if (entry.kind === 'pressure') this.gauge.addReading(entry);
+      else if (entry.kind === 'relaunch') this.gauge.forget();
+      else if (entry.kind === 'fix' && atMs !== undefined) this.notePressure(entry, atMs);
+    }
+  }
+
+  private notePressure(entry: FixEntry, atMs: number): void {
+    const hPa = this.gauge.pressureAt(entry, atMs);
+    if (hPa === null) this.pressuresHPa.delete(entry.seq);
+    else this.pressuresHPa.set(entry.seq, hPa);
+  }
+
+  private feed(recorder: Recorder, event: RideEvent): void {
+    if (event.mark) recorder.addMark(event.mark);
+    else recorder.addFix(fixAt(event.entry, event.atMs, this.pressuresHPa.get(event.entry.seq)));
   }
 
   private replay(events: readonly RideEvent[]): Recorder {
     const { seam, draft } = this;
     draft.truncate(this.base);
     const recorder = new Recorder(seam ? seam.atMs + 1 : this.startMs, draft, seam?.carry);
-    for (const event of events) feed(recorder, event);
+    for (const event of events) this.feed(recorder, event);
     return recorder;
   }
 
@@ -153,9 +187,4 @@ export class Stage {
       isRegular(stepMs, intervalMs) || (stepMs > 0 && agrees('arrivedAtMs') && agrees('uptimeMs'));
     return isInOrder ? { entry, atMs: latest.atMs + stepMs } : null;
   }
-}
-
-function feed(recorder: Recorder, event: RideEvent): void {
-  if (event.mark) recorder.addMark(event.mark);
-  else recorder.addFix(fixAt(event.entry, event.atMs));
 }

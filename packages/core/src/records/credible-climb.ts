@@ -1,7 +1,7 @@
 import { ClimbMeter } from '../figures/climb.ts';
 import { inSteps } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
-import type { Measured } from '../track/survey.ts';
+import type { Survey } from '../track/survey.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { IndexRange } from '../track/track.ts';
 
@@ -11,10 +11,9 @@ const STEEPEST_GRADE = 0.5;
 
 /** The elevation gain in metres, without the altimeter's jumps and the points of `skipped`. */
 export function* credibleClimbSteps(
-  { track, distancesM }: Measured,
+  { track, distancesM, heightsM: elevM }: Pick<Survey, 'track' | 'distancesM' | 'heightsM'>,
   skipped: readonly IndexRange[],
 ): Steps<number> {
-  const { elevM } = track;
   if (!elevM) return 0;
   const isSkipped = new Uint8Array(track.length);
   for (const { start, end } of skipped) isSkipped.fill(1, start, end);

@@ -1,7 +1,7 @@
 import { vehicleSteps } from '../repair/vehicle.ts';
 import type { Figures } from '../track/ride.ts';
 import type { Steps } from '../track/steps.ts';
-import type { Measured } from '../track/survey.ts';
+import type { Survey } from '../track/survey.ts';
 import { credibleClimbSteps } from './credible-climb.ts';
 import { straySteps } from './stray-points.ts';
 import { fastestS, stretchSteps } from './stretches.ts';
@@ -29,7 +29,7 @@ export function isSprint(kind: RecordKind): kind is Sprint {
 }
 
 export function* effortSteps(
-  ride: Measured,
+  ride: Pick<Survey, 'track' | 'distancesM' | 'heightsM'>,
   figures: Pick<Figures, 'distanceM' | 'elevGainM'>,
 ): Steps<Efforts> {
   const spikes = yield* straySteps(ride);

@@ -1,5 +1,5 @@
 import { metresBetween } from '../geo/positions.ts';
-import { spikeSteps } from '../repair/spikes.ts';
+import { spikeSteps } from '../estimate/spikes.ts';
 import { inSteps } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
@@ -12,7 +12,7 @@ const TURNING_MPS = 15;
 export function* straySteps(ride: Measured): Steps<IndexRange[]> {
   const { distancesM } = ride;
   const { timeMs, length } = ride.track;
-  const spikes = yield* spikeSteps(ride);
+  const spikes = yield* spikeSteps(ride.track);
   if (!timeMs) return spikes;
   const strays: IndexRange[] = [];
   let nextSpike = 0;

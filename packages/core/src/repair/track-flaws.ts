@@ -2,7 +2,7 @@ import type { Steps } from '../track/steps.ts';
 import type { Measured } from '../track/survey.ts';
 import type { IndexRange } from '../track/track.ts';
 import type { Repair } from './repair.ts';
-import { spikeSteps } from './spikes.ts';
+import { spikeSteps } from '../estimate/spikes.ts';
 import { vehicleSteps } from './vehicle.ts';
 
 export type VehiclePlace = 'start' | 'middle' | 'end' | 'several';
@@ -22,7 +22,7 @@ export type TrackFlaw = { readonly repair: Repair } & (
 
 /** The recorder drops jumps by itself, so only `isImported` rides are offered the removal of spikes. */
 export function* flawSteps(ride: Measured, isImported: boolean): Steps<TrackFlaw[]> {
-  const spikes = yield* spikeSteps(ride);
+  const spikes = yield* spikeSteps(ride.track);
   const stretches = yield* vehicleSteps(ride.track, spikes);
   const flaws: TrackFlaw[] = [];
   if (isImported && spikes.length > 0) {

@@ -19,6 +19,8 @@ const STEPS_PER_UNIT: Record<OptionalColumn, number> = {
   heartRateBpm: 1,
   cadenceRpm: 1,
   powerW: 1,
+  verticalAccuracyM: 10,
+  pressureHPa: 1000,
 };
 /** Beyond this a difference is no longer an exact integer. No real value comes near it. */
 const LARGEST_STEP = 2 ** 50;

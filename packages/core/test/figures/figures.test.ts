@@ -41,9 +41,41 @@ test('a track without times or elevation has a distance and nothing else', () =>
   assert.deepEqual(rest, { totalS: 0, movingS: 0, avgSpeedMps: 0, maxSpeedMps: 0, pauses: [], ...nothing });
 });
 
+/** Reported speeds that the positions bear out. */
+function atSpeeds(speeds) {
+  let timeMs = 0;
+  return line(speeds.length + 1, (i) => ({
+    timeMs: (timeMs += i && 5000 / speeds[i - 1]),
+    speedMps: speeds[i - 1],
+  }));
+}
+
+test('reported speeds that the positions contradict are not believed', () => {
+  const inKmh = line(30, (i) => ({ timeMs: i * 1000, speedMps: 18 }));
+  const inKnots = line(30, (i) => ({ timeMs: i * 1000, speedMps: 9.7 }));
+  const glitch = line(30, (i) => ({ timeMs: i * 1000, speedMps: i >= 10 && i < 16 ? 36 : 5 }));
+  for (const points of [inKmh, inKnots, glitch])
+    assert.equal(figuresOf(points).maxSpeedMps.toFixed(2), '5.00');
+});
+
+test('a spike adds nothing to distance or top speed, wherever it lies', () => {
+  for (const [from, to, distanceM] of [
+    [40, 41, 495],
+    [40, 44, 495],
+    [0, 2, 485],
+    [99, 100, 490],
+  ]) {
+    const points = line(100, (i) => ({ timeMs: i * 1000 })).map((point, i) =>
+      i >= from && i < to ? { ...point, lat: point.lat + 0.02, lon: point.lon + 0.02 } : point,
+    );
+    const figures = figuresOf(points);
+    assert.deepEqual([Math.round(figures.distanceM), figures.maxSpeedMps.toFixed(1)], [distanceM, '5.0']);
+  }
+});
+
 test('top speed ignores two wild points, and believes three', () => {
   const withBurst = (length) =>
-    line(30, (i) => ({ timeMs: i * 1000, speedMps: i >= 10 && i < 10 + length ? 20 : 5 }));
+    atSpeeds(Array.from({ length: 30 }, (_, i) => (i >= 10 && i < 10 + length ? 20 : 5)));
   assert.equal(figuresOf(withBurst(2)).maxSpeedMps, 5);
   assert.equal(figuresOf(withBurst(3)).maxSpeedMps, 20);
 });
@@ -52,8 +84,7 @@ test('top speed is the highest 5-point median of any series', () => {
   const speeds = fc.array(fc.integer({ min: 2, max: 25 }), { minLength: 5, maxLength: 40 });
   const property = fc.property(speeds, (values) => {
     const medians = values.slice(4).map((_, i) => values.slice(i, i + 5).sort((a, b) => a - b)[2]);
-    const points = line(values.length + 1, (i) => ({ timeMs: i * 1000, speedMps: values[i - 1] }));
-    assert.equal(figuresOf(points).maxSpeedMps, Math.max(...medians));
+    assert.equal(figuresOf(atSpeeds(values)).maxSpeedMps, Math.max(...medians));
   });
   return fc.assert(property, { seed: 1 });
 });

@@ -1,5 +1,7 @@
+import { refineSteps } from '../../src/estimate/refine.ts';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { Stage } from '../../src/recorder/stage.ts';
+import { finish } from '../../src/track/steps.ts';
 import { RIDE_START_MS } from './rides.ts';
 
 export const at = (second) => RIDE_START_MS + second * 1000;
@@ -16,7 +18,10 @@ export function stageOf(fixes, marks = [], startMs = RIDE_START_MS) {
           : { kind, arrivedAtMs: atMs },
       )
       .sort((a, b) => a.arrivedAtMs - b.arrivedAtMs),
-    ...fixes.map((fix) => ({ kind: 'fix', ...fix, arrivedAtMs: endMs })),
+    ...fixes.flatMap(({ pressureHPa: hPa, ...fix }) => [
+      ...(hPa ? [{ kind: 'pressure', hPa, arrivedAtMs: endMs }] : []),
+      { kind: 'fix', ...fix, arrivedAtMs: endMs },
+    ]),
   ];
   return new Stage(
     null,
@@ -26,6 +31,6 @@ export function stageOf(fixes, marks = [], startMs = RIDE_START_MS) {
 
 /** The ride that such a log gives, with its figures. */
 export function record(fixes, marks = [], startMs = RIDE_START_MS) {
-  const ride = stageOf(fixes, marks, startMs).ending('now').piece;
+  const ride = finish(refineSteps(stageOf(fixes, marks, startMs).ending('now').piece));
   return { ...ride, ...computeFigures(ride), segments: ride.track.segmentStarts.length };
 }

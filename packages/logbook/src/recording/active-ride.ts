@@ -1,5 +1,4 @@
-import type { Fix } from '@bike/core/recorder/fix';
-import type { Arrival, Press } from '@bike/core/recorder/ride-log';
+import type { Press } from '@bike/core/recorder/ride-log';
 import type { Clock } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { tripIdAt } from '../trips/trip-id.ts';
@@ -13,10 +12,6 @@ import type { Session } from './schema.ts';
 const EVENTS_FOR_CLOCK = 10;
 /** A smaller difference is the time that delivery takes, and the elapsed time must not flicker with it. */
 const CLOCK_WAS_SET_MS = 15_000;
-
-export interface Delivery extends Omit<Arrival, 'seq'> {
-  readonly fixes: readonly Fix[];
-}
 
 /** The ride under way: it logs fixes and presses, and shows what they make. */
 export class ActiveRide {
@@ -68,14 +63,10 @@ export class ActiveRide {
     return stop !== null && hasRiddenOff;
   }
 
-  async add(deliveries: readonly Delivery[]): Promise<void> {
+  async add(samples: readonly ArrivedSample[]): Promise<void> {
     const before = this.latestMs();
     const wasUnheard = this.course.progress().lastFix === null;
-    await this.log(
-      deliveries.flatMap(({ fixes, ...arrival }) =>
-        fixes.map((fix) => ({ kind: 'fix', ...fix, ...arrival }) as const),
-      ),
-    );
+    await this.log(samples);
     const isNews = wasUnheard ? this.course.progress().lastFix !== null : this.latestMs() !== before;
     if (isNews) this.heardAtMs = this.clock.nowMs();
   }

@@ -1,3 +1,4 @@
+import { refineSteps } from '@bike/core/estimate/refine';
 import type { Progress, Totals } from '@bike/core/recorder/recorder';
 import { RideDraft } from '@bike/core/recorder/ride-draft';
 import type { DraftSize } from '@bike/core/recorder/ride-draft';
@@ -7,13 +8,14 @@ import type { Seam, Until } from '@bike/core/recorder/stage';
 import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
 import type { Ride } from '@bike/core/track/ride';
 import type { Pace } from '@bike/core/pace';
+import { finishPaced } from '@bike/core/track/steps';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { pacer } from '../pace.ts';
 import type { Journal } from './journal.ts';
 
 /** A stage is made anew in a few milliseconds, and what it keeps is more than auto-pause ever revises. */
-const SETTLE_AT_ENTRIES = 1_000;
-const KEPT_ENTRIES = 300;
+const SETTLE_AT_EVENTS = 1_000;
+const KEPT_EVENTS = 300;
 /** So that the ride can go on for some hours before its columns are copied. */
 const SPARE_POINTS = 30_000;
 
@@ -76,7 +78,7 @@ export class Course {
 
   async add(entries: readonly LogEntry[]): Promise<void> {
     this.stage.add(entries);
-    if (!this.stage.hasGrownBy(SETTLE_AT_ENTRIES)) return;
+    if (!this.stage.hasGrownBy(SETTLE_AT_EVENTS)) return;
     // A seam would close the door on stragglers that cannot be taken in yet.
     if (await this.takeInStragglers()) this.settle();
   }
@@ -109,12 +111,11 @@ export class Course {
     const whole = new RideDraft(pointCount);
     whole.addPiece(this.draft.pieceBetween(START.size, after));
     whole.addPiece(piece);
-    await pace();
-    return { track: whole.builder.build(), pauses: whole.pauses };
+    return finishPaced(refineSteps({ track: whole.builder.build(), pauses: whole.pauses }), pace);
   }
 
   private settle(): void {
-    const settled = this.stage.settle(KEPT_ENTRIES);
+    const settled = this.stage.settle(KEPT_EVENTS);
     if (!settled) return;
     const { piece, size, seam, next } = settled;
     this.journal.appendStage({

@@ -1,7 +1,7 @@
 import type { Fix } from '@bike/core/recorder/fix';
 
 /** A fix whose height is still as the device gave it. */
-export interface DeviceFix extends Omit<Fix, 'elevM'> {
+export interface DeviceFix extends Omit<Fix, 'elevM' | 'verticalAccuracyM'> {
   readonly heightM: number | null;
   readonly heightAccuracyM: number | null;
   readonly heightAbove: 'ellipsoid' | 'sea';
@@ -36,6 +36,11 @@ export interface LocationSource {
   watch(onPosition: (position: Position) => void): () => void;
 }
 
+export interface Barometer {
+  /** Gives a function that unsubscribes. */
+  readonly watch: (onPressure: (hPa: number) => void) => () => void;
+}
+
 /** Whether the system may show notifications, without which a dead recording goes unannounced. */
 export interface NoticeAccess {
   /** Asks the rider the first time. */
@@ -67,6 +72,7 @@ export interface DemoRide {
 
 export interface RecordingPorts {
   readonly location: LocationSource;
+  readonly barometer?: Barometer;
   readonly noticeAccess: NoticeAccess;
   readonly demoRide?: DemoRide;
 }

@@ -1,5 +1,6 @@
 import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
-import type { Fix } from '@bike/core/recorder/fix';
+import { isUsable } from '@bike/core/recorder/fix';
+import type { Fix, SensedFix } from '@bike/core/recorder/fix';
 import type { Until } from '@bike/core/recorder/stage';
 import { Mutex } from 'async-mutex';
 import { createBroadcast } from '../broadcast.ts';
@@ -8,13 +9,14 @@ import type { Transaction } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
 import type { Trip } from '../trips/trip.ts';
 import { ActiveRide } from './active-ride.ts';
-import type { Delivery } from './active-ride.ts';
 import { createFeed } from './feed.ts';
 import { openFollowedTrip } from './followed-trip.ts';
 import type { FollowManner } from './followed-trip.ts';
-import { toLoggedFixes } from './intake.ts';
+import { toSamples } from './intake.ts';
+import type { Delivery } from './intake.ts';
 import type { LiveRide } from './live-ride.ts';
 import type { DemoWords, DeviceFix, RecordingPorts } from './ports.ts';
+import { createPressureFeed } from './pressure-feed.ts';
 import { createReadiness } from './readiness.ts';
 import type { Readiness } from './readiness.ts';
 import { cueChange } from './ride-cues.ts';
@@ -37,7 +39,7 @@ export interface Recording {
   /** Resolves once the fixes are committed, or the live ride says why they are not. */
   readonly receive: (fixes: readonly (DeviceFix | Fix)[]) => Promise<void>;
   /** For fixes that come faster than they were ridden, so that the device's clock says nothing about them. */
-  readonly playBack: (fixes: readonly Fix[]) => Promise<void>;
+  readonly playBack: (fixes: readonly SensedFix[]) => Promise<void>;
   readonly pause: () => Promise<void>;
   readonly resume: () => Promise<void>;
   /** Fixes are still logged until the ride is saved or discarded, so `carryOn` loses nothing. */
@@ -60,7 +62,8 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   const naming = { ...context, demoWords };
   const mutex = new Mutex();
   const updates = createBroadcast<LiveRide | null>();
-  const deliveries: (Omit<Delivery, 'fixes'> & { readonly fixes: readonly (DeviceFix | Fix)[] })[] = [];
+  const deliveries: Delivery[] = [];
+  const pressure = createPressureFeed(ports.barometer, clock);
   const watchdog = createWatchdog(context);
   const feed = createFeed(ports, {
     onFixes: (fixes) => void receive(fixes),
@@ -96,10 +99,12 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
 
   async function listen(ride: ActiveRide): Promise<void> {
     await feed.start(ride);
+    pressure.keepAlive();
     await watchdog.pushBack();
   }
 
   async function fallSilent(): Promise<void> {
+    pressure.stop();
     await feed.stop();
     await watchdog.stop();
   }
@@ -116,12 +121,14 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   }
 
   function receive(fixes: readonly (DeviceFix | Fix)[]): Promise<void> {
-    deliveries.push({ fixes, arrivedAtMs: clock.nowMs(), uptimeMs: clock.uptimeMs() });
+    if (active) pressure.keepAlive();
+    const readings = fixes.some(isUsable) ? pressure.take() : [];
+    deliveries.push({ fixes, readings, arrivedAtMs: clock.nowMs(), uptimeMs: clock.uptimeMs() });
     return logDeliveries();
   }
 
-  function playBack(fixes: readonly Fix[]): Promise<void> {
-    deliveries.push({ fixes, arrivedAtMs: null, uptimeMs: null });
+  function playBack(fixes: readonly SensedFix[]): Promise<void> {
+    deliveries.push({ fixes, readings: [], arrivedAtMs: null, uptimeMs: null });
     return logDeliveries();
   }
 
@@ -132,8 +139,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       const fixes = waiting.flatMap((delivery) => delivery.fixes);
       if (!active) return fallSilent();
       if (fixes.length === 0) return;
-      const logged = waiting.map(async (each) => ({ ...each, fixes: await toLoggedFixes(each.fixes) }));
-      await active.add(await Promise.all(logged));
+      await active.add((await Promise.all(waiting.map(toSamples))).flat());
       if (live && showsLife(fixes, live.state)) await watchdog.pushBack();
       await publish();
     });

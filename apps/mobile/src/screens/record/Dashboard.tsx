@@ -65,7 +65,7 @@ function Speed({ ride, nowMs, size }: FiguresProps & { size: 'large' | 'hero' })
 
 function Figures({ ride, nowMs, inOneRow }: FiguresProps & { inOneRow: boolean }): ReactElement {
   const format = useFormat();
-  const elevM = ride && signalOf(ride, nowMs) === 'good' ? (ride.lastFix?.elevM ?? null) : null;
+  const elevM = ride && signalOf(ride, nowMs) === 'good' ? ride.elevM : null;
   const look = { align: 'center', size: inOneRow ? 'small' : 'regular' } as const;
   return (
     <FigureGrid columns={inOneRow ? 4 : 2}>

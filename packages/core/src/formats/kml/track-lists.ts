@@ -1,9 +1,9 @@
-import type { OptionalColumn } from '../../track/track.ts';
+import type { TripColumn } from '../../track/track.ts';
 import type { PointCollector } from '../point-collector.ts';
 import { parseNumber, parseTimeMs } from '../values.ts';
 
 /** By the name of a SimpleArrayData, in lower case and without separators. */
-const ARRAY_COLUMNS = new Map<string, OptionalColumn>([
+const ARRAY_COLUMNS = new Map<string, TripColumn>([
   ['heartrate', 'heartRateBpm'],
   ['cadence', 'cadenceRpm'],
   ['power', 'powerW'],
@@ -24,7 +24,7 @@ export class TrackLists {
   /** Where in the lists a position is empty. */
   private readonly gaps: number[] = [];
   private readonly timesMs: number[] = [];
-  private readonly lists = new Map<OptionalColumn, number[]>([['timeMs', this.timesMs]]);
+  private readonly lists = new Map<TripColumn, number[]>([['timeMs', this.timesMs]]);
   private array: number[] = [];
 
   constructor(collector: PointCollector) {

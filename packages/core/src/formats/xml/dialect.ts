@@ -1,9 +1,9 @@
-import type { OptionalColumn } from '../../track/track.ts';
+import type { TripColumn } from '../../track/track.ts';
 import type { PointCollector } from '../point-collector.ts';
 import type { RouteFile } from '../route-file.ts';
 import type { GetAttribute } from './xml-stream.ts';
 
-export type PointField = 'lat' | 'lon' | OptionalColumn;
+export type PointField = 'lat' | 'lon' | TripColumn;
 
 /** For formats in which one element holds all of a point. The dialect then sees nothing inside such an element. */
 export interface PointElements {

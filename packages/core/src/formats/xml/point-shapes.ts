@@ -1,4 +1,4 @@
-import type { OptionalColumn } from '../../track/track.ts';
+import type { TripColumn } from '../../track/track.ts';
 import type { PointCollector } from '../point-collector.ts';
 import { parseNumber, parseTimeMs } from '../values.ts';
 import type { PointElements, PointField } from './dialect.ts';
@@ -8,7 +8,7 @@ import { localName } from './xml-stream.ts';
 export interface Layout {
   readonly lat: number;
   readonly lon: number;
-  readonly columns: readonly OptionalColumn[];
+  readonly columns: readonly TripColumn[];
   readonly columnIndices: readonly number[];
 }
 

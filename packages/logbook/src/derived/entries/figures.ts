@@ -2,13 +2,13 @@ import { figureSteps } from '@bike/core/figures/figures';
 import { finishPaced } from '@bike/core/track/steps';
 import { thumbnailSteps } from '@bike/core/track/thumbnail';
 import { derivation } from '../derivation.ts';
-import { pauses, survey } from './ride.ts';
+import { survey } from './ride.ts';
 
 export const figures = derivation({
   name: 'figures',
-  version: 1,
-  needs: { pauses },
-  compute: ({ given: { track }, pace }, inputs) => finishPaced(figureSteps({ track, ...inputs }), pace),
+  version: 2,
+  needs: { survey },
+  compute: ({ pace }, inputs) => finishPaced(figureSteps(inputs.survey), pace),
   columns: (values) => values,
 });
 

@@ -16,7 +16,7 @@ export function hasFoundPauses(source: Trip['source'], ride: Ride): boolean {
 
 export const pauses = derivation({
   name: 'pauses',
-  version: 1,
+  version: 2,
   needs: {},
   compute: async ({ source, given, pace }) =>
     hasFoundPauses(source, given) ? await finishPaced(pauseSteps(given.track), pace) : given.pauses,
@@ -30,7 +30,7 @@ export const pauses = derivation({
 
 export const survey = derivation({
   name: 'survey',
-  version: 1,
+  version: 2,
   needs: { pauses },
   compute: ({ given: { track }, pace }, inputs) => finishPaced(surveySteps({ track, ...inputs }), pace),
 });
