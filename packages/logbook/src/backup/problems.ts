@@ -19,6 +19,8 @@ export type BackupProblem =
         | 'email-too-long'
         | 'bad-sign-in-code'
         | 'sign-in-unreachable'
+        | 'merge-across-accounts'
+        | 'area-of-other-account'
         | 'signed-out';
     }
   | { readonly code: 'deleted-but-signed-in'; readonly because: Problem }

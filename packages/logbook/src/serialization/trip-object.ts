@@ -7,13 +7,19 @@ import { isDeleted } from './deletion.ts';
 import { decodeVersioned, encodeVersioned } from './versioned.ts';
 import type { UnreadableObject } from './versioned.ts';
 
-const FORMAT_VERSION = 2;
+export const TRIP_OBJECT_VERSION = 2;
 
 export interface TripObject {
   /** Stored as `lifeCount`. */
   readonly deletesAndRestores: number;
   /** Null in a tombstone. */
   readonly trip: WholeTrip | null;
+  /** In a tombstone: other trips took its place, and are due any edit that came too late. */
+  readonly isReplaced?: boolean;
+}
+
+export interface StoredTripObject extends Required<TripObject> {
+  readonly version: number;
 }
 
 const storedTrip = portableFields.extend({
@@ -24,22 +30,24 @@ const storedTrip = portableFields.extend({
 });
 
 const storedObject = z
-  .object({ lifeCount: z.int().min(0), trip: storedTrip.nullable() })
+  .object({ lifeCount: z.int().min(0), trip: storedTrip.nullable(), isReplaced: z.literal(true).optional() })
   .refine(({ lifeCount, trip }) => isDeleted({ deletesAndRestores: lifeCount }) === (trip === null));
 
-export function encodeTripObject({ deletesAndRestores, trip }: TripObject): Uint8Array {
+export function encodeTripObject({ deletesAndRestores, trip, isReplaced }: TripObject): Uint8Array {
   const track = trip && encodeTrack(trip.ride.track).map((chunk) => base64.fromByteArray(chunk));
   const content = {
     lifeCount: deletesAndRestores,
+    ...(isReplaced && { isReplaced }),
     trip: trip && { ...trip, pauses: trip.ride.pauses, track },
   };
-  return encodeVersioned(FORMAT_VERSION, storedObject.parse(content));
+  return encodeVersioned(TRIP_OBJECT_VERSION, storedObject.parse(content));
 }
 
-export function decodeTripObject(tripId: string, text: string): TripObject | UnreadableObject {
-  return decodeVersioned(text, FORMAT_VERSION, (json) => {
-    const { lifeCount: deletesAndRestores, trip } = storedObject.parse(json);
-    if (!trip) return { deletesAndRestores, trip };
+export function decodeTripObject(tripId: string, text: string): StoredTripObject | UnreadableObject {
+  return decodeVersioned(text, TRIP_OBJECT_VERSION, (json, version) => {
+    const { lifeCount: deletesAndRestores, trip, isReplaced = false } = storedObject.parse(json);
+    const about = { version, deletesAndRestores, isReplaced };
+    if (!trip) return { ...about, trip };
     const { pauses, media, track: chunks, ...fields } = trip;
     const track = decodeTrack(chunks.map((chunk) => base64.toByteArray(chunk)));
     if (
@@ -50,6 +58,6 @@ export function decodeTripObject(tripId: string, text: string): TripObject | Unr
       throw new RangeError('The object is not this trip.');
     }
     const items = media.map((item) => ({ ...item, assetId: null, filePath: null }));
-    return { deletesAndRestores, trip: { ...fields, media: items, ride: { track, pauses } } };
+    return { ...about, trip: { ...fields, media: items, ride: { track, pauses } } };
   });
 }

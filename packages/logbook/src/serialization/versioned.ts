@@ -21,11 +21,12 @@ export function encodeVersioned(version: number, content: object): Uint8Array {
 export function decodeVersioned<Content>(
   text: string,
   newestVersion: number,
-  read: (json: unknown) => Content,
+  read: (json: unknown, version: number) => Content,
 ): Content | UnreadableObject {
   try {
     const json: unknown = JSON.parse(text);
-    return header.parse(json).version > newestVersion ? new UnreadableObject('newer') : read(json);
+    const { version } = header.parse(json);
+    return version > newestVersion ? new UnreadableObject('newer') : read(json, version);
   } catch {
     return new UnreadableObject('damaged');
   }

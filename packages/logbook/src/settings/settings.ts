@@ -7,6 +7,13 @@ import { settingEntries } from './schema.ts';
 import { defaultSettings } from './values.ts';
 import type { Region, SettingValues } from './values.ts';
 
+/** `isMerged` is false for what the rider has just changed on this device. */
+export type SettingsObserver = (
+  tx: Transaction,
+  entries: readonly SettingEntry[],
+  isMerged: boolean,
+) => Promise<void>;
+
 export interface Settings {
   /** The same object until a setting changes. */
   current(): SettingValues;
@@ -16,17 +23,17 @@ export interface Settings {
   /** Takes each entry that is newer than this device's. */
   merge(entries: readonly SettingEntry[]): Promise<void>;
   /** Runs in the transaction of every change. */
-  observe(observer: (tx: Transaction) => Promise<void>): void;
+  observe(observer: SettingsObserver): void;
 }
 
 export async function openSettings(db: Database, clock: Clock, region: Region): Promise<Settings> {
   const defaults = defaultSettings(region);
   const rows: SettingEntry[] = await db.read.select().from(settingEntries);
   const stored = new Map(rows.map((entry) => [entry.key, entry]));
-  const observers: ((tx: Transaction) => Promise<void>)[] = [];
+  const observers: SettingsObserver[] = [];
   let values = valuesOf(defaults, stored.values());
 
-  async function store(tx: Transaction, entries: readonly SettingEntry[]): Promise<void> {
+  async function store(tx: Transaction, entries: readonly SettingEntry[], isMerged: boolean): Promise<void> {
     if (entries.length === 0) return;
     for (const entry of entries) {
       await tx
@@ -34,7 +41,7 @@ export async function openSettings(db: Database, clock: Clock, region: Region): 
         .values(entry)
         .onConflictDoUpdate({ target: settingEntries.key, set: entry });
     }
-    for (const observer of observers) await observer(tx);
+    for (const observer of observers) await observer(tx, entries, isMerged);
     tx.afterCommit(() => {
       for (const entry of entries) stored.set(entry.key, entry);
       values = valuesOf(defaults, stored.values());
@@ -51,7 +58,7 @@ export async function openSettings(db: Database, clock: Clock, region: Region): 
     update(patch) {
       // Against what the caller saw, so that an area which sync adds meanwhile does not count as removed.
       const changes = entriesToWrite(values, patch);
-      return db.write((tx) => store(tx, changes.map(stamped)));
+      return db.write((tx) => store(tx, changes.map(stamped), false));
     },
     entries: () => [...stored.values()],
     merge: (entries) =>
@@ -59,6 +66,7 @@ export async function openSettings(db: Database, clock: Clock, region: Region): 
         store(
           tx,
           entries.filter((entry) => isNewer(entry, stored.get(entry.key))),
+          true,
         ),
       ),
     observe: (observer) => void observers.push(observer),

@@ -26,6 +26,8 @@ export interface SettingValues {
   readonly videosOnMobileData: boolean;
   /** Null is the build's default. */
   readonly serverUrl: string | null;
+  /** The sign-in code that the rider has gone to look for. */
+  readonly codeSent: { readonly email: string; readonly atMs: number } | null;
 }
 
 /** What the device's region suggests until the rider chooses. */
@@ -44,5 +46,6 @@ export function defaultSettings(region: Region): SettingValues {
     healthSync: false,
     videosOnMobileData: false,
     serverUrl: null,
+    codeSent: null,
   };
 }

@@ -11,8 +11,11 @@ export const storeOf = ({ ports }) =>
 export const userOf = (device) => device.logbook.backup.sync.rider().userId;
 export const get = (device, trip) => device.logbook.trips.get(trip.id);
 
+/** Of its trips and media. */
 export async function kindsInCloud(device) {
-  return (await storeOf(device).list(userPrefix(userOf(device)))).map(({ key }) => key.split('/')[2]);
+  return (await storeOf(device).list(userPrefix(userOf(device))))
+    .map(({ key }) => key.split('/')[2])
+    .filter((kind) => kind !== 'settings.json');
 }
 
 export async function mediaItem({ ports }, kind = 'photo', sizeBytes = 2000) {

@@ -15,6 +15,10 @@ export const backup = (wordCause: (problem: Problem) => string): Wording<BackupP
   'bad-sign-in-code': () => i18n.t('Enter the six digits from the e-mail.'),
   'sign-in-unreachable': () =>
     i18n.t("Can't reach sign-in. Check your connection and the server’s address, then try again."),
+  'merge-across-accounts': () =>
+    i18n.t('These trips belong to different accounts, so they cannot be merged.'),
+  'area-of-other-account': () =>
+    i18n.t('This hidden area belongs to another account. Sign in to that one to change it.'),
   'signed-out': () => i18n.t('Sign in first, under Settings and Account.'),
   'deleted-but-signed-in': ({ because }) =>
     i18n.t('Your account is deleted, but this device has yet to sign out. {reason}', {

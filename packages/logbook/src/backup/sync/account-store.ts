@@ -1,21 +1,25 @@
-import { eq, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { trips } from '../../trips/schema.ts';
 import { linksOf, saveLink } from './links.ts';
 import type { CloudRider } from './links.ts';
-import { cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
+import { areaOwners, cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
+
+export type Identity = Pick<CloudRider, 'userId' | 'email'>;
 
 /** Which account is signed in, and its choices on this device. */
 export interface AccountStore {
   current(): CloudRider | null;
   update(tx: Transaction, change: Partial<CloudRider>): Promise<void>;
-  signIn(identity: Pick<CloudRider, 'userId' | 'email'>): Promise<void>;
+  signIn(tx: Transaction, identity: Identity): Promise<void>;
   /** With `forget`, the account no longer exists, and its trips belong to nobody. */
   signOut(forget: boolean): Promise<void>;
+  /** From now on no trip counts as backed up, since the account may be gone. */
+  endSession(userId: string): Promise<void>;
 }
 
-export async function openAccountStore({ db }: Context): Promise<AccountStore> {
+export async function openAccountStore({ db, settings }: Context): Promise<AccountStore> {
   const isSignedIn = eq(cloudAccounts.isSignedIn, true);
   let current = (await db.read.select().from(cloudAccounts).where(isSignedIn).get()) ?? null;
 
@@ -25,36 +29,65 @@ export async function openAccountStore({ db }: Context): Promise<AccountStore> {
     tx.changed('cloud');
   }
 
+  async function update(tx: Transaction, change: Partial<CloudRider>): Promise<void> {
+    await tx.update(cloudAccounts).set(change).where(isSignedIn);
+    await reload(tx);
+  }
+
+  async function showStates(tx: Transaction, userId: string): Promise<void> {
+    for (const link of await linksOf(tx, userId)) await saveLink(tx, link);
+  }
+
   async function leave(tx: Transaction): Promise<void> {
     await tx.update(cloudAccounts).set({ isSignedIn: false });
     await tx.update(trips).set({ cloudState: 'local' }).where(ne(trips.cloudState, 'local'));
     tx.changed('trips');
   }
 
+  async function forget(tx: Transaction, userId: string): Promise<void> {
+    for (const table of [cloudLinks, looseMedia, areaOwners, cloudAccounts])
+      await tx.delete(table).where(eq(table.userId, userId));
+  }
+
+  /** One address is one rider. A server that gives it a new account has lost the old one. */
+  async function succeed(
+    tx: Transaction,
+    { userId, email }: Identity,
+    serverUrl: string | null,
+  ): Promise<void> {
+    const isEarlier = and(eq(cloudAccounts.email, email), ne(cloudAccounts.userId, userId));
+    for (const earlier of await tx.select().from(cloudAccounts).where(isEarlier)) {
+      await tx.update(areaOwners).set({ userId }).where(eq(areaOwners.userId, earlier.userId));
+      if (earlier.serverUrl === serverUrl) await forget(tx, earlier.userId);
+    }
+  }
+
   return {
     current: () => current,
-    async update(tx, change) {
-      await tx.update(cloudAccounts).set(change).where(isSignedIn);
+    update,
+    async signIn(tx, identity) {
+      const { serverUrl } = settings.current();
+      await leave(tx);
+      await succeed(tx, identity, serverUrl);
+      const account = { ...identity, serverUrl, isSignedIn: true, hasSessionEnded: false };
+      await tx
+        .insert(cloudAccounts)
+        .values(account)
+        .onConflictDoUpdate({ target: cloudAccounts.userId, set: account });
+      await showStates(tx, identity.userId);
       await reload(tx);
     },
-    signIn: (identity) =>
+    signOut: (isForgotten) =>
       db.write(async (tx) => {
         await leave(tx);
-        const account = { ...identity, isSignedIn: true };
-        await tx
-          .insert(cloudAccounts)
-          .values(account)
-          .onConflictDoUpdate({ target: cloudAccounts.userId, set: account });
-        for (const link of await linksOf(tx, identity.userId)) await saveLink(tx, link);
+        if (isForgotten && current) await forget(tx, current.userId);
         await reload(tx);
       }),
-    signOut: (forget) =>
+    endSession: (userId) =>
       db.write(async (tx) => {
-        await leave(tx);
-        for (const table of forget ? [cloudLinks, looseMedia, cloudAccounts] : []) {
-          if (current) await tx.delete(table).where(eq(table.userId, current.userId));
-        }
-        await reload(tx);
+        if (current?.userId !== userId || current.hasSessionEnded) return;
+        await update(tx, { hasSessionEnded: true });
+        await showStates(tx, userId);
       }),
   };
 }

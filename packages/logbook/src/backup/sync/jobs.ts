@@ -3,15 +3,16 @@ import { failedWith } from '../client/cloud-store.ts';
 import type { Transaction } from '../../db/database.ts';
 import { findLink, updateLink } from './links.ts';
 import type { CloudRider, Obstacle } from './links.ts';
+import { giveUpDamaged, obstacleOf } from './pull-trip.ts';
 import { restoreOriginals } from './restore-originals.ts';
 import { cloudAccounts } from './schema.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { SyncJob, SyncSession } from './session.ts';
-import { syncAll } from './sync-all.ts';
+import { countRestorable, syncAll } from './sync-all.ts';
 import type { FetchProgress, SyncReport } from './sync-all.ts';
 import { looseMediaIds } from './sync-media.ts';
 import { syncSettings } from './sync-settings.ts';
-import { pushTrip } from './sync-trip.ts';
+import { pushTrip } from './push-trip.ts';
 import { UnreadableObject } from '../../serialization/versioned.ts';
 
 /** What a job may ask of the sync that runs it. */
@@ -24,28 +25,29 @@ export interface JobHost {
 
 /** Gives what holds a trip back. Throws what a later try may cure. */
 export async function runJob(job: SyncJob, session: SyncSession, host: JobHost): Promise<Obstacle | null> {
-  if (job.type === 'trip') return sendTrip(job.tripId, session);
+  if (job.type === 'trip') return sendTrip(job, session);
   if (job.type === 'originals')
     return host.rider.fetchesNew ? restoreOriginals(session, host.onProgress) : null;
-  await (job.type === 'all' ? fetchChanges(session, host) : syncSettings(session));
+  if (job.type === 'settings') await syncSettings(session);
+  else if (host.rider.isInUse) await fetchChanges(session, host);
+  else host.onReport(await countRestorable(session));
   return null;
 }
 
-async function sendTrip(tripId: string, session: SyncSession): Promise<Obstacle | null> {
+async function sendTrip(job: SyncJob & { type: 'trip' }, session: SyncSession): Promise<Obstacle | null> {
   const { context, userId } = session;
-  const id = { userId, tripId };
+  const id = { userId, tripId: job.tripId };
   const link = await findLink(context.db.read, id);
   if (link?.obstacle) await context.db.write((tx) => updateLink(tx, id, { obstacle: null }));
-  try {
-    const obstacle = await pushTrip(session, tripId);
-    const hasLooseMedia = (await looseMediaIds(session)).length > 0;
-    if (hasLooseMedia) await context.db.write((tx) => session.enqueue(tx, { type: 'all', userId }));
-    return obstacle;
-  } catch (error) {
+  if (job.replacesDamaged) await giveUpDamaged(session, id);
+  const obstacle = await pushTrip(session, id.tripId).catch((error: unknown) => {
     if (failedWith(error, 'quota_full', 'too_large')) return 'quota';
-    if (error instanceof UnreadableObject) return 'unreadable';
+    if (error instanceof UnreadableObject) return obstacleOf(error);
     throw error;
-  }
+  });
+  const hasLooseMedia = (await looseMediaIds(session)).length > 0;
+  if (hasLooseMedia) await context.db.write((tx) => session.enqueue(tx, { type: 'all', userId }));
+  return obstacle;
 }
 
 async function fetchChanges(session: SyncSession, host: JobHost): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { inBatches } from '../../db/batches.ts';
 import type { Reader, Transaction } from '../../db/database.ts';
 import { isDeleted } from '../../serialization/deletion.ts';
@@ -32,6 +32,26 @@ export function newLink({ userId, tripId }: LinkId): Link {
   };
 }
 
+export const isRemoval = ({ intent }: { intent: Link['intent'] | null }): boolean =>
+  intent === 'remove' || intent === 'removed';
+
+/** The link of a trip that is to be in the cloud. */
+export function kept(link: Link): Link {
+  // A return outranks whatever was decided while the trip was out.
+  const rise = isDeleted(link) ? 1 : isRemoval(link) || link.intent === 'away' ? 2 : 0;
+  return {
+    ...link,
+    intent: 'keep',
+    deletesAndRestores: link.deletesAndRestores + rise,
+    revision: link.revision + 1,
+    // This device's removal may have landed, its reply lost, and would then pass for another device's.
+    etag: link.intent === 'remove' ? null : link.etag,
+    pendingDeletion: null,
+    isReplaced: false,
+    hasBequest: false,
+  };
+}
+
 export function findLink(db: Reader, { userId, tripId }: LinkId): Promise<Link | undefined> {
   return db
     .select()
@@ -44,11 +64,15 @@ export function linksOf(db: Reader, userId: string): Promise<Link[]> {
   return db.select().from(cloudLinks).where(eq(cloudLinks.userId, userId));
 }
 
-function cloudStateOf(link: Link): CloudState {
+function cloudStateOf(link: Link, { hasSessionEnded }: CloudRider): CloudState {
   if (link.intent !== 'keep' || isDeleted(link)) return 'local';
   if (link.obstacle === 'offline' || link.obstacle === 'wifi') return 'local';
-  if (link.obstacle !== null) return 'error';
-  return hasUnsentChanges(link) ? 'uploading' : 'synced';
+  if (link.obstacle !== null || hasSessionEnded) return 'error';
+  return hasUnsentChanges(link) || link.owedMediaIds.length > 0 ? 'uploading' : 'synced';
+}
+
+export function findAccount(db: Reader, userId: string): Promise<CloudRider | undefined> {
+  return db.select().from(cloudAccounts).where(eq(cloudAccounts.userId, userId)).get();
 }
 
 /** Stores a link, and with it the state that lists show when its account is the one signed in. */
@@ -57,18 +81,16 @@ export async function saveLink(tx: Transaction, link: Link): Promise<void> {
     .insert(cloudLinks)
     .values(link)
     .onConflictDoUpdate({ target: [cloudLinks.userId, cloudLinks.tripId], set: link });
-  const cloudState = cloudStateOf(link);
-  const signedIn = tx
-    .select()
-    .from(cloudAccounts)
-    .where(and(eq(cloudAccounts.userId, link.userId), eq(cloudAccounts.isSignedIn, true)));
+  tx.changed('cloud');
+  const account = await findAccount(tx, link.userId);
+  if (!account?.isSignedIn) return;
+  const cloudState = cloudStateOf(link, account);
   const changed = await tx
     .update(trips)
     .set({ cloudState })
-    .where(and(eq(trips.id, link.tripId), ne(trips.cloudState, cloudState), exists(signedIn)))
+    .where(and(eq(trips.id, link.tripId), ne(trips.cloudState, cloudState)))
     .returning({ id: trips.id });
   if (changed.length > 0) tx.changed('trips');
-  tx.changed('cloud');
 }
 
 /** Changes a link as it is now, which may differ from what a transfer began with. */
@@ -81,7 +103,7 @@ export async function updateLink(tx: Transaction, id: LinkId, change: Partial<Li
     id.userId,
     before.mediaIds.filter((mediaId) => !named.has(mediaId)),
   );
-  await saveLink(tx, link);
+  await saveLink(tx, { ...link, owedMediaIds: link.owedMediaIds.filter((mediaId) => named.has(mediaId)) });
 }
 
 export async function loosenMedia(

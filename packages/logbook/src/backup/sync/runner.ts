@@ -32,6 +32,8 @@ export interface Runner {
   enqueue(tx: Transaction, job: SyncJob): Promise<void>;
   /** Resolves when every job has finished, or has to wait. */
   wake(): Promise<void>;
+  /** For when the rider asks afresh, and an earlier answer would pass for the new one. */
+  forgetReport(): void;
   /** Breaks off the transfer under way, and forgets what was last reported. */
   abort(): void;
 }
@@ -71,7 +73,7 @@ export function createRunner(
   async function hold(job: SyncJob, obstacle: Obstacle): Promise<'done' | 'wait'> {
     if (job.type === 'trip') await db.write((tx) => updateLink(tx, job, { obstacle }));
     // A full quota and an unreadable object need the rider, so they do not retry by themselves.
-    return obstacle === 'quota' || obstacle === 'unreadable' ? 'done' : 'wait';
+    return ['quota', 'unreadable', 'damaged'].includes(obstacle) ? 'done' : 'wait';
   }
 
   async function handle(key: string, job: SyncJob): Promise<'done' | 'wait'> {
@@ -96,6 +98,7 @@ export function createRunner(
       if (signal.aborted) return 'wait';
       if ((await currentConnection()) === 'offline') return await hold(job, 'offline');
       failures.set(key, problemOf(error));
+      if (problemOf(error).code === 'session_ended') await accounts.endSession(rider.userId);
       await hold(job, 'failed');
       throw error;
     } finally {
@@ -117,6 +120,7 @@ export function createRunner(
       await currentConnection();
       await queue.wake();
     },
+    forgetReport: () => show({ report: null }),
     abort() {
       running.abort();
       running = new AbortController();

@@ -4,7 +4,8 @@ import type { Transaction } from '../../db/database.ts';
 import type { Media } from '../../media/media.ts';
 
 export type SyncJob = { readonly userId: string } & (
-  { readonly type: 'trip'; readonly tripId: string } | { readonly type: 'all' | 'settings' | 'originals' }
+  | { readonly type: 'trip'; readonly tripId: string; readonly replacesDamaged?: boolean }
+  | { readonly type: 'all' | 'settings' | 'originals' }
 );
 
 /** What one run of a sync job works with. */

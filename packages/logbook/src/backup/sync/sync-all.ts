@@ -1,18 +1,23 @@
 import { parseKey, userPrefix } from '@bike/protocol/keys';
 import type { Progress } from '../../pace.ts';
+import { isKept } from '../../trips/conditions.ts';
 import { trips } from '../../trips/schema.ts';
 import { startAttempts } from './attempts.ts';
-import { findLink, hasUnsentChanges, linksOf } from './links.ts';
+import { settleDoubles } from './doubles.ts';
+import { findLink, hasUnsentChanges, linksOf, updateLink } from './links.ts';
 import type { CloudRider } from './links.ts';
 import { downloadMedia } from './media-transfer.ts';
+import { hold } from './notes.ts';
+import { fetchTripObject, obstacleOf, pullTrip } from './pull-trip.ts';
 import type { SyncSession } from './session.ts';
 import { deleteLooseMedia, looseMediaIds, missingMedia, replaceLostMedia } from './sync-media.ts';
 import { syncSettings } from './sync-settings.ts';
-import { fetchTripObject, pullTrip } from './sync-trip.ts';
 import { UnreadableObject } from '../../serialization/versioned.ts';
 
 /** A tombstone is a few dozen bytes, and any trip several hundred. */
 const LARGEST_TOMBSTONE_BYTES = 100;
+
+const NOTHING_TAKEN = { fetched: 0, damaged: 0, newer: 0, videosWaiting: 0 };
 
 export interface SyncReport {
   /** Trips that this run added to the device. */
@@ -45,14 +50,13 @@ export async function syncAll(
   onProgress: (progress: FetchProgress) => void,
 ): Promise<SyncOutcome> {
   const attempts = startAttempts(session);
-  const loose = await looseMediaIds(session);
   const cloud = await listCloud(session);
   // First, so that a ride shared during a long restore already respects the hidden areas.
   await attempts.run(() => syncSettings(session, cloud.settingsEtag));
-  const { outdated, cloudOnly } = await compare(session, cloud);
+  const { outdated, cloudOnly, away } = await compare(session, cloud);
 
-  const counts = { fetched: 0, damaged: 0, newer: 0, videosWaiting: 0 };
-  const restorable = fetchesNew ? [] : [...cloudOnly];
+  const counts = { ...NOTHING_TAKEN };
+  const restorable = [...away, ...(fetchesNew ? [] : cloudOnly)];
   // Ids begin with the time of the ride, so this is newest first.
   const pulledIds = [...outdated, ...(fetchesNew ? cloudOnly : [])].sort().reverse();
   for (const [done, id] of pulledIds.entries()) {
@@ -61,9 +65,11 @@ export async function syncAll(
     if (outcome instanceof UnreadableObject) counts[outcome.reason]++;
     else if (outcome && cloudOnly.has(id)) counts.fetched++;
   }
+  await attempts.run(() => settleDoubles(session));
   // A trip that could not be read may name any of the media.
-  const knowsEveryTrip = attempts.failures.length === 0 && counts.newer === 0;
+  const knowsEveryTrip = attempts.failures.length + counts.newer + counts.damaged === 0;
 
+  const loose = await looseMediaIds(session);
   const missing = await missingMedia(session, cloud.media);
   // After Cancel, only those that are about to leave the cloud.
   const wanted = fetchesNew === false ? missing.filter(({ id }) => loose.includes(id)) : missing;
@@ -71,6 +77,7 @@ export async function syncAll(
     onProgress({ of: 'media', done, total: wanted.length });
     if ((await attempts.run(() => downloadMedia(session, item))) === 'wifi') counts.videosWaiting++;
   }
+  await attempts.run(() => holdWhatIsMissing(session, cloud.media));
 
   const mediaLeftOut = await replaceLostMedia(session, attempts, cloud.media);
   if (loose.length > 0 && knowsEveryTrip)
@@ -84,20 +91,41 @@ export async function syncAll(
   };
 }
 
-/** `cloudOnly` are the cloud's trips that this device has never had. Tombstones are always read, to be remembered. */
-async function compare(
-  { context: { db }, userId }: SyncSession,
-  cloud: Listing,
-): Promise<{ outdated: string[]; cloudOnly: Set<string> }> {
-  const etags = new Map((await linksOf(db.read, userId)).map((link) => [link.tripId, link.etag]));
-  const onDevice = new Set((await db.read.select({ id: trips.id }).from(trips)).map(({ id }) => id));
-  const outdated = [...etags].filter(([id, etag]) => etag !== null && !cloud.trips.has(id)).map(([id]) => id);
-  const cloudOnly = new Set<string>();
+/** Changes nothing. For a device whose rider has yet to back up or restore. */
+export async function countRestorable(session: SyncSession): Promise<SyncReport> {
+  const { cloudOnly } = await compare(session, await listCloud(session));
+  return { ...NOTHING_TAKEN, restorable: cloudOnly.size, restorableMedia: 0, mediaLeftOut: 0 };
+}
+
+interface Differences {
+  readonly outdated: string[];
+  /** The cloud's trips that this device does not have. */
+  readonly cloudOnly: Set<string>;
+  /** Those that were deleted on this device only. */
+  readonly away: string[];
+}
+
+/** Tombstones are always read, to be remembered. */
+async function compare({ context: { db }, userId }: SyncSession, cloud: Listing): Promise<Differences> {
+  const links = new Map((await linksOf(db.read, userId)).map((link) => [link.tripId, link]));
+  const live = new Set(
+    (await db.read.select({ id: trips.id }).from(trips).where(isKept)).map(({ id }) => id),
+  );
+  const gone = [...links.values()].filter(({ tripId, etag }) => etag !== null && !cloud.trips.has(tripId));
+  const differences: Differences = {
+    outdated: gone.map(({ tripId }) => tripId),
+    cloudOnly: new Set(),
+    away: [],
+  };
   for (const [id, { etag, isTombstone }] of cloud.trips) {
-    if (!isTombstone && !onDevice.has(id) && !etags.has(id)) cloudOnly.add(id);
-    else if (etag !== etags.get(id)) outdated.push(id);
+    const { intent = 'none', etag: knownEtag, obstacle } = links.get(id) ?? {};
+    const isLeft = !live.has(id) && (intent === 'none' || intent === 'removed');
+    const wasUnreadable = obstacle === 'damaged' || obstacle === 'unreadable';
+    if (!isTombstone && intent === 'away') differences.away.push(id);
+    else if (!isTombstone && isLeft) differences.cloudOnly.add(id);
+    else if (etag !== knownEtag || wasUnreadable) differences.outdated.push(id);
   }
-  return { outdated, cloudOnly };
+  return differences;
 }
 
 async function takeIn(session: SyncSession, tripId: string): Promise<'taken' | UnreadableObject> {
@@ -105,14 +133,24 @@ async function takeIn(session: SyncSession, tripId: string): Promise<'taken' | U
   try {
     await pullTrip(session, tripId, async (tx) => {
       const link = await findLink(tx, id);
-      const hasWon = link?.intent === 'keep' && hasUnsentChanges(link);
-      if (hasWon) await session.enqueue(tx, { type: 'trip', ...id });
+      const hasWork = link?.intent === 'keep' && (hasUnsentChanges(link) || link.owedMediaIds.length > 0);
+      if (hasWork) await session.enqueue(tx, { type: 'trip', ...id });
     });
     return 'taken';
   } catch (error) {
-    if (error instanceof UnreadableObject) return error;
-    throw error;
+    if (!(error instanceof UnreadableObject)) throw error;
+    await session.context.db.write(async (tx) => {
+      if ((await findLink(tx, id))?.intent === 'keep')
+        await updateLink(tx, id, { obstacle: obstacleOf(error) });
+    });
+    return error;
   }
+}
+
+async function holdWhatIsMissing(session: SyncSession, inCloud: ReadonlySet<string>): Promise<void> {
+  const named = (await linksOf(session.context.db.read, session.userId)).flatMap((link) => link.mediaIds);
+  const missing = await missingMedia(session, new Set([...inCloud, ...named]));
+  await hold(session, missing.map(({ id }) => id).sort());
 }
 
 interface Listing {
@@ -139,9 +177,12 @@ async function namedBy(
 ): Promise<(mediaId: string) => boolean> {
   const mediaIds = new Set<string>();
   for (const id of tripIds) {
-    const content = (await fetchTripObject(session, id))?.content;
-    if (!(content instanceof UnreadableObject)) content?.trip?.media.forEach((item) => mediaIds.add(item.id));
-    else if (content.reason === 'newer') return () => true;
+    try {
+      (await fetchTripObject(session, id))?.content.trip?.media.forEach((item) => mediaIds.add(item.id));
+    } catch (error) {
+      if (error instanceof UnreadableObject) return () => true;
+      throw error;
+    }
   }
   return (mediaId) => mediaIds.has(mediaId);
 }

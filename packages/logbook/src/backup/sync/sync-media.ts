@@ -1,22 +1,23 @@
 import { mediaKey } from '@bike/protocol/keys';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { failedWith } from '../client/cloud-store.ts';
 import { isKept } from '../../trips/conditions.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import { mediaItems, trips } from '../../trips/schema.ts';
 import type { Attempts } from './attempts.ts';
 import { linksOf, settleMedia, updateLink } from './links.ts';
-import type { Link } from './links.ts';
+import { heldElsewhere } from './notes.ts';
+import type { Link, Obstacle } from './links.ts';
 import { lacksFile, uploadMedia } from './media-transfer.ts';
 import type { TransferOutcome } from './media-transfer.ts';
 import { cloudLinks, looseMedia } from './schema.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 
-/** The items whose files the cloud has and this device lacks, newest first. */
+/** Those of the items whose files this device lacks, newest first. */
 export async function missingMedia(
   { context }: SyncSession,
-  inCloud: ReadonlySet<string>,
+  among: ReadonlySet<string>,
 ): Promise<Pick<MediaItem, 'id' | 'kind'>[]> {
   const rows = await context.db.read
     .select({ id: mediaItems.id, kind: mediaItems.kind })
@@ -24,7 +25,7 @@ export async function missingMedia(
     .where(lacksFile)
     .groupBy(mediaItems.id)
     .orderBy(desc(mediaItems.takenAtMs));
-  return rows.filter(({ id }) => inCloud.has(id));
+  return rows.filter(({ id }) => among.has(id));
 }
 
 /**
@@ -44,15 +45,25 @@ export async function replaceLostMedia(
       if (!lost.includes(item.id) || outcomes.get(item.id) === 'moved') continue;
       try {
         outcomes.set(item.id, await uploadMedia(session, item));
+        if (outcomes.get(item.id) === 'wifi') await owe(link, lost, 'wifi');
       } catch (error) {
-        if (!failedWith(error, 'quota_full', 'too_large')) throw error;
-        return context.db.write((tx) => updateLink(tx, link, { obstacle: 'quota' }));
+        const isFull = failedWith(error, 'quota_full', 'too_large');
+        await owe(link, lost, isFull ? 'quota' : 'failed');
+        if (isFull) return;
+        throw error;
       }
     }
   }
 
+  /** The trip's own job takes over. */
+  const owe = ({ tripId }: Link, owedMediaIds: readonly string[], obstacle: Obstacle): Promise<void> =>
+    context.db.write(async (tx) => {
+      await updateLink(tx, { userId, tripId }, { owedMediaIds, obstacle });
+      if (obstacle !== 'quota') await session.enqueue(tx, { type: 'trip', userId, tripId });
+    });
+
   for (const link of await linksOf(context.db.read, userId)) {
-    const isWanted = link.intent === 'keep' && link.obstacle !== 'quota';
+    const isWanted = link.intent === 'keep' && link.obstacle !== 'quota' && link.owedMediaIds.length === 0;
     const lost = isWanted ? link.mediaIds.filter((id) => !inCloud.has(id)) : [];
     if (lost.length > 0) await attempts.run(() => replaceFor(link, lost));
   }
@@ -83,16 +94,21 @@ export async function deleteLooseMedia(
     .innerJoin(
       cloudLinks,
       and(eq(cloudLinks.tripId, trips.id), eq(cloudLinks.userId, userId), eq(cloudLinks.intent, 'keep')),
-    );
+    )
+    // A trip that was refused gives its photos' room back.
+    .where(sql`${cloudLinks.obstacle} is not 'quota'`);
   const named = new Set((await linksOf(db.read, userId)).flatMap((link) => link.mediaIds));
   // The cloud may hold the only copy of what this device has yet to fetch.
   const stillNeeded = new Set([...bound, ...(await missingMedia(session, inCloud))].map(({ id }) => id));
+  let isHeld: ((mediaId: string) => boolean) | undefined;
   let isNamedElsewhere: ((mediaId: string) => boolean) | undefined;
 
   for (const mediaId of loose) {
     throwIfCancelled(session);
     if (inCloud.has(mediaId) && !named.has(mediaId)) {
       if (stillNeeded.has(mediaId)) continue;
+      isHeld ??= await heldElsewhere(session);
+      if (isHeld(mediaId)) continue;
       isNamedElsewhere ??= await namedElsewhere();
       if (!isNamedElsewhere(mediaId)) await store.delete(mediaKey(userId, mediaId));
     }

@@ -1,51 +1,36 @@
-import { settingsKey } from '@bike/protocol/keys';
 import { eq } from 'drizzle-orm';
-import { z } from 'zod';
-import { failedWith, textOf } from '../client/cloud-store.ts';
+import { portableEntries } from '../../serialization/portable-settings.ts';
+import { UnreadableObject } from '../../serialization/versioned.ts';
 import { isNewer } from '../../settings/entries.ts';
-import { portableEntries, settingEntriesSchema } from '../../serialization/portable-settings.ts';
+import { failedWith } from '../client/cloud-store.ts';
+import { claimAreas } from './area-owners.ts';
+import { findAccount } from './links.ts';
+import { withHold } from './notes.ts';
 import { cloudAccounts } from './schema.ts';
 import type { SyncSession } from './session.ts';
-import { decodeVersioned, encodeVersioned, UnreadableObject } from '../../serialization/versioned.ts';
-
-const FORMAT_VERSION = 1;
-const storedSettings = z.object({ entries: settingEntriesSchema });
+import { changeSettingsObject } from './settings-object.ts';
 
 /** Merges the settings both ways, entry by entry. Does nothing if `listedEtag` is that of the last exchange. */
 export async function syncSettings(session: SyncSession, listedEtag?: string | null): Promise<void> {
-  const { db } = session.context;
-  const ofRider = eq(cloudAccounts.userId, session.userId);
-  const rider = await db.read.select().from(cloudAccounts).where(ofRider).get();
-  if (listedEtag === rider?.settingsEtag) return;
+  const { context, userId } = session;
+  const { db, settings } = context;
+  const account = await findAccount(db.read, userId);
+  if (listedEtag === account?.settingsEtag) return;
   try {
-    const settingsEtag = await exchange(session);
-    await db.write((tx) => tx.update(cloudAccounts).set({ settingsEtag }).where(ofRider));
+    const settingsEtag = await changeSettingsObject(session, async (remote) => {
+      const theirs = portableEntries([...remote.values()]);
+      const foreign = await db.write((tx) => claimAreas(tx, userId, [...settings.entries(), ...theirs]));
+      await settings.merge(theirs.filter(({ key }) => !foreign.has(key)));
+      for (const entry of portableEntries(settings.entries()))
+        if (!foreign.has(entry.key) && isNewer(entry, remote.get(entry.key))) remote.set(entry.key, entry);
+      // A server that has gone back in time has forgotten it.
+      if (account?.holdId) withHold(remote, account.holdId, account.hold, context.clock);
+    });
+    await db.write((tx) =>
+      tx.update(cloudAccounts).set({ settingsEtag }).where(eq(cloudAccounts.userId, userId)),
+    );
   } catch (error) {
     // Neither is cured by trying again. The next change of a setting does try.
     if (!(error instanceof UnreadableObject) && !failedWith(error, 'quota_full')) throw error;
   }
-}
-
-/** Gives the ETag of the object that then holds the settings. */
-async function exchange({ context, store, userId, signal }: SyncSession): Promise<string | null> {
-  const { settings } = context;
-  const key = settingsKey(userId);
-  const object = await store.getObject(key, { signal });
-  const content =
-    object &&
-    decodeVersioned(
-      await textOf(object.chunks),
-      FORMAT_VERSION,
-      (json) => storedSettings.parse(json).entries,
-    );
-  if (content instanceof UnreadableObject && content.reason === 'newer') throw content;
-
-  // Entries that this release does not know stay in the object, for the devices that do.
-  const remote = new Map((Array.isArray(content) ? content : []).map((entry) => [entry.key, entry]));
-  await settings.merge(portableEntries([...remote.values()]));
-  const newer = portableEntries(settings.entries()).filter((entry) => isNewer(entry, remote.get(entry.key)));
-  if (newer.length === 0) return object?.etag ?? null;
-  for (const entry of newer) remote.set(entry.key, entry);
-  const body = encodeVersioned(FORMAT_VERSION, { entries: [...remote.values()] });
-  return store.putObject(key, body, { ifMatch: object?.etag ?? null, signal });
 }

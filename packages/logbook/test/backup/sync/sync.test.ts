@@ -209,11 +209,18 @@ test('restore takes the newest first, and a damaged or newer object stops nothin
     mediaLeftOut: 0,
   });
 
-  // The device that has the trips mends the damaged object, and never overwrites the newer one.
-  await a.logbook.trips.edit(trips[1].id, { name: 'Edited' });
+  // Neither is written over, unless the rider gives up the damaged one.
+  const { sync } = a.logbook.backup;
+  const spoiled = [trips[3].id, trips[1].id];
+  for (const id of spoiled) await a.logbook.trips.edit(id, { name: 'Edited' });
+  await sync.backUpAll();
   await settle(a, b);
+  assert.deepEqual(await sync.statuses().counts(), { synced: 3, damaged: 1, unreadable: 1 });
+  assert.equal((await liveTrips(b)).length, 3);
+  for (const id of spoiled) await sync.replaceDamaged(id);
+  await settle(a, b);
+  assert.deepEqual(await sync.statuses().counts(), { synced: 4, unreadable: 1 });
   assert.equal((await liveTrips(b)).length, 4);
-  assert.equal(await a.logbook.backup.sync.statuses().of(trips[1].id), 'unreadable');
 });
 
 test('a backup and a restore can each be cancelled part-way, and taken up again', async (t) => {

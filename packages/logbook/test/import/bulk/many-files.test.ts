@@ -143,7 +143,7 @@ test('the search for duplicates reads a range of an index, however large the lib
   const route = gpx(1).replace(/<time>.*?<\/time>/g, '');
   await importAll(device.logbook, [offerContent('ride.gpx', gpx(0)), offerContent('route.gpx', route)]);
   const searches = device.ports.sql.statements.filter((sql) =>
-    /from "trips" where (?!rowid).* between/.test(sql),
+    /from "trips" where (?!.*"identity").* between/.test(sql),
   );
   assert.equal(searches.length, 2);
   for (const sql of searches) {

@@ -1,0 +1,43 @@
+import { ne } from 'drizzle-orm';
+import { inBatches } from '../../db/batches.ts';
+import type { Transaction } from '../../db/database.ts';
+import { RiderError } from '../../errors.ts';
+import { AREA_KEY_PREFIX, valuesOf } from '../../settings/entries.ts';
+import type { SettingEntry } from '../../settings/entries.ts';
+import type { Settings, SettingsObserver } from '../../settings/settings.ts';
+import type { AccountStore } from './account-store.ts';
+import { areaOwners } from './schema.ts';
+
+/** Gives the account those hidden areas, live or removed, that have no owner yet. Gives the keys of other accounts'. */
+export async function claimAreas(
+  tx: Transaction,
+  userId: string,
+  entries: readonly SettingEntry[],
+): Promise<Set<string>> {
+  const areas = entries.filter(({ key }) => key.startsWith(AREA_KEY_PREFIX));
+  for (const batch of inBatches(areas))
+    await tx
+      .insert(areaOwners)
+      .values(batch.map(({ key }) => ({ key, userId })))
+      .onConflictDoNothing();
+  const foreign = await tx.select().from(areaOwners).where(ne(areaOwners.userId, userId));
+  return new Set(foreign.map(({ key }) => key));
+}
+
+/** Another account's areas go on hiding its trips on this device, and this one cannot uncover them. */
+export function areaObserver(settings: Settings, accounts: AccountStore): SettingsObserver {
+  return async (tx, entries, isMerged) => {
+    const rider = accounts.current();
+    if (!rider) return;
+    const foreign = await claimAreas(tx, rider.userId, entries);
+    const before = settings.current();
+    const touched = entries.filter(({ key }) => foreign.has(key));
+    const after = valuesOf(before, touched).hiddenAreas;
+    const uncovers = before.hiddenAreas.some(
+      ({ id, radiusM }) =>
+        touched.some(({ key }) => key === AREA_KEY_PREFIX + id) &&
+        !after.some((area) => area.id === id && area.radiusM >= radiusM),
+    );
+    if (uncovers && !isMerged) throw new RiderError({ code: 'area-of-other-account' });
+  };
+}
