@@ -12,6 +12,7 @@ const FILE_ADVICE: Record<FileFault, () => string> = {
   empty: () => i18n.t('Download or export it again.'),
   'cut-off': () => i18n.t('It ends part-way. Download or export it again.'),
   malformed: () => i18n.t('Export it again from the app that made it.'),
+  encoding: () => i18n.t('Save it as UTF-8 in a text editor, and import it again.'),
   'web-page': () =>
     i18n.t('Look for “Export GPX” or “Download” on that page, and import the file that it gives you.'),
   'unknown-format': () => i18n.t('Export the ride in one of these formats and try again.'),

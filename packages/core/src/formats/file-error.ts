@@ -7,6 +7,7 @@ export type FileFault =
   | 'empty'
   | 'cut-off'
   | 'malformed'
+  | 'encoding'
   | 'web-page'
   | 'unknown-format'
   /** A ZIP that is not a KMZ. It is read entry by entry instead. */
@@ -16,7 +17,7 @@ export type FileFault =
 export type FileDetail =
   | { readonly code: 'over-size'; readonly megabytes: number }
   | { readonly code: 'over-rows'; readonly rows: number }
-  | { readonly code: 'bad-fit-message' | 'undefined-fit-message'; readonly offset: number }
+  | { readonly code: 'undefined-fit-message'; readonly offset: number }
   | { readonly code: 'unknown-compression'; readonly method: number }
   | { readonly code: 'unknown-encoding'; readonly encoding: string }
   | ({ readonly line: number } & XmlFault)
@@ -43,8 +44,19 @@ export class FileError extends Error {
   readonly fault: FileFault;
   readonly detail: FileDetail | null;
 
-  constructor(fault: FileFault, detail: FileDetail | null = null) {
+  /** Reading it again with `rescue` gives a track. */
+  readonly canRescue: boolean;
+  /** Reading it again with `workout` gives a ride without places. */
+  readonly holdsWorkout: boolean;
+
+  constructor(
+    fault: FileFault,
+    detail: FileDetail | null = null,
+    { canRescue = false, holdsWorkout = false } = {},
+  ) {
     super(fault);
+    this.canRescue = canRescue;
+    this.holdsWorkout = holdsWorkout;
     this.fault = fault;
     this.detail = detail;
   }

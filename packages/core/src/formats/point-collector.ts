@@ -26,13 +26,17 @@ export class PointCollector extends TrackBuilder {
   /** False when this is no position. The point's other values must then be left out too. */
   add(lat: number, lon: number, elevM = NaN): boolean {
     if (isPosition(lat, lon)) {
-      if (this.length === MAX_POINTS) throw new FileError('too-large', { code: 'over-points' });
-      this.addPosition(lat, lon);
+      this.addAnywhere(lat, lon);
       if (elevM >= LOWEST_M && elevM <= HIGHEST_M) this.set('elevM', elevM);
       return true;
     }
     this.emptyPoints++;
     return false;
+  }
+
+  addAnywhere(lat: number, lon: number): void {
+    if (this.length === MAX_POINTS) throw new FileError('too-large', { code: 'over-points' });
+    this.addPosition(lat, lon);
   }
 
   setIfPlausible(column: TripColumn, value: number | undefined, index = this.length - 1): void {

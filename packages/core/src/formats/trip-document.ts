@@ -1,6 +1,9 @@
 import type { LatLon } from '../geo/distance.ts';
+import type { Lap, Waypoint } from '../track/marks.ts';
+import type { Pause } from '../track/ride.ts';
 import { segmentsOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
+import type { Sport } from './sport.ts';
 import { encodeText } from './xml/text.ts';
 
 export interface MediaPin extends LatLon {
@@ -13,8 +16,17 @@ export interface MediaPin extends LatLon {
 export interface TripDocument {
   readonly name: string;
   readonly description?: string | null;
-  /** GPX only. Cycling unless given. */
-  readonly sport?: string | null;
+  /** Cycling unless given. */
+  readonly sport?: Sport | null;
+  readonly isIndoor?: boolean;
+  /** A way to go. It is written without times, and in FIT as a course. */
+  readonly isRoute?: boolean;
+  /** False for a workout, which only FIT can hold. */
+  readonly hasPlaces?: boolean;
+  readonly waypoints?: readonly Waypoint[];
+  /** FIT only. */
+  readonly laps?: readonly Lap[];
+  readonly pauses?: readonly Pause[];
   readonly track: Track;
   /** KML only. */
   readonly media?: readonly MediaPin[];

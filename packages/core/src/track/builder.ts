@@ -51,6 +51,11 @@ export class TrackBuilder {
     (this.columns[name] ?? this.columnOf(name))[index] = value;
   }
 
+  /** The last point's value, or NaN. */
+  latest(name: OptionalColumn): number {
+    return this.columns[name]?.[this.length - 1] ?? NaN;
+  }
+
   addPoint(point: TrackPoint): void {
     this.addPosition(point.lat, point.lon);
     for (const name of OPTIONAL_COLUMNS) this.set(name, point[name]);

@@ -6,12 +6,11 @@ import * as fc from 'fast-check';
 import { safeFileName } from '../../src/formats/file-name.ts';
 import { decodeTrack, encodeTrack } from '../../src/track/codec.ts';
 import { CORPUS_DIR, skipWithoutCorpus } from '../support/corpus.ts';
-import { skipUnless } from '../support/requires.ts';
+import { needs } from '../support/requires.ts';
 import { generateRide, RIDE_START_MS } from '../support/rides.ts';
 import { exported, readContent } from '../support/route-files.ts';
 import { trackOf } from '../support/tracks.ts';
 
-const needs = (tool, flag) => skipUnless(!spawnSync(tool, [flag]).error, tool);
 const ride = generateRide({ points: 2500, sensors: true, stops: [{ atPoint: 1000, seconds: 60 }] }).track;
 const awkward = trackOf([
   [
@@ -83,9 +82,9 @@ test('GPX gives back a stored track exactly', async () => {
 
 test('KML has a LineString for each segment, the line’s style and a placemark for each photo or video', async () => {
   const bytes = exported('kml', { ...DOCUMENTS[0], description: 'a <b> & c\nd' });
-  const { track, leftOut, description } = await readContent(bytes);
+  const { track, waypoints, description } = await readContent(bytes);
   assert.deepEqual(
-    [track.length, track.segmentStarts, leftOut.waypoints, description],
+    [track.length, track.segmentStarts, waypoints.length, description],
     [2500, [0, 1000], 1, 'a <b> & c\nd'],
   );
   assert.match(

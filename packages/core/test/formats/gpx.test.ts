@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { split } from '../../src/formats/packing/bytes.ts';
 import { readRouteStream } from '../../src/formats/read.ts';
-import { isPlannedRoute } from '../../src/formats/route-file.ts';
+import { isPlannedRoute } from '../../src/formats/pace-of-track.ts';
 import { generateRide } from '../support/rides.ts';
 import { bytesOf, exported, garminTcx, readContent, stravaGpx, trackKml } from '../support/route-files.ts';
 
@@ -19,8 +19,8 @@ test('tracks win over routes, and routes over waypoints', async () => {
   const wpt = point(1, '', 'wpt') + point(2, '', 'wpt');
   const rte = `<rte><name>Plan</name>${point(3, '<name>Turn</name>', 'rtept')}</rte>`;
   const outcome = async (content) => {
-    const { origin, track, name, leftOut } = await readContent(gpx(content));
-    return [origin, [...track.lat], name, leftOut.waypoints, leftOut.lines];
+    const { origin, track, name, leftOut, waypoints } = await readContent(gpx(content));
+    return [origin, [...track.lat], name, origin === 'waypoints' ? 0 : waypoints.length, leftOut.lines];
   };
   assert.deepEqual(await outcome(wpt + rte + trk(point(4))), ['track', [50.4], null, 2, 1]);
   assert.deepEqual(await outcome(wpt + rte + trk('')), ['route', [50.3], 'Plan', 2, 0]);

@@ -49,9 +49,19 @@ test('coordinates are read however they are spaced', async () => {
 test('each LineString is a segment, and places, polygons and links are only counted', async () => {
   const others = `<Point><coordinates>1,1</coordinates></Point><Polygon><LinearRing><coordinates>1,1 2,2 1,1</coordinates></LinearRing></Polygon>`;
   const geometry = `<MultiGeometry>${line('8,50 9,51')}${line('')}${others}<MultiGeometry>${line('7,49 6,48')}</MultiGeometry></MultiGeometry>`;
-  const { track, origin, leftOut } = await readContent(kml(`${placemark('A', geometry)}<NetworkLink/>`));
+  const { track, origin, leftOut, waypoints } = await readContent(
+    kml(`${placemark('A', geometry)}<NetworkLink/>`),
+  );
   assert.deepEqual([[...track.lon], track.segmentStarts, origin], [[8, 9, 7, 6], [0, 2], 'line']);
-  assert.deepEqual(leftOut, { emptyPoints: 0, waypoints: 1, lines: 0, polygons: 1, links: 1 });
+  assert.deepEqual(leftOut, {
+    emptyPoints: 0,
+    otherSportPoints: 0,
+    waypoints: 0,
+    lines: 0,
+    polygons: 1,
+    links: 1,
+  });
+  assert.equal(waypoints.length, 1);
   await assert.rejects(readContent(kml(others)), { fault: 'no-route' });
 });
 

@@ -1,7 +1,7 @@
 import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
 import { readRouteFile, readRouteStream } from '@bike/core/formats/read';
 import type { ReadOptions } from '@bike/core/formats/read';
-import { isPlannedRoute } from '@bike/core/formats/route-file';
+import { isPlannedRoute } from '@bike/core/formats/pace-of-track';
 import type { RouteFile } from '@bike/core/formats/route-file';
 import { extentOf } from '@bike/core/math/extent';
 import type { Pace } from '@bike/core/pace';
@@ -40,7 +40,7 @@ export async function draftFromFile(
 ): Promise<DraftedFile> {
   const file = await ('read' in content
     ? readRouteFile(content, options)
-    : readRouteStream(content, options.maxBytes));
+    : readRouteStream(content, options));
   const labelled: RouteFile = {
     ...file,
     name: labels.name || file.name,

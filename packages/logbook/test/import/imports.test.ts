@@ -131,7 +131,7 @@ test('check 7: a trip exported as KML and imported again keeps its distance with
   const preview = await logbook.imports.preview(file);
   const again = await logbook.imports.save(preview);
   assert.ok(Math.abs(again.distanceM / trip.distanceM - 1) < 0.01);
-  assert.deepEqual([again.name, again.segmentCount, preview.file.leftOut.waypoints], [trip.name, 2, 1]);
+  assert.deepEqual([again.name, again.segmentCount, preview.file.waypoints.length], [trip.name, 2, 1]);
   assert.deepEqual([file.name, mimeType], ['Up down fast & far.kml', 'application/vnd.google-earth.kml+xml']);
   assert.match(new TextDecoder().decode(await file.read(0, 500)), /<color>ffff0000<\/color><width>9</);
 });

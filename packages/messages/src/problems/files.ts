@@ -9,6 +9,7 @@ const FAULTS: Record<FileFault, () => string> = {
   empty: () => i18n.t('The file is empty'),
   'cut-off': () => i18n.t('The file is cut off'),
   malformed: () => i18n.t('The file is malformed'),
+  encoding: () => i18n.t('This device cannot read the file’s text'),
   'web-page': () => i18n.t('This is a web page, not a route file'),
   'unknown-format': () => i18n.t('This is not a GPX, KML, KMZ, FIT or TCX file'),
   archive: () => i18n.t('This is a ZIP archive, not a single route file'),
@@ -20,7 +21,6 @@ const DETAILS: Wording<FileDetail> = {
   'over-points': () => i18n.t('over two million points'),
   'over-cells': () => i18n.t('over eight million cells'),
   'over-packed': () => i18n.t('it is packed too many times over'),
-  'bad-fit-message': ({ offset }) => i18n.t('before byte {offset}: a message cannot be decoded', { offset }),
   'undefined-fit-message': ({ offset }) =>
     i18n.t('byte {offset}: a message without a definition', { offset }),
   'no-track-in-zip': () => i18n.t('a ZIP without any of them inside'),

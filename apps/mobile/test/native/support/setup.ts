@@ -21,3 +21,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo has stand-ins for all sensors but this one, which only Android has.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));

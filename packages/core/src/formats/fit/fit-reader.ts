@@ -1,133 +1,143 @@
-import FitParser from 'fit-file-parser';
+import type { Lap } from '../../track/marks.ts';
 import type { Track } from '../../track/track.ts';
-import { FileError } from '../file-error.ts';
-import { PointCollector } from '../point-collector.ts';
+import { FilePoints } from '../file-points.ts';
 import { NOTHING_LEFT_OUT } from '../route-file.ts';
-import type { RouteFile, RouteReader } from '../route-file.ts';
-import { FitSlicer } from './fit-slicer.ts';
+import type { Part, RawFile, RouteReader } from '../route-file.ts';
+import { WaypointList } from '../waypoint-list.ts';
+import type { Definition } from './definition.ts';
+import { recordReader } from './fit-records.ts';
+import { FitStream } from './fit-stream.ts';
+import type { MessageReader } from './fit-stream.ts';
+import * as Fit from './profile.ts';
 
-type Messages = NonNullable<Awaited<ReturnType<FitParser['parseAsync']>>['messages']>;
-type FitRecord = NonNullable<Messages['record']>[number];
+interface Message {
+  readonly timeMs: number;
+  number(field: number): number;
+  text(field: number): string | null;
+}
 
-const MESSAGE_NUMBERS = {
-  fileId: 0,
-  sport: 12,
-  session: 18,
-  record: 20,
-  event: 21,
-  course: 31,
-  coursePoint: 32,
-};
+interface Session extends Pick<Part, 'sport' | 'isIndoor'> {
+  readonly startMs: number;
+}
+
+const msOf = (timestamp: number): number => Fit.EPOCH_MS + timestamp * 1000;
 
 export class FitReader implements RouteReader {
-  // Checksums are not enforced: devices and converters write wrong ones into files that are otherwise whole.
-  private readonly decoder = new FitParser({ force: true });
-  private readonly slicer = new FitSlicer(Object.values(MESSAGE_NUMBERS), (file, offset) =>
-    this.decode(file, offset),
-  );
-  private readonly points = new PointCollector();
+  private readonly stream = new FitStream((definition) => this.readerFor(definition));
+  private readonly points = new FilePoints();
+  private readonly waypoints = new WaypointList();
+  private readonly laps: Lap[] = [];
   private readonly restartsMs: number[] = [];
-  private second = { timeMs: NaN, hasPoint: false, early: [] as FitRecord[] };
+  private readonly sessions: Session[] = [];
+  /** A session is written last, so a file that was never closed has only these. */
+  private readonly announced: Session[] = [];
+  private latestMs = -Infinity;
+  private statedTimeMs = NaN;
   private isTimerStopped = false;
   private isCourse = false;
-  private waypoints = 0;
+  private isFromTrainer = false;
   private name: string | null = null;
-  private readonly sports = new Set<string>();
+
+  /** The numbers are those of each message's fields in the FIT profile. */
+  private readonly handlers: Record<number, (message: Message) => void> = {
+    [Fit.MESSAGE.fileId]: ({ number }) => {
+      this.isCourse ||= number(0) === Fit.FILE_TYPE.course;
+      this.isFromTrainer ||= Fit.TRAINER_MAKERS.includes(number(1));
+      this.statedTimeMs ||= msOf(number(4));
+    },
+    [Fit.MESSAGE.sport]: ({ number }) =>
+      void this.announced.push(this.sessionOf(this.latestMs + 1, number(0), number(1))),
+    [Fit.MESSAGE.session]: ({ number }) =>
+      void this.sessions.push(this.sessionOf(msOf(number(2)), number(5), number(6))),
+    [Fit.MESSAGE.lap]: ({ number, timeMs }) => {
+      const startMs = msOf(number(2));
+      this.laps.push({ startMs, endMs: startMs + number(7) || timeMs });
+    },
+    [Fit.MESSAGE.event]: ({ number, timeMs }) => {
+      if (number(0) !== Fit.TIMER.event) return;
+      const starts = number(1) === Fit.TIMER.start;
+      if (starts && this.isTimerStopped && timeMs) this.restartsMs.push(timeMs);
+      if (starts || Fit.TIMER.stops.includes(number(1))) this.isTimerStopped = !starts;
+    },
+    [Fit.MESSAGE.course]: ({ number, text }) => {
+      this.name ??= text(5);
+      this.announced.push(this.sessionOf(-Infinity, number(4), NaN));
+    },
+    [Fit.MESSAGE.coursePoint]: ({ number, text }) =>
+      this.waypoints.add({
+        lat: number(2) / Fit.SEMICIRCLES_PER_DEGREE,
+        lon: number(3) / Fit.SEMICIRCLES_PER_DEGREE,
+        kind: [...Fit.COURSE_POINT_TYPES, ...Fit.LATER_COURSE_POINT_TYPES][number(5)],
+        name: text(6),
+      }),
+  };
 
   write(bytes: Uint8Array): void {
-    this.slicer.write(bytes);
+    this.stream.write(bytes);
   }
 
-  end(): RouteFile {
-    this.slicer.end();
-    const { points, name, sports, waypoints } = this;
+  end(): void {
+    this.stream.end();
+  }
+
+  result(): RawFile {
+    const { points, name, waypoints, laps, statedTimeMs } = this;
+    const { track, origin, emptyPoints } = points.finish(this.isCourse ? 'course' : 'track');
+    const sessions =
+      this.sessions.some(({ sport }) => sport !== null) || this.announced.length === 0
+        ? this.sessions
+        : this.announced;
+    const known = sessions.length > 0 ? sessions : [this.sessionOf(-Infinity, NaN, NaN)];
+    const inOrder = [...known].sort((a, b) => a.startMs - b.startMs);
+    const starts = firstPointsFrom(
+      track,
+      inOrder.map(({ startMs }) => startMs),
+    );
+    const restarts = firstPointsFrom(
+      track,
+      this.restartsMs.sort((a, b) => a - b),
+    );
     return {
-      format: 'fit',
-      track: splitAt(points.build(), this.restartsMs),
-      origin: this.isCourse ? 'course' : 'track',
-      name,
-      description: null,
-      sport: sports.has('cycling') ? 'cycling' : ([...sports][0] ?? null),
-      leftOut: { ...NOTHING_LEFT_OUT, emptyPoints: points.emptyPoints, waypoints },
+      ...{ format: 'fit', origin, name, laps, statedTimeMs, description: null },
+      track: {
+        ...track,
+        segmentStarts: [...new Set([0, ...restarts])].filter((start) => start < track.length),
+      },
+      parts: inOrder.map(({ sport, isIndoor }, i) => ({ sport, isIndoor, start: starts[i], name: null })),
+      waypoints: waypoints.kept,
+      hasWrongChecksum: this.stream.hasWrongChecksum,
+      leftOut: { ...NOTHING_LEFT_OUT, emptyPoints, waypoints: waypoints.leftOut },
     };
   }
 
-  private decode(file: Uint8Array, endOffset: number): void {
-    let messages: Messages | undefined;
-    try {
-      this.decoder.parse(file.buffer as ArrayBuffer, (_, decoded) => (messages = decoded?.messages));
-    } catch {
-      // Reported below, like the failures that the decoder passes to its callback.
-    }
-    if (!messages) throw new FileError('malformed', { code: 'bad-fit-message', offset: endOffset });
-    this.addRecords(messages);
-    this.noteTimer(messages);
-    this.noteLabels(messages);
+  private sessionOf(startMs: number, sport: number, subSport: number): Session {
+    return {
+      startMs: Number.isNaN(startMs) ? -Infinity : startMs,
+      sport: Fit.sportOfNumbers(sport, subSport),
+      isIndoor: this.isFromTrainer || Fit.INDOOR_SUB_SPORTS.includes(subSport),
+    };
   }
 
-  /** Some apps write each sensor's value in a record of its own, before or after the position of the same second. */
-  private addRecords({ record: records = [] }: Messages): void {
-    for (const record of records) {
-      const timeMs = Number(record.timestamp);
-      if (timeMs !== this.second.timeMs) this.second = { timeMs, hasPoint: false, early: [] };
-      const { points, second } = this;
-      if (record.position_lat === undefined && second.hasPoint) {
-        this.setValues(record);
-      } else if (points.add(Number(record.position_lat), Number(record.position_long))) {
-        points.emptyPoints -= second.early.length;
-        for (const each of [...second.early.splice(0), record]) this.setValues(each);
-        points.setIfPlausible('timeMs', timeMs);
-        second.hasPoint = true;
-      } else if (record.position_lat === undefined) {
-        second.early.push(record);
-      }
-    }
-  }
-
-  private setValues(record: FitRecord): void {
-    const { points } = this;
-    points.setIfPlausible('elevM', record.enhanced_altitude ?? record.altitude);
-    points.setIfPlausible('speedMps', record.enhanced_speed ?? record.speed);
-    points.setIfPlausible('heartRateBpm', record.heart_rate);
-    points.setIfPlausible('cadenceRpm', record.cadence);
-    points.setIfPlausible('powerW', record.power);
-  }
-
-  private noteTimer({ event: events = [] }: Messages): void {
-    for (const { event, event_type: type, timestamp } of events) {
-      if (event !== 'timer') continue;
-      if (type === 'start' && this.isTimerStopped && timestamp) this.restartsMs.push(Number(timestamp));
-      if (type === 'start' || String(type).startsWith('stop')) this.isTimerStopped = type !== 'start';
-    }
-  }
-
-  private noteLabels({
-    file_id = [],
-    course = [],
-    course_point = [],
-    session = [],
-    sport = [],
-  }: Messages): void {
-    this.isCourse ||= file_id.some(({ type }) => type === 'course');
-    this.waypoints += course_point.length;
-    const name = course[0]?.name;
-    if (typeof name === 'string') this.name ??= name.trim() || null;
-    for (const message of [...session, ...sport, ...course]) {
-      if (typeof message.sport === 'string') this.sports.add(message.sport);
-    }
+  private readerFor(definition: Definition): MessageReader | null {
+    if (definition.message === Fit.MESSAGE.record) return recordReader(definition, this.points);
+    const handle = this.handlers[definition.message];
+    if (!handle) return null;
+    return (view, at, timestamp) => {
+      this.latestMs = this.points.latestTimeMs();
+      handle({
+        timeMs: msOf(timestamp),
+        number: (field) => definition.number(view, at, field),
+        text: (field) => definition.text(view, at, field),
+      });
+    };
   }
 }
 
-/** The first point at or after each restart of the timer begins a segment. */
-function splitAt(track: Track, restartsMs: number[]): Track {
-  const { timeMs } = track;
-  if (!timeMs) return track;
-  restartsMs.sort((a, b) => a - b);
-  const segmentStarts = [0];
-  for (let i = 0, next = 0; i < track.length && next < restartsMs.length; i++) {
-    if (!(timeMs[i] >= restartsMs[next])) continue;
-    if (i > 0) segmentStarts.push(i);
-    while (restartsMs[next] <= timeMs[i]) next++;
-  }
-  return { ...track, segmentStarts };
+/** For each of some rising times, the first point at or after it. The track's length where there is none. */
+function firstPointsFrom({ timeMs, length }: Track, timesMs: readonly number[]): number[] {
+  let index = 0;
+  return timesMs.map((ms) => {
+    while (index < length && ms > -Infinity && !((timeMs?.[index] ?? NaN) >= ms)) index++;
+    return index;
+  });
 }

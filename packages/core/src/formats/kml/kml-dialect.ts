@@ -1,5 +1,8 @@
 import { PointCollector } from '../point-collector.ts';
-import type { RouteFile } from '../route-file.ts';
+import { NOTHING_LEFT_OUT } from '../route-file.ts';
+import type { RawFile } from '../route-file.ts';
+import { parseNumber } from '../values.ts';
+import { WaypointList } from '../waypoint-list.ts';
 import type { Dialect, TextSink } from '../xml/dialect.ts';
 import { decodeText } from '../xml/text.ts';
 import type { GetAttribute } from '../xml/xml-stream.ts';
@@ -35,7 +38,10 @@ export class KmlDialect implements Dialect {
   private readonly tracks: Geometry;
   private readonly lines: Geometry;
   private readonly document: Labels = {};
-  private readonly counts = { waypoints: 0, lines: 0, polygons: 0, links: 0 };
+  private readonly counts = { lines: 0, polygons: 0, links: 0 };
+  private readonly waypoints = new WaypointList();
+  /** The coordinates of the open placemark's point. */
+  private place: string | null = null;
   private placemark: Labels = {};
   private lists: TrackLists | null = null;
   private coordinates: CoordinatesReader | null = null;
@@ -67,7 +73,6 @@ export class KmlDialect implements Dialect {
       this.tracks.foundIn(this.placemark);
       this.lists = new TrackLists(this.tracks.points);
     } else if (name === 'Placemark') this.placemark = {};
-    else if (name === 'Point') this.counts.waypoints++;
     else if (name === 'Polygon') this.counts.polygons++;
     else if (name === 'NetworkLink') this.counts.links++;
   }
@@ -82,7 +87,19 @@ export class KmlDialect implements Dialect {
         lists.end();
         this.lists = null;
       }
+    } else if (name === 'Placemark' && this.place !== null) {
+      const [lon, lat, elevM] = this.place.split(',').map(parseNumber);
+      const { name: label, description } = this.placemark;
+      this.waypoints.add({
+        lat,
+        lon,
+        elevM: elevM || null,
+        name: label,
+        note: withoutHtml(description ?? ''),
+      });
+      this.place = null;
     } else if (name === 'coordinates') {
+      if (parent === 'Point') this.place = text;
       this.coordinates?.end();
       this.coordinates = null;
     } else if (name === 'name' || name === 'description') {
@@ -91,7 +108,9 @@ export class KmlDialect implements Dialect {
     }
   }
 
-  finish(): RouteFile {
+  finish(): RawFile {
+    // Only in a file that is cut off.
+    this.lists?.end();
     const hasTracks = this.tracks.points.length > 0;
     const { points, first, isInOnePlacemark } = hasTracks ? this.tracks : this.lines;
     const [own, other] = isInOnePlacemark ? [first, this.document] : [this.document, first];
@@ -103,8 +122,17 @@ export class KmlDialect implements Dialect {
       origin: hasTracks ? 'track' : 'line',
       name: own?.name ?? other?.name ?? null,
       description: withoutHtml(own?.description ?? other?.description ?? ''),
-      sport: null,
-      leftOut: { ...this.counts, emptyPoints: points.emptyPoints, lines: hasTracks ? this.counts.lines : 0 },
+      statedTimeMs: NaN,
+      parts: [],
+      waypoints: this.waypoints.kept,
+      laps: [],
+      leftOut: {
+        ...NOTHING_LEFT_OUT,
+        ...this.counts,
+        waypoints: this.waypoints.leftOut,
+        emptyPoints: points.emptyPoints,
+        lines: hasTracks ? this.counts.lines : 0,
+      },
     };
   }
 }

@@ -1,3 +1,4 @@
+import type { Waypoint } from '../../track/marks.ts';
 import { valueAt } from '../../track/track.ts';
 import type { Track } from '../../track/track.ts';
 import {
@@ -19,17 +20,16 @@ export function* writeKml({
   description,
   track,
   media = [],
+  waypoints = [],
   line = DEFAULT_LINE,
 }: TripDocument): Iterable<string> {
-  // Viewers show a description as HTML, so it is escaped for that as well.
-  const html = encodeText(description ?? '').replaceAll('\n', '<br/>');
   yield `${XML_DECLARATION}<kml xmlns="http://www.opengis.net/kml/2.2">
   <Document>
 ${textElement('    ', 'name', name)}    <Style id="route">
       <LineStyle><color>${kmlColor(line.color)}</color><width>${line.width}</width></LineStyle>
     </Style>
     <Placemark>
-${textElement('      ', 'name', name)}${textElement('      ', 'description', html)}      <styleUrl>#route</styleUrl>
+${textElement('      ', 'name', name)}${textElement('      ', 'description', htmlOf(description))}      <styleUrl>#route</styleUrl>
       <MultiGeometry>\n`;
   yield* segmentPieces(
     track,
@@ -37,7 +37,12 @@ ${textElement('      ', 'name', name)}${textElement('      ', 'description', htm
     (index) => tuple(track, index),
     '        </coordinates></LineString>\n',
   );
-  yield `      </MultiGeometry>\n    </Placemark>\n${media.map(placemark).join('')}  </Document>\n</kml>\n`;
+  yield `      </MultiGeometry>\n    </Placemark>\n${[...waypoints, ...media].map(placemark).join('')}  </Document>\n</kml>\n`;
+}
+
+/** Viewers show a description as HTML, so it is escaped for that as well. */
+function htmlOf(text: string | null | undefined): string {
+  return encodeText(text ?? '').replaceAll('\n', '<br/>');
 }
 
 function tuple(track: Track, index: number): string {
@@ -46,11 +51,17 @@ function tuple(track: Track, index: number): string {
   return `${formatDegrees(track.lon[index])},${formatDegrees(track.lat[index])}${altitude}\n`;
 }
 
-function placemark({ name, takenAtMs, lat, lon }: MediaPin): string {
+function placemark({
+  name,
+  note,
+  takenAtMs,
+  lat,
+  lon,
+}: Pick<MediaPin, 'lat' | 'lon' | 'takenAtMs'> & Partial<Pick<Waypoint, 'name' | 'note'>>): string {
   const stamp =
     takenAtMs === undefined ? '' : `      <TimeStamp><when>${formatTime(takenAtMs)}</when></TimeStamp>\n`;
   return `    <Placemark>
-${textElement('      ', 'name', name)}${stamp}      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
+${textElement('      ', 'name', name)}${textElement('      ', 'description', htmlOf(note))}${stamp}      <Point><coordinates>${formatDegrees(lon)},${formatDegrees(lat)}</coordinates></Point>
     </Placemark>\n`;
 }
 

@@ -1,14 +1,14 @@
 import type { TripColumn } from '../../track/track.ts';
-import type { PointCollector } from '../point-collector.ts';
-import type { RouteFile } from '../route-file.ts';
+import type { FilePoints } from '../file-points.ts';
+import type { RawFile } from '../route-file.ts';
 import type { GetAttribute } from './xml-stream.ts';
 
-export type PointField = 'lat' | 'lon' | TripColumn;
+export type PointField = 'lat' | 'lon' | 'odometerM' | TripColumn;
 
 /** For formats in which one element holds all of a point. The dialect then sees nothing inside such an element. */
 export interface PointElements {
   /** Where each element's points go. */
-  readonly collectors: ReadonlyMap<string, PointCollector>;
+  readonly collectors: ReadonlyMap<string, FilePoints>;
   /** By element name. The first value of each field counts. */
   readonly fields: ReadonlyMap<string, PointField>;
   /** Whether `lat` and `lon` are attributes of the point element. */
@@ -28,5 +28,5 @@ export interface Dialect {
   open(name: string, parent: string, attribute: GetAttribute): TextSink | void;
   /** `text` is all since the last tag, with its entities still encoded. */
   close(name: string, parent: string, text: string): void;
-  finish(): RouteFile;
+  finish(): RawFile;
 }

@@ -1,5 +1,5 @@
 import type { TripColumn } from '../../track/track.ts';
-import type { PointCollector } from '../point-collector.ts';
+import type { FilePoints } from '../file-points.ts';
 import { parseNumber, parseTimeMs } from '../values.ts';
 import type { PointElements, PointField } from './dialect.ts';
 import { localName } from './xml-stream.ts';
@@ -8,35 +8,47 @@ import { localName } from './xml-stream.ts';
 export interface Layout {
   readonly lat: number;
   readonly lon: number;
+  readonly odometer: number;
   readonly columns: readonly TripColumn[];
   readonly columnIndices: readonly number[];
 }
 
 /** `fields` names the texts from index 1 on, like the groups of a match. */
 export function layoutOf(fields: readonly PointField[]): Layout {
-  const columns = fields.filter((field) => field !== 'lat' && field !== 'lon');
+  const columns = fields.filter((field) => field !== 'lat' && field !== 'lon' && field !== 'odometerM');
   const indexOf = (field: PointField): number => fields.indexOf(field) + 1 || -1;
-  return { lat: indexOf('lat'), lon: indexOf('lon'), columns, columnIndices: columns.map(indexOf) };
+  return {
+    lat: indexOf('lat'),
+    lon: indexOf('lon'),
+    odometer: indexOf('odometerM'),
+    columns,
+    columnIndices: columns.map(indexOf),
+  };
 }
 
-export function addPoint(collector: PointCollector, texts: readonly string[], layout: Layout): void {
-  if (!collector.add(parseNumber(texts[layout.lat]), parseNumber(texts[layout.lon]))) return;
+export function addPoint(collector: FilePoints, texts: readonly string[], layout: Layout): void {
+  const isPlaced = collector.add(parseNumber(texts[layout.lat]), parseNumber(texts[layout.lon]));
+  if (!isPlaced && layout.lat > 0) return;
+  const target = isPlaced ? collector : collector.addLoose(parseNumber(texts[layout.odometer]));
   const { columns, columnIndices } = layout;
   for (let i = 0; i < columns.length; i++) {
     const column = columns[i];
     const text = texts[columnIndices[i]];
-    collector.setIfPlausible(column, column === 'timeMs' ? parseTimeMs(text) : parseNumber(text));
+    target.setIfPlausible(column, column === 'timeMs' ? parseTimeMs(text) : parseNumber(text));
   }
 }
 
 interface Shape {
   readonly pattern: RegExp;
   readonly layout: Layout;
-  readonly collector: PointCollector;
+  readonly collector: FilePoints;
 }
 
 const MAX_SHAPES = 24;
 const LONGEST_SAMPLE = 4096;
+/** What no value is read from may hold anything, so such sections and entities do not make a point another shape. */
+const UNREAD_TEXT = '[^<]*(?:<!\\[CDATA\\[[^\\]]*\\]\\]>[^<]*)?';
+const ESCAPED = /<!\[CDATA\[[^\]]*\]\]>|&#?\w+;(?=[^<>]*<\/)/g;
 /** An entity, a comment, CDATA, a quoted >, or an attribute whose name only ends in lat or lon. */
 const NOT_PLAIN = /&|<[!?]|>[^<]*>|[^\w\s](?:lat|lon)\s*=/;
 
@@ -53,9 +65,11 @@ export class PointShapes {
     this.fields = fields;
   }
 
-  /** `sample` is one whole point element. One that is not plain is left to the parser. */
-  learn(sample: string, collector: PointCollector): void {
-    if (this.shapes.length === MAX_SHAPES || sample.length > LONGEST_SAMPLE || NOT_PLAIN.test(sample)) return;
+  /** `element` is one whole point element. One that is not plain is left to the parser. */
+  learn(element: string, collector: FilePoints): void {
+    if (this.shapes.length === MAX_SHAPES || element.length > LONGEST_SAMPLE) return;
+    const sample = element.replace(ESCAPED, 'x');
+    if (NOT_PLAIN.test(sample)) return;
     const captured: PointField[] = [];
     const capture = (field: PointField | undefined, characters: string): string => {
       if (!field || captured.includes(field)) return characters;
@@ -73,7 +87,7 @@ export class PointShapes {
       const holdsValue =
         text.trim() !== '' && sample.startsWith(`</${name}`, index + tag.length + text.length);
       const field = this.fields.get(localName(name));
-      source += holdsValue ? capture(field, field ? '\\s*[^\\s<&][^<&]*' : '[^<]*') : escapeRegExp(text);
+      source += holdsValue ? capture(field, field ? '\\s*[^\\s<&][^<&]*' : UNREAD_TEXT) : escapeRegExp(text);
     }
     const pattern = new RegExp(source, 'y');
     if (this.shapes.some((shape) => shape.pattern.source === pattern.source)) return;

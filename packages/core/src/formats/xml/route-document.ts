@@ -1,7 +1,7 @@
 import { FileError } from '../file-error.ts';
 import { GpxDialect } from '../gpx/gpx-dialect.ts';
 import { KmlDialect } from '../kml/kml-dialect.ts';
-import type { PointCollector } from '../point-collector.ts';
+import type { FilePoints } from '../file-points.ts';
 import { TcxDialect } from '../tcx/tcx-dialect.ts';
 import type { Dialect, PointField, TextSink } from './dialect.ts';
 import { addPoint, layoutOf } from './point-shapes.ts';
@@ -12,7 +12,7 @@ import type { GetAttribute, XmlEvents } from './xml-stream.ts';
 const LONGEST_TEXT = 65_536;
 
 interface OpenPoint {
-  readonly collector: PointCollector;
+  readonly collector: FilePoints;
   readonly fields: PointField[];
   /** From index 1 on, as `layoutOf` expects. */
   readonly texts: string[];
@@ -24,7 +24,7 @@ export class RouteDocument implements XmlEvents {
   dialect: Dialect | null = null;
   pointsOpened = 0;
   /** The collector that took a point, while that point's end is the last tag seen. */
-  justCollectedBy: PointCollector | null = null;
+  justCollectedBy: FilePoints | null = null;
   private point: OpenPoint | null = null;
   private sink: TextSink | void = undefined;
   private collected = '';

@@ -1,6 +1,6 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { FileError } from '../file-error.ts';
-import type { RouteFile, RouteReader } from '../route-file.ts';
+import type { RawFile, RouteReader } from '../route-file.ts';
 import { PointShapes } from './point-shapes.ts';
 import { RouteDocument } from './route-document.ts';
 import { countLines, endOfWholeTags, XmlStream } from './xml-stream.ts';
@@ -34,7 +34,7 @@ export class XmlReader implements RouteReader {
     try {
       this.decoder = new TextDecoder(encoding);
     } catch {
-      throw new FileError('malformed', { code: 'unknown-encoding', encoding });
+      throw new FileError('encoding', { code: 'unknown-encoding', encoding });
     }
   }
 
@@ -50,12 +50,15 @@ export class XmlReader implements RouteReader {
     this.waitForLength = isStuck ? 2 * text.length : 0;
   }
 
-  end(): RouteFile {
+  end(): void {
     this.read(this.waiting);
     if (!this.hasMarkup) throw new FileError('empty');
     this.stream.end();
     if (!this.document.dialect) throw new FileError('cut-off');
-    return this.document.dialect.finish();
+  }
+
+  result(): RawFile | null {
+    return this.document.dialect?.finish() ?? null;
   }
 
   private read(text: string): void {

@@ -29,7 +29,7 @@ export async function readTrack(
     maxBytes: MAX_ENTRY_BYTES,
     labels: { name: listing?.name, notes: listing?.notes, isRoute },
   });
-  const kind = activityKindOf(listedSport, file.sport);
+  const kind = activityKindOf(listedSport, file.isIndoor ? 'virtual' : file.sport);
   if (!choices.otherSports && kind === 'other-sport')
     return { outcome: 'other-sport', remarks: sportRemarks };
 
