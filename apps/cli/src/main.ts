@@ -2,6 +2,7 @@ import { i18n } from '@bike/messages/i18n';
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { convertCommand } from './commands/convert.ts';
+import { exportCommand } from './commands/export.ts';
 import { inspectCommand } from './commands/inspect.ts';
 import { replayCommand } from './commands/replay.ts';
 import { serveCommand } from './commands/serve.ts';
@@ -10,6 +11,7 @@ const program = new Command(manifest.name)
   .description(manifest.description)
   .version(manifest.version)
   .addCommand(serveCommand())
+  .addCommand(exportCommand())
   .addCommand(inspectCommand())
   .addCommand(convertCommand())
   .addCommand(replayCommand());

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { emailAddress } from '@bike/protocol/auth';
 import type { Keyring } from '@bike/protocol/encryption';
 import type { ObjectInfo } from '@bike/protocol/objects';
@@ -13,8 +14,8 @@ import { DATABASE_FILE, openBlobs, openDatabase } from './storage.ts';
 export interface StoredAccount {
   userId: string;
   keyring: Keyring | null;
-  objects: ObjectInfo[];
-  get(key: string): Promise<{ etag: string; chunks: AsyncIterable<Uint8Array> | Uint8Array[] } | null>;
+  list(prefix: string): Promise<ObjectInfo[]>;
+  getObject(key: string): Promise<{ etag: string; chunks: AsyncIterable<Uint8Array> } | null>;
   close(): Promise<void>;
 }
 
@@ -36,19 +37,24 @@ export async function openStoredAccount(
       .where('email', '=', address)
       .executeTakeFirst();
     if (!user) throw new Error(`There is no account for ${email}.`);
-    const rows = await db.read.selectFrom('objects').selectAll().where('user_id', '=', user.id).execute();
+    const rows = await db.read
+      .selectFrom('objects')
+      .selectAll()
+      .where('user_id', '=', user.id)
+      .orderBy('key')
+      .execute();
     const catalog = createCatalog(db.read);
     const blobs = await openBlobs(settings, dataDir);
     return {
       userId: user.id,
       keyring: keyringOf(user),
-      objects: rows.map(infoOf),
-      async get(key) {
+      list: (prefix) => Promise.resolve(rows.filter(({ key }) => key.startsWith(prefix)).map(infoOf)),
+      async getObject(key) {
         const entry = await catalog.entry(db.read, key);
         if (!entry) return null;
         const body = await blobs.read(entry.blob_id, entry.size_bytes);
         if (!body) throw new Error(`Blob ${entry.blob_id} is missing from the store.`);
-        return { etag: etagOf(entry), chunks: Buffer.isBuffer(body) ? [body] : body };
+        return { etag: etagOf(entry), chunks: Buffer.isBuffer(body) ? Readable.from([body]) : body };
       },
       close: () => blobs.close().finally(() => db.close()),
     };

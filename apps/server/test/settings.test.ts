@@ -57,6 +57,26 @@ test('an address taken off the allow-list cannot refresh', async (t) => {
   await assertRefused(postJson(closed.url + paths.refresh, { refreshToken }), 'session_ended');
 });
 
+test('with SMTP and no allow-list, accounts go on working, and nobody makes a new one', async (t) => {
+  const dataDir = temporaryFolder();
+  const open = await startTestServer({ dataDir, now: () => Date.now() - 61_000 });
+  const { refreshToken } = await open.signIn('rider@example.com').finally(() => open.close());
+  const server = await startTestServer({ dataDir, env: { BIKE_ALLOW: '' } });
+  t.after(() => server.close());
+  assert.equal((await postJson(server.url + paths.refresh, { refreshToken })).status, 200);
+
+  const arrival = server.mailbox.nextMessage();
+  for (const email of ['stranger@example.com', 'rider@example.com']) {
+    assert.equal((await postJson(server.url + paths.requestCode, { email })).status, 200);
+  }
+  const code = codeIn((await arrival).raw);
+  assert.equal(
+    (await postJson(server.url + paths.verifyCode, { email: 'rider@example.com', code })).status,
+    200,
+  );
+  assert.equal(server.mailbox.messages.length, 1);
+});
+
 test('behind a trusted proxy, each client has its own limit', async (t) => {
   const server = await startTestServer({ now: () => 1e12, env: { BIKE_TRUST_PROXY: 'loopback' } });
   t.after(() => server.close());

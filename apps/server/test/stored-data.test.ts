@@ -3,10 +3,12 @@ import { cp, readdir, readFile, rm, truncate, writeFile } from 'node:fs/promises
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { sessionReply } from '@bike/protocol/auth';
+import { listReply } from '@bike/protocol/objects';
 import { paths } from '@bike/protocol/paths';
 import Sqlite from 'better-sqlite3';
 import { openSqlite } from '../src/db/sqlite.ts';
 import sample from './samples/v1.json' with { type: 'json' };
+import sample2 from './samples/v2.json' with { type: 'json' };
 import { postJson } from './support/client.ts';
 import { assertRefused, riderOf } from './support/deployment.ts';
 import { temporaryFolder } from './support/folders.ts';
@@ -14,9 +16,9 @@ import { startTestServer } from './support/test-server.ts';
 
 const now = () => Date.parse(sample.madeAt) + 24 * 3_600_000;
 
-async function copyOfSample() {
+async function copyOfSample(version = 'v1') {
   const dataDir = temporaryFolder();
-  await cp(new URL('./samples/v1', import.meta.url), dataDir, { recursive: true });
+  await cp(new URL(`./samples/${version}`, import.meta.url), dataDir, { recursive: true });
   return dataDir;
 }
 
@@ -30,6 +32,23 @@ test('the data folder of release 1 opens with its account, session and objects',
   assert.deepEqual(await Promise.all(found), sample.objects);
   assert.equal((await rider.usage()).usedBytes, 43);
   assert.equal((await server.signIn(sample.email)).userId, sample.userId);
+});
+
+test('the data folder of release 2 opens with its devices, keyring and half-converted objects', async (t) => {
+  const server = await startTestServer({ dataDir: await copyOfSample('v2'), now });
+  t.after(() => server.close());
+  const refreshed = await postJson(server.url + paths.refresh, { refreshToken: sample2.refreshToken });
+  const rider = riderOf(sessionReply.parse(await refreshed.json()), () => server.url);
+  const headers = { keyring: sample2.keyring.mac };
+  const read = async (path: string) => (await rider.call('GET', path, headers)).json();
+  assert.deepEqual(await read(paths.encryption), { keyring: sample2.keyring });
+  assert.equal((await read(paths.devices)).devices[0].name, sample2.deviceName);
+  const { objects } = listReply.parse(await read(`${paths.objects}?prefix=users/${rider.userId}/`));
+  const found = objects.map(async (info) => ({
+    ...info,
+    text: await (await rider.get(info.key, headers)).text(),
+  }));
+  assert.deepEqual(await Promise.all(found), sample2.objects);
 });
 
 test('over a lowered quota, objects can still be read, shrunk and deleted', async (t) => {

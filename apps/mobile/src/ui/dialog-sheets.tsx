@@ -21,7 +21,18 @@ export interface ConfirmOptions extends Question {
 }
 
 export interface PromptOptions
-  extends Question, Pick<TextInputProps, 'placeholder' | 'maxLength' | 'multiline' | 'inputMode'> {
+  extends
+    Question,
+    Pick<
+      TextInputProps,
+      | 'placeholder'
+      | 'maxLength'
+      | 'multiline'
+      | 'inputMode'
+      | 'autoCapitalize'
+      | 'autoComplete'
+      | 'autoCorrect'
+    > {
   label: string;
   initialValue?: string;
   confirmLabel?: string;

@@ -16,6 +16,12 @@ export interface Dialogs {
   prompt: (options: PromptOptions) => Promise<string | null>;
   /** The chosen value, or null when cancelled. */
   choose: <Value>(options: ChooseOptions<Value>) => Promise<Value | null>;
+  /** A feature's own sheet. `title` tells a double tap, which gets `cancelled`, from another question. */
+  ask: <Answer>(
+    title: string,
+    cancelled: Answer,
+    render: (onAnswer: (answer: Answer) => void) => ReactElement,
+  ) => Promise<Answer>;
   /** Shows progress and Cancel once `work` turns out to be long, over any other dialog. False when cancelled. */
   showProgress: (title: string, work: (job: Job) => Promise<unknown>) => Promise<boolean>;
 }
@@ -55,6 +61,7 @@ function createDialogs(
   }
 
   return {
+    ask,
     confirm: (options) =>
       ask<boolean>(options.title, false, (onAnswer) => <ConfirmSheet {...options} onAnswer={onAnswer} />),
     prompt: (options) =>

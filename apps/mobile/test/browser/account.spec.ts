@@ -3,39 +3,9 @@ import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { memoryFile } from '@bike/logbook/testing/media-ports';
 import { startTestServer } from '@bike/server/testing/test-server';
-import { expect, expectAccessible, test as base } from './support/fixtures';
+import { askForCode, declineEncryption, EMAIL, signIn, test } from './support/cloud';
+import { expect, expectAccessible } from './support/fixtures';
 import { seedLibrary } from './support/library';
-
-const EMAIL = 'rider@example.com';
-
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern
-  cloud: async ({}, provide) => {
-    const clock = { offsetMs: 0 };
-    const server = await startTestServer({ now: () => Date.now() + clock.offsetMs, quotaBytes: 100_000 });
-    await provide({ ...server, skipMinute: () => (clock.offsetMs += 61_000) });
-    await server.close();
-  },
-});
-
-async function askForCode(page, serverUrl) {
-  await page.goto('/account');
-  await page.getByRole('button', { name: /^Server/ }).click();
-  await page.getByLabel('Server address').fill(serverUrl);
-  await page.getByLabel('Server address').press('Enter');
-  await expect(page.getByRole('button', { name: /^Server/ })).toContainText(serverUrl);
-  await page.getByLabel('E-mail address').fill(` ${EMAIL.toUpperCase()} `);
-  await page.getByRole('button', { name: 'Send code' }).click();
-}
-
-async function signIn(page, cloud) {
-  cloud.skipMinute();
-  await askForCode(page, cloud.url);
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await page.getByLabel('Code', { exact: true }).fill(cloud.lastCode(EMAIL));
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Back up all' })).toBeVisible();
-}
 
 async function objectCount(cloud, { accessToken }) {
   const reply = await fetch(`${cloud.url}/cloud/usage`, {
@@ -67,6 +37,7 @@ test('check 12: an upload while offline stays local and syncs on reconnect; a se
 
   await context.setOffline(true);
   await upload.click();
+  await declineEncryption(page);
   await expect(remove).toContainText('Uploads when you are back online');
   await expect(remove).toContainText('Local');
   expect(await objectCount(cloud, observer)).toBe(0);
@@ -109,6 +80,7 @@ test('Back up all shows a full cloud, offers automatic backup, and the account c
   });
   await signIn(page, cloud);
   await page.getByRole('button', { name: 'Back up all' }).click();
+  await declineEncryption(page);
   await expect(page.getByText('Cloud storage full')).toBeVisible();
   await page.getByRole('button', { name: 'Turn on' }).click();
   await expect(page.getByRole('switch', { name: 'Back up new trips' })).toBeChecked();

@@ -1,6 +1,7 @@
 import { beforeEach, describe } from 'node:test';
 import type { Deployment } from '../support/deployment.ts';
 import { codeTests } from './codes.ts';
+import { encryptionTests } from './encryption.ts';
 import { objectTests } from './objects.ts';
 import { sessionTests } from './sessions.ts';
 import { uploadTests } from './uploads.ts';
@@ -12,5 +13,6 @@ export function contractTests(deployment: Deployment) {
   describe('codes', () => codeTests(deployment));
   describe('sessions', () => sessionTests(deployment));
   describe('objects', () => objectTests(deployment));
+  describe('encryption', () => encryptionTests(deployment));
   describe('uploads', () => uploadTests(deployment));
 }

@@ -13,10 +13,11 @@ import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
+import { DevicesSection } from './DevicesSection';
 
 /** `isSettled` is false during a backup, when asking for the usage after each trip would only slow it. */
 export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled: boolean }): ReactElement {
-  const { account } = useLogbook().backup;
+  const { account, encryption } = useLogbook().backup;
   const dialogs = useDialogs();
   const { bytes } = useFormat();
   const usage = useLogbookQuery({
@@ -26,9 +27,13 @@ export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled
     enabled: isSettled,
   });
   const signOut = useAction(async () => {
-    const message = i18n.t(
-      'Your trips stay on this device and in the cloud, but are no longer kept in step.',
-    );
+    const { state } = await encryption.status();
+    const message =
+      state === 'off' || state === 'locked'
+        ? i18n.t('Your trips stay on this device and in the cloud, but are no longer kept in step.')
+        : i18n.t(
+            'Your trips stay on this device and in the cloud. To open your backup again you will need the recovery key: if you have lost it, make a new one first.',
+          );
     if (await dialogs.confirm({ title: i18n.t('Sign out?'), message, confirmLabel: i18n.t('Sign out') }))
       await account.signOut();
   });
@@ -67,6 +72,7 @@ export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled
           icon={HardDrive}
         />
       </Section>
+      <DevicesSection userId={rider.userId} />
       <Section>
         <Row title={i18n.t('Sign out')} icon={LogOut} onPress={signOut.run} />
         <Row title={i18n.t('Delete account')} icon={Trash} tone="danger" onPress={deleteAccount.run} />

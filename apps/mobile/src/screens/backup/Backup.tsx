@@ -19,6 +19,9 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { showToast } from '../../ui/toast';
 import { useFormat, type Format } from '../../ui/use-format';
 import { AccountRows } from './AccountRows';
+import { EncryptionNotices } from './encryption/EncryptionNotices';
+import { EncryptionSection } from './encryption/EncryptionSection';
+import { useEncryptionDialogs } from './encryption/use-encryption-dialogs';
 import { SyncNotices } from './SyncNotices';
 import { useSyncActivity } from './use-cloud';
 
@@ -45,14 +48,18 @@ export function Backup({
   const { synced = 0, uploading = 0 } = counts;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
 
+  const { beforeBackup } = useEncryptionDialogs();
   const backUp = useAction(async () => {
+    if (!(await beforeBackup())) return;
     await sync.backUpAll();
     if (synced === total)
       showToast(
         total === 0 ? i18n.t('There are no trips to back up yet.') : i18n.t('Every trip is backed up.'),
       );
   });
-  const backUpOthers = useAction(() => sync.backUpAll({ withOtherAccounts: true }));
+  const backUpOthers = useAction(
+    async () => (await beforeBackup()) && sync.backUpAll({ withOtherAccounts: true }),
+  );
   const [hasAskedToRestore, setAskedToRestore] = useState(false);
   const restore = useAction(async () => {
     await sync.restore();
@@ -60,7 +67,9 @@ export function Backup({
   });
   const cancelBackup = useAction(sync.cancelBackup);
   const cancelRestore = useAction(sync.cancelRestore);
-  const setBacksUpNew = useAction(sync.setBacksUpNew);
+  const setBacksUpNew = useAction(
+    async (isOn: boolean) => (!isOn || (await beforeBackup())) && sync.setBacksUpNew(isOn),
+  );
   const setVideos = useAction((videosOnMobileData: boolean) => settings.update({ videosOnMobileData }));
   const { videosOnMobileData } = useSettings();
 
@@ -69,6 +78,7 @@ export function Backup({
 
   return (
     <Screen>
+      <EncryptionNotices userId={rider.userId} />
       <SyncNotices
         counts={counts}
         hasAskedToRestore={hasAskedToRestore}
@@ -139,6 +149,7 @@ export function Backup({
           onChange={setVideos.run}
         />
       </Section>
+      <EncryptionSection userId={rider.userId} />
       <AccountRows rider={rider} isSettled={uploading === 0} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
 import { CloudBadge } from './CloudBadge';
+import { useEncryptionDialogs } from './encryption/use-encryption-dialogs';
 import { useRider } from './use-cloud';
 
 const NOTES: Partial<Record<BackupStatus, () => string>> = {
@@ -48,7 +49,8 @@ function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactEl
     topics: ['cloud'],
     read: () => sync.statuses().of(trip.id),
   });
-  const upload = useAction(() => sync.upload(trip.id));
+  const { beforeBackup } = useEncryptionDialogs();
+  const upload = useAction(async () => (await beforeBackup()) && sync.upload(trip.id));
   const remove = useAction(async () => {
     const message = i18n.t(
       'The trip and its photos and videos are deleted from the server. Each device keeps its own copy.',

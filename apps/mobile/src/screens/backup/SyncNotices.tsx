@@ -13,6 +13,8 @@ interface SyncNoticesProps {
   onBackUpOthers: () => void;
 }
 
+const HAS_OWN_NOTICE = ['backup-locked', 'encryption-undone'];
+
 /** Whatever keeps the backup from being whole, and what to do about it. */
 export function SyncNotices({
   counts,
@@ -41,7 +43,8 @@ export function SyncNotices({
           action={{ label: i18n.t('Sign in again'), onPress: onSignInAgain }}
         />
       ) : (
-        problem && (
+        problem &&
+        !HAS_OWN_NOTICE.includes(problem.code) && (
           <Banner
             tone="warning"
             title={i18n.t('Backup is held up, and will be tried again')}

@@ -1,6 +1,8 @@
 import type { Device } from '@bike/protocol/auth';
 import type { Backend } from '../client/backend.ts';
 
+export type { Device };
+
 /** The devices that are signed in to the account. */
 export interface Devices {
   list(): Promise<Device[]>;

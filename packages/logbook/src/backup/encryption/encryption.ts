@@ -1,5 +1,8 @@
 import type { Context } from '../../context.ts';
 import { problemOf, RiderError } from '../../errors.ts';
+import type { ExportedFile } from '../../export/exports.ts';
+import { SCRATCH_FOLDER } from '../../files/ports.ts';
+import { writeFile } from '../../files/transfer.ts';
 import type { Progress } from '../../pace.ts';
 import type { Problem } from '../../problems.ts';
 import type { Backend } from '../client/backend.ts';
@@ -35,6 +38,7 @@ export interface Encryption {
   refresh(): Promise<void>;
   /** Nothing changes until the rider has saved it, and it is passed to `turnOn` or `replaceRecoveryKey`. */
   newRecoveryKey(): string;
+  recoveryKeyFile(recoveryKey: string, name: string): Promise<ExportedFile>;
   /** What is uploaded from now on is sealed. What is in the cloud already follows in the background. */
   turnOn(recoveryKey: string): Promise<void>;
   turnOff(): Promise<void>;
@@ -149,6 +153,13 @@ export function createEncryption(
       },
       refresh: async () => (await accountOf()).vault.refresh(),
       newRecoveryKey: () => newRecoveryKey(ports.cipher),
+      async recoveryKeyFile(recoveryKey, name) {
+        const text = new TextEncoder().encode(`${recoveryKey}\n`);
+        return {
+          file: await writeFile(context.files, `${SCRATCH_FOLDER}/${name}.txt`, [text]),
+          mimeType: 'text/plain',
+        };
+      },
       turnOn: (recoveryKey) => change((vault) => vault.turnOn(recoveryKey)),
       turnOff: () => change((vault) => vault.turnOff()),
       decline: async () => (await accountOf()).vault.decline(),

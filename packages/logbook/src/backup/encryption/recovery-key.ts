@@ -14,7 +14,7 @@ export function newRecoveryKey(cipher: Cipher): string {
 }
 
 /** Forgives case, spacing, and letters read for the digits that they resemble. */
-export function tidyRecoveryKey(typed: string): string {
+function tidy(typed: string): string {
   return typed
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
@@ -22,8 +22,13 @@ export function tidyRecoveryKey(typed: string): string {
     .replace(/[IL]/g, '1');
 }
 
+/** Whether the rider has typed the key's last group, or more of its end. */
+export function endsRecoveryKey(recoveryKey: string, typed: string): boolean {
+  return tidy(typed).length >= 4 && tidy(recoveryKey).endsWith(tidy(typed));
+}
+
 export function recoverySecret(typed: string): Uint8Array {
-  const key = tidyRecoveryKey(typed);
+  const key = tidy(typed);
   if (!WELL_FORMED.test(key)) throw new RiderError({ code: 'bad-recovery-key' });
   return new TextEncoder().encode(key);
 }
