@@ -89,19 +89,27 @@ function nonceOf(index: number, isLast: boolean): Uint8Array {
   return nonce;
 }
 
-/** The header and then each sealed chunk, however the bytes arrive. */
+/**
+ * The header and then each sealed chunk, however the bytes arrive. Each piece is good until the next is asked for:
+ * they share a buffer, so that a long video leaves less for the garbage collector.
+ */
 async function* piecesOf(chunks: Chunks): AsyncGenerator<{ bytes: Uint8Array; isLast: boolean }, undefined> {
-  let parts: Uint8Array[] = [];
-  let roomBytes = HEADER_BYTES;
+  let buffer: Uint8Array = new Uint8Array(HEADER_BYTES);
+  let pieceBytes = HEADER_BYTES;
+  let filled = 0;
   for await (let chunk of chunks) {
-    while (chunk.length > roomBytes) {
-      yield { bytes: concatBytes([...parts, chunk.subarray(0, roomBytes)]), isLast: false };
-      chunk = chunk.subarray(roomBytes);
-      parts = [];
-      roomBytes = SEALED_CHUNK_BYTES;
+    while (chunk.length > 0) {
+      if (filled === pieceBytes) {
+        yield { bytes: buffer.subarray(0, filled), isLast: false };
+        [pieceBytes, filled] = [SEALED_CHUNK_BYTES, 0];
+      }
+      const part = chunk.subarray(0, pieceBytes - filled);
+      const needed = filled + part.length;
+      if (needed > buffer.length) buffer = concatBytes([buffer, new Uint8Array(needed)]);
+      buffer.set(part, filled);
+      filled = needed;
+      chunk = chunk.subarray(part.length);
     }
-    parts.push(chunk);
-    roomBytes -= chunk.length;
   }
-  yield { bytes: concatBytes(parts), isLast: true };
+  yield { bytes: buffer.subarray(0, filled), isLast: true };
 }
