@@ -16,8 +16,8 @@ const SIDE_DOOR = ban(
 const TEST_CODE = ban('^@bike/\\w+/testing/|^(\\.\\./)+test/', 'Test support is for tests.');
 const REACT = ban('^(@?react|@?expo)', 'React and Expo belong in apps/mobile.');
 const NODE = ban(
-  `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/logbook/node/|(\\.\\.?/)+node/)`,
-  'This code also runs on phones and in browsers. Node adapters live in packages/logbook/src/node.',
+  `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/(core|logbook)/node/|(\\.\\.?/)+node/)`,
+  'This code also runs on phones and in browsers. Node adapters live in src/node.',
 );
 const SQL = {
   ...ban('^(drizzle-orm|expo-sqlite)|^@bike/logbook/(db/|.*/schema$)', 'Screens ask the logbook.'),
@@ -49,6 +49,7 @@ const APP = [onlyWorkspaces('core', 'logbook', 'messages'), NODE, PRESSABLE];
 
 export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
+  importsOf('packages/core/src/node', onlyWorkspaces(), REACT),
   importsOf('packages/messages/src', onlyWorkspaces('core', 'logbook'), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
@@ -60,7 +61,7 @@ export const boundaries = [
   {
     // What Hermes, the phones' JavaScript engine, lacks.
     files: ['packages/*/src/**', 'apps/mobile/src/**'],
-    ignores: ['packages/logbook/src/node/**', '**/*.web.{ts,tsx}'],
+    ignores: ['packages/*/src/node/**', '**/*.web.{ts,tsx}'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -1,5 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { FileError } from '@bike/core/formats/file-error';
+import { nodeZlib } from '@bike/core/node/zlib';
 import { systemClock } from '@bike/logbook/clock';
 import { draftFromFile } from '@bike/logbook/import/draft';
 import type { DraftedFile } from '@bike/logbook/import/draft';
@@ -16,7 +17,7 @@ export async function readRoute(path: string): Promise<DraftedFile> {
   // A pipe has no size, and would pass for an empty file.
   if ((await stat(path)).isFIFO())
     throw new Error(i18n.t('A pipe cannot be read. Save its content to a file first.'));
-  return draftFromFile(await openNodeFile(path), naming);
+  return draftFromFile(await openNodeFile(path), { ...naming, zlib: nodeZlib });
 }
 
 /** A file that is missing or may not be read counts as invalid. */

@@ -33,13 +33,13 @@ export async function openContext(
   ports: BasePorts,
   derivations: readonly Derivation[] = DERIVATIONS,
 ): Promise<Context> {
-  const { sql, region, files, placeNamer, clock, locale, newId } = ports;
+  const { sql, region, files, zlib, placeNamer, clock, locale, newId } = ports;
   await migrate(sql);
   const changes: Changes = createBroadcast();
   const db = createDatabase(sql, changes);
   const rules = rulesOf(derivations);
   return {
-    ...{ files, placeNamer, clock, locale, newId, db, changes },
+    ...{ files, zlib, placeNamer, clock, locale, newId, db, changes },
     cues: createCues(ports),
     outbox: createOutbox(db, clock),
     settings: await openSettings(db, clock, region),

@@ -1,3 +1,4 @@
+import type { Zlib } from '@bike/core/formats/packing/zlib';
 import type { Clock } from './clock.ts';
 import type { CuePorts } from './cues/ports.ts';
 import type { SqlConnection } from './db/connection.ts';
@@ -9,6 +10,7 @@ import type { Region } from './settings/values.ts';
 export interface BasePorts extends CuePorts {
   readonly sql: SqlConnection;
   readonly files: FileStore;
+  readonly zlib: Zlib;
   readonly placeNamer: PlaceNamer;
   readonly clock: Clock;
   /** The device's BCP 47 language tag. */

@@ -11,11 +11,13 @@ import { mediaPorts } from './media-ports';
 import { placeNamer } from './place-namer';
 import { recordingPorts } from './recording-ports';
 import { deviceLocale, deviceRegion } from './region';
+import { zlib } from './zlib';
 
 export async function openPorts(): Promise<Ports> {
   return {
     sql: await openDatabase('logbook.db'),
     files,
+    zlib,
     placeNamer,
     clock: systemClock,
     locale: deviceLocale(),

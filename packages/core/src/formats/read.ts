@@ -8,10 +8,12 @@ import type { ByteSource, Chunks } from './packing/bytes.ts';
 import type { Pace } from '../pace.ts';
 import { gunzip, isGzip } from './packing/inflate.ts';
 import { entryChunks, isZip } from './packing/zip.ts';
+import type { Zlib } from './packing/zlib.ts';
 import type { RouteFile, RouteReader } from './route-file.ts';
 import { XmlReader } from './xml/xml-reader.ts';
 
 export interface ReadOptions {
+  readonly zlib: Zlib;
   /** The limit, both packed and unpacked. */
   readonly maxBytes?: number;
   readonly pace?: Pace;
@@ -36,7 +38,7 @@ interface Reading extends ReadOptions {
 }
 
 /** Reads a GPX, KML, KMZ, FIT or TCX file, gzipped or not, told by its content. Throws a `FileError`. */
-export async function readRouteFile(source: ByteSource, options: ReadOptions = {}): Promise<RouteFile> {
+export async function readRouteFile(source: ByteSource, options: ReadOptions): Promise<RouteFile> {
   const { maxBytes = MAX_FILE_BYTES, pace } = options;
   const reading = { ...options, maxBytes, expectedBytes: source.sizeBytes, wrappings: 0 };
   if (isZip(await source.read(0, Math.min(4, source.sizeBytes)))) return readKmz(source, reading, pace);
@@ -45,7 +47,7 @@ export async function readRouteFile(source: ByteSource, options: ReadOptions = {
 }
 
 /** As `readRouteFile`, for content that can only be read from start to end, such as an entry of a ZIP. */
-export function readRouteStream(chunks: Chunks, options: ReadOptions = {}): Promise<RouteFile> {
+export function readRouteStream(chunks: Chunks, options: ReadOptions): Promise<RouteFile> {
   return readWrapped(chunks, {
     ...options,
     maxBytes: options.maxBytes ?? MAX_FILE_BYTES,
@@ -58,7 +60,8 @@ async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile>
   const { maxBytes, expectedBytes, wrappings } = reading;
   if (wrappings > MAX_WRAPPINGS) throw new FileError('malformed', { code: 'over-packed' });
   const { head, content } = await peek(limited(chunks, maxBytes));
-  if (isGzip(head)) return readWrapped(gunzip(content), { ...reading, wrappings: wrappings + 1 });
+  if (isGzip(head))
+    return readWrapped(gunzip(content, reading.zlib), { ...reading, wrappings: wrappings + 1 });
   if (isZip(head)) return readKmz(bytesSource(await collectBytes(content)), reading);
   return readWith(isFit(head) ? new FitReader() : new XmlReader(head, expectedBytes), content, reading);
 }
@@ -95,7 +98,7 @@ async function readKmz(source: ByteSource, reading: Reading, pace?: Pace): Promi
   const entry = await findKmlEntry(source);
   refuseOver(maxBytes, Math.max(source.sizeBytes, entry.sizeBytes));
   const inner = { ...reading, expectedBytes: entry.sizeBytes, wrappings: wrappings + 1 };
-  return { ...(await readWrapped(entryChunks(source, entry, pace), inner)), format: 'kmz' };
+  return { ...(await readWrapped(entryChunks(source, entry, reading.zlib, pace), inner)), format: 'kmz' };
 }
 
 /** Looks at the start of a stream, and gives the whole of it back. */

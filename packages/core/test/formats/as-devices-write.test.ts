@@ -16,10 +16,12 @@ import { assertNear } from '../support/near.ts';
 import { seededRandom } from '../support/random.ts';
 import { generateRide, RIDE_START_MS } from '../support/rides.ts';
 import { bytesOf, deviceFit, exported, garminTcx, stravaGpx, trackKml } from '../support/route-files.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 const ROLLOVER_MS = 1024 * 7 * DAY_MS;
 const { track } = generateRide({ points: 600 });
-const read = (content, options) => readRouteFile(bytesSource(bytesOf(content)), options);
+const read = (content, options) =>
+  readRouteFile(bytesSource(bytesOf(content)), { zlib: nodeZlib, ...options });
 const gpxOf = (some, { header = '', name = 'Ride' } = {}) =>
   new TextDecoder()
     .decode(bytesOf(exported('gpx', { track: some })))

@@ -7,6 +7,7 @@ import { readRouteStream } from '../../src/formats/read.ts';
 import { sportOfWord } from '../../src/formats/sport.ts';
 import { generateRide } from '../support/rides.ts';
 import { deviceFit, garminTcx, readContent } from '../support/route-files.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 const { track } = generateRide({
   points: 3000,
@@ -49,7 +50,7 @@ test('fit: chained files are joined, and trailing bytes and a missing checksum d
     assert.deepEqual(await readContent(bytes), file);
   }
   assert.deepEqual(await readContent(fit.with(-1, ~fit.at(-1))), { ...file, damage: 'checksum' });
-  assert.deepEqual(await readRouteStream(ReadableStream.from(split(fit, 13))), file);
+  assert.deepEqual(await readRouteStream(ReadableStream.from(split(fit, 13)), { zlib: nodeZlib }), file);
 });
 
 test('fit: compressed timestamps, big-endian messages and developer fields are read across slices', async () => {

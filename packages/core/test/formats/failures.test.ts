@@ -19,6 +19,7 @@ import {
   stravaGpx,
   trackKml,
 } from '../support/route-files.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 const { track } = generateRide({ points: 12, sensors: true, stops: [{ atPoint: 6, seconds: 30 }] });
 const kmzOf = (kml) => zipSync({ 'doc.kml': bytesOf(kml) }, { mtime: '2026-01-01' });
@@ -81,7 +82,7 @@ test('a malformed file is reported with its line, however deep into the file', a
 test('a file over 20 MB is refused without being read', async () => {
   let bytesRead = 0;
   const read = async (_, length) => new Uint8Array((bytesRead += length) && length);
-  await assert.rejects(readRouteFile({ sizeBytes: MAX_FILE_BYTES + 1, read }), {
+  await assert.rejects(readRouteFile({ sizeBytes: MAX_FILE_BYTES + 1, read }, { zlib: nodeZlib }), {
     fault: 'too-large',
     detail: { code: 'over-size', megabytes: 20 },
   });

@@ -6,6 +6,7 @@ import { readRouteStream } from '../../src/formats/read.ts';
 import { isPlannedRoute } from '../../src/formats/pace-of-track.ts';
 import { generateRide } from '../support/rides.ts';
 import { bytesOf, exported, garminTcx, readContent, stravaGpx, trackKml } from '../support/route-files.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 const point = (n, content = '', name = 'trkpt') => `<${name} lat="50.${n}" lon="8.${n}">${content}</${name}>`;
 const trk = (...segments) => `<trk>${segments.map((points) => `<trkseg>${points}</trkseg>`).join('')}</trk>`;
@@ -170,6 +171,9 @@ test('where the pieces of a stream are cut makes no difference', async () => {
     const bytes = bytesOf(' '.repeat(1024) + content);
     const whole = await readContent(bytes);
     for (const size of [3, 61, 500])
-      assert.deepEqual(await readRouteStream(ReadableStream.from(split(bytes, size))), whole);
+      assert.deepEqual(
+        await readRouteStream(ReadableStream.from(split(bytes, size)), { zlib: nodeZlib }),
+        whole,
+      );
   }
 });

@@ -7,6 +7,7 @@ import { readRouteStream } from '../../src/formats/read.ts';
 import { generateRide } from '../support/rides.ts';
 import { exported, garminTcx, readContent, stravaGpx, trackKml } from '../support/route-files.ts';
 import { XML_ENCODINGS, XML_VARIATIONS } from '../support/xml-variations.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 const RUNS = { seed: 7, numRuns: Number(process.env.PROPERTY_RUNS ?? 60) };
 const { track } = generateRide({ points: 40, sensors: true, stops: [{ atPoint: 20, seconds: 30 }] });
@@ -31,7 +32,10 @@ for (const [name, xml] of Object.entries(SAMPLES)) {
         const bytes = XML_ENCODINGS[encoding](
           variations.reduce((text, key) => XML_VARIATIONS[key](text), xml),
         );
-        assert.deepEqual(await readRouteStream(ReadableStream.from(split(bytes, pieceBytes))), expected);
+        assert.deepEqual(
+          await readRouteStream(ReadableStream.from(split(bytes, pieceBytes)), { zlib: nodeZlib }),
+          expected,
+        );
       },
     );
     await fc.assert(property, RUNS);

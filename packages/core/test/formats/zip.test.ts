@@ -4,12 +4,13 @@ import { zipSync } from 'fflate';
 import { bytesSource, collectBytes } from '../../src/formats/packing/bytes.ts';
 import { entryChunks, zipEntries } from '../../src/formats/packing/zip.ts';
 import { bytesOf } from '../support/route-files.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 async function unzip(bytes) {
   const source = bytesSource(bytes);
   const texts = {};
   for await (const entry of zipEntries(source))
-    texts[entry.name] = new TextDecoder().decode(await collectBytes(entryChunks(source, entry)));
+    texts[entry.name] = new TextDecoder().decode(await collectBytes(entryChunks(source, entry, nodeZlib)));
   return texts;
 }
 

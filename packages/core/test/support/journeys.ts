@@ -9,6 +9,7 @@ import { corpusFiles } from './corpus.ts';
 import { seededRandom } from './random.ts';
 import { BERLIN, RIDE_START_MS } from './rides.ts';
 import { trackOf } from './tracks.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 export const pointsOf = (track) => Array.from({ length: track.length }, (_, i) => pointAt(track, i));
 
@@ -22,7 +23,7 @@ export async function realRides(pattern = /^ride-/) {
   const chosen = corpusFiles().filter(({ file, outcome }) => outcome === 'route' && pattern.test(file));
   return Promise.all(
     chosen.map(async ({ file, path }) => {
-      const { track } = await readRouteFile(bytesSource(readFileSync(path)));
+      const { track } = await readRouteFile(bytesSource(readFileSync(path)), { zlib: nodeZlib });
       return { file, ride: { track, pauses: findPauses(track) } };
     }),
   );

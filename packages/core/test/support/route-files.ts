@@ -3,13 +3,15 @@ import { bytesSource, concatBytes } from '../../src/formats/packing/bytes.ts';
 import { readRouteFile } from '../../src/formats/read.ts';
 import { writeRouteFile } from '../../src/formats/write.ts';
 import { pointAt, segmentsOf } from '../../src/track/track.ts';
+import { nodeZlib } from '../../src/node/zlib.ts';
 
 // A track as other programs write it.
 
 export const bytesOf = (content) =>
   typeof content === 'string' ? new TextEncoder().encode(content) : content;
 
-export const readContent = (content, options) => readRouteFile(bytesSource(bytesOf(content)), options);
+export const readContent = (content, options) =>
+  readRouteFile(bytesSource(bytesOf(content)), { zlib: nodeZlib, ...options });
 
 /** As this app exports it. */
 export const exported = (format, document) =>

@@ -40,7 +40,7 @@ export async function exportEverything(
   { media, documentOf, fileWords }: ExportPorts & { media: Media; documentOf: Exports['documentOf'] },
   job: Job,
 ): Promise<ExportedLibrary> {
-  const { db, files, settings, clock, newId } = context;
+  const { db, files, zlib, settings, clock, newId } = context;
   const listed: Listed[] = await db.read
     .select({ id: trips.id, name: trips.name, localDate: trips.localDate })
     .from(trips)
@@ -88,7 +88,7 @@ export async function exportEverything(
         { pace: (fraction = 0) => void (writtenShare = fraction) },
       );
       try {
-        yield { name, content: paced(content) };
+        yield { name, content: paced(content), isPacked: true };
       } finally {
         await file.discard?.();
       }
@@ -115,7 +115,7 @@ export async function exportEverything(
   // An earlier archive may be as large as this one.
   await files.delete(EXPORTS_FOLDER);
   const fileName = `${fileWords.archive(localDateOf(clock.nowMs(), clock.timeZone()))}.zip`;
-  const file = await writeFile(files, `${EXPORTS_FOLDER}/${newId()}/${fileName}`, writeZip(inputs()));
+  const file = await writeFile(files, `${EXPORTS_FOLDER}/${newId()}/${fileName}`, writeZip(inputs(), zlib));
   return {
     file,
     mimeType: 'application/zip',

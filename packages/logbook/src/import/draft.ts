@@ -35,12 +35,12 @@ type Naming = Pick<BasePorts, 'placeNamer' | 'clock' | 'locale'>;
 /** The one way from a file to the trip that it becomes. Content that streams sets its own pace. Throws a `FileError`. */
 export async function draftFromFile(
   content: ByteSource | Chunks,
-  naming: Naming,
-  { labels = {}, ...options }: ReadOptions & { readonly labels?: Labels } = {},
+  naming: Naming & Pick<BasePorts, 'zlib'>,
+  { labels = {}, ...options }: Omit<ReadOptions, 'zlib'> & { readonly labels?: Labels } = {},
 ): Promise<DraftedFile> {
   const file = await ('read' in content
-    ? readRouteFile(content, options)
-    : readRouteStream(content, options));
+    ? readRouteFile(content, { ...options, zlib: naming.zlib })
+    : readRouteStream(content, { ...options, zlib: naming.zlib }));
   const labelled: RouteFile = {
     ...file,
     name: labels.name || file.name,

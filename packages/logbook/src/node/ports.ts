@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { nodeZlib } from '@bike/core/node/zlib';
 import { systemClock } from '../clock.ts';
 import type { BasePorts } from '../ports.ts';
 import { nodeFileStore } from './files.ts';
@@ -10,6 +11,7 @@ export function nodePorts(databasePath: string, filesDir: string): BasePorts {
   return {
     sql: openNodeSqlite(databasePath),
     files: nodeFileStore(filesDir),
+    zlib: nodeZlib,
     placeNamer: nodePlaceNamer(),
     clock: systemClock,
     locale: 'en-GB',

@@ -10,6 +10,7 @@ import { BERLIN, generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { pointsOf } from '@bike/core/testing/journeys';
 import { trackOf } from '@bike/core/testing/tracks';
 import { pointAt } from '@bike/core/track/track';
+import { nodeZlib } from '@bike/core/node/zlib';
 import * as fc from 'fast-check';
 import { openNodeFile } from '../../src/node/files.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
@@ -76,7 +77,7 @@ test('no shared file holds a coordinate inside a hidden area, and all else is ke
 test('nor does the share of any real ride', { skip: skipWithoutCorpus }, async (t) => {
   const { logbook } = await openDevice(t);
   for (const { path } of corpusFiles().filter(({ isRide }) => isRide)) {
-    const { track } = await readRouteFile(await openNodeFile(path));
+    const { track } = await readRouteFile(await openNodeFile(path), { zlib: nodeZlib });
     await assertHidden(
       logbook,
       (await logbook.trips.add(tripDraft({ ride: { track, pauses: findPauses(track) } }))).id,

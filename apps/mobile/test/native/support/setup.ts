@@ -23,3 +23,4 @@ jest.mock(
 );
 // jest-expo has stand-ins for all sensors but this one, which only Android has.
 jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
+jest.mock('../../../modules/zlib', () => require('./zlib-module'));

@@ -1,9 +1,9 @@
-import CRC32 from 'crc-32';
 import { FileError } from '../file-error.ts';
 import { chunksOf, viewOf } from './bytes.ts';
 import type { ByteSource, Chunks } from './bytes.ts';
 import type { Pace } from '../../pace.ts';
 import { inflate } from './inflate.ts';
+import type { Zlib } from './zlib.ts';
 
 // Reads a ZIP by its central directory, ZIP64 included, after PKWARE's APPNOTE.TXT. fflate's own readers need either
 // the whole archive in memory or to pass over every entry.
@@ -79,7 +79,7 @@ export async function claimedEntryCount(source: ByteSource): Promise<number> {
  * An entry's content. It may be longer than the directory claims, so the caller counts it against its limit. Damage
  * shows only after the last chunk, so the caller keeps nothing until then.
  */
-export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: Pace): Chunks {
+export async function* entryChunks(source: ByteSource, entry: ZipEntry, zlib: Zlib, pace?: Pace): Chunks {
   if (entry.isEncrypted) throw new FileError('malformed', { code: 'password' });
   if (entry.method !== STORED && entry.method !== DEFLATED) {
     throw new FileError('malformed', { code: 'unknown-compression', method: entry.method });
@@ -92,8 +92,8 @@ export async function* entryChunks(source: ByteSource, entry: ZipEntry, pace?: P
     { pace },
   );
   let checksum = 0;
-  for await (const chunk of entry.method === STORED ? packed : inflate(packed)) {
-    checksum = CRC32.buf(chunk, checksum);
+  for await (const chunk of entry.method === STORED ? packed : inflate(packed, zlib)) {
+    checksum = zlib.crc32(chunk, checksum);
     yield chunk;
   }
   if (checksum !== entry.checksum) throw new FileError('malformed', { code: 'bad-checksum' });

@@ -4,6 +4,7 @@ import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
 import type { Pace } from '@bike/core/pace';
 import { entryChunks } from '@bike/core/formats/packing/zip';
 import type { ZipEntry } from '@bike/core/formats/packing/zip';
+import type { Zlib } from '@bike/core/formats/packing/zlib';
 import type { FileStore, LocalFile } from '../../files/ports.ts';
 import { writeFile } from '../../files/transfer.ts';
 import { MAX_ENTRY_BYTES, MAX_UNPACKED_FILE_BYTES } from './limits.ts';
@@ -22,10 +23,10 @@ export function looseEntry(key: string, name: string, file: ByteSource): Entry {
   return { key, name, sizeBytes: file.sizeBytes, chunks: (pace) => chunksOf(file, { pace }) };
 }
 
-export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry): Entry {
+export function zippedEntry(key: string, zip: ByteSource, entry: ZipEntry, zlib: Zlib): Entry {
   async function* chunks(pace: Pace): Chunks {
     let sizeBytes = 0;
-    for await (const chunk of entryChunks(zip, entry)) {
+    for await (const chunk of entryChunks(zip, entry, zlib)) {
       sizeBytes += chunk.length;
       if (sizeBytes > entry.sizeBytes) throw new FileError('malformed', { code: 'longer-than-stated' });
       yield chunk;

@@ -3,6 +3,7 @@ import { findKmlEntry } from '@bike/core/formats/kml/kmz';
 import type { ByteSource } from '@bike/core/formats/packing/bytes';
 import type { Pace } from '@bike/core/pace';
 import { claimedEntryCount, isZip, zipEntries } from '@bike/core/formats/packing/zip';
+import type { Zlib } from '@bike/core/formats/packing/zlib';
 import { RiderError } from '../../errors.ts';
 import type { LocalFile } from '../../files/ports.ts';
 import { baseNameOf, looseEntry, zippedEntry } from './entry.ts';
@@ -21,6 +22,7 @@ export interface Source {
 
 export interface PlanningTools {
   readonly pace: Pace;
+  readonly zlib: Zlib;
   /** The file lasts as long as the plan. */
   readonly unpack: (entry: Entry) => Promise<LocalFile>;
 }
@@ -37,7 +39,10 @@ class TooManyEntries extends RiderError {
 }
 
 /** Reads directories, tables and manifests, but no track. */
-export async function planImport(sources: readonly Source[], { pace, unpack }: PlanningTools): Promise<Plan> {
+export async function planImport(
+  sources: readonly Source[],
+  { pace, zlib, unpack }: PlanningTools,
+): Promise<Plan> {
   const plan: Plan = { tasks: [], settings: [] };
   let entryCount = 0;
 
@@ -54,7 +59,7 @@ export async function planImport(sources: readonly Source[], { pace, unpack }: P
     const entries: Entry[] = [];
     for await (const entry of zipEntries(zip)) {
       if (++entryCount > MAX_ENTRIES) throw new TooManyEntries();
-      entries.push(zippedEntry(`${key}/${entries.length}`, zip, entry));
+      entries.push(zippedEntry(`${key}/${entries.length}`, zip, entry, zlib));
       if (entryCount % ENTRIES_PER_STEP === 0) await pace(0);
     }
     const notOwn = await planOwnArchives(plan, entries, pace);

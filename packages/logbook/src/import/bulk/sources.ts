@@ -33,7 +33,7 @@ export interface Contents {
   }[];
 }
 
-type Needs = Pick<Context, 'files' | 'newId'>;
+type Needs = Pick<Context, 'files' | 'zlib' | 'newId'>;
 
 /** Takes the chosen files into the app's keeping, and plans their import. */
 export async function keepAndPlan(
@@ -82,7 +82,7 @@ export async function planKept(
 }
 
 function planOf(
-  { files, newId }: Needs,
+  { files, zlib, newId }: Needs,
   importId: string,
   sources: readonly Source[],
   pace: Pace,
@@ -90,6 +90,7 @@ function planOf(
   const paceAtEnd: Pace = () => pace(1);
   return planImport(sources, {
     pace: paceAtEnd,
+    zlib,
     unpack: (entry) => unpackEntry(files, `${scratchFolderOf(importId)}/${newId()}`, entry, paceAtEnd),
   });
 }
