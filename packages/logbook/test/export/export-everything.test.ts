@@ -162,7 +162,8 @@ test('a photo or a record that was damaged in the archive is never taken for who
   const zip = Buffer.from(await contentOf(exported.file));
   const photo = entries[manifest.media[0].file];
   zip[zip.indexOf(photo) + photo.length - 10] ^= 1;
-  zip.write('B', zip.indexOf('"name":"Auckland","notes"') + '"name":"'.length);
+  const { record } = manifest.trips.find(({ name }) => name === 'Auckland');
+  zip[zip.indexOf(record) + record.length + 300] ^= 1;
   const wiped = await openDevice(t);
   const { results } = await importAll(wiped.logbook, [offerContent('a.zip', zip)]);
   assert.deepEqual(results.map(({ remarks }) => remarks).filter(Boolean), [
