@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { openNodeFile } from '@bike/logbook/node/files';
-import { importAll } from '@bike/logbook/testing/archives';
+import { importAll, offer } from '@bike/logbook/testing/archives';
 import { openDevice } from '@bike/logbook/testing/device';
 import { addRideWithPhoto, encrypt, photoOf, spoil } from '@bike/logbook/testing/encrypted';
 import { EMAIL, liveTrips, openCloud, settle } from '@bike/logbook/testing/riders';
@@ -39,7 +39,7 @@ for (const isEncrypted of [false, true]) {
     assert.deepEqual(done, { status: 0, stdout: 'all.zip: 1 trip, 1 photo or video\n', stderr: '' });
 
     const phone = await openDevice(t);
-    await importAll(phone.logbook, [await openNodeFile(join(dir, 'all.zip'))]);
+    await importAll(phone.logbook, [offer(await openNodeFile(join(dir, 'all.zip')))]);
     const [trip] = await liveTrips(phone);
     assert.deepEqual(
       [trip.id, trip.name, trip.distanceM],

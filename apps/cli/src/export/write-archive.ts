@@ -15,6 +15,7 @@ import { fileWords } from '@bike/messages/file-words';
 import { i18n } from '@bike/messages/i18n';
 import { readSettings } from '@bike/server/settings';
 import { openStoredAccount } from '@bike/server/stored-account';
+import { withPrivateWrites } from './private-writes.ts';
 
 interface ArchiveOrder {
   dataDir: string;
@@ -31,18 +32,14 @@ interface WrittenArchive {
   leftOut: string[];
 }
 
-const unavailable = (): Promise<never> => Promise.reject(new Error('An export only reads.'));
+const noThumbnail = (): Promise<never> => Promise.reject(new Error('An archive holds no thumbnails.'));
 
 /** Changes nothing in the server's data. */
 export async function writeArchive(order: ArchiveOrder): Promise<WrittenArchive> {
   const account = await openStoredAccount(readSettings(process.env), order);
   try {
     const reader = await readAccount(webCipher(crypto), account, order.recoveryKey);
-    return await restoreAndExport(
-      { ...reader, putObject: unavailable, delete: unavailable },
-      account.userId,
-      order,
-    );
+    return await restoreAndExport(withPrivateWrites(reader), account.userId, order);
   } finally {
     await account.close();
   }
@@ -56,7 +53,7 @@ async function restoreAndExport(
 ): Promise<WrittenArchive> {
   const context = await openContext(nodePorts(join(scratchDir, 'logbook.db'), join(scratchDir, 'files')));
   try {
-    const media = createMedia(context, { mediaLibrary: noMediaLibrary, thumbnailer: unavailable });
+    const media = createMedia(context, { mediaLibrary: noMediaLibrary, thumbnailer: noThumbnail });
     const sync = await openSync(context, {
       media,
       network: { connection: () => Promise.resolve('unmetered'), subscribe: () => () => undefined },

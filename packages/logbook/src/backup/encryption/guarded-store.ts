@@ -1,5 +1,6 @@
 import type { Chunks } from '@bike/core/formats/packing/bytes';
 import { encryptionHeaders } from '@bike/protocol/encryption';
+import { parseKey } from '@bike/protocol/keys';
 import type { Context } from '../../context.ts';
 import { RiderError } from '../../errors.ts';
 import { UnreadableObject } from '../../serialization/versioned.ts';
@@ -38,15 +39,23 @@ export function guardedStore(
   /** The server has agreed with the keyring since this device last stood idle. */
   let isConfirmed = false;
 
+  let current: { access: Access; store: CloudStore } | undefined;
+
+  function currentStore(): CloudStore {
+    const access = vault.access();
+    if (current?.access !== access) current = { access, store: storeUnder(context, access, send) };
+    return current.store;
+  }
+
   async function run<Result>(
     work: (store: CloudStore) => Promise<Result>,
-    sendsContent = false,
+    tellsOfTrips = true,
   ): Promise<Result> {
     const { state } = vault.access();
-    // A refusal would come too late for plain bytes: the server has seen them by then.
-    const mustAsk = sendsContent && !isConfirmed && (state === 'off' || state === 'opening');
+    // A refusal would come too late for plain bytes and ids: the server has seen them by then.
+    const mustAsk = tellsOfTrips && !isConfirmed && (state === 'off' || state === 'opening');
     if (mustAsk || state === 'locked' || state === 'undone') await vault.refresh();
-    const attempt = (): Promise<Result> => work(storeUnder(context, vault.access(), send));
+    const attempt = (): Promise<Result> => work(currentStore());
     try {
       const result = await attempt().catch(async (error: unknown) => {
         if (!failedWith(error, 'encryption_changed')) throw error;
@@ -73,13 +82,13 @@ export function guardedStore(
   }
 
   return {
-    putObject: (key, body, options) => run((store) => store.putObject(key, body, options), true),
+    putObject: (key, body, options) => run((store) => store.putObject(key, body, options)),
     async getObject(key, job) {
       const object = await run((store) => store.getObject(key, job));
       if (!object) onChecked(key, true);
       return object && { etag: object.etag, chunks: checked(key, object.chunks) };
     },
-    list: (prefix) => run((store) => store.list(prefix)),
+    list: (prefix) => run((store) => store.list(prefix), parseKey(prefix) !== null),
     async delete(key, ifMatch) {
       await run((store) => store.delete(key, ifMatch));
       onChecked(key, true);

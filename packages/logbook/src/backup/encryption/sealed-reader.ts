@@ -9,6 +9,7 @@ import { envelopeOf, looksSealed, plainSizeOf } from './envelope.ts';
 import type { Envelope } from './envelope.ts';
 import { namesOf } from './names.ts';
 import type { Names } from './names.ts';
+import { plainKeys } from './plain-keys.ts';
 import type { Cipher } from './ports.ts';
 
 export type ObjectReader = Pick<CloudStore, 'getObject' | 'list'>;
@@ -21,7 +22,12 @@ export const sealerOf = (cipher: Cipher, masterKey: Uint8Array): Sealer => ({
 });
 
 /** Shows the objects under their own keys, with their own bytes and sizes. A plain one counts only in a conversion. */
-export function sealedReader(stored: ObjectReader, sealer: Sealer, phase: Phase): ObjectReader {
+export function sealedReader(
+  stored: ObjectReader,
+  sealer: Sealer,
+  phase: Phase,
+  mayBePlain = plainKeys(stored, phase),
+): ObjectReader {
   const hasBothForms = isConverting(phase);
 
   async function getSealed(key: string, job?: Job): Promise<CloudObject | null> {
@@ -47,7 +53,7 @@ export function sealedReader(stored: ObjectReader, sealer: Sealer, phase: Phase)
 
   return {
     async getObject(key, job) {
-      if (!hasBothForms) return getSealed(key, job);
+      if (!(await mayBePlain(key))) return getSealed(key, job);
       if (parseKey(key)?.kind === 'settings') return getEither(key, job);
       // The form that objects are leaving comes first, so that one which moves meanwhile is not missed.
       return writesSealed(phase)
@@ -60,7 +66,7 @@ export function sealedReader(stored: ObjectReader, sealer: Sealer, phase: Phase)
       const hidden = sealer.hide(prefix);
       const inOrder = writesSealed(phase) ? [prefix, hidden] : [hidden, prefix];
       const found = new Map<string, ObjectInfo>();
-      for (const each of hasBothForms ? new Set(inOrder) : [hidden]) {
+      for (const each of (await mayBePlain(prefix)) ? new Set(inOrder) : [hidden]) {
         for (const info of (await stored.list(each)).map(reveal)) {
           if (info.isSealed || hasBothForms) found.set(info.key, info);
         }

@@ -1,6 +1,6 @@
 import { bytesSource, collectBytes } from '@bike/core/formats/packing/bytes';
 import type { Chunks } from '@bike/core/formats/packing/bytes';
-import { encryptionHeaders, isConverting, writesSealed } from '@bike/protocol/encryption';
+import { encryptionHeaders, writesSealed } from '@bike/protocol/encryption';
 import type { Phase } from '@bike/protocol/encryption';
 import type { Context } from '../../context.ts';
 import { SCRATCH_FOLDER } from '../../files/ports.ts';
@@ -9,6 +9,7 @@ import { writeFile } from '../../files/transfer.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { Job } from '../../pace.ts';
 import type { CloudStore } from '../client/cloud-store.ts';
+import { plainKeys } from './plain-keys.ts';
 import { sealedReader } from './sealed-reader.ts';
 import type { Sealer } from './sealed-reader.ts';
 
@@ -24,28 +25,29 @@ export function sealedStore(
   phase: Phase,
 ): CloudStore {
   const seals = writesSealed(phase);
+  const mayBePlain = plainKeys(storedWith(), phase);
 
   /** During a conversion a write takes the object's place under either name. */
-  function placeOf(key: string): { name: string; stored: CloudStore } {
+  async function placeOf(key: string): Promise<{ name: string; stored: CloudStore }> {
     const [name, formerName] = seals ? [sealer.hide(key), key] : [key, sealer.hide(key)];
     return {
       name,
-      stored: storedWith(isConverting(phase) ? { [encryptionHeaders.formerKey]: formerName } : {}),
+      stored: storedWith((await mayBePlain(key)) ? { [encryptionHeaders.formerKey]: formerName } : {}),
     };
   }
 
   return {
-    ...sealedReader(storedWith(), sealer, phase),
+    ...sealedReader(storedWith(), sealer, phase, mayBePlain),
     async putObject(key, body, options = {}) {
-      const { name, stored } = placeOf(key);
+      const { name, stored } = await placeOf(key);
       const put = (sent: Uint8Array | LocalFile): Promise<string> => stored.putObject(name, sent, options);
       if (!seals) return put(body);
       if (body instanceof Uint8Array) return put(await collectBytes(sealer.seal(name, bytesSource(body))));
       // Phones and browsers upload a stream only from a file.
       return withScratchFile(scratch, sealer.seal(name, body), options, put);
     },
-    delete(key, ifMatch) {
-      const { name, stored } = placeOf(key);
+    async delete(key, ifMatch) {
+      const { name, stored } = await placeOf(key);
       return stored.delete(name, ifMatch);
     },
   };
