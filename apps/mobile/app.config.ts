@@ -19,7 +19,6 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
       // The App Store demands it, because react-native-image-picker links the camera's API.

@@ -25,7 +25,7 @@ const whatLeaves = () => [
     icon: Cloud,
     title: i18n.t('Backups'),
     subtitle: i18n.t(
-      'Only if you sign in: your e-mail address, your settings, and the trips, photos and videos that you back up go to the server shown in Account.',
+      'Only if you sign in: your e-mail address, your settings, and the trips, photos and videos that you back up go to the server shown in Account. With encryption on, it can read only the address and the models of your devices.',
     ),
   },
   {
