@@ -19,7 +19,7 @@ export function exportCommand(): Command {
         .env('BIKE_DATA')
         .default('bike-data'),
     )
-    .requiredOption('--email <address>', i18n.t('the rider’s account'))
+    .addOption(new Option('--email <address>', i18n.t('the rider’s account')).makeOptionMandatory())
     .addOption(new Option('--recovery-key <key>', i18n.t('for an encrypted backup')).env('BIKE_RECOVERY_KEY'))
     .action(exportAccount);
 }

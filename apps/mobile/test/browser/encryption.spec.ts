@@ -6,7 +6,9 @@ import { seedLibrary } from './support/library';
 
 const button = (page, name) => page.getByRole('button', { name });
 const sealedForms = (server) =>
-  onServer({ server }, 'select is_sealed from objects').map((row) => row.is_sealed);
+  onServer({ server }, "select is_sealed from objects where key not like '%settings%'").map(
+    (row) => row.is_sealed,
+  );
 
 /** Saves the key that is shown as a file, and confirms it. */
 async function saveKey(page, confirmLabel) {

@@ -82,7 +82,11 @@ export function guardedStore(
   }
 
   return {
-    putObject: (key, body, options) => run((store) => store.putObject(key, body, options)),
+    async putObject(key, body, options) {
+      const etag = await run((store) => store.putObject(key, body, options));
+      onChecked(key, true);
+      return etag;
+    },
     async getObject(key, job) {
       const object = await run((store) => store.getObject(key, job));
       if (!object) onChecked(key, true);

@@ -10,5 +10,5 @@ export function subkey(
   purpose: 'object' | 'names' | 'keyring',
   salt?: Uint8Array,
 ): Uint8Array {
-  return hkdf(sha256, secret, salt, utf8ToBytes(`bike-trip-recorder 1 ${purpose}`), KEY_BYTES);
+  return hkdf(sha256, secret, salt, utf8ToBytes(['bike-trip-recorder', 1, purpose].join(' ')), KEY_BYTES);
 }
