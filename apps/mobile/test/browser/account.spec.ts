@@ -7,11 +7,12 @@ import { askForCode, declineEncryption, EMAIL, signIn, test } from './support/cl
 import { expect, expectAccessible } from './support/fixtures';
 import { seedLibrary } from './support/library';
 
-async function objectCount(cloud, { accessToken }) {
-  const reply = await fetch(`${cloud.url}/cloud/usage`, {
+/** Of trips and media. */
+async function objectCount(cloud, { accessToken, userId }) {
+  const reply = await fetch(`${cloud.url}/cloud/objects?prefix=users/${userId}/`, {
     headers: { Authorization: `Bearer ${accessToken}` },
   });
-  return (await reply.json()).objectCount;
+  return (await reply.json()).objects.filter(({ key }) => !key.endsWith('settings.json')).length;
 }
 
 test('check 12: an upload while offline stays local and syncs on reconnect; a second device restores it', async ({
@@ -102,4 +103,43 @@ test('without a server, Account says that it cannot reach sign-in', async ({ pag
   await askForCode(page, gone.url);
   await expect(page.getByText("Can't reach sign-in")).toBeVisible();
   await expectAccessible(page);
+});
+
+test('the code form outlasts the screen, dialogs name the cloud, and a deleted account is not called Synced', async ({
+  page,
+  cloud,
+}) => {
+  const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft({ name: 'Lakeside loop' })));
+  await askForCode(page, cloud.url);
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await page.goto('/account');
+  await page.getByLabel('Code', { exact: true }).fill(cloud.lastCode(EMAIL));
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('button', { name: 'Back up all' }).click();
+  await declineEncryption(page);
+  await expect(page.getByText('Every trip is backed up.')).toBeVisible();
+
+  await page.goto(`/trips/${trip.id}`);
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await expect(page.getByText(/also deleted from the cloud and from your other devices/)).toBeVisible();
+
+  const other = await (
+    await page
+      .context()
+      .browser()
+      .newContext({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' })
+  ).newPage();
+  await signIn(other, cloud);
+  await expect(other.getByText('1 trip only in the cloud')).toBeVisible();
+  await other.getByRole('button', { name: 'Delete account' }).click();
+  await other.getByRole('button', { name: 'Delete account' }).last().click();
+  await expect(other.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await other.context().close();
+
+  await page.goto('/account');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await page.goto(`/trips/${trip.id}`);
+  await expect(page.getByRole('button', { name: /Remove from cloud/ })).toContainText(
+    'Sign in again to check',
+  );
 });

@@ -18,6 +18,7 @@ const MOST_EDITS = 20;
 
 export const latest = (edits: readonly Edit[]): Edit => edits[edits.length - 1];
 export const isEdited = (edits: readonly Edit[]): boolean => edits.length > 1;
+export const hasChanged = (edits: readonly Edit[]): boolean => latest(edits)[1] !== edits[0][1];
 const isSame = (a: Edit, b: Edit): boolean => a[0] === b[0] && a[1] === b[1];
 
 /** Whether `edits` already had the present value of `other`. Devices date a first value differently. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
+import { useAction } from '../../state/use-action';
+import { useLogbook } from '../../state/use-logbook';
 import { Backup } from './Backup';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -7,16 +9,22 @@ import { useRider } from './use-cloud';
 
 export function AccountScreen(): ReactElement {
   const rider = useRider();
-  const [isRenewing, setRenewing] = useState(false);
-  const [email, setEmail] = useState(rider?.email ?? '');
-  const [isCodeSent, setCodeSent] = useState(false);
+  const { account } = useLogbook().backup;
+  const [awaited] = useState(account.awaitedEmail);
+  const [isRenewing, setRenewing] = useState(awaited !== null);
+  const [email, setEmail] = useState(awaited ?? rider?.email ?? '');
+  const [isCodeSent, setCodeSent] = useState(awaited !== null);
+  const back = useAction(async () => {
+    await account.abandonCode();
+    setCodeSent(false);
+  });
 
   if (rider && !isRenewing) return <Backup rider={rider} onSignInAgain={() => setRenewing(true)} />;
   if (!isCodeSent) return <EmailForm email={email} onChange={setEmail} onSent={() => setCodeSent(true)} />;
   return (
     <CodeForm
       email={email.trim()}
-      onBack={() => setCodeSent(false)}
+      onBack={back.run}
       onSignedIn={() => {
         setCodeSent(false);
         setRenewing(false);

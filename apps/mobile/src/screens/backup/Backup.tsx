@@ -39,7 +39,7 @@ export function Backup({
   const { backup, settings } = useLogbook();
   const { sync } = backup;
   const format = useFormat();
-  const { progress } = useSyncActivity();
+  const { progress, report } = useSyncActivity();
   const { data: counts = {} } = useLogbookQuery({
     key: ['backup-statuses', rider.userId],
     topics: ['cloud', 'trips'],
@@ -52,10 +52,16 @@ export function Backup({
   const backUp = useAction(async () => {
     if (!(await beforeBackup())) return;
     await sync.backUpAll();
-    if (synced === total)
-      showToast(
-        total === 0 ? i18n.t('There are no trips to back up yet.') : i18n.t('Every trip is backed up.'),
-      );
+    await sync.syncNow();
+    const { isOffline, problem } = sync.activity();
+    const now = await sync.statuses().counts();
+    const statuses = Object.keys(now);
+    if (isOffline || problem || statuses.some((status) => status !== 'synced')) return;
+    showToast(
+      statuses.length === 0
+        ? i18n.t('There are no trips to back up yet.')
+        : i18n.t('Every trip is backed up.'),
+    );
   });
   const backUpOthers = useAction(
     async () => (await beforeBackup()) && sync.backUpAll({ withOtherAccounts: true }),
@@ -97,7 +103,13 @@ export function Backup({
       <Section title={i18n.t('Backup')} padded>
         <FigureGrid>
           <Figure label={i18n.t('Backed up')} value={tripsInParts(synced, format)} />
-          <Figure label={i18n.t('Not backed up')} value={tripsInParts(total - synced, format)} />
+          <Figure
+            label={rider.hasSessionEnded ? i18n.t('Not confirmed') : i18n.t('Not backed up')}
+            value={tripsInParts(total - synced, format)}
+          />
+          {report && report.restorable > 0 && (
+            <Figure label={i18n.t('Waiting in the cloud')} value={tripsInParts(report.restorable, format)} />
+          )}
         </FigureGrid>
         {uploading > 0 ? (
           <ProgressBar

@@ -16,14 +16,17 @@ import { useRider } from './use-cloud';
 
 const NOTES: Partial<Record<BackupStatus, () => string>> = {
   offline: () => i18n.t('Uploads when you are back online'),
-  wifi: () => i18n.t('Waiting for Wi-Fi, because it has a video'),
+  wifi: () => i18n.t('Backed up, except for a video that waits for Wi-Fi'),
   quota: () => i18n.t('Cloud storage full'),
   unreadable: () => i18n.t('Update the app to sync this trip'),
   failed: () => i18n.t('The upload failed, and will be tried again'),
   removing: () => i18n.t('Being removed from the cloud'),
+  removed: () => i18n.t('Removed from the cloud, so Back up all leaves it out'),
+  unconfirmed: () => i18n.t('Sign in again to check its backup'),
+  damaged: () => i18n.t('Its copy in the cloud cannot be read'),
   otherAccount: () => i18n.t('Backed up to another account'),
 };
-const NOT_WANTED: readonly BackupStatus[] = ['local', 'removing', 'otherAccount'];
+const NOT_WANTED: readonly BackupStatus[] = ['local', 'removing', 'removed', 'otherAccount'];
 const STUCK: readonly BackupStatus[] = ['quota', 'failed'];
 
 export function CloudRow({ trip }: { trip: Trip }): ReactElement {
@@ -66,10 +69,24 @@ function SignedInRows({ trip, userId }: { trip: Trip; userId: string }): ReactEl
       await sync.removeFromCloud(trip.id);
     }
   });
+  const replace = useAction(async () => {
+    const question = {
+      title: i18n.t('Replace the cloud’s copy?'),
+      message: i18n.t(
+        'This device’s version goes over it. Any change that only the damaged copy holds is lost.',
+      ),
+    };
+    if (await dialogs.confirm({ ...question, confirmLabel: i18n.t('Replace'), destructive: true }))
+      await sync.replaceDamaged(trip.id);
+  });
   const details = { subtitle: NOTES[status]?.(), trailing: <CloudBadge state={trip.cloudState} /> };
 
   if (NOT_WANTED.includes(status))
     return <Row title={i18n.t('Upload to cloud')} icon={CloudUpload} onPress={upload.run} {...details} />;
+  if (status === 'damaged')
+    return (
+      <Row title={i18n.t('Replace the cloud’s copy')} icon={CloudUpload} onPress={replace.run} {...details} />
+    );
   const isStuck = STUCK.includes(status);
   return (
     <>

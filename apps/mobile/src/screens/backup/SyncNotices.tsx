@@ -4,7 +4,7 @@ import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 
-import { useSyncActivity } from './use-cloud';
+import { useRider, useSyncActivity } from './use-cloud';
 
 interface SyncNoticesProps {
   counts: Partial<Record<BackupStatus, number>>;
@@ -22,8 +22,9 @@ export function SyncNotices({
   onSignInAgain,
   onBackUpOthers,
 }: SyncNoticesProps): ReactElement {
-  const { isOffline, needsSignIn, problem, progress, report } = useSyncActivity();
-  const { quota = 0, wifi = 0, otherAccount = 0 } = counts;
+  const { isOffline, problem, progress, report } = useSyncActivity();
+  const hasSessionEnded = useRider()?.hasSessionEnded;
+  const { quota = 0, wifi = 0, otherAccount = 0, removed = 0 } = counts;
   const { fetched = 0, restorable = 0, videosWaiting = 0, damaged = 0, newer = 0 } = report ?? {};
   const { restorableMedia = 0, mediaLeftOut = 0 } = report ?? {};
   const hasEverything =
@@ -35,11 +36,13 @@ export function SyncNotices({
           title={i18n.t('You are offline')}
           message={i18n.t('Backup goes on by itself when you are back online.')}
         />
-      ) : needsSignIn ? (
+      ) : hasSessionEnded ? (
         <Banner
           tone="warning"
           title={i18n.t('Your session has ended')}
-          message={i18n.t('Backup goes on once you have signed in.')}
+          message={i18n.t(
+            'You were signed out, or the account was deleted. Until you sign in, no trip is known to be backed up.',
+          )}
           action={{ label: i18n.t('Sign in again'), onPress: onSignInAgain }}
         />
       ) : (
@@ -65,7 +68,7 @@ export function SyncNotices({
       {wifi + videosWaiting > 0 && (
         <Banner
           title={i18n.t('Waiting for Wi-Fi')}
-          message={i18n.t('Videos, and the trips that they go up with, move once you are on Wi-Fi.')}
+          message={i18n.t('Videos move once you are on Wi-Fi. Their trips do not wait.')}
         />
       )}
       {fetched > 0 && (
@@ -87,7 +90,7 @@ export function SyncNotices({
                   { restorableMedia },
                 )
           }
-          message={i18n.t('Tap Restore to bring them to this device.')}
+          message={i18n.t('Tap Restore to bring {count, plural, one {it} other {them}} to this device.', { count: restorable || restorableMedia })}
         />
       )}
       {mediaLeftOut > 0 && (
@@ -98,7 +101,7 @@ export function SyncNotices({
             { mediaLeftOut },
           )}
           message={i18n.t(
-            'An original that is gone, out of the app’s reach or over 4 GB is left out. Check that the app may use your photos.',
+            'An original that is gone, out of the app’s reach or over 4 GB is left out, and so is one that another device has yet to send. Check that the app may use your photos.',
           )}
         />
       )}
@@ -107,7 +110,7 @@ export function SyncNotices({
           tone="warning"
           title={i18n.t('{damaged, plural, one {# trip} other {# trips}} could not be read', { damaged })}
           message={i18n.t(
-            'The copy in the cloud is damaged. A device that still has the trip mends it when it next syncs.',
+            'The copy in the cloud is damaged. To replace it, open the trip on a device that still has it.',
           )}
         />
       )}
@@ -116,6 +119,14 @@ export function SyncNotices({
           tone="warning"
           title={i18n.t('{newer, plural, one {# trip} other {# trips}} from a newer version', { newer })}
           message={i18n.t('Update the app, then tap Restore.')}
+        />
+      )}
+      {removed > 0 && (
+        <Banner
+          title={i18n.t('{removed, plural, one {# trip} other {# trips}} removed from the cloud', {
+            removed,
+          })}
+          message={i18n.t('Back up all leaves these out. Open one to upload it again.')}
         />
       )}
       {otherAccount > 0 && (

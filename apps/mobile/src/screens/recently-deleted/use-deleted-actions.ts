@@ -6,6 +6,7 @@ import { useAction, type Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
+import { cloudNotesOnErase } from '../backup/deletion-wording';
 
 interface DeletedActions {
   /** Asks whether to restore or erase one trip. */
@@ -15,7 +16,7 @@ interface DeletedActions {
 }
 
 export function useDeletedActions(): DeletedActions {
-  const { trips } = useLogbook();
+  const { trips, backup } = useLogbook();
   const dialogs = useDialogs();
 
   /** A trip that was chosen by its `name` is called by it. Others are counted. */
@@ -38,7 +39,8 @@ export function useDeletedActions(): DeletedActions {
           i18n.t('Erase {count, plural, one {# trip} other {# trips}} for good?', { count }),
           i18n.t('Erasing {count, plural, one {# trip} other {# trips}}', { count }),
         ];
-    const question = { title, message: i18n.t('This cannot be undone.') };
+    const notes = cloudNotesOnErase(await backup.sync.reachOfDeleting(ids), count);
+    const question = { title, message: [i18n.t('This cannot be undone.'), ...notes].join(' ') };
     if (await dialogs.confirm({ ...question, confirmLabel: i18n.t('Erase'), destructive: true }))
       await dialogs.showProgress(during, (job) => trips.erase(ids, job));
   }

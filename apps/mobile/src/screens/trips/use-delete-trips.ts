@@ -3,10 +3,11 @@ import { useAction, type Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
+import { cloudNotesOnDelete } from '../backup/deletion-wording';
 
 /** Asks first. A trip that was chosen by its `name` is called by it. Others are counted. */
 export function useDeleteTrips(onDeleted?: () => void): Action<[tripIds: readonly string[], name?: string]> {
-  const { trips } = useLogbook();
+  const { trips, backup } = useLogbook();
   const dialogs = useDialogs();
   return useAction(async (tripIds, name) => {
     const count = tripIds.length;
@@ -18,10 +19,13 @@ export function useDeleteTrips(onDeleted?: () => void): Action<[tripIds: readonl
         ];
     const isSure = await dialogs.confirm({
       title,
-      message: i18n.t(
-        'You can restore {count, plural, one {it} other {them}} for 30 days from Recently deleted, in Settings.',
-        { count },
-      ),
+      message: [
+        ...cloudNotesOnDelete(await backup.sync.reachOfDeleting(tripIds), count),
+        i18n.t(
+          'You can restore {count, plural, one {it} other {them}} for 30 days from Recently deleted, in Settings.',
+          { count },
+        ),
+      ].join(' '),
       confirmLabel: i18n.t('Delete'),
       destructive: true,
     });

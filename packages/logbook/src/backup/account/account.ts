@@ -8,6 +8,10 @@ import { problemOf, RiderError } from '../../errors.ts';
 import type { EncryptionLayer } from '../encryption/encryption.ts';
 import type { Sync } from '../sync/sync.ts';
 import { parseServerUrl } from './server-url.ts';
+import { signOutQueue } from './sign-outs.ts';
+
+/** As long as the server honours a code. */
+const CODE_LIFE_MS = 10 * 60_000;
 
 export interface Account {
   /** Null until the rider names a server, in a build that has none. */
@@ -15,6 +19,9 @@ export interface Account {
   /** Only while signed out, so that a token never goes to another server. */
   setServerUrl(typed: string): Promise<void>;
   requestCode(email: string): Promise<RequestCodeReply>;
+  /** The address whose code has been sent and may still work. It outlasts the screen and the app. */
+  awaitedEmail(): string | null;
+  abandonCode(): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Trips stay on the device. */
   signOut(): Promise<void>;
@@ -36,13 +43,17 @@ export function backendProvider({ settings, clock }: Context, ports: CloudPorts)
 }
 
 export function createAccount(
-  { settings }: Context,
+  context: Context,
   ports: CloudPorts,
   sync: Sync,
   backend: () => Promise<Backend>,
   leaving: EncryptionLayer['leaving'],
 ): Account {
+  const { settings, clock } = context;
+  const endOnServer = signOutQueue(context, ports);
   const serverUrl = (): string | null => settings.current().serverUrl ?? ports.defaultServerUrl;
+
+  const abandonCode = (): Promise<void> => settings.update({ codeSent: null });
 
   async function signingIn<Result>(step: (backend: Backend) => Promise<Result>): Promise<Result> {
     try {
@@ -59,16 +70,27 @@ export function createAccount(
       if (sync.rider()) throw new RiderError({ code: 'server-in-use' });
       await settings.update({ serverUrl: parseServerUrl(typed) });
     },
-    requestCode: (email) => signingIn((server) => server.requestCode(email)),
+    async requestCode(email) {
+      const reply = await signingIn((server) => server.requestCode(email));
+      await settings.update({ codeSent: { email: email.trim(), atMs: clock.nowMs() } });
+      return reply;
+    },
+    awaitedEmail() {
+      const { codeSent } = settings.current();
+      return codeSent && clock.nowMs() - codeSent.atMs < CODE_LIFE_MS ? codeSent.email : null;
+    },
+    abandonCode,
     async signIn(email, code) {
       // Pinned, so that an update with another default server is not sent this one's tokens.
       await settings.update({ serverUrl: serverUrl() });
       const identity = await signingIn((server) => server.verifyCode(email, code));
+      await abandonCode();
       await leaving(() => sync.begin(identity));
     },
     async signOut() {
       await leaving(() => sync.end());
-      await (await backend()).signOut();
+      const server = await backend();
+      await server.signOut((refreshToken) => endOnServer({ serverUrl: server.url, refreshToken }));
     },
     usage: async () => (await backend()).usage(),
     async deleteAccount() {

@@ -21,12 +21,14 @@ import type { Send } from './requests.ts';
 
 /** One server, and this device's session with it. */
 export interface Backend {
+  readonly url: string;
   /** Adds the session's token. */
   readonly send: Send;
   requestCode(email: string): Promise<RequestCodeReply>;
   verifyCode(email: string, code: string): Promise<{ userId: string; email: string }>;
-  /** Forgets the tokens even when the server cannot be told. */
-  signOut(): Promise<void>;
+  /** Forgets the tokens, after giving `end` the one that `endSession` needs. */
+  signOut(end: (refreshToken: string) => Promise<void>): Promise<void>;
+  endSession(refreshToken: string): Promise<void>;
   usage(): Promise<UsageReply>;
   devices(): Promise<Device[]>;
   signOutDevice(deviceId: string): Promise<void>;
@@ -83,6 +85,7 @@ export function connectBackend(
   }
 
   return {
+    url: serverUrl,
     send: sendSigned,
     requestCode: async (email) =>
       (await post(paths.requestCode, checked(requestCodeBody, { email }))).json(requestCodeReply),
@@ -94,12 +97,13 @@ export function connectBackend(
       });
       return { userId: (await begin(paths.verifyCode, body)).userId, email: body.email };
     },
-    async signOut() {
+    async signOut(end) {
       await refreshing?.catch(() => undefined);
       const ended = await currentSession().catch(() => null);
+      if (ended) await end(ended.refreshToken);
       await forget();
-      if (ended) await post(paths.signOut, refreshBody.parse(ended)).catch(() => undefined);
     },
+    endSession: async (refreshToken) => void (await post(paths.signOut, { refreshToken })),
     usage: async () => (await sendSigned({ method: 'GET', path: paths.usage })).json(usageReply),
     devices: async () =>
       (await (await sendSigned({ method: 'GET', path: paths.devices })).json(devicesReply)).devices,

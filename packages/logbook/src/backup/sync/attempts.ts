@@ -1,9 +1,17 @@
 import { failedWith } from '../client/cloud-store.ts';
+import { problemOf } from '../../errors.ts';
+import type { Problem } from '../../problems.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { SyncSession } from './session.ts';
 
 /** One transfer that gets no answer may be that object's fault. This many in a row are the connection's. */
 const MAX_SILENCES = 3;
+const STOPS_ALL: readonly Problem['code'][] = [
+  'session_ended',
+  'unauthorized',
+  'backup-locked',
+  'encryption-undone',
+];
 
 /** Runs the steps of a long job, so that one which fails holds up no other. */
 export interface Attempts {
@@ -25,7 +33,7 @@ export function startAttempts(session: SyncSession): Attempts {
         return result;
       } catch (error) {
         silences = failedWith(error, 'unreachable') ? silences + 1 : 0;
-        if (silences === MAX_SILENCES || failedWith(error, 'session_ended', 'unauthorized')) throw error;
+        if (silences === MAX_SILENCES || STOPS_ALL.includes(problemOf(error).code)) throw error;
         throwIfCancelled(session);
         failures.push(error);
         return null;

@@ -1,9 +1,9 @@
 import { checksumOf } from '../../trips/checksum.ts';
 import { absorbing, historyOf } from '../../trips/edits.ts';
 import type { Editable, Versioned } from '../../trips/edits.ts';
-import { combineFields, differIn, EDITABLE_FIELDS, mapFields, pickFields } from '../../trips/field-values.ts';
+import { combineFields, differIn, EDITABLE_FIELDS, mapFields } from '../../trips/field-values.ts';
 import type { FieldName, FieldValues } from '../../trips/field-values.ts';
-import { followedBy, hasSeen, isBehind, isEdited, joined, latest } from '../../trips/history.ts';
+import { followedBy, hasChanged, hasSeen, isBehind, isEdited, joined, latest } from '../../trips/history.ts';
 import type { Edit, History } from '../../trips/history.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import type { TripEdit } from '../../trips/trip.ts';
@@ -99,9 +99,10 @@ export function bequests(
     const unseen = EDITABLE_FIELDS.filter((name) => !hasSeen(fields[name], given.fields[name]));
     const edit: TripEdit = mapFields(unseen, (name) => {
       const [own, other] = [fields[name], given.fields[name]];
-      const order = isEdited(other) && !isEdited(own) ? [from, heir] : [heir, from];
-      const value = (hasSeen(other, own) ? pickFields([name], from) : combineFields([name], order))[name];
-      fields[name] = hasSeen(other, own)
+      const order = hasChanged(other) && !hasChanged(own) ? [from, heir] : [heir, from];
+      const isOverwritten = other.some(([, checksum]) => checksum === latest(own)[1]);
+      const value = (isOverwritten ? from : combineFields([name], order))[name];
+      fields[name] = isOverwritten
         ? joined(other, own)
         : followedBy(joined(own, other), [updatedAtMs, checksumOf(value)]);
       return value;

@@ -23,7 +23,6 @@ export interface SyncActivity {
   readonly report: SyncReport | null;
   /** Why a job failed, until that job succeeds. It is retried by itself. */
   readonly problem: Problem | null;
-  readonly needsSignIn: boolean;
 }
 
 /** Runs the signed-in account's jobs through the outbox, one at a time, whenever there is a connection. */
@@ -44,7 +43,7 @@ export function createRunner(
   { network, media, openStore }: SyncNeeds,
 ): Runner {
   const { db, changes, outbox, settings } = context;
-  const AT_REST = { progress: null, report: null, problem: null, needsSignIn: false };
+  const AT_REST = { progress: null, report: null, problem: null };
   let activity: SyncActivity = { ...AT_REST, isOffline: false };
   let running = new AbortController();
   const failures = new Map<string, Problem>();
@@ -56,9 +55,7 @@ export function createRunner(
   }
 
   function showFailures(): void {
-    const problems = [...failures.values()];
-    const needsSignIn = problems.some(({ code }) => code === 'session_ended');
-    show({ problem: problems.at(0) ?? null, needsSignIn });
+    show({ problem: [...failures.values()].at(0) ?? null });
   }
 
   async function currentConnection(): Promise<Connection> {

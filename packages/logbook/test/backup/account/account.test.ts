@@ -81,14 +81,14 @@ test('a keychain that cannot be read is an error to retry, and an empty one asks
   await device.relaunch();
   const trip = await upload(device);
   assert.deepEqual(
-    [await stateOf(device, trip), device.logbook.backup.sync.activity().needsSignIn],
+    [await stateOf(device, trip), device.logbook.backup.sync.rider().hasSessionEnded],
     ['error', false],
   );
 
   secrets.read.mock.restore();
   await secrets.clear();
   await settle(device);
-  assert.equal(device.logbook.backup.sync.activity().needsSignIn, true);
+  assert.equal(device.logbook.backup.sync.rider().hasSessionEnded, true);
   await cloud.signIn(device);
   assert.equal(await stateOf(device, trip), 'synced');
 });

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { settingsKey, tripKey } from '@bike/protocol/keys';
+import { decodeTripObject } from '../../../src/serialization/trip-object.ts';
+import { checksumOf } from '../../../src/trips/checksum.ts';
 import { liveTrips, openCloud, settle } from '../../support/riders.ts';
 import { storeOf, userOf } from '../../support/synced-pair.ts';
 
@@ -59,5 +61,50 @@ test('a trip, settings and a tombstone of format 1 are read as they were written
   assert.deepEqual(
     [await liveTrips(device), (await trips.get(TRIP_ID)).deletedBecause],
     [[], 'deletedElsewhere'],
+  );
+});
+
+test('a trip and a tombstone of format 2 are read as they were written', () => {
+  const read = (name, id) =>
+    decodeTripObject(id, readFileSync(new URL(`../../samples/cloud-v2/${name}`, import.meta.url), 'utf8'));
+  const { trip } = read('trip.json', '019ebffe-fe20-7e74-a86c-070bd225cb81');
+  assert.deepEqual([trip.name, trip.notes, trip.ride.track.length], ['Café loop 🚲', 'Headwind', 40]);
+  assert.deepEqual(trip.identity, {
+    stretches: [{ outing: 'j3p092-1781337600-1781337659', from: 1781337600000, to: 1781337659001 }],
+    chosenAtMs: 1781697600000,
+  });
+  assert.deepEqual(trip.history.fields.notes.at(-1), [1781697605000, checksumOf('Headwind')]);
+  assert.deepEqual(trip.history.media, { [trip.media[0].id]: 1781697605000 });
+  assert.deepEqual(read('tombstone.json', TRIP_ID), {
+    version: 2,
+    deletesAndRestores: 1,
+    isReplaced: true,
+    trip: null,
+  });
+});
+
+test('an edit by a device of the first release merges with one made here', async (t) => {
+  const device = await (await openCloud(t)).device();
+  const { trips, backup } = device.logbook;
+  const object = JSON.parse(
+    readFileSync(new URL('../../samples/cloud-v1/trip.json', import.meta.url), 'utf8'),
+  );
+  const put = (change) =>
+    storeOf(device).putObject(
+      tripKey(userOf(device), TRIP_ID),
+      new TextEncoder().encode(JSON.stringify({ ...object, trip: { ...object.trip, ...change } })),
+    );
+  await put({});
+  await backup.sync.restore();
+  await settle(device);
+  await put({ notes: 'Tailwind', media: [], updatedAtMs: object.trip.updatedAtMs + 5000 });
+  await trips.edit(TRIP_ID, { bike: 'Racer' });
+  await settle(device);
+  assert.deepEqual(
+    [
+      (await liveTrips(device)).map(({ notes, bike, cloudState }) => [notes, bike, cloudState]),
+      await trips.media(TRIP_ID),
+    ],
+    [[['Tailwind', 'Racer', 'synced']], []],
   );
 });

@@ -11,6 +11,7 @@ import { useLogbookQuery } from '../../../state/use-logbook-query';
 import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs';
 import { GroupedList } from '../../../ui/GroupedList';
+import { useRider } from '../../backup/use-cloud';
 import { QueryFallback } from '../../../ui/QueryFallback';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
@@ -67,19 +68,25 @@ function Summary({ status }: { status: BulkImportStatus }): ReactElement {
   const bulkImport = useLogbook().imports.bulk;
   const dialogs = useDialogs();
   const format = useFormat();
+  const rider = useRider();
   const undo = useAction(async () => {
     const { imported } = status;
     const isSure = await dialogs.confirm({
       title: i18n.t('Undo this import?'),
-      message: status.choices.settings
-        ? i18n.t(
-            '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days. The settings that it restored stay.',
-            { imported },
-          )
-        : i18n.t(
-            '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days.',
-            { imported },
-          ),
+      message: [
+        status.choices.settings
+          ? i18n.t(
+              '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days. The settings that it restored stay.',
+              { imported },
+            )
+          : i18n.t(
+              '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days.',
+              { imported },
+            ),
+        ...(rider?.isInUse
+          ? [i18n.t('Those that are backed up are also deleted from the cloud and from your other devices.')]
+          : []),
+      ].join(' '),
       confirmLabel: i18n.t('Undo import'),
       destructive: true,
     });
