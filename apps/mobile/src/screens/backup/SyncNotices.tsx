@@ -90,7 +90,9 @@ export function SyncNotices({
                   { restorableMedia },
                 )
           }
-          message={i18n.t('Tap Restore to bring {count, plural, one {it} other {them}} to this device.', { count: restorable || restorableMedia })}
+          message={i18n.t('Tap Restore to bring {count, plural, one {it} other {them}} to this device.', {
+            count: restorable || restorableMedia,
+          })}
         />
       )}
       {mediaLeftOut > 0 && (
