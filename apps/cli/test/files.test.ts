@@ -120,3 +120,27 @@ test(
     );
   },
 );
+
+test('convert writes a ride as an activity and keeps a course a course, and inspect tells them apart', () => {
+  writeFileSync(join(dir, 'course.fit'), deviceFit(track, { fileType: 6 }));
+  writeFileSync(join(dir, 'run.gpx'), stravaGpx(track, { sport: 'running' }));
+  for (const [input, output, expected] of [
+    ['run.gpx', 'run.fit', { format: 'fit', sport: 'running', isRoute: false, indoor: false, trips: 1 }],
+    ['course.fit', 'course.gpx', { isRoute: true, waypoints: 0 }],
+    ['course.gpx', 'again.fit', { format: 'fit', isRoute: true }],
+  ]) {
+    assert.equal(cli('convert', input, output).status, 0);
+    assert.partialDeepStrictEqual(JSON.parse(cli('inspect', '--json', output).stdout), {
+      points: 600,
+      ...expected,
+    });
+  }
+});
+
+test('a file that is cut off names --rescue, which converts what is there and says so', () => {
+  writeFileSync(join(dir, 'dead.gpx'), FILES['ride.gpx'].slice(0, -500));
+  assert.match(cli('inspect', 'dead.gpx').stderr, /cut off.*--rescue/);
+  const { status, stderr } = cli('convert', '--rescue', 'dead.gpx', 'rescued.gpx');
+  assert.deepEqual([status, /cut off/.test(stderr)], [0, true]);
+  assert.ok(JSON.parse(cli('inspect', '--json', 'rescued.gpx').stdout).points > 590);
+});

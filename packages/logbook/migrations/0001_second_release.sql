@@ -79,4 +79,12 @@ INSERT OR IGNORE INTO `cloud_area_owners` SELECT `key`, `user_id` FROM `settings
 WHERE `key` LIKE 'hiddenArea/%' AND `is_in_use` ORDER BY `cloud_accounts`.`rowid`;--> statement-breakpoint
 UPDATE `cloud_links` SET `life_count` = `life_count` - 1, `wish` = 'away', `synced_revision` = `revision`
 WHERE `life_count` % 2 = 1 AND `revision` <> `synced_revision`
-	AND (`wish` = 'none' OR `user_id` NOT IN (SELECT `user_id` FROM `cloud_accounts` WHERE `is_signed_in`));
+	AND (`wish` = 'none' OR `user_id` NOT IN (SELECT `user_id` FROM `cloud_accounts` WHERE `is_signed_in`));--> statement-breakpoint
+ALTER TABLE `bulk_results` ADD `identity` text;--> statement-breakpoint
+ALTER TABLE `trips` ADD `sport` text DEFAULT 'cycling' NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `is_indoor` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `is_confirmed_ride` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `has_places` integer DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `waypoints` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `laps` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `looks_driven` integer DEFAULT false NOT NULL;

@@ -31,6 +31,8 @@ function adviceOn(problem: Problem): string | null {
       );
     case 'http-broken-off':
       return i18n.t('Check your connection, then try again.');
+    case 'download-large-zip':
+      return i18n.t('Open the link in a browser, save the ZIP, and pick it with “Choose files”.');
     case 'download-refused':
       return i18n.t(
         'The link may have expired or need a sign-in. Open it in a browser, save the file, and choose it here.',
@@ -50,7 +52,15 @@ export function explainImportFailure(error: unknown): { title: string; advice: s
 
 const REMARKS: Wording<Remark> = {
   ...PROBLEMS,
-  'virtual-ride': () => i18n.t('A virtual ride, left out of totals and records'),
+  'indoor-ride': () => i18n.t('An indoor ride, counted apart'),
+  drive: () => i18n.t('It looks like a drive, so it is left out of totals and records'),
+  'made-up-times': () => i18n.t('Its times look estimated, so it is saved as a route'),
+  'damage-cut-off': () => i18n.t('The file is cut off, and this is what could be rescued'),
+  'damage-checksum': () => i18n.t('The file fails its checksum, so some values may be wrong'),
+  enriched: () => i18n.t('It took the name, notes, bike or photos that it lacked'),
+  'sport-unclear': ({ sport }) => i18n.t('Listed as “{sport}”. Out of totals until you choose', { sport }),
+  'partly-there': ({ name }) => i18n.t('Part of it is in “{name}”, so it is left out of totals', { name }),
+  'merged-since': ({ name }) => i18n.t('You have merged it into “{name}”', { name }),
   'other-sport': () => i18n.t('Another sport, left out of totals and records'),
   'listed-sport': ({ sport }) => sport,
   'no-file-at-strava': () => i18n.t('Strava has no file for it'),

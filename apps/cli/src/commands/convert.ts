@@ -4,7 +4,7 @@ import { i18n } from '@bike/messages/i18n';
 import { Command } from 'commander';
 import { explainFailure } from '../explain-failure.ts';
 
-const OUTPUT_NAME = /\.(gpx|kml|kmz)(\.gz)?$/;
+const OUTPUT_NAME = /\.(gpx|kml|kmz|fit)(\.gz)?$/;
 
 export function convertCommand(): Command {
   return new Command('convert')
@@ -12,23 +12,32 @@ export function convertCommand(): Command {
       i18n.t('write a GPX, KML, KMZ, FIT or TCX file in the format that the extension of <out> names'),
     )
     .argument('<in>')
-    .argument('<out>', i18n.t('ends in .gpx, .kml or .kmz, and may add .gz'))
+    .argument('<out>', i18n.t('ends in .gpx, .kml, .kmz or .fit, and may add .gz'))
+    .option('--rescue', i18n.t('read as much as there is of a file that is cut off'))
     .action(convert);
 }
 
-async function convert(inPath: string, outPath: string): Promise<void> {
+async function convert(inPath: string, outPath: string, options: { rescue?: boolean }): Promise<void> {
   const [, extension, gzip] = OUTPUT_NAME.exec(outPath.toLowerCase()) ?? [];
-  if (!extension) throw new Error(i18n.t('{outPath}: the name must end in .gpx, .kml or .kmz', { outPath }));
+  if (!extension)
+    throw new Error(i18n.t('{outPath}: the name must end in .gpx, .kml, .kmz or .fit', { outPath }));
   const { failureOf, readRoute } = await import('../read-route.ts');
   const { writeRouteFile } = await import('@bike/core/formats/write');
+  const { documentFrom } = await import('@bike/logbook/export/exports');
   const { packKmz } = await import('@bike/core/formats/kml/kmz');
 
-  const { file, draft } = await readRoute(inPath).catch((error: unknown) => {
+  const { file, draft } = await readRoute(inPath, options).catch((error: unknown) => {
     throw new Error(`${inPath}: ${failureOf(inPath, error).message}`);
   });
-  const document = { ...file, name: file.name ?? draft.name };
-  const xml = Buffer.concat([...writeRouteFile(extension === 'gpx' ? 'gpx' : 'kml', document)]);
-  const bytes = extension === 'kmz' ? packKmz(xml) : xml;
+  const document = documentFrom({
+    ...draft,
+    name: file.name ?? draft.name,
+    notes: file.description ?? '',
+    media: [],
+  });
+  const format = extension === 'gpx' || extension === 'fit' ? extension : 'kml';
+  const content = Buffer.concat([...writeRouteFile(format, document)]);
+  const bytes = extension === 'kmz' ? packKmz(content) : content;
   await replaceFile(outPath, gzip ? gzipSync(bytes) : bytes);
 }
 

@@ -3,6 +3,7 @@ import type { LatLon } from '@bike/core/geo/distance';
 import { i18n } from '@bike/messages/i18n';
 import Flag from 'lucide-react-native/icons/flag';
 import Ghost from 'lucide-react-native/icons/ghost';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -41,6 +42,14 @@ export function GhostDot(): ReactElement {
   return (
     <Disc color={INK.secondary} size={28}>
       <Ghost size={15} color={INK.knob} strokeWidth={2.5} />
+    </Disc>
+  );
+}
+
+export function WaypointPin(): ReactElement {
+  return (
+    <Disc color={INK.secondary} size={24}>
+      <MapPin size={12} color={INK.knob} strokeWidth={2.5} />
     </Disc>
   );
 }

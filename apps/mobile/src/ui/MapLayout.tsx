@@ -5,7 +5,7 @@ import { useTheme } from './theme';
 import { PanelWidth, useLayout } from './use-layout';
 
 interface MapLayoutProps {
-  /** Fills the space that it is given. */
+  /** Fills the space that it is given. Null for a trip without places, whose details take the screen. */
   map: ReactNode;
   children: ReactNode;
   footer?: ReactNode;
@@ -31,6 +31,7 @@ export function MapLayout({ map, children, footer, mapShare = 0.36 }: MapLayoutP
   const { height } = useWindowDimensions();
   const width = useDetailsWidth();
   const beside = width !== null;
+  if (map === null) return <Screen footer={footer}>{children}</Screen>;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.fill }]}>
       <View style={beside ? styles.fill : { height: Math.round(height * mapShare) }}>{map}</View>

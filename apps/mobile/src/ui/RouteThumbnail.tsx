@@ -1,11 +1,12 @@
+import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius, useTheme } from './theme';
 
 interface RouteThumbnailProps {
-  /** A trip's `thumbnail`: an SVG path in a box of 100 by 100. */
-  path: string;
+  /** A trip's `thumbnail`: an SVG path in a box of 100 by 100. Null for an indoor ride without places. */
+  path: string | null;
   size?: number;
 }
 
@@ -20,17 +21,21 @@ export function RouteThumbnail({ path, size = 60 }: RouteThumbnailProps): ReactE
       aria-hidden
       style={{ width: size, height: size, borderRadius: radius.md, backgroundColor: colors.accentSoft }}
     >
-      <Svg width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${BOX} ${BOX}`}>
-        <Path
-          // A last step of no length makes a trip of one point a dot.
-          d={`${path}h0`}
-          fill="none"
-          stroke={colors.graphic}
-          strokeWidth={(STROKE_PT * BOX) / size}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
+      {path === null ? (
+        <House size={size / 2} color={colors.graphic} strokeWidth={1.75} style={{ margin: size / 4 }} />
+      ) : (
+        <Svg width={size} height={size} viewBox={`${-MARGIN} ${-MARGIN} ${BOX} ${BOX}`}>
+          <Path
+            // A last step of no length makes a trip of one point a dot.
+            d={`${path}h0`}
+            fill="none"
+            stroke={colors.graphic}
+            strokeWidth={(STROKE_PT * BOX) / size}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
     </View>
   );
 }

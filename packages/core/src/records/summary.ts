@@ -20,9 +20,16 @@ export interface Best {
 export interface Summary extends Totals {
   readonly bests: Partial<Record<RecordKind, Best>>;
   readonly bounds: Bounds | null;
+  /** Trainer rides, which are in none of the above. */
+  readonly indoor?: Totals;
 }
 
 const NOTHING: Summary = { trips: 0, distanceM: 0, movingS: 0, elevGainM: null, bests: {}, bounds: null };
+
+/** A ride's summary as it counts when the ride was made on a trainer. */
+export function asIndoor({ trips, distanceM, movingS }: Summary): Summary {
+  return { ...NOTHING, indoor: { trips, distanceM, movingS, elevGainM: null } };
+}
 
 export function combineSummaries(summaries: readonly Summary[]): Summary {
   return summaries.reduce(combine, NOTHING);
@@ -34,13 +41,21 @@ function combine(a: Summary, b: Summary): Summary {
     const challenger = b.bests[kind];
     if (challenger && beats(kind, challenger, bests[kind])) bests[kind] = challenger;
   }
+  const indoor = a.indoor && b.indoor ? sumOf(a.indoor, b.indoor) : (a.indoor ?? b.indoor);
+  return {
+    ...sumOf(a, b),
+    ...(indoor && { indoor }),
+    bests,
+    bounds: a.bounds && b.bounds ? boundsAround(a.bounds, b.bounds) : (a.bounds ?? b.bounds),
+  };
+}
+
+function sumOf(a: Totals, b: Totals): Totals {
   return {
     trips: a.trips + b.trips,
     distanceM: a.distanceM + b.distanceM,
     movingS: a.movingS + b.movingS,
     elevGainM: a.elevGainM === null ? b.elevGainM : a.elevGainM + (b.elevGainM ?? 0),
-    bests,
-    bounds: a.bounds && b.bounds ? boundsAround(a.bounds, b.bounds) : (a.bounds ?? b.bounds),
   };
 }
 

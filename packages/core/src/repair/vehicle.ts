@@ -36,6 +36,20 @@ interface Stretch {
 
 /** The parts of a track that were travelled by car or train, in order. `spikes` are left out of the reckoning. */
 export function* vehicleSteps(track: Track, spikes: readonly IndexRange[]): Steps<IndexRange[]> {
+  const found = yield* drivenSteps(track, spikes);
+  return isAllOf(track, found) ? [] : found;
+}
+
+/** Whether a track is a drive from end to end. No cut can mend that, so `vehicleSteps` finds nothing in it. */
+export function* driveSteps(track: Track, spikes: readonly IndexRange[]): Steps<boolean> {
+  return isAllOf(track, yield* drivenSteps(track, spikes));
+}
+
+function isAllOf({ length }: Track, ranges: readonly IndexRange[]): boolean {
+  return ranges.some(({ start, end }) => start === 0 && end === length);
+}
+
+function* drivenSteps(track: Track, spikes: readonly IndexRange[]): Steps<IndexRange[]> {
   const legs = yield* legSteps(track, spikes);
   if (!legs.some(({ speedMps }) => speedMps > LEAST_LEVEL_LIMIT_MPS)) return [];
   const usualMps = usualSpeedMps(legs);
@@ -60,7 +74,7 @@ export function* vehicleSteps(track: Track, spikes: readonly IndexRange[]): Step
     const to = last + legsOnBoard(hopsOf(legs.slice(last + 1), standing), pace, 'after');
     const reachesStart = from === 0;
     const reachesEnd = to === legs.length - 1;
-    if (reachesStart && reachesEnd) return [];
+    if (reachesStart && reachesEnd) return [{ start: 0, end: track.length }];
     if (!reachesStart && !reachesEnd && evidenceM < LEAST_EVIDENCE_M.inTheMiddle) continue;
     const start = reachesStart ? 0 : legs[from].from + 1;
     const end = reachesEnd ? track.length : legs[to].to;

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { activityKindOf } from '../../src/archive/activity-kind.ts';
+import { activityOf } from '../../src/archive/activity-kind.ts';
 import { readStravaTable } from '../../src/archive/strava-table.ts';
+import { generateRide } from '../support/rides.ts';
 
 const read = (text) => readStravaTable(typeof text === 'string' ? new TextEncoder().encode(text) : text);
 const RIDE = {
@@ -60,7 +61,20 @@ test('columns that cannot be told are never guessed', async () => {
   );
 });
 
-test('the sport is told in the account’s language, else by the file, else taken for a ride', () => {
+test('the sport is told in the account’s language, else by the file, else by the pace', () => {
+  const activityKindOf = (word, sport, speedMps = 7) => {
+    const found = activityOf(word, {
+      sport,
+      isIndoor: false,
+      origin: 'track',
+      track: generateRide({ speedMps }).track,
+    });
+    return found.sport === 'cycling'
+      ? found.isIndoor
+        ? 'virtual-ride'
+        : 'ride'
+      : found.sport && 'other-sport';
+  };
   const kinds = (words, fileSport = null) => new Set(words.map((word) => activityKindOf(word, fileSport)));
   const rides = [
     'Ride',
@@ -90,8 +104,8 @@ test('the sport is told in the account’s language, else by the file, else take
   assert.deepEqual(kinds(others, 'cycling'), new Set(['other-sport']));
   assert.deepEqual(kinds(['Virtual Ride', 'Virtuelle Radfahrt', 'Vélo virtuel']), new Set(['virtual-ride']));
   assert.deepEqual(
-    [activityKindOf('Juoksu', 'running'), activityKindOf('Pyöräily', null)],
-    ['other-sport', 'ride'],
+    [activityKindOf('Juoksu', 'running'), ...[7, 3, 1.2].map((mps) => activityKindOf('Trail', null, mps))],
+    ['other-sport', 'ride', null, 'other-sport'],
   );
 });
 

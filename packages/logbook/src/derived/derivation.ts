@@ -4,7 +4,7 @@ import type { Reader, Transaction } from '../db/database.ts';
 import type { Trip, TripEvent } from '../trips/trip.ts';
 
 /** What derivations start from. It holds nothing that a rider can edit, so no edit outdates a value. */
-export interface Subject extends Pick<Trip, 'id' | 'kind' | 'source'> {
+export interface Subject extends Pick<Trip, 'id' | 'kind' | 'source' | 'hasPlaces'> {
   /** The track as it is stored, with the pauses that it came with. */
   readonly given: Ride;
   readonly db: Reader;

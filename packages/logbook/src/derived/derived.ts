@@ -31,10 +31,10 @@ export function createDerived(db: Database, changes: Changes, rules: Rules): Der
   let run: Promise<number> | null = null;
 
   async function compute(id: string, pace: Pace, also?: Derivation): Promise<Computed> {
-    const { kind, source } = await reader.get(id);
+    const { kind, source, hasPlaces } = await reader.get(id);
     const stored = await db.read.select().from(derivedVersions).where(eq(derivedVersions.tripId, id)).get();
     const given = await reader.ride(id, pace);
-    return rules.compute({ id, kind, source, given, db: db.read, pace }, stored?.versions, also);
+    return rules.compute({ id, kind, source, hasPlaces, given, db: db.read, pace }, stored?.versions, also);
   }
 
   function store(id: string, computed: Computed): Promise<void> {
@@ -44,7 +44,10 @@ export function createDerived(db: Database, changes: Changes, rules: Rules): Der
       if (!before) return;
       const { columns } = computed;
       if (Object.keys(columns).length > 0) await tx.update(trips).set(columns).where(eq(trips.id, id));
-      await computed.store(tx, { trip: { ...before, ...columns }, replaces: [] });
+      const trip = { ...before, ...columns };
+      // A new column may take the trip into the sums or out of them, as an edit does.
+      await rules.observer(tx, { type: 'edited', trip, before, detached: [], origin: 'rider' });
+      await computed.store(tx, { trip, replaces: [] });
     });
   }
 

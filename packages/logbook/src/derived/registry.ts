@@ -1,5 +1,6 @@
 import type { Derivation } from './derivation.ts';
 import { digest } from './entries/digest.ts';
+import { drive } from './entries/drive.ts';
 import { figures, thumbnail } from './entries/figures.ts';
 import { heat, trace } from './entries/heat.ts';
 import { hints } from './entries/hints.ts';
@@ -13,6 +14,7 @@ export const DERIVATIONS: readonly Derivation[] = [
   survey,
   figures,
   thumbnail,
+  drive,
   digest,
   trace,
   heat,

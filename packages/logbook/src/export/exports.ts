@@ -13,6 +13,7 @@ import { isKept } from '../trips/conditions.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
 import type { WholeTrip } from '../trips/trip.ts';
 import type { ExportedLibrary } from './export-everything.ts';
+import type { Packing } from './oversized.ts';
 import type { ExportPorts } from './ports.ts';
 
 /** A file for the share sheet. It is deleted at the next launch. */
@@ -24,20 +25,41 @@ export interface ExportedFile {
 export interface Exports {
   documentOf(tripId: string): Promise<TripDocument>;
   write(document: TripDocument, format: ExportFormat): Promise<ExportedFile>;
-  exportTrip(tripId: string, format: ExportFormat): Promise<ExportedFile>;
+  /** With `packing` it gives a ZIP, for a file that would be too large to import again. */
+  exportTrip(tripId: string, format: ExportFormat, packing?: Packing): Promise<ExportedFile>;
   /** What `exportEverything` would write. */
   exportable(): Promise<{ tripCount: number; mediaCount: number }>;
   exportEverything(job?: Job): Promise<ExportedLibrary>;
 }
 
+type Documented =
+  'name' | 'notes' | 'kind' | 'ride' | 'media' | 'sport' | 'isIndoor' | 'hasPlaces' | 'waypoints' | 'laps';
+
 /** All of a trip that a file can say. */
 export function documentFrom(
-  { name, notes, kind, ride, media }: WholeTrip,
-  { lineColor, lineWidth }: SettingValues,
+  {
+    name,
+    notes,
+    kind,
+    ride,
+    media,
+    sport,
+    isIndoor,
+    hasPlaces,
+    waypoints,
+    laps,
+  }: Pick<WholeTrip, Documented>,
+  settings?: SettingValues,
 ): TripDocument {
   // With the made-up times of a course, the file would come back as a ride.
   const track = kind === 'route' ? { ...ride.track, timeMs: null } : ride.track;
-  return { name, description: notes, track, media, line: { color: lineColor, width: lineWidth } };
+  return {
+    ...{ name, description: notes, sport, isIndoor, hasPlaces, track, waypoints, laps },
+    isRoute: kind === 'route',
+    pauses: kind === 'route' ? [] : ride.pauses,
+    media: hasPlaces ? media : [],
+    line: settings && { color: settings.lineColor, width: settings.lineWidth },
+  };
 }
 
 export function createExports(context: Context, { fileWords }: ExportPorts, media: Media): Exports {
@@ -45,26 +67,38 @@ export function createExports(context: Context, { fileWords }: ExportPorts, medi
   const documentOf = async (tripId: string): Promise<TripDocument> =>
     documentFrom(await context.trips.whole(tripId, pacer()), settings.current());
 
-  async function write(document: TripDocument, format: ExportFormat): Promise<ExportedFile> {
+  async function write(
+    document: TripDocument,
+    format: ExportFormat,
+    packing?: Packing,
+  ): Promise<ExportedFile> {
     const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');
     const { safeFileName } = await import('@bike/core/formats/file-name');
+    const { writeZip } = await import('@bike/core/archive/write-zip');
+    const { packedFiles } = await import('./oversized.ts');
     const pace = pacer();
     const pins = document.media?.map((pin, index) => ({ ...pin, name: fileWords.pin(pin.kind, index + 1) }));
-    async function* pieces(): AsyncIterable<Uint8Array> {
-      for (const piece of writeRouteFile(format, { ...document, media: pins })) {
+    async function* pieces(part: TripDocument): AsyncIterable<Uint8Array> {
+      for (const piece of writeRouteFile(format, part)) {
         yield piece;
         await pace();
       }
     }
-    const fileName = safeFileName(document.name, format, fileWords.untitledFile());
-    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${fileName}`;
-    return { file: await writeFile(files, path, pieces()), mimeType: EXPORT_FORMATS[format].mimeType };
+    const nameWith = (extension: string): string =>
+      safeFileName(document.name, extension, fileWords.untitledFile());
+    const whole = { ...document, media: pins };
+    const content = packing
+      ? writeZip(packedFiles(whole, packing, pieces, nameWith(format)), context.zlib)
+      : pieces(whole);
+    const path = `${SCRATCH_FOLDER}/exports/${newId()}/${nameWith(packing ? 'zip' : format)}`;
+    const mimeType = packing ? 'application/zip' : EXPORT_FORMATS[format].mimeType;
+    return { file: await writeFile(files, path, content), mimeType };
   }
 
   return {
     documentOf,
     write,
-    exportTrip: async (tripId, format) => write(await documentOf(tripId), format),
+    exportTrip: async (tripId, format, packing) => write(await documentOf(tripId), format, packing),
     async exportable() {
       const [{ tripCount }] = await db.read.select({ tripCount: count() }).from(trips).where(isKept);
       const [{ mediaCount }] = await db.read

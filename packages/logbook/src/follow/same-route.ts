@@ -2,7 +2,7 @@ import { comparableTimesS } from '@bike/core/follow/ranking';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { splits } from '../derived/entries/route.ts';
-import { isKept } from '../trips/conditions.ts';
+import { isCounted, isKept, isOutdoors } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
 import { tripRoutes } from './schema.ts';
@@ -75,7 +75,8 @@ async function ridesOfRoute(
           inArray(tripRoutes.routeId, itsRoute),
           eq(id, tripRoutes.tripId),
           isKept,
-          eq(trips.inTotals, true),
+          isCounted,
+          isOutdoors,
           gt(movingS, 0),
         ),
       )

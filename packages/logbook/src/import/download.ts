@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES, refuseOver } from '@bike/core/formats/file-error';
-import { limited } from '@bike/core/formats/packing/bytes';
+import type { Chunks } from '@bike/core/formats/packing/bytes';
+import { isZip } from '@bike/core/formats/packing/zip';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
@@ -28,10 +29,23 @@ export async function download(
   const reply = await sendRequest(needs, url, { method: 'GET' }, job);
   try {
     if (reply.status >= 300) throw new RiderError({ code: 'download-refused', status: reply.status });
-    refuseOver(MAX_FILE_BYTES, statedBytesOf(reply) ?? 0);
     const path = `${SCRATCH_FOLDER}/downloads/${needs.newId()}/Download`;
-    return await writeFile(needs.files, path, limited(reply.chunks, MAX_FILE_BYTES));
+    return await writeFile(needs.files, path, withinLimit(reply.chunks, statedBytesOf(reply) ?? 0));
   } finally {
     reply.close();
+  }
+}
+
+/** A large ZIP is refused in its own words, since the same file can be imported once it is saved. */
+async function* withinLimit(chunks: Chunks, statedBytes: number): Chunks {
+  let head: Uint8Array | undefined;
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    head ??= chunk.slice(0, 4);
+    sizeBytes += chunk.length;
+    const atLeastBytes = Math.max(statedBytes, sizeBytes);
+    if (atLeastBytes > MAX_FILE_BYTES && isZip(head)) throw new RiderError({ code: 'download-large-zip' });
+    refuseOver(MAX_FILE_BYTES, atLeastBytes);
+    yield chunk;
   }
 }

@@ -1,11 +1,13 @@
+import { activityOf } from '@bike/core/archive/activity-kind';
 import type { ByteSource, Chunks } from '@bike/core/formats/packing/bytes';
 import { readRouteFile, readRouteStream } from '@bike/core/formats/read';
 import type { ReadOptions } from '@bike/core/formats/read';
-import { isPlannedRoute } from '@bike/core/formats/pace-of-track';
+import { isPlannedRoute, looksPlanned } from '@bike/core/formats/pace-of-track';
 import type { RouteFile } from '@bike/core/formats/route-file';
+import { outingsOf } from '@bike/core/formats/outings';
 import { extentOf } from '@bike/core/math/extent';
 import type { Pace } from '@bike/core/pace';
-import { pauseSteps } from '@bike/core/pauses/find-pauses';
+import { filePauseSteps } from '@bike/core/pauses/file-pauses';
 import { isTimeZone } from '@bike/core/time/local-time';
 import { finishPaced } from '@bike/core/track/steps';
 import { positionOf } from '@bike/core/track/track';
@@ -13,63 +15,97 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { fitName, fitNotes } from '../trips/labels.ts';
-import type { TripDraft } from '../trips/trip.ts';
+import type { Trip, TripDraft, WholeTrip } from '../trips/trip.ts';
 
-export type ImportedDraft = TripDraft & Required<Pick<TripDraft, 'kind' | 'notes'>>;
+/** What a file is taken for. The rider has the last word. */
+export type Nature = Pick<Trip, 'kind' | 'sport' | 'isIndoor'>;
 
-export interface DraftedFile {
-  /** As it was read, without the labels. */
-  readonly file: RouteFile;
-  readonly draft: ImportedDraft;
-}
+export type ImportedDraft = TripDraft &
+  Nature &
+  Pick<WholeTrip, 'notes' | 'hasPlaces' | 'waypoints' | 'laps'>;
 
-/** What an archive says of one of its files. It wins over what the file says. */
-interface Labels {
-  readonly name?: string | null;
-  readonly notes?: string | null;
-  readonly isRoute?: boolean;
+export interface Judgement {
+  readonly nature: Nature;
+  /** It has a ride's times, but they look like a planner's. */
+  readonly hasMadeUpTimes: boolean;
+  /** Neither a word nor the pace tells the sport, so cycling is a guess. */
+  readonly isSportUnclear: boolean;
 }
 
 type Naming = Pick<BasePorts, 'placeNamer' | 'clock' | 'locale'>;
 
-/** The one way from a file to the trip that it becomes. Content that streams sets its own pace. Throws a `FileError`. */
-export async function draftFromFile(
-  content: ByteSource | Chunks,
-  naming: Naming & Pick<BasePorts, 'zlib'>,
-  { labels = {}, ...options }: Omit<ReadOptions, 'zlib'> & { readonly labels?: Labels } = {},
-): Promise<DraftedFile> {
-  const file = await ('read' in content
-    ? readRouteFile(content, { ...options, zlib: naming.zlib })
-    : readRouteStream(content, { ...options, zlib: naming.zlib }));
-  const labelled: RouteFile = {
-    ...file,
-    name: labels.name || file.name,
-    description: labels.notes || file.description,
-    origin: labels.isRoute ? 'route' : file.origin,
+/** Content that streams sets its own pace. Throws a `FileError`. */
+export function readFile(content: ByteSource | Chunks, options: ReadOptions): Promise<RouteFile> {
+  return 'read' in content ? readRouteFile(content, options) : readRouteStream(content, options);
+}
+
+/** The one way in which a file is judged. `listedSport` is an archive's word for it. */
+export function judgeFile(file: RouteFile, nowMs: number, listedSport: string | null = null): Judgement {
+  const { sport, isIndoor } = activityOf(listedSport, file);
+  const isRoute = isPlannedRoute(file);
+  // A trainer holds its pace as evenly as any planner.
+  const hasMadeUpTimes = !isRoute && !isIndoor && looksPlanned(file, nowMs);
+  const kind = isRoute || hasMadeUpTimes ? 'route' : 'ride';
+  return {
+    nature: { kind, sport: sport ?? 'cycling', isIndoor },
+    hasMadeUpTimes,
+    isSportUnclear: sport === null && kind === 'ride',
   };
-  return { file, draft: await draftOf(labelled, naming, options.pace) };
+}
+
+/** The outings of a ride's file. Those that have no name of their own are told apart by their dates. */
+export async function outingDraftsOf(
+  file: RouteFile,
+  nature: Nature,
+  naming: Naming,
+  pace?: Pace,
+): Promise<ImportedDraft[]> {
+  const outings = nature.kind === 'ride' ? outingsOf(file) : [file];
+  const drafts: ImportedDraft[] = [];
+  for (const outing of outings) {
+    const draft = await draftOf(outing, nature, naming, pace);
+    const isNameShared = outings.some(
+      (other) => other !== outing && other.name && other.name === outing.name,
+    );
+    const startMs = extentOf(outing.track.timeMs)?.min;
+    drafts.push(
+      isNameShared && startMs !== undefined
+        ? { ...draft, name: defaultTripName(draft.name, startMs, draft.timeZone, naming.locale) }
+        : draft,
+    );
+  }
+  return drafts;
 }
 
 /** Pauses count against moving time only: points and segments stay as they are. */
-async function draftOf(
+export async function draftOf(
   file: RouteFile,
+  { kind, sport, isIndoor }: Nature,
   { placeNamer, clock, locale }: Naming,
   pace?: Pace,
 ): Promise<ImportedDraft> {
-  const { track } = file;
-  const start = positionOf(track, 0);
-  const zoneAtStart = lookUpTimeZone(start.lat, start.lon);
+  const { track, waypoints, laps } = file;
+  const hasPlaces = file.origin !== 'workout';
+  // The places of an indoor ride are a game's, or none at all.
+  const start = isIndoor ? null : positionOf(track, 0);
+  const zoneAtStart = start && lookUpTimeZone(start.lat, start.lon);
   // A phone's own list of zones may be older than the lookup's.
-  const timeZone = isTimeZone(zoneAtStart) ? zoneAtStart : clock.timeZone();
-  const isRoute = isPlannedRoute(file);
-  const startMs = (isRoute ? null : extentOf(track.timeMs)?.min) ?? clock.nowMs();
-  const ownName = fitName(file.name?.replace(/\.(gpx|km[lz]|fit|tcx)$/i, '') ?? '');
+  const timeZone = zoneAtStart && isTimeZone(zoneAtStart) ? zoneAtStart : clock.timeZone();
+  const startMs = (kind === 'route' ? null : extentOf(track.timeMs)?.min) ?? clock.nowMs();
   return {
-    name: ownName || defaultTripName(await placeLabelAt(placeNamer, start), startMs, timeZone, locale),
+    name:
+      ownNameOf(file) ||
+      defaultTripName(start && (await placeLabelAt(placeNamer, start)), startMs, timeZone, locale),
     notes: fitNotes(file.description ?? ''),
     source: 'imported',
-    kind: isRoute ? 'route' : 'ride',
-    timeZone,
-    ride: { track, pauses: await finishPaced(pauseSteps(track), pace) },
+    ...{ kind, sport, isIndoor, timeZone, waypoints },
+    hasPlaces,
+    laps: kind === 'ride' ? laps : [],
+    startPlace: isIndoor ? null : undefined,
+    ride: { track, pauses: await finishPaced(filePauseSteps(track, hasPlaces), pace) },
   };
+}
+
+export function ownNameOf({ name }: Pick<RouteFile, 'name'>): string {
+  return fitName(name?.replace(/\.(gpx|km[lz]|fit|tcx)$/i, '') ?? '');
 }

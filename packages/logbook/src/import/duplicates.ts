@@ -1,15 +1,18 @@
 import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import { extentOf } from '@bike/core/math/extent';
-import { DAY_MS } from '@bike/core/time/durations';
-import { finishPaced } from '@bike/core/track/steps';
 import type { Pace } from '@bike/core/pace';
+import { DAY_MS } from '@bike/core/time/durations';
+import { sliceTrack } from '@bike/core/track/edit';
+import { finishPaced } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import { and, between, eq, gte } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { isKept } from '../trips/conditions.ts';
+import { identityOf, without } from '../trips/identity.ts';
+import type { RideIdentity } from '../trips/identity.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip, TripDraft } from '../trips/trip.ts';
 
@@ -17,31 +20,99 @@ import type { Trip, TripDraft } from '../trips/trip.ts';
 const LONGEST_TRIP_MS = 30 * DAY_MS;
 const SAME_LENGTH = 0.002;
 const SAME_START_M = 50;
-const MOST_TRACKS_TO_READ = 5;
+const MOST_TRACKS_TO_READ = 20;
+/** One device may start just before another stops. */
+const LEAST_COMMON_MS = 30_000;
+/** Two devices on one bike start and stop at different moments. */
+const NEARLY_ALL = 0.85;
+
+/** The live trips that hold riding which is about to be added, the closest first. */
+export interface Repeat {
+  readonly trips: readonly Trip[];
+  /** They stand for all of it, or did until the rider repaired them. */
+  readonly isWhole: boolean;
+}
+
+type Needs = Pick<Context, 'db' | 'trips'>;
+type Newcomer = Pick<TripDraft, 'kind' | 'ride' | 'isIndoor' | 'identity'>;
 
 /**
- * The saved trip that a draft repeats: for a ride, one at the same places at the same times; for a route, any trip
- * along the very same line. Names play no part, and neither does Recently deleted.
+ * A ride repeats the forms of its own identity, and rides at the same places at the same times. A route repeats any
+ * trip along the very same line. Names play no part, and neither does Recently deleted.
  */
-export async function findDuplicate(
-  context: Pick<Context, 'db' | 'trips'>,
-  { kind, ride: { track } }: Pick<TripDraft, 'kind' | 'ride'>,
-  pace?: Pace,
-): Promise<Trip | null> {
-  const times = kind === 'route' ? null : extentOf(track.timeMs);
-  const candidates = await (times
-    ? ridesDuring(context, times.min, times.max)
-    : tripsAsLong(context, track, pace));
-  for (const trip of candidates.slice(0, MOST_TRACKS_TO_READ)) {
-    const known = (await context.trips.ride(trip.id)).track;
-    await pace?.();
-    if (times ? isRiddenIn(track, known) : isSameLine(track, known)) return trip;
+export async function findRepeat(context: Needs, newcomer: Newcomer, pace?: Pace): Promise<Repeat | null> {
+  const { track } = newcomer.ride;
+  const times = newcomer.kind === 'route' ? null : extentOf(track.timeMs);
+  const distanceM = times ? 0 : (await finishPaced(distanceSteps(track), pace))[track.length - 1];
+  const { lat: startLat, lon: startLon } = positionOf(track, 0);
+  const identity = identityOf({
+    ...{ startLat, startLon, distanceM, pointCount: track.length },
+    identity: newcomer.identity ?? null,
+    kind: times ? 'ride' : 'route',
+    startedAtMs: times?.min ?? 0,
+    endedAtMs: times?.max ?? 0,
+  });
+  const forms = await liveFormsOf(context, identity);
+  if (forms.length > 0) return { trips: forms, isWhole: true };
+  if (times) return repeatedRides(context, newcomer, times, pace);
+  for (const trip of (await tripsAsLong(context, track, distanceM)).slice(0, MOST_TRACKS_TO_READ)) {
+    if (isSameLine(track, (await context.trips.ride(trip.id, pace)).track))
+      return { trips: [trip], isWhole: true };
   }
   return null;
 }
 
+/** What the rider has made of a ride by repairs, or the ride itself. */
+export async function liveFormsOf(context: Needs, identity: RideIdentity): Promise<Trip[]> {
+  return (await context.trips.overlapping(identity))
+    .filter(({ deletedAtMs }) => deletedAtMs === null)
+    .sort((a, b) => a.startedAtMs - b.startedAtMs);
+}
+
+/** The live rides that another device recorded along with this one, for all of it or for a part. */
+export async function repeatedRides(
+  context: Needs,
+  { ride, isIndoor }: Pick<Newcomer, 'ride' | 'isIndoor'>,
+  { min: startMs, max: endMs }: { min: number; max: number },
+  pace?: Pace,
+): Promise<Repeat | null> {
+  const alike: Trip[] = [];
+  let isWhole = false;
+  for (const trip of (await ridesDuring(context, startMs, endMs)).slice(0, MOST_TRACKS_TO_READ)) {
+    const [fromMs, toMs] = [Math.max(startMs, trip.startedAtMs), Math.min(endMs, trip.endedAtMs)];
+    if (toMs - fromMs < Math.min(LEAST_COMMON_MS, (endMs - startMs) / 2)) continue;
+    // A game and a bike computer record one trainer ride at different places.
+    if (isIndoor && trip.isIndoor) {
+      alike.push(trip);
+      continue;
+    }
+    const known = (await context.trips.ride(trip.id, pace)).track;
+    isWhole ||= isRiddenIn(ride.track, known);
+    const [ours, theirs] = [ride.track, known].map((track) => during(track, fromMs, toMs));
+    const isAlike = (a: Track, b: Track): boolean => a.length > 1 && isRiddenIn(a, b);
+    if (isAlike(ours, known) || isAlike(theirs, ride.track)) alike.push(trip);
+    await pace?.();
+  }
+  if (alike.length === 0) return null;
+  // An identity also holds the time that a repair has cut away.
+  const covered = alike
+    .flatMap((trip) => identityOf(trip).stretches)
+    .map((each) => ({ ...each, outing: '' }));
+  const newMs = without([{ outing: '', from: startMs, to: endMs }], covered).reduce(
+    (sum, { from, to }) => sum + to - from,
+    0,
+  );
+  return { trips: alike, isWhole: isWhole || newMs <= (1 - NEARLY_ALL) * (endMs - startMs) };
+}
+
+function during(track: Track, fromMs: number, toMs: number): Track {
+  const isThen = (timeMs: number): boolean => timeMs >= fromMs && timeMs <= toMs;
+  const start = Math.max(0, track.timeMs?.findIndex(isThen) ?? 0);
+  return sliceTrack(track, { start, end: (track.timeMs?.findLastIndex(isThen) ?? -1) + 1 });
+}
+
 /** The closest in time come first. */
-async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: number): Promise<Trip[]> {
+async function ridesDuring({ db }: Needs, startMs: number, endMs: number): Promise<Trip[]> {
   const overlaps = and(
     between(trips.startedAtMs, startMs - LONGEST_TRIP_MS, endMs),
     gte(trips.endedAtMs, startMs),
@@ -56,8 +127,7 @@ async function ridesDuring({ db }: Pick<Context, 'db'>, startMs: number, endMs: 
 }
 
 /** Those that start at the same place, the closest in length first. */
-async function tripsAsLong({ db }: Pick<Context, 'db'>, track: Track, pace?: Pace): Promise<Trip[]> {
-  const distanceM = (await finishPaced(distanceSteps(track), pace))[track.length - 1];
+async function tripsAsLong({ db }: Needs, track: Track, distanceM: number): Promise<Trip[]> {
   const isAsLong = between(trips.distanceM, distanceM * (1 - SAME_LENGTH), distanceM * (1 + SAME_LENGTH));
   const found = await db.read.select().from(trips).where(and(isKept, isAsLong));
   const start = positionOf(track, 0);

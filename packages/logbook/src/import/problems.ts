@@ -2,6 +2,7 @@ export type ImportProblem =
   | {
       readonly code:
         | 'import-running'
+        | 'download-large-zip'
         | 'chosen-file-gone'
         | 'unknown-columns'
         | 'listed-file-missing'

@@ -1,14 +1,28 @@
 import type { Trip, TripEvent } from '../trips/trip.ts';
 
-/** Whether Overview's sums hold the trip. */
-export function counts(trip: Trip): boolean {
-  return trip.inTotals && trip.deletedAtMs === null;
+export type Countable = Pick<
+  Trip,
+  'kind' | 'sport' | 'isIndoor' | 'inTotals' | 'looksDriven' | 'isConfirmedRide'
+>;
+
+/** Road rides make the totals, the records and the heatmap. Indoor rides are added up apart. */
+export type Tally = 'road' | 'indoor';
+
+/** Why a trip is in neither tally. `isCounted` in trips/conditions.ts says the same in SQL. */
+export function whyUncounted(trip: Countable): 'route' | 'sport' | 'drive' | 'choice' | null {
+  if (trip.kind === 'route') return 'route';
+  if (trip.sport !== 'cycling') return 'sport';
+  if (trip.looksDriven && !trip.isConfirmedRide && !trip.isIndoor) return 'drive';
+  return trip.inTotals ? null : 'choice';
 }
 
-/** 1 when an event brings its trip into those sums, and -1 when it takes it out. */
-export function countChangeOf(event: TripEvent): 1 | -1 | 0 {
-  const countedBefore =
-    event.type === 'edited' ? counts(event.before) : event.type === 'deleted' && event.trip.inTotals;
-  if (counts(event.trip) === countedBefore) return 0;
-  return countedBefore ? -1 : 1;
+/** Which of Overview's sums hold the trip. */
+export function tallyOf(trip: Countable & Pick<Trip, 'deletedAtMs'>): Tally | null {
+  if (trip.deletedAtMs !== null || whyUncounted(trip)) return null;
+  return trip.isIndoor ? 'indoor' : 'road';
+}
+
+export function tallyBefore(event: TripEvent): Tally | null {
+  if (event.type === 'edited') return tallyOf(event.before);
+  return event.type === 'deleted' ? tallyOf({ ...event.trip, deletedAtMs: null }) : null;
 }

@@ -15,10 +15,10 @@ import type { CountedEdge, HeatLayer } from '@bike/core/heatmap/layers';
 import { decodeTrack } from '@bike/core/track/codec';
 import type { Steps } from '@bike/core/track/steps';
 import type { Track } from '@bike/core/track/track';
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
-import { countsWithin } from '../trips/conditions.ts';
+import { countsWithin, isOutdoors } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import { heatEdges, rideTraces } from './schema.ts';
 
@@ -61,7 +61,7 @@ export async function readTraces(reader: Reader, range: DayRange): Promise<Track
     .select({ trace: rideTraces.trace })
     .from(trips)
     .innerJoin(rideTraces, eq(rideTraces.tripId, trips.id))
-    .where(countsWithin(range));
+    .where(and(countsWithin(range), isOutdoors));
   return rows.map(({ trace }) => decodeTrack([trace]));
 }
 

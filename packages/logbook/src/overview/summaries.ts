@@ -1,11 +1,12 @@
 import { monthAround, monthOf } from '@bike/core/calendar/days';
 import type { Day, DayRange } from '@bike/core/calendar/days';
-import { combineSummaries } from '@bike/core/records/summary';
+import { asIndoor, combineSummaries } from '@bike/core/records/summary';
 import type { Summary } from '@bike/core/records/summary';
 import { between, eq } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
 import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
+import type { Trip } from '../trips/trip.ts';
 import { monthSummaries, rideSummaries } from './schema.ts';
 
 /** A ride's summary with its day, or a month's with the first of its days. */
@@ -14,12 +15,17 @@ export interface DatedSummary {
   readonly summary: Summary;
 }
 
-export function readRides(reader: Reader, range: DayRange): Promise<DatedSummary[]> {
-  return reader
-    .select({ day: trips.localDate, summary: rideSummaries.summary })
+export async function readRides(reader: Reader, range: DayRange): Promise<DatedSummary[]> {
+  const rides = await reader
+    .select({ day: trips.localDate, summary: rideSummaries.summary, isIndoor: trips.isIndoor })
     .from(trips)
     .innerJoin(rideSummaries, eq(rideSummaries.tripId, trips.id))
     .where(countsWithin(range));
+  return rides.map(counted);
+}
+
+function counted({ day, summary, isIndoor }: DatedSummary & { isIndoor: boolean }): DatedSummary {
+  return { day, summary: isIndoor ? asIndoor(summary) : summary };
 }
 
 /** In order. Without a range, every month that has a ride. */
@@ -36,8 +42,13 @@ export function combined(dated: readonly DatedSummary[]): Summary {
   return combineSummaries(dated.map(({ summary }) => summary));
 }
 
-export async function addToMonth(tx: Transaction, ride: DatedSummary): Promise<void> {
-  await writeMonth(tx, ride.day, combined([...(await readMonths(tx, monthAround(ride.day))), ride]));
+export async function addToMonth(
+  tx: Transaction,
+  { localDate: day, isIndoor }: Trip,
+  summary: Summary,
+): Promise<void> {
+  const ride = counted({ day, summary, isIndoor });
+  await writeMonth(tx, day, combined([...(await readMonths(tx, monthAround(day))), ride]));
 }
 
 /** A record cannot be subtracted, so a month that loses a ride is combined again from the others. */
@@ -47,7 +58,7 @@ export async function recountMonth(tx: Transaction, day: Day): Promise<void> {
 
 async function writeMonth(tx: Transaction, day: Day, summary: Summary): Promise<void> {
   const month = monthOf(day);
-  await (summary.trips === 0
+  await (summary.trips === 0 && !summary.indoor
     ? tx.delete(monthSummaries).where(eq(monthSummaries.month, month))
     : tx
         .insert(monthSummaries)

@@ -1,13 +1,16 @@
-import { computeFigures, isTooShortToSave, MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
+import { computeFigures, MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import { chainRides, timeSpanOf } from '@bike/core/repair/edits';
 import { applyRepair } from '@bike/core/repair/repair';
 import type { Repair } from '@bike/core/repair/repair';
+import { shareLandmarks } from '@bike/core/repair/share-landmarks';
 import { shareMedia } from '@bike/core/repair/share-media';
-import { findPauses } from '@bike/core/pauses/find-pauses';
+import { filePauseSteps } from '@bike/core/pauses/file-pauses';
+import { finish } from '@bike/core/track/steps';
 import type { Figures } from '@bike/core/track/ride';
 import { hasFoundPauses } from '../derived/entries/ride.ts';
 import { historyAfterRepair } from '../trips/edits.ts';
 import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
+import { isTooShortToKeep } from '../trips/too-short.ts';
 import type { TripDraft, WholeTrip } from '../trips/trip.ts';
 import { labelsAfterRepair } from './labels.ts';
 import type { Labels } from './labels.ts';
@@ -27,9 +30,14 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
   const rides = applyRepair(original.ride, repair);
   const media = shareMedia(original.ride, repair, rides, original.media);
   const labels = labelsAfterRepair([original], rides.length);
+  const landmarks = shareLandmarks(
+    original,
+    rides.map(({ track }) => track),
+  );
   const drafts = rides.map((ride, i) => ({
     ...inheritedFrom([original], i),
     ...labels[i],
+    ...landmarks[i],
     ride,
     media: media[i],
   }));
@@ -41,6 +49,8 @@ export function planMerge(trips: readonly WholeTrip[]): RepairPlan {
   const draft = {
     ...inheritedFrom(originals, 0),
     ...labelsAfterRepair(originals, 1)[0],
+    waypoints: originals.flatMap((trip) => trip.waypoints),
+    laps: originals.flatMap((trip) => trip.laps),
     ride: chainRides(originals.map((trip) => trip.ride)),
     media: [...new Map(originals.flatMap((trip) => trip.media).map((item) => [item.id, item])).values()],
   };
@@ -60,9 +70,7 @@ function planOf(
     draft: { ...draft, history: historyAfterRepair(originals, draft) },
     figures: figuresOnceSaved(draft),
   }));
-  const isTooShort = results.some(({ draft, figures }) =>
-    isTooShortToSave(draft.ride.track.length, figures.distanceM),
-  );
+  const isTooShort = results.some(({ draft, figures }) => isTooShortToKeep(draft, figures));
   return {
     originals,
     results,
@@ -71,8 +79,10 @@ function planOf(
   };
 }
 
-function figuresOnceSaved({ source, ride }: TripDraft): Figures {
-  return computeFigures(hasFoundPauses(source, ride) ? { ...ride, pauses: findPauses(ride.track) } : ride);
+function figuresOnceSaved({ source, ride, hasPlaces = true }: TripDraft): Figures {
+  return computeFigures(
+    hasFoundPauses(source, ride) ? { ...ride, pauses: finish(filePauseSteps(ride.track, hasPlaces)) } : ride,
+  );
 }
 
 function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<TripDraft, 'name' | 'ride'> {
@@ -80,13 +90,25 @@ function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<Trip
   // A route has no times to be dated by, and its parts must sort in order to merge again.
   const isDatedByImport = first.kind === 'route' || !first.ride.track.timeMs;
   const startedAtMs = isDatedByImport ? first.startedAtMs + part : undefined;
-  return { ...combineFields(INHERITED_FIELDS, originals), startedAtMs };
+  return {
+    ...combineFields(INHERITED_FIELDS, originals),
+    startedAtMs,
+    startPlace: first.isIndoor ? null : undefined,
+  };
 }
 
 function mergeProblem(originals: readonly WholeTrip[]): RepairProblem | null {
   if (originals.length < 2) return { code: 'merge-needs-two' };
   if (originals.some(({ kind }) => kind !== originals[0].kind)) {
     return { code: 'merge-mixes-kinds' };
+  }
+  const [{ sport, isIndoor, hasPlaces }] = originals;
+  if (
+    originals.some(
+      (trip) => trip.sport !== sport || trip.isIndoor !== isIndoor || trip.hasPlaces !== hasPlaces,
+    )
+  ) {
+    return { code: 'merge-mixes-sports' };
   }
   const spans = originals.map(({ ride }) => timeSpanOf(ride.track));
   const late = spans.findIndex(([startMs], i) => i > 0 && startMs < spans[i - 1][1]);

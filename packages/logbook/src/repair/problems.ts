@@ -3,6 +3,7 @@ export type RepairProblem =
       readonly code:
         | 'merge-needs-two'
         | 'merge-mixes-kinds'
+        | 'merge-mixes-sports'
         | 'merge-trip-deleted'
         | 'merge-too-large'
         | 'repair-not-undoable';

@@ -10,13 +10,15 @@ import type { Hints } from './hints.ts';
 import { identitiesAfterRepair } from './identities.ts';
 import { planMerge, planRepair } from './plans.ts';
 import type { RepairPlan } from './plans.ts';
+import { createRestoring } from './restore.ts';
+import type { Restoring } from './restore.ts';
 import { repairs } from './schema.ts';
 import { createUndo } from './undo.ts';
 import type { Undo } from './undo.ts';
 
 const MAX_MERGED_POINTS = 1_000_000;
 
-export interface Repairs extends Hints, Undo {
+export interface Repairs extends Hints, Restoring, Undo {
   planMerge(tripIds: readonly string[]): Promise<RepairPlan>;
   /** Adds the plan's trips and moves its originals to Recently deleted, all or nothing. */
   apply(plan: RepairPlan): Promise<Trip[]>;
@@ -54,6 +56,7 @@ export function createRepair(context: Context): Repairs {
 
   return {
     ...createHints(context),
+    ...createRestoring(context),
     ...createUndo(context),
     async planMerge(tripIds) {
       const ids = [...new Set(tripIds)];

@@ -3,8 +3,9 @@ import type { LatLon } from '@bike/core/geo/distance';
 import { circleAround, covers, SAME_DOOR_M } from '@bike/core/privacy/hidden-area';
 import { resizedArea, withPlacesHidden } from '@bike/core/privacy/one-circle';
 import { Mutex } from 'async-mutex';
+import { and } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { isKept } from '../trips/conditions.ts';
+import { isKept, isOutdoors } from '../trips/conditions.ts';
 import { removedAreasIn } from '../settings/entries.ts';
 import type { HiddenArea } from '../settings/values.ts';
 import { trips } from '../trips/schema.ts';
@@ -26,7 +27,7 @@ export function createHiddenAreas({ db, settings, newId }: Context): HiddenAreas
     db.read
       .select({ lat: trips.startLat, lon: trips.startLon })
       .from(trips)
-      .where(isKept)
+      .where(and(isKept, isOutdoors))
       .orderBy(trips.startedAtMs, trips.id);
 
   return {

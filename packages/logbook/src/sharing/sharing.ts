@@ -18,14 +18,15 @@ import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
-import { desc } from 'drizzle-orm';
+import { and, desc } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { RiderError } from '../errors.ts';
 import { documentFrom } from '../export/exports.ts';
 import type { ExportedFile } from '../export/exports.ts';
 import type { ExportPorts } from '../export/ports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
-import { isKept } from '../trips/conditions.ts';
+import { isKept, isOutdoors } from '../trips/conditions.ts';
 import { pacer } from '../pace.ts';
 import { trips } from '../trips/schema.ts';
 import type { HiddenArea } from '../settings/values.ts';
@@ -91,7 +92,7 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
       const lastStart = await context.db.read
         .select({ lat: trips.startLat, lon: trips.startLon })
         .from(trips)
-        .where(isKept)
+        .where(and(isKept, isOutdoors))
         .orderBy(desc(trips.startedAtMs))
         .limit(1)
         .get();
@@ -115,6 +116,7 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
     async preview(tripId, showsEnds, shownStayIds = []) {
       const pace = pacer();
       const trip = await context.trips.whole(tripId, pace);
+      if (!trip.hasPlaces) throw new RiderError({ code: 'trip-without-places' });
       // From the stored track: a ride that was marked as a route is shared without times, but had its stays.
       const doors = doorsOf(trip.ride.track);
       const isShown = (door: Door): boolean =>

@@ -2,7 +2,7 @@ import { foldText } from '@bike/core/text/fold';
 import { and, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
 import type { Database, Reader } from '../db/database.ts';
 import type { Job } from '../pace.ts';
-import { isKept } from './conditions.ts';
+import { isCounted, isKept } from './conditions.ts';
 import { fitName } from './labels.ts';
 import { trips as tripTable } from './schema.ts';
 import type { Trips } from './trips.ts';
@@ -36,15 +36,26 @@ export async function lastRecordedBike(reader: Reader): Promise<string | null> {
   return last?.bike ?? null;
 }
 
+/** Gives each name the spelling that it first had, among `bikes` or in an earlier call. */
+export function bikeSpeller(bikes: readonly Bike[]): (name: string | null) => string | null {
+  const spellings = new Map(bikes.map(({ name }) => [foldText(name), name]));
+  return (given) => {
+    const name = fitName(given ?? '');
+    const folded = foldText(name);
+    if (!spellings.has(folded)) spellings.set(folded, name);
+    return spellings.get(folded) || null;
+  };
+}
+
 export function createBikes(db: Database, trips: Pick<Trips, 'changeEach'>): Bikes {
-  const { id, bike, distanceM, inTotals, startedAtMs } = tripTable;
+  const { id, bike, distanceM, startedAtMs } = tripTable;
 
   const list = (): Promise<Bike[]> =>
     db.read
       .select({
         name: sql<string>`${bike}`,
         trips: count(),
-        distanceM: sql<number>`total(${distanceM} * ${inTotals})`,
+        distanceM: sql<number>`total(${distanceM} * ${isCounted})`,
       })
       .from(tripTable)
       .where(and(isKept, isNotNull(bike)))

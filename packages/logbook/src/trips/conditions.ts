@@ -8,9 +8,15 @@ export const MAX_SEARCH_LENGTH = 200;
 
 export const isKept: SQL = isNull(trips.deletedAtMs);
 
-/** The rides that Overview counts, by their local start date. */
+/** As `whyUncounted` has it. */
+export const isCounted = sql`(${trips.inTotals} and ${trips.sport} = 'cycling' and (not ${trips.looksDriven} or ${trips.isConfirmedRide} or ${trips.isIndoor}))`;
+
+/** Its places are real. */
+export const isOutdoors: SQL = eq(trips.isIndoor, false);
+
+/** The rides that Overview counts, indoor ones too, by their local start date. */
 export function countsWithin(range?: DayRange): SQL | undefined {
-  return and(isKept, eq(trips.inTotals, true), range && between(trips.localDate, range.from, range.to));
+  return and(isKept, isCounted, range && between(trips.localDate, range.from, range.to));
 }
 
 /** Every word occurs somewhere in the name, notes or start place. `instr` has no wildcards to escape. */

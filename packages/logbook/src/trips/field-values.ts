@@ -82,6 +82,7 @@ export function editedColumns(
   return {
     ...tidy,
     inTotals: tidy.inTotals && trip.kind === 'ride',
+    isIndoor: tidy.isIndoor || !trip.hasPlaces,
     searchText: foldText([tidy.name, tidy.notes, trip.startPlace].join('\n')),
   };
 }

@@ -1,3 +1,5 @@
+import type { Lap, Waypoint } from '@bike/core/track/marks';
+import { SPORTS } from '@bike/core/formats/sport';
 import { integer, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 import { editable, inherited, own } from './field.ts';
@@ -6,9 +8,13 @@ import type { History } from './history.ts';
 import { identitySchema } from './identity.ts';
 import type { RideIdentity } from './identity.ts';
 import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes } from './labels.ts';
+import { lapSchema, waypointSchema } from './landmarks.ts';
 
 const KINDS = ['ride', 'route'] as const;
 const SOURCES = ['recorded', 'imported'] as const;
+
+const flag = (initially: boolean) => integer({ mode: 'boolean' }).notNull().default(initially);
+const list = <Item>() => text({ mode: 'json' }).$type<readonly Item[]>().notNull().default([]);
 
 export const instantMs = z.number().min(-1e14).max(1e14);
 
@@ -35,6 +41,15 @@ export const TRIP_FIELDS = {
   inTotals: editable(integer({ mode: 'boolean' }).notNull(), z.boolean().default(true), {
     combine: (all) => all.includes(true),
   }),
+  sport: editable(text({ enum: SPORTS }).notNull().default('cycling'), z.enum(SPORTS).default('cycling')),
+  /** On a trainer. Any places that it has are a game's. */
+  isIndoor: editable(flag(false), z.boolean().default(false)),
+  /** The rider says that it was ridden, though it looks like a drive. */
+  isConfirmedRide: editable(flag(false), z.boolean().default(false), {
+    combine: (all) => all.includes(true),
+  }),
+  /** Without, its track is only an odometer, whose positions are never shown or exported. */
+  hasPlaces: inherited(flag(true), z.boolean().default(true)),
   /** A route was never ridden as it stands: it is dated by its import and stays out of totals and records. */
   kind: inherited(text({ enum: KINDS }).notNull(), z.enum(KINDS)),
   source: inherited(text({ enum: SOURCES }).notNull(), z.enum(SOURCES), {
@@ -43,6 +58,8 @@ export const TRIP_FIELDS = {
   followedTripId: inherited(text(), z.string().nullable().default(null)),
   // Any IANA name: another device may know zones that this one does not.
   timeZone: inherited(text().notNull(), z.string().regex(/^[\w+\-/:]{1,64}$/)),
+  waypoints: own(list<Waypoint>(), z.array(waypointSchema).readonly().default([])),
+  laps: own(list<Lap>(), z.array(lapSchema).readonly().default([])),
   startedAtMs: own(integer().notNull(), instantMs),
   startPlace: own(text(), z.string().nullable()),
   updatedAtMs: own(integer().notNull(), instantMs),

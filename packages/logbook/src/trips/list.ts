@@ -35,7 +35,9 @@ export interface Page<Item> {
 
 const { id, name, kind, inTotals, startedAtMs, timeZone, localDate } = trips;
 const { distanceM, movingS, elevGainM, thumbnail, cloudState } = trips;
+const { sport, isIndoor, hasPlaces, looksDriven, isConfirmedRide } = trips;
 export const LISTED_COLUMNS = {
+  ...{ sport, isIndoor, hasPlaces, looksDriven, isConfirmedRide },
   id,
   name,
   kind,

@@ -55,8 +55,8 @@ export async function prepareTrip(
     updatedAtMs: draft.updatedAtMs ?? clock.nowMs(),
   });
   await pace?.();
-  const { id, source } = fields;
-  const computed = await rules.compute({ id, kind, source, given: { track, pauses }, db, pace });
+  const { id, source, hasPlaces } = fields;
+  const computed = await rules.compute({ id, kind, source, hasPlaces, given: { track, pauses }, db, pace });
   const row: Trip = {
     ...fields,
     ...editedColumns(fields),
@@ -64,7 +64,7 @@ export async function prepareTrip(
     localDate: localDateOf(startedAtMs, draft.timeZone),
     startLat: start.lat,
     startLon: start.lon,
-    ...(computed.columns as Pick<Trip, keyof Figures | 'thumbnail'>),
+    ...(computed.columns as Pick<Trip, keyof Figures | 'thumbnail' | 'looksDriven'>),
     pointCount: track.length,
     segmentCount: track.segmentStarts.length,
     deletedAtMs: null,

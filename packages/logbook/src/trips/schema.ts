@@ -27,6 +27,8 @@ export const trips = sqliteTable(
     pointCount: integer().notNull(),
     segmentCount: integer().notNull(),
     thumbnail: text().notNull(),
+    /** By car or train from end to end, to judge by its speed. */
+    looksDriven: integer({ mode: 'boolean' }).notNull().default(false),
     /** Name, notes and start place through `foldText`. */
     searchText: text().notNull(),
 

@@ -36,7 +36,11 @@ test('each failure of a download has its own code', async (t) => {
     [{ code: 'download-refused', status: 404 }, (response) => response.writeHead(404).end(gpx)],
     [badFile('web-page'), (response) => response.end('<!DOCTYPE html><title>Sign in</title>')],
     [badFile('empty'), (response) => response.writeHead(204).end()],
-    [TOO_LARGE, (response) => response.writeHead(200, { 'content-length': 21 * 2 ** 20 }).flushHeaders()],
+    [TOO_LARGE, (response) => response.writeHead(200, { 'content-length': 21 * 2 ** 20 }).write(gpx)],
+    [
+      { code: 'download-large-zip' },
+      (response) => response.writeHead(200, { 'content-length': 2 ** 30 }).write('PK\x03\x04'),
+    ],
     [TOO_LARGE, endless],
     [
       TOO_LARGE,

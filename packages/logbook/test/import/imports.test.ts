@@ -84,7 +84,7 @@ test('a ride that is there is pointed out by time and geometry, and can be saved
     generateRide({ start: points.at(-1), startMs: points.at(-1).timeMs + 1000 }).track,
   )[0];
   assert.ok(
-    !(await duplicateIn(stravaGpx(trackOf([[...points, ...onwards]])))),
+    (await previewOf(logbook, stravaGpx(trackOf([[...points, ...onwards]])))).isDuplicateInPart,
     'a longer ride of which a part is there',
   );
 

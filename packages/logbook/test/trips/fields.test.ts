@@ -12,17 +12,31 @@ const SAVED = {
   notes: 'Headwind',
   bike: 'Tourer',
   inTotals: false,
+  sport: 'running',
+  isIndoor: true,
+  isConfirmedRide: true,
+  hasPlaces: true,
   kind: 'ride',
   source: 'imported',
   followedTripId: '0c000000-0000-4000-8000-000000000002',
   timeZone: 'Asia/Tokyo',
+  waypoints: [{ lat: 52.5, lon: 13.4, name: 'Café', kind: 'Food', note: null, elevM: 40 }],
+  laps: [{ startMs: 1, endMs: 2 }],
   startedAtMs: 1_700_000_000_000,
   startPlace: 'Somewhere',
   updatedAtMs: 1_700_000_100_000,
   identity: { stretches: [{ outing: 'coast', from: 0, to: 1e13 }], chosenAtMs: 5 },
   history: { fields: { name: [[1, 2]] }, media: {} },
 };
-const EDITED = { name: 'Hill road', notes: 'Tailwind', bike: null, inTotals: true };
+const EDITED = {
+  name: 'Hill road',
+  notes: 'Tailwind',
+  bike: null,
+  inTotals: true,
+  sport: 'cycling',
+  isIndoor: false,
+  isConfirmedRide: false,
+};
 
 test('every field reaches another device, and goes through edits, a split and its undo as its role says', async (t) => {
   assert.deepEqual([Object.keys(SAVED), Object.keys(EDITED)], [FIELD_NAMES, EDITABLE_FIELDS]);

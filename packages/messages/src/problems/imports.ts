@@ -4,6 +4,7 @@ import type { Wording } from '../wording.ts';
 
 export const imports: Wording<ImportProblem> = {
   'download-refused': ({ status }) => i18n.t('The site did not send the file (HTTP {status})', { status }),
+  'download-large-zip': () => i18n.t('This ZIP is too large to fetch here'),
   'import-too-short': ({ minDistanceM }) =>
     i18n.t('A trip needs at least 2 points and {minDistanceM} m.', { minDistanceM }),
   'import-running': () => i18n.t('Another import is running. Wait for it to end, or cancel it.'),

@@ -1,3 +1,6 @@
+import { FileError } from '@bike/core/formats/file-error';
+import type { Leniency } from '@bike/logbook/import/preview';
+import { i18n } from '@bike/messages/i18n';
 import { explainImportFailure } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
@@ -27,8 +30,14 @@ function ImportSteps({ filesKey }: { filesKey: string | undefined }): ReactEleme
     const files = filesOf(filesKey);
     return files.length > 0 ? { files } : null;
   });
-  const startOver = (): void => setSource(null);
-  const { state, label } = useImport(source);
+  const [leniency, setLeniency] = useState<Leniency>({});
+  function choose(chosen: ImportSource | null): void {
+    setSource(chosen);
+    setLeniency({});
+  }
+  const startOver = (): void => choose(null);
+  const { state, label } = useImport(source, leniency);
+  const offer = state.step === 'failed' ? offerAfter(state.error) : null;
   const { preview, many } = state.step === 'ready' ? state.result : {};
   const failure = state.step === 'failed' && explainImportFailure(state.error);
 
@@ -40,14 +49,37 @@ function ImportSteps({ filesKey }: { filesKey: string | undefined }): ReactEleme
   if (preview) return <Preview preview={preview} onChooseAnother={startOver} />;
   return (
     <Screen>
-      {failure && <Banner tone="danger" title={failure.title} message={failure.advice} />}
+      {failure && (
+        <Banner
+          tone="danger"
+          title={failure.title}
+          message={offer?.advice ?? failure.advice}
+          action={
+            offer
+              ? { label: offer.label, onPress: () => setLeniency({ ...leniency, ...offer.leniency }) }
+              : undefined
+          }
+        />
+      )}
       {state.step === 'working' ? (
         <Section padded>
           <ProgressBar label={label} fraction={state.fraction} onCancel={startOver} />
         </Section>
       ) : (
-        <SourceChooser link={link} onChangeLink={setLink} onChoose={setSource} />
+        <SourceChooser link={link} onChangeLink={setLink} onChoose={choose} />
       )}
     </Screen>
   );
+}
+
+/** What can still be made of a file that was refused. */
+function offerAfter(error: unknown): { advice: string; label: string; leniency: Leniency } | null {
+  if (!(error instanceof FileError)) return null;
+  if (error.canRescue) {
+    const advice = i18n.t('It ends part-way, as after a dead battery. The ride up to there can be saved.');
+    return { advice, label: i18n.t('Rescue it'), leniency: { rescue: true } };
+  }
+  if (!error.holdsWorkout) return null;
+  const advice = i18n.t('It holds a timed workout without positions, such as a ride on a trainer.');
+  return { advice, label: i18n.t('Import as an indoor ride'), leniency: { workout: true } };
 }

@@ -2,7 +2,7 @@ import { extentOf } from '@bike/core/math/extent';
 import type { ImportPreview } from '@bike/logbook/import/preview';
 import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -18,8 +18,11 @@ const SENSORS = [
 /** What the file holds, and what of it is left out. */
 export function PreviewFacts({
   preview: { file, draft, figures },
+  children,
 }: {
   preview: ImportPreview;
+  /** Goes under the main figures. */
+  children: ReactNode;
 }): ReactElement {
   const format = useFormat();
   const { track } = file;
@@ -45,6 +48,7 @@ export function PreviewFacts({
           />
         </FigureGrid>
       </Section>
+      {children}
       {leftOut.length > 0 && (
         <Section title={i18n.t('Left out')}>
           {leftOut.map((note) => (
@@ -58,6 +62,10 @@ export function PreviewFacts({
         )}
         <Row title={i18n.t('Format')} value={file.format.toUpperCase()} />
         <Row title={i18n.t('Segments')} value={format.number(track.segmentStarts.length)} />
+        {draft.laps.length > 1 && <Row title={i18n.t('Laps')} value={format.number(draft.laps.length)} />}
+        {draft.waypoints.length > 0 && (
+          <Row title={i18n.t('Waypoints')} value={format.number(draft.waypoints.length)} />
+        )}
         {sensors.length > 0 && <Row title={i18n.t('Sensors')} subtitle={sensors.join(', ')} />}
       </Section>
     </>

@@ -12,6 +12,7 @@ import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { ComingFrom } from './ComingFrom';
 import type { ImportSource } from './use-import';
 
 interface SourceChooserProps {
@@ -69,6 +70,7 @@ export function SourceChooser({ link, onChangeLink, onChoose }: SourceChooserPro
         />
         <Button label={i18n.t('Download')} variant="secondary" onPress={download} />
       </Section>
+      <ComingFrom />
     </>
   );
 }

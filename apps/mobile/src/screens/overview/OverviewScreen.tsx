@@ -18,7 +18,7 @@ import { useLayout } from '../../ui/use-layout';
 import { DistanceBars } from './DistanceBars';
 import { HeatmapView } from './HeatmapView';
 import { PeriodPager } from './PeriodPager';
-import { PeriodTotals } from './PeriodTotals';
+import { IndoorTotals, PeriodTotals } from './PeriodTotals';
 import { Records } from './Records';
 import { spanOf, useNeighbour, usePeriod, type PeriodParams } from './use-period';
 
@@ -53,7 +53,8 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
         )}
       </View>
       {!period && <QueryFallback query={query} />}
-      {period?.summary.trips === 0 && <NoRides period={period} />}
+      {period?.summary.indoor && <IndoorTotals totals={period.summary.indoor} />}
+      {period?.summary.trips === 0 && !period.summary.indoor && <NoRides period={period} />}
       {period && period.summary.trips > 0 && (
         <>
           <DistanceBars

@@ -47,6 +47,19 @@ export function PeriodTotals({
   );
 }
 
+export function IndoorTotals({ totals }: { totals: Totals }): ReactElement {
+  const format = useFormat();
+  return (
+    <Section padded title={i18n.t('Indoor')}>
+      <FigureGrid columns={3}>
+        <Figure size="small" label={i18n.t('Rides')} value={format.parts.number(totals.trips)} />
+        <Figure size="small" label={i18n.t('Time')} value={format.parts.duration(totals.movingS)} />
+        <Figure size="small" label={i18n.t('Distance')} value={format.parts.distance(totals.distanceM)} />
+      </FigureGrid>
+    </Section>
+  );
+}
+
 function changeNote(change: number, show: (value: number) => Parts): string {
   const amount = textOf(show(Math.abs(change)));
   return amount === textOf(show(0)) ? i18n.t('No change') : `${change > 0 ? '+' : '−'}${amount}`;

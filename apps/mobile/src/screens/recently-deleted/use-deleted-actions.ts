@@ -7,6 +7,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 import { cloudNotesOnErase } from '../backup/deletion-wording';
+import { useRestoreTrip } from './use-restore-trip';
 
 interface DeletedActions {
   /** Asks whether to restore or erase one trip. */
@@ -16,19 +17,25 @@ interface DeletedActions {
 }
 
 export function useDeletedActions(): DeletedActions {
-  const { trips, backup } = useLogbook();
+  const { trips, repair, backup } = useLogbook();
   const dialogs = useDialogs();
 
-  /** A trip that was chosen by its `name` is called by it. Others are counted. */
-  async function restore(ids: readonly string[], name?: string): Promise<void> {
-    const count = ids.length;
-    const [during, after] = name
-      ? [i18n.t('Restoring “{name}”', { name }), i18n.t('Restored “{name}”', { name })]
-      : [
-          i18n.t('Restoring {count, plural, one {# trip} other {# trips}}', { count }),
-          i18n.t('Restored {count, plural, one {# trip} other {# trips}}', { count }),
-        ];
-    if (await dialogs.showProgress(during, (job) => trips.restore(ids, job))) showToast(after);
+  const restoreTrip = useRestoreTrip();
+
+  async function restoreAll(ids: readonly string[]): Promise<void> {
+    let count = 0;
+    const during = i18n.t('Restoring {count, plural, one {# trip} other {# trips}}', { count: ids.length });
+    if (!(await dialogs.showProgress(during, async (job) => (count = await repair.restoreOnce(ids, job)))))
+      return;
+    const left = ids.length - count;
+    showToast(
+      left === 0
+        ? i18n.t('Restored {count, plural, one {# trip} other {# trips}}', { count })
+        : i18n.t(
+            'Restored {count, plural, one {# trip} other {# trips}}. {left, plural, one {# stays, since you have that ride} other {# stay, since you have those rides}} already.',
+            { count, left },
+          ),
+    );
   }
 
   async function erase(ids: readonly string[], name?: string): Promise<void> {
@@ -50,16 +57,17 @@ export function useDeletedActions(): DeletedActions {
       const chosen = await dialogs.choose({
         title: name,
         options: [
-          { value: restore, label: i18n.t('Restore'), icon: Undo },
-          { value: erase, label: i18n.t('Erase now'), icon: Trash, destructive: true },
+          { value: 'restore', label: i18n.t('Restore'), icon: Undo },
+          { value: 'erase', label: i18n.t('Erase now'), icon: Trash, destructive: true },
         ],
       });
-      await chosen?.([id], name);
+      if (chosen === 'restore') restoreTrip.run({ id, name });
+      if (chosen === 'erase') await erase([id], name);
     }),
     restoreAll: useAction(async () => {
       const ids = await trips.deletedIds();
       const title = i18n.t('Restore {count, plural, one {# trip} other {# trips}}?', { count: ids.length });
-      if (await dialogs.confirm({ title, confirmLabel: i18n.t('Restore') })) await restore(ids);
+      if (await dialogs.confirm({ title, confirmLabel: i18n.t('Restore') })) await restoreAll(ids);
     }),
     eraseAll: useAction(async () => erase(await trips.deletedIds())),
   };

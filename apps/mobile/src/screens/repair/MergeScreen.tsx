@@ -62,11 +62,13 @@ function MergePreview({ plan }: { plan: RepairPlan }): ReactElement {
     <MapLayout
       mapShare={0.3}
       map={
-        <MapView
-          label={i18n.t('Map of the merged trip')}
-          lines={[{ id: 'merged', paths, ...style }]}
-          markers={endMarkers(paths)}
-        />
+        originals[0].hasPlaces ? (
+          <MapView
+            label={i18n.t('Map of the merged trip')}
+            lines={[{ id: 'merged', paths, ...style }]}
+            markers={endMarkers(paths)}
+          />
+        ) : null
       }
       footer={
         <Button

@@ -65,7 +65,7 @@ export function RepairEditor({ trip, original, digest, flaw }: RepairEditorProps
   return (
     <MapLayout
       mapShare={0.26}
-      map={<SelectionMap line={digest.line} selection={selection} />}
+      map={original.hasPlaces ? <SelectionMap line={digest.line} selection={selection} /> : null}
       footer={
         <Button
           label={saveLabels()[selection.tool]}

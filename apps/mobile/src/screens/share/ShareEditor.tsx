@@ -27,7 +27,7 @@ import type { Shown } from './DoorRows';
 import { pngOf, RidePicture } from './RidePicture';
 import { ShareMap } from './ShareMap';
 
-type Form = ExportFormat | 'picture';
+type Form = Exclude<ExportFormat, 'fit'> | 'picture';
 
 const formOptions = () =>
   [

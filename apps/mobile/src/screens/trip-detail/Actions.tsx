@@ -1,3 +1,4 @@
+import { whyUncounted } from '@bike/logbook/overview/counting';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
@@ -12,12 +13,15 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { CloudRow } from '../backup/CloudRow';
 import { ExportRows } from '../export/ExportRows';
+import { SportRows } from '../trips/SportRows';
 import { useDeleteTrips } from '../trips/use-delete-trips';
 
 export function Actions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { trips } = useLogbook();
-  const count = useAction((inTotals: boolean) => trips.edit(trip.id, { inTotals }));
+  const count = useAction((inTotals: boolean) =>
+    trips.edit(trip.id, { inTotals, isConfirmedRide: inTotals && trip.looksDriven }),
+  );
   const remove = useDeleteTrips(() => navigation.canGoBack() && navigation.goBack());
 
   return (
@@ -27,12 +31,13 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
         <ExportRows trip={trip} />
       </Section>
       <Section>
-        {trip.kind === 'ride' && (
+        {trip.kind === 'ride' && <SportRows trip={trip} onChange={(change) => trips.edit(trip.id, change)} />}
+        {trip.kind === 'ride' && trip.sport === 'cycling' && (
           <SwitchRow
             icon={Sigma}
             title={i18n.t('Count in totals')}
             subtitle={i18n.t('Overview and records')}
-            value={trip.inTotals}
+            value={!whyUncounted(trip)}
             onChange={count.run}
           />
         )}

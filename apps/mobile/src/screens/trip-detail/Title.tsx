@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
+import { sportName } from '../trips/sports';
 
 const LONGEST_LARGE_NAME = 22;
 
@@ -46,7 +47,7 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
 
 /** Leaves out what the name says already, as a default name does. */
 function whenAndWhere(
-  { name, kind, startedAtMs, endedAtMs, timeZone, startPlace }: Trip,
+  { name, kind, startedAtMs, endedAtMs, timeZone, startPlace, sport, isIndoor }: Trip,
   format: Format,
 ): string {
   const [date, endDate] = [startedAtMs, endedAtMs].map((ms) => format.date(ms, timeZone));
@@ -58,7 +59,8 @@ function whenAndWhere(
       : date === endDate
         ? `${day}, ${start}–${end}`
         : `${date} – ${endDate}`;
-  return startPlace && !name.includes(startPlace) ? `${when} · ${startPlace}` : when;
+  const where = isIndoor ? i18n.t('Indoor') : startPlace && !name.includes(startPlace) && startPlace;
+  return [sport !== 'cycling' && sportName(sport), when, where].filter(Boolean).join(' · ');
 }
 
 const styles = StyleSheet.create({

@@ -3,8 +3,6 @@ import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useAction } from '../../state/use-action';
-import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { Banner } from '../../ui/Banner';
 import { MapLayout } from '../../ui/MapLayout';
@@ -13,9 +11,11 @@ import { NotesAndBike } from '../bikes/NotesAndBike';
 import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
 import { MediaStrip } from '../media/MediaStrip';
+import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
+import { DriveNotice } from './DriveNotice';
 import { EnlargeButton } from './EnlargeButton';
 import { Figures } from './Figures';
 import { PlaybackBar } from './PlaybackBar';
@@ -39,17 +39,20 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
     <MapLayout
       mapShare={isMapLarge ? MAP_SHARES.enlarged : cramped ? MAP_SHARES.besideLargeText : undefined}
       map={
-        <TripMap
-          trip={trip}
-          digest={digest}
-          playhead={playhead}
-          controls={<EnlargeButton isLarge={isMapLarge} onChange={setMapLarge} />}
-        />
+        trip.hasPlaces ? (
+          <TripMap
+            trip={trip}
+            digest={digest}
+            playhead={playhead}
+            controls={<EnlargeButton isLarge={isMapLarge} onChange={setMapLarge} />}
+          />
+        ) : null
       }
-      footer={<PlaybackBar profile={digest.profile} playhead={playhead} />}
+      footer={trip.hasPlaces && <PlaybackBar profile={digest.profile} playhead={playhead} />}
     >
       <Title trip={trip} />
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
+      {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
       {isSettled && (
         <>
@@ -58,8 +61,8 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           <Splits splits={digest.splits[units]} />
           {isKept && (
             <>
-              <FollowButton trip={trip} />
-              <SameRouteSection trip={trip} />
+              {!trip.isIndoor && <FollowButton trip={trip} />}
+              {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <NotesAndBike trip={trip} />
               <Actions trip={trip} />
             </>
@@ -71,13 +74,12 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
 }
 
 function DeletedBanner({ trip }: { trip: Trip }): ReactElement {
-  const { trips } = useLogbook();
-  const restore = useAction(() => trips.restore([trip.id]));
+  const restore = useRestoreTrip();
   return (
     <Banner
       tone="warning"
       title={i18n.t('This trip is in Recently deleted')}
-      action={{ label: i18n.t('Restore'), onPress: restore.run, busy: restore.isBusy }}
+      action={{ label: i18n.t('Restore'), onPress: () => restore.run(trip), busy: restore.isBusy }}
     />
   );
 }

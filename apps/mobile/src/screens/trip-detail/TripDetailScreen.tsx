@@ -26,7 +26,7 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
     read: ({ digests }) => digests.get(tripId),
   });
 
-  const canShare = trip.data?.deletedAtMs === null;
+  const canShare = trip.data?.deletedAtMs === null && trip.data.hasPlaces;
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () =>

@@ -14,6 +14,7 @@ import { MapView } from '../../map/MapView';
 import type { Camera, MovingMarker } from '../../map/model';
 import { endMarkers, RiderDot } from '../../map/pins';
 import { metresPerPoint } from '../../map/projection';
+import { waypointMarkers } from '../../map/waypoint-markers';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
@@ -56,6 +57,7 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
     () => pauseMarkers(digest.stops, format, (stop) => playhead.scrubTo(stop.distanceM)),
     [digest, format, playhead],
   );
+  const waypoints = useMemo(() => waypointMarkers(trip.waypoints), [trip.waypoints]);
   const media = useMediaMarkers(trip);
   const hasMedia = Boolean(useTripMedia(trip.id).data?.length);
   const write = (value: number): string =>
@@ -66,7 +68,7 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
       <MapView
         label={i18n.t('Map of {name}', { name: trip.name })}
         {...{ lines, fit, moving, onCameraSettled }}
-        markers={[pauses, ...endMarkers(lines[0].paths), media]}
+        markers={[waypoints, pauses, ...endMarkers(lines[0].paths), media]}
         legend={shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
         headroomPt={hasMedia ? MEDIA_PIN_HEADROOM_PT : 0}
         controls={

@@ -1,3 +1,4 @@
+import { whyUncounted } from '@bike/logbook/overview/counting';
 import type { ListedTrip } from '@bike/logbook/trips/list';
 import { textOf } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
@@ -11,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
+import { sportName } from './sports';
 
 const THUMBNAIL_SIZE = 64;
 /** With less room for text than this, names need the whole row. */
@@ -45,9 +47,7 @@ export function TripRow({
   const when =
     trip.kind === 'route'
       ? i18n.t('Route · {date}', { date: format.date(trip.startedAtMs, trip.timeZone) })
-      : trip.inTotals
-        ? date
-        : i18n.t('{date} · Not in totals', { date });
+      : [date, remarkOn(trip)].filter(Boolean).join(' · ');
   const distance = format.parts.distance(trip.distanceM);
   const others = [
     trip.movingS > 0 && format.duration(trip.movingS),
@@ -63,7 +63,7 @@ export function TripRow({
     >
       <Separator inset={leading || !hasThumbnail ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
       {leading}
-      {hasThumbnail && <RouteThumbnail path={trip.thumbnail} size={THUMBNAIL_SIZE} />}
+      {hasThumbnail && <RouteThumbnail path={trip.hasPlaces ? trip.thumbnail : null} size={THUMBNAIL_SIZE} />}
       <View style={styles.words}>
         <Text variant="callout" weight="600" numberOfLines={cramped ? 3 : 1}>
           {trip.name}
@@ -91,6 +91,19 @@ export function TripRow({
       {trailing}
     </Pressable>
   );
+}
+
+function remarkOn(trip: ListedTrip): string | null {
+  switch (whyUncounted(trip)) {
+    case 'sport':
+      return sportName(trip.sport);
+    case 'drive':
+      return i18n.t('A drive, not in totals');
+    case 'choice':
+      return i18n.t('Not in totals');
+    default:
+      return trip.isIndoor ? i18n.t('Indoor') : null;
+  }
 }
 
 const styles = StyleSheet.create({

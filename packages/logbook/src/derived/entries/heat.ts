@@ -3,7 +3,7 @@ import { encodeTrack } from '@bike/core/track/codec';
 import { finish, finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
 import type { Reader } from '../../db/database.ts';
-import { countChangeOf, counts } from '../../overview/counting.ts';
+import { tallyBefore, tallyOf } from '../../overview/counting.ts';
 import { changeHeat, edgeListSteps } from '../../overview/heat.ts';
 import { rideTraces } from '../../overview/schema.ts';
 import { derivation } from '../derivation.ts';
@@ -36,15 +36,15 @@ export const heat = derivation({
       .insert(rideTraces)
       .values({ tripId: trip.id, trace: data })
       .onConflictDoUpdate({ target: rideTraces.tripId, set: { trace: data } });
-    if (!counts(trip)) return;
+    if (tallyOf(trip) !== 'road') return;
     if (before) await changeHeat(tx, trip.localDate, finish(edgeListSteps(before)), -1);
     await changeHeat(tx, trip.localDate, edges, 1);
   },
   async onChange(tx, event) {
-    const by = countChangeOf(event);
-    if (!by) return;
+    const isIn = tallyOf(event.trip) === 'road';
+    if (isIn === (tallyBefore(event) === 'road')) return;
     const data = await storedTrace(tx, event.trip.id);
-    if (data) await changeHeat(tx, event.trip.localDate, finish(edgeListSteps(data)), by);
+    if (data) await changeHeat(tx, event.trip.localDate, finish(edgeListSteps(data)), isIn ? 1 : -1);
   },
 });
 

@@ -1,4 +1,4 @@
-import { pauseSteps } from '@bike/core/pauses/find-pauses';
+import { filePauseSteps } from '@bike/core/pauses/file-pauses';
 import type { Ride } from '@bike/core/track/ride';
 import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
@@ -18,8 +18,10 @@ export const pauses = derivation({
   name: 'pauses',
   version: 2,
   needs: {},
-  compute: async ({ source, given, pace }) =>
-    hasFoundPauses(source, given) ? await finishPaced(pauseSteps(given.track), pace) : given.pauses,
+  compute: async ({ source, hasPlaces, given, pace }) =>
+    hasFoundPauses(source, given)
+      ? await finishPaced(filePauseSteps(given.track, hasPlaces), pace)
+      : given.pauses,
   async store(tx, found, { trip }) {
     await tx
       .insert(tripPauses)

@@ -4,7 +4,7 @@ import type { Summary } from '@bike/core/records/summary';
 import { finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
 import type { Reader } from '../../db/database.ts';
-import { countChangeOf, counts } from '../../overview/counting.ts';
+import { tallyBefore, tallyOf } from '../../overview/counting.ts';
 import { rideSummaries } from '../../overview/schema.ts';
 import { addToMonth, recountMonth } from '../../overview/summaries.ts';
 import { derivation } from '../derivation.ts';
@@ -39,14 +39,15 @@ export const summary = derivation({
       .insert(rideSummaries)
       .values({ tripId, summary: ride })
       .onConflictDoUpdate({ target: rideSummaries.tripId, set: { summary: ride } });
-    if (counts(trip)) await (before ? recountMonth(tx, day) : addToMonth(tx, { day, summary: ride }));
+    if (tallyOf(trip)) await (before ? recountMonth(tx, day) : addToMonth(tx, trip, ride));
   },
   async onChange(tx, event) {
-    const { id, localDate: day } = event.trip;
-    const by = countChangeOf(event);
-    if (by === -1) await recountMonth(tx, day);
-    const ride = by === 1 && (await storedSummary(tx, id));
-    if (ride) await addToMonth(tx, { day, summary: ride });
+    const { trip } = event;
+    const before = tallyBefore(event);
+    if (before === tallyOf(trip)) return;
+    if (before) return recountMonth(tx, trip.localDate);
+    const ride = await storedSummary(tx, trip.id);
+    if (ride) await addToMonth(tx, trip, ride);
   },
 });
 

@@ -1,4 +1,5 @@
-import { inArray, sql } from 'drizzle-orm';
+import type { Sport } from '@bike/core/formats/sport';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { RiderError } from '../../errors.ts';
 import type { Media } from '../../media/media.ts';
@@ -32,9 +33,11 @@ export interface BulkImport {
   status(): Promise<BulkImportStatus | null>;
   /** In the order of reading. */
   report(): Promise<BulkResult[]>;
+  /** Answers a line of the report that asks for its trip's sport. */
+  settleSport(result: BulkResult, sport: Sport): Promise<void>;
   /** What is imported so far stays. */
   cancel(): Promise<void>;
-  /** Moves every trip that the import added to Recently deleted. */
+  /** Moves every trip that the import added, repaired or not, to Recently deleted. */
   undo(): Promise<void>;
   retry(): Promise<void>;
   dismiss(): Promise<void>;
@@ -102,6 +105,20 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
         .select()
         .from(bulkResults)
         .orderBy(sql`rowid`),
+    settleSport: ({ importId, key, tripId, remarks }, sport) =>
+      db.write(async (tx) => {
+        const doubt = remarks?.find((remark) => remark.code === 'sport-unclear');
+        if (!doubt || !tripId) return;
+        const others = remarks?.filter((remark) => remark !== doubt) ?? [];
+        const inTotals = !others.some(({ code }) => code === 'partly-there');
+        const bike = (sport === 'cycling' && doubt.gear) || undefined;
+        await context.trips.within(tx).edit(tripId, { sport, inTotals, bike });
+        await tx
+          .update(bulkResults)
+          .set({ remarks: others.length > 0 ? others : null })
+          .where(and(eq(bulkResults.importId, importId), eq(bulkResults.key, key)));
+        tx.changed(BULK_IMPORT_TOPIC);
+      }),
     cancel: () =>
       db.write(async (tx) => {
         tx.afterCommit(() => worker.abort());

@@ -1,4 +1,4 @@
-import { activityKindOf } from '@bike/core/archive/activity-kind';
+import { isListedAsOtherSport } from '@bike/core/archive/activity-kind';
 import { readStravaTable } from '@bike/core/archive/strava-table';
 import type { Listing } from '@bike/core/archive/strava-table';
 import type { Pace } from '@bike/core/pace';
@@ -94,7 +94,7 @@ function stemOf(path: string): string {
 }
 
 function verdictWithoutTrack({ path, sport }: Listing): Verdict {
-  return path && activityKindOf(sport, null) !== 'other-sport'
+  return path && !isListedAsOtherSport(sport)
     ? { outcome: 'failed', remarks: [{ code: 'listed-file-missing' }] }
     : { outcome: 'no-route', remarks: [{ code: 'no-file-at-strava' }] };
 }

@@ -3,7 +3,12 @@ import type { Problem } from '../../problems.ts';
 export type ImportNote =
   | {
       readonly code:
-        | 'virtual-ride'
+        | 'indoor-ride'
+        | 'drive'
+        | 'made-up-times'
+        | 'damage-cut-off'
+        | 'damage-checksum'
+        | 'enriched'
         | 'other-sport'
         | 'no-file-at-strava'
         | 'repaired-since'
@@ -11,7 +16,9 @@ export type ImportNote =
         | 'from-gpx-alone';
     }
   | { readonly code: 'listed-sport'; readonly sport: string }
-  | { readonly code: 'same-as'; readonly name: string }
+  /** `gear` becomes its bike if the rider says that it is a ride. */
+  | { readonly code: 'sport-unclear'; readonly sport: string; readonly gear: string | null }
+  | { readonly code: 'same-as' | 'partly-there' | 'merged-since'; readonly name: string }
   | { readonly code: 'media-missing'; readonly count: number }
   /** A sentence that release 1 stored. */
   | { readonly code: 'as-written'; readonly text: string };

@@ -1,8 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/database.ts';
 import { RiderError } from '../../errors.ts';
 import type { Media } from '../../media/media.ts';
 import { pacer, throwIfCancelled } from '../../pace.ts';
+import { bikeSpeller } from '../../trips/bikes.ts';
+import { identityOf } from '../../trips/identity.ts';
 import { fitName } from '../../trips/labels.ts';
 import { unpackEntry } from './entry.ts';
 import { scratchFolderOf } from './folders.ts';
@@ -29,52 +32,62 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
   const { db, files, trips, settings, newId } = context;
   const isThis = eq(bulkImports.id, row.id);
   const pace = pacer({ signal });
+  const namedIds = new Set<string>();
+  const spellBike = bikeSpeller(await trips.bikes.list());
 
-  async function judge(task: Task): Promise<Verdict> {
-    if (task.type === 'settled') return task.verdict;
+  async function judge(task: Task): Promise<Verdict[]> {
+    if (task.type === 'settled') return [task.verdict];
     let folder: string | undefined;
     const unpack: TaskTools['unpack'] = (entry) =>
       unpackEntry(files, `${(folder ??= `${scratchFolderOf(row.id)}/${newId()}`)}/${newId()}`, entry, pace);
-    const tools = { context, media, choices: row.choices, pace, unpack };
+    const tools = { context, media, choices: row.choices, pace, unpack, spellBike, namedIds };
     try {
-      return await (task.type === 'track' ? readTrack(task, tools) : readOwnTrip(task, tools));
+      return task.type === 'track' ? await readTrack(task, tools) : [await readOwnTrip(task, tools)];
     } finally {
       if (folder) await files.delete(folder);
     }
   }
 
-  function commit(
-    task: Task,
-    { outcome, title = task.title, remarks, add, restoreId }: Verdict,
-  ): Promise<void> {
+  async function record(tx: Transaction, task: Task, key: string, verdict: Verdict): Promise<void> {
+    const { outcome, title = task.title, remarks, add, restoreId, edits = [] } = verdict;
+    const writer = trips.within(tx, task.type === 'own-trip' ? 'archive' : 'rider');
+    if (restoreId) await writer.restore(restoreId);
+    const trip = add ? await writer.add(add) : restoreId ? await writer.get(restoreId) : null;
+    if (trip) namedIds.add(trip.id);
+    for (const { id, change } of edits) await writer.edit(id, change);
+    await tx.insert(bulkResults).values({
+      importId: row.id,
+      key,
+      outcome,
+      title: fitName(title),
+      fileName: task.fileName === title ? null : task.fileName?.slice(-LONGEST_FILE_NAME),
+      remarks: remarks?.length ? remarks : null,
+      tripId: trip?.id,
+      identity: trip && identityOf(trip),
+    });
+    const tally = outcome === 'imported' || outcome === 'failed' ? outcome : 'skipped';
+    const total = sql`${bulkImports.total} + ${key === task.key ? 0 : 1}`;
+    await tx
+      .update(bulkImports)
+      .set({ [tally]: sql`${bulkImports[tally]} + 1`, total, strikes: 0 })
+      .where(isThis);
+  }
+
+  function commit(task: Task, verdicts: readonly Verdict[]): Promise<void> {
     return db.write(async (tx) => {
       throwIfCancelled({ signal });
-      const writer = trips.within(tx, task.type === 'own-trip' ? 'archive' : 'rider');
-      if (add) await writer.add(add);
-      if (restoreId) await writer.restore(restoreId);
-      await tx.insert(bulkResults).values({
-        importId: row.id,
-        key: task.key,
-        outcome,
-        title: fitName(title),
-        fileName: task.fileName === title ? null : task.fileName?.slice(-LONGEST_FILE_NAME),
-        remarks: remarks?.length ? remarks : null,
-        tripId: add?.trip.id ?? restoreId,
-      });
-      const tally = outcome === 'imported' || outcome === 'failed' ? outcome : 'skipped';
-      await tx
-        .update(bulkImports)
-        .set({ [tally]: sql`${bulkImports[tally]} + 1`, strikes: 0 })
-        .where(isThis);
+      for (const [index, verdict] of verdicts.entries())
+        await record(tx, task, index === 0 ? task.key : `${task.key}+${index}`, verdict);
       tx.changed(BULK_IMPORT_TOPIC);
     });
   }
 
   if (row.choices.settings) await settings.merge(plan.settings);
   const results = await db.read
-    .select({ key: bulkResults.key })
+    .select({ key: bulkResults.key, tripId: bulkResults.tripId })
     .from(bulkResults)
     .where(eq(bulkResults.importId, row.id));
+  for (const { tripId } of results) if (tripId) namedIds.add(tripId);
   const done = new Set(results.map(({ key }) => key));
   const tasks = plan.tasks.filter(({ key }) => !done.has(key));
   for (const task of tasks) {
@@ -83,7 +96,7 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
       if (task === tasks[0] && row.strikes >= MAX_STRIKES) throw new RiderError({ code: 'entry-closes-app' });
       await commit(task, await judge(task));
     } catch (error) {
-      await commit(task, verdictOfFailure(error));
+      await commit(task, [verdictOfFailure(error)]);
     }
   }
 }

@@ -1,10 +1,19 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { RideIdentity } from '../../trips/identity.ts';
 import type { Remark } from './remarks.ts';
 
 export interface ImportChoices {
   readonly otherSports: boolean;
   /** Those in one of the app's own archives. */
   readonly settings: boolean;
+  /** Takes what can be read from files that are cut off. */
+  readonly rescue?: boolean;
+  /** Takes timed files without positions as indoor rides. */
+  readonly workouts?: boolean;
+  /** Keeps a file of several outings as one trip. */
+  readonly joinOutings?: boolean;
+  /** Takes a track for a ride even where its times look estimated. */
+  readonly trustTimes?: boolean;
 }
 
 /** The latest import of many files, until the rider dismisses its report. There is one row at most. */
@@ -32,7 +41,7 @@ export const bulkResults = sqliteTable(
       .references(() => bulkImports.id, { onDelete: 'cascade' }),
     key: text().notNull(),
     outcome: text({
-      enum: ['imported', 'duplicate', 'other-sport', 'no-route', 'too-short', 'failed'],
+      enum: ['imported', 'duplicate', 'other-sport', 'no-route', 'too-short', 'failed', 'kept'],
     }).notNull(),
     title: text().notNull(),
     /** The entry's name, where the title is not that already. */
@@ -40,6 +49,8 @@ export const bulkResults = sqliteTable(
     remarks: text('detail', { mode: 'json' }).$type<readonly Remark[]>(),
     /** The trip that was added. */
     tripId: text(),
+    /** Finds what repairs make of that trip, also after it is erased. */
+    identity: text({ mode: 'json' }).$type<RideIdentity>(),
   },
   (result) => [primaryKey({ columns: [result.importId, result.key] })],
 );

@@ -1,4 +1,4 @@
-import { activityKindOf } from '@bike/core/archive/activity-kind';
+import { isListedAsOtherSport } from '@bike/core/archive/activity-kind';
 import type { Pace } from '@bike/core/pace';
 import type { Context } from '../../context.ts';
 import { RiderError } from '../../errors.ts';
@@ -103,9 +103,7 @@ export function contentsOf({ tasks, settings }: Plan): Contents {
   ]);
   return {
     trackCount: tracks.length + ownTrips.length,
-    otherSportCount: tracks.filter(
-      ({ listing }) => activityKindOf(listing?.sport ?? null, null) === 'other-sport',
-    ).length,
+    otherSportCount: tracks.filter(({ listing }) => isListedAsOtherSport(listing?.sport)).length,
     mediaCount: ownMedia.length + tracks.flatMap(({ media }) => media).filter(Boolean).length,
     hasTrackFiles: tracks.length > 0,
     hasSettings: settings.length > 0,

@@ -7,6 +7,7 @@ import type { Media } from '../../media/media.ts';
 import { CancelledError } from '../../pace.ts';
 import type { SettingEntry } from '../../settings/entries.ts';
 import type { PreparedTrip } from '../../trips/prepare.ts';
+import type { TripChange } from '../../trips/writer.ts';
 import type { Entry } from './entry.ts';
 import type { Remark } from './remarks.ts';
 import type { BulkResult, ImportChoices } from './schema.ts';
@@ -20,6 +21,8 @@ export interface Verdict {
   readonly remarks?: readonly Remark[];
   readonly add?: PreparedTrip;
   readonly restoreId?: string;
+  /** What trips that are there already take from a duplicate. */
+  readonly edits?: readonly { readonly id: string; readonly change: TripChange }[];
 }
 
 interface Named {
@@ -53,7 +56,7 @@ export interface SettledTask extends Named {
   readonly verdict: Verdict;
 }
 
-/** Each gives one line of the report. */
+/** Each gives one line of the report, or one for each outing in its file. */
 export type Task = TrackTask | OwnTripTask | SettledTask;
 
 /** All that an import will do. The same sources give the same plan. */
@@ -68,6 +71,9 @@ export interface TaskTools {
   readonly media: Media;
   readonly choices: ImportChoices;
   readonly pace: Pace;
+  /** The trips that this import has named. A second recording of one in the same archive does not rename it. */
+  readonly namedIds: Set<string>;
+  readonly spellBike: (name: string | null) => string | null;
   /** Unpacks an entry under a name of the app's own. The file lasts until the task ends. */
   readonly unpack: (entry: Entry) => Promise<LocalFile>;
 }

@@ -96,7 +96,7 @@ test('code that has yet to download holds the import, and blames no ride', async
 
 test('no room for a photo holds the import launch after launch, and blames no ride', async (t) => {
   const device = await openDevice(t);
-  const frozen = freezeAt(device, /select "key" from "bulk_results"/);
+  const frozen = freezeAt(device, /select "key", "trip_id" from "bulk_results"/);
   await startImport(device.logbook, STRAVA);
   await frozen;
   for (let launches = 0; launches < 4; launches++) {

@@ -32,7 +32,7 @@ for (const language of ['en', 'de']) {
     );
     assert.equal(first.startedAtMs, trackOfDay(0).timeMs[0]);
     assert.equal((await tripNamed(device, 'Planned loop')).kind, 'route');
-    assert.equal((await tripNamed(device, 'Watopia')).inTotals, false);
+    assert.equal((await tripNamed(device, 'Watopia')).isIndoor, true);
     assert.deepEqual(
       results
         .filter(({ outcome }) => outcome !== 'imported')
@@ -84,7 +84,7 @@ test('importing it again adds nothing, and other sports come when asked, outside
     1,
   );
   const run = await tripNamed(device, 'Park run');
-  assert.deepEqual([run.inTotals, run.bike], [false, null]);
+  assert.deepEqual([run.sport, run.bike], ['running', null]);
 });
 
 test('with a table that is not recognised the tracks come all the same, and their files tell the sport', async (t) => {

@@ -1,4 +1,5 @@
 import type { BulkImportStatus } from '@bike/logbook/import/bulk/bulk-import';
+import { BULK_IMPORT_TOPIC } from '@bike/logbook/import/bulk/topic';
 import { i18n } from '@bike/messages/i18n';
 import { wordRemarks } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -18,7 +19,8 @@ import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/use-format';
-import { reportGroups } from './report-groups';
+import { askForSport } from '../../trips/sports';
+import { asksForSport, reportGroups } from './report-groups';
 import type { ReportLine } from './report-groups';
 import { Tally } from './Tally';
 import { headlineOf, progressOf } from './wording';
@@ -28,10 +30,9 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
   const navigation = useNavigation();
   const format = useFormat();
   const isUndone = status.state === 'undone';
-  // An import that has ended gets no more results.
   const report = useLogbookQuery({
     key: ['bulk-import-report', status.id],
-    topics: [],
+    topics: [BULK_IMPORT_TOPIC],
     read: () => bulkImport.report(),
   });
   const groups = useMemo(
@@ -43,8 +44,18 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
     navigation.dispatch(StackActions.popTo('Trips'));
   });
 
-  function renderRow({ title, fileName, remarks, tripId }: ReportLine): ReactElement {
-    const open = tripId && !isUndone ? () => navigation.navigate('TripDetail', { tripId }) : undefined;
+  const dialogs = useDialogs();
+  const settle = useAction(async (line: ReportLine) => {
+    const sport = await askForSport(dialogs);
+    if (sport) await bulkImport.settleSport(line, sport);
+  });
+
+  function renderRow(line: ReportLine): ReactElement {
+    const { title, fileName, remarks, tripId } = line;
+    const open =
+      tripId && !isUndone
+        ? () => (asksForSport(line) ? settle.run(line) : navigation.navigate('TripDetail', { tripId }))
+        : undefined;
     const subtitle = [wordRemarks(remarks), fileName].filter(Boolean).join('\n');
     return <Row title={title} subtitle={subtitle} chevron={open !== undefined} onPress={open} />;
   }

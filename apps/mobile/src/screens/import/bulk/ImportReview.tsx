@@ -82,8 +82,20 @@ function Choices({
   const { trackCount, otherSportCount, mediaCount, hasTrackFiles, hasSettings, problems } = prepared.contents;
   const [otherSports, setOtherSports] = useState(false);
   const [settings, setSettings] = useState(hasSettings);
+  const [reading, setReading] = useState({
+    rescue: true,
+    workouts: true,
+    joinOutings: false,
+    trustTimes: false,
+  });
+  const switchFor = (
+    choice: keyof typeof reading,
+  ): { value: boolean; onChange: (value: boolean) => void } => ({
+    value: reading[choice],
+    onChange: (value) => setReading({ ...reading, [choice]: value }),
+  });
   const start = useAction(async () => {
-    await prepared.start({ otherSports, settings });
+    await prepared.start({ otherSports, settings, ...reading });
     await onStarted();
   });
 
@@ -143,6 +155,20 @@ function Choices({
               onChange={setOtherSports}
             />
           )}
+          {hasTrackFiles && (
+            <>
+              <SwitchRow
+                title={i18n.t('Indoor rides without a route')}
+                subtitle={i18n.t('They are counted apart.')}
+                {...switchFor('workouts')}
+              />
+              <SwitchRow
+                title={i18n.t('Files that are cut off')}
+                subtitle={i18n.t('What can be read is rescued.')}
+                {...switchFor('rescue')}
+              />
+            </>
+          )}
           {hasSettings && (
             <SwitchRow
               title={i18n.t('Settings and hidden areas')}
@@ -151,6 +177,20 @@ function Choices({
               onChange={setSettings}
             />
           )}
+        </Section>
+      )}
+      {hasTrackFiles && (
+        <Section title={i18n.t('How to read the files')}>
+          <SwitchRow
+            title={i18n.t('One trip for each file')}
+            subtitle={i18n.t('Otherwise outings six hours apart become separate trips.')}
+            {...switchFor('joinOutings')}
+          />
+          <SwitchRow
+            title={i18n.t('Every timed track is a ride')}
+            subtitle={i18n.t('Otherwise those with a planner’s estimated times become routes.')}
+            {...switchFor('trustTimes')}
+          />
         </Section>
       )}
       {problems.slice(0, MOST_PROBLEMS_SHOWN).map(({ key, title, remarks }) => (

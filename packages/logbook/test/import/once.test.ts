@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { bytesSource } from '@bike/core/formats/packing/bytes';
+import { generateJpeg } from '@bike/core/testing/media-files';
+import { seededRandom } from '@bike/core/testing/random';
+import { bytesOf, deviceFit, stravaGpx } from '@bike/core/testing/route-files';
+import { DAY_MS } from '@bike/core/time/durations';
+import { sliceTrack } from '@bike/core/track/edit';
+import { importAll, offer, offerContent, tripsOf } from '../support/archives.ts';
+import { openDevice, tripDraft } from '../support/device.ts';
+import { activitiesCsv, trackOfDay, zipOf } from '../support/strava-archive.ts';
+
+const track = trackOfDay(0, 400);
+const gpx = (of = track) => [offerContent('ride.gpx', stravaGpx(of))];
+const previewOf = ({ imports }, content) => imports.preview(bytesSource(bytesOf(content)));
+const namesOf = async (device) => (await tripsOf(device)).map(({ name }) => name);
+const stravaExport = (listing) => [
+  offerContent(
+    'export.zip',
+    zipOf({
+      'activities.csv': activitiesCsv([{ path: 'activities/1.fit', ...listing }]),
+      'activities/1.fit': deviceFit(track),
+      'media/a.jpg': generateJpeg({ seed: 1 }),
+    }),
+  ),
+];
+
+for (const repair of [
+  { type: 'split', at: 200 },
+  { type: 'cut', ranges: [{ start: 100, end: 400 }] },
+]) {
+  test(`after a ${repair.type}, even with the original erased, no file of the ride comes in again, and Undo takes what is left`, async (t) => {
+    const device = await openDevice(t);
+    const { logbook } = device;
+    const { results } = await importAll(logbook, gpx());
+    const parts = await logbook.repair.applyTo(results[0].tripId, repair);
+    await logbook.trips.erase([results[0].tripId]);
+    for (const content of [stravaGpx(track), deviceFit(sliceTrack(track, { start: 5, end: 395 }))]) {
+      const { duplicateOf, isDuplicateInPart } = await previewOf(logbook, content);
+      assert.deepEqual([parts.some(({ id }) => id === duplicateOf.id), isDuplicateInPart], [true, false]);
+    }
+    await logbook.imports.bulk.undo();
+    await logbook.outbox.idle();
+    assert.deepEqual(await tripsOf(device), []);
+  });
+}
+
+test('Undo leaves a ride that was merged with one from elsewhere, and says so', async (t) => {
+  const device = await openDevice(t);
+  const { trips, repair, imports, outbox } = device.logbook;
+  const own = await trips.add(tripDraft({ name: 'Own', ride: { startMs: track.timeMs[0] - 3_600_000 } }));
+  const { results } = await importAll(device.logbook, gpx());
+  await repair.apply(await repair.planMerge([own.id, results[0].tripId]));
+  await imports.bulk.undo();
+  await outbox.idle();
+  assert.deepEqual(await namesOf(device), ['Own']);
+  assert.partialDeepStrictEqual(await imports.bulk.report(), [
+    { outcome: 'kept', remarks: [{ code: 'merged-since', name: 'Own' }] },
+  ]);
+});
+
+test('Restore all brings back the last form of a ride, and another form can take its place', async (t) => {
+  const device = await openDevice(t);
+  const { trips, repair } = device.logbook;
+  const original = await trips.add(tripDraft({ name: 'Ride' }));
+  const parts = await repair.applyTo(original.id, { type: 'split', at: 300 });
+  await trips.remove(parts.map(({ id }) => id));
+  assert.equal(await repair.restoreOnce(await trips.deletedIds()), 2);
+  assert.deepEqual(await namesOf(device), ['Ride (1)', 'Ride (2)']);
+  assert.equal((await repair.rivalsOf(original.id)).length, 2);
+  await repair.restoreInstead(original.id);
+  assert.deepEqual(await namesOf(device), ['Ride']);
+});
+
+test('a longer ride of which a part is there comes in outside the totals', async (t) => {
+  const device = await openDevice(t);
+  await importAll(device.logbook, gpx(sliceTrack(track, { start: 0, end: 200 })));
+  const { results } = await importAll(device.logbook, gpx());
+  assert.equal(results[0].remarks[0].code, 'partly-there');
+  assert.equal((await device.logbook.overview.period('all')).summary.trips, 1);
+});
+
+test('a ride takes the name, bike and photos of a later archive, but not against the rider', async (t) => {
+  const device = await openDevice(t);
+  const { trips, media } = device.logbook;
+  await trips.add(tripDraft({ bike: 'Gravel' }));
+  const [{ tripId }] = (await importAll(device.logbook, gpx())).results;
+  const listing = { name: 'To the lake', gear: 'gravel', media: ['media/a.jpg'] };
+  const labels = async () => {
+    const { name, bike } = await trips.get(tripId);
+    return [name, bike, (await trips.media(tripId)).length];
+  };
+  for (let round = 0; round < 2; round++) {
+    assert.equal((await importAll(device.logbook, stravaExport(listing))).imported, 0);
+    assert.deepEqual(await labels(), ['To the lake', 'Gravel', 1]);
+  }
+  await trips.edit(tripId, { name: 'Mine', bike: null });
+  await media.detach(tripId, (await trips.media(tripId))[0].id);
+  await importAll(device.logbook, stravaExport(listing));
+  assert.deepEqual(await labels(), ['Mine', null, 0]);
+});
+
+const SEEDS = process.env.CI ? 100 : 6;
+
+test('no order of importing, repairing, undoing, deleting and restoring counts a metre twice unasked', async () => {
+  const days = [0, 1].map((day) => trackOfDay(day, 400));
+  // Each day as one file in two formats, from a device that started late, and as two overlapping halves.
+  const files = days.flatMap((day) => [
+    stravaGpx(day),
+    deviceFit(day),
+    ...[
+      [10, 400],
+      [0, 250],
+      [150, 400],
+    ].map(([start, end]) => stravaGpx(sliceTrack(day, { start, end }))),
+  ]);
+  for (let seed = 1; seed <= SEEDS; seed++) {
+    const random = seededRandom(seed);
+    const oneOf = (items) => items[Math.floor(random() * items.length)];
+    const device = await openDevice();
+    const { logbook } = device;
+    const { trips, repair, imports, exports, outbox } = logbook;
+    let archive = null;
+    const repaired = (trip, change) =>
+      trip?.pointCount > 80 && repair.applyTo(trip.id, change(trip.pointCount));
+    const actions = {
+      bulk: () =>
+        importAll(
+          logbook,
+          [0, 1].map((i) => offerContent(`${i}.gpx`, oneOf(files))),
+        ),
+      async single() {
+        const preview = await previewOf(logbook, oneOf(files));
+        if (!preview.duplicateOf) await imports.save(preview);
+      },
+      split: (trip) => repaired(trip, (count) => ({ type: 'split', at: count >> 1 })),
+      trim: (trip) =>
+        repaired(trip, (count) => ({ type: 'cut', ranges: [{ start: count >> 1, end: count }] })),
+      async merge(trip, other) {
+        const plan = trip && (await repair.planMerge([trip.id, other.id]));
+        if (plan && !plan.problem) await repair.apply(plan);
+      },
+      undoRepair: async (trip) => trip && (await repair.undoable(trip.id)) && repair.undo(trip.id),
+      undoImport: () => imports.bulk.undo().then(outbox.idle),
+      remove: (trip) => trip && trips.remove([trip.id]),
+      restoreAll: async () => repair.restoreOnce(await trips.deletedIds()),
+      async replace() {
+        const id = oneOf(await trips.deletedIds());
+        if (id) await repair.restoreInstead(id);
+      },
+      expire: () => (device.clock.advance(31 * DAY_MS), trips.eraseExpired()),
+      export: async () => (archive = (await exports.exportEverything()).file),
+      importArchive: () => archive && importAll(logbook, [offer(archive)]),
+    };
+    const done = [];
+    for (let step = 0; step < 30; step++) {
+      const before = await tripsOf(device);
+      done.push(step < 2 ? 'bulk' : oneOf(Object.keys(actions)));
+      await actions[done.at(-1)](oneOf(before), oneOf(before));
+      const seen = new Set();
+      for (const trip of (await tripsOf(device)).filter(({ inTotals }) => inTotals)) {
+        const { timeMs, segmentStarts } = (await trips.ride(trip.id)).track;
+        for (const [index, ms] of timeMs.entries()) {
+          if (segmentStarts.includes(index)) continue;
+          assert.ok(!seen.has(ms), `seed ${seed}: ${done.join(', ')}`);
+          seen.add(ms);
+        }
+      }
+    }
+    await device.dispose();
+  }
+});
