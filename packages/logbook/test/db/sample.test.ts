@@ -93,3 +93,26 @@ test('version 1 goes on following what it followed, and not a plan that was left
     assert.deepEqual([recording.followedTripId(), follow.current()?.direction], expected);
   }
 });
+
+test('a deletion that version 1 held while signed out stays local', async (t) => {
+  const { backup } = await openSample(
+    t,
+    `delete from cloud_accounts;
+     insert into cloud_accounts (user_id, email, is_signed_in, is_in_use) values ('old', 'old@example.com', 0, 1);
+     delete from cloud_links;
+     insert into cloud_links (user_id, trip_id, wish, life_count, revision, synced_revision, etag)
+     values ('old', '${DELETED}', 'keep', 1, 2, 1, 'etag')`,
+  );
+  await backup.sync.begin({ userId: 'old', email: 'old@example.com' });
+  assert.deepEqual(await backup.sync.reachOfDeleting([DELETED]), { deleted: 0, kept: 1 });
+});
+
+test('the hidden areas of version 1 belong to the account that was in use', async (t) => {
+  const { backup, settings } = await openSample(
+    t,
+    `update cloud_accounts set is_in_use = 1;
+     insert or replace into settings values ('hiddenArea/door', '{"id":"door","lat":1,"lon":1,"radiusM":500}', 1)`,
+  );
+  await backup.sync.begin({ userId: 'new', email: 'new@example.com' });
+  await assert.rejects(settings.update({ hiddenAreas: [] }), { code: 'area-of-other-account' });
+});

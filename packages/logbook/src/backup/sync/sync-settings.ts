@@ -10,12 +10,17 @@ import { cloudAccounts } from './schema.ts';
 import type { SyncSession } from './session.ts';
 import { changeSettingsObject } from './settings-object.ts';
 
+/** No object has this ETag, so the next sync tries again. */
+const UNSENT = 'unsent';
+
 /** Merges the settings both ways, entry by entry. Does nothing if `listedEtag` is that of the last exchange. */
 export async function syncSettings(session: SyncSession, listedEtag?: string | null): Promise<void> {
   const { context, userId } = session;
   const { db, settings } = context;
   const account = await findAccount(db.read, userId);
   if (listedEtag === account?.settingsEtag) return;
+  const remember = (settingsEtag: string | null): Promise<unknown> =>
+    db.write((tx) => tx.update(cloudAccounts).set({ settingsEtag }).where(eq(cloudAccounts.userId, userId)));
   try {
     const settingsEtag = await changeSettingsObject(session, async (remote) => {
       const theirs = portableEntries([...remote.values()]);
@@ -26,11 +31,9 @@ export async function syncSettings(session: SyncSession, listedEtag?: string | n
       // A server that has gone back in time has forgotten it.
       if (account?.holdId) withHold(remote, account.holdId, account.hold, context.clock);
     });
-    await db.write((tx) =>
-      tx.update(cloudAccounts).set({ settingsEtag }).where(eq(cloudAccounts.userId, userId)),
-    );
+    await remember(settingsEtag);
   } catch (error) {
-    // Neither is cured by trying again. The next change of a setting does try.
-    if (!(error instanceof UnreadableObject) && !failedWith(error, 'quota_full')) throw error;
+    if (failedWith(error, 'quota_full')) await remember(UNSENT);
+    else if (!(error instanceof UnreadableObject)) throw error;
   }
 }
