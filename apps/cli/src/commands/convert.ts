@@ -24,6 +24,7 @@ async function convert(inPath: string, outPath: string, options: { rescue?: bool
   const { failureOf, readRoute } = await import('../read-route.ts');
   const { writeRouteFile } = await import('@bike/core/formats/write');
   const { documentFrom } = await import('@bike/logbook/export/exports');
+  const { isPlannedRoute } = await import('@bike/core/formats/pace-of-track');
   const { packKmz } = await import('@bike/core/formats/kml/kmz');
 
   const { file, draft } = await readRoute(inPath, options).catch((error: unknown) => {
@@ -31,6 +32,8 @@ async function convert(inPath: string, outPath: string, options: { rescue?: bool
   });
   const document = documentFrom({
     ...draft,
+    // A guess must not cost a file its times. Only FIT has to choose between a ride and a course.
+    kind: extension === 'fit' || isPlannedRoute(file) ? draft.kind : 'ride',
     name: file.name ?? draft.name,
     notes: file.description ?? '',
     media: [],

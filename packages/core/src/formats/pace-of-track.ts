@@ -10,6 +10,7 @@ const MOST_SAMPLES = 400;
 const LEAST_SAMPLES = 8;
 const IMPOSSIBLE_MPS = 150;
 const LEAST_SENSIBLE_SHARE = 0.2;
+const MOST_BACKWARD_SHARE = 0.25;
 /** The pace that a fifth of the time beats. Few walk faster than the first, or run faster than the second. */
 const BRISK_MPS = { walking: 1.9, running: 5 };
 const STANDING_MPS = 0.4;
@@ -28,7 +29,8 @@ export function isPlannedRoute({ origin, track }: Pick<RouteFile, 'origin' | 'tr
   const steps = sampledSteps(track, 1).filter(({ seconds }) => seconds === seconds);
   const sumM = (some: readonly Step[]): number => some.reduce((sum, { metres }) => sum + metres, 0);
   const sensible = steps.filter(({ metres, seconds }) => metres < IMPOSSIBLE_MPS * seconds);
-  return steps.length >= LEAST_SAMPLES && sumM(sensible) < LEAST_SENSIBLE_SHARE * sumM(steps);
+  const isJumbled = steps.filter(({ seconds }) => seconds < 0).length > MOST_BACKWARD_SHARE * steps.length;
+  return steps.length >= LEAST_SAMPLES && (isJumbled || sumM(sensible) < LEAST_SENSIBLE_SHARE * sumM(steps));
 }
 
 /** Likely a planner's work: its times lie ahead, or were worked out from a speed or dealt out evenly, and no sensor ran. */

@@ -103,8 +103,10 @@ export async function exportEverything(
       const read = await readTrip(row.id).catch(() => void unreadableTripNames.push(row.name));
       if (!read) continue;
       const { trip, document, record } = read;
-      const paths = { gpx: pathOf('trips', row, 'gpx'), record: `data/${trip.id}.json` };
-      yield { name: paths.gpx, content: paced(writeRouteFile('gpx', document)) };
+      // GPX cannot hold a ride without positions.
+      const format = trip.hasPlaces ? 'gpx' : 'fit';
+      const paths = { gpx: pathOf('trips', row, format), record: `data/${trip.id}.json` };
+      yield { name: paths.gpx, content: paced(writeRouteFile(format, document)) };
       yield { name: paths.record, content: paced(split(record, CHUNK_BYTES)) };
       yield* mediaInputs(trip, row);
       manifest.trips.push({ id: trip.id, name: trip.name, ...paths });

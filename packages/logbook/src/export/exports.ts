@@ -2,6 +2,7 @@ import type { TripDocument } from '@bike/core/formats/trip-document';
 import type { ExportFormat } from '@bike/core/formats/write';
 import { count, countDistinct, eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { RiderError } from '../errors.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { LocalFile } from '../files/ports.ts';
 import { writeFile } from '../files/transfer.ts';
@@ -72,6 +73,8 @@ export function createExports(context: Context, { fileWords }: ExportPorts, medi
     format: ExportFormat,
     packing?: Packing,
   ): Promise<ExportedFile> {
+    if (document.hasPlaces === false && format !== 'fit')
+      throw new RiderError({ code: 'trip-without-places' });
     const { EXPORT_FORMATS, writeRouteFile } = await import('@bike/core/formats/write');
     const { safeFileName } = await import('@bike/core/formats/file-name');
     const { writeZip } = await import('@bike/core/archive/write-zip');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bytesSource } from '@bike/core/formats/packing/bytes';
+import { zipEntries } from '@bike/core/formats/packing/zip';
 import { generateRide, RIDE_START_MS } from '@bike/core/testing/rides';
 import { bytesOf, garminTcx, stravaGpx } from '@bike/core/testing/route-files';
 import { joinTracks } from '@bike/core/track/edit';
@@ -71,8 +72,10 @@ test('a workout without positions is offered, kept with its time and pulse, and 
   const game = await previewOf(logbook, stravaGpx(track, { sport: 'VirtualRide' }));
   assert.equal(game.duplicateOf.id, trip.id);
 
+  await assert.rejects(logbook.exports.exportTrip(trip.id, 'gpx'), { code: 'trip-without-places' });
   const other = await openDevice(t);
   const archive = (await logbook.exports.exportEverything()).file;
+  assert.match((await Array.fromAsync(zipEntries(archive)))[0].name, /\.fit$/);
   await importAll(other.logbook, [{ name: archive.name, open: async () => archive }]);
   assert.partialDeepStrictEqual(await tripsOf(other), [{ id: trip.id, hasPlaces: false }]);
 });
@@ -96,6 +99,13 @@ test('times in the future suggest a route, and the rider can say otherwise', asy
   assert.deepEqual([preview.draft.kind, preview.hasMadeUpTimes], ['route', true]);
   const trip = await logbook.imports.save(await logbook.imports.revise(preview, { kind: 'ride' }));
   assert.deepEqual([trip.kind, trip.localDate], ['ride', '2031-01-01']);
+});
+
+test('a track whose times run back and forth is a route', async (t) => {
+  const { logbook } = await openDevice(t);
+  const track = trackOfDay(0, 12);
+  const timeMs = track.timeMs.map((ms, i) => ms + (i % 3 === 1 ? 3_600_000 : 0));
+  assert.equal((await previewOf(logbook, stravaGpx({ ...track, timeMs }))).draft.kind, 'route');
 });
 
 test('outings days apart are separate trips or one, alone and in bulk', async (t) => {

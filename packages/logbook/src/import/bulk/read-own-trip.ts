@@ -52,7 +52,13 @@ async function readRecord({ tripId, record }: OwnTripTask, { pace }: TaskTools):
 
 async function readGpxInstead({ gpx }: OwnTripTask, tools: TaskTools): Promise<Verdict> {
   if (!gpx) throw new RiderError({ code: 'record-and-gpx-missing' });
-  const choices = { ...tools.choices, otherSports: true, joinOutings: true, trustTimes: true };
+  const choices = {
+    ...tools.choices,
+    otherSports: true,
+    workouts: true,
+    joinOutings: true,
+    trustTimes: true,
+  };
   const [verdict] = await readTrack(
     { entry: gpx, listing: null, isRoute: false, media: [] },
     { ...tools, choices },
