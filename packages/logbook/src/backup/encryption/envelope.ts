@@ -12,7 +12,6 @@ const HEADER_BYTES = MAGIC.length + 1 + SALT_BYTES;
 const TAG_BYTES = 16;
 export const PLAIN_CHUNK_BYTES = 1024 * 1024;
 const SEALED_CHUNK_BYTES = PLAIN_CHUNK_BYTES + TAG_BYTES;
-const CHUNKS_AHEAD = 2;
 
 /** Seals bytes of any length in chunks (the STREAM construction), so that they open only under their name. */
 export interface Envelope {
@@ -38,14 +37,13 @@ export function envelopeOf(cipher: Cipher, secret: Uint8Array): Envelope {
       const key = await keyFor(salt);
       yield concatBytes([MAGIC, Uint8Array.of(VERSION), salt]);
       const count = Math.max(1, Math.ceil(plain.sizeBytes / PLAIN_CHUNK_BYTES));
-      async function sealChunk(index: number): Promise<Uint8Array> {
+      for (let index = 0; index < count; index++) {
         const offset = index * PLAIN_CHUNK_BYTES;
         const length = Math.min(PLAIN_CHUNK_BYTES, plain.sizeBytes - offset);
         const chunk = await plain.read(offset, length);
         if (chunk.length < length) throw new RangeError('The file is shorter than its size.');
-        return key.seal(nonceOf(index, index === count - 1), chunk, utf8ToBytes(name));
+        yield await key.seal(nonceOf(index, index === count - 1), chunk, utf8ToBytes(name));
       }
-      yield* workingAhead(count, sealChunk);
     },
 
     async *open(name, sealed) {
@@ -67,19 +65,6 @@ export function envelopeOf(cipher: Cipher, secret: Uint8Array): Envelope {
       }
     },
   };
-}
-
-/** Gives the chunks in order and makes the next few meanwhile, so that reading, sealing and writing overlap. */
-async function* workingAhead(count: number, make: (index: number) => Promise<Uint8Array>): Chunks {
-  const begun: Promise<Uint8Array>[] = [];
-  for (let index = 0; index < count; index++) {
-    const chunk = make(index);
-    // A failure is thrown when its turn comes.
-    chunk.catch(() => undefined);
-    begun.push(chunk);
-    if (begun.length > CHUNKS_AHEAD) yield* begun.splice(0, 1);
-  }
-  yield* begun;
 }
 
 function nonceOf(index: number, isLast: boolean): Uint8Array {
