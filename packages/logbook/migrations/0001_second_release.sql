@@ -87,4 +87,5 @@ ALTER TABLE `trips` ADD `is_confirmed_ride` integer DEFAULT false NOT NULL;--> s
 ALTER TABLE `trips` ADD `has_places` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `trips` ADD `waypoints` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trips` ADD `laps` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
-ALTER TABLE `trips` ADD `looks_driven` integer DEFAULT false NOT NULL;
+ALTER TABLE `trips` ADD `looks_driven` integer DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE `trip_pauses` ADD `found` blob;

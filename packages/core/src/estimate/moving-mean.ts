@@ -22,21 +22,31 @@ function* boxSteps(
 ): Steps<Float64Array> {
   const { length } = values;
   const means = new Float64Array(length);
-  let [first, end, count, sum, weightSum] = [0, 0, 0, 0, 0];
-  const take = (index: number, sign: number): void => {
-    const value = values[index];
-    if (value !== value) return;
-    const weight = sign * (weights ? weights[index] : 1);
-    count += sign;
-    sum += weight * value;
-    weightSum += weight;
-  };
+  let window = { first: 0, end: 0, count: 0, sum: 0, weightSum: 0 };
+  // A noisy ride passes through here sixteen times, so the loop makes no calls and works on its own variables.
   yield* inSteps({ start: 0, end: length }, (from, to) => {
+    let { first, end, count, sum, weightSum } = window;
     for (let i = from; i < to; i++) {
-      while (end < length && axis[end] <= axis[i] + halfWidth) take(end++, 1);
-      while (axis[first] < axis[i] - halfWidth) take(first++, -1);
+      const place = axis[i];
+      for (const reach = place + halfWidth; end < length && axis[end] <= reach; end++) {
+        const value = values[end];
+        if (value !== value) continue;
+        const weight = weights ? weights[end] : 1;
+        count++;
+        sum += weight * value;
+        weightSum += weight;
+      }
+      for (const reach = place - halfWidth; axis[first] < reach; first++) {
+        const value = values[first];
+        if (value !== value) continue;
+        const weight = weights ? weights[first] : 1;
+        count--;
+        sum -= weight * value;
+        weightSum -= weight;
+      }
       means[i] = count > 0 ? sum / weightSum : NaN;
     }
+    window = { first, end, count, sum, weightSum };
   });
   return means;
 }

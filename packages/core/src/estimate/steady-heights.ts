@@ -29,8 +29,7 @@ const ELSEWHERE_M = 200;
  */
 export function* steadyHeightSteps(track: Track): Steps<Float64Array | null> {
   if (!track.elevM) return null;
-  const elevM = withoutPlaceholders(track.elevM);
-  yield;
+  const elevM = yield* withoutPlaceholders(track.elevM);
   const noiseM = noiseOf(elevM, track);
   if (noiseM === 0) return elevM;
   const heightsM = yield* withoutNoise(elevM, track, noiseM);

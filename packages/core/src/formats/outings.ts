@@ -40,8 +40,9 @@ export function outingsOf(file: RouteFile): RouteFile[] {
 function startsOf({ timeMs, length }: Track): number[] {
   const starts = [0];
   for (let i = 0, previousMs = NaN; timeMs && i < length; i++) {
-    const stepMs = timeMs[i] - previousMs;
-    if (timeMs[i] === timeMs[i]) previousMs = timeMs[i];
+    const nowMs = timeMs[i];
+    const stepMs = nowMs - previousMs;
+    if (nowMs === nowMs) previousMs = nowMs;
     if (!(stepMs >= APART_MS || stepMs <= -APART_MS)) continue;
     if (i - starts[starts.length - 1] >= LEAST_POINTS && length - i >= LEAST_POINTS) starts.push(i);
   }

@@ -1,11 +1,12 @@
 import { FileError, MAX_FILE_BYTES, refuseOver } from './file-error.ts';
 import { FitReader } from './fit/fit-reader.ts';
 import { isFit } from './fit/fit-stream.ts';
-import { interpret } from './mend/interpret.ts';
+import { interpretSteps } from './mend/interpret.ts';
 import { findKmlEntry } from './kml/kmz.ts';
 import { bytesSource, chunksOf, collectBytes, concatBytes, limited } from './packing/bytes.ts';
 import type { ByteSource, Chunks } from './packing/bytes.ts';
 import type { Pace } from '../pace.ts';
+import { finishPaced } from '../track/steps.ts';
 import { gunzip, isGzip } from './packing/inflate.ts';
 import { entryChunks, isZip } from './packing/zip.ts';
 import type { Zlib } from './packing/zlib.ts';
@@ -69,7 +70,7 @@ async function readWrapped(chunks: Chunks, reading: Reading): Promise<RouteFile>
 async function readWith(
   reader: RouteReader,
   content: Chunks,
-  { rescue, workout }: Reading,
+  { rescue, workout, pace }: Reading,
 ): Promise<RouteFile> {
   let failure: FileError | null = null;
   try {
@@ -90,7 +91,8 @@ async function readWith(
     throw new FileError(failure.fault, failure.detail, { canRescue, holdsWorkout });
   if (!raw || points === 0 || (holdsWorkout && !workout))
     throw new FileError('no-route', null, { holdsWorkout });
-  return interpret(raw, failure ? 'cut-off' : raw.hasWrongChecksum ? 'checksum' : null);
+  const damage = failure ? 'cut-off' : raw.hasWrongChecksum ? 'checksum' : null;
+  return finishPaced(interpretSteps(raw, damage), () => pace?.(1));
 }
 
 async function readKmz(source: ByteSource, reading: Reading, pace?: Pace): Promise<RouteFile> {

@@ -7,7 +7,7 @@ export interface Extent {
 export function extent(values: ArrayLike<number>): [min: number, max: number] {
   let min = Infinity;
   let max = -Infinity;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0, end = values.length; i < end; i++) {
     const value = values[i];
     if (value < min) min = value;
     if (value > max) max = value;

@@ -4,7 +4,7 @@ import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
 import { credibleClimbSteps } from './credible-climb.ts';
 import { straySteps } from './stray-points.ts';
-import { fastestS, stretchSteps } from './stretches.ts';
+import { fastestSteps, stretchSteps } from './stretches.ts';
 
 export const SPRINT_DISTANCES_M = {
   fastest10Km: 10_000,
@@ -44,12 +44,10 @@ export function* effortSteps(
     ],
   ];
   for (const kind of SPRINTS) {
-    yield;
-    const distanceM = SPRINT_DISTANCES_M[kind];
-    efforts.push([
-      kind,
-      stretches.reduce((bestS, each) => Math.min(bestS, fastestS(each, distanceM)), Infinity),
-    ]);
+    let bestS = Infinity;
+    for (const each of stretches)
+      bestS = Math.min(bestS, yield* fastestSteps(each, SPRINT_DISTANCES_M[kind]));
+    efforts.push([kind, bestS]);
   }
   return Object.fromEntries(efforts.filter(([, value]) => value > 0 && value < Infinity));
 }

@@ -50,18 +50,21 @@ export function* stretchSteps(
 }
 
 /** The least time in which `distanceM` was covered, or Infinity on a shorter stretch. */
-export function fastestS({ metres, seconds }: Stretch, distanceM: number): number {
+export function* fastestSteps({ metres, seconds }: Stretch, distanceM: number): Steps<number> {
   const timeAt = (i: number, atM: number): number =>
     seconds[i] + ((seconds[i + 1] - seconds[i]) * (atM - metres[i])) / (metres[i + 1] - metres[i]);
   let bestS = Infinity;
+  if (metres[metres.length - 1] < distanceM) return bestS;
   // Time is linear between points, so the best window either ends on a point or starts on one.
   for (let end = 1, start = 0; end < metres.length; end++) {
+    if (end % POINTS_PER_STEP === 0) yield;
     const startM = metres[end] - distanceM;
     if (startM < 0) continue;
     while (metres[start + 1] <= startM) start++;
     bestS = Math.min(bestS, seconds[end] - timeAt(start, startM));
   }
   for (let start = 0, end = 0; metres[start] + distanceM <= metres[metres.length - 1]; start++) {
+    if (start % POINTS_PER_STEP === 0) yield;
     const endM = metres[start] + distanceM;
     while (metres[end + 1] < endM) end++;
     bestS = Math.min(bestS, timeAt(end, endM) - seconds[start]);

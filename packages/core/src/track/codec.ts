@@ -2,7 +2,7 @@ import { PbfReader, PbfWriter } from 'pbf';
 import { finish } from './steps.ts';
 import type { Steps } from './steps.ts';
 import { mapOptionalColumns, OPTIONAL_COLUMNS } from './track.ts';
-import type { OptionalColumn, Track } from './track.ts';
+import type { IndexRange, OptionalColumn, Track } from './track.ts';
 
 // A chunk is a run of varints: version, point count, a bit for each optional column present, the number of
 // segment starts and their indices, then each column. A value is 0 when unknown, else 1 + the zigzag of its
@@ -10,7 +10,7 @@ import type { OptionalColumn, Track } from './track.ts';
 const FORMAT_VERSION = 1;
 const POINTS_PER_CHUNK = 4096;
 
-const STEPS_PER_DEGREE = 1e7;
+export const STEPS_PER_DEGREE = 1e7;
 const STEPS_PER_UNIT: Record<OptionalColumn, number> = {
   timeMs: 1,
   elevM: 100,
@@ -24,6 +24,7 @@ const STEPS_PER_UNIT: Record<OptionalColumn, number> = {
 };
 /** Beyond this a difference is no longer an exact integer. No real value comes near it. */
 const LARGEST_STEP = 2 ** 50;
+const LONGEST_CODE_BYTES = 8;
 
 export function encodeTrack(track: Track): Uint8Array[] {
   return finish(encodeSteps(track));
@@ -31,16 +32,19 @@ export function encodeTrack(track: Track): Uint8Array[] {
 
 export function* encodeSteps(track: Track): Steps<Uint8Array[]> {
   const chunks: Uint8Array[] = [];
+  let nextSegment = 0;
   for (let start = 0; start < track.length; start += POINTS_PER_CHUNK) {
-    chunks.push(encodeChunk(track, start, Math.min(start + POINTS_PER_CHUNK, track.length)));
+    const end = Math.min(start + POINTS_PER_CHUNK, track.length);
+    const firstSegment = nextSegment;
+    while (track.segmentStarts[nextSegment] < end) nextSegment++;
+    chunks.push(encodeChunk(track, { start, end }, track.segmentStarts.slice(firstSegment, nextSegment)));
     yield;
   }
   return chunks;
 }
 
-function encodeChunk(track: Track, start: number, end: number): Uint8Array {
+function encodeChunk(track: Track, { start, end }: IndexRange, starts: readonly number[]): Uint8Array {
   const writer = new PbfWriter(new Uint8Array((end - start) * 16 + 64));
-  const starts = track.segmentStarts.filter((index) => index >= start && index < end);
   writer.writeVarint(FORMAT_VERSION);
   writer.writeVarint(end - start);
   writer.writeVarint(OPTIONAL_COLUMNS.reduce((bits, name, i) => (track[name] ? bits | (1 << i) : bits), 0));
@@ -55,18 +59,26 @@ function encodeChunk(track: Track, start: number, end: number): Uint8Array {
   return writer.finish().slice();
 }
 
+/** Columns do their own varints, since a call for each value would double an interpreter's time. */
 export function writeColumn(writer: PbfWriter, values: Float64Array, stepsPerUnit: number): void {
+  const { length } = values;
+  const { round } = Math;
+  writer.realloc(length * LONGEST_CODE_BYTES);
+  const { buf } = writer;
+  let { pos } = writer;
   let previous = 0;
-  for (let i = 0; i < values.length; i++) {
-    const step = Math.round(values[i] * stepsPerUnit);
+  for (let i = 0; i < length; i++) {
+    const step = round(values[i] * stepsPerUnit);
+    let code = 0;
     if (step < LARGEST_STEP && step > -LARGEST_STEP) {
       const difference = step - previous;
-      writer.writeVarint(difference < 0 ? -2 * difference : 2 * difference + 1);
+      code = difference < 0 ? -2 * difference : 2 * difference + 1;
       previous = step;
-    } else {
-      writer.writeVarint(0);
     }
+    for (; code > 127; code = (code - (code % 128)) / 128) buf[pos++] = (code % 128) | 128;
+    buf[pos++] = code;
   }
+  writer.pos = pos;
 }
 
 /** Throws when a chunk is damaged or comes from a newer release. */
@@ -119,16 +131,17 @@ function openChunk(bytes: Uint8Array): OpenChunk {
 }
 
 export function readColumn(reader: PbfReader, values: Float64Array, stepsPerUnit: number): void {
+  const { buf } = reader;
+  let { pos } = reader;
   let step = 0;
-  for (let i = 0; i < values.length; i++) {
-    const code = reader.readVarint();
-    if (code === 0) {
-      values[i] = NaN;
-    } else {
-      step += code % 2 === 0 ? -code / 2 : (code - 1) / 2;
-      values[i] = step / stepsPerUnit;
-    }
+  for (let i = 0, { length } = values; i < length; i++) {
+    let byte = buf[pos++];
+    let code = byte & 127;
+    for (let scale = 128; byte > 127; scale *= 128) code += ((byte = buf[pos++]) & 127) * scale;
+    step += code & 1 ? (code - 1) / 2 : -code / 2;
+    values[i] = code === 0 ? NaN : step / stepsPerUnit;
   }
+  reader.pos = pos;
 }
 
 function damaged(): Error {

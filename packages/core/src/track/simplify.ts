@@ -81,7 +81,7 @@ export function* significanceSteps(track: Track): Steps<Float64Array> {
 
   for (const { start, end } of segmentsOf(track)) {
     significance[start] = significance[end - 1] = Infinity;
-    rankLater(start, end - 1, Infinity, 0);
+    if (end - start > 2) rankLater(start, end - 1, Infinity, 0);
   }
   for (let range = waiting.pop(); range; range = waiting.pop()) {
     const [first, last] = range;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { decodeDigest, encodeDigest } from '../../src/digest/codec.ts';
+import { decodeDigestSteps, encodeDigestSteps } from '../../src/digest/codec.ts';
 import { DIGEST_LINE_POINTS, digestSteps } from '../../src/digest/digest.ts';
 import { averageOf, readingAt } from '../../src/digest/profile.ts';
 import { lineBetween, positionAlong } from '../../src/digest/route-line.ts';
@@ -30,6 +30,9 @@ function hillPoints() {
     };
   });
 }
+
+const encodeDigest = (content) => finish(encodeDigestSteps(content));
+const decodeDigest = (bytes) => finish(decodeDigestSteps(bytes));
 
 test('the profile reads the speed, elevation, gradient and pulse of a known hill', () => {
   const { profile } = digestOfPoints(hillPoints());

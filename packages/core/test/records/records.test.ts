@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { computeFigures } from '../../src/figures/figures.ts';
 import { offsetByM } from '../../src/geo/distance.ts';
 import { effortSteps } from '../../src/records/records.ts';
-import { fastestS } from '../../src/records/stretches.ts';
+import { fastestSteps } from '../../src/records/stretches.ts';
 import { combineSummaries } from '../../src/records/summary.ts';
 import { fractionalIndexOf, interpolate } from '../../src/track/interpolation.ts';
 import { finish } from '../../src/track/steps.ts';
@@ -121,7 +121,7 @@ test('no window that a search by small steps finds is faster than the fastest', 
         { length: metres.at(-1) - 19 },
         (_, startM) => timeAt(startM + 20) - timeAt(startM),
       );
-      assertNear(fastestS({ metres, seconds }, 20), Math.min(...windows), 1e-9);
+      assertNear(finish(fastestSteps({ metres, seconds }, 20)), Math.min(...windows), 1e-9);
     }),
     { seed: 1 },
   );

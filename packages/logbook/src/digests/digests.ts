@@ -1,4 +1,4 @@
-import { decodeDigest } from '@bike/core/digest/codec';
+import { decodeDigestSteps } from '@bike/core/digest/codec';
 import type { Digest } from '@bike/core/digest/digest';
 import { routeLineSteps } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
@@ -30,7 +30,8 @@ export function createDigests(context: Context): Digests {
         .innerJoin(trips, eq(trips.id, tripDigests.tripId))
         .where(and(eq(trips.id, tripId), derived.isCurrent(digest)))
         .get();
-      return (row && decodeDigest(row.data)) ?? (await derived.renew(tripId, digest)).content;
+      const stored = row && (await finishPaced(decodeDigestSteps(row.data), pacer()));
+      return stored ?? (await derived.renew(tripId, digest)).content;
     },
     async fineLine(tripId) {
       const pace = pacer();

@@ -55,6 +55,7 @@ export async function previewFile(
     pace: (fraction = 0) => pace(fraction * SHARE_OF_READING),
   });
   const judgement = judgeFile(file, context.clock.nowMs());
+  await pace(SHARE_OF_READING);
   const trips = await previewAs(context, file, judgement.nature, () => pace(0.9));
   await pace(1);
   return { file, outline: outlineOf(file.track), ...judgement, ...trips };
@@ -83,6 +84,7 @@ export async function previewAs(
     for (const draft of await outingDraftsOf(file, nature, context, pace))
       outings.push(await previewed(draft));
   }
+  await pace();
   return { ...(await previewed(await draftOf(file, nature, context, pace))), nature, outings };
 }
 

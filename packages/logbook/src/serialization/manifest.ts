@@ -6,7 +6,7 @@ import { decodeVersioned, encodeVersioned, UnreadableObject } from './versioned.
 export const MANIFEST_NAME = 'manifest.json';
 
 const FORMAT = 'bike-trip-recorder-archive';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const manifestSchema = z.object({
   format: z.literal(FORMAT),

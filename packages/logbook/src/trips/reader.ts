@@ -1,3 +1,4 @@
+import { decodePauseSteps } from '@bike/core/pauses/codec';
 import { decodeSteps } from '@bike/core/track/codec';
 import type { Pause, Ride } from '@bike/core/track/ride';
 import { finishPaced } from '@bike/core/track/steps';
@@ -19,7 +20,7 @@ export interface TripReader {
   get(id: string): Promise<Trip>;
   /** Those that stand for some of the same riding. */
   overlapping(identity: RideIdentity): Promise<Trip[]>;
-  pauses(id: string): Promise<readonly Pause[]>;
+  pauses(id: string, pace?: Pace): Promise<readonly Pause[]>;
   /** In the order in which they were taken. */
   media(id: string): Promise<MediaItem[]>;
   /** Reads the full track. */
@@ -32,8 +33,10 @@ export function tripReader(db: Reader): TripReader {
     find: async (id) => (await db.select().from(trips).where(eq(trips.id, id)).get()) ?? null,
     get: async (id) => (await reader.find(id)) ?? failAsErased(),
     overlapping: (identity) => overlappingTrips(db, identity),
-    pauses: async (id) =>
-      (await db.select().from(tripPauses).where(eq(tripPauses.tripId, id)).get())?.pauses ?? [],
+    async pauses(id, pace) {
+      const row = await db.select().from(tripPauses).where(eq(tripPauses.tripId, id)).get();
+      return row?.found ? finishPaced(decodePauseSteps(row.found), pace) : (row?.pauses ?? []);
+    },
     media(tripId) {
       const { id, kind, takenAtMs, lat, lon, placedBy, assetId, filePath } = mediaItems;
       return db
@@ -43,7 +46,7 @@ export function tripReader(db: Reader): TripReader {
         .orderBy(asc(takenAtMs), asc(id));
     },
     async ride(id, pace) {
-      const pauses = await reader.pauses(id);
+      const pauses = await reader.pauses(id, pace);
       const chunks = await db
         .select({ data: trackChunks.data })
         .from(trackChunks)

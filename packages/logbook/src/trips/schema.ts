@@ -66,6 +66,8 @@ export const trackChunks = sqliteTable(
 export const tripPauses = sqliteTable('trip_pauses', {
   tripId: tripIdColumn().primaryKey(),
   pauses: text({ mode: 'json' }).$type<readonly Pause[]>().notNull(),
+  /** In place of `pauses`, those found in a file's track, packed: each of its segments may bring one. */
+  found: bytes(),
 });
 
 export const mediaItems = sqliteTable(

@@ -19,7 +19,7 @@ import { openCloud, settle } from '../support/riders.ts';
 
 const STOPS = [{ atPoint: 200, seconds: 90 }];
 const OLD_FIGURES = withOlder(figures, withHalfTheDistance);
-const OLD_PAUSES = withOlder(pauses, () => []);
+const OLD_PAUSES = withOlder(pauses, () => ({ list: [], found: null }));
 
 function rideWithSpike(options) {
   const ride = generateRide({ stops: STOPS, ...options });

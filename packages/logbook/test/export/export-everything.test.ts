@@ -43,7 +43,7 @@ test('export everything, wipe, import gives an equal library, and importing agai
 
 test('the archive holds a GPX file for each trip, each original once, and a versioned manifest', async (t) => {
   const { source, entries, manifest } = await exportVaried(t);
-  assert.deepEqual([manifest.format, manifest.version], ['bike-trip-recorder-archive', 1]);
+  assert.deepEqual([manifest.format, manifest.version], ['bike-trip-recorder-archive', 2]);
   assert.deepEqual(Object.keys(entries).filter((name) => name.startsWith('media/')).length, 2);
   assert.equal(Object.keys(entries).length, 5 * 2 + 2 + 1);
   for (const { id, gpx } of manifest.trips) {
@@ -148,7 +148,7 @@ test('where a record or the manifest cannot be used, the GPX files still bring t
   assert.equal(badRecord.imported, 5);
   assert.deepEqual(badRecord.results[0].remarks, [{ code: 'from-gpx-alone' }]);
   for (const [text, reason] of [
-    [JSON.stringify({ ...manifest, version: 2 }), { code: 'manifest-newer' }],
+    [JSON.stringify({ ...manifest, version: 3 }), { code: 'manifest-newer' }],
     [JSON.stringify(manifest).slice(0, 90), { code: 'manifest-damaged' }],
   ]) {
     const { results, imported } = await importChanged({ 'manifest.json': text });

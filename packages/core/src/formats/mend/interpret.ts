@@ -3,20 +3,22 @@ import { credibleSpeedsOf } from '../../estimate/credible-speeds.ts';
 import { extentOf } from '../../math/extent.ts';
 import { joinTracks, sliceTrack } from '../../track/edit.ts';
 import type { Lap } from '../../track/marks.ts';
+import type { Steps } from '../../track/steps.ts';
 import type { Track } from '../../track/track.ts';
 import { isPlannedRoute } from '../pace-of-track.ts';
 import type { Part, RawFile, RouteFile } from '../route-file.ts';
 import { mendClock } from './clock.ts';
 
 /** A file as it was meant: its cycling alone, on a sound clock, without the values that stand for "unknown". */
-export function interpret(raw: RawFile, damage: RouteFile['damage']): RouteFile {
+export function* interpretSteps(raw: RawFile, damage: RouteFile['damage']): Steps<RouteFile> {
   const { format, origin, description, waypoints } = raw;
   const { track: cycled, parts } = cyclingOf(raw);
+  yield;
   const isRoute = isPlannedRoute({ origin, track: cycled });
   const { timeMs, mend } = isRoute
     ? { timeMs: cycled.timeMs, mend: Number }
-    : mendClock(cycled, raw.statedTimeMs);
-  const elevM = cycled.elevM && withoutPlaceholders(cycled.elevM);
+    : yield* mendClock(cycled, raw.statedTimeMs);
+  const elevM = cycled.elevM && (yield* withoutPlaceholders(cycled.elevM));
   const timed = {
     ...cycled,
     timeMs,

@@ -1,4 +1,4 @@
-import { encodeDigest } from '@bike/core/digest/codec';
+import { encodeDigestSteps } from '@bike/core/digest/codec';
 import { digestSteps } from '@bike/core/digest/digest';
 import { finishPaced } from '@bike/core/track/steps';
 import { tripDigests } from '../../digests/schema.ts';
@@ -7,11 +7,11 @@ import { survey } from './ride.ts';
 
 export const digest = derivation({
   name: 'digest',
-  version: 1,
+  version: 2,
   needs: { survey },
   async compute({ pace }, inputs) {
     const content = await finishPaced(digestSteps(inputs.survey), pace);
-    return { content, data: encodeDigest(content) };
+    return { content, data: await finishPaced(encodeDigestSteps(content), pace) };
   },
   async store(tx, { data }, { trip }) {
     await tx

@@ -1,3 +1,4 @@
+import { encodePauseSteps } from '@bike/core/pauses/codec';
 import { filePauseSteps } from '@bike/core/pauses/file-pauses';
 import type { Ride } from '@bike/core/track/ride';
 import { finishPaced } from '@bike/core/track/steps';
@@ -18,15 +19,17 @@ export const pauses = derivation({
   name: 'pauses',
   version: 2,
   needs: {},
-  compute: async ({ source, hasPlaces, given, pace }) =>
-    hasFoundPauses(source, given)
-      ? await finishPaced(filePauseSteps(given.track, hasPlaces), pace)
-      : given.pauses,
-  async store(tx, found, { trip }) {
+  async compute({ source, hasPlaces, given, pace }) {
+    if (!hasFoundPauses(source, given)) return { list: given.pauses, found: null };
+    const list = await finishPaced(filePauseSteps(given.track, hasPlaces), pace);
+    return { list, found: await finishPaced(encodePauseSteps(list), pace) };
+  },
+  async store(tx, { list, found }, { trip }) {
+    const row = { pauses: found ? [] : list, found };
     await tx
       .insert(tripPauses)
-      .values({ tripId: trip.id, pauses: found })
-      .onConflictDoUpdate({ target: tripPauses.tripId, set: { pauses: found } });
+      .values({ tripId: trip.id, ...row })
+      .onConflictDoUpdate({ target: tripPauses.tripId, set: row });
   },
 });
 
@@ -34,5 +37,6 @@ export const survey = derivation({
   name: 'survey',
   version: 2,
   needs: { pauses },
-  compute: ({ given: { track }, pace }, inputs) => finishPaced(surveySteps({ track, ...inputs }), pace),
+  compute: ({ given: { track }, pace }, inputs) =>
+    finishPaced(surveySteps({ track, pauses: inputs.pauses.list }), pace),
 });

@@ -35,6 +35,7 @@ export async function readTrack(task: Listed, tools: TaskTools): Promise<Verdict
   const file = await readFile(entry.chunks(pace), {
     maxBytes: MAX_ENTRY_BYTES,
     zlib: context.zlib,
+    pace,
     rescue,
     workout,
   });
