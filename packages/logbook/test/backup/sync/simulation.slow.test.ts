@@ -131,6 +131,13 @@ async function assertSyncedIsTrue({ cloud: { store } }, device) {
   }
 }
 
+/** Whatever has gone wrong, a trip says "Synced" only once the cloud has taken its files. */
+async function assertFilesWereSent({ cloud }, { logbook, account }, tripId) {
+  if ((await logbook.trips.find(tripId))?.cloudState !== 'synced') return;
+  for (const { id, filePath } of await logbook.trips.media(tripId))
+    assert.ok(!filePath || cloud.everStored.has(mediaKey(account.userId, id)), `${id} says Synced`);
+}
+
 const essenceOf = (trip) => [
   trip.id,
   ...FIELDS.map((field) => trip[field]),
@@ -187,6 +194,7 @@ async function play(world) {
         held.resolve(connection);
         await quiet(device);
       });
+      if (cloud.store && view) await assertFilesWereSent(world, device, view.id);
     }
   }
 }
@@ -200,7 +208,12 @@ async function finish(world) {
   for (const account of ACCOUNTS) {
     world.log.push(`finish ${account.email}`);
     const used = devices.filter((device) => device.accountsSeen.has(account));
-    for (const device of used) await world.signIn(device, account);
+    for (const device of used) {
+      await world.signIn(device, account);
+      // Any change sends the settings, and with them whatever hidden area would cross.
+      await device.logbook.settings.update({ keepAwake: true });
+      await quiet(device);
+    }
     for (let round = 0, isSettled = false; !isSettled; round++) {
       assert.ok(round < 6, 'the phones never come to rest');
       const from = world.log.length;

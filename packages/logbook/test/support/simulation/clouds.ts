@@ -18,6 +18,7 @@ export function memoryCloud() {
   let backup = new Map();
   let quotaBytes = Infinity;
   let writes = 0;
+  const everStored = new Set();
   const list = (prefix) =>
     [...objects.keys()]
       .filter((key) => key.startsWith(prefix))
@@ -35,6 +36,7 @@ export function memoryCloud() {
       const growth = bytes.length - (objects.get(key)?.bytes.length ?? 0);
       if (growth > 0 && used + growth > quotaBytes) throw new CloudError('quota_full');
       objects.set(key, { bytes, etag: String(++writes) });
+      everStored.add(key);
       return String(writes);
     },
     getObject: async (key) =>
@@ -48,6 +50,7 @@ export function memoryCloud() {
   const lost = () => new CloudError('unreachable');
   return {
     store,
+    everStored,
     portsFor: (through) => ({
       cloudStore: Object.fromEntries(
         Object.entries(store).map(([name, call]) => [
