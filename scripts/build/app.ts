@@ -11,7 +11,7 @@ const SOURCES = [
   ...['app.config.ts', 'assets', 'config', 'index.ts', 'metro', 'metro.config.js', 'src'].map(
     (name) => `apps/mobile/${name}`,
   ),
-  ...['core/src', 'logbook/src', 'logbook/generated', 'messages/src', 'protocol/src'].map(
+  ...['core/src', 'logbook/src', 'logbook/generated', 'messages/src', 'protocol/src', 'routing/src'].map(
     (name) => `packages/${name}`,
   ),
   'package-lock.json',

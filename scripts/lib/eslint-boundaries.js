@@ -1,4 +1,4 @@
-// Who may import what. Imports run one way: apps → messages → logbook → core, and logbook → protocol ← server.
+// Who may import what. Imports run one way: apps → messages → logbook → routing → core, and logbook → protocol ← server.
 // Only apps may import messages: core and the logbook speak in codes.
 import { builtinModules } from 'node:module';
 
@@ -10,7 +10,7 @@ const onlyWorkspaces = (...allowed) =>
     `This workspace may import ${allowed.join(', ') || 'no other'}.`,
   );
 const SIDE_DOOR = ban(
-  '^(\\.\\./)+((packages|apps)/|(core|logbook|messages|protocol|server|cli|mobile)/src/)',
+  '^(\\.\\./)+((packages|apps)/|(core|logbook|messages|protocol|routing|server|cli|mobile)/src/)',
   'Reach another workspace by its name.',
 );
 const TEST_CODE = ban('^@bike/\\w+/testing/|^(\\.\\./)+test/', 'Test support is for tests.');
@@ -44,18 +44,19 @@ const importsOf = (folder, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [SIDE_DOOR, TEST_CODE, ...patterns] }] },
 });
 
-const LOGBOOK = [onlyWorkspaces('core', 'protocol'), REACT];
-const APP = [onlyWorkspaces('core', 'logbook', 'messages'), NODE, PRESSABLE];
+const LOGBOOK = [onlyWorkspaces('core', 'protocol', 'routing'), REACT];
+const APP = [onlyWorkspaces('core', 'logbook', 'messages', 'routing'), NODE, PRESSABLE];
 
 export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
   importsOf('packages/core/src/node', onlyWorkspaces(), REACT),
-  importsOf('packages/messages/src', onlyWorkspaces('core', 'logbook'), REACT, NODE),
+  importsOf('packages/messages/src', onlyWorkspaces('core', 'logbook', 'routing'), REACT, NODE),
+  importsOf('packages/routing/src', onlyWorkspaces('core'), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),
   importsOf('apps/server/src', onlyWorkspaces('protocol'), REACT),
-  importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'messages', 'server'), REACT),
+  importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'messages', 'routing', 'server'), REACT),
   importsOf('apps/mobile/src', ...APP),
   importsOf('apps/mobile/src/screens', ...APP, SQL, PLATFORM),
   {

@@ -39,6 +39,7 @@ const NOT_FOR_RIDERS = {
 const FOR_MACHINES = [
   '<[?/]?[a-zA-Z]',
   '^\\s*(PRAGMA|BEGIN|SELECT) ',
+  '^(lat|lon)=',
   '^Bearer\\b',
   '^(Activity|Cadence|Course|Document|Folder|Lap|Name|Notes|Placemark|Point|Polygon|Speed|Sport|Time|Track|Trackpoint|Value|Watts)$',
 ];

@@ -4,6 +4,7 @@ import manifest from '../../../package.json' with { type: 'json' };
 import { convertCommand } from './commands/convert.ts';
 import { exportCommand } from './commands/export.ts';
 import { inspectCommand } from './commands/inspect.ts';
+import { planCommand } from './commands/plan.ts';
 import { replayCommand } from './commands/replay.ts';
 import { serveCommand } from './commands/serve.ts';
 
@@ -14,7 +15,8 @@ const program = new Command(manifest.name)
   .addCommand(exportCommand())
   .addCommand(inspectCommand())
   .addCommand(convertCommand())
-  .addCommand(replayCommand());
+  .addCommand(replayCommand())
+  .addCommand(planCommand());
 
 // A reader that stops early, such as `head`, is no failure.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => {

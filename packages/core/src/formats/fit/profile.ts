@@ -32,6 +32,7 @@ export const INDOOR_SUB_SPORTS = [1, 5, 6, 58];
 /** Zwift, Bkool, TrainerRoad and The Sufferfest. */
 export const TRAINER_MAKERS = [260, 67, 281, 282];
 
+/* eslint-disable lingui/no-unlocalized-strings -- names in the file formats */
 /** By their numbers, as TCX names them. An Edge 810 draws the later ones wrongly. */
 export const COURSE_POINT_TYPES = [
   ...['Generic', 'Summit', 'Valley', 'Water', 'Food', 'Danger', 'Left', 'Right', 'Straight', 'First Aid'],
@@ -46,6 +47,7 @@ export const LATER_COURSE_POINT_TYPES = [
   'Sharp Right',
   'U-Turn',
 ];
+/* eslint-enable lingui/no-unlocalized-strings */
 
 const SPORTS: Record<number, Sport | null> = {
   0: null,

@@ -35,7 +35,7 @@ interface Writing {
 /** An activity with its laps and sensors, or a course with its points. It yields no bytes until all are worked out. */
 export function* writeFit(document: TripDocument): Iterable<Uint8Array> {
   const writer = new FitWriter();
-  for (const _ of messageSteps(writer, document)) yield new Uint8Array(0);
+  for (const steps = messageSteps(writer, document); !steps.next().done;) yield new Uint8Array(0);
   yield* writer.pieces();
 }
 

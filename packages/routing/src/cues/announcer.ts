@@ -1,0 +1,35 @@
+import type { TurnCue } from './turn-cue.ts';
+
+const AHEAD_S = 12;
+/** Whoever waits at the lights just before a turn is still told. */
+const LEAST_AHEAD_M = 15;
+/** Jitter moves the rider's place back and forth by less. */
+const PASSED_BY_M = 10;
+const TURNED_BACK_M = 150;
+
+/** Says each cue of a route once, in order, and early enough for the rider's speed. */
+export class Announcer {
+  private readonly cues: readonly TurnCue[];
+  private said = 0;
+  private furthestM = -Infinity;
+
+  constructor(cues: readonly TurnCue[]) {
+    this.cues = cues;
+  }
+
+  /** The cue to show for a rider `atM` along the route. */
+  nextAt(atM: number): TurnCue | null {
+    return this.cues.find((cue) => cue.atM > atM - PASSED_BY_M) ?? null;
+  }
+
+  /** The cue to say now, if one is due. Those that the rider has skipped are never said. */
+  advance(atM: number, speedMps: number): TurnCue | null {
+    const { cues } = this;
+    // Another lap, or the rider has gone back and comes this way again.
+    if (atM < this.furthestM - TURNED_BACK_M) [this.said, this.furthestM] = [0, atM];
+    this.furthestM = Math.max(this.furthestM, atM);
+    while (cues[this.said]?.atM < atM) this.said++;
+    const isDue = cues[this.said]?.atM - atM <= Math.max(AHEAD_S * speedMps, LEAST_AHEAD_M);
+    return isDue ? cues[this.said++] : null;
+  }
+}

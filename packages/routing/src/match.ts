@@ -1,0 +1,211 @@
+import { distanceBetweenM } from '@bike/core/geo/distance';
+import { metresBetween } from '@bike/core/geo/positions';
+import type { Measured } from '@bike/core/track/survey';
+import { positionOf } from '@bike/core/track/track';
+import type { TurnCue } from './cues/turn-cue.ts';
+import { shareAlong } from './graph/segment-grid.ts';
+import type { LoadedTile, Network } from './network.ts';
+import { searchOptionsOf } from './plan.ts';
+import type { Leg, PlanOptions } from './plan.ts';
+import { RouteError } from './route-error.ts';
+import { routeOf } from './route.ts';
+import type { PlannedRoute, Section } from './route.ts';
+import { findSteps } from './search/search.ts';
+import type { Step } from './search/search.ts';
+import { snap } from './search/snap.ts';
+import { withoutSpurs } from './search/spurs.ts';
+import { lengthOfStepM } from './search/step-shape.ts';
+import { EXTENT, spotOf } from './tiles.ts';
+import type { Spot } from './tiles.ts';
+
+/** A line is matched in parts that go one way, so that no search can cut a loop short. */
+const PART = { longestM: 1_500, shortestM: 100, leastStraightness: 0.6 };
+const VERTEX_EVERY_M = 20;
+/** A way this far from the line costs double. */
+const NEAR_M = 10;
+const FAR_M = 60;
+const OFF_THE_MAP_M = 35;
+const AGREES = { share: 0.15, plusM: 30 };
+const LONGEST_SPUR_M = 40;
+
+/** What the map says of a line that was not planned on it. Distances are along the line itself. */
+export type Matched = Pick<PlannedRoute, 'cues' | 'sections'>;
+
+interface Part {
+  readonly first: number;
+  readonly last: number;
+  readonly leg: Leg;
+}
+
+/** Where the map has no way or no tile, the line gets no cues. */
+export async function matchLine(
+  network: Network,
+  line: Measured,
+  options: Omit<PlanOptions, 'profile'>,
+): Promise<Matched> {
+  const planOptions = { ...options, profile: 'shortest' } as const;
+  const parts: Part[] = [];
+  for (let first = 0; first < line.track.length - 1;) {
+    const last = endOfPart(line, first);
+    network.trim();
+    parts.push(...(await matchPart(network, line, first, last, planOptions)));
+    first = last;
+  }
+  const cues: TurnCue[] = [];
+  const sections: Section[] = [];
+  for (let start = 0, end = 1; start < parts.length; start = end++) {
+    if (!parts[start].leg.steps) continue;
+    while (parts[end]?.leg.steps) end++;
+    const run = parts.slice(start, end);
+    const route = await routeOf(
+      [
+        {
+          steps: withoutSpurs(
+            run.flatMap(({ leg }) => leg.steps ?? []),
+            LONGEST_SPUR_M,
+          ),
+        },
+      ],
+      {},
+      planOptions,
+    );
+    const [first, last] = [run[0].first, run[run.length - 1].last];
+    const [fromM, toM] = [line.distancesM[first], line.distancesM[last]];
+    const scaled = (metres: number): number => fromM + (metres * (toM - fromM)) / route.distanceM;
+    let passed = { index: first, atM: 0 };
+    for (const cue of route.cues) {
+      const index = nearestPoint(
+        line,
+        cue,
+        passed.index,
+        line.distancesM[passed.index] + (1 + AGREES.share) * (cue.atM - passed.atM) + 2 * FAR_M,
+      );
+      cues.push({ ...cue, atM: line.distancesM[index] });
+      passed = { index, atM: cue.atM };
+    }
+    for (const section of route.sections)
+      sections.push({ ...section, fromM: scaled(section.fromM), toM: scaled(section.toM) });
+  }
+  return { cues, sections };
+}
+
+function endOfPart({ track, distancesM }: Measured, first: number): number {
+  let last = first + 1;
+  for (; last < track.length - 1; last++) {
+    const riddenM = distancesM[last + 1] - distancesM[first];
+    const turnsBack =
+      riddenM > PART.shortestM && metresBetween(track, first, last + 1) < PART.leastStraightness * riddenM;
+    if (riddenM > PART.longestM) break;
+    if (turnsBack) return furthestFrom(track, first, last);
+  }
+  return last;
+}
+
+function furthestFrom(track: Measured['track'], first: number, last: number): number {
+  let furthest = last;
+  for (let i = last - 1; i > first; i--)
+    if (metresBetween(track, first, i) > metresBetween(track, first, furthest)) furthest = i;
+  return furthest;
+}
+
+/** A part that fits no way is halved, so that little is lost beside a field path that the map lacks. */
+async function matchPart(
+  network: Network,
+  line: Measured,
+  first: number,
+  last: number,
+  options: PlanOptions,
+): Promise<Part[]> {
+  const lengthM = line.distancesM[last] - line.distancesM[first];
+  const steps = await stepsAlong(network, line, first, last, options).catch((error: unknown) => {
+    if (error instanceof RouteError) return null;
+    throw error;
+  });
+  const matchedM = steps?.reduce((sum, step) => sum + lengthOfStepM(step), 0) ?? NaN;
+  if (steps && Math.abs(matchedM - lengthM) <= AGREES.share * lengthM + AGREES.plusM)
+    return [{ first, last, leg: { steps } }];
+  if (lengthM < 2 * PART.shortestM || last - first < 2) return [{ first, last, leg: { line: [] } }];
+  const middle = (first + last) >> 1;
+  return [
+    ...(await matchPart(network, line, first, middle, options)),
+    ...(await matchPart(network, line, middle, last, options)),
+  ];
+}
+
+async function stepsAlong(
+  network: Network,
+  { track, distancesM }: Measured,
+  first: number,
+  last: number,
+  options: PlanOptions,
+): Promise<Step[] | null> {
+  const [start, goal] = [
+    await snap(network, positionOf(track, first), options.pace),
+    await snap(network, positionOf(track, last), options.pace),
+  ];
+  if (Math.max(start.offM, goal.offM) > OFF_THE_MAP_M) return null;
+  const spots: Spot[] = [];
+  for (let i = first, nextM = 0; i <= last; i++) {
+    if (distancesM[i] < nextM && i < last) continue;
+    spots.push(spotOf(positionOf(track, i)));
+    nextM = distancesM[i] + VERTEX_EVERY_M;
+  }
+  const isEnd = (tile: LoadedTile, edge: number): boolean =>
+    [start, goal].some((end) => end.tile === tile && end.edge === edge);
+  await options.pace?.();
+  return findSteps(network, start, goal, {
+    ...searchOptionsOf(options),
+    adjust: (tile) => costsNear(tile, spots, isEnd),
+  });
+}
+
+/** Direction and access play no part, since the line is what the rider wants. */
+function costsNear(
+  tile: LoadedTile,
+  spots: readonly Spot[],
+  isEnd: (tile: LoadedTile, edge: number) => boolean,
+): Float32Array {
+  const { points, firstPoint, lengthM, metresPerUnit, x, y } = tile.graph;
+  const xs = spots.map((spot) => spot.x - x * EXTENT);
+  const ys = spots.map((spot) => spot.y - y * EXTENT);
+  const far = FAR_M / metresPerUnit;
+  const [west, east, north, south] = [
+    Math.min(...xs) - far,
+    Math.max(...xs) + far,
+    Math.min(...ys) - far,
+    Math.max(...ys) + far,
+  ];
+  const offM = (at: number): number => {
+    const [px, py] = [points[at], points[at + 1]];
+    if (px < west || px > east || py < north || py > south) return Infinity;
+    let least = Infinity;
+    for (let i = 1; i < xs.length; i++) {
+      const share = shareAlong(xs[i - 1], ys[i - 1], xs[i], ys[i], px, py);
+      least = Math.min(
+        least,
+        (xs[i - 1] + share * (xs[i] - xs[i - 1]) - px) ** 2 +
+          (ys[i - 1] + share * (ys[i] - ys[i - 1]) - py) ** 2,
+      );
+    }
+    return Math.sqrt(least) * metresPerUnit;
+  };
+  const costs = new Float32Array(2 * lengthM.length).fill(Infinity);
+  for (let edge = 0; edge < lengthM.length; edge++) {
+    const [first, last] = [firstPoint[edge], firstPoint[edge + 1] - 2];
+    // The edges at the ends reach beyond the part.
+    let worstM = isEnd(tile, edge) ? 0 : offM(first);
+    if (worstM > FAR_M) continue;
+    if (!isEnd(tile, edge)) worstM = Math.max(worstM, offM(last), offM(first + 2 * ((last - first) >> 2)));
+    if (worstM <= FAR_M) costs.fill(lengthM[edge] * (1 + (worstM / NEAR_M) ** 2), 2 * edge, 2 * edge + 2);
+  }
+  return costs;
+}
+
+function nearestPoint({ track, distancesM }: Measured, cue: TurnCue, from: number, untilM: number): number {
+  let best = { index: from, metres: Infinity };
+  for (let index = from; index < track.length && (distancesM[index - 1] ?? 0) <= untilM; index++) {
+    const metres = distanceBetweenM(cue, positionOf(track, index));
+    if (metres < best.metres) best = { index, metres };
+  }
+  return best.index;
+}
