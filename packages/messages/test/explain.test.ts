@@ -115,14 +115,14 @@ test('a failed import says what happened and what to do', () => {
 test('a line of an import’s report joins its remarks', () => {
   assert.deepEqual(
     [
-      wordRemarks([{ code: 'virtual-ride' }, { code: 'media-missing', count: 2 }]),
+      wordRemarks([{ code: 'indoor-ride' }, { code: 'media-missing', count: 2 }]),
       wordRemarks([{ code: 'media-missing', count: 1 }]),
       wordRemarks([{ code: 'from-gpx-alone' }]),
       wordRemarks([{ code: 'as-written', text: 'Same as “Loop”' }]),
       wordRemarks(null),
     ],
     [
-      'A virtual ride, left out of totals and records. 2 photos or videos are missing or unreadable',
+      'An indoor ride, counted apart. 2 photos or videos are missing or unreadable',
       'A photo or video is missing or unreadable',
       'Its record is unreadable, so it comes from its GPX file alone',
       'Same as “Loop”',

@@ -1,3 +1,4 @@
+import { i18n } from '@bike/messages/i18n';
 import { ticks } from 'd3-array';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
@@ -14,13 +15,13 @@ export const DISTANCE_AXIS_PT = 24;
 const DISTANCE_LABEL_PT = 64;
 const LABEL_HEIGHT_PT = 20;
 
-/** Grid lines with their values on the right, and distances underneath. */
-export const Axes = memo(function Axes(): ReactElement {
+/** Grid lines with their values on the right, and distances or minutes underneath. */
+export const Axes = memo(function Axes({ isOverTime }: { isOverTime: boolean }): ReactElement {
   const plot = usePlot();
   const { profile, curve, width, height } = plot;
   const { colors } = useTheme();
   const format = useFormat();
-  const unit = format.units.distance;
+  const unit = isOverTime ? { inSi: 60, symbol: i18n.t('min') } : format.units.distance;
   const distances = ticks(0, profile.distanceM / unit.inSi, Math.max(width / 80, 2));
   const decimals = distances[1] >= 1 ? 0 : distances[1] >= 0.1 ? 1 : 2;
 

@@ -17,6 +17,8 @@ interface ProfileChartProps {
   readonly height?: number;
   /** False for a small outline without grid or labels. */
   readonly axes?: boolean;
+  /** For a profile from `digests.timeProfile`. */
+  readonly isOverTime?: boolean;
   /** Laid over the plot: a marker, a scrubber or a range. Changing them draws no path again. */
   readonly children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function ProfileChart({
   series,
   height = 112,
   axes = true,
+  isOverTime = false,
   children,
 }: ProfileChartProps): ReactElement {
   const format = useFormat();
@@ -47,7 +50,7 @@ export function ProfileChart({
     >
       {width > 0 && (
         <PlotContext value={plot}>
-          {axes && <Axes />}
+          {axes && <Axes isOverTime={isOverTime} />}
           {curve && <CurvePath key={width} curve={curve} color={color} width={width} height={height} />}
           {children}
         </PlotContext>

@@ -1,5 +1,7 @@
 import { decodeDigestSteps } from '@bike/core/digest/codec';
 import type { Digest } from '@bike/core/digest/digest';
+import { profileSteps } from '@bike/core/digest/profile';
+import type { Profile } from '@bike/core/digest/profile';
 import { routeLineSteps } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
 import { finishPaced } from '@bike/core/track/steps';
@@ -18,6 +20,8 @@ export interface Digests {
   get(tripId: string): Promise<Digest>;
   /** The line in more detail, for a long trip seen close up. Reads the full track. */
   fineLine(tripId: string): Promise<RouteLine>;
+  /** For a ride without distance: a profile whose distances are seconds of moving time. Reads the full track. */
+  timeProfile(tripId: string): Promise<Profile>;
 }
 
 export function createDigests(context: Context): Digests {
@@ -32,6 +36,11 @@ export function createDigests(context: Context): Digests {
         .get();
       const stored = row && (await finishPaced(decodeDigestSteps(row.data), pacer()));
       return stored ?? (await derived.renew(tripId, digest)).content;
+    },
+    async timeProfile(tripId) {
+      const pace = pacer();
+      const survey = await finishPaced(surveySteps(await context.trips.ride(tripId, pace)), pace);
+      return finishPaced(profileSteps({ ...survey, distancesM: survey.movingS ?? survey.distancesM }), pace);
     },
     async fineLine(tripId) {
       const pace = pacer();

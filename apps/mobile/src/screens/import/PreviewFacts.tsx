@@ -1,5 +1,6 @@
 import { extentOf } from '@bike/core/math/extent';
 import type { ImportPreview } from '@bike/logbook/import/preview';
+import { hasDistance } from '@bike/logbook/trips/too-short';
 import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -36,7 +37,10 @@ export function PreviewFacts({
     <>
       <Section padded>
         <FigureGrid>
-          <Figure label={i18n.t('Distance')} value={format.parts.distance(figures.distanceM)} />
+          <Figure
+            label={i18n.t('Distance')}
+            value={format.parts.distance(hasDistance({ ...draft, ...figures }) ? figures.distanceM : null)}
+          />
           <Figure label={i18n.t('Points')} value={format.parts.number(track.length)} />
           <Figure
             label={i18n.t('Moving time')}
@@ -44,7 +48,11 @@ export function PreviewFacts({
           />
           <Figure
             label={i18n.t('Elevation gain')}
-            value={figures.elevGainM === null ? null : format.parts.elevation(figures.elevGainM)}
+            value={
+              figures.elevGainM === null || !draft.hasPlaces
+                ? null
+                : format.parts.elevation(figures.elevGainM)
+            }
           />
         </FigureGrid>
       </Section>

@@ -54,7 +54,11 @@ export function IndoorTotals({ totals }: { totals: Totals }): ReactElement {
       <FigureGrid columns={3}>
         <Figure size="small" label={i18n.t('Rides')} value={format.parts.number(totals.trips)} />
         <Figure size="small" label={i18n.t('Time')} value={format.parts.duration(totals.movingS)} />
-        <Figure size="small" label={i18n.t('Distance')} value={format.parts.distance(totals.distanceM)} />
+        <Figure
+          size="small"
+          label={i18n.t('Distance')}
+          value={format.parts.distance(totals.distanceM || null)}
+        />
       </FigureGrid>
     </Section>
   );

@@ -1,4 +1,5 @@
 import { whyUncounted } from '@bike/logbook/overview/counting';
+import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
@@ -41,13 +42,15 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
             onChange={count.run}
           />
         )}
-        <Row
-          icon={Scissors}
-          title={i18n.t('Repair')}
-          subtitle={i18n.t('Trim, cut or split')}
-          chevron
-          onPress={() => navigation.navigate('Repair', { tripId: trip.id })}
-        />
+        {hasDistance(trip) && (
+          <Row
+            icon={Scissors}
+            title={i18n.t('Repair')}
+            subtitle={i18n.t('Trim, cut or split')}
+            chevron
+            onPress={() => navigation.navigate('Repair', { tripId: trip.id })}
+          />
+        )}
         <Row
           icon={Trash}
           tone="danger"

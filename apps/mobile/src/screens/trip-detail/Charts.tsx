@@ -3,7 +3,7 @@ import type { Profile } from '@bike/core/digest/profile';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useMemo } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProfileChart } from '../../charts/ProfileChart';
 import { SERIES } from '../../charts/series';
@@ -33,13 +33,7 @@ export function Charts(props: ChartsProps): ReactElement | null {
   return (
     <Section padded>
       {present.map((series) => (
-        <View key={series} style={styles.chart}>
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="headline">
-              {SERIES[series].title()}
-            </Text>
-            <Value {...props} series={series} />
-          </View>
+        <TitledChart key={series} series={series} value={<Value {...props} series={series} />}>
           <ProfileChart
             profile={profile}
             series={series}
@@ -51,9 +45,31 @@ export function Charts(props: ChartsProps): ReactElement | null {
               label={i18n.t('{title} chart', { title: SERIES[series].title() })}
             />
           </ProfileChart>
-        </View>
+        </TitledChart>
       ))}
     </Section>
+  );
+}
+
+export function TitledChart({
+  series,
+  value,
+  children,
+}: {
+  series: ChartSeries;
+  value: ReactElement;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.chart}>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="headline">
+          {SERIES[series].title()}
+        </Text>
+        {value}
+      </View>
+      {children}
+    </View>
   );
 }
 

@@ -1,5 +1,6 @@
 import { isNoticeable } from '@bike/core/digest/stops';
 import type { Stop } from '@bike/core/digest/stops';
+import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
@@ -18,7 +19,9 @@ const ELEVATIONS = [
   ['gain', 'loss'],
   ['highest', 'lowest'],
 ] as const;
-const TWO_COLUMNS = [['averageSpeed', 'maxSpeed'], ...ELEVATIONS, ['total', 'paused'], ['pauses']] as const;
+const SPEEDS = ['averageSpeed', 'maxSpeed'] as const;
+const TIMES = ['total', 'paused'] as const;
+const TWO_COLUMNS = [SPEEDS, ...ELEVATIONS, TIMES, ['pauses']] as const;
 const THREE_COLUMNS = [
   ['averageSpeed', 'maxSpeed', 'total'],
   [...ELEVATIONS[0], 'paused'],
@@ -41,7 +44,14 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
     paused: { label: i18n.t('Time paused'), value: format.parts.clock(trip.totalS - trip.movingS) },
     pauses: { label: i18n.t('Pauses'), value: format.parts.number(stops.filter(isNoticeable).length) },
   };
-  const rows = isTimed ? (isRoomy ? THREE_COLUMNS : TWO_COLUMNS) : ELEVATIONS;
+  const timedRows = trip.hasPlaces
+    ? isRoomy
+      ? THREE_COLUMNS
+      : TWO_COLUMNS
+    : hasDistance(trip)
+      ? [SPEEDS, TIMES]
+      : [TIMES];
+  const rows = isTimed ? timedRows : ELEVATIONS;
   const size = isRoomy ? 'large' : 'regular';
   return (
     <Section padded>
@@ -50,7 +60,7 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
           size={size}
           style={styles.mainFigure}
           label={i18n.t('Distance')}
-          value={format.parts.distance(trip.distanceM)}
+          value={format.parts.distance(hasDistance(trip) ? trip.distanceM : null)}
         />
         <Figure
           size={size}

@@ -1,4 +1,5 @@
 import type { Digest } from '@bike/core/digest/digest';
+import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -21,6 +22,7 @@ import { Figures } from './Figures';
 import { PlaybackBar } from './PlaybackBar';
 import { createPlayhead } from './playhead';
 import { Splits } from './Splits';
+import { TimeCharts } from './TimeCharts';
 import { Title } from './Title';
 import { TripMap } from './TripMap';
 
@@ -57,7 +59,11 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
       {isSettled && (
         <>
           {isKept && <MediaStrip trip={trip} />}
-          <Charts trip={trip} profile={digest.profile} playhead={playhead} />
+          {hasDistance(trip) ? (
+            <Charts trip={trip} profile={digest.profile} playhead={playhead} />
+          ) : (
+            <TimeCharts tripId={trip.id} />
+          )}
           <Splits splits={digest.splits[units]} />
           {isKept && (
             <>

@@ -1,5 +1,6 @@
 import { whyUncounted } from '@bike/logbook/overview/counting';
 import type { ListedTrip } from '@bike/logbook/trips/list';
+import { hasDistance } from '@bike/logbook/trips/too-short';
 import { textOf } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement, ReactNode } from 'react';
@@ -48,15 +49,17 @@ export function TripRow({
     trip.kind === 'route'
       ? i18n.t('Route · {date}', { date: format.date(trip.startedAtMs, trip.timeZone) })
       : [date, remarkOn(trip)].filter(Boolean).join(' · ');
-  const distance = format.parts.distance(trip.distanceM);
+  const main = hasDistance(trip)
+    ? format.parts.distance(trip.distanceM)
+    : format.parts.duration(trip.movingS);
   const others = [
-    trip.movingS > 0 && format.duration(trip.movingS),
+    hasDistance(trip) && trip.movingS > 0 && format.duration(trip.movingS),
     showsClimb && trip.elevGainM !== null && `↑ ${format.elevation(trip.elevGainM)}`,
   ].filter((figure) => typeof figure === 'string');
   return (
     <Pressable
       role="button"
-      aria-label={[trip.name, textOf(distance), ...others, when, note].filter(Boolean).join(', ')}
+      aria-label={[trip.name, textOf(main), ...others, when, note].filter(Boolean).join(', ')}
       testID="trip-row"
       {...pressable}
       style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
@@ -69,7 +72,7 @@ export function TripRow({
           {trip.name}
         </Text>
         <View style={styles.figures}>
-          <Amount value={distance} size="small" />
+          <Amount value={main} size="small" />
           {others.map((figure) => (
             <Text key={figure} variant="callout" weight="500" color="secondary">
               {figure}
