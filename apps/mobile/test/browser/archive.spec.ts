@@ -37,13 +37,16 @@ test('a Strava export imports with a report, and again adds nothing', async ({ p
   const archive = { 'export_1.zip': zipOf(stravaEntries('de')) };
   await choose(page, archive);
   await expectAccessible(page);
+  await page.getByRole('switch', { name: 'Files that are cut off' }).click();
   await button(page, 'Import').dblclick();
-  await expect(heading(page, `${STRAVA_OUTCOME.names.length} trips imported`)).toBeVisible(SLOW);
-  await expect(page.getByLabel(`Skipped: ${STRAVA_OUTCOME.skipped}`)).toBeVisible();
+  // The trainer's file comes too, as an indoor ride.
+  await expect(heading(page, `${STRAVA_OUTCOME.names.length + 1} trips imported`)).toBeVisible(SLOW);
+  await expect(page.getByLabel(`Skipped: ${STRAVA_OUTCOME.skipped - 1}`)).toBeVisible();
   await expect(page.getByText('The file is cut off')).toBeVisible();
   await expectAccessible(page);
 
   await choose(page, archive);
+  await page.getByRole('switch', { name: 'Files that are cut off' }).click();
   await button(page, 'Import').click();
   await expect(heading(page, 'Nothing new to import')).toBeVisible(SLOW);
   await button(page, 'Done').click();
