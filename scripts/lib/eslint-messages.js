@@ -9,7 +9,7 @@ const NOT_FOR_RIDERS = {
     'rgba\\(',
     'sans-serif$',
     '^M\\d',
-    '^--[a-z]+ <[a-z]+>$',
+    '^--[a-z-]+ <[a-z]+>$',
     '^(Lucide|Timezone Boundary Builder)$',
   ],
   ignoreNames: [
