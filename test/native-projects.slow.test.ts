@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
@@ -156,4 +157,18 @@ test('Google Maps is set up only in a build that has a key', async () => {
   const keyed = await generateNativeProjects({ GOOGLE_MAPS_API_KEY: 'a-key' });
   assert.deepEqual([keyed.infoPlist.GMSApiKey, googleKeyIn(keyed.manifest)], ['a-key', 'a-key']);
   assert.match(keyed.podfile, /react-native-maps\/Google/);
+});
+
+test('the app’s own zlib module is linked on both phones', () => {
+  for (const [platform, name] of [
+    ['apple', 'BikeZlibModule'],
+    ['android', 'bike.zlib.BikeZlibModule'],
+  ]) {
+    const linked = execFileSync(
+      join(ROOT, 'node_modules/.bin/expo-modules-autolinking'),
+      ['resolve', '--json', '--platform', platform],
+      { cwd: join(ROOT, 'apps/mobile'), encoding: 'utf8' },
+    );
+    assert.ok(linked.includes(`"${name}"`), platform);
+  }
 });

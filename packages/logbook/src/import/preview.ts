@@ -89,7 +89,9 @@ export async function previewAs(
 }
 
 /** Every nth point and the ends of each segment. Simplifying by shape would look at all of them. */
-function outlineOf(track: Track): Track {
+function outlineOf(whole: Track): Track {
+  // Among so many segments the gaps are too small to see.
+  const track = whole.segmentStarts.length > OUTLINE_POINTS / 2 ? { ...whole, segmentStarts: [0] } : whole;
   const stride = Math.ceil(track.length / OUTLINE_POINTS);
   const indices: number[] = [];
   for (const { start, end } of segmentsOf(track)) {

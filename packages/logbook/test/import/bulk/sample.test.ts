@@ -5,12 +5,13 @@ import { openNodeFile } from '../../../src/node/files.ts';
 import { importAll, libraryOf, offer } from '../../support/archives.ts';
 import { openDevice } from '../../support/device.ts';
 
-// Riders keep archives for years. This file is never made again: a new format version gets a sample of its own.
-const SAMPLE = fileURLToPath(new URL('../../samples/archive-v1.zip', import.meta.url));
+// Riders keep archives for years. These files are never made again: a new format version gets a sample of its own.
+const sampleOf = (version) =>
+  openNodeFile(fileURLToPath(new URL(`../../samples/archive-v${version}.zip`, import.meta.url)));
 
 test('an archive of format version 1 opens', async (t) => {
   const device = await openDevice(t);
-  await importAll(device.logbook, [offer(await openNodeFile(SAMPLE))]);
+  await importAll(device.logbook, [offer(await sampleOf(1))]);
   const { trips, settings } = await libraryOf(device);
 
   assert.deepEqual(
@@ -47,4 +48,38 @@ test('an archive of format version 1 opens', async (t) => {
     [settings.units, settings.hiddenAreas],
     ['imperial', [{ id: 'home', lat: 52.5, lon: 13.4, radiusM: 300 }]],
   );
+});
+
+test('an archive of format version 2 opens', async (t) => {
+  const device = await openDevice(t);
+  const { results } = await importAll(device.logbook, [offer(await sampleOf(2))]);
+  const { trips, settings } = await libraryOf(device);
+
+  assert.deepEqual(
+    results.flatMap(({ remarks }) => remarks ?? []),
+    [],
+  );
+  assert.deepEqual(
+    trips.map(({ trip, ride, pins }) => [
+      trip.name,
+      trip.kind,
+      trip.sport,
+      trip.isIndoor,
+      ride.track.length,
+      ride.pauses.length,
+      pins.map(({ content }) => content.length),
+    ]),
+    [
+      ['Auckland', 'ride', 'cycling', false, 80, 0, []],
+      ['Trainer', 'ride', 'cycling', true, 80, 0, []],
+      ['Run', 'ride', 'running', false, 80, 0, []],
+      ['../Café <&> "ride" 🚲', 'ride', 'cycling', false, 150, 1, [869, 5148]],
+      ['../Café <&> "ride" 🚲', 'ride', 'cycling', false, 150, 1, [869]],
+      ['Planned: Havel loop', 'route', 'cycling', false, 80, 0, []],
+      ['Course with times', 'route', 'cycling', false, 80, 0, []],
+    ],
+  );
+  const { waypoints, laps } = trips.find(({ trip }) => trip.sport === 'running').trip;
+  assert.deepEqual([waypoints.map(({ name }) => name), laps.length], [['Spring'], 2]);
+  assert.equal(settings.units, 'imperial');
 });
