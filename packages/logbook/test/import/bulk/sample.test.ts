@@ -75,8 +75,8 @@ test('an archive of format version 2 opens', async (t) => {
       ['Run', 'ride', 'running', false, 80, 0, []],
       ['../Café <&> "ride" 🚲', 'ride', 'cycling', false, 150, 1, [869, 5148]],
       ['../Café <&> "ride" 🚲', 'ride', 'cycling', false, 150, 1, [869]],
-      ['Planned: Havel loop', 'route', 'cycling', false, 80, 0, []],
       ['Course with times', 'route', 'cycling', false, 80, 0, []],
+      ['Planned: Havel loop', 'route', 'cycling', false, 80, 0, []],
     ],
   );
   const { waypoints, laps } = trips.find(({ trip }) => trip.sport === 'running').trip;
