@@ -5,7 +5,7 @@ const NOT_FOR_RIDERS = {
   // Ids, paths, colours and the like: no spaces, and not a capitalised word.
   ignore: [
     '^(?!\\W*[A-Z][a-z-]+\\W*$)\\S+$',
-    '^(PRAGMA |translate\\(|\\([a-z-]+: )',
+    '^(PRAGMA |SELECT |translate\\(|\\([a-z-]+: )',
     'rgba\\(',
     'sans-serif$',
     '^M\\d',
@@ -38,7 +38,7 @@ const NOT_FOR_RIDERS = {
 /** XML, SQL, HTTP, and the names of elements in KML and TCX. */
 const FOR_MACHINES = [
   '<[?/]?[a-zA-Z]',
-  '^\\s*(PRAGMA|BEGIN|SELECT) ',
+  '^\\s*(PRAGMA|BEGIN) ',
   '^(lat|lon)=',
   '^Bearer\\b',
   '^(Activity|Cadence|Course|Document|Folder|Lap|Name|Notes|Placemark|Point|Polygon|Speed|Sport|Time|Track|Trackpoint|Value|Watts)$',

@@ -30,7 +30,7 @@ export async function planLeg(
   to: LatLon,
   options: PlanOptions,
   adjust?: SearchOptions['adjust'],
-): Promise<Leg> {
+): Promise<{ readonly steps: readonly Step[] }> {
   network.trim();
   const [start, goal] = [await snap(network, from, options.pace), await snap(network, to, options.pace)];
   return { steps: await findSteps(network, start, goal, { ...searchOptionsOf(options), adjust }) };

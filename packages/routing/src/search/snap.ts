@@ -31,11 +31,13 @@ export async function snap(network: Network, position: LatLon, pace?: Pace): Pro
     [-1, 0, 1].map((south) => ({ x: own.x + east, y: own.y + south })),
   );
   let best: Snap | null = null;
+  let reachM = FURTHEST_M;
   for (const id of around.sort((a, b) => awayM(a) - awayM(b))) {
-    if (awayM(id) > (best?.offM ?? FURTHEST_M)) break;
+    if (awayM(id) > reachM) break;
     const tile = await network.load(id, pace);
     if (!tile && awayM(id) === 0) throw new RouteError({ code: 'missing-tiles', tiles: [id] });
-    best = (tile && nearestIn(tile, spot, best?.offM ?? FURTHEST_M)) ?? best;
+    const nearer: Snap | null = tile && nearestIn(tile, spot, reachM);
+    if (nearer) [best, reachM] = [nearer, nearer.offM];
   }
   if (!best) throw new RouteError({ code: 'no-way-near', position });
   return best;
