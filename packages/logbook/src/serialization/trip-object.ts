@@ -1,6 +1,7 @@
 import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
 import base64 from 'base64-js';
 import { z } from 'zod';
+import { hasFoundPauses } from '../derived/entries/ride.ts';
 import { portableFields, portableMedia, portablePause } from './portable-trip.ts';
 import type { WholeTrip } from '../trips/trip.ts';
 import { isDeleted } from './deletion.ts';
@@ -23,6 +24,7 @@ export interface StoredTripObject extends Required<TripObject> {
 }
 
 const storedTrip = portableFields.extend({
+  /** Without those that every device finds in the track, which may outweigh it. */
   pauses: z.array(portablePause),
   media: z.array(portableMedia),
   /** The track's chunks, as the database holds them, in Base64. */
@@ -38,7 +40,7 @@ export function encodeTripObject({ deletesAndRestores, trip, isReplaced }: TripO
   const content = {
     lifeCount: deletesAndRestores,
     ...(isReplaced && { isReplaced }),
-    trip: trip && { ...trip, pauses: trip.ride.pauses, track },
+    trip: trip && { ...trip, pauses: hasFoundPauses(trip.source, trip.ride) ? [] : trip.ride.pauses, track },
   };
   return encodeVersioned(TRIP_OBJECT_VERSION, storedObject.parse(content));
 }

@@ -4,6 +4,7 @@ import { bytesSource } from '@bike/core/formats/packing/bytes';
 import { findPauses } from '@bike/core/pauses/find-pauses';
 import { generateRide } from '@bike/core/testing/rides';
 import { bytesOf, stravaGpx } from '@bike/core/testing/route-files';
+import { encodeTripObject } from '../../src/serialization/trip-object.ts';
 import { openDevice } from '../support/device.ts';
 
 const SEGMENTS = 5000;
@@ -25,5 +26,7 @@ test('a file of thousands of segments keeps every pause, in little room', async 
   const [[sizeBytes]] = await ports.sql.query(
     'SELECT length(pauses) + length(found) + length(data) FROM trip_pauses JOIN trip_digests USING (trip_id)',
   );
+  const object = encodeTripObject({ deletesAndRestores: 0, trip: await logbook.trips.whole(id) });
+  assert.ok(object.length < 30 * SEGMENTS, `${object.length} bytes`);
   assert.ok(sizeBytes < 30 * SEGMENTS, `${sizeBytes} bytes`);
 });
