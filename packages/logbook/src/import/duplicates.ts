@@ -10,6 +10,8 @@ import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import { and, between, eq, gte } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { whyUncounted } from '../overview/counting.ts';
+import { pacer } from '../pace.ts';
 import { isKept } from '../trips/conditions.ts';
 import { identityOf, without } from '../trips/identity.ts';
 import type { RideIdentity } from '../trips/identity.ts';
@@ -21,8 +23,8 @@ const LONGEST_TRIP_MS = 30 * DAY_MS;
 const SAME_LENGTH = 0.002;
 const SAME_START_M = 50;
 const MOST_TRACKS_TO_READ = 20;
-/** One device may start just before another stops. */
-const LEAST_COMMON_MS = 30_000;
+/** One device may start just before another stops. At a standstill that repeats no riding. */
+const HANDOVER = { mostMs: 30_000, mostM: 5 };
 /** Two devices on one bike start and stop at different moments. */
 const NEARLY_ALL = 0.85;
 
@@ -69,8 +71,17 @@ export async function liveFormsOf(context: Needs, identity: RideIdentity): Promi
     .sort((a, b) => a.startedAtMs - b.startedAtMs);
 }
 
+/** The other trips in the totals that hold some of a saved trip's riding. */
+export async function countedTwinsOf(context: Needs, trip: Trip): Promise<Trip[]> {
+  const pace = pacer();
+  const ride = await context.trips.ride(trip.id, pace);
+  const times = { min: trip.startedAtMs, max: trip.endedAtMs };
+  const repeat = await repeatedRides(context, { ride, isIndoor: trip.isIndoor }, times, pace);
+  return repeat?.trips.filter((other) => other.id !== trip.id && !whyUncounted(other)) ?? [];
+}
+
 /** The live rides that another device recorded along with this one, for all of it or for a part. */
-export async function repeatedRides(
+async function repeatedRides(
   context: Needs,
   { ride, isIndoor }: Pick<Newcomer, 'ride' | 'isIndoor'>,
   { min: startMs, max: endMs }: { min: number; max: number },
@@ -80,7 +91,8 @@ export async function repeatedRides(
   let isWhole = false;
   for (const trip of (await ridesDuring(context, startMs, endMs)).slice(0, MOST_TRACKS_TO_READ)) {
     const [fromMs, toMs] = [Math.max(startMs, trip.startedAtMs), Math.min(endMs, trip.endedAtMs)];
-    if (toMs - fromMs < Math.min(LEAST_COMMON_MS, (endMs - startMs) / 2)) continue;
+    const ours = during(ride.track, fromMs, toMs);
+    if (toMs - fromMs < HANDOVER.mostMs && spanM(ours) < HANDOVER.mostM) continue;
     // A game and a bike computer record one trainer ride at different places.
     if (isIndoor && trip.isIndoor) {
       alike.push(trip);
@@ -88,7 +100,7 @@ export async function repeatedRides(
     }
     const known = (await context.trips.ride(trip.id, pace)).track;
     isWhole ||= isRiddenIn(ride.track, known);
-    const [ours, theirs] = [ride.track, known].map((track) => during(track, fromMs, toMs));
+    const theirs = during(known, fromMs, toMs);
     const isAlike = (a: Track, b: Track): boolean => a.length > 1 && isRiddenIn(a, b);
     if (isAlike(ours, known) || isAlike(theirs, ride.track)) alike.push(trip);
     await pace?.();
@@ -103,6 +115,10 @@ export async function repeatedRides(
     0,
   );
   return { trips: alike, isWhole: isWhole || newMs <= (1 - NEARLY_ALL) * (endMs - startMs) };
+}
+
+function spanM(track: Track): number {
+  return track.length > 1 ? distanceBetweenM(positionOf(track, 0), positionOf(track, track.length - 1)) : 0;
 }
 
 function during(track: Track, fromMs: number, toMs: number): Track {

@@ -9,5 +9,6 @@ export type RepairProblem =
         | 'repair-not-undoable';
     }
   | { readonly code: 'merge-overlaps'; readonly earlierName: string; readonly laterName: string }
+  | { readonly code: 'merge-counts-twice'; readonly name: string; readonly twinName: string }
   | { readonly code: 'repair-too-short'; readonly minDistanceM: number }
   | { readonly code: 'repair-outdated'; readonly name: string };

@@ -1,6 +1,7 @@
 import type { Repair } from '@bike/core/repair/repair';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
+import { countedTwinsOf } from '../import/duplicates.ts';
 import { pacer } from '../pace.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
 import type { TripReader } from '../trips/reader.ts';
@@ -10,6 +11,7 @@ import type { Hints } from './hints.ts';
 import { identitiesAfterRepair } from './identities.ts';
 import { planMerge, planRepair } from './plans.ts';
 import type { RepairPlan } from './plans.ts';
+import type { RepairProblem } from './problems.ts';
 import { createRestoring } from './restore.ts';
 import type { Restoring } from './restore.ts';
 import { repairs } from './schema.ts';
@@ -54,6 +56,16 @@ export function createRepair(context: Context): Repairs {
     });
   }
 
+  /** A merge counts if any of its parts does, so it would bring in a copy that was kept out of the totals. */
+  async function doubleCountIn(parts: readonly Trip[]): Promise<RepairProblem | null> {
+    if (!parts.some(({ inTotals }) => inTotals)) return null;
+    for (const part of parts.filter(({ inTotals }) => !inTotals)) {
+      const [twin] = await countedTwinsOf(context, part);
+      if (twin) return { code: 'merge-counts-twice', name: part.name, twinName: twin.name };
+    }
+    return null;
+  }
+
   return {
     ...createHints(context),
     ...createRestoring(context),
@@ -67,7 +79,8 @@ export function createRepair(context: Context): Repairs {
       if (chosen.reduce((sum, trip) => sum + trip.pointCount, 0) > MAX_MERGED_POINTS) {
         throw new RiderError({ code: 'merge-too-large' });
       }
-      return planMerge(await Promise.all(ids.map((id) => trips.whole(id))));
+      const plan = planMerge(await Promise.all(ids.map((id) => trips.whole(id))));
+      return { ...plan, problem: plan.problem ?? (await doubleCountIn(chosen)) };
     },
     apply,
     applyTo: async (tripId, repair) => apply(planRepair(await trips.whole(tripId), repair)),

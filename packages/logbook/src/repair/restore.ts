@@ -1,5 +1,5 @@
 import type { Context } from '../context.ts';
-import { liveFormsOf, repeatedRides } from '../import/duplicates.ts';
+import { countedTwinsOf, liveFormsOf } from '../import/duplicates.ts';
 import { whyUncounted } from '../overview/counting.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
@@ -23,12 +23,7 @@ export function createRestoring(context: Context): Restoring {
     const trip = await trips.get(tripId);
     const rivals = await liveFormsOf(context, identityOf(trip));
     // A friend's track of the same ride is no rival, since it counts for nothing.
-    if (!whyUncounted(trip)) {
-      const ride = await trips.ride(tripId, pacer());
-      const times = { min: trip.startedAtMs, max: trip.endedAtMs };
-      const repeat = await repeatedRides(context, { ride, isIndoor: trip.isIndoor }, times, pacer());
-      rivals.push(...(repeat?.trips.filter((other) => !whyUncounted(other)) ?? []));
-    }
+    if (!whyUncounted(trip)) rivals.push(...(await countedTwinsOf(context, trip)));
     return [...new Map(rivals.map((rival) => [rival.id, rival])).values()].filter(({ id }) => id !== tripId);
   }
 

@@ -13,6 +13,11 @@ export const repair: Wording<RepairProblem> = {
     }),
   'merge-mixes-sports': () =>
     i18n.t('Only trips of one sport can be merged, and indoor rides only with their like.'),
+  'merge-counts-twice': ({ name, twinName }) =>
+    i18n.t('“{name}” repeats part of “{twinName}”, which would then count twice. Delete one of them first.', {
+      name,
+      twinName,
+    }),
   'merge-trip-deleted': () => i18n.t('One of these trips has been deleted. Choose the trips to merge again.'),
   'merge-too-large': () => i18n.t('Together these trips have over a million points. Merge fewer of them.'),
   'repair-too-short': ({ minDistanceM }) =>
