@@ -7,16 +7,14 @@ import type { RowLayout } from '../track/rows-codec.ts';
 import type { Steps } from '../track/steps.ts';
 
 /** As fine as a stored track, so pauses that were found in one come back exactly. */
-const FIELDS: RowLayout<Pause>['fields'] = [
-  [({ lat }) => lat, STEPS_PER_DEGREE],
-  [({ lon }) => lon, STEPS_PER_DEGREE],
-  [({ startMs }) => startMs, 1],
-  [({ startMs, endMs }) => endMs - startMs, 1],
-  [({ kind }) => PAUSE_KINDS.indexOf(kind), 1],
-];
-
 export const PAUSE_LAYOUT: RowLayout<Pause> = {
-  fields: FIELDS,
+  fields: [
+    [({ lat }: Pause): number => lat, STEPS_PER_DEGREE],
+    [({ lon }: Pause): number => lon, STEPS_PER_DEGREE],
+    [({ startMs }: Pause): number => startMs, 1],
+    [({ startMs, endMs }: Pause): number => endMs - startMs, 1],
+    [({ kind }: Pause): number => PAUSE_KINDS.indexOf(kind), 1],
+  ],
   rowOf: ([lat, lon, startMs, lengthMs, kind]) => ({
     lat,
     lon,
