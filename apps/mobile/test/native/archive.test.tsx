@@ -39,10 +39,12 @@ test(
     expect(existsSync(fileURLToPath((await offered.open()).uri))).toBe(false);
 
     await fireEvent.press(start);
-    await screen.findByText(`${STRAVA_OUTCOME.names.length} trips imported`, {}, SLOW);
+    // The screen also takes indoor rides and what can be rescued, unless told otherwise.
+    const names = [...STRAVA_OUTCOME.names, 'Trainer'];
+    await screen.findByText(`${names.length} trips imported`, {}, SLOW);
     await screen.unmount();
     await device.logbook.outbox.idle();
-    expect((await tripsOf(device)).map(({ name }) => name).sort()).toEqual([...STRAVA_OUTCOME.names].sort());
+    expect((await tripsOf(device)).map(({ name }) => name).sort()).toEqual(names.sort());
     expect(await files.list('imports')).toEqual([]);
   },
   SLOW.timeout,
