@@ -88,4 +88,24 @@ ALTER TABLE `trips` ADD `has_places` integer DEFAULT true NOT NULL;--> statement
 ALTER TABLE `trips` ADD `waypoints` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trips` ADD `laps` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
 ALTER TABLE `trips` ADD `looks_driven` integer DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE `trip_pauses` ADD `found` blob;
+ALTER TABLE `trip_pauses` ADD `found` blob;--> statement-breakpoint
+CREATE TABLE `map_area_cells` (
+	`area_id` text PRIMARY KEY NOT NULL,
+	`cells` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `map_areas` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`state` text NOT NULL,
+	`problem` text,
+	`may_use_mobile_data` integer NOT NULL,
+	`stored_cells` integer NOT NULL,
+	`gaps` text NOT NULL,
+	`renewed_cells` integer,
+	`part` integer NOT NULL,
+	`part_tiles` integer NOT NULL,
+	`part_bytes` integer NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`completed_at_ms` integer
+);

@@ -12,6 +12,8 @@ import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import type { HttpPorts } from './http/ports.ts';
 import { createImports } from './import/imports.ts';
+import { openMaps } from './maps/maps.ts';
+import type { MapPorts } from './maps/ports.ts';
 import { createMedia } from './media/media.ts';
 import type { MediaPorts } from './media/ports.ts';
 import { createOverview } from './overview/overview.ts';
@@ -22,7 +24,7 @@ import { createRepair } from './repair/repair.ts';
 import { createSharing } from './sharing/sharing.ts';
 
 export interface Ports
-  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, BackupPorts {}
+  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, MapPorts, BackupPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 
@@ -41,6 +43,7 @@ export interface Logbook extends Pick<
   readonly follow: Feature<typeof createFollow>;
   readonly repair: Feature<typeof createRepair>;
   readonly sharing: Feature<typeof createSharing>;
+  readonly maps: Feature<typeof openMaps>;
   readonly backup: Feature<typeof openBackup>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
@@ -56,7 +59,9 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const recording = await createRecording(context, ports);
   const media = createMedia(context, ports);
   const backup = await openBackup(context, ports, media);
+  const maps = await openMaps(context, ports);
   return {
+    maps,
     ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
     overview: createOverview(context),
@@ -71,10 +76,11 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
       // It may take minutes, and what it leaves undone is taken up next time.
       derived.rebuild().catch(() => undefined);
       await trips.eraseExpired();
+      await maps.tidy().catch(() => undefined);
       await Promise.all([backup.sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
-      await Promise.all([outbox.stop(), derived.stop()]);
+      await Promise.all([maps.close(), outbox.stop(), derived.stop()]);
       await db.close();
     },
   };

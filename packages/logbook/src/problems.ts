@@ -2,6 +2,7 @@ import type { FileDetail, FileFault } from '@bike/core/formats/file-error';
 import type { BackupProblem } from './backup/problems.ts';
 import type { HttpProblem } from './http/problems.ts';
 import type { ImportProblem } from './import/problems.ts';
+import type { MapProblem } from './maps/problems.ts';
 import type { RecordingProblem } from './recording/problems.ts';
 import type { RepairProblem } from './repair/problems.ts';
 import type { SerializationProblem } from './serialization/problems.ts';
@@ -25,6 +26,7 @@ export type Problem =
   | FileProblem
   | HttpProblem
   | ImportProblem
+  | MapProblem
   | RecordingProblem
   | RepairProblem
   | SerializationProblem

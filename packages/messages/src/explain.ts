@@ -6,6 +6,7 @@ import { device } from './problems/device.ts';
 import { files } from './problems/files.ts';
 import { http } from './problems/http.ts';
 import { imports } from './problems/imports.ts';
+import { maps } from './problems/maps.ts';
 import { recording } from './problems/recording.ts';
 import { repair } from './problems/repair.ts';
 import { serialization } from './problems/serialization.ts';
@@ -18,6 +19,7 @@ export const PROBLEMS: Wording<Problem> = {
   ...files,
   ...http,
   ...imports,
+  ...maps,
   ...recording,
   ...repair,
   ...serialization,

@@ -7,6 +7,8 @@ import { openDatabase } from './database';
 import { files } from './files';
 import { healthPorts } from './health-ports';
 import { http } from './http';
+import { mapDisk } from './map-disk';
+import { mapSources } from './map-sources';
 import { mediaPorts } from './media-ports';
 import { placeNamer } from './place-namer';
 import { recordingPorts } from './recording-ports';
@@ -25,6 +27,8 @@ export async function openPorts(): Promise<Ports> {
     fileWords,
     newId: randomUUID,
     http,
+    mapSources,
+    mapDisk,
     ...cloudPorts,
     ...recordingPorts,
     ...mediaPorts,

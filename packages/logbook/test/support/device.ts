@@ -8,6 +8,7 @@ import { testClock } from './clock.ts';
 import { cloudTestPorts } from './cloud-ports.ts';
 import { exportTestPorts } from './export-ports.ts';
 import { healthTestPorts } from './health-ports.ts';
+import { mapTestPorts } from './map-ports.ts';
 import { mediaTestPorts } from './media-ports.ts';
 import { recordingTestPorts } from './recording-ports.ts';
 import { spyOnSql } from './sql-spy.ts';
@@ -28,6 +29,7 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     ...healthTestPorts(),
     ...cloudTestPorts(),
     ...exportTestPorts(),
+    ...mapTestPorts(),
     ...overrides,
   };
 
@@ -50,6 +52,7 @@ export async function openDevice(t, overrides = {}, copyOfDir = null) {
     async relaunch(derivations) {
       void device.logbook.derived.stop();
       void device.logbook.outbox.stop();
+      void device.logbook.maps.close();
       await device.ports.sql.kill();
       return launch(derivations);
     },

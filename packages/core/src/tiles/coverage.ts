@@ -1,0 +1,56 @@
+import type { Bounds } from '../geo/bounds.ts';
+import type { LatLon } from '../geo/distance.ts';
+import type { Positions } from '../geo/positions.ts';
+import { boundsOfCell, CELL_ZOOM, cellAt, cellsAlong, countCellsIn, isCellIn, tileOf } from './cells.ts';
+import type { Cell, Tile } from './cells.ts';
+
+const keyOf = ({ x, y }: Tile): number => x * 2 ** CELL_ZOOM + y;
+
+/** A part of the world, made of cells. It never changes. Shares are from 0 to 1. */
+export class Coverage {
+  private readonly cells: ReadonlySet<Cell>;
+  private readonly tilesByZoom: Set<number>[] = [];
+
+  constructor(cells: Iterable<Cell>) {
+    this.cells = new Set(cells);
+  }
+
+  get isEmpty(): boolean {
+    return this.cells.size === 0;
+  }
+
+  has(position: LatLon): boolean {
+    return this.cells.has(cellAt(position));
+  }
+
+  hasCell(cell: Cell): boolean {
+    return this.cells.has(cell);
+  }
+
+  /** Whether a tile, up to the last zoom, holds any of it. */
+  hasTile(tile: Tile): boolean {
+    this.tilesByZoom[tile.z] ??= new Set([...this.cells].map((cell) => keyOf(tileOf(cell, tile.z))));
+    return this.tilesByZoom[tile.z].has(keyOf(tile));
+  }
+
+  shareOfBounds(bounds: Bounds): number {
+    return [...this.cells].filter(isCellIn(bounds)).length / countCellsIn(bounds);
+  }
+
+  shareOfLine(line: Positions): number {
+    const crossed = cellsAlong(line, 0);
+    return crossed.filter((cell) => this.cells.has(cell)).length / Math.max(crossed.length, 1);
+  }
+
+  /** Strips from north to south that do not overlap. */
+  rectangles(): Bounds[] {
+    const strips: Bounds[] = [];
+    for (const first of this.cells) {
+      if (this.cells.has(first - 1)) continue;
+      let last = first;
+      while (this.cells.has(last + 1)) last++;
+      strips.push({ ...boundsOfCell(first), south: boundsOfCell(last).south });
+    }
+    return strips;
+  }
+}

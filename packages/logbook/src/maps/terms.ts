@@ -1,0 +1,22 @@
+/** What OpenFreeMap allows for one download that a rider starts. Terrain, letters and unpacking all count here. */
+export const PART_TILES = 3_000;
+export const PART_BYTES = 50_000_000;
+export const REQUESTS_AT_ONCE = 4;
+
+/** A reply's size is known only once it is here, so each open request has this much set aside. */
+const LARGE_REPLY_BYTES = 2_000_000;
+export const USABLE_PART_BYTES = PART_BYTES - REQUESTS_AT_ONCE * LARGE_REPLY_BYTES;
+
+export interface Allowance {
+  partTiles: number;
+  partBytes: number;
+}
+
+export class PartFullError extends Error {
+  override name = 'PartFullError';
+}
+
+export function takeRequest(allowance: Allowance): void {
+  if (allowance.partTiles >= PART_TILES || allowance.partBytes > USABLE_PART_BYTES) throw new PartFullError();
+  allowance.partTiles++;
+}
