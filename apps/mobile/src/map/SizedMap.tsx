@@ -41,7 +41,10 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     top: FIT_MARGIN.top + (props.headroomPt ?? 0),
     ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
   };
-  const camera = useMapCamera({ fit, follow, size, insets, margin }, tiles.attempt);
+  const camera = useMapCamera(
+    { fit, follow, headingDeg: props.headingDeg, size, insets, margin },
+    tiles.attempt,
+  );
   useImperativeHandle(cameraRef, () => camera.current);
   const viewport = { ...camera.current, ...size };
   const ownMarkers = markers

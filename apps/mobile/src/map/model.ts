@@ -57,6 +57,8 @@ export interface MapMarker {
 export interface Camera {
   readonly centre: LatLon;
   readonly zoom: number;
+  /** The direction that is up, clockwise from north. */
+  readonly bearing?: number;
 }
 
 export interface Size {
@@ -95,6 +97,8 @@ export interface MapContent {
   readonly moving?: MovingMarker;
   /** Keeps this position in the middle. Without one the map shows `fit`, or else its lines and circles. */
   readonly follow?: LatLon | null;
+  /** Turns a map that follows, so that this direction is up. */
+  readonly headingDeg?: number;
   readonly fit?: Bounds | null;
   /** The edges that something covers. */
   readonly insets?: Partial<Insets>;

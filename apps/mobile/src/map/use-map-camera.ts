@@ -16,6 +16,7 @@ const GLIDE_MS = 400;
 interface Aim {
   readonly fit: Bounds | null;
   readonly follow: LatLon | null;
+  readonly headingDeg?: number;
   readonly size: Size;
   readonly insets: Insets;
   /** Kept free around `fit`, within the insets. */
@@ -36,7 +37,10 @@ export interface MapCamera {
   readonly zoomIn: (camera: Camera) => void;
 }
 
-export function useMapCamera({ fit, follow, size, insets, margin }: Aim, engineKey: string): MapCamera {
+export function useMapCamera(
+  { fit, follow, headingDeg, size, insets, margin }: Aim,
+  engineKey: string,
+): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
   const [settled, setSettled] = useState<{ camera: Camera; engineKey: string } | null>(null);
@@ -51,13 +55,14 @@ export function useMapCamera({ fit, follow, size, insets, margin }: Aim, engineK
 
   const { lat, lon } = target.centre;
   const { zoom } = target;
+  const bearing = follow ? headingDeg : undefined;
   const lastZoom = useRef(zoom);
   useEffect(() => {
     // A glide down from the whole world would only be a blur.
     const isLeap = Math.abs(zoom - lastZoom.current) > 4;
     lastZoom.current = zoom;
-    if (!isFree) engine.current?.moveTo({ centre: { lat, lon }, zoom }, isLeap ? 0 : GLIDE_MS);
-  }, [isFree, lat, lon, zoom]);
+    if (!isFree) engine.current?.moveTo({ centre: { lat, lon }, zoom, bearing }, isLeap ? 0 : GLIDE_MS);
+  }, [isFree, lat, lon, zoom, bearing]);
 
   return {
     engine,

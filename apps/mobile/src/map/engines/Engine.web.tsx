@@ -62,8 +62,8 @@ function GlEngine({ ref, ...props }: EngineProps): ReactElement {
   }, [gl, insets.bottom, insets.right]);
 
   useImperativeHandle(ref, () => ({
-    moveTo: ({ centre, zoom }, duration) =>
-      mapRef.current?.easeTo({ center: [centre.lon, centre.lat], zoom, duration }),
+    moveTo: ({ centre, zoom, bearing = 0 }, duration) =>
+      mapRef.current?.easeTo({ center: [centre.lon, centre.lat], zoom, bearing, duration }),
   }));
 
   return (

@@ -53,9 +53,9 @@ export function MapLibreEngine({
   }, [hasFailed, styleUrl, onTilesFailed, onTilesLoaded]);
 
   useImperativeHandle(ref, () => ({
-    moveTo({ centre, zoom }, durationMs) {
+    moveTo({ centre, zoom, bearing = 0 }, durationMs) {
       const move = (duration: number): void =>
-        camera.current?.easeTo({ center: [centre.lon, centre.lat], zoom, duration });
+        camera.current?.easeTo({ center: [centre.lon, centre.lat], zoom, bearing, duration });
       repeatMove.current = () => move(0);
       move(durationMs);
     },

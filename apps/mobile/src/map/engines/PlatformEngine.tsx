@@ -21,6 +21,8 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
   const map = useRef<NativeMap>(null);
   const isReady = useRef(false);
   const awaitedCamera = useRef<Camera | null>(null);
+  /** While the map is turned, its region is the box round it and tells no zoom. */
+  const turnedZoom = useRef<number | null>(null);
   const [settled, setSettled] = useState(initialCamera);
   const [reopenings, setReopenings] = useState(0);
   // The phone's own map reports a drag even when it cannot be moved.
@@ -29,8 +31,18 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
   function moveTo(camera: Camera, durationMs: number): void {
     // Google on iOS drops a jump that comes during a glide.
     const leastMs = isGoogle && Platform.OS === 'ios' ? 1 : 0;
-    if (isReady.current) map.current?.animateToRegion(regionOf(camera, size), Math.max(durationMs, leastMs));
-    else awaitedCamera.current = camera;
+    const { centre, zoom, bearing } = camera;
+    if (!isReady.current) awaitedCamera.current = camera;
+    else if (bearing === undefined) {
+      turnedZoom.current = null;
+      map.current?.animateToRegion(regionOf(camera, size), Math.max(durationMs, leastMs));
+    } else {
+      // A region always has north up, and Apple's camera has no zoom.
+      if (turnedZoom.current !== zoom) map.current?.animateToRegion(regionOf(camera, size), leastMs);
+      turnedZoom.current = zoom;
+      const center = { latitude: centre.lat, longitude: centre.lon };
+      map.current?.animateCamera({ center, heading: bearing }, { duration: Math.max(durationMs, 1) });
+    }
   }
   useImperativeHandle(ref, () => ({ moveTo }));
 
@@ -64,7 +76,8 @@ export function PlatformEngine({ ref, ...props }: EngineProps): ReactElement {
       onDoublePress={onGesture}
       onRegionChangeStart={(_, { isGesture }) => isGesture && props.onGesture()}
       onRegionChangeComplete={(region) => {
-        const camera = cameraOf(region, size, isGoogle);
+        const shown = cameraOf(region, size, isGoogle);
+        const camera = { ...shown, zoom: turnedZoom.current ?? shown.zoom };
         setSettled(camera);
         props.onCameraSettled(camera);
       }}

@@ -30,6 +30,7 @@ const PLATFORM = {
   tap: (latitude, longitude) =>
     platformMap.props.onPress({ nativeEvent: { coordinate: { latitude, longitude } } }),
   drag: () => act(async () => platformMap.props.onPanDrag()),
+  upDeg: () => platformMap.heading,
   moves: () => platformMap.regions.map(({ longitude }) => longitude),
 };
 const MAPLIBRE = {
@@ -44,6 +45,7 @@ const MAPLIBRE = {
   load: () => act(async () => mapLibre.props.onDidFinishLoadingStyle()),
   tap: (lat, lon) => mapLibre.props.onPress({ nativeEvent: { lngLat: [lon, lat] } }),
   drag: () => act(async () => mapLibre.props.onRegionWillChange({ nativeEvent: { userInteraction: true } })),
+  upDeg: () => mapLibre.cameras.at(-1).bearing,
   moves: () => mapLibre.cameras.map(({ center }) => center[0]),
 };
 const ENGINES = [
@@ -116,6 +118,15 @@ describe.each(ENGINES)('the %s map', (provider, engine) => {
     expect(sketch()).toBeTruthy();
     await engine.load();
     expect(sketch()).toBeNull();
+  });
+
+  test('turns with the rider’s heading, and back to north', async () => {
+    const update = await showMap(provider, { follow: { lat: 52, lon: 13 } });
+    await engine.load();
+    await update({ follow: { lat: 52, lon: 13.001 }, headingDeg: 90 });
+    expect(engine.upDeg()).toBe(90);
+    await update({ follow: { lat: 52, lon: 13.001 }, headingDeg: undefined });
+    expect(engine.upDeg()).toBe(0);
   });
 
   test('follows the rider until dragged, and again after Recentre', async () => {

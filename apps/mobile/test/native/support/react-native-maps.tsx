@@ -7,6 +7,8 @@ export const PROVIDER_GOOGLE = 'google';
 export const platformMap = {
   props: null,
   regions: [],
+  /** A region puts north up again. */
+  heading: 0,
   overlays: [],
   redraws: 0,
   /** Android does this on return from another screen, and adds each line again as it was at first. */
@@ -26,6 +28,10 @@ export default function MapView({ ref, children, ...props }) {
   useImperativeHandle(ref, () => ({
     animateToRegion(region, durationMs) {
       platformMap.regions.push({ ...region, durationMs });
+      platformMap.heading = 0;
+    },
+    animateCamera({ heading }) {
+      platformMap.heading = heading;
     },
   }));
   return <View testID="platform-map">{children}</View>;
