@@ -1,5 +1,6 @@
 import { foldText } from '@bike/core/text/fold';
-import { and, count, desc, eq, isNotNull, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, max, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Database, Reader } from '../db/database.ts';
 import type { Job } from '../pace.ts';
 import { isCounted, isKept } from './conditions.ts';
@@ -7,7 +8,7 @@ import { fitName } from './labels.ts';
 import { trips as tripTable } from './schema.ts';
 import type { Trips } from './trips.ts';
 
-/** A bike is a name that trips carry, so it syncs with them. */
+/** A bike is a name that trips carry, so it syncs with them. Names that differ only in case or accents are one bike. */
 export interface Bike {
   readonly name: string;
   readonly trips: number;
@@ -36,6 +37,15 @@ export async function lastRecordedBike(reader: Reader): Promise<string | null> {
   return last?.bike ?? null;
 }
 
+/** Matches the trips of a bike, however each of them spells it. */
+export async function isOnBike(reader: Reader, name: string): Promise<SQL> {
+  const stored = await reader.selectDistinct({ bike: tripTable.bike }).from(tripTable);
+  const spellings = stored.flatMap(({ bike }) =>
+    bike !== null && foldText(bike) === foldText(name) ? [bike] : [],
+  );
+  return inArray(tripTable.bike, spellings);
+}
+
 /** Gives each name the spelling that it first had, among `bikes` or in an earlier call. */
 export function bikeSpeller(bikes: readonly Bike[]): (name: string | null) => string | null {
   const spellings = new Map(bikes.map(({ name }) => [foldText(name), name]));
@@ -50,8 +60,8 @@ export function bikeSpeller(bikes: readonly Bike[]): (name: string | null) => st
 export function createBikes(db: Database, trips: Pick<Trips, 'changeEach'>): Bikes {
   const { id, bike, distanceM, startedAtMs } = tripTable;
 
-  const list = (): Promise<Bike[]> =>
-    db.read
+  async function list(): Promise<Bike[]> {
+    const spellings = await db.read
       .select({
         name: sql<string>`${bike}`,
         trips: count(),
@@ -61,15 +71,20 @@ export function createBikes(db: Database, trips: Pick<Trips, 'changeEach'>): Bik
       .where(and(isKept, isNotNull(bike)))
       .groupBy(bike)
       .orderBy(desc(max(startedAtMs)));
+    const bikes = new Map<string, Bike>();
+    for (const spelling of spellings) {
+      const key = foldText(spelling.name);
+      const { name = spelling.name, trips = 0, distanceM = 0 } = bikes.get(key) ?? {};
+      bikes.set(key, { name, trips: trips + spelling.trips, distanceM: distanceM + spelling.distanceM });
+    }
+    return [...bikes.values()];
+  }
 
   /** Typing "gravel" when there is a "Gravel" means that bike. */
   async function spellingOf(typed: string | null, except?: string): Promise<string | null> {
     if (typed === null) return null;
     const folded = foldText(fitName(typed));
-    const alike = (await list())
-      .map(({ name }) => name)
-      .filter((name) => name !== except && foldText(name) === folded);
-    return alike.includes(typed) ? typed : (alike[0] ?? typed);
+    return (await list()).find(({ name }) => name !== except && foldText(name) === folded)?.name ?? typed;
   }
 
   const put = (tripIds: readonly string[], name: string | null, job?: Job): Promise<void> =>
@@ -81,7 +96,10 @@ export function createBikes(db: Database, trips: Pick<Trips, 'changeEach'>): Bik
     async rename(from, to, job) {
       const name = await spellingOf(to, from);
       if (name === from) return;
-      const ridden = await db.read.select({ id }).from(tripTable).where(eq(bike, from));
+      const ridden = await db.read
+        .select({ id })
+        .from(tripTable)
+        .where(await isOnBike(db.read, from));
       await put(
         ridden.map((trip) => trip.id),
         name,

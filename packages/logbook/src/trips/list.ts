@@ -1,9 +1,10 @@
 import type { DayRange } from '@bike/core/calendar/days';
-import { and, asc, desc, eq } from 'drizzle-orm';
+import { and, asc, desc } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
 import type { Trip } from './trip.ts';
+import { isOnBike } from './bikes.ts';
 import { countsWithin, isKept, matches } from './conditions.ts';
 
 /** Each follows an index, so a page costs the same however many trips there are. */
@@ -53,10 +54,13 @@ export const LISTED_COLUMNS = {
 };
 export type ListedTrip = Pick<Trip, keyof typeof LISTED_COLUMNS>;
 
-export function conditionOf({ search = '', days, bike }: TripFilter): SQL | undefined {
+export async function conditionOf(
+  reader: Reader,
+  { search = '', days, bike }: TripFilter,
+): Promise<SQL | undefined> {
   return and(
     days ? countsWithin(days) : isKept,
-    bike === undefined ? undefined : eq(trips.bike, bike),
+    bike === undefined ? undefined : await isOnBike(reader, bike),
     matches(search),
   );
 }
@@ -71,7 +75,7 @@ export async function listTrips(reader: Reader, query: TripQuery): Promise<Page<
   const rows = await reader
     .select(LISTED_COLUMNS)
     .from(trips)
-    .where(conditionOf(query))
+    .where(await conditionOf(reader, query))
     .orderBy(...ORDERS[order])
     .limit(limit + 1);
   return pageOf(rows, limit);

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@bike/core/time/durations';
 import { desc, isNotNull, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Clock } from '../clock.ts';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
@@ -27,12 +28,12 @@ export interface TripQueries {
 
 export function tripQueries(read: Reader, clock: Clock): TripQueries {
   const isDeleted = isNotNull(trips.deletedAtMs);
-  const idsWhere = async (condition: ReturnType<typeof conditionOf>): Promise<string[]> =>
+  const idsWhere = async (condition: SQL | undefined): Promise<string[]> =>
     (await read.select({ id: trips.id }).from(trips).where(condition)).map(({ id }) => id);
 
   return {
     list: (query) => listTrips(read, query),
-    ids: (filter) => idsWhere(conditionOf(filter)),
+    ids: async (filter) => idsWhere(await conditionOf(read, filter)),
     async deleted(limit) {
       const rows = await read
         .select({

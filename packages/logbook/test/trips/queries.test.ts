@@ -135,6 +135,21 @@ test('a bike adds up the rides that count, and can be renamed, merged and remove
   assert.deepEqual(await bikes.list(), []);
 });
 
+test('a bike that was stored in several spellings is listed, shown and renamed as one', async (t) => {
+  const { trips, ids, names } = await libraryOf(
+    t,
+    ['VÉLO', 'Road', 'vélo', 'Vélo'].map((bike, i) => onDay(i + 1, { name: bike, bike })),
+  );
+  const { distanceM } = await trips.get(ids[0]);
+  assert.deepEqual(await trips.bikes.list(), [
+    { name: 'Vélo', trips: 3, distanceM: 3 * distanceM },
+    { name: 'Road', trips: 1, distanceM },
+  ]);
+  assert.deepEqual(await names({ bike: 'Vélo' }), ['Vélo', 'vélo', 'VÉLO']);
+  await trips.bikes.rename('Vélo', 'Tourer');
+  assert.deepEqual(await names({ bike: 'Tourer' }), ['Vélo', 'vélo', 'VÉLO']);
+});
+
 test('a rename that fails part-way changes no trip', async (t) => {
   const { trips, device } = await libraryOf(
     t,
