@@ -58,7 +58,10 @@ const REMARKS: Wording<Remark> = {
   'damage-cut-off': () => i18n.t('The file is cut off, and this is what could be rescued'),
   'damage-checksum': () => i18n.t('The file fails its checksum, so some values may be wrong'),
   enriched: () => i18n.t('It took the name, notes, bike or photos that it lacked'),
-  'sport-unclear': ({ sport }) => i18n.t('Listed as “{sport}”. Out of totals until you choose', { sport }),
+  'sport-unclear': ({ sport }) =>
+    sport
+      ? i18n.t('Listed as “{sport}”. Out of totals until you choose', { sport })
+      : i18n.t('The file names no sport. Out of totals until you choose'),
   'partly-there': ({ name }) => i18n.t('Part of it is in “{name}”, so it is left out of totals', { name }),
   'merged-since': ({ name }) => i18n.t('You have merged it into “{name}”', { name }),
   'other-sport': () => i18n.t('Another sport, left out of totals and records'),

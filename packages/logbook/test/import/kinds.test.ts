@@ -161,6 +161,22 @@ test('a sport of unknown name is judged by its pace or asked for, and shoes neve
   assert.deepEqual([(await counted(device)).road, await bikes()], [2, ['Gravel', 'Fully']]);
 });
 
+test('in bulk a plain file that may be a run counts only once the rider calls it a ride', async (t) => {
+  const device = await openDevice(t);
+  const files = [3, 7].map((speedMps, day) => {
+    const { track } = generateRide({ speedMps, startMs: RIDE_START_MS - day * 1e8 });
+    return offerContent(`${day}.gpx`, stravaGpx(track, { sport: '' }));
+  });
+  const { results } = await importAll(device.logbook, files);
+  assert.deepEqual(
+    results.map(({ remarks }) => remarks),
+    [[{ code: 'sport-unclear', sport: '', gear: null }], null],
+  );
+  assert.equal((await counted(device)).road, 1);
+  await device.logbook.imports.bulk.settleSport(results[0], 'cycling');
+  assert.equal((await counted(device)).road, 2);
+});
+
 test('waypoints and laps survive an import, a split, a merge and an export', async (t) => {
   const { logbook } = await openDevice(t);
   const { track } = generateRide({ sensors: true });

@@ -70,8 +70,8 @@ async function judgeDraft(
 ): Promise<Verdict> {
   const { context, pace, spellBike } = tools;
   const title = draft.name;
-  // A word that is not known may be a sport on foot, and its gear a pair of shoes.
-  const isInDoubt = isSportUnclear && draft.kind === 'ride' && Boolean(listing?.sport);
+  // It may be a sport on foot, and its gear a pair of shoes.
+  const isInDoubt = isSportUnclear && draft.kind === 'ride';
   const gear = draft.sport === 'cycling' ? spellBike(listing?.gear ?? null) : null;
   const bike = isInDoubt ? null : gear;
 

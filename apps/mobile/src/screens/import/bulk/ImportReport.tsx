@@ -3,6 +3,7 @@ import { BULK_IMPORT_TOPIC } from '@bike/logbook/import/bulk/topic';
 import { i18n } from '@bike/messages/i18n';
 import { wordRemarks } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import BikeIcon from 'lucide-react-native/icons/bike';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
@@ -39,15 +40,32 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
     () => reportGroups(report.data ?? [], isUndone, format),
     [report.data, isUndone, format],
   );
+  const dialogs = useDialogs();
+  const unclear = isUndone ? [] : (report.data ?? []).filter(asksForSport);
   const finish = useAction(async () => {
+    if (unclear.length > 0) {
+      const isSure = await dialogs.confirm({
+        title: i18n.t('Leave {count, plural, one {# trip} other {# trips}} out of your totals?', {
+          count: unclear.length,
+        }),
+        message: i18n.t(
+          'The sport is still unclear. You can switch on “Count in totals” on each trip later.',
+        ),
+        confirmLabel: i18n.t('Leave out'),
+      });
+      if (!isSure) return;
+    }
     await bulkImport.dismiss();
     navigation.dispatch(StackActions.popTo('Trips'));
   });
 
-  const dialogs = useDialogs();
   const settle = useAction(async (line: ReportLine) => {
     const sport = await askForSport(dialogs);
     if (sport) await bulkImport.settleSport(line, sport);
+  });
+
+  const settleAll = useAction(async () => {
+    for (const line of unclear) await bulkImport.settleSport(line, 'cycling');
   });
 
   function renderRow(line: ReportLine): ReactElement {
@@ -66,7 +84,24 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
       footer={<Button label={i18n.t('Done')} onPress={finish.run} busy={finish.isBusy} />}
     >
       <GroupedList
-        header={<Summary status={status} />}
+        header={
+          <>
+            <Summary status={status} />
+            {unclear.length > 1 && (
+              <Section>
+                <Row
+                  title={i18n.t(
+                    'Count {count, plural, one {# unclear track as a ride} other {all # unclear tracks as rides}}',
+                    { count: unclear.length },
+                  )}
+                  icon={BikeIcon}
+                  busy={settleAll.isBusy}
+                  onPress={settleAll.run}
+                />
+              </Section>
+            )}
+          </>
+        }
         groups={groups}
         renderRow={renderRow}
         empty={report.data ? undefined : <QueryFallback query={report} />}
