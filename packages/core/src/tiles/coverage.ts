@@ -15,6 +15,11 @@ export class Coverage {
     this.cells = new Set(cells);
   }
 
+  /** In cells. */
+  get size(): number {
+    return this.cells.size;
+  }
+
   get isEmpty(): boolean {
     return this.cells.size === 0;
   }
