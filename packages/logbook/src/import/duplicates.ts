@@ -13,7 +13,7 @@ import type { Context } from '../context.ts';
 import { whyUncounted } from '../overview/counting.ts';
 import { pacer } from '../pace.ts';
 import { isKept } from '../trips/conditions.ts';
-import { identityOf, without } from '../trips/identity.ts';
+import { identityOf, newIdentity, without } from '../trips/identity.ts';
 import type { RideIdentity } from '../trips/identity.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip, TripDraft } from '../trips/trip.ts';
@@ -45,18 +45,17 @@ type Newcomer = Pick<TripDraft, 'kind' | 'ride' | 'isIndoor' | 'identity'>;
 export async function findRepeat(context: Needs, newcomer: Newcomer, pace?: Pace): Promise<Repeat | null> {
   const { track } = newcomer.ride;
   const times = newcomer.kind === 'route' ? null : extentOf(track.timeMs);
-  const distanceM = times ? 0 : (await finishPaced(distanceSteps(track), pace))[track.length - 1];
-  const { lat: startLat, lon: startLon } = positionOf(track, 0);
-  const identity = identityOf({
-    ...{ startLat, startLon, distanceM, pointCount: track.length },
-    identity: newcomer.identity ?? null,
-    kind: times ? 'ride' : 'route',
-    startedAtMs: times?.min ?? 0,
-    endedAtMs: times?.max ?? 0,
-  });
+  const identity =
+    newcomer.identity ??
+    newIdentity(track, {
+      kind: times ? 'ride' : 'route',
+      startedAtMs: times?.min ?? 0,
+      endedAtMs: times?.max ?? 0,
+    });
   const forms = await liveFormsOf(context, identity);
   if (forms.length > 0) return { trips: forms, isWhole: true };
   if (times) return repeatedRides(context, newcomer, times, pace);
+  const distanceM = (await finishPaced(distanceSteps(track), pace))[track.length - 1];
   for (const trip of (await tripsAsLong(context, track, distanceM)).slice(0, MOST_TRACKS_TO_READ)) {
     if (isSameLine(track, (await context.trips.ride(trip.id, pace)).track))
       return { trips: [trip], isWhole: true };

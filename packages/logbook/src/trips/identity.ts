@@ -1,3 +1,6 @@
+import { STEPS_PER_DEGREE } from '@bike/core/track/codec';
+import { positionOf } from '@bike/core/track/track';
+import type { Track } from '@bike/core/track/track';
 import { z } from 'zod';
 import { checksumOf } from './checksum.ts';
 
@@ -17,35 +20,57 @@ export const identitySchema = z.object({
 export type Stretch = z.output<typeof stretchSchema>;
 export type RideIdentity = z.output<typeof identitySchema>;
 
-/** The columns that an identity is read from. */
-export interface Identifiable {
-  readonly identity: RideIdentity | null;
+interface Times {
   readonly kind: 'ride' | 'route';
   readonly startedAtMs: number;
   readonly endedAtMs: number;
-  readonly startLat: number;
-  readonly startLon: number;
-  readonly pointCount: number;
-  readonly distanceM: number;
 }
 
-export const isTimed = (trip: Pick<Identifiable, 'kind' | 'startedAtMs' | 'endedAtMs'>): boolean =>
-  trip.kind === 'ride' && trip.endedAtMs > trip.startedAtMs;
+/** The columns that an identity is read from. None is derived, since new rules would change it. */
+export interface Identifiable extends Times {
+  readonly id: string;
+  readonly identity: RideIdentity | null;
+  readonly startLat: number;
+  readonly startLon: number;
+}
 
-/** A trip that has none stored is an outing of its own. */
+const MOST_POINTS_TO_SUM = 1000;
+
+export const isTimed = (trip: Times): boolean => trip.kind === 'ride' && trip.endedAtMs > trip.startedAtMs;
+
+const allOf = (stretch: Stretch): RideIdentity => ({ stretches: [stretch], chosenAtMs: 0 });
+
+function timedOuting(
+  { lat, lon }: Record<'lat' | 'lon', number>,
+  { startedAtMs, endedAtMs }: Times,
+): Stretch {
+  const spot = checksumOf([lat.toFixed(4), lon.toFixed(4)]).toString(36);
+  const seconds = (ms: number): number => Math.floor(ms / 1000);
+  return {
+    outing: `${spot}-${seconds(startedAtMs)}-${seconds(endedAtMs)}`,
+    from: startedAtMs,
+    to: endedAtMs + 1,
+  };
+}
+
+/** Positions are rounded as they are stored, so that a file and the trip made from it agree. */
+function untimedOuting({ lat, lon, length }: Track): Stretch {
+  const steps: number[] = [];
+  for (let i = length - 1; i >= 0; i -= Math.ceil(length / MOST_POINTS_TO_SUM))
+    steps.push(Math.round(lat[i] * STEPS_PER_DEGREE), Math.round(lon[i] * STEPS_PER_DEGREE));
+  return { outing: `${checksumOf(steps).toString(36)}-line-${length}`, from: 0, to: 1 };
+}
+
+/** The identity of a track that comes from no other trip. */
+export function newIdentity(track: Track, times: Times): RideIdentity {
+  return allOf(isTimed(times) ? timedOuting(positionOf(track, 0), times) : untimedOuting(track));
+}
+
+/** A trip that has none stored is an outing of its own. Without times, its columns do not tell it from another. */
 export function identityOf(trip: Identifiable): RideIdentity {
   if (trip.identity) return trip.identity;
-  const { startedAtMs, endedAtMs } = trip;
-  const spot = checksumOf([trip.startLat.toFixed(4), trip.startLon.toFixed(4)]).toString(36);
-  const seconds = (ms: number): number => Math.floor(ms / 1000);
-  const stretch = isTimed(trip)
-    ? {
-        outing: `${spot}-${seconds(startedAtMs)}-${seconds(endedAtMs)}`,
-        from: startedAtMs,
-        to: endedAtMs + 1,
-      }
-    : { outing: `${spot}-${trip.kind}-${trip.pointCount}-${Math.round(trip.distanceM)}`, from: 0, to: 1 };
-  return { stretches: [stretch], chosenAtMs: 0 };
+  const start = { lat: trip.startLat, lon: trip.startLon };
+  return allOf(isTimed(trip) ? timedOuting(start, trip) : { outing: trip.id, from: 0, to: 1 });
 }
 
 const meet = (a: Stretch, b: Stretch): boolean => a.outing === b.outing && a.from < b.to && b.from < a.to;

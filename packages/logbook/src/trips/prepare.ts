@@ -12,7 +12,7 @@ import type { Computed, Rules } from '../derived/rules.ts';
 import { placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
 import { editedColumns, withDefaults } from './field-values.ts';
-import { identityOf } from './identity.ts';
+import { newIdentity } from './identity.ts';
 import type { MediaItem } from './media-item.ts';
 import { tripIdAt } from './trip-id.ts';
 import type { Trip, TripDraft } from './trip.ts';
@@ -72,6 +72,6 @@ export async function prepareTrip(
     cloudState: 'local',
     healthWritten: false,
   };
-  const trip = draft.identity === undefined ? { ...row, identity: identityOf(row) } : row;
+  const trip = draft.identity === undefined ? { ...row, identity: newIdentity(track, row) } : row;
   return { trip, survey: computed.valueOf(survey), computed, chunks, media: draft.media ?? [] };
 }

@@ -48,11 +48,11 @@ export async function settleDoubles(session: SyncSession): Promise<void> {
 }
 
 async function contenders(db: Reader, userId: string): Promise<Contender[]> {
-  const { id, identity, kind, startedAtMs, endedAtMs, startLat, startLon, pointCount, distanceM } = tripTable;
+  const { id, identity, kind, startedAtMs, endedAtMs, startLat, startLon } = tripTable;
   const { intent } = cloudLinks;
   const any = alias(cloudLinks, 'any_link');
   const rows = await db
-    .select({ id, identity, kind, startedAtMs, endedAtMs, startLat, startLon, pointCount, distanceM, intent })
+    .select({ id, identity, kind, startedAtMs, endedAtMs, startLat, startLon, intent })
     .from(tripTable)
     .leftJoin(cloudLinks, and(eq(cloudLinks.tripId, id), eq(cloudLinks.userId, userId)))
     .where(
