@@ -133,7 +133,7 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
       const areas = areasOn(trip.ride.track, applied);
       const isHidden = (door: Door): boolean => applied.some((area) => holds(area, door));
       const visits = all.filter(isHidden).flatMap((door) => door.visits);
-      const { line, track: whole } = documentFrom(trip, settings);
+      const { line, sport, isIndoor, track: whole } = documentFrom(trip, settings);
       const track = visiblePart(whole, { areas, visits, spikes: doors.spikes });
       const stays = doors.stays.map((door) => ({
         id: stayIdOf(door),
@@ -157,9 +157,7 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
         // The rider's notes stay behind: they are private, and may name the door.
         document: {
           name: sharedName(await context.trips.get(tripId)) || fileWords.untitledRide(),
-          line,
-          track,
-          media,
+          ...{ line, sport, isIndoor, track, media },
         },
         figures: await finishPaced(figureSteps(survey), pace),
         profile: await finishPaced(profileSteps(survey), pace),

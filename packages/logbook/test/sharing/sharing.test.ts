@@ -240,3 +240,15 @@ test('a disk too full to keep the area shares nothing', async (t) => {
   ports.sql.failWrite(1);
   await assert.rejects(logbook.sharing.preview(id, false), /disk is full/);
 });
+
+test('a shared run or indoor ride does not pass for a road ride', async (t) => {
+  const { trips, sharing, exports } = (await openDevice(t)).logbook;
+  for (const [fields, type] of [
+    [{ sport: 'running' }, 'running'],
+    [{ isIndoor: true }, 'virtual_cycling'],
+  ]) {
+    const trip = await trips.add(tripDraft({ ride: straightRide(0, 5000), ...fields }));
+    const { ride } = await sharing.preview(trip.id, false);
+    assert.ok(textOf(await exports.write(ride.document, 'gpx')).includes(`<type>${type}</type>`));
+  }
+});
