@@ -5,12 +5,13 @@ import { cipher } from './cipher';
 import { deviceName } from './device-name';
 import { files } from './files';
 import { network } from './network';
-import { keyStore, secrets } from './secrets';
+import { endedSessions, keyStore, secrets } from './secrets';
 import { defaultServerUrl } from './server-url';
 
 export const cloudPorts: Omit<BackupPorts, 'http'> = {
   network,
   secrets,
+  endedSessions,
   keyStore,
   cipher,
   deviceName,

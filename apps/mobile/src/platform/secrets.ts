@@ -17,3 +17,4 @@ const entry = (key: string): SecretStore => ({
 
 export const secrets = entry('session');
 export const keyStore = entry('encryption');
+export const endedSessions = entry('ended-sessions');

@@ -54,6 +54,7 @@ export function cloudTestPorts() {
       },
     },
     secrets: keychainEntry(),
+    endedSessions: keychainEntry(),
     keyStore: keychainEntry(),
     cipher: webCipher(crypto),
     deviceName: 'Test phone',

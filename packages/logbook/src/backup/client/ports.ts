@@ -19,6 +19,8 @@ export interface SecretStore {
 export interface CloudPorts extends HttpPorts {
   readonly network: Network;
   readonly secrets: SecretStore;
+  /** Another entry of the keychain, for sessions that their server has yet to end. */
+  readonly endedSessions: SecretStore;
   /** For the account's list of devices. */
   readonly deviceName: string | null;
   /** The server that this build offers until the rider names another. */

@@ -1,7 +1,7 @@
 import { keyring } from '@bike/protocol/encryption';
-import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { SecretStore } from '../client/ports.ts';
+import { secretRecords } from '../client/secret-records.ts';
 
 const held = z.object({
   /** In Base64. Null until the rider unlocks this device, and after signing out. */
@@ -23,14 +23,6 @@ export interface HeldKeys {
 }
 
 export function heldKeys(keyStore: SecretStore): HeldKeys {
-  const mutex = new Mutex();
-  const readAll = async (): Promise<Partial<Record<string, Held>>> =>
-    z.record(z.string(), held).parse(JSON.parse((await keyStore.read()) ?? '{}'));
-  return {
-    read: async (userId) => (await readAll())[userId] ?? NOTHING,
-    write: (userId, next) =>
-      mutex.runExclusive(async () =>
-        keyStore.write(JSON.stringify({ ...(await readAll()), [userId]: next ?? undefined })),
-      ),
-  };
+  const records = secretRecords(keyStore, held);
+  return { ...records, read: async (userId) => (await records.read(userId)) ?? NOTHING };
 }

@@ -75,6 +75,8 @@ export function createIntents(accounts: AccountStore, runner: Runner): Intents {
 
   /** A trip goes where those were whose place it takes. */
   async function inherit(tx: Transaction, tripId: string, replacedIds: string[]): Promise<void> {
+    if (await tx.select().from(unclaimedTrips).where(inArray(unclaimedTrips.tripId, replacedIds)).get())
+      await tx.insert(unclaimedTrips).values({ tripId }).onConflictDoNothing();
     const links = await tx.select().from(cloudLinks).where(inArray(cloudLinks.tripId, replacedIds));
     const owned = new Set(links.map((link) => link.tripId)).size;
     for (const userId of new Set(links.map((link) => link.userId))) {

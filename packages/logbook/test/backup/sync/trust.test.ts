@@ -241,12 +241,26 @@ test('signing out offline ends the session later, and a ride saved meanwhile is 
   const { cloud, a, b } = await openPair(t);
   await syncOf(a).setBacksUpNew(true);
   a.ports.network.set('offline');
+  const { refreshToken } = JSON.parse(await a.ports.secrets.read());
   await a.logbook.backup.account.signOut();
+  assert.ok(!JSON.stringify(await a.ports.sql.query('SELECT * FROM outbox')).includes(refreshToken));
   const ride = await a.logbook.trips.add(tripDraft({ ride: { startMs: 1e12 } }));
   await a.relaunch();
   a.ports.network.set('unmetered');
   await a.logbook.resume();
   assert.equal((await b.logbook.backup.devices.list()).length, 1);
+  assert.equal(await a.ports.endedSessions.read(), '{}');
   await cloud.signIn(a);
   assert.ok(await storeOf(a).getObject(tripKey(userOf(a), ride.id)));
+});
+
+test('a ride that was saved and split while signed out is backed up as its parts', async (t) => {
+  const { cloud, a } = await openPair(t);
+  await syncOf(a).setBacksUpNew(true);
+  await a.logbook.backup.account.signOut();
+  const ride = await a.logbook.trips.add(tripDraft({ ride: { startMs: 1e12 } }));
+  const parts = await a.logbook.repair.applyTo(ride.id, { type: 'split', at: ride.pointCount >> 1 });
+  await cloud.signIn(a);
+  for (const { id } of parts) assert.equal(await syncOf(a).statuses().of(id), 'synced');
+  assert.equal(await storeOf(a).getObject(tripKey(userOf(a), ride.id)), null);
 });
