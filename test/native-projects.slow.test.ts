@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { MAPS_FOLDER } from '@bike/logbook/maps/layout';
 import { ROOT } from '../scripts/lib/paths.ts';
 import { generateNativeProjects, mergedPermissions, nameOf } from './support/native-projects.ts';
 
@@ -171,4 +172,10 @@ test('the app’s own zlib module is linked on both phones', () => {
     );
     assert.ok(linked.includes(`"${name}"`), platform);
   }
+});
+
+test('iOS leaves the maps folder out of its backup from every launch on', () => {
+  const launch = /didFinishLaunchingWithOptions[^]*?return super\.application/.exec(appDelegate)[0];
+  assert.match(launch, new RegExp(`documentDirectory[^]*appendingPathComponent\\("${MAPS_FOLDER}"`));
+  assert.match(launch, /isExcludedFromBackup = true[^]*createDirectory[^]*mapsFolder\.setResourceValues/);
 });

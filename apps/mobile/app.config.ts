@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     './config/with-least-access',
     './config/with-file-types',
     './config/with-background-launch',
+    './config/with-maps-out-of-backup',
     // Health Connect needs Android 8. Plain HTTP is for a backup server on the rider's own network.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
     [

@@ -103,6 +103,7 @@ CREATE TABLE `map_areas` (
 	`stored_cells` integer NOT NULL,
 	`gaps` text NOT NULL,
 	`renewed_cells` integer,
+	`renewed_paths` text NOT NULL,
 	`part` integer NOT NULL,
 	`part_tiles` integer NOT NULL,
 	`part_bytes` integer NOT NULL,

@@ -36,6 +36,9 @@ const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScr
 const HiddenAreas = lazyComponent(
   async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
 );
+const OfflineMaps = lazyComponent(
+  async () => (await import('../screens/offline-maps/OfflineMapsScreen')).OfflineMapsScreen,
+);
 const ExportEverything = lazyComponent(
   async () => (await import('../screens/export/ExportEverythingScreen')).ExportEverythingScreen,
 );
@@ -97,6 +100,11 @@ export const RootStack = createNativeStackNavigator({
       screen: HiddenAreas,
       options: () => ({ title: i18n.t('Hidden areas') }),
       linking: 'hidden-areas',
+    },
+    OfflineMaps: {
+      screen: OfflineMaps,
+      options: () => ({ title: i18n.t('Offline maps') }),
+      linking: 'offline-maps',
     },
     ExportEverything: {
       screen: ExportEverything,

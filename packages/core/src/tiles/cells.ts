@@ -37,14 +37,15 @@ export function tileOf(cell: Cell, z = CELL_ZOOM): Tile {
   return { z, x: Math.floor(cell / SIDE) >> (CELL_ZOOM - z), y: (cell % SIDE) >> (CELL_ZOOM - z) };
 }
 
+/** By column and row, which may be one past the last. */
+export function cornerOf(x: number, y: number): LatLon {
+  return { lat: latOfMercatorY(y / SIDE), lon: (x / SIDE) * 360 - 180 };
+}
+
 export function boundsOfCell(cell: Cell): Bounds {
   const { x, y } = tileOf(cell);
-  return {
-    west: (x / SIDE) * 360 - 180,
-    east: ((x + 1) / SIDE) * 360 - 180,
-    north: latOfMercatorY(y / SIDE),
-    south: latOfMercatorY((y + 1) / SIDE),
-  };
+  const [first, last] = [cornerOf(x, y), cornerOf(x + 1, y + 1)];
+  return { north: first.lat, west: first.lon, south: last.lat, east: last.lon };
 }
 
 function gridOf(bounds: Bounds): { left: number; top: number; columns: number; rows: number } {

@@ -1,4 +1,4 @@
-import { tileOf } from '@bike/core/tiles/cells';
+import { CELL_ZOOM } from '@bike/core/tiles/cells';
 import type { Cell } from '@bike/core/tiles/cells';
 import { problemOf, RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
@@ -41,42 +41,46 @@ export async function downloadArea(area: Area, needs: DownloadNeeds, job: Job): 
   const lettering = createLettering(store, source, asking);
   const newFilesOf = fileLister();
   const pace = pacer(job);
-  /** The tiles that came bad, and of which there is no older copy. */
-  const holes: TileFile[] = [];
+  const oldGaps = new Set(area.gaps);
+  const newGaps = new Set<Cell>();
+  /** The files that an update has fetched ahead of the first unfinished cell, each with its own cell. */
+  const renewed = new Map(area.renewedPaths.map((path) => [path, Infinity]));
   const unfinished = new Set<number>();
   let [next, sizeBytes, badCount, badInARow, hasFailed] = [0, 0, 0, 0, false];
 
-  async function storeFile(file: TileFile, mustBeNew: boolean): Promise<void> {
+  async function storeFile(file: TileFile, index: number): Promise<void> {
+    const isDue = renewedCells !== null && index >= renewedCells && !renewed.has(file.path);
+    if (renewed.has(file.path)) renewed.set(file.path, index);
     let size = await store.sizeOf(file.path);
     try {
-      if (size > 0 && !mustBeNew) return;
+      if (size > 0 && !isDue) return;
       const { bytes, glyphRanges } = await source.tile(file, asking);
       // Letters first, so that a stored tile never lacks them.
       await lettering.storeGlyphs(glyphRanges);
       await store.write(file.path, bytes);
+      if (isDue) renewed.set(file.path, index);
       [size, badInARow] = [bytes.length, 0];
     } catch (error) {
       const { code } = problemOf(error);
       if ((code !== 'map-not-a-map' && code !== 'map-not-found') || ++badInARow > MOST_BAD_IN_A_ROW)
         throw error;
       badCount++;
-      if (size === 0 && file.kind === 'tiles') holes.push(file);
+      if (size === 0 && file.tile.z === CELL_ZOOM) newGaps.add(cells[index]);
     } finally {
       sizeBytes += size;
     }
   }
 
-  const isInHole = (cell: Cell): boolean =>
-    holes.some(({ tile: { z, x, y } }) => tileOf(cell, z).x === x && tileOf(cell, z).y === y);
-
   function report(): void {
     const done = Math.min(next, ...unfinished);
     const isThrough = done === cells.length;
-    const unchecked = area.gaps.filter((cell) => cells.indexOf(cell) >= done);
+
+    for (const [path, index] of renewed) if (index < done) renewed.delete(path);
     onStep({
       ...allowance,
+      renewedPaths: [...renewed.keys()],
       storedCells: Math.max(done, area.storedCells),
-      gaps: holes.length > 0 ? [...unchecked, ...cells.filter(isInHole)] : unchecked,
+      gaps: [...new Set([...oldGaps, ...newGaps])],
       renewedCells: renewedCells === null || isThrough ? null : Math.max(done, renewedCells),
       sizeBytes: isThrough ? sizeBytes : Math.max(sizeBytes, area.sizeBytes),
     });
@@ -87,9 +91,10 @@ export async function downloadArea(area: Area, needs: DownloadNeeds, job: Job): 
       while (next < cells.length && !hasFailed) {
         const index = next++;
         unfinished.add(index);
-        const mustBeNew = renewedCells !== null && index >= renewedCells;
-        await allEnded(newFilesOf(cells[index]).map((file) => storeFile(file, mustBeNew)));
+
+        await allEnded(newFilesOf(cells[index]).map((file) => storeFile(file, index)));
         unfinished.delete(index);
+        oldGaps.delete(cells[index]);
         report();
         await pace();
       }

@@ -12,6 +12,7 @@ import { PartFullError } from './terms.ts';
 /** These pass by themselves, so the download tries again. Any other waits for the rider. */
 const PASSING: Problem['code'][] = [
   'http-unreachable',
+  'http-blocked',
   'http-broken-off',
   'map-provider-busy',
   'code-missing',

@@ -5,6 +5,7 @@ import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { HttpPorts } from '../http/ports.ts';
+import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
 import { openAreas, storedCellsOf } from './areas.ts';
 import type { Area } from './areas.ts';
@@ -12,7 +13,7 @@ import { createDownloads } from './downloads.ts';
 import type { Wait } from './downloads.ts';
 import { estimateOf } from './estimate.ts';
 import type { Estimate } from './estimate.ts';
-import { MAPS_FOLDER, TERRAIN_ZOOMS, terrainPath, tilePath } from './layout.ts';
+import { filesOf, MAPS_FOLDER, TERRAIN_ZOOMS, terrainPath, tilePath } from './layout.ts';
 import type { TileFile } from './layout.ts';
 import type { MapPorts } from './ports.ts';
 import type { Source } from './source.ts';
@@ -50,6 +51,8 @@ export interface Maps extends Upkeep {
   readonly areas: () => readonly MapArea[];
   readonly subscribe: (listener: () => void) => () => void;
   estimate(cells: readonly Cell[]): Promise<Estimate>;
+  /** Of all areas together, with shared tiles counted once. */
+  readonly storedBytes: () => Promise<number>;
   close(): Promise<void>;
 }
 
@@ -117,7 +120,16 @@ export async function openMaps(context: Context, ports: MapPorts & HttpPorts): P
       return readOrFetch({ kind: 'tiles', tile, path: tilePath(tile) }, asking);
     },
     areas: () => (listed ??= areas.all().map((area) => ({ ...area, activity: activityOf(area) }))),
-    estimate: async (cells) => estimateOf(cells, coverage()),
+    estimate: (cells) => estimateOf(cells, coverage(), context.placeNamer),
+    async storedBytes() {
+      const pace = pacer();
+      let bytes = 0;
+      for (const { path } of filesOf(areas.all().flatMap(storedCellsOf))) {
+        bytes += await store.sizeOf(path);
+        await pace();
+      }
+      return bytes;
+    },
     close: () => downloads.close(),
   };
 }

@@ -12,8 +12,9 @@ export const mapAreas = sqliteTable('map_areas', {
   /** So many of its cells, from the first, are stored, except for the gaps. */
   storedCells: integer().notNull(),
   gaps: text({ mode: 'json' }).$type<Cell[]>().notNull(),
-  /** During an update, so many are new. */
+  /** During an update, so many are new, and so are these files of later cells. */
   renewedCells: integer(),
+  renewedPaths: text({ mode: 'json' }).$type<string[]>().notNull(),
   part: integer().notNull(),
   /** What this part has taken of the provider's allowance. */
   partTiles: integer().notNull(),

@@ -1,3 +1,4 @@
+import { tileOf } from '@bike/core/tiles/cells';
 import type { Cell } from '@bike/core/tiles/cells';
 import { Mutex } from 'async-mutex';
 import type { Context } from '../context.ts';
@@ -8,7 +9,7 @@ import { storedCellsOf } from './areas.ts';
 import type { Area, AreaChange, Areas } from './areas.ts';
 import type { Downloads } from './downloads.ts';
 import { MOST_CELLS } from './estimate.ts';
-import { fileLister, filesOf, SPRITE_BASE } from './layout.ts';
+import { fileLister, filesOf, SPRITE_BASE, tilePath } from './layout.ts';
 import type { Store } from './store.ts';
 
 const FOLDERS = ['sprites', 'tiles', 'terrain', 'fonts'];
@@ -54,26 +55,32 @@ function checkedName(name: string): string {
 export function createUpkeep({ db, newId }: Context, { areas, store, downloads, onFiles }: Needs): Upkeep {
   // A new area must not count on files that are just being deleted.
   const turns = new Mutex();
+  // Stopping takes a moment, and must not undo a start that follows it.
+  const orders = new Mutex();
 
   /** The rider can stop and delete on a full disk too. */
   const saveOrNote = (id: string, change: AreaChange): Promise<void> =>
     db.write((tx) => areas.update(tx, id, change)).catch(() => areas.note(id, change));
 
   const start = (id: string, changeOf: (area: Area) => AreaChange): Promise<void> =>
-    db.write(async (tx) => {
-      const area = areas.get(id);
-      if (!area || area.state === 'deleting') return;
-      await areas.update(tx, id, { ...changeOf(area), state: 'wanted', problem: null });
-      await downloads.enqueue(tx, id);
+    orders.runExclusive(async () => {
+      await downloads.interrupt(id);
+      await db.write(async (tx) => {
+        const area = areas.get(id);
+        if (!area || area.state === 'deleting') return;
+        await areas.update(tx, id, { ...changeOf(area), state: 'wanted', problem: null });
+        await downloads.enqueue(tx, id);
+      });
     });
 
-  async function halt(id: string, change: AreaChange): Promise<void> {
-    // Noted first, so that it does not start meanwhile.
-    areas.note(id, change);
-    await downloads.interrupt(id);
-    await saveOrNote(id, change);
-    onFiles();
-  }
+  const halt = (id: string, change: AreaChange): Promise<void> =>
+    orders.runExclusive(async () => {
+      // Noted first, so that it does not start meanwhile.
+      areas.note(id, change);
+      await downloads.interrupt(id);
+      await saveOrNote(id, change);
+      onFiles();
+    });
 
   async function erase({ id, cells }: Area): Promise<void> {
     const others = areas.all().filter((area) => area.id !== id);
@@ -93,7 +100,14 @@ export function createUpkeep({ db, newId }: Context, { areas, store, downloads, 
       if (cells.length > MOST_CELLS) throw new RiderError({ code: 'map-area-too-large' });
       const area: Area = {
         ...{ id: newId(), name: checkedName(name), cells, mayUseMobileData, state: 'wanted', problem: null },
-        ...{ storedCells: 0, gaps: [], renewedCells: null, sizeBytes: 0, completedAtMs: null },
+        ...{
+          storedCells: 0,
+          gaps: [],
+          renewedCells: null,
+          renewedPaths: [],
+          sizeBytes: 0,
+          completedAtMs: null,
+        },
         ...{ part: 1, ...NEW_PART },
       };
       await turns.runExclusive(() =>
@@ -110,10 +124,8 @@ export function createUpkeep({ db, newId }: Context, { areas, store, downloads, 
         mayUseMobileData: starting?.mayUseMobileData ?? (state === 'wanted' && mayUseMobileData),
         ...(state === 'part-done' && { part: part + 1, ...NEW_PART }),
       })),
-    async update(id) {
-      await downloads.interrupt(id);
-      await start(id, () => ({ renewedCells: 0, part: 1, mayUseMobileData: false, ...NEW_PART }));
-    },
+    update: (id) =>
+      start(id, () => ({ renewedCells: 0, renewedPaths: [], part: 1, mayUseMobileData: false, ...NEW_PART })),
     async cancel(id) {
       const area = areas.get(id);
       if (!area || area.state === 'complete' || area.state === 'deleting') return;
@@ -132,10 +144,15 @@ export function createUpkeep({ db, newId }: Context, { areas, store, downloads, 
       });
     },
     async reportDamaged(path) {
-      await store.delete(path);
-      for (const { id, state, cells } of areas.all()) {
-        const isHit = (): boolean => filesOf(cells).some((file) => file.path === path);
-        if (state === 'complete' && isHit()) await saveOrNote(id, { ...LOST, part: 1, ...NEW_PART });
+      if ((await store.sizeOf(path)) > 0) await store.delete(path);
+      for (const { id, state, problem, cells, gaps } of areas.all()) {
+        const lost = cells.filter((cell) => tilePath(tileOf(cell)) === path && !gaps.includes(cell));
+        // A map asks again whenever the coverage changes, so only news may change it.
+        const isNews =
+          state === 'complete'
+            ? filesOf(cells).some((file) => file.path === path)
+            : problem?.code === LOST.problem.code && lost.length > 0;
+        if (isNews) await halt(id, { ...LOST, gaps: [...gaps, ...lost], part: 1, ...NEW_PART });
       }
     },
     tidy: () =>

@@ -6,6 +6,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -81,6 +82,12 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           options={providerOptions()}
           value={resolveProvider(settings.mapProvider).id}
           onChange={(mapProvider) => update({ mapProvider })}
+        />
+        <Row
+          icon={Download}
+          title={i18n.t('Offline maps')}
+          chevron
+          onPress={() => navigation.navigate('OfflineMaps')}
         />
       </Section>
 

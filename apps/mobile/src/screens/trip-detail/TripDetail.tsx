@@ -12,6 +12,7 @@ import { NotesAndBike } from '../bikes/NotesAndBike';
 import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
 import { MediaStrip } from '../media/MediaStrip';
+import { TripMapSection } from '../offline-maps/TripMapSection';
 import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { Actions } from './Actions';
@@ -68,6 +69,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           {isKept && (
             <>
               {!trip.isIndoor && <FollowButton trip={trip} />}
+              {!trip.isIndoor && trip.hasPlaces && <TripMapSection name={trip.name} line={digest.line} />}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <NotesAndBike trip={trip} />
               <Actions trip={trip} />
