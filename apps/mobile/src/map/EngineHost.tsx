@@ -1,5 +1,5 @@
 import { i18n } from '@bike/messages/i18n';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
@@ -19,10 +19,13 @@ const HEAD_START_MS = 120;
 /** Starts the engine, and sketches its lines until it has drawn them: for good, in a browser without WebGL. */
 export function EngineHost({
   camera,
+  onOpen,
   ...props
-}: Omit<EngineProps, 'onDrawn'> & { camera: Camera }): ReactElement {
+}: Omit<EngineProps, 'onDrawn'> & { camera: Camera; onOpen: () => void }): ReactElement {
   const mayStart = useElapsed(HEAD_START_MS);
   const [hasDrawn, setDrawn] = useState(false);
+  const open = useEffectEvent(onOpen);
+  useEffect(() => open(), []);
   return (
     <>
       <ErrorBoundary FallbackComponent={EngineFailure} onError={() => setDrawn(false)}>

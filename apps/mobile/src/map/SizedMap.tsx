@@ -13,9 +13,9 @@ import { EngineHost } from './EngineHost';
 import { NO_INSETS } from './model';
 import type { MapContent, MapMarker, Size } from './model';
 import { useGridLayers } from './grid/use-grid-layers';
-import { useTileHealth } from './use-tile-health';
 import { resolveProvider } from './providers';
 import { ScaleBar } from './ScaleBar';
+import { useBasemap } from './use-basemap';
 import { useMapCamera } from './use-map-camera';
 
 const NONE: never[] = [];
@@ -32,8 +32,6 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
   const colors = useMapColors();
   const scheme = useTheme().dark ? 'dark' : 'light';
   const provider = resolveProvider(useSettings().mapProvider);
-  // The engine opens afresh for another theme too, since Google on Android reads it only once.
-  const tiles = useTileHealth(`${provider.id} ${scheme}`);
 
   const fit = follow ? null : (props.fit ?? contentBounds(lines, circles));
   const margin = {
@@ -41,9 +39,12 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     top: FIT_MARGIN.top + (props.headroomPt ?? 0),
     ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
   };
-  const camera = useMapCamera(
-    { fit, follow, headingDeg: props.headingDeg, size, insets, margin },
-    tiles.attempt,
+  const camera = useMapCamera({ fit, follow, headingDeg: props.headingDeg, size, insets, margin });
+  // The engine opens afresh for another theme too, since Google on Android reads it only once.
+  const basemap = useBasemap(
+    `${provider.id} ${scheme}`,
+    { ...camera.initial, ...size },
+    props.follow !== undefined,
   );
   useImperativeHandle(cameraRef, () => camera.current);
   const viewport = { ...camera.current, ...size };
@@ -56,7 +57,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
   const grid = useGridLayers(
     viewport,
     { lines, markers: ownMarkers, hasLegend: Boolean(props.legend) },
-    tiles.unavailable,
+    basemap,
   );
 
   const drawnLines = useMemo(
@@ -68,30 +69,31 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     [grid.lines, lines, colors],
   );
 
-  const scaleBottom =
-    insets.bottom + space.md + (provider.styleUrls && tiles.unavailable ? 0 : CREDITS_HEIGHT);
+  const scaleBottom = insets.bottom + space.md + CREDITS_HEIGHT;
   return (
     <>
       <EngineHost
-        key={tiles.attempt}
+        key={basemap.engineKey}
         ref={camera.engine}
         {...{ provider, scheme, size, insets, interactive, circles }}
         label={props.label}
         groundColor={colors.ground}
         camera={camera.current}
         initialCamera={camera.initial}
-        offline={tiles.offline}
+        offline={basemap.offline}
+        isDownloaded={basemap.downloaded !== null}
         lines={drawnLines}
         markers={[...grid.markers, ...ownMarkers]}
         moving={props.moving}
         onPress={props.onPress}
+        onOpen={camera.reopen}
         onGesture={camera.release}
         onCameraSettled={(settled) => {
           camera.settle(settled);
           props.onCameraSettled?.(settled);
         }}
-        onTilesLoaded={tiles.onTilesLoaded}
-        onTilesFailed={tiles.onTilesFailed}
+        onTilesLoaded={basemap.onTilesLoaded}
+        onTilesFailed={basemap.onTilesFailed}
       />
       {(follow ?? fit) && (
         <View style={[styles.overlay, { left: insets.left + space.lg, bottom: scaleBottom }]}>

@@ -95,7 +95,10 @@ export interface MapContent {
   readonly circles?: readonly MapCircle[];
   readonly markers?: readonly (MapMarker | MarkerSource)[];
   readonly moving?: MovingMarker;
-  /** Keeps this position in the middle. Without one the map shows `fit`, or else its lines and circles. */
+  /**
+   * Keeps this position in the middle. Without one the map shows `fit`, or else its lines and circles. A map that
+   * is given this, even as null, asks no provider while it is inside a downloaded area.
+   */
   readonly follow?: LatLon | null;
   /** Turns a map that follows, so that this direction is up. */
   readonly headingDeg?: number;

@@ -8,8 +8,8 @@ export type ProviderId = NonNullable<SettingValues['mapProvider']>;
 export interface MapProvider {
   readonly id: ProviderId;
   readonly label: () => string;
-  /** MapLibre styles, which carry their own attribution. The phone's own maps have none. */
-  readonly styleUrls?: { readonly light: string; readonly dark: string };
+  /** Only MapLibre's providers have this. For a URL that is left out, the app's own style is drawn. */
+  readonly styleUrls?: { readonly light?: string; readonly dark?: string };
 }
 
 const APPLE: MapProvider = { id: 'apple', label: () => i18n.t('Apple Maps') };
@@ -18,8 +18,8 @@ const OPENFREEMAP: MapProvider = {
   id: 'openfreemap',
   label: () => 'OpenFreeMap',
   styleUrls: {
-    light: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE ?? 'https://tiles.openfreemap.org/styles/liberty',
-    dark: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE_DARK ?? 'https://tiles.openfreemap.org/styles/dark',
+    light: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE,
+    dark: process.env.EXPO_PUBLIC_OPENFREEMAP_STYLE_DARK,
   },
 };
 const VERSATILES: MapProvider = {

@@ -33,25 +33,23 @@ export interface MapCamera {
   readonly isFree: boolean;
   readonly release: () => void;
   readonly settle: (camera: Camera) => void;
+  /** For a new engine, which opens on `initial` and may never say so. */
+  readonly reopen: () => void;
   readonly recentre: () => void;
   readonly zoomIn: (camera: Camera) => void;
 }
 
-export function useMapCamera(
-  { fit, follow, headingDeg, size, insets, margin }: Aim,
-  engineKey: string,
-): MapCamera {
+export function useMapCamera({ fit, follow, headingDeg, size, insets, margin }: Aim): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
-  const [settled, setSettled] = useState<{ camera: Camera; engineKey: string } | null>(null);
+  const [settled, setSettled] = useState<Camera | null>(null);
   const [followZoom, setFollowZoom] = useState(FOLLOW_ZOOM);
   const target = follow
     ? cameraOn(follow, followZoom, insets)
     : fit
       ? cameraFitting(fit, size, added(insets, margin))
       : WORLD;
-  // A new engine opens on the target, and may never say so.
-  const current = settled && (isFree || settled.engineKey === engineKey) ? settled.camera : target;
+  const current = settled ?? target;
 
   const { lat, lon } = target.centre;
   const { zoom } = target;
@@ -70,7 +68,8 @@ export function useMapCamera(
     initial: isFree ? current : target,
     isFree,
     release: () => setFree(true),
-    settle: (camera) => setSettled({ camera, engineKey }),
+    settle: setSettled,
+    reopen: () => setSettled(isFree ? settled : null),
     recentre() {
       setFollowZoom(current.zoom >= FARTHEST_FOLLOW_ZOOM ? current.zoom : FOLLOW_ZOOM);
       setFree(false);

@@ -38,7 +38,7 @@ test('a trip is shown before the engine starts, then over tiles, and stays when 
   const inSketch = new Set(sketched.map(({ x, y }) => `${x} ${y}`));
   expect(drawn.length).toBeGreaterThan(1000);
   expect(drawn.filter(({ x, y }) => inSketch.has(`${x} ${y}`)).length).toBeGreaterThan(0.9 * drawn.length);
-  await expect(page.getByText('© openfreemap contributors')).toBeVisible();
+  await expect(page.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
 
   await page.getByRole('button', { name: 'Map options' }).click();
   await page.getByRole('radio', { name: 'VersaTiles' }).click();

@@ -1,20 +1,26 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { wrapLon } from '@bike/core/geo/distance';
 import { Map as GlMap } from 'maplibre-gl';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
+import { useLogbook } from '../../state/use-logbook';
 import { useElapsed } from '../use-elapsed';
 import { MAX_ZOOM, MIN_ZOOM, STYLE_RETRY_MS } from './contract';
 import type { EngineProps } from './contract';
 import { GlPainter } from './gl-painter';
+import { GL_FOLDER_URI, serveDownloads } from './gl-protocol';
+import { watchSources } from './gl-sources';
 import { GlMapContext, GlPin } from './GlPin';
-import { blankStyle, isOverlay, overlaysOf } from './maplibre-overlays';
+import { blankStyle, overlaysOf } from './maplibre-overlays';
 import { Markers } from './Markers';
 import { useGlFiles } from './use-gl-files';
+import { useMapStyle } from './use-map-style';
 
 /** After this the map opens on a blank style, and changes to the provider's if that still comes. */
 const STYLE_WAIT_MS = 2000;
+/** They then fit on one line of a phone, under the scale. */
+const CREDITS_SIZE = '9px';
 
 /** The browser's engine, maplibre-gl. */
 export default function Engine(props: EngineProps): ReactElement | null {
@@ -22,7 +28,8 @@ export default function Engine(props: EngineProps): ReactElement | null {
 }
 
 function GlEngine({ ref, ...props }: EngineProps): ReactElement {
-  const { provider, scheme, groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
+  const { groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
+  const { maps } = useLogbook();
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<GlMap>(null);
   const [gl, setGl] = useState<{ map: GlMap; painter: GlPainter } | null>(null);
@@ -30,22 +37,25 @@ function GlEngine({ ref, ...props }: EngineProps): ReactElement {
 
   useEffect(() => {
     if (!container.current) return;
+    serveDownloads(maps);
     const opened = openMap(container.current, () => latest());
+    watchSources(opened.map, maps, () => latest());
     mapRef.current = opened.map;
     setGl(opened);
     return () => opened.map.remove();
-  }, []);
+  }, [maps]);
 
+  const wanted = useMapStyle(props, GL_FOLDER_URI);
+  const isUrl = typeof wanted === 'string';
   // Fetched here rather than by the map, so that later maps have it at once, and a failure can be mended.
-  const styleUrl = provider.styleUrls?.[scheme] ?? '';
   const style = useQuery({
-    queryKey: ['map-style', styleUrl],
-    queryFn: ({ signal }) => fetchStyle(styleUrl, signal),
+    queryKey: ['map-style', isUrl && wanted],
+    queryFn: isUrl ? ({ signal }) => fetchStyle(wanted, signal) : skipToken,
     gcTime: Infinity,
     refetchInterval: ({ state }) => !state.data && STYLE_RETRY_MS,
   });
   const hasGivenUp = useElapsed(STYLE_WAIT_MS) || style.errorUpdateCount > 0;
-  const shown = style.data ?? (hasGivenUp ? 'blank' : null);
+  const shown = isUrl ? (style.data ?? (hasGivenUp ? 'blank' : null)) : wanted;
   useEffect(() => {
     if (shown) gl?.painter.setStyle(shown === 'blank' ? blankStyle(groundColor) : shown);
   }, [gl, shown, groundColor]);
@@ -58,7 +68,12 @@ function GlEngine({ ref, ...props }: EngineProps): ReactElement {
   useEffect(() => {
     const corner = gl?.map.getContainer().querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right');
     if (corner)
-      Object.assign(corner.style, { bottom: `${insets.bottom}px`, right: `${insets.right}px`, zIndex: 9999 });
+      Object.assign(corner.style, {
+        bottom: `${insets.bottom}px`,
+        right: `${insets.right}px`,
+        zIndex: 9999,
+        fontSize: CREDITS_SIZE,
+      });
   }, [gl, insets.bottom, insets.right]);
 
   useImperativeHandle(ref, () => ({
@@ -120,13 +135,6 @@ function openMap(
   map.on('moveend', () => {
     const { lat, lng } = map.getCenter();
     props().onCameraSettled({ centre: { lat, lon: wrapLon(lng) }, zoom: map.getZoom() });
-  });
-  map.on('sourcedata', ({ sourceId, tile }) => {
-    if (tile && !isOverlay(sourceId)) props().onTilesLoaded();
-  });
-  map.on('error', (event) => {
-    // A missing icon or font leaves the map usable.
-    if ('sourceId' in event && !isOverlay(String(event.sourceId))) props().onTilesFailed();
   });
   return { map, painter };
 }

@@ -4,13 +4,16 @@ import type { CameraRef, LayerProps, StyleSpecification } from '@maplibre/maplib
 import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLogbook } from '../../state/use-logbook';
+import { reportUndrawn } from '../downloaded/damage';
 import { MAX_ZOOM, MIN_ZOOM, STYLE_RETRY_MS } from './contract';
 import type { EngineProps } from './contract';
-import { watchTiles } from './maplibre-log';
+import { watchDownloadedTiles, watchTiles } from './maplibre-log';
 import { blankStyle, haveSameLayers, overlaysOf } from './maplibre-overlays';
 import type { Overlay } from './maplibre-overlays';
 import { Markers } from './Markers';
 import type { PinProps } from './Markers';
+import { useMapStyle } from './use-map-style';
 
 /** Nothing is drawn until a style loads, and Android never says that one will not. Offline, only the cache can answer. */
 const STYLE_WAIT_MS = { online: 6000, offline: 1000 };
@@ -18,12 +21,11 @@ const ORNAMENT_MARGIN_PT = 8;
 /** The layer that the lowest overlay is placed after. */
 const FLOOR = 'overlay-floor';
 
-export function MapLibreEngine({
-  ref,
-  styleUrl,
-  ...props
-}: EngineProps & { styleUrl: string }): ReactElement {
+export function MapLibreEngine({ ref, ...props }: EngineProps): ReactElement {
   const { groundColor, insets, interactive, offline, lines, circles, onTilesFailed, onTilesLoaded } = props;
+  const { maps } = useLogbook();
+  const wanted = useMapStyle(props, maps.folderUri ?? '') as string | StyleSpecification;
+  const styleUrl = typeof wanted === 'string' ? wanted : null;
   const camera = useRef<CameraRef>(null);
   // Android drops a move that comes before the style has loaded, so it is made again then.
   const repeatMove = useRef<() => void>(null);
@@ -34,12 +36,16 @@ export function MapLibreEngine({
 
   useEffect(() => {
     if (style === 'failed') onTilesFailed();
-    if (style !== 'loading') return;
+    if (style !== 'loading' || !styleUrl) return;
     const timer = setTimeout(() => setStyle('failed'), STYLE_WAIT_MS[offline ? 'offline' : 'online']);
     return () => clearTimeout(timer);
-  }, [style, offline, onTilesFailed]);
+  }, [style, styleUrl, offline, onTilesFailed]);
 
-  const hasFailed = style === 'failed';
+  useEffect(() => watchDownloadedTiles((sourceId, tile) => reportUndrawn(maps, sourceId, tile)), [maps]);
+
+  const hasFailed = style === 'failed' && styleUrl !== null;
+  const shown = hasFailed ? blank : wanted;
+  const styleKey = useMemo(() => JSON.stringify(shown), [shown]);
   useEffect(() => {
     if (!hasFailed) return watchTiles(onTilesFailed, onTilesLoaded);
     // Asked for here first, since the map takes the route away while it waits for a style.
@@ -64,10 +70,10 @@ export function MapLibreEngine({
   return (
     <Map
       // Android loses the layers when an open map is given another style.
-      key={String(hasFailed)}
+      key={styleKey}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={props.label}
-      mapStyle={hasFailed ? blank : styleUrl}
+      mapStyle={shown}
       dragPan={interactive}
       touchZoom={interactive}
       doubleTapZoom={interactive}

@@ -16,6 +16,8 @@ export interface EngineHandle {
 export interface EngineProps {
   readonly ref: Ref<EngineHandle>;
   readonly provider: MapProvider;
+  /** Draws the downloaded map in place of the provider's. */
+  readonly isDownloaded: boolean;
   readonly label: string;
   readonly scheme: 'light' | 'dark';
   /** Shown where there are no tiles. */

@@ -5,6 +5,7 @@ import { useMapColors } from '../colors';
 import type { MapLine, MapMarker, Viewport } from '../model';
 import { boundsInView } from '../projection';
 import { scaleLengthM } from '../scale';
+import type { Basemap } from '../use-basemap';
 import { coarseView, gridPaths } from './grid';
 import { layOutTowns } from './town-layout';
 import type { Obstacles } from './town-layout';
@@ -18,7 +19,7 @@ const NONE: never[] = [];
 export function useGridLayers(
   viewport: Viewport,
   obstacles: Obstacles,
-  enabled: boolean,
+  { needsGrid: enabled, downloaded }: Pick<Basemap, 'needsGrid' | 'downloaded'>,
 ): Pick<Obstacles, 'lines' | 'markers'> {
   const color = useMapColors().grid;
   const spacingM = scaleLengthM(viewport, useFormat().units);
@@ -33,21 +34,22 @@ export function useGridLayers(
     [lat, lon, zoom, width, height],
   );
 
-  const lines = useMemo(
-    (): MapLine[] =>
-      enabled ? [{ id: 'grid', paths: gridPaths(view, spacingM), color, width: 1, casing: false }] : NONE,
-    [enabled, view, spacingM, color],
-  );
+  const lines = useMemo((): MapLine[] => {
+    if (!enabled) return NONE;
+    const paths = gridPaths(view, spacingM).flatMap((path) => downloaded?.cutOut(path) ?? [path]);
+    return paths.length > 0 ? [{ id: 'grid', paths, color, width: 1, casing: false }] : NONE;
+  }, [enabled, downloaded, view, spacingM, color]);
   const { data: towns } = useLogbookQuery({
     key: ['towns', view],
     topics: [],
     read: ({ placeNamer }) => placeNamer.largestWithin(boundsInView(view, VIEWS_SEARCHED), TOWNS_CONSIDERED),
-    enabled,
+    enabled: lines.length > 0,
     keepPrevious: true,
   });
-  if (!enabled || !towns?.length) return { lines, markers: NONE };
+  const unnamed = towns?.filter((town) => !downloaded?.has(town));
+  if (lines.length === 0 || !unnamed?.length) return { lines, markers: NONE };
 
-  const markers = layOutTowns(towns, viewport, obstacles).map(({ town, position, anchor }): MapMarker => ({
+  const markers = layOutTowns(unnamed, viewport, obstacles).map(({ town, position, anchor }): MapMarker => ({
     id: `town ${town.lat} ${town.lon} ${anchor}`,
     position,
     label: town.name,

@@ -31,11 +31,11 @@ export async function pixelsOf(element, ...colors) {
 
 export const countMapPixels = async (page, color) => (await mapPixels(page, color))[0].length;
 
-/** The one colour of each provider's tiles. */
-export const TILE_COLORS = { openfreemap: '#c8e6fa', versatiles: '#fae6b4' };
+/** The one colour of each provider's tiles. OpenFreeMap's is the water of the app's own style. */
+export const TILE_COLORS = { openfreemap: '#aed3ec', versatiles: '#fae6b4' };
 
-/** A vector tile whose layer `land` is one square that covers it. */
-function landTile() {
+/** A vector tile whose layer `water` is one square that covers it. */
+function waterTile() {
   const square = (_, feature) => {
     feature.writeVarintField(3, 3);
     feature.writePackedVarint(4, [9, 0, 0, 26, 8192, 0, 0, 8192, 8191, 0, 15]);
@@ -43,21 +43,21 @@ function landTile() {
   const tile = new PbfWriter();
   tile.writeMessage(3, (_, layer) => {
     layer.writeVarintField(15, 2);
-    layer.writeStringField(1, 'land');
+    layer.writeStringField(1, 'water');
     layer.writeMessage(2, square);
   });
   return tile.finish();
 }
 
 const ANSWERS = {
-  '.mvt': landTile(),
+  '.mvt': waterTile(),
   '.pbf': '',
   '.json': '{}',
   '.png': PNG.sync.write(new PNG({ width: 1, height: 1 })),
 };
 
 /**
- * Answers the providers' style URLs with styles like theirs: vector tiles, glyphs and sprites, from another origin on
+ * Answers OpenFreeMap's TileJSON, and VersaTiles' style URL with a style like its own. Tiles come from another origin on
  * loopback. `served` holds the folders asked for. Set `failing` to break that server.
  */
 export async function serveTiles(page) {
@@ -74,26 +74,23 @@ export async function serveTiles(page) {
     [Symbol.dispose]: () => server.close().closeAllConnections(),
   };
 
-  for (const [provider, color] of Object.entries(TILE_COLORS)) {
-    const land = { source: 'world', 'source-layer': 'land' };
-    const json = {
-      version: 8,
-      glyphs: `${origin}/glyphs/{fontstack}/{range}.pbf`,
-      sprite: `${origin}/sprites/basics`,
-      sources: {
-        world: {
-          type: 'vector',
-          tiles: [`${origin}/tiles/{z}/{x}/{y}.mvt`],
-          attribution: `© ${provider} contributors`,
-        },
-      },
-      layers: [
-        { id: 'ground', type: 'fill', ...land, paint: { 'fill-color': color } },
-        { id: 'names', type: 'symbol', ...land, layout: { 'text-field': 'Land' } },
-      ],
-    };
-    await page.route(`https://tiles.${provider}.org/**`, (route) => route.fulfill({ json }));
-  }
+  const world = { type: 'vector', tiles: [`${origin}/tiles/{z}/{x}/{y}.mvt`] };
+  const water = { source: 'world', 'source-layer': 'water' };
+  const style = {
+    version: 8,
+    glyphs: `${origin}/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${origin}/sprites/basics`,
+    sources: { world },
+    layers: [
+      { id: 'ground', type: 'fill', ...water, paint: { 'fill-color': TILE_COLORS.versatiles } },
+      { id: 'names', type: 'symbol', ...water, layout: { 'text-field': 'Water' } },
+    ],
+  };
+  await page.route('https://tiles.versatiles.org/**', (route) => route.fulfill({ json: style }));
+  await page.route('https://tiles.openfreemap.org/**', (route) => {
+    const body = ANSWERS[extname(route.request().url())];
+    return route.fulfill(body === undefined ? { json: world } : { body });
+  });
   return tiles;
 }
 

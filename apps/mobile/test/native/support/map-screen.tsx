@@ -23,8 +23,8 @@ export async function startMap() {
 }
 
 /** Shows a map with a provider. Gives a function that changes its props. */
-export async function showMap(mapProvider, initialProps) {
-  const device = await openDevice(null);
+export async function showMap(mapProvider, initialProps, givenDevice) {
+  const device = givenDevice ?? (await openDevice(null));
   devices.push(device);
   await device.logbook.settings.update({ mapProvider });
   const handle = createRef();

@@ -12,12 +12,14 @@ export const mapLibre = {
   sent: [],
   log: () => false,
   providerAnswers: false,
+  /** Stands in for `fetch` to a provider. */
+  ask: async () => ({ ok: mapLibre.providerAnswers }),
 };
 
 // No test reaches a provider.
 const { fetch } = globalThis;
 globalThis.fetch = async (url, ...rest) =>
-  String(url).startsWith('https://tiles.') ? { ok: mapLibre.providerAnswers } : fetch(url, ...rest);
+  String(url).startsWith('https://tiles.') ? mapLibre.ask(url, ...rest) : fetch(url, ...rest);
 
 export const LogManager = { onLog: (handler) => void (mapLibre.log = handler) };
 
