@@ -13,7 +13,7 @@ const LIGHT = {
   motorway: '#CFCFD4',
   footway: '#A9ADA5',
   unpaved: '#96682F',
-  cycleway: '#0E8C9B',
+  cycleway: '#0A8594',
   shadow: 'rgba(52, 66, 48, 0.55)',
   highlight: 'rgba(255, 255, 255, 0.4)',
   place: '#23292B',
