@@ -28,7 +28,7 @@ export default function Engine(props: EngineProps): ReactElement | null {
 }
 
 function GlEngine({ ref, ...props }: EngineProps): ReactElement {
-  const { groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
+  const { scheme, groundColor, insets, lines, circles, markers, moving, onTilesFailed } = props;
   const { maps } = useLogbook();
   const container = useRef<HTMLDivElement>(null);
   const mapRef = useRef<GlMap>(null);
@@ -73,8 +73,9 @@ function GlEngine({ ref, ...props }: EngineProps): ReactElement {
         right: `${insets.right}px`,
         zIndex: 9999,
         fontSize: CREDITS_SIZE,
+        filter: scheme === 'dark' ? 'invert(0.88)' : '',
       });
-  }, [gl, insets.bottom, insets.right]);
+  }, [gl, insets.bottom, insets.right, scheme]);
 
   useImperativeHandle(ref, () => ({
     moveTo: ({ centre, zoom, bearing = 0 }, duration) =>

@@ -30,10 +30,7 @@ const MAP_CREDIT = [
   link('https://www.openmaptiles.org', '© OpenMapTiles'),
   link('https://www.openstreetmap.org/copyright', '© OpenStreetMap'),
 ].join(' ');
-const TERRAIN_CREDIT = link(
-  'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
-  'Mapzen terrain',
-);
+const TERRAIN_CREDIT = link('https://github.com/tilezen/joerd/blob/master/docs/attribution.md', 'Mapzen');
 
 /** `tiles` is a template, or the address of a TileJSON that gives one. */
 function streetsAt(tiles: string): VectorSourceSpecification {

@@ -12,16 +12,17 @@ const NAME: ExpressionSpecification = [
   ['coalesce', ['get', 'name'], ['get', 'name:latin'], ['get', 'ref'], ''],
 ];
 
-/** What a rider stops for. The icons are black, so each lies on a pale disc in both themes. */
+/** What a rider stops for. Icons are named as in OpenFreeMap's sprite. */
 const STOPS = [
-  { icon: 'bicycle', disc: '#FFD58A', minzoom: 14, filter: is('class', 'bicycle') },
-  { icon: 'drinking_water', disc: '#A8DCFF', minzoom: 14, filter: is('subclass', 'drinking_water') },
-  { icon: 'campsite', disc: '#B4E6A2', minzoom: 13, filter: is('class', 'campsite') },
+  { icon: 'bicycle', minzoom: 14, filter: is('class', 'bicycle') },
+  { icon: 'drinking_water', minzoom: 14, filter: is('subclass', 'drinking_water') },
+  { icon: 'campsite', minzoom: 13, filter: is('class', 'campsite') },
   {
-    ...{ icon: 'railway', disc: '#DCD2F7', minzoom: 12 },
+    icon: 'railway',
+    minzoom: 12,
     filter: ['all', is('class', 'railway'), is('subclass', 'station', 'halt')],
   },
-] satisfies { filter: ExpressionSpecification; [key: string]: unknown }[];
+] satisfies { icon: string; minzoom: number; filter: ExpressionSpecification }[];
 
 /** The last has the first claim to room. */
 export function labelLayers(source: string, palette: Palette): LayerSpecification[] {
@@ -59,25 +60,16 @@ export function labelLayers(source: string, palette: Palette): LayerSpecificatio
       layout: { 'symbol-placement': 'line', 'text-size': byZoom([13, 10], [15, 12], [19, 15]) },
     }),
     place(['hamlet', 'suburb', 'quarter', 'neighbourhood'], 12, REGULAR, { minzoom: 12, maxzoom: 16 }),
-    ...STOPS.flatMap(({ icon, disc, minzoom, filter }): LayerSpecification[] => [
-      {
-        ...{ id: `${icon}-disc`, type: 'circle', source, 'source-layer': 'poi', minzoom, filter },
-        paint: {
-          'circle-color': disc,
-          'circle-radius': 9,
-          'circle-stroke-color': palette.halo,
-          'circle-stroke-width': 1,
-        },
-      },
+    ...STOPS.map(({ icon, minzoom, filter }) =>
       label(icon, 'poi', 'label', {
         ...{ minzoom, filter },
         layout: {
-          ...{ 'icon-image': `${icon}_11`, 'icon-allow-overlap': true },
+          'icon-image': icon,
           'text-field': ['step', ['zoom'], '', minzoom + 2, NAME],
-          ...{ 'text-size': 11, 'text-anchor': 'top', 'text-offset': [0, 1], 'text-optional': true },
+          ...{ 'text-size': 11, 'text-anchor': 'top', 'text-offset': [0, 1.1], 'text-optional': true },
         },
       }),
-    ]),
+    ),
     place(['village'], 13, REGULAR, { minzoom: 9, maxzoom: 16 }),
     place(['town'], 14, BOLD, { minzoom: 6, maxzoom: 15 }),
     place(['city'], 17, BOLD, { minzoom: 3, maxzoom: 14 }),
