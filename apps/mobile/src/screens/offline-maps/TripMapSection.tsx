@@ -5,13 +5,14 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, type ReactElement } from 'react';
+import { useCoverage } from '../../map/downloaded/use-coverage';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import { AreaProgress } from './AreaProgress';
-import { useAreas, useCoverage, useEstimate } from './use-maps';
+import { useAreas, useEstimate } from './use-maps';
 import { wordEstimate } from './wording';
 
 const areSame = (a: readonly Cell[], b: readonly Cell[]): boolean =>

@@ -1,18 +1,13 @@
 import type { Cell } from '@bike/core/tiles/cells';
-import type { Coverage } from '@bike/core/tiles/coverage';
 import { MOST_CELLS, type Estimate } from '@bike/logbook/maps/estimate';
 import type { MapArea } from '@bike/logbook/maps/maps';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCoverage } from '../../map/downloaded/use-coverage';
 import { useLogbook } from '../../state/use-logbook';
 
 export function useAreas(): readonly MapArea[] {
   const { maps } = useLogbook();
   return useSyncExternalStore(maps.subscribe, maps.areas);
-}
-
-export function useCoverage(): Coverage {
-  const { maps } = useLogbook();
-  return useSyncExternalStore(maps.subscribe, maps.coverage);
 }
 
 /** What `read` gives, read again when it or the stored map changes. The last value shows meanwhile. */
