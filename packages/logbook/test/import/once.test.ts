@@ -39,6 +39,7 @@ for (const repair of [
       const { duplicateOf, isDuplicateInPart } = await previewOf(logbook, content);
       assert.deepEqual([parts.some(({ id }) => id === duplicateOf.id), isDuplicateInPart], [true, false]);
     }
+    assert.deepEqual(new Set(await logbook.imports.bulk.undoable()), new Set(parts.map(({ id }) => id)));
     await logbook.imports.bulk.undo();
     await logbook.outbox.idle();
     assert.deepEqual(await tripsOf(device), []);
@@ -51,12 +52,25 @@ test('Undo leaves a ride that was merged with one from elsewhere, and says so', 
   const own = await trips.add(tripDraft({ name: 'Own', ride: { startMs: track.timeMs[0] - 3_600_000 } }));
   const { results } = await importAll(device.logbook, gpx());
   await repair.apply(await repair.planMerge([own.id, results[0].tripId]));
+  assert.deepEqual(await imports.bulk.undoable(), []);
   await imports.bulk.undo();
   await outbox.idle();
   assert.deepEqual(await namesOf(device), ['Own']);
   assert.partialDeepStrictEqual(await imports.bulk.report(), [
     { outcome: 'kept', remarks: [{ code: 'merged-since', name: 'Own' }] },
   ]);
+});
+
+test('Undo leaves the part of a ride that was there before its whole file came', async (t) => {
+  const device = await openDevice(t);
+  const { imports, outbox } = device.logbook;
+  const part = stravaGpx(sliceTrack(track, { start: 0, end: 100 }));
+  await imports.save(await previewOf(device.logbook, part), 'Rescued');
+  const { results } = await importAll(device.logbook, gpx());
+  assert.deepEqual(await imports.bulk.undoable(), [results[0].tripId]);
+  await imports.bulk.undo();
+  await outbox.idle();
+  assert.deepEqual(await namesOf(device), ['Rescued']);
 });
 
 test('Restore all brings back the last form of a ride, and another form can take its place', async (t) => {

@@ -7,8 +7,11 @@ export function cloudNotesOnDelete({ deleted, kept }: CloudReach, count: number)
     ...(deleted === 0
       ? []
       : [
-          count === 1
-            ? i18n.t('It is also deleted from the cloud and from your other devices.')
+          deleted === count
+            ? i18n.t(
+                '{count, plural, one {It is} other {They are}} also deleted from the cloud and from your other devices.',
+                { count },
+              )
             : i18n.t(
                 '{deleted, plural, one {# of them is} other {# of them are}} also deleted from the cloud and from your other devices.',
                 { deleted },
@@ -23,8 +26,10 @@ export function cloudNotesOnErase({ deleted, kept }: CloudReach, count: number):
     ...(deleted === 0
       ? []
       : [
-          count === 1
-            ? i18n.t('It cannot be restored from the cloud either.')
+          deleted === count
+            ? i18n.t('{count, plural, one {It} other {They}} cannot be restored from the cloud either.', {
+                count,
+              })
             : i18n.t(
                 '{deleted, plural, one {# of them} other {# of them}} cannot be restored from the cloud either.',
                 { deleted },
@@ -37,8 +42,11 @@ export function cloudNotesOnErase({ deleted, kept }: CloudReach, count: number):
 function keptNotes(kept: number, count: number): string[] {
   if (kept === 0) return [];
   return [
-    count === 1
-      ? i18n.t('Its copy in the cloud stays, and comes back with Restore under Account.')
+    kept === count
+      ? i18n.t(
+          '{count, plural, one {Its copy in the cloud stays, and comes} other {Their copies in the cloud stay, and come}} back with Restore under Account.',
+          { count },
+        )
       : i18n.t(
           '{kept, plural, one {# of them stays in the cloud, and comes} other {# of them stay in the cloud, and come}} back with Restore under Account.',
           { kept },

@@ -37,6 +37,8 @@ export interface BulkImport {
   settleSport(result: BulkResult, sport: Sport): Promise<void>;
   /** What is imported so far stays. */
   cancel(): Promise<void>;
+  /** The ids of the trips that `undo` would move. */
+  undoable(): Promise<string[]>;
   /** Moves every trip that the import added, repaired or not, to Recently deleted. */
   undo(): Promise<void>;
   retry(): Promise<void>;
@@ -124,6 +126,11 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
         tx.afterCommit(() => worker.abort());
         for (const id of await changeState(tx, ['running'], 'cancelled')) await jobs.add(tx, id);
       }),
+    async undoable() {
+      const { undoableTrips } = await import('./undo.ts');
+      const row = await db.read.select().from(bulkImports).get();
+      return row ? undoableTrips(context, row) : [];
+    },
     undo: () =>
       db.write(async (tx) => {
         for (const id of await changeState(tx, ['finished', 'cancelled'], 'undoing')) await jobs.add(tx, id);

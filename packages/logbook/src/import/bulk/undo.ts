@@ -3,24 +3,26 @@ import type { Context } from '../../context.ts';
 import { pacer } from '../../pace.ts';
 import { identityOf } from '../../trips/identity.ts';
 import type { RideIdentity } from '../../trips/identity.ts';
+import type { TripReader } from '../../trips/reader.ts';
+import type { Trip } from '../../trips/trip.ts';
 import { TRIPS_PER_TRANSACTION } from '../../trips/trips.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult } from './schema.ts';
 import { BULK_IMPORT_TOPIC } from './topic.ts';
 
-/**
- * Moves the trips that an import added, and what repairs have made of them, to Recently deleted, from where it had
- * got to. One that was merged with a ride from elsewhere stays, and its line of the report says so.
- */
-export async function undoImport({ db, trips }: Context, row: BulkImportRow): Promise<void> {
-  const isOurs = eq(bulkResults.importId, row.id);
+type Added = BulkResult & { readonly identity: RideIdentity | null };
+
+/** The lines of the report that added a trip, and the outings that those hold. */
+async function additionsOf(
+  { db, trips }: Context,
+  row: BulkImportRow,
+): Promise<{ added: Added[]; outings: Set<string> }> {
   const results = await db.read
     .select()
     .from(bulkResults)
-    .where(and(isOurs, isNotNull(bulkResults.tripId)))
+    .where(and(eq(bulkResults.importId, row.id), isNotNull(bulkResults.tripId)))
     .orderBy(bulkResults.key);
-  const pace = pacer();
-  const added: (BulkResult & { identity: RideIdentity | null })[] = [];
+  const added: Added[] = [];
   for (const result of results) {
     const trip = result.identity || !result.tripId ? null : await trips.find(result.tripId);
     added.push({ ...result, identity: trip ? identityOf(trip) : result.identity });
@@ -28,23 +30,55 @@ export async function undoImport({ db, trips }: Context, row: BulkImportRow): Pr
   const outings = new Set(
     added.flatMap(({ identity }) => identity?.stretches.map(({ outing }) => outing) ?? []),
   );
+  return { added, outings };
+}
+
+/** What has become of an added trip: the forms that hold only imported riding, and those that hold more. */
+async function liveFormsOf(
+  trips: Pick<TripReader, 'find' | 'overlapping'>,
+  { tripId, identity }: Added,
+  outings: ReadonlySet<string>,
+): Promise<{ ours: Trip[]; merged: Trip[] }> {
+  const own = tripId ? await trips.find(tripId) : null;
+  const others = identity ? (await trips.overlapping(identity)).filter(({ id }) => id !== tripId) : [];
+  const forms = [...(own ? [own] : []), ...others].filter(({ deletedAtMs }) => deletedAtMs === null);
+  const isOurs = (form: Trip): boolean =>
+    form === own || identityOf(form).stretches.every(({ outing }) => outings.has(outing));
+  return { ours: forms.filter(isOurs), merged: forms.filter((form) => !isOurs(form)) };
+}
+
+export async function undoableTrips(context: Context, row: BulkImportRow): Promise<string[]> {
+  const { added, outings } = await additionsOf(context, row);
+  const pace = pacer();
+  const ids = new Set<string>();
+  for (const addition of added) {
+    for (const { id } of (await liveFormsOf(context.trips, addition, outings)).ours) ids.add(id);
+    await pace(0);
+  }
+  return [...ids];
+}
+
+/**
+ * Moves the trips that an import added, and what repairs have made of them, to Recently deleted, from where it had
+ * got to. One that was merged with a ride from elsewhere stays, and its line of the report says so.
+ */
+export async function undoImport(context: Context, row: BulkImportRow): Promise<void> {
+  const { db, trips } = context;
+  const { added, outings } = await additionsOf(context, row);
+  const pace = pacer();
 
   for (let done = row.undone; done < added.length; done += TRIPS_PER_TRANSACTION) {
     const batch = added.slice(done, done + TRIPS_PER_TRANSACTION);
     await db.write(async (tx) => {
       const writer = trips.within(tx);
-      for (const { key, tripId, identity } of batch) {
-        if (tripId) await writer.remove(tripId);
-        const forms = identity ? await writer.overlapping(identity) : [];
-        for (const form of forms.filter(({ deletedAtMs }) => deletedAtMs === null)) {
-          if (identityOf(form).stretches.every(({ outing }) => outings.has(outing)))
-            await writer.remove(form.id);
-          else
-            await tx
-              .update(bulkResults)
-              .set({ outcome: 'kept', remarks: [{ code: 'merged-since', name: form.name }] })
-              .where(and(isOurs, eq(bulkResults.key, key)));
-        }
+      for (const addition of batch) {
+        const { ours, merged } = await liveFormsOf(writer, addition, outings);
+        for (const { id } of ours) await writer.remove(id);
+        for (const { name } of merged)
+          await tx
+            .update(bulkResults)
+            .set({ outcome: 'kept', remarks: [{ code: 'merged-since', name }] })
+            .where(and(eq(bulkResults.importId, row.id), eq(bulkResults.key, addition.key)));
       }
       await tx
         .update(bulkImports)

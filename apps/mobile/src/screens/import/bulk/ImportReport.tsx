@@ -13,13 +13,13 @@ import { useLogbookQuery } from '../../../state/use-logbook-query';
 import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs';
 import { GroupedList } from '../../../ui/GroupedList';
-import { useRider } from '../../backup/use-cloud';
 import { QueryFallback } from '../../../ui/QueryFallback';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useFormat } from '../../../ui/use-format';
+import { cloudNotesOnDelete } from '../../backup/deletion-wording';
 import { askForSport } from '../../trips/sports';
 import { asksForSport, reportGroups } from './report-groups';
 import type { ReportLine } from './report-groups';
@@ -114,24 +114,18 @@ function Summary({ status }: { status: BulkImportStatus }): ReactElement {
   const bulkImport = useLogbook().imports.bulk;
   const dialogs = useDialogs();
   const format = useFormat();
-  const rider = useRider();
+  const { sync } = useLogbook().backup;
   const undo = useAction(async () => {
-    const { imported } = status;
+    const tripIds = await bulkImport.undoable();
+    const count = tripIds.length;
     const isSure = await dialogs.confirm({
       title: i18n.t('Undo this import?'),
       message: [
-        status.choices.settings
-          ? i18n.t(
-              '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days. The settings that it restored stay.',
-              { imported },
-            )
-          : i18n.t(
-              '{imported, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days.',
-              { imported },
-            ),
-        ...(rider?.isInUse
-          ? [i18n.t('Those that are backed up are also deleted from the cloud and from your other devices.')]
-          : []),
+        i18n.t('{count, plural, one {# trip} other {# trips}} will go to Recently deleted for 30 days.', {
+          count,
+        }),
+        ...cloudNotesOnDelete(await sync.reachOfDeleting(tripIds), count),
+        ...(status.choices.settings ? [i18n.t('The settings that the import restored stay.')] : []),
       ].join(' '),
       confirmLabel: i18n.t('Undo import'),
       destructive: true,
@@ -156,7 +150,13 @@ function Summary({ status }: { status: BulkImportStatus }): ReactElement {
       </Section>
       {status.state !== 'undone' && status.imported > 0 && (
         <Section>
-          <Row title={i18n.t('Undo this import')} icon={Undo2} tone="danger" onPress={undo.run} />
+          <Row
+            title={i18n.t('Undo this import')}
+            icon={Undo2}
+            tone="danger"
+            busy={undo.isBusy}
+            onPress={undo.run}
+          />
         </Section>
       )}
     </>
