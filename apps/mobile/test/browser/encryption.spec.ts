@@ -46,15 +46,12 @@ test('a rider encrypts the first backup, unlocks a second browser, signs it out 
   const other = await (await browser.newContext()).newPage();
   await signIn(other, cloud);
   await expect(button(other, 'Enter recovery key')).toBeVisible();
-  await button(other, 'Enter recovery key').click();
+  await button(other, /^Restore/).click();
   await other.getByRole('textbox', { name: 'Recovery key' }).fill(lostKey);
   await button(other, 'Unlock').click();
   await expect(other.getByText('That key does not open this backup')).toBeVisible();
   await other.getByRole('textbox', { name: 'Recovery key' }).fill(key);
   await button(other, 'Unlock').click();
-  await button(other, /^Restore/)
-    .last()
-    .click();
   await expect(other.getByText('1 trip restored')).toBeVisible();
   await other.goto(`/trips/${trip.id}`);
   await expect(other.getByText(trip.name).filter({ visible: true }).first()).toBeVisible();

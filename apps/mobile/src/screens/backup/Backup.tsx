@@ -48,7 +48,7 @@ export function Backup({
   const { synced = 0, uploading = 0 } = counts;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
 
-  const { beforeBackup } = useEncryptionDialogs();
+  const { beforeBackup, beforeRestore } = useEncryptionDialogs();
   const backUp = useAction(async () => {
     if (!(await beforeBackup())) return;
     await sync.backUpAll();
@@ -68,6 +68,7 @@ export function Backup({
   );
   const [hasAskedToRestore, setAskedToRestore] = useState(false);
   const restore = useAction(async () => {
+    if (!(await beforeRestore())) return;
     await sync.restore();
     setAskedToRestore(true);
   });

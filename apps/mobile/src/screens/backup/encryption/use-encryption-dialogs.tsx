@@ -15,6 +15,8 @@ export interface EncryptionDialogs {
   replaceKey: () => Promise<boolean>;
   /** Offers encryption if the rider has yet to decide, or asks for the key that this device lacks. */
   beforeBackup: () => Promise<boolean>;
+  /** Asks for the key if this device lacks it. */
+  beforeRestore: () => Promise<boolean>;
 }
 
 export function useEncryptionDialogs(): EncryptionDialogs {
@@ -41,7 +43,9 @@ export function useEncryptionDialogs(): EncryptionDialogs {
   async function unlock(): Promise<boolean> {
     const typed = await dialogs.prompt({
       title: i18n.t('Unlock your backup'),
-      message: i18n.t('Lost the key? A device that is unlocked can make a new one, under Account.'),
+      message: i18n.t(
+        'Lost the key? A device that is unlocked can make a new one, under Account. If none is, delete the account and back up afresh, which loses whatever is only in the cloud.',
+      ),
       label: i18n.t('Recovery key'),
       confirmLabel: i18n.t('Unlock'),
       autoCapitalize: 'characters',
@@ -70,6 +74,7 @@ export function useEncryptionDialogs(): EncryptionDialogs {
       if (isReplaced) showToast(i18n.t('From now on only the new key unlocks your backup.'));
       return isReplaced;
     },
+    beforeRestore: async () => (await encryption.status()).state !== 'locked' || unlock(),
     async beforeBackup() {
       const { state, isUndecided } = await encryption.status();
       if (state === 'locked') return unlock();
