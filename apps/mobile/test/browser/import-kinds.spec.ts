@@ -76,6 +76,31 @@ test('the report of a bulk import asks for a sport that is unclear', async ({ pa
   await expect(tripRows(page)).toContainText('Running');
 });
 
+test('a preview shows its doubt about the sport without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await importFile(page, stravaGpx(generateRide({ speedMps: 3 }).track, { sport: '' }));
+  await expect(shown(page, /does not say which sport/)).toBeInViewport({ ratio: 1 });
+});
+
+test('a report warns of sports left open, takes them all for rides, and counts what Undo moves', async ({
+  page,
+}) => {
+  const slow = (day) =>
+    stravaGpx(generateRide({ speedMps: 3, startMs: RIDE_START_MS - day * 1e8 }).track, { sport: '' });
+  await importFile(page, zipOf({ 'a.gpx': slow(0), 'b.gpx': slow(1) }));
+  await button(page, 'Import').click();
+  await expect(shown(page, /names no sport/)).toHaveCount(2);
+  await button(page, 'Done').click();
+  await expect(shown(page, 'Leave 2 trips out of your totals?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'Count all 2 unclear tracks as rides').click();
+  await expect(shown(page, /names no sport/)).toHaveCount(0);
+  await button(page, 'Undo this import').click();
+  await expect(shown(page, /^2 trips will go to Recently deleted for 30 days\.$/)).toBeVisible();
+  await page.goto('/overview?span=all');
+  await expect(page.getByRole('group', { name: 'Trips: 2' })).toBeVisible();
+});
+
 test('a drive says that it does not count, and a restored original asks about its parts', async ({
   page,
 }) => {

@@ -28,6 +28,10 @@ interface PreviewProps {
   onChooseAnother: () => void;
 }
 
+/** Of any other file the choices come first, since on a phone Save is in sight before they are. */
+const isPlainRide = ({ nature, isSportUnclear }: ImportPreview): boolean =>
+  nature.kind === 'ride' && nature.sport === 'cycling' && !nature.isIndoor && !isSportUnclear;
+
 export function Preview({ preview: asRead, onChooseAnother }: PreviewProps): ReactElement {
   const { imports } = useLogbook();
   const navigation = useNavigation();
@@ -63,6 +67,12 @@ export function Preview({ preview: asRead, onChooseAnother }: PreviewProps): Rea
     ) : (
       <Button label={saveLabel} disabled={problem !== null} busy={saving.isBusy} onPress={saving.run} />
     );
+  const choices = !isTooShort && (
+    <PreviewChoices
+      preview={preview}
+      onChange={async (change) => setPreview(await imports.revise(preview, change))}
+    />
+  );
   return (
     <MapLayout
       map={draft.hasPlaces ? <PreviewMap outline={preview.outline} waypoints={file.waypoints} /> : null}
@@ -99,6 +109,7 @@ export function Preview({ preview: asRead, onChooseAnother }: PreviewProps): Rea
         />
       )}
       {file.damage && <Banner tone="warning" message={wordRemarks([{ code: `damage-${file.damage}` }])} />}
+      {!isPlainRide(asRead) && choices}
       {outings.length > 0 && (
         <PreviewOutings outings={outings} isSeparate={isSeparate} onChange={setWantsSeparate} />
       )}
@@ -111,14 +122,7 @@ export function Preview({ preview: asRead, onChooseAnother }: PreviewProps): Rea
           enterKeyHint="done"
         />
       )}
-      <PreviewFacts preview={preview}>
-        {!isTooShort && (
-          <PreviewChoices
-            preview={preview}
-            onChange={async (change) => setPreview(await imports.revise(preview, change))}
-          />
-        )}
-      </PreviewFacts>
+      <PreviewFacts preview={preview}>{isPlainRide(asRead) && choices}</PreviewFacts>
     </MapLayout>
   );
 }
