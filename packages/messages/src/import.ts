@@ -64,6 +64,8 @@ const REMARKS: Wording<Remark> = {
       : i18n.t('The file names no sport. Out of totals until you choose'),
   'partly-there': ({ name }) => i18n.t('Part of it is in “{name}”, so it is left out of totals', { name }),
   'merged-since': ({ name }) => i18n.t('You have merged it into “{name}”', { name }),
+  'also-from-elsewhere': ({ name }) =>
+    i18n.t('“{name}” also came from elsewhere, such as your backup', { name }),
   'other-sport': () => i18n.t('Another sport, left out of totals and records'),
   'listed-sport': ({ sport }) => sport,
   'no-file-at-strava': () => i18n.t('Strava has no file for it'),

@@ -8,6 +8,7 @@ import { DAY_MS } from '@bike/core/time/durations';
 import { sliceTrack } from '@bike/core/track/edit';
 import { importAll, offer, offerContent, tripsOf } from '../support/archives.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
+import { openCloud, settle } from '../support/riders.ts';
 import { activitiesCsv, trackOfDay, zipOf } from '../support/strava-archive.ts';
 
 const track = trackOfDay(0, 400);
@@ -184,3 +185,26 @@ test('no order of importing, repairing, undoing, deleting and restoring counts a
     await device.dispose();
   }
 });
+
+for (const backsUpNew of [false, true]) {
+  test(`undoing an import leaves a ride that the backup had too (${backsUpNew ? 'backed up' : 'local'})`, async (t) => {
+    const cloud = await openCloud(t);
+    const [a, b] = [await cloud.device(), await cloud.device()];
+    await importAll(a.logbook, gpx());
+    await a.logbook.backup.sync.backUpAll();
+    await settle(a);
+    const { imports, backup } = b.logbook;
+    await importAll(b.logbook, gpx());
+    if (backsUpNew) await backup.sync.backUpAll();
+    await backup.sync.restore();
+    await settle(b);
+    await imports.bulk.undo();
+    for (const device of [b, a]) {
+      await settle(device);
+      assert.equal((await tripsOf(device)).length, 1);
+    }
+    assert.partialDeepStrictEqual(await imports.bulk.report(), [
+      { outcome: 'kept', remarks: [{ code: 'also-from-elsewhere' }] },
+    ]);
+  });
+}

@@ -18,7 +18,10 @@ export type ImportNote =
   | { readonly code: 'listed-sport'; readonly sport: string }
   /** `gear` becomes its bike if the rider says that it is a ride. */
   | { readonly code: 'sport-unclear'; readonly sport: string; readonly gear: string | null }
-  | { readonly code: 'same-as' | 'partly-there' | 'merged-since'; readonly name: string }
+  | {
+      readonly code: 'same-as' | 'partly-there' | 'merged-since' | 'also-from-elsewhere';
+      readonly name: string;
+    }
   | { readonly code: 'media-missing'; readonly count: number }
   /** A sentence that release 1 stored. */
   | { readonly code: 'as-written'; readonly text: string };

@@ -33,18 +33,24 @@ async function additionsOf(
   return { added, outings };
 }
 
-/** What has become of an added trip: the forms that hold only imported riding, and those that hold more. */
+/** What has become of an added trip: the forms that only this import brought, and those that stay. */
 async function liveFormsOf(
   trips: Pick<TripReader, 'find' | 'overlapping'>,
   { tripId, identity }: Added,
   outings: ReadonlySet<string>,
-): Promise<{ ours: Trip[]; merged: Trip[] }> {
+): Promise<{ ours: Trip[]; staying: Trip[]; why: 'also-from-elsewhere' | 'merged-since' }> {
   const own = tripId ? await trips.find(tripId) : null;
   const others = identity ? (await trips.overlapping(identity)).filter(({ id }) => id !== tripId) : [];
-  const forms = [...(own ? [own] : []), ...others].filter(({ deletedAtMs }) => deletedAtMs === null);
+  const all = [...(own ? [own] : []), ...others];
+  const forms = all.filter(({ deletedAtMs }) => deletedAtMs === null);
+  // Sync has settled a double, or there is a form that no repair has made since.
+  const hasOtherSource =
+    all.some(({ deletedBecause }) => deletedBecause === 'conflict') ||
+    forms.some((form) => form !== own && identityOf(form).chosenAtMs <= (identity?.chosenAtMs ?? 0));
+  if (hasOtherSource) return { ours: [], staying: forms, why: 'also-from-elsewhere' };
   const isOurs = (form: Trip): boolean =>
     form === own || identityOf(form).stretches.every(({ outing }) => outings.has(outing));
-  return { ours: forms.filter(isOurs), merged: forms.filter((form) => !isOurs(form)) };
+  return { ours: forms.filter(isOurs), staying: forms.filter((form) => !isOurs(form)), why: 'merged-since' };
 }
 
 export async function undoableTrips(context: Context, row: BulkImportRow): Promise<string[]> {
@@ -60,7 +66,7 @@ export async function undoableTrips(context: Context, row: BulkImportRow): Promi
 
 /**
  * Moves the trips that an import added, and what repairs have made of them, to Recently deleted, from where it had
- * got to. One that was merged with a ride from elsewhere stays, and its line of the report says so.
+ * got to. One that also came from elsewhere, or was merged with such a ride, stays, and the report says so.
  */
 export async function undoImport(context: Context, row: BulkImportRow): Promise<void> {
   const { db, trips } = context;
@@ -72,12 +78,12 @@ export async function undoImport(context: Context, row: BulkImportRow): Promise<
     await db.write(async (tx) => {
       const writer = trips.within(tx);
       for (const addition of batch) {
-        const { ours, merged } = await liveFormsOf(writer, addition, outings);
+        const { ours, staying, why } = await liveFormsOf(writer, addition, outings);
         for (const { id } of ours) await writer.remove(id);
-        for (const { name } of merged)
+        for (const { name } of staying)
           await tx
             .update(bulkResults)
-            .set({ outcome: 'kept', remarks: [{ code: 'merged-since', name }] })
+            .set({ outcome: 'kept', remarks: [{ code: why, name }] })
             .where(and(eq(bulkResults.importId, row.id), eq(bulkResults.key, addition.key)));
       }
       await tx
