@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drawnTile } from '../support/map-files.ts';
 import { boxCells, withProvider } from '../support/maps.ts';
+import { loggedStamps, rideOn } from '../support/recording.ts';
 
 const TILE = '/planet/build/14/8425/5405.pbf';
 const INSIDE = { lat: 52.09, lon: 5.13 };
@@ -161,4 +162,22 @@ test('a map leaves room for rides', async (t) => {
   const { device, provider, download } = await withProvider(t);
   device.ports.mapDisk.free = 120e6;
   assert.deepEqual([(await download()).problem, provider.requests], [{ code: 'map-no-room' }, []]);
+});
+
+test('a ride is recorded whole while a download runs, and fails for a full disk', async (t) => {
+  const world = await withProvider(t, { delayMs: 2 });
+  const { device } = world;
+  const { recording, maps } = device.logbook;
+  await recording.start();
+  await maps.download({ name: 'Utrecht', cells: boxCells(0.3) });
+  await until(() => maps.areas()[0].storedCells > 0);
+  const before = await rideOn(device, [{ seconds: 10, speedMps: 6 }]);
+  device.ports.files.create = () => Promise.reject(new Error('ENOSPC: no space left on device'));
+  assert.deepEqual((await world.settled()).problem, { code: 'disk-full' });
+  const after = await rideOn(device, [{ seconds: 10, speedMps: 6 }]);
+  assert.deepEqual(
+    await loggedStamps(device),
+    [...before, ...after].map(({ timeMs }) => timeMs),
+  );
+  assert.equal(recording.current().state, 'recording');
 });
