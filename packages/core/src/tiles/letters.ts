@@ -24,7 +24,7 @@ const FONT_STACK = (1 << 3) | 2;
 
 /** The first letter of each glyph range that a vector tile's labels use, or null if it is no whole tile. */
 export function glyphRangesOf(tile: Uint8Array): Set<number> | null {
-  const ranges = new Set<number>();
+  const ranges = new Set([0]);
   const pbf = new PbfReader(tile);
   try {
     while (pbf.pos < tile.length) {
@@ -48,31 +48,53 @@ function addRanges(ranges: Set<number>, text: string): void {
   }
 }
 
-/** Geometry is most of a tile, and is passed over unread. */
+/** The labels beyond ASCII, which are few. Geometry is most of a tile, and is passed over unread. */
 function labelsOf(pbf: PbfReader, end: number): string[] {
+  const { buf: bytes } = pbf;
   const features: number[] = [];
   const values: number[] = [];
   const isLabel: boolean[] = [];
-  while (pbf.pos < end) {
-    const field = pbf.readVarint();
-    if (field === FEATURE) features.push(pbf.pos);
-    if (field === VALUE) values.push(pbf.pos);
-    if (field === KEY) isLabel.push(LABEL_KEYS.has(pbf.readString()));
-    else pbf.skip(field);
-  }
-  if (pbf.pos !== end) throw new RangeError('A field runs past its layer.');
-  if (!isLabel.includes(true)) return [];
-
-  const used = new Set<number>();
-  for (const feature of features) {
-    if (!seek(pbf, feature, TAGS)) continue;
-    for (const tagsEnd = Math.min(pbf.readVarint() + pbf.pos, end); pbf.pos < tagsEnd;) {
-      const key = pbf.readVarint();
-      const value = pbf.readVarint();
-      if (isLabel[key]) used.add(value);
+  // A city's tile has tens of thousands of fields, and an interpreter spends its time on calls. Most fields start with two single bytes.
+  let at = pbf.pos;
+  while (at < end) {
+    const field = bytes[at++];
+    if (field === FEATURE) features.push(at);
+    else if (field === VALUE) values.push(at);
+    if ((field === FEATURE || field === VALUE) && bytes[at] < 0x80) at += bytes[at] + 1;
+    else {
+      pbf.pos = at;
+      if (field === KEY) isLabel.push(LABEL_KEYS.has(pbf.readString()));
+      else pbf.skip(field);
+      at = pbf.pos;
     }
   }
-  return [...used].map((value) => (seek(pbf, values[value], STRING) ? pbf.readString() : ''));
+  if (at !== end) throw new RangeError('A field runs past its layer.');
+  if (!isLabel.includes(true)) return [];
+
+  const isWanted = values.map((value) => mayBeBeyondAscii(bytes, value));
+  const labels: string[] = [];
+  for (const feature of isWanted.includes(true) ? features : []) {
+    if (!seek(pbf, feature, TAGS)) continue;
+    const tagsEnd = Math.min(pbf.readVarint() + pbf.pos, end);
+    for (at = pbf.pos; at < tagsEnd;) {
+      let key = bytes[at++];
+      if (key >= 0x80) key += (bytes[at++] - 1) << 7;
+      let value = bytes[at++];
+      for (let shift = 7; bytes[at - 1] >= 0x80; shift += 7) value += (bytes[at++] - 1) << shift;
+      if (!isWanted[value] || !isLabel[key]) continue;
+      isWanted[value] = false;
+      if (seek(pbf, values[value], STRING)) labels.push(pbf.readString());
+    }
+  }
+  return labels;
+}
+
+function mayBeBeyondAscii(bytes: Uint8Array, value: number): boolean {
+  const length = bytes[value];
+  if (length >= 0x80) return true;
+  if (bytes[value + 1] !== STRING) return false;
+  for (let at = value + length; at > value + 2; at--) if (bytes[at] >= 0x80) return true;
+  return false;
 }
 
 /** Moves to a field of the message at `at`, if it has one. */

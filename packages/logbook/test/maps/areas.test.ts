@@ -116,7 +116,7 @@ test(
   'on real files the estimate for a city’s centre is within a factor of two',
   { skip: skipWithoutMaps },
   async (t) => {
-    const { device, download } = await withProvider(t, { area: 'amsterdam' });
+    const { device, provider, download } = await withProvider(t, { area: 'amsterdam' });
     const [first, last] = [boundsOfCell(8413 * 2 ** 14 + 5383), boundsOfCell(8415 * 2 ** 14 + 5385)];
     const cells = cellsIn({
       north: first.north - 1e-4,
@@ -129,6 +129,8 @@ test(
     t.diagnostic(`${bytes} estimated, ${sizeBytes} stored`);
     assert.equal(state, 'complete');
     assert.ok(bytes > sizeBytes / 2 && bytes < sizeBytes * 2);
+    for (const range of ['256-511', '7680-7935', '8192-8447'])
+      assert.ok(provider.requests.includes(`/fonts/Noto Sans Bold/${range}.pbf`), range);
     const tile = { x: 8414, y: 5384 };
     const stored = await device.logbook.maps.roadTile(tile, { mayFetch: false });
     assert.ok((await mapSourceOf('amsterdam').tile(tile)).equals(stored));
