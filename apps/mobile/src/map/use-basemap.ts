@@ -37,8 +37,9 @@ export function useBasemap(source: string, view: Viewport, followsRider: boolean
   const isInView = area.reaches(view);
 
   const [wasInside, setInside] = useState(false);
-  const isInside =
-    followsRider && (area.has(view.centre) || (wasInside && area.reaches(view, LEAVING_SHARE)));
+  // Before its first fix, a map shows the whole world.
+  const hasEntered = tileZoom === 0 ? isInView : coverage.has(view.centre);
+  const isInside = followsRider && (hasEntered || (wasInside && area.reaches(view, LEAVING_SHARE)));
   if (isInside !== wasInside) setInside(isInside);
 
   const isConnected = useNetworkState().isConnected !== false;
