@@ -11,5 +11,6 @@ export const mapSources: MapSources = {
     process.env.EXPO_PUBLIC_MAP_TERRAIN ??
     'https://s3.amazonaws.com/elevation-tiles-prod/terrarium/{z}/{x}/{y}.png',
   userAgent:
+    // eslint-disable-next-line lingui/no-unlocalized-strings -- an HTTP header
     Platform.OS === 'web' ? null : `BikeTripRecorder/${Constants.expoConfig?.version} (${Platform.OS})`,
 };

@@ -66,15 +66,6 @@ export function cellsIn(bounds: Bounds): Cell[] {
   return Array.from({ length: columns * rows }, (_, i) => cellOf(left + i / rows, top + (i % rows)));
 }
 
-/** A test for the cells that `cellsIn` would list. */
-export function isCellIn(bounds: Bounds): (cell: Cell) => boolean {
-  const { left, top, columns, rows } = gridOf(bounds);
-  return (cell) => {
-    const { x, y } = tileOf(cell);
-    return (((x - left) % SIDE) + SIDE) % SIDE < columns && y >= top && y < top + rows;
-  };
-}
-
 /** The cells within `reachM` of a line, from its start to its end. */
 export function cellsAlong(line: Positions, reachM = CORRIDOR_M): Cell[] {
   const cells = new Set<Cell>();

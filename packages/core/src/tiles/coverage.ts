@@ -1,12 +1,12 @@
 import type { Bounds } from '../geo/bounds.ts';
 import type { LatLon } from '../geo/distance.ts';
 import type { Positions } from '../geo/positions.ts';
-import { boundsOfCell, CELL_ZOOM, cellAt, cellsAlong, countCellsIn, isCellIn, tileOf } from './cells.ts';
+import { boundsOfCell, CELL_ZOOM, cellAt, cellsAlong, tileOf } from './cells.ts';
 import type { Cell, Tile } from './cells.ts';
 
 const keyOf = ({ x, y }: Tile): number => x * 2 ** CELL_ZOOM + y;
 
-/** A part of the world, made of cells. It never changes. Shares are from 0 to 1. */
+/** A part of the world, made of cells. It never changes. */
 export class Coverage {
   private readonly cells: ReadonlySet<Cell>;
   private readonly tilesByZoom: Set<number>[] = [];
@@ -38,10 +38,7 @@ export class Coverage {
     return this.tilesByZoom[tile.z].has(keyOf(tile));
   }
 
-  shareOfBounds(bounds: Bounds): number {
-    return [...this.cells].filter(isCellIn(bounds)).length / countCellsIn(bounds);
-  }
-
+  /** From 0 to 1. */
   shareOfLine(line: Positions): number {
     const crossed = cellsAlong(line, 0);
     return crossed.filter((cell) => this.cells.has(cell)).length / Math.max(crossed.length, 1);

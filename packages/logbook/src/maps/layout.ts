@@ -9,6 +9,7 @@ export const TERRAIN_TEMPLATE = 'terrain/{z}/{x}/{y}.png';
 export const GLYPH_TEMPLATE = 'fonts/{fontstack}/{range}.pbf';
 export const SPRITE_BASE = 'sprites/sprite';
 export const SPRITE_ENDINGS = ['.json', '.png', '@2x.json', '@2x.png'];
+// eslint-disable-next-line lingui/no-unlocalized-strings -- the provider's names
 export const FONT_STACKS = ['Noto Sans Regular', 'Noto Sans Bold', 'Noto Sans Italic'];
 export const TERRAIN_ZOOMS = { min: 6, max: 12 };
 
