@@ -15,7 +15,7 @@ import type { Step } from './search/search.ts';
 import { snap } from './search/snap.ts';
 import { withoutSpurs } from './search/spurs.ts';
 import { lengthOfStepM } from './search/step-shape.ts';
-import { EXTENT, spotOf } from './tiles.ts';
+import { EXTENT, spotOf, tileAt } from './tiles.ts';
 import type { Spot } from './tiles.ts';
 
 /** A line is matched in parts that go one way, so that no search can cut a loop short. */
@@ -34,42 +34,64 @@ export type Matched = Pick<PlannedRoute, 'cues' | 'sections'>;
 interface Part {
   readonly first: number;
   readonly last: number;
-  readonly leg: Leg;
+  /** Null off the map. */
+  readonly steps: readonly Step[] | null;
 }
 
-/** Where the map has no way or no tile, the line gets no cues. */
+/** The line as parts that run on the map's ways and parts that do not, in turn. */
+async function partsOf(network: Network, line: Measured, options: PlanOptions): Promise<Part[]> {
+  const runs: Part[][] = [];
+  for (let first = 0; first < line.track.length - 1;) {
+    const last = endOfPart(line, first);
+    network.trim();
+    for (const part of await matchPart(network, line, first, last, options)) {
+      const run = runs.at(-1);
+      if (run && !run[0].steps === !part.steps) run.push(part);
+      else runs.push([part]);
+    }
+    first = last;
+  }
+  return runs.map((run) => ({
+    first: run[0].first,
+    last: run[run.length - 1].last,
+    steps:
+      run[0].steps &&
+      withoutSpurs(
+        run.flatMap(({ steps }) => steps ?? []),
+        LONGEST_SPUR_M,
+      ),
+  }));
+}
+
+/** The line on the map's ways where it runs along them, and otherwise as it is. */
+export async function legsAlong(
+  network: Network,
+  line: Measured,
+  options: Omit<PlanOptions, 'profile'>,
+): Promise<Leg[]> {
+  const parts = await partsOf(network, line, { ...options, profile: 'shortest' });
+  return parts.map(({ first, last, steps }) =>
+    steps?.length
+      ? { steps }
+      : { line: Array.from({ length: last - first + 1 }, (_, i) => positionOf(line.track, first + i)) },
+  );
+}
+
+/** Where the map has no way or no tile, the line gets no cues. `isWhole` says that no tile under it was missing or damaged. */
 export async function matchLine(
   network: Network,
   line: Measured,
   options: Omit<PlanOptions, 'profile'>,
-): Promise<Matched> {
+): Promise<Matched & { readonly isWhole: boolean }> {
   const planOptions = { ...options, profile: 'shortest' } as const;
-  const parts: Part[] = [];
-  for (let first = 0; first < line.track.length - 1;) {
-    const last = endOfPart(line, first);
-    network.trim();
-    parts.push(...(await matchPart(network, line, first, last, planOptions)));
-    first = last;
-  }
   const cues: TurnCue[] = [];
   const sections: Section[] = [];
-  for (let start = 0, end = 1; start < parts.length; start = end++) {
-    if (!parts[start].leg.steps) continue;
-    while (parts[end]?.leg.steps) end++;
-    const run = parts.slice(start, end);
-    const route = await routeOf(
-      [
-        {
-          steps: withoutSpurs(
-            run.flatMap(({ leg }) => leg.steps ?? []),
-            LONGEST_SPUR_M,
-          ),
-        },
-      ],
-      {},
-      planOptions,
-    );
-    const [first, last] = [run[0].first, run[run.length - 1].last];
+  let isWhole = true;
+  for (const { first, last, steps } of await partsOf(network, line, planOptions)) {
+    for (let i = first; !steps && isWhole && i <= last; i++)
+      isWhole = !network.hasFailed(tileAt(positionOf(line.track, i)));
+    if (!steps?.length) continue;
+    const route = await routeOf([{ steps }], {}, planOptions);
     const [fromM, toM] = [line.distancesM[first], line.distancesM[last]];
     const scaled = (metres: number): number => fromM + (metres * (toM - fromM)) / route.distanceM;
     let passed = { index: first, atM: 0 };
@@ -86,7 +108,7 @@ export async function matchLine(
     for (const section of route.sections)
       sections.push({ ...section, fromM: scaled(section.fromM), toM: scaled(section.toM) });
   }
-  return { cues, sections };
+  return { cues, sections, isWhole };
 }
 
 function endOfPart({ track, distancesM }: Measured, first: number): number {
@@ -123,8 +145,8 @@ async function matchPart(
   });
   const matchedM = steps?.reduce((sum, step) => sum + lengthOfStepM(step), 0) ?? NaN;
   if (steps && Math.abs(matchedM - lengthM) <= AGREES.share * lengthM + AGREES.plusM)
-    return [{ first, last, leg: { steps } }];
-  if (lengthM < 2 * PART.shortestM || last - first < 2) return [{ first, last, leg: { line: [] } }];
+    return [{ first, last, steps }];
+  if (lengthM < 2 * PART.shortestM || last - first < 2) return [{ first, last, steps: null }];
   const middle = (first + last) >> 1;
   return [
     ...(await matchPart(network, line, first, middle, options)),

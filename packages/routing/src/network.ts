@@ -80,6 +80,7 @@ export class Network {
   readonly source: MapSource;
   /** The least recently used first. */
   private readonly tiles = new Map<number, LoadedTile>();
+  private readonly failed = new Set<number>();
 
   constructor(source: MapSource) {
     this.source = source;
@@ -94,8 +95,15 @@ export class Network {
     const key = keyOf(id);
     const tile = this.tiles.get(key) ?? (await this.build(id, pace));
     this.tiles.delete(key);
+    this.failed.delete(key);
     if (tile) this.tiles.set(key, tile);
+    else this.failed.add(key);
     return tile;
+  }
+
+  /** Whether the last try to load it gave null. */
+  hasFailed(id: TileId): boolean {
+    return this.failed.has(keyOf(id));
   }
 
   /** Between routes, not during one. */

@@ -7,6 +7,8 @@ import type { ProfileName } from './profiles.ts';
 import { findSteps } from './search/search.ts';
 import type { SearchOptions, Step } from './search/search.ts';
 import { snap } from './search/snap.ts';
+import { spotsOf } from './search/step-shape.ts';
+import { positionOfSpot } from './tiles.ts';
 
 export interface PlanOptions {
   readonly profile: ProfileName;
@@ -18,6 +20,10 @@ export interface PlanOptions {
 /** The way from one of a route's points to the next. A planner keeps these, and plans again only what an edit touches. */
 export type Leg =
   { readonly steps: readonly Step[] } | { readonly steps?: undefined; readonly line: readonly LatLon[] };
+
+export function positionsOfLeg(leg: Leg): readonly LatLon[] {
+  return leg.steps ? leg.steps.flatMap((step) => spotsOf(step).map(positionOfSpot)) : leg.line;
+}
 
 export function searchOptionsOf({ profile, timeZone, pace }: PlanOptions): SearchOptions {
   return { profile: PROFILES[profile], drivesOnLeft: drivesOnLeftIn(timeZone), pace };

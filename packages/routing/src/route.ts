@@ -1,7 +1,8 @@
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
-import { terrainHeightsM } from '@bike/core/terrain/profile';
+import { terrainHeightSteps } from '@bike/core/terrain/profile';
 import { TrackBuilder } from '@bike/core/track/builder';
+import { finishPaced } from '@bike/core/track/steps';
 import type { Track } from '@bike/core/track/track';
 import { findCues } from './cues/find-cues.ts';
 import type { TurnCue } from './cues/turn-cue.ts';
@@ -11,11 +12,14 @@ import { searchOptionsOf } from './plan.ts';
 import type { Leg, PlanOptions } from './plan.ts';
 import { likelySurfaceOf, passageOf, traitsOf } from './search/costs.ts';
 import type { Step } from './search/search.ts';
-import { spotsOf } from './search/step-shape.ts';
+import { withoutSpurs } from './search/spurs.ts';
+import { lengthOfStepM, spotsOf } from './search/step-shape.ts';
 import { positionOfSpot } from './tiles.ts';
 
 /** A long straight gets points in between, so that its heights have somewhere to be. */
 const LONGEST_STRAIGHT_M = 60;
+/** A point this far into a side street was meant to be on the junction. */
+const AT_THE_JUNCTION_M = 12;
 const STEPS_PER_REST = 300;
 
 /** A part of a route that is of one sort throughout. One that was drawn straight has no kind. */
@@ -68,18 +72,17 @@ export async function routeOf(
       startsM.push(line.add(spotsOf(step).map(positionOfSpot), sort));
       if (i % STEPS_PER_REST === 0) await pace?.();
     }
-    for (const { step, ...cue } of await findCues(run.steps, drivesOnLeft, pace))
-      cues.push({ ...cue, atM: startsM[step] });
+    const isRidden = run.steps.map((step) => lengthOfStepM(step) > AT_THE_JUNCTION_M);
+    const [first, last] = [isRidden[0] ? 0 : 1, isRidden.at(-1) ? undefined : -1];
+    for (const { step, ...cue } of await findCues(run.steps.slice(first, last), drivesOnLeft, pace))
+      cues.push({ ...cue, atM: startsM[first + step] });
   }
   const { positions, distancesM, sections } = line;
   const groundM = await source.heightsM?.(positions, pace);
+  const offGround = sections.filter((each) => each.isOffGround);
   const heightsM =
     groundM &&
-    terrainHeightsM(
-      groundM,
-      Float64Array.from(distancesM),
-      sections.filter((each) => each.isOffGround),
-    );
+    (await finishPaced(terrainHeightSteps(groundM, Float64Array.from(distancesM), offGround), pace));
   const builder = new TrackBuilder(positions.length);
   positions.forEach((position, i) => builder.addPoint({ ...position, elevM: heightsM?.[i] }));
   return {
@@ -93,7 +96,8 @@ function runsOf(legs: readonly Leg[]): Leg[] {
   const runs: Leg[] = [];
   for (const leg of legs) {
     const steps: readonly Step[] | undefined = runs.at(-1)?.steps;
-    if (steps && leg.steps) runs[runs.length - 1] = { steps: steps.concat(leg.steps) };
+    if (steps && leg.steps)
+      runs[runs.length - 1] = { steps: withoutSpurs(steps.concat(leg.steps), 2 * AT_THE_JUNCTION_M) };
     else runs.push(leg);
   }
   return runs;

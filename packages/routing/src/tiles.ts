@@ -23,6 +23,11 @@ export function spotOf({ lat, lon }: LatLon): Spot {
   return { x: ((lon + 180) / 360) * WORLD, y: mercatorY(lat) * WORLD };
 }
 
+export function tileAt(position: LatLon): TileId {
+  const { x, y } = spotOf(position);
+  return { x: Math.floor(x / EXTENT), y: Math.floor(y / EXTENT) };
+}
+
 export function positionOfSpot({ x, y }: Spot): LatLon {
   return { lat: latOfMercatorY(y / WORLD), lon: (x / WORLD) * 360 - 180 };
 }

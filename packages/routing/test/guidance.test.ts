@@ -98,6 +98,7 @@ test('a line across a field, or off the map, gets cues only where it follows a w
   assert.deepEqual(await matchLine(new Network({ tile: async () => null }), line, OPTIONS), {
     cues: [],
     sections: [],
+    isWhole: false,
   });
 });
 

@@ -21,6 +21,7 @@ const STEPS_PER_UNIT: Record<OptionalColumn, number> = {
   powerW: 1,
   verticalAccuracyM: 10,
   pressureHPa: 1000,
+  recordedElevM: 100,
 };
 /** Beyond this a difference is no longer an exact integer. No real value comes near it. */
 const LARGEST_STEP = 2 ** 50;

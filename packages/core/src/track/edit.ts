@@ -60,3 +60,15 @@ export function joinTracks(tracks: readonly Track[]): Track {
 function nullIfUnknown(column: Float64Array | undefined): Float64Array | null {
   return column?.some((value) => !Number.isNaN(value)) ? column : null;
 }
+
+/** From the last point to the first, as one segment. */
+export function reverseTrack(track: Track): Track {
+  const backwards = (column: Float64Array): Float64Array => column.slice().reverse();
+  return {
+    length: track.length,
+    lat: backwards(track.lat),
+    lon: backwards(track.lon),
+    segmentStarts: [0],
+    ...mapOptionalColumns((name) => track[name] && backwards(track[name])),
+  };
+}

@@ -12,10 +12,12 @@ export const OPTIONAL_COLUMNS = [
   // Only a ride under way has these. Saving makes its heights of them.
   'verticalAccuracyM',
   'pressureHPa',
+  // Where `elevM` is the terrain's.
+  'recordedElevM',
 ] as const;
 export type OptionalColumn = (typeof OPTIONAL_COLUMNS)[number];
-/** What a saved trip or a file can have. */
-export type TripColumn = Exclude<OptionalColumn, 'verticalAccuracyM' | 'pressureHPa'>;
+/** What a file can have. */
+export type TripColumn = Exclude<OptionalColumn, 'verticalAccuracyM' | 'pressureHPa' | 'recordedElevM'>;
 
 /** NaN marks a point without the value; a column that no point has is null. */
 export type OptionalColumns = Readonly<Record<OptionalColumn, Float64Array | null>>;

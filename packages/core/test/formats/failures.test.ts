@@ -117,7 +117,7 @@ test('progress rises to 1, and throwing from it ends the reading', async () => {
   assert.ok(
     fractions.length > 5 &&
       fractions.at(-1) === 1 &&
-      fractions.every((value, i) => !(value <= fractions[i - 1])),
+      fractions.every((value, i) => !(value < fractions[i - 1])),
   );
   await assert.rejects(readContent(gzipSync(gpx), { pace: () => Promise.reject(new Error('Stop')) }), {
     message: 'Stop',

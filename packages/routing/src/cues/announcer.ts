@@ -9,12 +9,19 @@ const TURNED_BACK_M = 150;
 
 /** Says each cue of a route once, in order, and early enough for the rider's speed. */
 export class Announcer {
-  private readonly cues: readonly TurnCue[];
+  private cues: readonly TurnCue[];
   private said = 0;
   private furthestM = -Infinity;
 
   constructor(cues: readonly TurnCue[]) {
     this.cues = cues;
+  }
+
+  /** For when more of the route is known. What has been said is not said again. */
+  replace(cues: readonly TurnCue[]): void {
+    const saidUntilM = (this.cues[this.said - 1]?.atM ?? -Infinity) + PASSED_BY_M;
+    this.cues = cues;
+    this.said = cues.filter(({ atM }) => atM <= saidUntilM).length;
   }
 
   /** The cue to show for a rider `atM` along the route. */

@@ -1,5 +1,14 @@
+import { distanceBetweenM } from '@bike/core/geo/distance';
+import type { LatLon } from '@bike/core/geo/distance';
+import type { Pace } from '@bike/core/pace';
 import type { Waypoint } from '@bike/core/track/marks';
+import type { Measured } from '@bike/core/track/survey';
+import { positionOf } from '@bike/core/track/track';
 import type { Manoeuvre, TurnCue } from './turn-cue.ts';
+
+/** A course point and a junction this near each other are one. */
+const SAME_PLACE_M = 40;
+const POINTS_PER_REST = 5_000;
 
 /** As FIT and TCX courses name them. */
 const KINDS: Record<Manoeuvre['kind'], string> = {
@@ -30,4 +39,57 @@ export function turnOfCoursePoint({
     (each) => KINDS[each].toLowerCase() === kind?.toLowerCase(),
   );
   return !found || found === 'roundabout' || found === 'cross' ? null : found;
+}
+
+/** A file's own turns, which come in riding order, each at the line's next pass of its place. */
+export async function cuesOfCourse(
+  waypoints: readonly Waypoint[],
+  line: Measured,
+  pace?: Pace,
+): Promise<TurnCue[]> {
+  const cues: TurnCue[] = [];
+  let passed = 0;
+  for (const waypoint of waypoints) {
+    const kind = turnOfCoursePoint(waypoint);
+    const index = kind && (await nextPassOf(waypoint, line, passed, pace));
+    if (!kind || index === null) continue;
+    cues.push({
+      kind,
+      lat: waypoint.lat,
+      lon: waypoint.lon,
+      atM: line.distancesM[index],
+      street: null,
+      then: null,
+    });
+    passed = index;
+  }
+  return cues;
+}
+
+/** A file's own turns win. The map adds their streets, and the roundabouts and crossings that courses have no sign for. */
+export function withCourseCues(mapped: readonly TurnCue[], own: readonly TurnCue[]): readonly TurnCue[] {
+  if (own.length === 0) return mapped;
+  const near = (cue: TurnCue, others: readonly TurnCue[]): TurnCue | undefined =>
+    others.find(({ atM }) => Math.abs(atM - cue.atM) <= SAME_PLACE_M);
+  const named = own.map((cue) => ({ ...cue, street: near(cue, mapped)?.street ?? null }));
+  const added = mapped.filter(
+    (cue) => (cue.kind === 'roundabout' || cue.kind === 'cross') && !near(cue, own),
+  );
+  return [...named, ...added].sort((a, b) => a.atM - b.atM);
+}
+
+async function nextPassOf(
+  place: LatLon,
+  { track }: Measured,
+  from: number,
+  pace?: Pace,
+): Promise<number | null> {
+  let best = { index: from, metres: Infinity };
+  for (let index = from; index < track.length; index++) {
+    const metres = distanceBetweenM(place, positionOf(track, index));
+    if (metres < best.metres) best = { index, metres };
+    else if (best.metres <= SAME_PLACE_M && metres > SAME_PLACE_M) break;
+    if (index % POINTS_PER_REST === 0) await pace?.();
+  }
+  return best.metres <= SAME_PLACE_M ? best.index : null;
 }

@@ -3,7 +3,7 @@ import type { Pace } from '@bike/core/pace';
 import { shareAlong } from '../graph/segment-grid.ts';
 import type { LoadedTile, Network } from '../network.ts';
 import { RouteError } from '../route-error.ts';
-import { EXTENT, metresPerUnitAt, spotOf } from '../tiles.ts';
+import { EXTENT, metresPerUnitAt, spotOf, tileAt } from '../tiles.ts';
 import type { Spot, TileId } from '../tiles.ts';
 
 const FURTHEST_M = 1_000;
@@ -26,7 +26,7 @@ export async function snap(network: Network, position: LatLon, pace?: Pace): Pro
     Math.max(index * EXTENT - units, units - (index + 1) * EXTENT, 0);
   const awayM = ({ x, y }: TileId): number =>
     Math.hypot(outside(spot.x, x), outside(spot.y, y)) * metresPerUnit;
-  const own = { x: Math.floor(spot.x / EXTENT), y: Math.floor(spot.y / EXTENT) };
+  const own = tileAt(position);
   const around = [-1, 0, 1].flatMap((east) =>
     [-1, 0, 1].map((south) => ({ x: own.x + east, y: own.y + south })),
   );
