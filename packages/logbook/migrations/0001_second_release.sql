@@ -109,4 +109,12 @@ CREATE TABLE `map_areas` (
 	`part_bytes` integer NOT NULL,
 	`size_bytes` integer NOT NULL,
 	`completed_at_ms` integer
+);--> statement-breakpoint
+CREATE TABLE `route_guides` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`guide` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+ALTER TABLE `trips` ADD `has_corrected_heights` integer DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX `routes_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`) WHERE kind = 'route';

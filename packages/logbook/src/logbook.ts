@@ -4,10 +4,12 @@ import { openContext } from './context.ts';
 import type { Context } from './context.ts';
 import type { Derivation } from './derived/derivation.ts';
 import { createDigests } from './digests/digests.ts';
+import { createElevation } from './elevation/elevation.ts';
 import { createExports } from './export/exports.ts';
 import type { ExportPorts } from './export/ports.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
+import { createGuidance } from './guidance/guidance.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import type { HttpPorts } from './http/ports.ts';
@@ -21,6 +23,7 @@ import type { BasePorts } from './ports.ts';
 import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
+import { createRoutes } from './routes/routes.ts';
 import { createSharing } from './sharing/sharing.ts';
 
 export interface Ports
@@ -44,6 +47,9 @@ export interface Logbook extends Pick<
   readonly repair: Feature<typeof createRepair>;
   readonly sharing: Feature<typeof createSharing>;
   readonly maps: Feature<typeof openMaps>;
+  readonly elevation: Feature<typeof createElevation>;
+  readonly routes: Feature<typeof createRoutes>;
+  readonly guidance: Feature<typeof createGuidance>;
   readonly backup: Feature<typeof openBackup>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
@@ -60,16 +66,19 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const media = createMedia(context, ports);
   const backup = await openBackup(context, ports, media);
   const maps = await openMaps(context, ports);
+  const follow = createFollow(context, recording);
+  const repair = createRepair(context);
   return {
-    maps,
+    ...{ maps, follow, repair },
     ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
     overview: createOverview(context),
     imports: createImports(context, ports, media),
     exports: createExports(context, ports, media),
     health: createHealth(context, ports),
-    follow: createFollow(context, recording),
-    repair: createRepair(context),
+    elevation: createElevation(context, { repair, maps, recording }),
+    routes: createRoutes(context, maps),
+    guidance: createGuidance(context, { recording, follow, maps }),
     sharing: createSharing(context, ports),
     async resume() {
       await recording.stopOrphanedUpdates();

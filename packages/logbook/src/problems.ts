@@ -5,6 +5,7 @@ import type { ImportProblem } from './import/problems.ts';
 import type { MapProblem } from './maps/problems.ts';
 import type { RecordingProblem } from './recording/problems.ts';
 import type { RepairProblem } from './repair/problems.ts';
+import type { PlanningProblem } from './routes/problems.ts';
 import type { SerializationProblem } from './serialization/problems.ts';
 import type { TripProblem } from './trips/problems.ts';
 
@@ -27,6 +28,7 @@ export type Problem =
   | HttpProblem
   | ImportProblem
   | MapProblem
+  | PlanningProblem
   | RecordingProblem
   | RepairProblem
   | SerializationProblem

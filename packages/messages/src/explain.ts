@@ -9,6 +9,7 @@ import { imports } from './problems/imports.ts';
 import { maps } from './problems/maps.ts';
 import { recording } from './problems/recording.ts';
 import { repair } from './problems/repair.ts';
+import { routes } from './problems/routes.ts';
 import { serialization } from './problems/serialization.ts';
 import { trips } from './problems/trips.ts';
 import { word, type Wording } from './wording.ts';
@@ -22,6 +23,7 @@ export const PROBLEMS: Wording<Problem> = {
   ...maps,
   ...recording,
   ...repair,
+  ...routes,
   ...serialization,
   ...trips,
 };

@@ -1,3 +1,5 @@
+import type { TurnCue } from '@bike/routing/cues/turn-cue';
+
 export type StorageProblem = 'disk-full' | 'failing';
 
 /** Something that a ride tells its rider. A cue holds values and no words: each presenter finds its own. */
@@ -6,7 +8,8 @@ export type Cue =
   | { readonly kind: 'paused'; readonly isAuto: boolean }
   | { readonly kind: 'riding-while-paused' | 'riding-while-stopped' | 'recording-died' }
   | { readonly kind: 'storage-problem'; readonly problem: StorageProblem }
-  | { readonly kind: 'off-route' | 'back-on-route' };
+  | { readonly kind: 'off-route' | 'back-on-route' }
+  | { readonly kind: 'turn'; readonly turn: TurnCue };
 
 const TOPICS = {
   started: 'state',
@@ -20,6 +23,7 @@ const TOPICS = {
   'storage-problem': 'storage',
   'off-route': 'route',
   'back-on-route': 'route',
+  turn: 'turn',
 } as const satisfies Record<Cue['kind'], string>;
 
 /** A cue replaces an earlier one of its topic. */

@@ -1,7 +1,7 @@
 import type { Derivation } from './derivation.ts';
 import { digest } from './entries/digest.ts';
 import { drive } from './entries/drive.ts';
-import { figures, thumbnail } from './entries/figures.ts';
+import { figures, heightSource, thumbnail } from './entries/figures.ts';
 import { heat, trace } from './entries/heat.ts';
 import { hints } from './entries/hints.ts';
 import { pauses, survey } from './entries/ride.ts';
@@ -13,6 +13,7 @@ export const DERIVATIONS: readonly Derivation[] = [
   pauses,
   survey,
   figures,
+  heightSource,
   thumbnail,
   drive,
   digest,

@@ -9,6 +9,7 @@ import { writeFile } from '../files/transfer.ts';
 import type { Media } from '../media/media.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
+import { storedGuide } from '../routes/stored-guide.ts';
 import type { SettingValues } from '../settings/values.ts';
 import { isKept } from '../trips/conditions.ts';
 import { mediaItems, trips } from '../trips/schema.ts';
@@ -65,8 +66,15 @@ export function documentFrom(
 
 export function createExports(context: Context, { fileWords }: ExportPorts, media: Media): Exports {
   const { db, settings, files, newId } = context;
-  const documentOf = async (tripId: string): Promise<TripDocument> =>
-    documentFrom(await context.trips.whole(tripId, pacer()), settings.current());
+
+  /** A route without turns of its own takes along those that the map gave it. */
+  async function documentOf(tripId: string): Promise<TripDocument> {
+    const trip = await context.trips.whole(tripId, pacer());
+    const { coursePointOf, turnOfCoursePoint } = await import('@bike/routing/cues/course-points');
+    const guide = trip.waypoints.some(turnOfCoursePoint) ? null : await storedGuide(db.read, tripId);
+    const turns = guide?.cues.map((cue) => coursePointOf(cue, fileWords.turn(cue))) ?? [];
+    return documentFrom({ ...trip, waypoints: [...trip.waypoints, ...turns] }, settings.current());
+  }
 
   async function write(
     document: TripDocument,

@@ -28,6 +28,8 @@ export interface Following extends FollowStatus {
 export interface Follow {
   current(): Following | null;
   subscribe(listener: () => void): () => void;
+  /** The followed trip in riding order. */
+  route(): Route | null;
   /** Resolves once `current` accounts for the ride so far. A relaunch does not wait for that. */
   caughtUp(): Promise<void>;
   /** Before or during a ride. Following ends with that ride, or when the followed trip is deleted. */
@@ -169,6 +171,7 @@ export function createFollow(context: Context, recording: Recording): Follow {
   return {
     current: () => following,
     subscribe: updates.subscribe,
+    route: () => follower?.route ?? null,
     caughtUp,
     start: (tripId, direction = 'forward') =>
       begin(() => ({ tripId, direction, sinceMs: lastFixMs(), passesSkipped: 0 })),

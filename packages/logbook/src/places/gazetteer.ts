@@ -7,9 +7,12 @@ import {
   wrapLon,
 } from '@bike/core/geo/distance';
 import type { SqlConnection } from '../db/connection.ts';
+import { anySpellingOf } from './any-spelling.ts';
 import type { Place, PlaceNamer } from './ports.ts';
 
 const NEAR_M = 5_000;
+const NEARBY_M = 50_000;
+const TOWNS_WEIGHED = 2_000;
 
 /** Coordinates are stored as whole numbers, to 11 m. */
 export const UNITS_PER_DEGREE = 1e4;
@@ -23,9 +26,11 @@ export const GAZETTEER_SCHEMA = `
     PRIMARY KEY (lat, lon)
   ) WITHOUT ROWID;`;
 
+const PLACES =
+  'SELECT lat, lon, name, (SELECT name FROM countries WHERE id = country), population FROM places';
+
 /** Measuring longitude eastwards from the western edge makes the date line no special case. */
-const PLACES_IN_BOUNDS = `
-  SELECT lat, lon, name, (SELECT name FROM countries WHERE id = country), population FROM places
+const PLACES_IN_BOUNDS = `${PLACES}
   WHERE lat BETWEEN ? AND ? AND (lon - ? + ${360 * UNITS_PER_DEGREE}) % ${360 * UNITS_PER_DEGREE} <= ?`;
 
 type PlaceRow = [lat: number, lon: number, name: string, country: string, population: number];
@@ -34,7 +39,7 @@ type PlaceRow = [lat: number, lon: number, name: string, country: string, popula
 export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer {
   let opening: Promise<SqlConnection> | undefined;
 
-  async function select(sql: string, params: number[]): Promise<Place[]> {
+  async function select(sql: string, params: (number | string)[]): Promise<Place[]> {
     opening ??= open().catch((error: unknown) => {
       opening = undefined;
       throw error;
@@ -58,6 +63,17 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
         .filter(({ distanceM }) => distanceM <= NEAR_M)
         .sort((a, b) => a.distanceM - b.distanceM);
       return closest ? closest.place : null;
+    },
+
+    async named(text, near, limit) {
+      if (text.trim() === '') return [];
+      const towns = await select(
+        `${PLACES} WHERE population > 0 AND name GLOB ? ORDER BY population DESC LIMIT ?`,
+        [`${anySpellingOf(text.trim())}*`, TOWNS_WEIGHED],
+      );
+      const weightOf = (town: Place): number =>
+        town.population / (1 + (near ? distanceBetweenM(near, town) / NEARBY_M : 0)) ** 2;
+      return towns.sort((a, b) => weightOf(b) - weightOf(a)).slice(0, limit);
     },
 
     largestWithin: (bounds, limit) =>

@@ -11,6 +11,8 @@ export interface Place extends LatLon {
 export interface PlaceNamer {
   /** The closest place within 5 km. */
   nearest(lat: number, lon: number): Promise<Place | null>;
+  /** Towns whose name begins with `text`, whatever its case and accents: the largest first, and with `near`, the nearer sooner. */
+  named(text: string, near: LatLon | null, limit: number): Promise<Place[]>;
   /** Towns by falling population, without districts. */
   largestWithin(bounds: Bounds, limit: number): Promise<Place[]>;
 }

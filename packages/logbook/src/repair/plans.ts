@@ -7,6 +7,7 @@ import { shareMedia } from '@bike/core/repair/share-media';
 import { filePauseSteps } from '@bike/core/pauses/file-pauses';
 import { finish } from '@bike/core/track/steps';
 import type { Figures } from '@bike/core/track/ride';
+import type { Track } from '@bike/core/track/track';
 import { hasFoundPauses } from '../derived/entries/ride.ts';
 import { historyAfterRepair } from '../trips/edits.ts';
 import { combineFields, INHERITED_FIELDS } from '../trips/field-values.ts';
@@ -42,6 +43,18 @@ export function planRepair(original: WholeTrip, repair: Repair): RepairPlan {
     media: media[i],
   }));
   return planOf([original], drafts, null);
+}
+
+/** For a change that keeps every point in its place and time. */
+export function planWithTrack(original: WholeTrip, track: Track): RepairPlan {
+  const { waypoints, laps, media, ride, startPlace } = original;
+  const draft = {
+    ...inheritedFrom([original], 0),
+    ...labelsAfterRepair([original], 1)[0],
+    ...{ waypoints, laps, media, startPlace },
+    ride: { ...ride, track },
+  };
+  return planOf([original], [draft], null);
 }
 
 export function planMerge(trips: readonly WholeTrip[]): RepairPlan {

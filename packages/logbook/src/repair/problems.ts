@@ -6,7 +6,8 @@ export type RepairProblem =
         | 'merge-mixes-sports'
         | 'merge-trip-deleted'
         | 'merge-too-large'
-        | 'repair-not-undoable';
+        | 'repair-not-undoable'
+        | 'terrain-missing';
     }
   | { readonly code: 'merge-overlaps'; readonly earlierName: string; readonly laterName: string }
   | { readonly code: 'merge-counts-twice'; readonly name: string; readonly twinName: string }

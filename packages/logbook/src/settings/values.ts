@@ -1,5 +1,6 @@
 import type { Circle } from '@bike/core/privacy/hidden-area';
 import type { UnitSystem } from '@bike/core/units/units';
+import type { ProfileName } from '@bike/routing/profiles';
 
 export const MAP_PROVIDERS = ['apple', 'google', 'openfreemap', 'versatiles'] as const;
 export const LINE_WIDTHS = { min: 2, max: 10 } as const;
@@ -21,6 +22,10 @@ export interface SettingValues {
   readonly mapProvider: (typeof MAP_PROVIDERS)[number] | null;
   readonly autoPause: boolean;
   readonly keepAwake: boolean;
+  /** Record's map turns with the rider. */
+  readonly headingUp: boolean;
+  /** That of the route that was planned last. */
+  readonly routeProfile: ProfileName;
   readonly hiddenAreas: readonly HiddenArea[];
   readonly healthSync: boolean;
   readonly videosOnMobileData: boolean;
@@ -42,6 +47,8 @@ export function defaultSettings(region: Region): SettingValues {
     mapProvider: null,
     autoPause: true,
     keepAwake: false,
+    headingUp: false,
+    routeProfile: 'quiet',
     hiddenAreas: [],
     healthSync: false,
     videosOnMobileData: false,

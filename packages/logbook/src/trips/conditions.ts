@@ -8,6 +8,9 @@ export const MAX_SEARCH_LENGTH = 200;
 
 export const isKept: SQL = isNull(trips.deletedAtMs);
 
+/** A literal, or SQLite would not use the index of routes. */
+export const isRoute = sql`(${trips.kind} = 'route')`;
+
 /** As `whyUncounted` has it. */
 export const isCounted = sql`(${trips.inTotals} and ${trips.sport} = 'cycling' and (not ${trips.looksDriven} or ${trips.isConfirmedRide} or ${trips.isIndoor}))`;
 

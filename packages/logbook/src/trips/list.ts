@@ -1,11 +1,11 @@
 import type { DayRange } from '@bike/core/calendar/days';
-import { and, asc, desc } from 'drizzle-orm';
+import { and, asc, desc, not } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
 import type { Trip } from './trip.ts';
 import { isOnBike } from './bikes.ts';
-import { countsWithin, isKept, matches } from './conditions.ts';
+import { countsWithin, isKept, isRoute, matches } from './conditions.ts';
 
 /** Each follows an index, so a page costs the same however many trips there are. */
 const ORDERS = {
@@ -18,6 +18,7 @@ const ORDERS = {
 export type TripOrder = keyof typeof ORDERS;
 
 export interface TripFilter {
+  readonly kind?: Trip['kind'];
   readonly search?: string;
   /** Only the rides that Overview counts for these days. */
   readonly days?: DayRange;
@@ -56,10 +57,11 @@ export type ListedTrip = Pick<Trip, keyof typeof LISTED_COLUMNS>;
 
 export async function conditionOf(
   reader: Reader,
-  { search = '', days, bike }: TripFilter,
+  { kind, search = '', days, bike }: TripFilter,
 ): Promise<SQL | undefined> {
   return and(
     days ? countsWithin(days) : isKept,
+    kind && (kind === 'route' ? isRoute : not(isRoute)),
     bike === undefined ? undefined : await isOnBike(reader, bike),
     matches(search),
   );

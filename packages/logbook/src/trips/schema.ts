@@ -1,4 +1,5 @@
 import type { Pause } from '@bike/core/track/ride';
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { bytes } from '../db/columns.ts';
 import { partOfEachField } from './field-values.ts';
@@ -24,6 +25,8 @@ export const trips = sqliteTable(
     elevLossM: real(),
     minElevM: real(),
     maxElevM: real(),
+    /** Some are the terrain's, and the track still has its own. */
+    hasCorrectedHeights: integer({ mode: 'boolean' }).notNull().default(false),
     pointCount: integer().notNull(),
     segmentCount: integer().notNull(),
     thumbnail: text().notNull(),
@@ -42,6 +45,9 @@ export const trips = sqliteTable(
   },
   (trip) => [
     index('trips_by_start').on(trip.deletedAtMs, trip.startedAtMs, trip.id),
+    index('routes_by_date')
+      .on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id)
+      .where(sql`kind = 'route'`),
     index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
     index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),

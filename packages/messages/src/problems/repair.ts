@@ -24,5 +24,9 @@ export const repair: Wording<RepairProblem> = {
     i18n.t('A trip must be at least {minDistanceM} m long.', { minDistanceM }),
   'repair-outdated': ({ name }) =>
     i18n.t('“{name}” has changed or been deleted meanwhile, so nothing was repaired.', { name }),
+  'terrain-missing': () =>
+    i18n.t(
+      'The terrain of a part of this trip could not be had, so nothing was changed. Try again with a connection.',
+    ),
   'repair-not-undoable': () => i18n.t('This repair can no longer be undone. Look in Recently deleted.'),
 };

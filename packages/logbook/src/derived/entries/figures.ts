@@ -12,6 +12,14 @@ export const figures = derivation({
   columns: (values) => values,
 });
 
+export const heightSource = derivation({
+  name: 'heightSource',
+  version: 1,
+  needs: {},
+  compute: ({ given }) => Promise.resolve(given.track.recordedElevM !== null),
+  columns: (hasCorrectedHeights) => ({ hasCorrectedHeights }),
+});
+
 export const thumbnail = derivation({
   name: 'thumbnail',
   version: 1,

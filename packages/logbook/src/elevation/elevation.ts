@@ -1,0 +1,71 @@
+import { withCorrectedHeights, withRecordedHeights } from '@bike/core/terrain/correction';
+import type { Track } from '@bike/core/track/track';
+import type { Context } from '../context.ts';
+import { RiderError } from '../errors.ts';
+import type { Maps } from '../maps/maps.ts';
+import { tileReader } from '../maps/tile-reader.ts';
+import { pacer } from '../pace.ts';
+import type { Recording } from '../recording/recording.ts';
+import { planWithTrack } from '../repair/plans.ts';
+import type { Repairs } from '../repair/repair.ts';
+import type { Trip, WholeTrip } from '../trips/trip.ts';
+
+/** Heights from the terrain. Each change is a repair, and gives the trip that takes the other's place. */
+export interface Elevation {
+  /** For the rider's tap, since it asks the provider for whatever is not downloaded. */
+  correct(tripId: string): Promise<Trip>;
+  restoreRecorded(tripId: string): Promise<Trip>;
+  /** Gives a route without heights its profile, if downloaded areas hold all of it. Asks nobody, and otherwise gives null. */
+  completeRoute(tripId: string): Promise<Trip | null>;
+}
+
+export function lacksProfile({ kind, hasPlaces, maxElevM, deletedAtMs }: Trip): boolean {
+  return kind === 'route' && hasPlaces && maxElevM === null && deletedAtMs === null;
+}
+
+export function createElevation(
+  { trips }: Context,
+  { repair, maps, recording }: { repair: Repairs; maps: Maps; recording: Recording },
+): Elevation {
+  async function replace(original: WholeTrip, track: Track): Promise<Trip> {
+    const [trip] = await repair.apply(planWithTrack(original, track));
+    return trip;
+  }
+
+  async function withTerrain(
+    { ride: { track }, timeZone }: WholeTrip,
+    mayFetch: boolean,
+  ): Promise<Track | null> {
+    const { heightsAlong } = await import('@bike/routing/line-heights');
+    const heightsM = await heightsAlong(
+      track,
+      tileReader(maps, () => ({ map: mayFetch, terrain: mayFetch })),
+      { timeZone, pace: pacer() },
+    );
+    return heightsM && withCorrectedHeights(track, heightsM);
+  }
+
+  return {
+    async correct(tripId) {
+      const original = await trips.whole(tripId, pacer());
+      const track = await withTerrain(original, true);
+      if (!track) throw new RiderError({ code: 'terrain-missing' });
+      return replace(original, track);
+    },
+    async restoreRecorded(tripId) {
+      const original = await trips.whole(tripId, pacer());
+      return replace(original, withRecordedHeights(original.ride.track));
+    },
+    async completeRoute(tripId) {
+      if (!lacksProfile(await trips.get(tripId))) return null;
+      const original = await trips.whole(tripId, pacer());
+      const track = await withTerrain(original, false);
+      // A ride under way would lose its route at the next launch.
+      if (!track || recording.followedTripId() === tripId) return null;
+      const route = await replace(original, track);
+      // It has nothing that the new one lacks, and the rider did not ask for it to be deleted.
+      await trips.erase([tripId]);
+      return route;
+    },
+  };
+}

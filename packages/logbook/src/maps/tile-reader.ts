@@ -1,0 +1,34 @@
+import type { Maps } from './maps.ts';
+import { PART_TILES, USABLE_PART_BYTES } from './terms.ts';
+
+type ReadTile = (tile: { readonly x: number; readonly y: number }) => Promise<Uint8Array | null>;
+
+export interface TileReader {
+  readonly map: ReadTile;
+  readonly terrain: ReadTile;
+  /** After a failure only stored tiles are read, so that no signal costs one time-out and not hundreds. This tries again. */
+  reconnect(): void;
+}
+
+/** Tiles for one piece of work that a rider started, within what the provider allows for that. Null for one that cannot be had. */
+export function tileReader(maps: Maps, mayFetch: () => { map: boolean; terrain: boolean }): TileReader {
+  const used = { tiles: 0, bytes: 0 };
+  let hasFailed = false;
+  const reading =
+    (kind: 'map' | 'terrain', read: Maps['roadTile']): ReadTile =>
+    async (tile) => {
+      const stored = await read(tile, { mayFetch: false });
+      const isAllowed = used.tiles < PART_TILES && used.bytes < USABLE_PART_BYTES;
+      if (stored || hasFailed || !isAllowed || !mayFetch()[kind]) return stored;
+      used.tiles++;
+      const bytes = await read(tile, { mayFetch: true }).catch(() => null);
+      hasFailed = bytes === null;
+      used.bytes += bytes?.length ?? 0;
+      return bytes;
+    };
+  return {
+    map: reading('map', maps.roadTile),
+    terrain: reading('terrain', maps.terrainTile),
+    reconnect: () => void (hasFailed = false),
+  };
+}
