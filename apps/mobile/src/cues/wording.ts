@@ -1,5 +1,6 @@
 import type { Cue, StorageProblem } from '@bike/logbook/cues/cue';
 import { i18n } from '@bike/messages/i18n';
+import { wordManoeuvre, wordTurn } from '@bike/messages/turns';
 
 export interface CueWords {
   readonly title: string;
@@ -32,6 +33,8 @@ export function wordsOf(cue: Cue): CueWords | null {
       return { title: i18n.t('You have left the route'), body: i18n.t('Your ride is still being recorded.') };
     case 'back-on-route':
       return { title: i18n.t('Back on the route'), body: i18n.t('You are following it again.') };
+    case 'turn':
+      return { title: wordManoeuvre(cue.turn), body: wordTurn(cue.turn) };
     default:
       return null;
   }

@@ -56,7 +56,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     });
   const grid = useGridLayers(
     viewport,
-    { lines, markers: ownMarkers, hasLegend: Boolean(props.legend) },
+    { lines, markers: ownMarkers, hasLegend: Boolean(props.legend ?? props.tools) },
     basemap,
   );
 
@@ -102,6 +102,9 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
       )}
       <View style={[styles.overlay, { top: insets.top + space.md, left: insets.left + space.md }]}>
         {props.legend}
+      </View>
+      <View style={[styles.controls, { top: insets.top + space.md, left: insets.left + space.md }]}>
+        {props.tools}
       </View>
       <View style={[styles.controls, { top: insets.top + space.md, right: insets.right + space.md }]}>
         {props.controls}

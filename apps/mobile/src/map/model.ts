@@ -110,6 +110,8 @@ export interface MapContent {
   readonly interactive?: boolean;
   /** A key to the colours, for the top left corner. */
   readonly legend?: ReactNode;
+  /** Buttons in the legend's place. */
+  readonly tools?: ReactNode;
   /** Buttons for the top right corner, above the one that recentres. */
   readonly controls?: ReactNode;
   readonly onPress?: (position: LatLon) => void;

@@ -5,12 +5,15 @@ import { RecoveryPrompt } from '../screens/record/RecoveryPrompt';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { lazyComponent } from '../ui/lazy-component';
 import { ScreenBoundary } from './ScreenBoundary';
+import { Tabs } from './Tabs';
 
 // Every screen but the first loads when it is opened, which keeps maps, charts and importers out of start-up.
 const Record = lazyComponent(async () => (await import('../screens/record/RecordScreen')).RecordScreen);
 const TripDetail = lazyComponent(
   async () => (await import('../screens/trip-detail/TripDetailScreen')).TripDetailScreen,
 );
+const Routes = lazyComponent(async () => (await import('../screens/routes/RoutesScreen')).RoutesScreen);
+const Planner = lazyComponent(async () => (await import('../screens/planner/PlannerScreen')).PlannerScreen);
 const AttachMedia = lazyComponent(
   async () => (await import('../screens/media/AttachMediaScreen')).AttachMediaScreen,
 );
@@ -49,6 +52,8 @@ const About = lazyComponent(async () => (await import('../screens/about/AboutScr
 const Licences = lazyComponent(async () => (await import('../screens/about/LicencesScreen')).LicencesScreen);
 const Licence = lazyComponent(async () => (await import('../screens/about/LicenceScreen')).LicenceScreen);
 
+const AS_TAB = { animation: 'none', headerBackVisible: false, headerLeft: () => null } as const;
+
 export const RootStack = createNativeStackNavigator({
   initialRouteName: 'Trips',
   screenOptions: {
@@ -56,9 +61,11 @@ export const RootStack = createNativeStackNavigator({
     headerBackButtonDisplayMode: 'minimal',
     headerTitleStyle: { fontFamily: 'System', fontWeight: '700' },
   },
-  layout: ({ children }) => (
+  layout: ({ children, state, navigation }) => (
     <>
-      {children}
+      <Tabs state={state} dispatch={(action) => navigation.dispatch(action)}>
+        {children}
+      </Tabs>
       <RecoveryPrompt />
       <IncomingFiles />
     </>
@@ -66,6 +73,8 @@ export const RootStack = createNativeStackNavigator({
   screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
   screens: {
     Trips: { screen: TripsScreen, options: () => ({ title: i18n.t('Trips') }), linking: '' },
+    Routes: { screen: Routes, options: () => ({ ...AS_TAB, title: i18n.t('Routes') }), linking: 'routes' },
+    Planner: { screen: Planner, options: () => ({ title: i18n.t('Plan a route') }), linking: 'plan' },
     Record: { screen: Record, options: () => ({ title: i18n.t('Record') }), linking: 'record' },
     TripDetail: { screen: TripDetail, options: () => ({ title: i18n.t('Trip') }), linking: 'trips/:tripId' },
     AttachMedia: {
@@ -91,9 +100,17 @@ export const RootStack = createNativeStackNavigator({
       options: () => ({ title: i18n.t('Import many') }),
       linking: 'import/many',
     },
-    Overview: { screen: Overview, options: () => ({ title: i18n.t('Overview') }), linking: 'overview' },
+    Overview: {
+      screen: Overview,
+      options: () => ({ ...AS_TAB, title: i18n.t('Overview') }),
+      linking: 'overview',
+    },
     Heatmap: { screen: Heatmap, options: () => ({ title: i18n.t('Heatmap') }), linking: 'overview/heatmap' },
-    Settings: { screen: Settings, options: () => ({ title: i18n.t('Settings') }), linking: 'settings' },
+    Settings: {
+      screen: Settings,
+      options: () => ({ ...AS_TAB, title: i18n.t('Settings') }),
+      linking: 'settings',
+    },
     Account: { screen: Account, options: () => ({ title: i18n.t('Account') }), linking: 'account' },
     Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
     HiddenAreas: {

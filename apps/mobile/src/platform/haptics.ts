@@ -18,6 +18,7 @@ const PATTERNS: Record<Cue['kind'], () => Promise<void>> = {
   'storage-problem': warning,
   'off-route': warning,
   'back-on-route': success,
+  turn: heavy,
 };
 
 export const haptics: CuePresenter = { present: (cue) => PATTERNS[cue.kind]() };

@@ -19,6 +19,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
+import { Arrival } from '../guidance/Arrival';
 import { useFollowedDigest } from './use-followed-digest';
 import { useFollowing } from './use-following';
 import { leadOf, phaseOf } from './wording';
@@ -108,9 +109,10 @@ function RouteProgress({ following }: { following: Following }): ReactElement {
   const lead = aheadS === null ? null : leadOf(aheadS);
   const isLeadKnown = phase === 'finished' || (phase === 'on-route' && !isWrongWay);
   return (
-    <FigureGrid columns={3}>
+    <FigureGrid columns={following.hasGhost ? 4 : 3}>
       <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(remainingM)} />
       <Figure label={i18n.t('To climb')} size="small" value={format.parts.elevation(climbRemainingM)} />
+      <Arrival progress={following} />
       {lead && isLeadKnown ? (
         <Figure
           label={lead.text}

@@ -9,11 +9,15 @@ import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
 import { FollowPanel } from '../follow/FollowPanel';
 import { useFollowing } from '../follow/use-following';
+import { HomewardPanel } from '../guidance/HomewardPanel';
+import { useDirections } from '../guidance/use-directions';
 
 /** From this width on, four small figures fit one row with hours on the clock. */
 const ONE_ROW_WIDTH = 375;
 /** Under this, as on a phone on its side, the largest speed would push the other figures out of view. */
 const TALL_HEIGHT = 480;
+/** Under this a rider who is being led needs the room for the map. */
+const GUIDED_HEIGHT = 900;
 const MOST_TEXT_SCALE = 1.3;
 
 interface FiguresProps {
@@ -32,18 +36,25 @@ export function Dashboard(props: FiguresProps): ReactElement {
 
 /** A followed trip's panel takes room from the figures, and all of it before Start. */
 function Readings({ ride, nowMs }: FiguresProps): ReactElement {
-  const isFollowing = useFollowing() !== null;
+  const [following, homeward] = [useFollowing(), useDirections('homeward')];
+  const isFollowing = following !== null || homeward !== null;
   const fitsOneRow = useLayout().textWidth >= ONE_ROW_WIDTH;
-  const isLow = useWindowDimensions().height < TALL_HEIGHT;
+  const { height } = useWindowDimensions();
+  const [isLow, isShort] = [height < TALL_HEIGHT, height < GUIDED_HEIGHT];
   if (isFollowing && !ride) return <FollowPanel />;
   const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={(isFollowing || isLow) && fitsOneRow} />;
   // Where not everything fits, being off route matters more than the figures.
   const figuresLead = fitsOneRow && !(isLow && isFollowing);
   return (
     <>
-      <Speed ride={ride} nowMs={nowMs} size={isLow && !(ride && figuresLead) ? 'large' : 'hero'} />
+      <Speed
+        ride={ride}
+        nowMs={nowMs}
+        size={(isFollowing && isShort) || (isLow && !(ride && figuresLead)) ? 'large' : 'hero'}
+      />
       {figuresLead && figures}
       <FollowPanel />
+      <HomewardPanel />
       {!figuresLead && figures}
     </>
   );

@@ -1,18 +1,15 @@
 import type { LatLon } from '@bike/core/geo/distance';
+import { latestHeadingDeg } from '@bike/core/track/heading';
 import type { Track } from '@bike/core/track/track';
 import { i18n } from '@bike/messages/i18n';
-import Sun from 'lucide-react-native/icons/sun';
 import { memo, useMemo } from 'react';
-import type { ReactElement } from 'react';
 import { MapView } from '../../map/MapView';
 import { RiderDot } from '../../map/pins';
 import { useLiveLine } from '../../map/use-live-line';
-import { useAction } from '../../state/use-action';
-import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
-import { IconButton } from '../../ui/IconButton';
-import { showToast } from '../../ui/toast';
 import { useFollowLayers } from '../follow/use-follow-layers';
+import { EnlargeButton } from '../trip-detail/EnlargeButton';
+import { RecordTools } from './RecordTools';
 
 const RIDER = <RiderDot />;
 
@@ -20,11 +17,16 @@ const RIDER = <RiderDot />;
 export const RecordMap = memo(function RecordMap({
   track,
   position,
+  isLarge,
+  onResize,
 }: {
   track: Track | null;
   position: LatLon | null;
+  isLarge: boolean;
+  onResize: (isLarge: boolean) => void;
 }) {
   const followed = useFollowLayers();
+  const { headingUp } = useSettings();
   const liveLines = useLiveLine(track);
   const lines = useMemo(() => [...followed.lines, ...liveLines], [followed.lines, liveLines]);
   const markers = useMemo(
@@ -37,24 +39,9 @@ export const RecordMap = memo(function RecordMap({
       lines={lines}
       markers={markers}
       follow={position}
-      controls={<KeepAwakeButton />}
+      headingDeg={headingUp && track ? latestHeadingDeg(track) : undefined}
+      controls={track && <EnlargeButton isLarge={isLarge} onChange={onResize} />}
+      tools={<RecordTools isRiding={track !== null} />}
     />
   );
 });
-
-function KeepAwakeButton(): ReactElement {
-  const { settings } = useLogbook();
-  const { keepAwake } = useSettings();
-  const toggle = useAction(async () => {
-    await settings.update({ keepAwake: !keepAwake });
-    showToast(keepAwake ? i18n.t('The screen may turn off') : i18n.t('The screen stays on while you record'));
-  });
-  return (
-    <IconButton
-      icon={Sun}
-      label={keepAwake ? i18n.t('Let the screen turn off') : i18n.t('Keep the screen on')}
-      variant={keepAwake ? 'primary' : 'floating'}
-      onPress={toggle.run}
-    />
-  );
-}

@@ -1,12 +1,15 @@
 import { allowsRecording } from '@bike/logbook/recording/readiness';
 import { idleStatus, rideStatus } from '@bike/logbook/recording/status';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../platform/keep-awake';
 import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { FollowPanel } from '../follow/FollowPanel';
+import { MapFigures } from '../guidance/MapFigures';
+import { NextTurn } from '../guidance/NextTurn';
+import { WayToRoute } from '../guidance/WayToRoute';
 import { Controls } from './Controls';
 import { Dashboard } from './Dashboard';
 import { Notices } from './Notices';
@@ -30,6 +33,8 @@ export function RecordScreen(): ReactElement {
   const isRefused = location !== undefined && location !== 'unasked' && !isAllowed;
   const position = usePosition(isFocused && !ride && isAllowed);
 
+  const [isMapLarge, setMapLarge] = useState(false);
+
   // A browser stops recording when its screen turns off, so there the setting has no say.
   const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
   const staysAwake = wantsScreenOn && isFocused && ride !== null;
@@ -38,7 +43,17 @@ export function RecordScreen(): ReactElement {
   return (
     <>
       <RecordLayout
-        map={<RecordMap track={ride?.track ?? null} position={ride?.lastFix ?? position} />}
+        map={
+          <>
+            <NextTurn />
+            <RecordMap
+              track={ride?.track ?? null}
+              position={ride?.lastFix ?? position}
+              isLarge={isMapLarge}
+              onResize={setMapLarge}
+            />
+          </>
+        }
         status={
           <StatusBand
             status={ride ? rideStatus(ride, nowMs) : idleStatus(location, position, nowMs)}
@@ -50,7 +65,14 @@ export function RecordScreen(): ReactElement {
         }
       >
         <Notices ride={ride} permissions={permissions} />
-        {isRefused && !ride ? <FollowPanel /> : <Dashboard ride={ride} nowMs={nowMs} />}
+        {!ride && position && <WayToRoute position={position} />}
+        {isRefused && !ride ? (
+          <FollowPanel />
+        ) : ride && isMapLarge ? (
+          <MapFigures ride={ride} nowMs={nowMs} />
+        ) : (
+          <Dashboard ride={ride} nowMs={nowMs} />
+        )}
       </RecordLayout>
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && <StopSheet ride={ride} />}
     </>

@@ -3,6 +3,7 @@ import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +15,7 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { CloudRow } from '../backup/CloudRow';
 import { ExportRows } from '../export/ExportRows';
+import { ElevationRow } from '../repair/ElevationRow';
 import { SportRows } from '../trips/SportRows';
 import { useDeleteTrips } from '../trips/use-delete-trips';
 
@@ -50,6 +52,18 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
             chevron
             onPress={() => navigation.navigate('Repair', { tripId: trip.id })}
           />
+        )}
+        {trip.hasPlaces && !trip.isIndoor && (
+          <>
+            <Row
+              icon={Route}
+              title={i18n.t('Open in the planner')}
+              subtitle={i18n.t('Makes a new route from it')}
+              chevron
+              onPress={() => navigation.navigate('Planner', { tripId: trip.id })}
+            />
+            <ElevationRow trip={trip} />
+          </>
         )}
         <Row
           icon={Trash}

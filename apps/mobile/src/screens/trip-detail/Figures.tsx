@@ -10,6 +10,7 @@ import { Section } from '../../ui/Section';
 import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
+import { useRidingTime } from '../routes/use-riding-time';
 
 /** The window width, at the usual text size, that three columns need. */
 const ROOMY_PT = 370;
@@ -62,12 +63,16 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
           label={i18n.t('Distance')}
           value={format.parts.distance(hasDistance(trip) ? trip.distanceM : null)}
         />
-        <Figure
-          size={size}
-          style={styles.mainFigure}
-          label={i18n.t('Moving time')}
-          value={format.parts.clock(isTimed ? trip.movingS : null)}
-        />
+        {trip.kind === 'route' ? (
+          <EstimatedTime trip={trip} size={size} />
+        ) : (
+          <Figure
+            size={size}
+            style={styles.mainFigure}
+            label={i18n.t('Moving time')}
+            value={format.parts.clock(isTimed ? trip.movingS : null)}
+          />
+        )}
       </View>
       <View style={[styles.rule, { backgroundColor: colors.separator }]} />
       <FigureGrid columns={rows[0].length}>
@@ -76,6 +81,13 @@ export function Figures({ trip, stops }: { trip: Trip; stops: readonly Stop[] })
         ))}
       </FigureGrid>
     </Section>
+  );
+}
+
+function EstimatedTime({ trip, size }: { trip: Trip; size: 'large' | 'regular' }): ReactElement {
+  const { seconds, label } = useRidingTime(trip.distanceM, trip.elevGainM);
+  return (
+    <Figure {...{ size, label }} style={styles.mainFigure} value={useFormat().parts.duration(seconds)} />
   );
 }
 

@@ -15,6 +15,7 @@ import { MediaStrip } from '../media/MediaStrip';
 import { TripMapSection } from '../offline-maps/TripMapSection';
 import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
+import { RouteSections } from '../routes/RouteSections';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
 import { DriveNotice } from './DriveNotice';
@@ -57,6 +58,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
       {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
+      {isKept && trip.kind === 'route' && <FollowButton trip={trip} />}
       {isSettled && (
         <>
           {isKept && <MediaStrip trip={trip} />}
@@ -65,10 +67,14 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           ) : (
             <TimeCharts tripId={trip.id} />
           )}
-          <Splits splits={digest.splits[units]} />
+          {trip.kind === 'route' ? (
+            <RouteSections trip={trip} profile={digest.profile} />
+          ) : (
+            <Splits splits={digest.splits[units]} />
+          )}
           {isKept && (
             <>
-              {!trip.isIndoor && <FollowButton trip={trip} />}
+              {trip.kind === 'ride' && !trip.isIndoor && <FollowButton trip={trip} />}
               {!trip.isIndoor && trip.hasPlaces && <TripMapSection name={trip.name} line={digest.line} />}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <NotesAndBike trip={trip} />

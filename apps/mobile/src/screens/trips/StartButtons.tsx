@@ -2,7 +2,7 @@ import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 
 export function RecordButton(): ReactElement {
@@ -10,13 +10,14 @@ export function RecordButton(): ReactElement {
   return <Button label={i18n.t('Record')} icon={CircleDot} onPress={() => navigation.navigate('Record')} />;
 }
 
-export function ImportButton(): ReactElement {
+export function ImportButton(look: Pick<ComponentProps<typeof Button>, 'variant' | 'size'>): ReactElement {
   const navigation = useNavigation();
   return (
     <Button
       label={i18n.t('Import')}
       icon={Download}
       variant="secondary"
+      {...look}
       onPress={() => navigation.navigate('Import')}
     />
   );

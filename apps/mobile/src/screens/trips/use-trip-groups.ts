@@ -37,7 +37,14 @@ export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups 
     read: ({ overview }) => overview.monthlyDistancesM(),
   });
   return {
-    groups: data && groupTrips(data.items, data.order, format, data.isWhole ? months.data : undefined),
+    groups:
+      data &&
+      groupTrips(
+        data.items,
+        data.order,
+        format,
+        data.isWhole && filter.kind === 'ride' ? months.data : undefined,
+      ),
     isLibraryEmpty: data?.isWhole === true && data.items.length === 0,
     query,
     showMore: () => growPast(data),

@@ -1,53 +1,39 @@
 import type { TripFilter } from '@bike/logbook/trips/list';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Settings from 'lucide-react-native/icons/settings';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { HeaderActions } from '../../ui/HeaderActions';
-import { IconButton } from '../../ui/IconButton';
 import { useFormat } from '../../ui/use-format';
+import { ImportButton } from './StartButtons';
 import type { Selection } from './use-selection';
 
-export function useTripsHeader(selection: Selection, filter: TripFilter): void {
+export function useTripsHeader(
+  title: string,
+  selection: Selection,
+  filter: TripFilter,
+  offersImport: boolean,
+): void {
   const navigation = useNavigation();
   const format = useFormat();
   useLayoutEffect(() => {
     navigation.setOptions({
       title: selection.ids
         ? i18n.t('{count, plural, other {# selected}}', { count: selection.ids.size })
-        : i18n.t('Trips'),
-
+        : title,
       headerRight: () => (
         <HeaderActions>
-          {selection.ids ? <SelectionButtons selection={selection} filter={filter} /> : <Destinations />}
+          {selection.ids ? (
+            <SelectionButtons selection={selection} filter={filter} />
+          ) : (
+            offersImport && <ImportButton variant="plain" size="small" />
+          )}
         </HeaderActions>
       ),
     });
-  }, [navigation, format, selection, filter]);
-}
-
-function Destinations(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <>
-      <Button
-        icon={ChartColumn}
-        label={i18n.t('Overview')}
-        variant="plain"
-        size="small"
-        onPress={() => navigation.navigate('Overview', undefined, { pop: true, merge: true })}
-      />
-      <IconButton
-        icon={Settings}
-        label={i18n.t('Settings')}
-        onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
-      />
-    </>
-  );
+  }, [navigation, format, title, selection, filter, offersImport]);
 }
 
 function SelectionButtons({ selection, filter }: { selection: Selection; filter: TripFilter }): ReactElement {

@@ -1,0 +1,36 @@
+import { signalOf } from '@bike/logbook/recording/live-ride';
+import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import { i18n } from '@bike/messages/i18n';
+import type { ReactElement } from 'react';
+import { Figure, FigureGrid } from '../../ui/Figure';
+import { useFormat } from '../../ui/use-format';
+import { useFollowing } from '../follow/use-following';
+import { Arrival } from './Arrival';
+import { useDirections } from './use-directions';
+
+/** The one row of figures that stays under a large map. */
+export function MapFigures({ ride, nowMs }: { ride: LiveRide; nowMs: number }): ReactElement {
+  const format = useFormat();
+  const [homeward, following] = [useDirections('homeward'), useFollowing()];
+  const progress = homeward ?? (following?.isCatchingUp ? null : following);
+  const isSpeedKnown = ride.state !== 'paused' && signalOf(ride, nowMs) === 'good';
+  return (
+    <FigureGrid columns={3}>
+      <Figure
+        label={i18n.t('Speed')}
+        size="small"
+        value={isSpeedKnown ? format.parts.speed(ride.speedMps ?? 0) : null}
+      />
+      {progress ? (
+        <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(progress.remainingM)} />
+      ) : (
+        <Figure label={i18n.t('Distance')} size="small" value={format.parts.distance(ride.distanceM)} />
+      )}
+      {progress ? (
+        <Arrival progress={progress} />
+      ) : (
+        <Figure label={i18n.t('Moving time')} size="small" value={format.parts.clock(ride.movingS)} />
+      )}
+    </FigureGrid>
+  );
+}

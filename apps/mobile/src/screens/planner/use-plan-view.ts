@@ -1,0 +1,65 @@
+import { boundsOf } from '@bike/core/geo/bounds';
+import type { Bounds } from '@bike/core/geo/bounds';
+import { offsetByM } from '@bike/core/geo/distance';
+import type { LatLon } from '@bike/core/geo/distance';
+import { allowsRecording } from '@bike/logbook/recording/readiness';
+import type { Sketch } from '@bike/routing/sketch';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { useLiveRideValue } from '../record/use-live-ride';
+import { usePermissions } from '../record/use-permissions';
+import { usePosition } from '../record/use-position';
+
+const AROUND_M = 2_000;
+const WORLD: Bounds = { south: -50, west: -170, north: 70, east: 170 };
+
+export interface PlanView {
+  /** It stands still under the rider's taps. */
+  readonly fit: Bounds | null;
+  /** Changes when the map should leave wherever the rider has moved it. */
+  readonly key: number;
+  readonly position: LatLon | null;
+  readonly showAll: () => void;
+  readonly showPlace: (place: LatLon) => void;
+}
+
+const boundsOfAll = (points: readonly LatLon[]): Bounds =>
+  boundsOf({
+    lat: Float64Array.from(points, ({ lat }) => lat),
+    lon: Float64Array.from(points, ({ lon }) => lon),
+  });
+const around = (place: LatLon): Bounds =>
+  boundsOfAll([-AROUND_M, AROUND_M].map((metres) => offsetByM(place, metres, metres)));
+
+/** Where the planner's map looks: at the opened trip, else at the rider, else where their latest trip began. It asks for no permission. */
+export function usePlanView(sketch: Sketch): PlanView {
+  const location = usePermissions()?.location;
+  const [isFocused, riding] = [useIsFocused(), useLiveRideValue((live) => live?.lastFix ?? null)];
+  const heard = usePosition(isFocused && !riding && location !== undefined && allowsRecording(location));
+  const position = riding ?? heard;
+  const { data: latest } = useLogbookQuery({
+    key: ['latest-start'],
+    topics: [],
+    async read({ trips }) {
+      const listed = (await trips.list({ limit: 10 })).items.find(({ isIndoor }) => !isIndoor);
+      const trip = listed && (await trips.get(listed.id));
+      return trip ? { lat: trip.startLat, lon: trip.startLon } : null;
+    },
+  });
+  const [view, setView] = useState<{ fit: Bounds | 'all' | null; key: number }>({
+    fit: sketch.points.length > 0 ? 'all' : null,
+    key: 0,
+  });
+  const nearby = position ?? latest;
+  if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(sketch.points) });
+  else if (!view.fit && nearby && (position || sketch.points.length > 0))
+    setView({ ...view, fit: around(nearby) });
+  return {
+    position,
+    key: view.key,
+    fit: view.fit === 'all' ? null : (view.fit ?? (nearby ? around(nearby) : WORLD)),
+    showAll: () => setView(({ key }) => ({ fit: 'all', key: key + 1 })),
+    showPlace: (place) => setView(({ key }) => ({ fit: around(place), key: key + 1 })),
+  };
+}
