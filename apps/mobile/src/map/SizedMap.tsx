@@ -19,8 +19,8 @@ import { useBasemap } from './use-basemap';
 import { useMapCamera } from './use-map-camera';
 
 const NONE: never[] = [];
-/** Room around a fitted route for its pins and the scale. */
-const FIT_MARGIN = { top: 40, right: 36, bottom: 36, left: 36 };
+/** Room around a fitted route for its pins, the scale and the credits. */
+const FIT_MARGIN = { top: 40, right: 36, bottom: 50, left: 36 };
 const CONTROLS_WIDTH = 68;
 /** The provider's logo or attribution runs along the bottom edge, and must stay visible. */
 const CREDITS_HEIGHT = 28;

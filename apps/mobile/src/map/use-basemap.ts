@@ -60,6 +60,6 @@ export function useBasemap(source: string, view: Viewport, followsRider: boolean
   return {
     ...{ downloaded: area, needsGrid: true, offline, onTilesLoaded: ignore, onTilesFailed: ignore },
     // An engine never asks again for a tile that was not there.
-    engineKey: `downloaded ${coverage.size}`,
+    engineKey: `downloaded:${coverage.size}`,
   };
 }

@@ -10,7 +10,7 @@ export function serveDownloads(maps: Maps): void {
   addProtocol(PROTOCOL, async ({ url, type }) => {
     const path = decodeURIComponent(url.slice(GL_FOLDER_URI.length + 1));
     const bytes = await maps.read(path).catch(() => null);
-    if (!bytes) throw new AJAXError(404, 'Not downloaded', url, new Blob());
+    if (!bytes) throw new AJAXError(404, '', url, new Blob());
     // A copy, since the engine hands the whole buffer to its worker.
     return {
       data: type === 'json' ? (JSON.parse(new TextDecoder().decode(bytes)) as object) : bytes.slice().buffer,

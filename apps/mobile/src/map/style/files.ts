@@ -24,6 +24,7 @@ export interface StyleFiles {
   readonly sprite: string;
 }
 
+/* eslint-disable lingui/no-unlocalized-strings -- Markup, and names that licences prescribe. */
 const link = (url: string, text: string): string => `<a href="${url}" target="_blank">${text}</a>`;
 const MAP_CREDIT = [
   link('https://openfreemap.org', 'OpenFreeMap'),
@@ -31,6 +32,7 @@ const MAP_CREDIT = [
   link('https://www.openstreetmap.org/copyright', '© OpenStreetMap'),
 ].join(' ');
 const TERRAIN_CREDIT = link('https://github.com/tilezen/joerd/blob/master/docs/attribution.md', 'Mapzen');
+/* eslint-enable lingui/no-unlocalized-strings */
 
 /** `tiles` is a template, or the address of a TileJSON that gives one. */
 function streetsAt(tiles: string): VectorSourceSpecification {
