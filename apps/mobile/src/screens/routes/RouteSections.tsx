@@ -25,9 +25,12 @@ import { Surfaces } from './Surfaces';
 export function RouteSections({ trip, profile }: { trip: Trip; profile: Profile }): ReactElement {
   const { routes, maps } = useLogbook();
   const format = useFormat();
-  const coverage = useSyncExternalStore(maps.subscribe, maps.coverage);
+  const restingAreas = useSyncExternalStore(
+    maps.subscribe,
+    () => maps.areas().filter(({ activity }) => !activity).length,
+  );
   const { data: guide } = useLogbookQuery({
-    key: ['route-guide', trip.id, coverage.rectangles().length],
+    key: ['route-guide', trip.id, restingAreas],
     topics: [GUIDES_TOPIC],
     read: () => routes.guide(trip.id, { mayFetch: false }),
     keepPrevious: true,
