@@ -1,7 +1,6 @@
-import type { Bounds } from '../geo/bounds.ts';
 import type { LatLon } from '../geo/distance.ts';
 import type { Positions } from '../geo/positions.ts';
-import { boundsOfCell, CELL_ZOOM, cellAt, cellsAlong, tileOf } from './cells.ts';
+import { CELL_ZOOM, cellAt, cellsAlong, tileOf } from './cells.ts';
 import type { Cell, Tile } from './cells.ts';
 
 const keyOf = ({ x, y }: Tile): number => x * 2 ** CELL_ZOOM + y;
@@ -42,17 +41,5 @@ export class Coverage {
   shareOfLine(line: Positions): number {
     const crossed = cellsAlong(line, 0);
     return crossed.filter((cell) => this.cells.has(cell)).length / Math.max(crossed.length, 1);
-  }
-
-  /** Strips from north to south that do not overlap. */
-  rectangles(): Bounds[] {
-    const strips: Bounds[] = [];
-    for (const first of this.cells) {
-      if (this.cells.has(first - 1)) continue;
-      let last = first;
-      while (this.cells.has(last + 1)) last++;
-      strips.push({ ...boundsOfCell(first), south: boundsOfCell(last).south });
-    }
-    return strips;
   }
 }

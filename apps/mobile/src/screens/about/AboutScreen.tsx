@@ -49,8 +49,8 @@ const credits = () => [
   { title: 'OpenFreeMap', subtitle: i18n.t('Map tiles, © OpenMapTiles'), url: 'https://openfreemap.org' },
   { title: 'VersaTiles', subtitle: i18n.t('Map tiles'), url: 'https://versatiles.org' },
   {
-    title: 'Mapzen',
-    subtitle: i18n.t('Terrain, from USGS, Copernicus and other surveys'),
+    title: i18n.t('Terrain Tiles'),
+    subtitle: i18n.t('By Mapzen, from USGS, Copernicus and other surveys'),
     url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
   },
   { title: 'GeoNames', subtitle: i18n.t('Place names, CC BY 4.0'), url: 'https://www.geonames.org' },

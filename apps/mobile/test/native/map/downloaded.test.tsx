@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { cellAt, tileOf } from '@bike/core/tiles/cells';
+import { boundsOfCell, cellAt, tileOf } from '@bike/core/tiles/cells';
 import { fillTile, tilePath } from '@bike/logbook/maps/layout';
 import { openDevice } from '@bike/logbook/testing/device';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -98,7 +98,7 @@ describe.each(PROVIDERS)('with %s chosen', (provider) => {
     await expectEngine(true);
     expect(asked).toEqual([]);
 
-    const { east } = device.logbook.maps.coverage().rectangles().at(-1);
+    const { east } = boundsOfCell(device.logbook.maps.areas()[0].cells.at(-1));
     for (const [beyond, isDownloaded] of [
       [0.0003, true],
       [0.02, false],
