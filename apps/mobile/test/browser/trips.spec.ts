@@ -26,7 +26,9 @@ test('check 1: a fresh install shows "No trips yet" with Record and Import', asy
   await button(page, 'Import').click();
   await expect(page).toHaveURL(/\/import$/);
   await page.goBack();
-  await button(page, 'Record').click();
+  // The bar of tabs has a Record too, after this one.
+  await expect(button(page, 'Record')).toHaveCount(2);
+  await button(page, 'Record').first().click();
   await expect(page).toHaveURL(/\/record$/);
 });
 

@@ -59,7 +59,7 @@ test('long work on many trips shows its progress, and can be cancelled', async (
   await device.logbook.trips.remove([(await addTrip()).id]);
   let signal;
   const { promise: stopped, resolve: stop } = Promise.withResolvers();
-  jest.spyOn(device.logbook.trips, 'restore').mockImplementation((_, job) => {
+  jest.spyOn(device.logbook.repair, 'restoreOnce').mockImplementation((_, job) => {
     signal = job.signal;
     job.onProgress({ done: 4, total: 10 });
     return stopped;
