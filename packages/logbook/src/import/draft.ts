@@ -14,6 +14,8 @@ import { positionOf } from '@bike/core/track/track';
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { BasePorts } from '../ports.ts';
+import { stretchesOfParts } from '../trips/identity.ts';
+import type { Stretch } from '../trips/identity.ts';
 import { fitName, fitNotes } from '../trips/labels.ts';
 import type { Trip, TripDraft, WholeTrip } from '../trips/trip.ts';
 
@@ -60,10 +62,10 @@ export async function outingDraftsOf(
   naming: Naming,
   pace?: Pace,
 ): Promise<ImportedDraft[]> {
-  const outings = nature.kind === 'ride' ? outingsOf(file) : [file];
+  const { outings, stretches } = partsOf(file, nature);
   const drafts: ImportedDraft[] = [];
-  for (const outing of outings) {
-    const draft = await draftOf(outing, nature, naming, pace);
+  for (const [index, outing] of outings.entries()) {
+    const draft = await draftStandingFor(stretches && [stretches[index]], outing, nature, naming, pace);
     const isNameShared = outings.some(
       (other) => other !== outing && other.name && other.name === outing.name,
     );
@@ -77,8 +79,30 @@ export async function outingDraftsOf(
   return drafts;
 }
 
+/** The whole file as one trip. */
+export function draftOf(
+  file: RouteFile,
+  nature: Nature,
+  naming: Naming,
+  pace?: Pace,
+): Promise<ImportedDraft> {
+  return draftStandingFor(partsOf(file, nature).stretches, file, nature, naming, pace);
+}
+
+function partsOf(file: RouteFile, { kind }: Nature): { outings: RouteFile[]; stretches: Stretch[] | null } {
+  const outings = kind === 'ride' ? outingsOf(file) : [file];
+  return {
+    outings,
+    stretches: stretchesOfParts(
+      file.track,
+      outings.map(({ track }) => track),
+    ),
+  };
+}
+
 /** Pauses count against moving time only: points and segments stay as they are. */
-export async function draftOf(
+async function draftStandingFor(
+  stretches: Stretch[] | null,
   file: RouteFile,
   { kind, sport, isIndoor }: Nature,
   { placeNamer, clock, locale }: Naming,
@@ -99,6 +123,7 @@ export async function draftOf(
     notes: fitNotes(file.description ?? ''),
     source: 'imported',
     ...{ kind, sport, isIndoor, timeZone, waypoints },
+    ...(stretches && { identity: { stretches, chosenAtMs: 0 } }),
     hasPlaces,
     laps: kind === 'ride' ? laps : [],
     startPlace: isIndoor ? null : undefined,

@@ -13,8 +13,8 @@ import type { Context } from '../context.ts';
 import { whyUncounted } from '../overview/counting.ts';
 import { pacer } from '../pace.ts';
 import { isKept } from '../trips/conditions.ts';
-import { identityOf, newIdentity, without } from '../trips/identity.ts';
-import type { RideIdentity } from '../trips/identity.ts';
+import { identityOf, newIdentity, overlap, without } from '../trips/identity.ts';
+import type { RideIdentity, Stretch } from '../trips/identity.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip, TripDraft } from '../trips/trip.ts';
 
@@ -53,7 +53,9 @@ export async function findRepeat(context: Needs, newcomer: Newcomer, pace?: Pace
       endedAtMs: times?.max ?? 0,
     });
   const forms = await liveFormsOf(context, identity);
-  if (forms.length > 0) return { trips: forms, isWhole: true };
+  const hasForm = (stretch: Stretch): boolean =>
+    forms.some((form) => overlap(identityOf(form), { ...identity, stretches: [stretch] }));
+  if (forms.length > 0) return { trips: forms, isWhole: identity.stretches.every(hasForm) };
   if (times) return repeatedRides(context, newcomer, times, pace);
   const distanceM = (await finishPaced(distanceSteps(track), pace))[track.length - 1];
   for (const trip of (await tripsAsLong(context, track, distanceM)).slice(0, MOST_TRACKS_TO_READ)) {

@@ -1,3 +1,4 @@
+import { extentOf } from '@bike/core/math/extent';
 import { STEPS_PER_DEGREE } from '@bike/core/track/codec';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
@@ -40,11 +41,13 @@ export const isTimed = (trip: Times): boolean => trip.kind === 'ride' && trip.en
 
 const allOf = (stretch: Stretch): RideIdentity => ({ stretches: [stretch], chosenAtMs: 0 });
 
+const asStored = (degrees: number): number => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+
 function timedOuting(
   { lat, lon }: Record<'lat' | 'lon', number>,
   { startedAtMs, endedAtMs }: Times,
 ): Stretch {
-  const spot = checksumOf([lat.toFixed(4), lon.toFixed(4)]).toString(36);
+  const spot = checksumOf([lat, lon].map((degrees) => asStored(degrees).toFixed(4))).toString(36);
   const seconds = (ms: number): number => Math.floor(ms / 1000);
   return {
     outing: `${spot}-${seconds(startedAtMs)}-${seconds(endedAtMs)}`,
@@ -64,6 +67,23 @@ function untimedOuting({ lat, lon, length }: Track): Stretch {
 /** The identity of a track that comes from no other trip. */
 export function newIdentity(track: Track, times: Times): RideIdentity {
   return allOf(isTimed(times) ? timedOuting(positionOf(track, 0), times) : untimedOuting(track));
+}
+
+/**
+ * Shares a ride's identity out among the parts of its track, as a split would, so that it is the same riding whether
+ * they become one trip or several. Null where there is nothing to share.
+ */
+export function stretchesOfParts(whole: Track, parts: readonly Track[]): Stretch[] | null {
+  const times = extentOf(whole.timeMs);
+  const spans = parts.flatMap(({ timeMs }) => extentOf(timeMs) ?? []);
+  if (!times || parts.length < 2 || spans.length < parts.length) return null;
+  const all = timedOuting(positionOf(whole, 0), {
+    kind: 'ride',
+    startedAtMs: times.min,
+    endedAtMs: times.max,
+  });
+  const starts = spans.map(({ min }) => min).sort((a, b) => a - b);
+  return spans.map(({ min, max }) => ({ ...all, from: min, to: starts.find((ms) => ms > max) ?? all.to }));
 }
 
 /** A trip that has none stored is an outing of its own. Without times, its columns do not tell it from another. */

@@ -5,7 +5,7 @@ import { generateJpeg } from '@bike/core/testing/media-files';
 import { seededRandom } from '@bike/core/testing/random';
 import { bytesOf, deviceFit, stravaGpx } from '@bike/core/testing/route-files';
 import { DAY_MS } from '@bike/core/time/durations';
-import { sliceTrack } from '@bike/core/track/edit';
+import { joinTracks, sliceTrack } from '@bike/core/track/edit';
 import { importAll, offer, offerContent, tripsOf } from '../support/archives.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { openCloud, settle } from '../support/riders.ts';
@@ -208,3 +208,64 @@ for (const backsUpNew of [false, true]) {
     ]);
   });
 }
+
+for (const trimsAgain of [false, true]) {
+  test(`undoing an import leaves a ride that the backup held repaired (${trimsAgain ? 'trimmed again' : 'as it came'})`, async (t) => {
+    const cloud = await openCloud(t);
+    const [a, b] = [await cloud.device(), await cloud.device()];
+    const trim = async (device, end) =>
+      device.logbook.repair.applyTo((await tripsOf(device))[0].id, {
+        type: 'cut',
+        ranges: [{ start: 0, end }],
+      });
+    for (const device of [a, b]) await importAll(device.logbook, gpx());
+    await trim(a, 100);
+    for (const device of [b, a]) {
+      await device.logbook.backup.sync.backUpAll();
+      await device.logbook.backup.sync.restore();
+      await settle(device);
+    }
+    await settle(b);
+    if (trimsAgain) await trim(b, 50);
+    await b.logbook.imports.bulk.undo();
+    for (const device of [b, a]) {
+      await settle(device);
+      assert.deepEqual(
+        (await tripsOf(device)).map(({ pointCount }) => pointCount),
+        [trimsAgain ? 250 : 300],
+      );
+    }
+  });
+}
+
+const tour = () => gpx(joinTracks([0, 3, 4].map((day) => trackOfDay(day, 400))));
+const pointsOn = async (device) => (await tripsOf(device)).reduce((sum, trip) => sum + trip.pointCount, 0);
+
+for (const joinsFirst of [false, true]) {
+  test(`a file counts once when it is ${joinsFirst ? 'one trip here and outings' : 'outings here and one trip'} on another device`, async (t) => {
+    const cloud = await openCloud(t);
+    const [a, b] = [await cloud.device(), await cloud.device()];
+    await importAll(a.logbook, tour(), { joinOutings: joinsFirst });
+    await importAll(b.logbook, tour(), { joinOutings: !joinsFirst });
+    for (const device of [a, b]) {
+      await device.logbook.backup.sync.backUpAll();
+      await device.logbook.backup.sync.restore();
+    }
+    for (const device of [a, b, a, b, a, b]) await settle(device);
+    assert.deepEqual([await pointsOn(a), await pointsOn(b)], [1200, 1200]);
+  });
+}
+
+test('one outing of a file does not pass for the others, in a preview or in Undo', async (t) => {
+  const device = await openDevice(t);
+  const { imports, repair, outbox } = device.logbook;
+  const content = stravaGpx(joinTracks([trackOfDay(0, 400), trackOfDay(1, 400)]));
+  await imports.save((await previewOf(device.logbook, content)).outings[0]);
+  const { isDuplicateInPart, outings } = await previewOf(device.logbook, content);
+  assert.deepEqual([isDuplicateInPart, outings[1].duplicateOf], [true, null]);
+  await importAll(device.logbook, [offerContent('tour.gpx', content)]);
+  await repair.apply(await repair.planMerge((await tripsOf(device)).map(({ id }) => id)));
+  await imports.bulk.undo();
+  await outbox.idle();
+  assert.equal(await pointsOn(device), 800);
+});
