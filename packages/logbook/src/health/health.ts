@@ -1,6 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
+import { whyUncounted } from '../overview/counting.ts';
 import type { Trip, TripEvent } from '../trips/trip.ts';
 import type { HealthAccess, HealthPorts } from './ports.ts';
 import { sampleJobHandler } from './sample-jobs.ts';
@@ -22,7 +23,8 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
 
   trips.observe(async (tx, event) => {
     const { trip } = event;
-    if (event.type === 'edited' || trip.source !== 'recorded') return;
+    if (trip.source !== 'recorded') return;
+    if (event.type === 'edited' && isCycled(event.before) === isCycled(trip)) return;
     if (event.type === 'added') {
       if (!(await isOwnRide(tx, event))) return;
       const { id: tripId, startedAtMs: startMs, endedAtMs: endMs, distanceM } = trip;
@@ -30,7 +32,7 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
     } else if (!(await isAnyOwn(tx, [trip]))) {
       return;
     }
-    if (event.type === 'deleted' || event.type === 'erased') await jobs.add(tx, trip.id, 'remove');
+    if (trip.deletedAtMs !== null || !isCycled(trip)) await jobs.add(tx, trip.id, 'remove');
     else if (settings.current().healthSync) await jobs.add(tx, trip.id, 'write');
   });
 
@@ -53,6 +55,9 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
     openSettings: () => store.openSettings(),
   };
 }
+
+/** Taking a ride out of the totals does not unride it. */
+const isCycled = (trip: Trip): boolean => !whyUncounted({ ...trip, inTotals: true });
 
 /** A repair is the rider's own ride only if an original was: those from the cloud are another phone's. */
 async function isOwnRide(

@@ -126,3 +126,30 @@ test('a trip that is deleted and erased while its sample is being written leaves
   await add();
   assert.deepEqual(await written(), []);
 });
+
+test('a drive has a sample only while its rider says that it was ridden', async (t) => {
+  const { add, trips, written } = await setUp(t);
+  const { id } = await add({ ride: { speedMps: 28, points: 900 } });
+  assert.deepEqual(await written(), []);
+  await trips.remove([id]);
+  await trips.restore([id]);
+  assert.deepEqual(await written(), []);
+  await trips.edit(id, { isConfirmedRide: true });
+  assert.deepEqual(await written(), [id]);
+  await trips.edit(id, { isConfirmedRide: false });
+  assert.deepEqual(await written(), []);
+});
+
+test('another sport has no sample, but a ride that is only out of the totals keeps it', async (t) => {
+  const { add, trips, written } = await setUp(t);
+  const { id } = await add();
+  await trips.edit(id, { inTotals: false });
+  assert.deepEqual(await written(), [id]);
+  await trips.edit(id, { sport: 'walking' });
+  assert.deepEqual(await written(), []);
+  await trips.edit(id, { sport: 'cycling' });
+  assert.deepEqual(await written(), [id]);
+  await trips.remove([id]);
+  for (const sport of ['running', 'cycling']) await trips.edit(id, { sport });
+  assert.deepEqual(await written(), []);
+});
