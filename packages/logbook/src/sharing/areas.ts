@@ -14,6 +14,8 @@ import { trips } from '../trips/schema.ts';
 export interface HiddenAreas {
   /** Gives for each place the area that hides it. It makes one only for a place that has never lain in any. */
   hide(places: readonly LatLon[]): Promise<HiddenArea[]>;
+  /** All areas as they would be after `hide`. Nothing is stored. */
+  hiding(places: readonly LatLon[]): Promise<readonly HiddenArea[]>;
   resize(id: string, radiusM: number): Promise<void>;
   remove(id: string): Promise<void>;
 }
@@ -30,19 +32,24 @@ export function createHiddenAreas({ db, settings, newId }: Context): HiddenAreas
       .where(and(isKept, isOutdoors))
       .orderBy(trips.startedAtMs, trips.id);
 
+  async function hiding(places: readonly LatLon[]): Promise<readonly HiddenArea[]> {
+    const needsArea = places.some((place) => !areas().some((area) => covers(area, place)));
+    const starts = needsArea ? await startsOldestFirst() : [];
+    return withPlacesHidden(areas(), places, {
+      removed: removedAreasIn(settings.entries()),
+      make(place) {
+        // Fixes at one door can fall either side of a cell's edge. Devices agree on the oldest.
+        const door = { ...place, radiusM: SAME_DOOR_M };
+        return { id: newId(), ...circleAround(starts.find((start) => covers(door, start)) ?? place) };
+      },
+    });
+  }
+
   return {
+    hiding,
     hide: (places) =>
       mutex.runExclusive(async () => {
-        const needsArea = places.some((place) => !areas().some((area) => covers(area, place)));
-        const starts = needsArea ? await startsOldestFirst() : [];
-        const all = withPlacesHidden(areas(), places, {
-          removed: removedAreasIn(settings.entries()),
-          make(place) {
-            // Fixes at one door can fall either side of a cell's edge. Devices agree on the oldest.
-            const door = { ...place, radiusM: SAME_DOOR_M };
-            return { id: newId(), ...circleAround(starts.find((start) => covers(door, start)) ?? place) };
-          },
-        });
+        const all = await hiding(places);
         const isChanged = all.length !== areas().length || all.some((area) => !areas().includes(area));
         if (isChanged) await settings.update({ hiddenAreas: all });
         return places.map((place) => deepestAt(place, all));

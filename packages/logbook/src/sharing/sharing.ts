@@ -123,11 +123,14 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
         door === doors.ends ? showsEnds : shownStayIds.includes(stayIdOf(door));
       const all = [doors.ends, ...doors.stays];
       const hidden = all.filter((door) => !isShown(door));
-      await hiddenAreas.hide(hidden.flatMap(({ places }) => places));
+      const places = hidden.flatMap((door) => door.places);
+      // A game's places get no lasting area. They are hidden all the same, since a trainer may stand at a real door.
+      if (!trip.isIndoor) await hiddenAreas.hide(places);
+      const known = trip.isIndoor ? await hiddenAreas.hiding(places) : context.settings.current().hiddenAreas;
       await pace();
 
       const settings = context.settings.current();
-      const applied = settings.hiddenAreas.filter(
+      const applied = known.filter(
         (area) => hidden.some((door) => holds(area, door)) || !all.some((door) => holds(area, door)),
       );
       const areas = areasOn(trip.ride.track, applied);

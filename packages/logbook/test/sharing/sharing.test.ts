@@ -252,3 +252,14 @@ test('a shared run or indoor ride does not pass for a road ride', async (t) => {
     assert.ok(textOf(await exports.write(ride.document, 'gpx')).includes(`<type>${type}</type>`));
   }
 });
+
+test('sharing an indoor ride keeps no area, and still hides ends that may be a real door', async (t) => {
+  const { logbook } = await openDevice(t);
+  const { id } = await logbook.trips.add(tripDraft({ isIndoor: true, ride: straightRide(0, 4000) }));
+  const indoors = await logbook.sharing.preview(id, false);
+  assert.deepEqual(logbook.settings.current().hiddenAreas, []);
+  await logbook.trips.edit(id, { isIndoor: false });
+  const outdoors = await logbook.sharing.preview(id, false);
+  assert.equal(logbook.settings.current().hiddenAreas.length, 2);
+  assert.deepEqual(indoors.ride.document.track, outdoors.ride.document.track);
+});
