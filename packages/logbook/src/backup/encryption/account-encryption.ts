@@ -50,10 +50,14 @@ export async function openAccountEncryption(
     if (access.state !== 'sealing' && access.state !== 'opening') return 'done';
     const store = storeUnder(context, access, send, { [encryptionHeaders.conversion]: 'true' });
     const toSealed = access.state === 'sealing';
+    const stored = storeUnder(context, { ...access, sealer: null }, send);
+    const formerNameOf = (key: string): string => (toSealed ? key : (access.sealer?.hide(key) ?? key));
     try {
       const outcome = await convertObjects(context, {
         userId,
         store,
+        getStored: (key) => stored.getObject(formerNameOf(key), { signal }),
+        onDamaged: (key) => onChecked(key, false),
         toSealed,
         movesVideos,
         signal,

@@ -5,9 +5,10 @@ import type { Context } from '../../context.ts';
 import type { LocalFile } from '../../files/ports.ts';
 import { throwIfCancelled } from '../../pace.ts';
 import type { Job } from '../../pace.ts';
+import { UnreadableObject } from '../../serialization/versioned.ts';
 import { failedWith } from '../client/cloud-store.ts';
-import type { CloudStore } from '../client/cloud-store.ts';
-import { PLAIN_CHUNK_BYTES } from './envelope.ts';
+import type { CloudObject, CloudStore } from '../client/cloud-store.ts';
+import { markedAsDamaged, PLAIN_CHUNK_BYTES } from './envelope.ts';
 import { withScratchFile } from './sealed-store.ts';
 
 /** Above this an object is taken for a video. */
@@ -17,19 +18,35 @@ export interface Conversion extends Job {
   readonly userId: string;
   /** Reads either form and writes the new one, under the same ETag. */
   readonly store: CloudStore;
+  /** An object in the form that it is leaving, unopened. */
+  readonly getStored: (key: string) => Promise<CloudObject | null>;
+  readonly onDamaged: (key: string) => void;
   readonly toSealed: boolean;
   readonly movesVideos: () => Promise<boolean>;
 }
 
 /**
  * Brings each object into the new form. The server's listing says what is left, so any device can take it up at any
- * point. One that fails holds up no other, and its failure is thrown at the end.
+ * point. One that fails holds up no other, and its failure is thrown at the end. One that does not open is
+ * carried over as it is, since the server ends no conversion while an object is left in the old form.
  */
 export async function convertObjects(context: Context, conversion: Conversion): Promise<'done' | 'wifi'> {
-  const { userId, store, toSealed, movesVideos, signal, onProgress } = conversion;
+  const { userId, store, getStored, onDamaged, toSealed, movesVideos, signal, onProgress } = conversion;
 
-  async function convert({ key, sizeBytes }: ObjectInfo): Promise<void> {
-    const object = await store.getObject(key, { signal });
+  async function convert(info: ObjectInfo): Promise<void> {
+    try {
+      await rewrite(info, await store.getObject(info.key, { signal }));
+    } catch (error) {
+      if (!(error instanceof UnreadableObject && error.reason === 'damaged')) throw error;
+      onDamaged(info.key);
+      const stored = await getStored(info.key);
+      // Under another ETag it may have been mended meanwhile, and is listed again next time.
+      if (stored && stored.etag !== info.etag) throw error;
+      await rewrite(info, stored && { ...stored, chunks: markedAsDamaged(stored.chunks) });
+    }
+  }
+
+  async function rewrite({ key, sizeBytes }: ObjectInfo, object: CloudObject | null): Promise<void> {
     if (!object) return;
     const put = (body: Uint8Array | LocalFile): Promise<string> =>
       store.putObject(key, body, { ifMatch: object.etag, signal });

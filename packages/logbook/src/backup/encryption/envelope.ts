@@ -22,6 +22,20 @@ export interface Envelope {
 
 export const looksSealed = (bytes: Uint8Array): boolean => MAGIC.every((byte, at) => bytes[at] === byte);
 
+/**
+ * Sealed bytes that do not open, with a version that no envelope has in place of their magic and version, which tell
+ * nothing. They then look sealed, and never open, in whatever form they are stored.
+ */
+export async function* markedAsDamaged(sealed: Chunks): Chunks {
+  const mark = concatBytes([MAGIC, Uint8Array.of(0)]);
+  yield mark;
+  let offset = 0;
+  for await (const chunk of sealed) {
+    yield chunk.subarray(Math.max(0, mark.length - offset));
+    offset += chunk.length;
+  }
+}
+
 export function plainSizeOf(sealedBytes: number): number {
   const bodyBytes = sealedBytes - HEADER_BYTES;
   return Math.max(0, bodyBytes - Math.ceil(bodyBytes / SEALED_CHUNK_BYTES) * TAG_BYTES);

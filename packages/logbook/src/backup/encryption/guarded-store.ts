@@ -8,6 +8,7 @@ import { backendCloudStore } from '../client/backend-store.ts';
 import { failedWith } from '../client/cloud-store.ts';
 import type { CloudStore } from '../client/cloud-store.ts';
 import type { Send } from '../client/requests.ts';
+import { looksSealed } from './envelope.ts';
 import { sealedStore } from './sealed-store.ts';
 import type { StoredWith } from './sealed-store.ts';
 import type { Access, Vault } from './vault.ts';
@@ -73,7 +74,13 @@ export function guardedStore(
 
   async function* checked(key: string, chunks: Chunks): Chunks {
     try {
-      yield* chunks;
+      let isFirst = true;
+      for await (const chunk of chunks) {
+        // It did not open when encryption was switched, and was carried over as it was.
+        if (isFirst && looksSealed(chunk)) throw new UnreadableObject('damaged');
+        isFirst = false;
+        yield chunk;
+      }
       onChecked(key, true);
     } catch (error) {
       if (error instanceof UnreadableObject) onChecked(key, false);

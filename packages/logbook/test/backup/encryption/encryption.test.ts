@@ -270,6 +270,31 @@ describe('a server that is not to be trusted', () => {
     assert.equal(b.logbook.settings.current().units, 'metric');
   });
 
+  test('changes objects: encryption still switches off and on, and none of them is used', async (t) => {
+    const { cloud, phone, rides } = await encryptedPair(t);
+    const before = await whole(phone, rides);
+    for (const kind of ['media', 'settings']) spoil(cloud, kind);
+    const intactPhotosOn = async (device) =>
+      (await Promise.all(rides.map(({ trip }) => photoOf(device, trip)))).filter(Boolean).length;
+    await encryptionOf(phone).turnOff();
+    await settle(phone);
+    assert.deepEqual([await stateOf(phone), new Set(forms(cloud))], ['off', new Set([0])]);
+    const b = await cloud.device();
+    await b.logbook.backup.sync.restore();
+    await settle(b);
+    assert.deepEqual([await tamperedCount(b), await intactPhotosOn(b)], [2, 1]);
+
+    const key = await encrypt(phone);
+    assert.deepEqual([await stateOf(phone), new Set(forms(cloud))], ['on', new Set([1])]);
+    assert.equal(await intactPhotosOn(await restored(cloud, key)), 1);
+
+    spoil(cloud, 'trips');
+    await encryptionOf(phone).turnOff();
+    await settle(phone);
+    assert.deepEqual([await stateOf(phone), storedRows(cloud, 'trips').length], ['off', 2]);
+    assert.deepEqual(await whole(phone, rides), before);
+  });
+
   test('swaps two trips: both are reported, and nothing changes on either side', async (t) => {
     const { cloud, phone, rides } = await encryptedPair(t);
     const before = await whole(phone, rides);
