@@ -91,3 +91,31 @@ test('encryption switched on later covers earlier backups, and a change on the s
   await page.reload();
   await expect(page.getByText('1 item was changed on the server')).toBeVisible();
 });
+
+test('a locked device offers automatic backups only once it is unlocked', async ({
+  page,
+  browser,
+  cloud,
+}) => {
+  const offer = page.getByText('Back up new trips automatically?');
+  await seedLibrary(page, (logbook) => addRideWithPhoto({ logbook }));
+  await signIn(page, cloud);
+  await button(page, 'Back up all').click();
+  await button(page, /^Back up without encryption/).click();
+  await expect(offer).toBeVisible();
+
+  const other = await (await browser.newContext()).newPage();
+  await signIn(other, cloud);
+  await other.getByRole('switch', { name: 'End-to-end encryption' }).click();
+  const key = await saveKey(other, 'Turn on encryption');
+  await expect(other.getByText('Only your devices can read your backup')).toBeVisible();
+  await other.context().close();
+
+  await page.reload();
+  await expect(button(page, 'Enter recovery key')).toBeVisible();
+  await expect(offer).toBeHidden();
+  await button(page, 'Enter recovery key').click();
+  await page.getByRole('textbox', { name: 'Recovery key' }).fill(key);
+  await button(page, 'Unlock').click();
+  await expect(offer).toBeVisible();
+});

@@ -22,6 +22,7 @@ import { AccountRows } from './AccountRows';
 import { EncryptionNotices } from './encryption/EncryptionNotices';
 import { EncryptionSection } from './encryption/EncryptionSection';
 import { useEncryptionDialogs } from './encryption/use-encryption-dialogs';
+import { useEncryptionStatus } from './encryption/use-encryption-status';
 import { SyncNotices } from './SyncNotices';
 import { useSyncActivity } from './use-cloud';
 
@@ -48,6 +49,8 @@ export function Backup({
   const { synced = 0, uploading = 0 } = counts;
   const total = Object.values(counts).reduce((sum, count) => sum + count, 0);
 
+  const encryption = useEncryptionStatus(rider.userId);
+  const canBackUp = encryption && encryption.state !== 'locked' && encryption.state !== 'undone';
   const { beforeBackup, beforeRestore } = useEncryptionDialogs();
   const backUp = useAction(async () => {
     if (!(await beforeBackup())) return;
@@ -92,7 +95,7 @@ export function Backup({
         onSignInAgain={onSignInAgain}
         onBackUpOthers={backUpOthers.run}
       />
-      {rider.backsUpNew === null && synced > 0 && (
+      {rider.backsUpNew === null && synced > 0 && canBackUp && (
         <Banner
           tone="accent"
           title={i18n.t('Back up new trips automatically?')}
