@@ -1,4 +1,5 @@
 import { computeFigures } from '@bike/core/figures/figures';
+import type { Sport } from '@bike/core/formats/sport';
 import { extentOf } from '@bike/core/math/extent';
 import type { Figures, Ride } from '@bike/core/track/ride';
 import { DASH } from '@bike/core/units/number-format';
@@ -8,6 +9,9 @@ import { i18n } from '@bike/messages/i18n';
 export interface Summary extends Figures {
   readonly file: string;
   readonly format?: string;
+  readonly sport?: Sport;
+  readonly indoor?: boolean;
+  readonly isRoute?: boolean;
   readonly name: string;
   readonly points: number;
   readonly segments: number;
@@ -63,7 +67,16 @@ const kmh = (speedMps: number): string => (speedMps > 0 ? (speedMps * 3.6).toFix
 /** A name comes from a file, and must not steer the terminal. */
 const printable = (text: string): string => text.replace(/\p{Cc}/gu, ' ');
 
-const columnsOfTable = (): readonly Column[] => [
+function typeOf({ sport, indoor, isRoute }: Summary): string {
+  const name = i18n.t(
+    '{sport, select, cycling {cycling} running {running} walking {walking} swimming {swimming} other {another sport}}',
+    { sport },
+  );
+  if (isRoute) return i18n.t('{name}, route', { name });
+  return indoor ? i18n.t('{name}, indoor', { name }) : name;
+}
+
+const columnsOfTable = (hasTypes: boolean): readonly Column[] => [
   { title: i18n.t('File'), cell: ({ file }) => printable(file), isText: true },
   { title: i18n.t('Name'), cell: ({ name }) => printable(name), isText: true },
   { title: i18n.t('Points'), cell: ({ points }) => String(points) },
@@ -75,13 +88,21 @@ const columnsOfTable = (): readonly Column[] => [
   { title: i18n.t('Max km/h'), cell: ({ maxSpeedMps }) => kmh(maxSpeedMps) },
   { title: i18n.t('Gain m'), cell: ({ elevGainM }) => elevGainM?.toFixed(0) ?? DASH },
   { title: i18n.t('Loss m'), cell: ({ elevLossM }) => elevLossM?.toFixed(0) ?? DASH },
+  ...(hasTypes ? [{ title: i18n.t('Type'), cell: typeOf, isText: true }] : []),
 ];
 
 function tableOf(summaries: readonly Summary[]): string {
-  const columns = columnsOfTable().map(({ title, cell, isText }) => {
+  const columns = columnsOfTable(summaries.some(({ sport }) => sport)).map(({ title, cell, isText }) => {
     const cells = [title, ...summaries.map(cell)];
     const width = Math.max(...cells.map((text) => text.length));
     return cells.map((text) => (isText ? text.padEnd(width) : text.padStart(width)));
   });
-  return columns[0].map((_, row) => columns.map((cells) => cells[row]).join('  ')).join('\n');
+  return columns[0]
+    .map((_, row) =>
+      columns
+        .map((cells) => cells[row])
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
 }

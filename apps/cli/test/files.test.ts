@@ -61,6 +61,26 @@ test('inspect prints a line for each file, and goes on after a failure', () => {
   assert.ok(lines[2].distanceM > 0 && lines[2].distanceM < 50);
 });
 
+test("inspect's table names the sport, and tells a route and an indoor ride", () => {
+  const typed = (type) =>
+    stravaGpx(track)
+      .replace(/<type>.*?<\/type>/, '')
+      .replace('<trkseg>', `<type>${type}</type><trkseg>`);
+  const files = {
+    'run.gpx': typed('running'),
+    'zwift.gpx': typed('VirtualRide'),
+    'plan.gpx': '<gpx><rte><rtept lat="52" lon="13"/><rtept lat="52.1" lon="13"/></rte></gpx>',
+  };
+  for (const [name, content] of Object.entries(files)) writeFileSync(join(dir, name), content);
+  const rows = cli('inspect', 'ride.gpx', ...Object.keys(files))
+    .stdout.trimEnd()
+    .split('\n');
+  assert.deepEqual(
+    rows.map((row) => row.split('  ').at(-1)),
+    ['Type', 'cycling', 'running', 'cycling, indoor', 'cycling, route'],
+  );
+});
+
 test('convert writes the format that the extension names', async () => {
   for (const [name, format] of [
     ['out.GPX', 'gpx'],
