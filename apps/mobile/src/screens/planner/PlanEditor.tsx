@@ -105,14 +105,14 @@ export function PlanEditor({ planner }: { planner: Planner }): ReactElement {
             onPress={() => setDrawing(drawing === 'straight' ? 'routed' : 'straight')}
           />
         </View>
-        <PlanSummary {...{ planner, plan }} />
-        {sketch.links.length === 0 && <RoundTripButton {...{ planner, start }} onChosen={view.showAll} />}
         <SegmentedControl
           label={i18n.t('Kind of route')}
           options={PROFILE_NAMES.map((value) => ({ value, label: profileNames[value] }))}
           value={sketch.profile}
           onChange={(profile) => void planner.edit((now) => withProfile(now, profile))}
         />
+        <PlanSummary {...{ planner, plan }} />
+        {sketch.links.length === 0 && <RoundTripButton {...{ planner, start }} onChosen={view.showAll} />}
       </View>
       {isSearching && (
         <TownSearch

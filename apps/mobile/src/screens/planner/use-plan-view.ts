@@ -32,6 +32,18 @@ const boundsOfAll = (points: readonly LatLon[]): Bounds =>
 const around = (place: LatLon): Bounds =>
   boundsOfAll([-AROUND_M, AROUND_M].map((metres) => offsetByM(place, metres, metres)));
 
+/** Its points, and the corners round what is kept of an opened line. */
+function outlineOf({ points, links }: Sketch): LatLon[] {
+  const kept = links.flatMap((link) => (link.kind === 'kept' ? boundsOf(link.line) : []));
+  return [
+    ...points,
+    ...kept.flatMap(({ south, west, north, east }) => [
+      { lat: south, lon: west },
+      { lat: north, lon: east },
+    ]),
+  ];
+}
+
 /** Where the planner's map looks: at the opened trip, else at the rider, else where their latest trip began. It asks for no permission. */
 export function usePlanView(sketch: Sketch): PlanView {
   const location = usePermissions()?.location;
@@ -52,7 +64,7 @@ export function usePlanView(sketch: Sketch): PlanView {
     key: 0,
   });
   const nearby = position ?? latest;
-  if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(sketch.points) });
+  if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(outlineOf(sketch)) });
   else if (!view.fit && nearby && (position || sketch.points.length > 0))
     setView({ ...view, fit: around(nearby) });
   return {
