@@ -20,11 +20,11 @@ const SIDEBAR_PT = 200;
 const MOST_LABEL_SCALE = 1.1;
 
 const TABS = [
-  { name: 'Trips', icon: Bike, label: () => i18n.t('Trips') },
-  { name: 'Routes', icon: Route, label: () => i18n.t('Routes') },
-  { name: 'Record', icon: CircleDot, label: () => i18n.t('Record') },
-  { name: 'Overview', icon: ChartColumn, label: () => i18n.t('Overview') },
-  { name: 'Settings', icon: Settings, label: () => i18n.t('Settings') },
+  { id: 'Trips', icon: Bike, label: () => i18n.t('Trips') },
+  { id: 'Routes', icon: Route, label: () => i18n.t('Routes') },
+  { id: 'Record', icon: CircleDot, label: () => i18n.t('Record') },
+  { id: 'Overview', icon: ChartColumn, label: () => i18n.t('Overview') },
+  { id: 'Settings', icon: Settings, label: () => i18n.t('Settings') },
 ] as const;
 type Tab = (typeof TABS)[number];
 
@@ -42,12 +42,12 @@ export function Tabs({ state: { routes, index }, dispatch, children }: TabsProps
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSidebar = useWindowDimensions().width >= SIDEBAR_FROM_PT;
-  const tabOf = (name: string): Tab | undefined => TABS.find((tab) => tab.name === name);
+  const tabOf = (name: string): Tab | undefined => TABS.find((tab) => tab.id === name);
   const shown = routes[index].name;
   const current = routes.findLast(({ name }) => tabOf(name))?.name;
   const hasBar = !isSidebar && shown !== 'Record' && tabOf(shown) !== undefined;
 
-  function open({ name }: Tab): void {
+  function open({ id: name }: Tab): void {
     // Trips keeps its place in the list, and a screen that holds unsaved work is asked before it goes.
     const top: { key?: string; name: string; params?: object }[] =
       name === 'Trips' ? [] : [routes.find((route) => route.name === name) ?? { name }];
@@ -81,9 +81,9 @@ export function Tabs({ state: { routes, index }, dispatch, children }: TabsProps
         >
           {TABS.map((tab) => (
             <TabButton
-              key={tab.name}
+              key={tab.id}
               {...{ tab, isSidebar }}
-              isCurrent={tab.name === current}
+              isCurrent={tab.id === current}
               onPress={() => open(tab)}
             />
           ))}
@@ -102,7 +102,7 @@ interface TabButtonProps {
 
 function TabButton({ tab, isSidebar, isCurrent, onPress }: TabButtonProps): ReactElement {
   const { colors } = useTheme();
-  const isMain = tab.name === 'Record';
+  const isMain = tab.id === 'Record';
   const ink = isCurrent ? 'accent' : 'secondary';
   return (
     <Pressable

@@ -62,11 +62,11 @@ test('a long trip opens without its track, which is read for a finer line once t
   await waitFor(() => expect(drawnPoints()).toBeGreaterThan(1500), { timeout: 20_000 });
 });
 
-test('a route has no speed chart, splits or totals switch, and shows a dash for its time', async () => {
+test('a route has no speed chart, splits or totals switch, and shows how long it will take', async () => {
   await openTrip({ kind: 'route', ride: { times: false } });
   expect(screen.getByLabelText('Elevation chart')).toBeTruthy();
-  expect(screen.getByLabelText('Moving time: not known')).toBeTruthy();
-  for (const text of ['Speed', 'Average speed', 'Splits', 'Count in totals'])
+  await screen.findByLabelText(/^At a usual pace: [1-9]\d*\smin/);
+  for (const text of ['Moving time', 'Speed', 'Average speed', 'Splits', 'Count in totals'])
     expect(screen.queryByText(text)).toBeNull();
 });
 
