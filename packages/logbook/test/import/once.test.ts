@@ -269,3 +269,20 @@ test('one outing of a file does not pass for the others, in a preview or in Undo
   await outbox.idle();
   assert.equal(await pointsOn(device), 800);
 });
+
+for (const wasBackedUp of [true, false]) {
+  test(`undoing the import of an archive ${wasBackedUp ? 'leaves a trip that the backup had first' : 'takes a trip that it alone brought'}`, async (t) => {
+    const cloud = await openCloud(t);
+    const [a, b] = [await cloud.device(), await cloud.device()];
+    await a.logbook.trips.add(tripDraft());
+    if (wasBackedUp) await a.logbook.backup.sync.backUpAll();
+    await settle(a);
+    await importAll(b.logbook, [offer((await a.logbook.exports.exportEverything()).file)]);
+    await b.logbook.backup.sync.backUpAll();
+    await settle(b);
+    await b.logbook.imports.bulk.undo();
+    for (const device of [b, a]) await settle(device);
+    assert.equal((await tripsOf(b)).length, Number(wasBackedUp));
+    if (wasBackedUp) assert.equal((await tripsOf(a)).length, 1);
+  });
+}

@@ -6,6 +6,7 @@ import type { Media } from '../../media/media.ts';
 import { pacer } from '../../pace.ts';
 import type { Job } from '../../pace.ts';
 import type { Problem } from '../../problems.ts';
+import { noteAlsoBackedUp } from './also-backed-up.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult, ImportChoices } from './schema.ts';
 import type { ChosenFile, Contents } from './sources.ts';
@@ -55,6 +56,7 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
   const { db, newId } = context;
   const worker = createWorker(context, media);
   const { jobs, held } = worker;
+  context.trips.observe(noteAlsoBackedUp);
 
   async function prepare(files: readonly ChosenFile[], job?: Job): Promise<PreparedImport> {
     const { contentsOf, keepAndPlan } = await import('./sources.ts');

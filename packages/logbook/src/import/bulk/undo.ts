@@ -8,6 +8,7 @@ import type { RideIdentity, Stretch } from '../../trips/identity.ts';
 import type { TripReader } from '../../trips/reader.ts';
 import type { Trip } from '../../trips/trip.ts';
 import { TRIPS_PER_TRANSACTION } from '../../trips/trips.ts';
+import { isAlsoBackedUp } from './also-backed-up.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult } from './schema.ts';
 import { BULK_IMPORT_TOPIC } from './topic.ts';
@@ -36,9 +37,10 @@ async function additionsOf(
 async function liveFormsOf(
   db: Reader,
   trips: Pick<TripReader, 'find' | 'overlapping'>,
-  { tripId, identity }: Added,
+  addition: Added,
   brought: readonly Stretch[],
 ): Promise<{ ours: Trip[]; staying: Trip[]; why: 'also-from-elsewhere' | 'merged-since' }> {
+  const { tripId, identity } = addition;
   const own = tripId ? await trips.find(tripId) : null;
   const others = identity ? (await trips.overlapping(identity)).filter(({ id }) => id !== tripId) : [];
   const all = [...(own ? [own] : []), ...others];
@@ -50,6 +52,7 @@ async function liveFormsOf(
   // Sync has settled a double, or there is a form that no repair on this device has made since. One that another
   // device made may come from a copy of its own.
   const hasOtherSource =
+    isAlsoBackedUp(addition) ||
     all.some(({ deletedBecause }) => deletedBecause === 'conflict') ||
     !successors.every(isLater) ||
     !(await areRepairedHere(db, successors));
