@@ -83,9 +83,11 @@ function noiseOf(elevM: Float64Array, track: Track): number {
 }
 
 function usualOf(column: Float64Array): number {
-  const stride = Math.ceil(column.length / 500);
-  const samples = Float64Array.from({ length: column.length / stride }, (_, i) => column[i * stride]);
-  return medianOf(samples.filter((value) => value > 0));
+  const known = column.filter((value) => value > 0);
+  const count = Math.min(known.length, 500);
+  return medianOf(
+    Float64Array.from({ length: count }, (_, i) => known[Math.floor((i * known.length) / count)]),
+  );
 }
 
 /** A pause takes no time here, since the height does not change in it. */
