@@ -29,7 +29,12 @@ export type Origin = 'rider' | 'cloud' | 'doubles' | 'archive';
 /** `trip` is the row after the change; for 'erased', which comes just before the rows go, as it was. */
 export type TripEvent = { readonly trip: Trip; readonly origin: Origin } & (
   | { readonly type: 'added'; readonly replaces: readonly Trip[] }
-  | { readonly type: 'edited'; readonly before: Trip; readonly detached: readonly MediaItem[] }
+  | {
+      readonly type: 'edited';
+      readonly before: Trip;
+      readonly detached: readonly MediaItem[];
+      readonly wasInCloudFirst?: boolean;
+    }
   | { readonly type: 'deleted' }
   | { readonly type: 'restored'; readonly replaces: readonly Pick<Trip, 'id'>[] }
   | { readonly type: 'erased'; readonly media: readonly MediaItem[] }

@@ -19,6 +19,8 @@ export interface TripChange extends TripEdit {
   readonly detachIds?: readonly string[];
   /** Only for a change that was first made elsewhere, and brings its own history. */
   readonly merged?: Partial<Pick<Trip, 'updatedAtMs' | 'history' | 'identity'>>;
+  /** Sync has found the trip in the cloud without having put it there or taken it from there. */
+  readonly wasInCloudFirst?: boolean;
 }
 
 /** Changes trips inside one transaction. Removing, restoring or erasing twice does nothing the second time. */
@@ -110,7 +112,14 @@ export function tripWriter(
       const updatedAtMs = stampAfter(clock, before.updatedAtMs);
       const history = withEdits(historyOf(before), [before, labels], mediaIds, updatedAtMs);
       const trip = await update(before, { ...labels, updatedAtMs, history, ...change.merged });
-      await announce({ type: 'edited', trip, origin, before, detached });
+      await announce({
+        type: 'edited',
+        trip,
+        origin,
+        before,
+        detached,
+        wasInCloudFirst: change.wasInCloudFirst,
+      });
       return trip;
     },
     async remove(id, because = 'deleted') {

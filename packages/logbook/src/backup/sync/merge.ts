@@ -87,7 +87,7 @@ async function takeTrip(
       await saveLink(tx, newLink({ userId: link.userId, tripId: copy.id }));
     }
     if (isWanted) await writer.restore(local.id);
-    await writer.edit(local.id, merged.change);
+    await writer.edit(local.id, { ...merged.change, wasInCloudFirst: link.etag === null });
     isAhead = merged.isAhead;
   } else if (isWanted) {
     if (!prepared.trip) return 'trip';

@@ -1,5 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { cloudLinks } from '../../backup/sync/schema.ts';
+import { eq } from 'drizzle-orm';
 import type { TripObserver } from '../../trips/trip.ts';
 import { bulkResults } from './schema.ts';
 import type { BulkResult } from './schema.ts';
@@ -9,10 +8,9 @@ export const isAlsoBackedUp = ({ remarks }: BulkResult): boolean =>
   remarks?.some(({ code }) => code === 'also-from-elsewhere') ?? false;
 
 /** An archive's trip keeps its id, so sync finds no double of it. The report notes that the cloud had it first. */
-export const noteAlsoBackedUp: TripObserver = async (tx, { type, origin, trip }) => {
-  if (type !== 'edited' || origin !== 'cloud') return;
-  const wasSent = and(eq(cloudLinks.tripId, trip.id), isNotNull(cloudLinks.etag));
-  if (await tx.select().from(cloudLinks).where(wasSent).get()) return;
+export const noteAlsoBackedUp: TripObserver = async (tx, event) => {
+  if (event.type !== 'edited' || !event.wasInCloudFirst) return;
+  const { trip } = event;
   const addedIt = eq(bulkResults.tripId, trip.id);
   const result = await tx.select().from(bulkResults).where(addedIt).get();
   if (!result || isAlsoBackedUp(result)) return;
