@@ -76,7 +76,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     imports: createImports(context, ports, media),
     exports: createExports(context, ports, media),
     health: createHealth(context, ports),
-    elevation: createElevation(context, { repair, maps, recording }),
+    elevation: createElevation(context, { repair, maps, recording, follow }),
     routes: createRoutes(context, maps),
     guidance: createGuidance(context, { recording, follow, maps }),
     sharing: createSharing(context, ports),

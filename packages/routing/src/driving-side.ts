@@ -1,3 +1,5 @@
+import type { LatLon } from '@bike/core/geo/distance';
+
 const ZONES_BY_AREA = {
   Europe: 'London|Dublin|Isle_of_Man|Jersey|Guernsey|Malta',
   Asia: 'Tokyo|Kolkata|Calcutta|Colombo|Karachi|Dhaka|Kathmandu|Thimphu|Bangkok|Kuala_Lumpur|Kuching|Singapore|Brunei|Jakarta|Pontianak|Makassar|Jayapura|Dili|Hong_Kong|Macau|Nicosia|Famagusta',
@@ -21,4 +23,9 @@ const LEFT = new RegExp(
 /** By IANA time zone, since the app knows that of any place offline. */
 export function drivesOnLeftIn(timeZone: string): boolean {
   return LEFT.test(timeZone);
+}
+
+/** Northern Vietnam shares Thailand's zone but keeps right. Laos lies between the two. */
+export function trafficZoneOf(timeZone: string, { lat, lon }: LatLon): string {
+  return timeZone === 'Asia/Bangkok' && lon > (lat > 18.5 ? 102 : 105.65) ? 'Asia/Ho_Chi_Minh' : timeZone;
 }

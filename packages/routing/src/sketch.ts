@@ -69,7 +69,12 @@ export function insertPoint(sketch: Sketch, link: number, position: LatLon): Ske
   };
 }
 
+/** A loop that loses its start begins and ends at its next point. */
 export function removePoint(sketch: Sketch, index: number): Sketch {
+  if (isLoop(sketch) && (index === 0 || index === sketch.links.length)) {
+    const rest = { ...sketch, points: sketch.points.slice(1, -1), links: sketch.links.slice(1, -1) };
+    return closeLoop(rest, 'routed');
+  }
   const points = sketch.points.filter((_, i) => i !== index);
   if (points.length === 2 && points[0] === points[1]) return { ...sketch, points: [points[0]], links: [] };
   const isEnd = index === 0 || index === points.length;

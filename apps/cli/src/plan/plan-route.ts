@@ -5,6 +5,7 @@ import { Terrain, TERRAIN_ZOOM } from '@bike/core/terrain/terrain';
 import { i18n } from '@bike/messages/i18n';
 import { wordRouteProblem, wordTurn } from '@bike/messages/turns';
 import { coursePointOf } from '@bike/routing/cues/course-points';
+import { trafficZoneOf } from '@bike/routing/driving-side';
 import type { TurnCue } from '@bike/routing/cues/turn-cue';
 import { Network } from '@bike/routing/network';
 import { planLegs } from '@bike/routing/plan';
@@ -39,7 +40,10 @@ export async function planRoute(
     tile: await openTiles(tiles, ROUTING_ZOOM),
     heightsM: terrain ? new Terrain(await openTiles(terrain, TERRAIN_ZOOM)).heightsM : undefined,
   };
-  const options = { profile, timeZone: lookUpTimeZone(points[0].lat, points[0].lon) };
+  const options = {
+    profile,
+    timeZone: trafficZoneOf(lookUpTimeZone(points[0].lat, points[0].lon), points[0]),
+  };
   const { track, distanceM, walkM, cues } = await routeOf(
     await planLegs(new Network(source), points, options),
     source,

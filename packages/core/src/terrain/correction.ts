@@ -5,8 +5,8 @@ const HAD_NONE_M = -20_000;
 
 /** The track with other heights. Its own stay with each point, so they outlast any cut, merge and backup. */
 export function withCorrectedHeights(track: Track, heightsM: Float64Array): Track {
-  const ownM = withRecordedHeights(track).elevM;
-  const recordedElevM = ownM && ownM.map((heightM) => (Number.isNaN(heightM) ? HAD_NONE_M : heightM));
+  const ownM = withRecordedHeights(track).elevM ?? new Float64Array(track.length).fill(NaN);
+  const recordedElevM = ownM.map((heightM) => (Number.isNaN(heightM) ? HAD_NONE_M : heightM));
   return { ...track, elevM: heightsM, recordedElevM };
 }
 

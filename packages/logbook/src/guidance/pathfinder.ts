@@ -11,13 +11,14 @@ import { planLeg } from '@bike/routing/plan';
 import type { PlanOptions } from '@bike/routing/plan';
 import { wayBack } from '@bike/routing/rejoin';
 import { routeOf } from '@bike/routing/route';
+import type { PlannedRoute } from '@bike/routing/route';
 import { RouteError } from '@bike/routing/route-error';
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import type { Context } from '../context.ts';
 import type { Maps } from '../maps/maps.ts';
 import { tileReader } from '../maps/tile-reader.ts';
 import { pacer } from '../pace.ts';
 import { storedGuide } from '../routes/stored-guide.ts';
+import { trafficZoneAt } from '../routes/traffic-zone.ts';
 import { Detour } from './detour.ts';
 import { stretchOf, TurnsAhead } from './turns-ahead.ts';
 
@@ -28,19 +29,20 @@ const REJOINS_WITHIN_M = 50_000;
 export interface Pathfinder {
   turnsOf(tripId: string, route: Route): Promise<TurnsAhead>;
   renew(turns: TurnsAhead, atM: number): Promise<void>;
-  /** Null where the map has none. */
+  /** These two give null where the map has no way. */
   wayBack(from: LatLon, route: Route, leftAtM: number): Promise<Detour | null>;
-  /** Without a map, the way that the rider came. */
-  wayHome(from: LatLon, ridden: Track): Promise<Detour>;
+  wayTo(from: LatLon, to: LatLon): Promise<Detour | null>;
+  /** The way that the rider came, which needs no map. */
+  retrace(ridden: Track): Promise<Detour>;
 }
 
 export function createPathfinder({ db, trips, settings }: Context, maps: Maps): Pathfinder {
   const tiles = tileReader(maps, () => ({ map: true, terrain: false }));
   const network = new Network({ tile: tiles.map, heightsM: new Terrain(tiles.terrain).heightsM });
 
-  function optionsAt({ lat, lon }: LatLon): Required<PlanOptions> {
+  function optionsAt(place: LatLon): Required<PlanOptions> {
     tiles.reconnect();
-    return { profile: settings.current().routeProfile, timeZone: lookUpTimeZone(lat, lon), pace: pacer() };
+    return { profile: settings.current().routeProfile, timeZone: trafficZoneAt(place), pace: pacer() };
   }
 
   return {
@@ -55,27 +57,27 @@ export function createPathfinder({ db, trips, settings }: Context, maps: Maps): 
     },
     renew: (turns, atM) =>
       turns.renew(atM, (line) => matchLine(network, line, optionsAt(positionOf(line.track, 0)))),
-    async wayBack(from, route, leftAtM) {
-      const options = optionsAt(from);
+    wayBack(from, route, leftAtM) {
       const ahead = stretchOf(route, leftAtM, leftAtM + REJOINS_WITHIN_M);
-      const way = await wayBack(network, from, ahead, leftAtM, options).catch(nullIfNoRoute);
-      if (!way || way.track.length < 2) return null;
-      return Detour.along(way, options.pace);
+      return detourOf(wayBack(network, from, ahead, leftAtM, optionsAt(from)));
     },
-    async wayHome(from, ridden) {
+    wayTo(from, to) {
       const options = optionsAt(from);
-      const leg = await planLeg(network, from, positionOf(ridden, 0), options).catch(nullIfNoRoute);
-      const way = leg && (await routeOf([leg], network.source, options));
-      const retraced = (): { track: Track; cues: [] } => ({
-        track: { ...reverseTrack(ridden), timeMs: null },
-        cues: [],
-      });
-      return Detour.along(way && way.track.length > 1 ? way : retraced(), options.pace);
+      return detourOf(
+        planLeg(network, from, to, options).then((leg) => routeOf([leg], network.source, options)),
+      );
     },
+    retrace: (ridden) =>
+      Detour.along({ track: { ...reverseTrack(ridden), timeMs: null }, cues: [] }, pacer()),
   };
 }
 
-function nullIfNoRoute(error: unknown): null {
-  if (error instanceof RouteError) return null;
-  throw error;
+async function detourOf(planning: Promise<PlannedRoute>): Promise<Detour | null> {
+  try {
+    const way = await planning;
+    return way.track.length > 1 ? await Detour.along(way, pacer()) : null;
+  } catch (error) {
+    if (error instanceof RouteError) return null;
+    throw error;
+  }
 }

@@ -4,6 +4,7 @@ import type { Measured } from '@bike/core/track/survey';
 import { mapOptionalColumns } from '@bike/core/track/track';
 import { wrapLon } from '@bike/core/geo/distance';
 import { Announcer } from '@bike/routing/cues/announcer';
+import { withCloseTurnsJoined } from '@bike/routing/cues/close-turns';
 import { withCourseCues } from '@bike/routing/cues/course-points';
 import type { TurnCue } from '@bike/routing/cues/turn-cue';
 import type { Matched } from '@bike/routing/match';
@@ -34,7 +35,7 @@ export class TurnsAhead {
   constructor(route: Route, cues: readonly TurnCue[], areAll: boolean) {
     this.route = route;
     this.courseCues = cues;
-    this.announcer = new Announcer(cues);
+    this.announcer = new Announcer(withCloseTurnsJoined(cues));
     if (areAll) this.good.fromM = -Infinity;
   }
 
@@ -49,7 +50,7 @@ export class TurnsAhead {
     const [fromM, toM] = [atM - STRETCH.behindM, atM + STRETCH.aheadM];
     this.good = { fromM, toM: atM + STRETCH.retriedAfterM };
     const { cues, isWhole } = await match(stretchOf(this.route, fromM, toM));
-    this.announcer.replace(withCourseCues(cues, this.courseCues));
+    this.announcer.replace(withCloseTurnsJoined(withCourseCues(cues, this.courseCues)));
     if (isWhole) this.good.toM = toM - STRETCH.renewedWithM;
   }
 }

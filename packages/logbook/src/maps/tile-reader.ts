@@ -13,22 +13,23 @@ export interface TileReader {
 /** Tiles for one piece of work that a rider started, within what the provider allows for that. Null for one that cannot be had. */
 export function tileReader(maps: Maps, mayFetch: () => { map: boolean; terrain: boolean }): TileReader {
   const used = { tiles: 0, bytes: 0 };
-  let hasFailed = false;
+  /** By kind, since terrain has a provider of its own. */
+  const failed = new Set<'map' | 'terrain'>();
   const reading =
     (kind: 'map' | 'terrain', read: Maps['roadTile']): ReadTile =>
     async (tile) => {
       const stored = await read(tile, { mayFetch: false });
       const isAllowed = used.tiles < PART_TILES && used.bytes < USABLE_PART_BYTES;
-      if (stored || hasFailed || !isAllowed || !mayFetch()[kind]) return stored;
+      if (stored || failed.has(kind) || !isAllowed || !mayFetch()[kind]) return stored;
       used.tiles++;
       const bytes = await read(tile, { mayFetch: true }).catch(() => null);
-      hasFailed = bytes === null;
+      if (!bytes) failed.add(kind);
       used.bytes += bytes?.length ?? 0;
       return bytes;
     };
   return {
     map: reading('map', maps.roadTile),
     terrain: reading('terrain', maps.terrainTile),
-    reconnect: () => void (hasFailed = false),
+    reconnect: () => failed.clear(),
   };
 }

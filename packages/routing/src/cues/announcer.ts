@@ -1,6 +1,8 @@
 import type { TurnCue } from './turn-cue.ts';
 
 const AHEAD_S = 12;
+/** While the turn before is still to be ridden, a cue waits as long as it can, since it takes that one's place. */
+const LATEST_AHEAD_S = 8;
 /** Whoever waits at the lights just before a turn is still told. */
 const LEAST_AHEAD_M = 15;
 /** Jitter moves the rider's place back and forth by less. */
@@ -36,7 +38,8 @@ export class Announcer {
     if (atM < this.furthestM - TURNED_BACK_M) [this.said, this.furthestM] = [0, atM];
     this.furthestM = Math.max(this.furthestM, atM);
     while (cues[this.said]?.atM < atM) this.said++;
-    const isDue = cues[this.said]?.atM - atM <= Math.max(AHEAD_S * speedMps, LEAST_AHEAD_M);
+    const aheadS = cues[this.said - 1]?.atM > atM ? LATEST_AHEAD_S : AHEAD_S;
+    const isDue = cues[this.said]?.atM - atM <= Math.max(aheadS * speedMps, LEAST_AHEAD_M);
     return isDue ? cues[this.said++] : null;
   }
 }

@@ -8,6 +8,7 @@ import type { Manoeuvre, TurnCue } from './turn-cue.ts';
 
 /** A course point and a junction this near each other are one. */
 const SAME_PLACE_M = 40;
+const SAME_JUNCTION_M = 12;
 const POINTS_PER_REST = 5_000;
 
 /** As FIT and TCX courses name them. */
@@ -71,7 +72,15 @@ export function withCourseCues(mapped: readonly TurnCue[], own: readonly TurnCue
   if (own.length === 0) return mapped;
   const near = (cue: TurnCue, others: readonly TurnCue[]): TurnCue | undefined =>
     others.find(({ atM }) => Math.abs(atM - cue.atM) <= SAME_PLACE_M);
-  const named = own.map((cue) => ({ ...cue, street: near(cue, mapped)?.street ?? null }));
+  const named = own.map((cue, i) => {
+    const twin = near(cue, mapped);
+    // A course that was written from cues like ours has one point for two close turns.
+    const standsForTwo =
+      twin?.kind === cue.kind &&
+      Math.abs(twin.atM - cue.atM) <= SAME_JUNCTION_M &&
+      !near(cue, own.slice(i + 1, i + 2));
+    return { ...cue, street: twin?.street ?? null, then: standsForTwo ? twin.then : null };
+  });
   const added = mapped.filter(
     (cue) => (cue.kind === 'roundabout' || cue.kind === 'cross') && !near(cue, own),
   );

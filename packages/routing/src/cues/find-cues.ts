@@ -6,6 +6,7 @@ import type { Step } from '../search/search.ts';
 import { lengthOfStepM, nameOf, spotAlong, spotsOf } from '../search/step-shape.ts';
 import { positionOfSpot } from '../tiles.ts';
 import type { Spot } from '../tiles.ts';
+import { withCloseTurnsJoined } from './close-turns.ts';
 import { turnOf } from './turn-cue.ts';
 import type { Manoeuvre, TurnCue } from './turn-cue.ts';
 
@@ -13,7 +14,6 @@ import type { Manoeuvre, TurnCue } from './turn-cue.ts';
 const DIRECTION_OVER_M = 20;
 /** Junctions this close are one, as where a cycleway, a kerb and a road meet. */
 const ONE_JUNCTION_M = 12;
-const CLOSE_TURNS_M = 40;
 const LEAST_TURN_DEGREES = 35;
 const FORK_DEGREES = 40;
 /** Less of a ring than this is only touched in passing. */
@@ -129,21 +129,6 @@ function roundaboutAt(way: WayAlong, first: number, last: number): Found {
     if (hasExit && isOwn) [exit, lastExitM] = [exit + 1, way.atM[step]];
   }
   return { kind: 'roundabout', exit, street: nameOf(way.stepNear(last, 1)) };
-}
-
-function withCloseTurnsJoined(cues: readonly CueAtStep[]): CueAtStep[] {
-  const joined: CueAtStep[] = [];
-  for (const cue of cues) {
-    const previous = joined.at(-1);
-    if (!previous || cue.atM - previous.atM >= CLOSE_TURNS_M || previous.then) joined.push(cue);
-    // Two carriageways are one crossing, and a turn says more than the crossing that goes with it.
-    else if (previous.kind === 'cross') joined[joined.length - 1] = cue.kind === 'cross' ? previous : cue;
-    else if (cue.kind !== 'cross') {
-      const then = cue.kind === 'roundabout' ? { kind: cue.kind, exit: cue.exit } : { kind: cue.kind };
-      joined[joined.length - 1] = { ...previous, then: { ...then, street: cue.street } };
-    }
-  }
-  return joined;
 }
 
 function isRoad({ tile, half }: HalfRef): boolean {

@@ -1,0 +1,46 @@
+import type { Route } from '@bike/core/follow/route';
+import type { Follow } from '../follow/follow.ts';
+import type { Aim, Question } from './aim.ts';
+import type { Detour } from './detour.ts';
+import { Tries } from './tries.ts';
+import type { TurnsAhead } from './turns-ahead.ts';
+
+/** From leaving the route until being back on it. */
+interface Excursion {
+  readonly tries: Tries;
+  wayBack: Detour | null;
+}
+
+/** Leads along a followed route, and back to it. */
+export function alongRoute(route: Route, follow: Follow): Aim {
+  let turns: TurnsAhead | null = null;
+  let excursion: Excursion | null = null;
+
+  function askForTurns(tripId: string, atM: number): Question | null {
+    const known = turns;
+    if (!known) return async (pathfinder) => void (turns = await pathfinder.turnsOf(tripId, route));
+    return known.isStaleAt(atM) ? (pathfinder) => pathfinder.renew(known, atM) : null;
+  }
+
+  return {
+    isHomeward: false,
+    holdsFor: (_live, followed) => followed === route,
+    advance(live) {
+      const status = follow.current();
+      excursion = status?.phase === 'off-route' ? (excursion ?? { tries: new Tries(), wayBack: null }) : null;
+      if (excursion?.wayBack && live) return excursion.wayBack.advance(live);
+      return status && turns && { announcer: turns.announcer, status, detour: null };
+    },
+    takeQuestion(live) {
+      const [following, here, away] = [follow.current(), live?.lastFix, excursion];
+      if (!following) return null;
+      // One that ended short of the route, as where that runs off the map, leads nowhere any more.
+      const lacksWay = !away?.wayBack || away.wayBack.isLeft || away.wayBack.isFinished;
+      if (!away || !here || !lacksWay || !away.tries.take(here))
+        return askForTurns(following.tripId, following.doneM);
+      return async (pathfinder) => {
+        away.wayBack = await pathfinder.wayBack(here, route, following.doneM);
+      };
+    },
+  };
+}
