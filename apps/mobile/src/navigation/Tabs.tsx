@@ -38,7 +38,8 @@ interface TabsProps {
  * The five places of the app: a bar under their own screens, or a sidebar beside all. Each lies on Trips in the one
  * stack, so Back leads there. Record needs the bar's room for its controls.
  */
-export function Tabs({ state: { routes, index }, dispatch, children }: TabsProps): ReactElement {
+export function Tabs({ state, dispatch, children }: TabsProps): ReactElement {
+  const { routes, index } = state;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isSidebar = useWindowDimensions().width >= SIDEBAR_FROM_PT;
@@ -49,13 +50,9 @@ export function Tabs({ state: { routes, index }, dispatch, children }: TabsProps
 
   function open({ id: name }: Tab): void {
     // Trips keeps its place in the list, and a screen that holds unsaved work is asked before it goes.
-    const top: { key?: string; name: string; params?: object }[] =
-      name === 'Trips' ? [] : [routes.find((route) => route.name === name) ?? { name }];
-    dispatch(
-      CommonActions.reset({
-        routes: [routes[0], ...top].map(({ key, name, params }) => ({ key, name, params })),
-      }),
-    );
+    const top = name === 'Trips' ? [] : [routes.find((route) => route.name === name) ?? { name }];
+    // With its key the stack stays the same one, and a browser's history follows it.
+    dispatch(CommonActions.reset({ ...state, index: top.length, routes: [routes[0], ...top] }));
   }
 
   const margins = isSidebar
