@@ -8,15 +8,19 @@ import type { Measured } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
 import type { Network } from './network.ts';
-import { planLeg } from './plan.ts';
 import type { PlanOptions } from './plan.ts';
+import { nullIfNoRoute } from './route-error.ts';
 import { routeOf } from './route.ts';
 import type { PlannedRoute } from './route.ts';
+import { bestWay, wayTo } from './under-way.ts';
+import type { Rider, Way } from './under-way.ts';
 
 /** How much of the route may be skipped, so that a loop's far side does not count as ahead. */
 const AHEAD = { factor: 3, plusM: 1_500 };
-/** A metre further along the route is worth this much of a detour. */
-const WORTH_OF_PROGRESS = 0.6;
+/** A metre further along the route is worth this much of a detour: as the crow flies, and on the road. */
+const WORTH_OF_PROGRESS = { straight: 0.6, ridden: 0.7 };
+/** Beyond the likeliest place to rejoin, these are tried too. */
+const FURTHER_M = [400, 1_000];
 /** The way goes on along the route for this much, so that the turn on to it has a cue. */
 const RUN_IN_M = 50;
 const ON_THE_ROUTE_M = 15;
@@ -29,29 +33,43 @@ export interface WayBack extends PlannedRoute {
 /** A way for a rider who left the route at `leftAtM`, which meets it ahead and does not send them back. */
 export async function wayBack(
   network: Network,
-  from: LatLon,
+  rider: Rider,
   route: Measured,
   leftAtM: number,
   options: PlanOptions,
 ): Promise<WayBack> {
   const { track, distancesM } = route;
-  const left = indexAt(route, leftAtM);
-  const untilM = leftAtM + AHEAD.factor * distanceBetweenM(from, positionOf(track, left)) + AHEAD.plusM;
-  let best = { index: left, score: Infinity };
-  for (let index = left; index < track.length && distancesM[index] <= untilM; index++) {
-    const score = distanceBetweenM(from, positionOf(track, index)) - WORTH_OF_PROGRESS * distancesM[index];
-    if (score < best.score) best = { index, score };
+  const tryAt = async (index: number): Promise<{ way: Way; index: number; score: number }> => {
+    const way = await bestWay(network, rider, positionOf(track, index), options);
+    return { way, index, score: way.costM - WORTH_OF_PROGRESS.ridden * distancesM[index] };
+  };
+  const likeliest = likeliestIndex(rider, route, leftAtM);
+  let best = await tryAt(likeliest);
+  for (const furtherM of FURTHER_M) {
+    const other = await tryAt(indexAt(route, distancesM[likeliest] + furtherM)).catch(nullIfNoRoute);
+    if (other && other.score < best.score) best = other;
   }
-  const wayTo = async (index: number): Promise<PlannedRoute> =>
-    routeOf([await planLeg(network, from, positionOf(track, index), options)], network.source, options);
-  const meets = meetingOf((await wayTo(best.index)).track, route, best.index);
-  const end = indexAt(route, distancesM[meets] + RUN_IN_M);
-  return { ...(await wayTo(end)), rejoinsAtM: distancesM[meets] };
+  const meets = meetingOf((await routeOf([best.way], {}, options)).track, route, best.index);
+  const end = positionOf(track, indexAt(route, distancesM[meets] + RUN_IN_M));
+  return { ...(await wayTo(network, rider, end, options)), rejoinsAtM: distancesM[meets] };
 }
 
 function indexAt({ track, distancesM }: Measured, atM: number): number {
   const index = distancesM.findIndex((metres) => metres >= atM);
   return index < 0 ? track.length - 1 : index;
+}
+
+function likeliestIndex(from: LatLon, route: Measured, leftAtM: number): number {
+  const { track, distancesM } = route;
+  const left = indexAt(route, leftAtM);
+  const untilM = leftAtM + AHEAD.factor * distanceBetweenM(from, positionOf(track, left)) + AHEAD.plusM;
+  let best = { index: left, score: Infinity };
+  for (let index = left; index < track.length && distancesM[index] <= untilM; index++) {
+    const score =
+      distanceBetweenM(from, positionOf(track, index)) - WORTH_OF_PROGRESS.straight * distancesM[index];
+    if (score < best.score) best = { index, score };
+  }
+  return best.index;
 }
 
 /** A way to the route's point `goal` may come on to the route beyond it and ride back. Then it meets the route there. */

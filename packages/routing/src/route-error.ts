@@ -16,3 +16,8 @@ export class RouteError extends Error {
     this.problem = problem;
   }
 }
+
+export function nullIfNoRoute(error: unknown): null {
+  if (error instanceof RouteError) return null;
+  throw error;
+}

@@ -127,6 +127,45 @@ test('a rider who has left the route is led to a point ahead', async () => {
   assert.ok(back.rejoinsAtM > 1700 && back.distanceM < 1800, `${back.rejoinsAtM} ${back.distanceM}`);
 });
 
+test('a rider who missed a turn rides on to the next, and is told to turn round only where that is far shorter', async () => {
+  const cuesWith = async (nextStreetM) => {
+    const map = new Network(
+      drawnMap([
+        way([
+          [0, 0],
+          [3000, 0],
+        ]),
+        way(
+          [
+            [800, 0],
+            [800, 2000],
+          ],
+          { name: 'Missed' },
+        ),
+        way(
+          [
+            [nextStreetM, 0],
+            [nextStreetM, 400],
+            [800, 400],
+          ],
+          { name: 'Next' },
+        ),
+      ]),
+    );
+    const route = await plan(map, at(0, 0), at(800, 2000));
+    const { cues } = await wayBack(
+      map,
+      { ...at(1080, 0), headingDeg: 90 },
+      measured(route.track),
+      800,
+      OPTIONS,
+    );
+    return cues.map(({ kind, street }) => `${kind} ${street}`);
+  };
+  assert.deepEqual(await cuesWith(1200), ['left Next', 'right Missed']);
+  assert.deepEqual(await cuesWith(2500), ['u-turn null', 'right Missed']);
+});
+
 test('three round trips are near the wanted length, end where they start, and ride little twice', async () => {
   const trips = await roundTrips(town, at(0, 0), 12_000, OPTIONS);
   assert.equal(trips.length, 3);

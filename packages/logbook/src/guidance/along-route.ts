@@ -2,6 +2,7 @@ import type { Route } from '@bike/core/follow/route';
 import type { Follow } from '../follow/follow.ts';
 import type { Aim, Question } from './aim.ts';
 import type { Detour } from './detour.ts';
+import { riderOf } from './rider.ts';
 import { Tries } from './tries.ts';
 import type { TurnsAhead } from './turns-ahead.ts';
 
@@ -32,7 +33,7 @@ export function alongRoute(route: Route, follow: Follow): Aim {
       return status && turns && { announcer: turns.announcer, status, detour: null };
     },
     takeQuestion(live) {
-      const [following, here, away] = [follow.current(), live?.lastFix, excursion];
+      const [following, here, away] = [follow.current(), riderOf(live), excursion];
       if (!following) return null;
       // One that ended short of the route, as where that runs off the map, leads nowhere any more.
       const lacksWay = !away?.wayBack || away.wayBack.isLeft || away.wayBack.isFinished;

@@ -7,12 +7,12 @@ import type { Track } from '@bike/core/track/track';
 import { cuesOfCourse } from '@bike/routing/cues/course-points';
 import { matchLine } from '@bike/routing/match';
 import { Network } from '@bike/routing/network';
-import { planLeg } from '@bike/routing/plan';
 import type { PlanOptions } from '@bike/routing/plan';
 import { wayBack } from '@bike/routing/rejoin';
-import { routeOf } from '@bike/routing/route';
 import type { PlannedRoute } from '@bike/routing/route';
-import { RouteError } from '@bike/routing/route-error';
+import { nullIfNoRoute } from '@bike/routing/route-error';
+import { wayTo } from '@bike/routing/under-way';
+import type { Rider } from '@bike/routing/under-way';
 import type { Context } from '../context.ts';
 import type { Maps } from '../maps/maps.ts';
 import { tileReader } from '../maps/tile-reader.ts';
@@ -30,8 +30,8 @@ export interface Pathfinder {
   turnsOf(tripId: string, route: Route): Promise<TurnsAhead>;
   renew(turns: TurnsAhead, atM: number): Promise<void>;
   /** These two give null where the map has no way. */
-  wayBack(from: LatLon, route: Route, leftAtM: number): Promise<Detour | null>;
-  wayTo(from: LatLon, to: LatLon): Promise<Detour | null>;
+  wayBack(from: Rider, route: Route, leftAtM: number): Promise<Detour | null>;
+  wayTo(from: Rider, to: LatLon): Promise<Detour | null>;
   /** The way that the rider came, which needs no map. */
   retrace(ridden: Track): Promise<Detour>;
 }
@@ -61,23 +61,13 @@ export function createPathfinder({ db, trips, settings }: Context, maps: Maps): 
       const ahead = stretchOf(route, leftAtM, leftAtM + REJOINS_WITHIN_M);
       return detourOf(wayBack(network, from, ahead, leftAtM, optionsAt(from)));
     },
-    wayTo(from, to) {
-      const options = optionsAt(from);
-      return detourOf(
-        planLeg(network, from, to, options).then((leg) => routeOf([leg], network.source, options)),
-      );
-    },
+    wayTo: (from, to) => detourOf(wayTo(network, from, to, optionsAt(from))),
     retrace: (ridden) =>
       Detour.along({ track: { ...reverseTrack(ridden), timeMs: null }, cues: [] }, pacer()),
   };
 }
 
 async function detourOf(planning: Promise<PlannedRoute>): Promise<Detour | null> {
-  try {
-    const way = await planning;
-    return way.track.length > 1 ? await Detour.along(way, pacer()) : null;
-  } catch (error) {
-    if (error instanceof RouteError) return null;
-    throw error;
-  }
+  const way = await planning.catch(nullIfNoRoute);
+  return way && way.track.length > 1 ? Detour.along(way, pacer()) : null;
 }
