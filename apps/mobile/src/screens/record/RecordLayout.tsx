@@ -6,6 +6,7 @@ import { space, useTheme } from '../../ui/theme';
 import { PanelWidth } from '../../ui/use-layout';
 
 interface RecordLayoutProps {
+  isHeaderless: boolean;
   map: ReactNode;
   status: ReactNode;
   controls: ReactNode;
@@ -15,7 +16,13 @@ interface RecordLayoutProps {
 const MIN_MAP_SHARE = 0.2;
 
 /** The figures take the room that they need and the map the rest. State and controls never scroll away. */
-export function RecordLayout({ map, status, controls, children }: RecordLayoutProps): ReactElement {
+export function RecordLayout({
+  isHeaderless,
+  map,
+  status,
+  controls,
+  children,
+}: RecordLayoutProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -24,7 +31,11 @@ export function RecordLayout({ map, status, controls, children }: RecordLayoutPr
   const panel = beside ? { width: panelWidth + insets.left, paddingLeft: insets.left } : styles.shrinks;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.surface }]}>
-      <View style={[styles.fill, { minHeight: height * MIN_MAP_SHARE }]}>{map}</View>
+      <View
+        style={[styles.fill, { minHeight: height * MIN_MAP_SHARE, marginTop: isHeaderless ? insets.top : 0 }]}
+      >
+        {map}
+      </View>
       <PanelWidth value={panelWidth}>
         <View style={panel}>
           {status}

@@ -1,7 +1,7 @@
 import { allowsRecording } from '@bike/logbook/recording/readiness';
 import { idleStatus, rideStatus } from '@bike/logbook/recording/status';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../platform/keep-awake';
 import { useLogbook } from '../../state/use-logbook';
@@ -17,6 +17,7 @@ import { RecordLayout } from './RecordLayout';
 import { RecordMap } from './RecordMap';
 import { StatusBand } from './StatusBand';
 import { StopSheet } from './StopSheet';
+import { useLargeMap } from './use-large-map';
 import { useLiveRide } from './use-live-ride';
 import { useNowMs } from './use-now';
 import { usePermissions } from './use-permissions';
@@ -33,7 +34,7 @@ export function RecordScreen(): ReactElement {
   const isRefused = location !== undefined && location !== 'unasked' && !isAllowed;
   const position = usePosition(isFocused && !ride && isAllowed);
 
-  const [isMapLarge, setMapLarge] = useState(false);
+  const [isMapLarge, setMapLarge] = useLargeMap(ride !== null);
 
   // A browser stops recording when its screen turns off, so there the setting has no say.
   const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
@@ -43,6 +44,7 @@ export function RecordScreen(): ReactElement {
   return (
     <>
       <RecordLayout
+        isHeaderless={isMapLarge}
         map={
           <>
             <NextTurn />

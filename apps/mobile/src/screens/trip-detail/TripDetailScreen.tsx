@@ -27,8 +27,10 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
   });
 
   const canShare = trip.data?.deletedAtMs === null && trip.data.hasPlaces;
+  const isRoute = trip.data?.kind === 'route';
   useLayoutEffect(() => {
     navigation.setOptions({
+      ...(isRoute && { title: i18n.t('Route') }),
       headerRight: () =>
         canShare && (
           <HeaderActions>
@@ -40,7 +42,7 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
           </HeaderActions>
         ),
     });
-  }, [navigation, canShare, tripId]);
+  }, [navigation, canShare, isRoute, tripId]);
 
   if (trip.data && digest.data) return <TripDetail key={tripId} trip={trip.data} digest={digest.data} />;
   return (
