@@ -20,18 +20,35 @@ export function findClimbs(profile: Profile): Climb[] {
   const { elevM } = profile;
   if (!elevM) return [];
   const stepM = sampleDistanceM(profile, 1);
-  const aboveFlatM = (i: number): number => elevM[i] - FLAT * stepM * i;
-  const climbs: Climb[] = [];
-  let [foot, top] = [0, 0];
-  for (let i = 1; i <= elevM.length; i++) {
-    const hereM = aboveFlatM(i);
-    if (hereM > aboveFlatM(top)) top = i;
-    // An unknown height, like the end, fails both comparisons.
-    if (hereM > aboveFlatM(foot) && hereM > aboveFlatM(top) - BREAK_M) continue;
+  const climbOf = ([foot, top]: Rise): Climb => {
     const [lengthM, gainM] = [(top - foot) * stepM, elevM[top] - elevM[foot]];
-    if (lengthM >= LEAST.lengthM && gainM >= LEAST.gradient * lengthM)
-      climbs.push({ fromM: foot * stepM, lengthM, gainM, gradient: gainM / lengthM });
+    return { fromM: foot * stepM, lengthM, gainM, gradient: gainM / lengthM };
+  };
+  return (
+    risesWithin([0, elevM.length - 1], elevM, FLAT * stepM)
+      // A long false flat must not hide the steep part in it.
+      .flatMap((rise) =>
+        climbOf(rise).gradient >= LEAST.gradient ? [rise] : risesWithin(rise, elevM, LEAST.gradient * stepM),
+      )
+      .map(climbOf)
+      .filter(({ lengthM }) => lengthM >= LEAST.lengthM)
+  );
+}
+
+type Rise = readonly [foot: number, top: number];
+
+/** Where the heights gain on a slope that rises by `slopeM` with each sample. */
+function risesWithin([first, last]: Rise, elevM: Float64Array, slopeM: number): Rise[] {
+  const aboveM = (i: number): number => (i > last ? NaN : elevM[i] - slopeM * i);
+  const rises: Rise[] = [];
+  let [foot, top] = [first, first];
+  for (let i = first + 1; i <= last + 1; i++) {
+    const hereM = aboveM(i);
+    if (hereM > aboveM(top)) top = i;
+    // An unknown height, like the end, fails both comparisons.
+    if (hereM > aboveM(foot) && hereM > aboveM(top) - BREAK_M) continue;
+    if (top > foot) rises.push([foot, top]);
     foot = top = i;
   }
-  return climbs;
+  return rises;
 }

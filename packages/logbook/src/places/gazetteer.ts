@@ -67,9 +67,11 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
 
     async named(text, near, limit) {
       if (text.trim() === '') return [];
+      const patterns = anySpellingOf(text.trim()).map((pattern) => `${pattern}*`);
+      const isNamed = patterns.map(() => 'name GLOB ?').join(' OR ');
       const towns = await select(
-        `${PLACES} WHERE population > 0 AND name GLOB ? ORDER BY population DESC LIMIT ?`,
-        [`${anySpellingOf(text.trim())}*`, TOWNS_WEIGHED],
+        `${PLACES} WHERE population > 0 AND (${isNamed}) ORDER BY population DESC LIMIT ?`,
+        [...patterns, TOWNS_WEIGHED],
       );
       const weightOf = (town: Place): number =>
         town.population / (1 + (near ? distanceBetweenM(near, town) / NEARBY_M : 0)) ** 2;

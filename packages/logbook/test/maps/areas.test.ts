@@ -3,12 +3,16 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { boundsOfCell, cellsIn } from '@bike/core/tiles/cells';
+import { userPrefix } from '@bike/protocol/keys';
 import { mapSourceOf, skipWithoutMaps } from '@bike/routing/testing/maps';
 import { filesOf } from '../../src/maps/layout.ts';
-
 import { tripDraft } from '../support/device.ts';
 import { drawnTile } from '../support/map-files.ts';
+import { startMapProvider } from '../support/map-provider.ts';
 import { boxCells, withProvider } from '../support/maps.ts';
+import { downloadTown } from '../support/planning.ts';
+import { openCloud, settle } from '../support/riders.ts';
+import { storeOf, userOf } from '../support/synced-pair.ts';
 
 const TILE = { x: 8425, y: 5405 };
 const PATH = 'tiles/14/8425/5405.pbf';
@@ -136,3 +140,19 @@ test(
     assert.ok((await mapSourceOf('amsterdam').tile(tile)).equals(stored));
   },
 );
+
+test('our own backup holds nothing of a downloaded map', async (t) => {
+  const provider = await startMapProvider(t);
+  const device = await (await openCloud(t)).device({ mapSources: provider.sources });
+  const { trips, maps, backup } = device.logbook;
+  const backedUp = async () => {
+    await backup.sync.backUpAll();
+    await settle(device);
+    return storeOf(device).list(userPrefix(userOf(device)));
+  };
+  await trips.add(tripDraft());
+  const without = await backedUp();
+  await downloadTown(device);
+  assert.ok(without.length > 0 && (await maps.storedBytes()) > 0);
+  assert.deepEqual(await backedUp(), without);
+});

@@ -4,9 +4,10 @@ import { rideOf } from '@bike/core/testing/journeys';
 import { assertNear } from '@bike/core/testing/near';
 import { importAll, offer } from '../support/archives.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
-import { fixesThrough } from '../support/drawn-town.ts';
+import { fixesThrough, startTownProvider } from '../support/drawn-town.ts';
 import { photoAt } from '../support/outings.ts';
 import { downloadTown, openDeviceInTown } from '../support/planning.ts';
+import { openCloud, settle } from '../support/riders.ts';
 
 /** 80 m up, by a receiver that saw waves, and no height at all for a while. */
 const northwards = (startMs = 1e12) =>
@@ -98,3 +99,41 @@ test('a route without heights gets them unasked only from a downloaded area, and
   assertNear(complete.elevGainM, 80, 4);
   assert.deepEqual([await trips.ids({ kind: 'route' }), await trips.find(route.id)], [[complete.id], null]);
 });
+
+test('a ride that had no heights can give the terrain’s back', async (t) => {
+  const { device } = await openDeviceInTown(t);
+  const { trips, elevation } = device.logbook;
+  const ride = await trips.add(
+    tripDraft({ ride: rideOf(northwards().map((fix) => ({ ...fix, elevM: null }))) }),
+  );
+  const corrected = await elevation.correct(ride.id);
+  assert.equal(corrected.hasCorrectedHeights, true);
+  assert.equal((await elevation.restoreRecorded(corrected.id)).elevGainM, null);
+});
+
+for (const [kind, change] of [
+  ['ride', 'correct'],
+  ['route', 'completeRoute'],
+])
+  test(`a ${kind} that gets its heights on two devices ends as one trip on both`, async (t) => {
+    const { sources: mapSources } = await startTownProvider(t);
+    const cloud = await openCloud(t);
+    const devices = [await cloud.device({ mapSources }), await cloud.device({ mapSources })];
+    const syncAll = async () => {
+      for (const device of [...devices, ...devices]) {
+        await settle(device);
+        await device.logbook.backup.sync.restore();
+        await settle(device);
+      }
+    };
+    const ride = rideOf(northwards().map((fix) => ({ ...fix, elevM: null })));
+    const { id } = await devices[0].logbook.trips.add(tripDraft({ kind, ride }));
+    await devices[0].logbook.backup.sync.backUpAll();
+    await syncAll();
+    for (const device of devices) await downloadTown(device);
+    await Promise.all(devices.map(({ logbook }) => logbook.elevation[change](id)));
+    await syncAll();
+    const [here, there] = await Promise.all(devices.map(({ logbook }) => logbook.trips.ids({ kind })));
+    assert.deepEqual([here.length, there], [1, here]);
+    assertNear((await devices[0].logbook.trips.get(here[0])).elevGainM, 80, 4);
+  });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { distanceBetweenM } from '@bike/core/geo/distance';
-import { rideOf } from '@bike/core/testing/journeys';
+import { corners, rideOf } from '@bike/core/testing/journeys';
 import { assertNear } from '@bike/core/testing/near';
 import { seededRandom } from '@bike/core/testing/random';
 import { positionOf } from '@bike/core/track/track';
@@ -19,10 +19,10 @@ const ZIGZAG = [
 const TURNS = ['left East 800', 'right North 800', 'left East 1600'];
 
 /** Gives each turn that was said, with the seconds that were left to it. */
-async function ride(device, corners, jitter) {
+async function ride(device, through, jitter) {
   const said = [];
   const { presented } = device.ports.presenter;
-  for (const fix of fixesThrough(corners, device.clock.nowMs(), jitter)) {
+  for (const fix of fixesThrough(through, device.clock.nowMs(), jitter)) {
     const before = presented.length;
     device.clock.advance(1000);
     await device.logbook.recording.receive([fix]);
@@ -170,4 +170,78 @@ test('without any map, Back to start is the way that the rider came, and followi
   ]);
   assertNear(guidance.current().homeward.remainingM, 1300, 30);
   assertNear(recording.current().distanceM, 1900, 30);
+});
+
+test('without a map, a rider who strays on the way home is not led out to the turnabout again', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  provider.stop();
+  const { guidance } = device.logbook;
+  await setOff(device);
+  await ride(device, corners('0,0 1200,0'));
+  await guidance.backToStart();
+  const way = guidance.current().detour;
+  await ride(device, corners('1200,0 600,0 600,200 600,0 400,0'));
+  assert.equal(guidance.current().detour, way);
+  assertNear(guidance.current().homeward.remainingM, 400, 30);
+});
+
+test('a way back that ends short of the route is renewed for a rider who rides on', async (t) => {
+  const { device } = await openDeviceInTown(t);
+  const { guidance, trips } = device.logbook;
+  const field = await trips.add(
+    tripDraft({ ride: rideOf(fixesThrough(corners('0,0 0,120 1000,120'), 1e12)) }),
+  );
+  await setOff(device, field.id);
+  await ride(device, corners('0,0 0,120 100,120 100,0 1100,0'));
+  const { detour } = guidance.current();
+  await ride(device, corners('1100,0 1600,0'));
+  assert.notEqual(guidance.current().detour, detour);
+  assert.ok(distanceBetweenM(positionOf(guidance.current().detour, 0), at(1600, 0)) < 200);
+});
+
+test('a file’s two close turns come as one', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  provider.stop();
+  const line = corners('0,0 300,0 300,24 600,24');
+  const waypoints = ['Left', 'Right'].map((kind, i) => ({
+    ...at(...line[i + 1]),
+    kind,
+    name: '',
+    note: null,
+    elevM: null,
+  }));
+  const course = await device.logbook.trips.add(
+    tripDraft({ kind: 'route', waypoints, ride: rideOf(fixesThrough(line, 1e12)) }),
+  );
+  await setOff(device, course.id);
+  await ride(device, line);
+  assert.deepEqual(
+    device.ports.presenter.presented
+      .filter(({ kind }) => kind === 'turn')
+      .map(({ turn }) => [turn.kind, turn.then?.kind]),
+    [['left', 'right']],
+  );
+});
+
+test('adding elevation to the followed route, then losing the map, leaves the rider guided', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  const route = await (await plan(device, ZIGZAG)).save('Zigzag');
+  await setOff(device, route.id);
+  const said = await ride(device, corners('0,0 800,0 800,400'));
+  const withHeights = await device.logbook.elevation.correct(route.id);
+  assert.equal(device.logbook.follow.current().tripId, withHeights.id);
+  provider.stop();
+  await (await device.relaunch()).recording.carryOn();
+  said.push(...(await ride(device, [[800, 400], ...ZIGZAG.slice(2)])));
+  assert.deepEqual(wordsOf(said), TURNS);
+});
+
+test('a failure in guidance costs the recording nothing', async (t) => {
+  const { device } = await openDeviceInTown(t);
+  await setOff(device, (await (await plan(device, ZIGZAG)).save('Zigzag')).id);
+  device.logbook.guidance.subscribe(() => assert.fail('a broken listener'));
+  await ride(device, corners('0,0 300,0'));
+  const { distanceM, storageProblem } = device.logbook.recording.current();
+  assertNear(distanceM, 300, 15);
+  assert.equal(storageProblem, null);
 });

@@ -184,3 +184,15 @@ test('the estimated time is at the rider’s own pace, which a drive or a traine
   assertNear(ridingTimeS(pace, 60_000, 0), 10_000, 30);
   assert.ok(ridingTimeS(pace, 60_000, 1000) > 12_000);
 });
+
+test('a terrain provider that is down costs the profile, not the route', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  const { intercept } = provider;
+  provider.intercept = (path) => (path.includes('terrarium') ? { body: '<html></html>' } : intercept(path));
+  const planner = await device.logbook.routes.openPlanner();
+  await planner.fetchTerrain();
+  for (const point of [at(0, 0), at(3200, 3200)])
+    await planner.edit((sketch) => addPoint(sketch, point, 'routed'));
+  assertLength(planner, 6400);
+  assert.equal(planner.current().route.climbM, null);
+});

@@ -1,41 +1,17 @@
 import type { Pace } from '@bike/core/pace';
-import type { WayKind } from '../graph/ways.ts';
 import type { HalfRef } from '../network.ts';
-import { passageOf, traitsOf } from '../search/costs.ts';
+import { traitsOf } from '../search/costs.ts';
 import type { Step } from '../search/search.ts';
-import { lengthOfStepM, nameOf, spotAlong, spotsOf } from '../search/step-shape.ts';
+import { nameOf } from '../search/step-shape.ts';
 import { positionOfSpot } from '../tiles.ts';
-import type { Spot } from '../tiles.ts';
 import { withCloseTurnsJoined } from './close-turns.ts';
+import { roundaboutAt } from './roundabouts.ts';
 import { turnOf } from './turn-cue.ts';
-import type { Manoeuvre, TurnCue } from './turn-cue.ts';
+import type { NamedManoeuvre, TurnCue } from './turn-cue.ts';
+import { MAIN_ROAD_RANK, ONE_JUNCTION_M, rankOf, signed, WayAlong } from './way-along.ts';
 
-/** A direction is taken over this much way, so that a kerb's kink is no turn. */
-const DIRECTION_OVER_M = 20;
-/** Junctions this close are one, as where a cycleway, a kerb and a road meet. */
-const ONE_JUNCTION_M = 12;
 const LEAST_TURN_DEGREES = 35;
 const FORK_DEGREES = 40;
-/** Less of a ring than this is only touched in passing. */
-const LEAST_RING_M = 6;
-
-/** How much a way looks like the one to stay on. */
-const RANKS: Record<WayKind, number> = {
-  trunk: 5,
-  primary: 5,
-  secondary: 5,
-  tertiary: 4,
-  minor: 3,
-  cycleway: 3,
-  track: 2,
-  service: 1,
-  path: 1,
-  footway: 0,
-  steps: 0,
-};
-const MAIN_ROAD_RANK = 4;
-const rankOf = ({ tile, half }: HalfRef): number => RANKS[traitsOf(tile.graph, half).kind];
-const isRing = ({ tile, half }: HalfRef): boolean => tile.graph.ringSense[half >> 1] !== 0;
 
 type CueAtStep = TurnCue & { readonly step: number };
 
@@ -73,10 +49,8 @@ export async function findCues(
   return withCloseTurnsJoined(cues);
 }
 
-type Found = Manoeuvre & { readonly street: string | null };
-
 /** The junction from the start of step `first` to that of `last`. */
-function manoeuvreAt(way: WayAlong, first: number, last: number): Found | null {
+function manoeuvreAt(way: WayAlong, first: number, last: number): NamedManoeuvre | null {
   const [before, after] = [way.stepNear(first, -1), way.stepNear(last, 1)];
   const inward = way.directionAt(first, -1) + 180;
   const degrees = signed(way.directionAt(last, 1) - inward);
@@ -117,98 +91,6 @@ function manoeuvreAt(way: WayAlong, first: number, last: number): Found | null {
   return leavesMainRoad ? { kind: 'straight', street } : null;
 }
 
-function roundaboutAt(way: WayAlong, first: number, last: number): Found {
-  const ringRank = Math.min(rankOf(way.steps[first]), RANKS.minor);
-  let [exit, lastExitM] = [1, way.atM[first]];
-  for (let step = first + 1; step < last; step++) {
-    const hasExit = way
-      .branchesBefore(step)
-      .some((branch) => !isRing(branch) && way.canRide(branch) && rankOf(branch) >= ringRank);
-    // The two lanes of one arm, or a road and its cycleway, are one exit.
-    const isOwn = way.atM[step] - lastExitM > LEAST_RING_M && way.atM[last] - way.atM[step] > LEAST_RING_M;
-    if (hasExit && isOwn) [exit, lastExitM] = [exit + 1, way.atM[step]];
-  }
-  return { kind: 'roundabout', exit, street: nameOf(way.stepNear(last, 1)) };
-}
-
 function isRoad({ tile, half }: HalfRef): boolean {
   return !['cycleway', 'path', 'footway', 'track', 'steps'].includes(traitsOf(tile.graph, half).kind);
-}
-
-function signed(degrees: number): number {
-  return ((((degrees + 180) % 360) + 360) % 360) - 180;
-}
-
-function bearingOf(spots: readonly Spot[], units: number): number {
-  const { spot } = spotAlong(spots, units);
-  return (Math.atan2(spot.x - spots[0].x, spots[0].y - spot.y) * 180) / Math.PI;
-}
-
-/** A route's steps, and what lies at the start of each. */
-class WayAlong {
-  readonly steps: readonly Step[];
-  readonly spots: readonly Spot[][];
-  readonly atM: number[] = [0];
-  private readonly drivesOnLeft: boolean;
-
-  constructor(steps: readonly Step[], drivesOnLeft: boolean) {
-    this.steps = steps;
-    this.drivesOnLeft = drivesOnLeft;
-    this.spots = steps.map(spotsOf);
-    steps.forEach((step, i) => this.atM.push(this.atM[i] + lengthOfStepM(step)));
-  }
-
-  readonly canRide = ({ tile, half }: HalfRef): boolean =>
-    passageOf(tile.graph, half, this.drivesOnLeft) === 'ride';
-
-  turnsBack(index: number): boolean {
-    const [before, step] = [this.steps[index - 1], this.steps[index]];
-    return before.tile === step.tile && before.half === (step.half ^ 1);
-  }
-
-  /** The ways that the route does not take there. */
-  branchesBefore(index: number): HalfRef[] {
-    const [before, { tile, half, from }] = [this.steps[index - 1], this.steps[index]];
-    if (from > 0 || before.tile !== tile) return [];
-    const { firstLeaving, leaving, target } = tile.graph;
-    const node = target[half ^ 1];
-    return [...leaving.subarray(firstLeaving[node], firstLeaving[node + 1])]
-      .filter((other) => other !== half && other !== (before.half ^ 1))
-      .map((other) => ({ tile, half: other }));
-  }
-
-  /** If the route enters a ring with this step, the step with which it leaves. */
-  ringEndFrom(first: number): number | null {
-    const { steps, atM } = this;
-    if (isRing(steps[first - 1])) return null;
-    let end = first;
-    while (end < steps.length && isRing(steps[end])) end++;
-    return end < steps.length && atM[end] - atM[first] >= LEAST_RING_M ? end : null;
-  }
-
-  /** The step a little way after, or before, the start of one. */
-  stepNear(index: number, direction: 1 | -1): Step {
-    let near = direction > 0 ? index : index - 1;
-    const farEndM = (): number => this.atM[direction > 0 ? near + 1 : near];
-    while (this.steps[near + direction] && Math.abs(farEndM() - this.atM[index]) < ONE_JUNCTION_M)
-      near += direction;
-    return this.steps[near];
-  }
-
-  /** In degrees from north: onwards from the start of a step, or backwards. */
-  directionAt(index: number, direction: 1 | -1): number {
-    const spots: Spot[] = [];
-    for (let i = direction > 0 ? index : index - 1; this.steps[i]; i += direction) {
-      spots.push(...(direction > 0 ? this.spots[i] : [...this.spots[i]].reverse()));
-      if (Math.abs(this.atM[direction > 0 ? i + 1 : i] - this.atM[index]) >= DIRECTION_OVER_M) break;
-    }
-    return bearingOf(spots, DIRECTION_OVER_M / this.steps[index].tile.graph.metresPerUnit);
-  }
-
-  directionOf(branch: HalfRef): number {
-    return bearingOf(
-      spotsOf({ ...branch, from: 0, to: 1 }),
-      DIRECTION_OVER_M / branch.tile.graph.metresPerUnit,
-    );
-  }
 }

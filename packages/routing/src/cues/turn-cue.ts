@@ -16,6 +16,8 @@ export type Turn =
 export type Manoeuvre =
   { readonly kind: Turn | 'cross' } | { readonly kind: 'roundabout'; readonly exit: number };
 
+export type NamedManoeuvre = Manoeuvre & { readonly street: string | null };
+
 export type TurnCue = Manoeuvre &
   LatLon & {
     /** Along the route. */
@@ -23,7 +25,7 @@ export type TurnCue = Manoeuvre &
     /** Of the street that is taken, or crossed. */
     readonly street: string | null;
     /** One that follows too closely for a cue of its own. */
-    readonly then: (Manoeuvre & { readonly street: string | null }) | null;
+    readonly then: NamedManoeuvre | null;
   };
 
 /** `degrees` run clockwise from straight on. */
