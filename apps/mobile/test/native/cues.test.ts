@@ -28,9 +28,29 @@ test('a warning becomes a notification, which the next of its topic replaces, an
   expect(titles()).toEqual(['Back on the route']);
 });
 
+test('a turn reaches a locked screen in words, and goes once it is taken', async () => {
+  phone.reset();
+  const then = { kind: 'roundabout', exit: 2, street: null };
+  await notifier.present({ kind: 'turn', turn: { kind: 'left', street: 'Mill Lane', then } });
+  expect([...phone.scheduled.values()].map(({ content }) => content)).toMatchObject([
+    { title: 'Turn left', body: 'Turn left onto Mill Lane. Then: At the roundabout, take exit 2' },
+  ]);
+  await notifier.withdraw('turn');
+  expect(phone.scheduled.size).toBe(0);
+});
+
 test('presses are felt as knocks, and news as patterns', async () => {
-  for (const kind of ['started', 'paused', 'resumed', 'stopped', 'off-route', 'back-on-route', 'saved'])
+  for (const kind of [
+    'started',
+    'paused',
+    'resumed',
+    'stopped',
+    'off-route',
+    'back-on-route',
+    'turn',
+    'saved',
+  ])
     await haptics.present({ kind });
-  expect(impactAsync.mock.calls.flat()).toEqual(['heavy', 'medium', 'heavy', 'rigid']);
+  expect(impactAsync.mock.calls.flat()).toEqual(['heavy', 'medium', 'heavy', 'rigid', 'heavy']);
   expect(notificationAsync.mock.calls.flat()).toEqual(['warning', 'success', 'success']);
 });

@@ -33,6 +33,11 @@ export function signalOf({ heardAtMs }: Pick<LiveRide, 'heardAtMs'>, nowMs: numb
   return Math.abs(nowMs - heardAtMs) < SIGNAL_LOST_AFTER_MS ? 'good' : 'lost';
 }
 
+/** Null without GPS, never a stale number. */
+export function shownSpeedMps(ride: LiveRide, nowMs: number): number | null {
+  return ride.state !== 'paused' && signalOf(ride, nowMs) === 'good' ? (ride.speedMps ?? 0) : null;
+}
+
 /** Never under the moving time, whatever the device's clock says. */
 export function elapsedS({ startedAtMs, elapsedUntilMs, movingS }: LiveRide, nowMs: number): number {
   return Math.max(Math.floor(((elapsedUntilMs ?? nowMs) - startedAtMs) / 1000), movingS);

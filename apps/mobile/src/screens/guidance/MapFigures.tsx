@@ -1,4 +1,4 @@
-import { signalOf } from '@bike/logbook/recording/live-ride';
+import { shownSpeedMps } from '@bike/logbook/recording/live-ride';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
@@ -15,7 +15,6 @@ export function MapFigures({ ride, nowMs }: { ride: LiveRide; nowMs: number }): 
   const format = useFormat();
   const [homeward, following] = [useDirections('homeward'), useFollowing()];
   const progress = homeward ?? (following?.isCatchingUp ? null : following);
-  const isSpeedKnown = ride.state !== 'paused' && signalOf(ride, nowMs) === 'good';
   const phase =
     following && (following.phase !== 'on-route' || following.isWrongWay) ? phaseOf(following, format) : null;
   return (
@@ -26,11 +25,7 @@ export function MapFigures({ ride, nowMs }: { ride: LiveRide; nowMs: number }): 
         </Text>
       )}{' '}
       <FigureGrid columns={3}>
-        <Figure
-          label={i18n.t('Speed')}
-          size="small"
-          value={isSpeedKnown ? format.parts.speed(ride.speedMps ?? 0) : null}
-        />
+        <Figure label={i18n.t('Speed')} size="small" value={format.parts.speed(shownSpeedMps(ride, nowMs))} />
         {progress ? (
           <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(progress.remainingM)} />
         ) : (

@@ -1,4 +1,4 @@
-import { elapsedS, signalOf } from '@bike/logbook/recording/live-ride';
+import { elapsedS, shownSpeedMps, signalOf } from '@bike/logbook/recording/live-ride';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
@@ -60,16 +60,14 @@ function Readings({ ride, nowMs }: FiguresProps): ReactElement {
   );
 }
 
-/** A dash without GPS, never a stale number. */
 function Speed({ ride, nowMs, size }: FiguresProps & { size: 'large' | 'hero' }): ReactElement {
   const format = useFormat();
-  const isKnown = !ride || (ride.state !== 'paused' && signalOf(ride, nowMs) === 'good');
   return (
     <Figure
       label={i18n.t('Speed')}
       size={size}
       align="center"
-      value={isKnown ? format.parts.speed(ride?.speedMps ?? 0) : null}
+      value={format.parts.speed(ride ? shownSpeedMps(ride, nowMs) : 0)}
     />
   );
 }
