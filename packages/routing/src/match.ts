@@ -10,6 +10,7 @@ import type { Leg, PlanOptions } from './plan.ts';
 import { RouteError } from './route-error.ts';
 import { routeOf } from './route.ts';
 import type { PlannedRoute, Section } from './route.ts';
+import { passageOf } from './search/costs.ts';
 import { findSteps } from './search/search.ts';
 import type { Step } from './search/search.ts';
 import { snap } from './search/snap.ts';
@@ -27,6 +28,13 @@ const FAR_M = 60;
 const OFF_THE_MAP_M = 35;
 const AGREES = { share: 0.15, plusM: 30 };
 const LONGEST_SPUR_M = 40;
+/** Outweighs the whole far side of a ring. */
+const WRONG_WAY_FACTOR = 1_000;
+
+interface MatchOptions extends PlanOptions {
+  /** For a line that becomes a route: it may leave the line to go the right way round a ring. */
+  readonly isToBeRidden?: boolean;
+}
 
 /** What the map says of a line that was not planned on it. Distances are along the line itself. */
 export type Matched = Pick<PlannedRoute, 'cues' | 'sections'>;
@@ -39,7 +47,7 @@ interface Part {
 }
 
 /** The line as parts that run on the map's ways and parts that do not, in turn. */
-async function partsOf(network: Network, line: Measured, options: PlanOptions): Promise<Part[]> {
+async function partsOf(network: Network, line: Measured, options: MatchOptions): Promise<Part[]> {
   const runs: Part[][] = [];
   for (let first = 0; first < line.track.length - 1;) {
     const last = endOfPart(line, first);
@@ -69,7 +77,7 @@ export async function legsAlong(
   line: Measured,
   options: Omit<PlanOptions, 'profile'>,
 ): Promise<Leg[]> {
-  const parts = await partsOf(network, line, { ...options, profile: 'shortest' });
+  const parts = await partsOf(network, line, { ...options, profile: 'shortest', isToBeRidden: true });
   return parts.map(({ first, last, steps }) =>
     steps?.length
       ? { steps }
@@ -136,7 +144,7 @@ async function matchPart(
   line: Measured,
   first: number,
   last: number,
-  options: PlanOptions,
+  options: MatchOptions,
 ): Promise<Part[]> {
   const lengthM = line.distancesM[last] - line.distancesM[first];
   const steps = await stepsAlong(network, line, first, last, options).catch((error: unknown) => {
@@ -159,7 +167,7 @@ async function stepsAlong(
   { track, distancesM }: Measured,
   first: number,
   last: number,
-  options: PlanOptions,
+  options: MatchOptions,
 ): Promise<Step[] | null> {
   const [start, goal] = [
     await snap(network, positionOf(track, first), options.pace),
@@ -175,9 +183,16 @@ async function stepsAlong(
   const isEnd = (tile: LoadedTile, edge: number): boolean =>
     [start, goal].some((end) => end.tile === tile && end.edge === edge);
   await options.pace?.();
+  const search = searchOptionsOf(options);
   return findSteps(network, start, goal, {
-    ...searchOptionsOf(options),
-    adjust: (tile) => costsNear(tile, spots, isEnd),
+    ...search,
+    adjust(tile) {
+      const costs = costsNear(tile, spots, isEnd);
+      for (let half = 0; options.isToBeRidden && half < costs.length; half++)
+        if (costs[half] < Infinity && passageOf(tile.graph, half, search.drivesOnLeft) === 'none')
+          costs[half] *= WRONG_WAY_FACTOR;
+      return costs;
+    },
   });
 }
 

@@ -72,8 +72,8 @@ export async function routeOf(
       startsM.push(line.add(spotsOf(step).map(positionOfSpot), sort));
       if (i % STEPS_PER_REST === 0) await pace?.();
     }
-    const isRidden = run.steps.map((step) => lengthOfStepM(step) > AT_THE_JUNCTION_M);
-    const [first, last] = [isRidden[0] ? 0 : 1, isRidden.at(-1) ? undefined : -1];
+    const isRidden = (step?: Step): boolean => step !== undefined && lengthOfStepM(step) > AT_THE_JUNCTION_M;
+    const [first, last] = [isRidden(run.steps[0]) ? 0 : 1, isRidden(run.steps.at(-1)) ? undefined : -1];
     for (const { step, ...cue } of await findCues(run.steps.slice(first, last), drivesOnLeft, pace))
       cues.push({ ...cue, atM: startsM[first + step] });
   }
@@ -84,7 +84,10 @@ export async function routeOf(
     groundM &&
     (await finishPaced(terrainHeightSteps(groundM, Float64Array.from(distancesM), offGround), pace));
   const builder = new TrackBuilder(positions.length);
-  positions.forEach((position, i) => builder.addPoint({ ...position, elevM: heightsM?.[i] }));
+  for (let i = 0; i < positions.length; i++) {
+    builder.addPosition(positions[i].lat, positions[i].lon);
+    if (heightsM) builder.set('elevM', heightsM[i]);
+  }
   return {
     ...{ sections, cues, track: builder.build(), distanceM: distancesM.at(-1) ?? 0 },
     walkM: sections.reduce((sum, { isWalk, fromM, toM }) => sum + (isWalk ? toM - fromM : 0), 0),
@@ -103,22 +106,23 @@ function runsOf(legs: readonly Leg[]): Leg[] {
   return runs;
 }
 
+const isSameSort = (a: Sort, b: Sort): boolean =>
+  a.kind === b.kind && a.surface === b.surface && a.isWalk === b.isWalk && a.isOffGround === b.isOffGround;
+
 class RouteLine {
   readonly positions: LatLon[] = [];
   readonly distancesM: number[] = [];
-  readonly sections: Section[] = [];
+  readonly sections: (Sort & { readonly fromM: number; toM: number })[] = [];
 
   /** Gives the distance at which the added part begins. */
-  add([first, ...rest]: readonly LatLon[], sort: Sort): number {
+  add(positions: readonly LatLon[], sort: Sort): number {
     const fromM = this.distancesM.at(-1) ?? 0;
-    this.reach(first);
+    this.reach(positions[0]);
     const startM = this.distancesM[this.distancesM.length - 1];
-    for (const position of rest) this.reach(position);
+    for (let i = 1; i < positions.length; i++) this.reach(positions[i]);
     const toM = this.distancesM[this.distancesM.length - 1];
     const previous = this.sections.at(-1);
-    const isSame =
-      previous && (Object.keys(sort) as (keyof Sort)[]).every((key) => previous[key] === sort[key]);
-    if (isSame) this.sections[this.sections.length - 1] = { ...previous, toM };
+    if (previous && isSameSort(previous, sort)) previous.toM = toM;
     else this.sections.push({ ...sort, fromM, toM });
     return startM;
   }

@@ -5,7 +5,7 @@ import { reverseTrack } from '@bike/core/track/edit';
 import { cumulativeDistancesM } from '@bike/core/track/survey';
 import { Announcer } from '../src/cues/announcer.ts';
 import { withCourseCues } from '../src/cues/course-points.ts';
-import { matchLine } from '../src/match.ts';
+import { legsAlong, matchLine } from '../src/match.ts';
 import { Network } from '../src/network.ts';
 import { planLegs } from '../src/plan.ts';
 import { routeOf } from '../src/route.ts';
@@ -59,7 +59,7 @@ test('a way back ends with the turn on to the route, in the route’s direction'
   }
 });
 
-test('a line followed in reverse counts a roundabout’s exits the way that traffic goes round', async () => {
+test('a line in reverse, followed or in the planner, takes a roundabout the way that traffic does', async () => {
   const rim = (turns, radiusM) =>
     [Math.cos, Math.sin].map((part) => 300 + radiusM * part(2 * Math.PI * turns));
   const arms = [0, 0.25, 0.5, 0.75];
@@ -80,6 +80,10 @@ test('a line followed in reverse counts a roundabout’s exits the way that traf
         );
       const track = reverseTrack((await plan(0, arm)).track);
       const { cues } = await matchLine(network, { track, distancesM: cumulativeDistancesM(track) }, options);
+      const line = { track, distancesM: cumulativeDistancesM(track) };
+      const replanned = await routeOf(await legsAlong(network, line, options), {}, options);
+      assert.equal(replanned.walkM, 0);
+      assert.deepEqual(replanned.cues[0].exit, cues[0].exit);
       const exit = 4 * (timeZone === 'Europe/Berlin' ? 1 - arm : arm);
       assert.deepEqual(
         cues.map((each) => [each.kind, each.exit]),

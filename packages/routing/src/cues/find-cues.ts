@@ -54,7 +54,8 @@ function manoeuvreAt(way: WayAlong, first: number, last: number): NamedManoeuvre
   const [before, after] = [way.stepNear(first, -1), way.stepNear(last, 1)];
   const inward = way.directionAt(first, -1) + 180;
   const degrees = signed(way.directionAt(last, 1) - inward);
-  const branches = Array.from({ length: last - first + 1 }, (_, i) => way.branchesBefore(first + i)).flat();
+  const branches: HalfRef[] = [];
+  for (let step = first; step <= last; step++) branches.push(...way.branchesBefore(step));
   const street = nameOf(after);
   if (way.turnsBack(first)) return { kind: 'u-turn', street };
 

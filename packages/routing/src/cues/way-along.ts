@@ -32,7 +32,9 @@ export const isRing = ({ tile, half }: HalfRef): boolean => tile.graph.ringSense
 
 export function leavingOf(tile: HalfRef['tile'], node: number): HalfRef[] {
   const { firstLeaving, leaving } = tile.graph;
-  return Array.from(leaving.subarray(firstLeaving[node], firstLeaving[node + 1]), (half) => ({ tile, half }));
+  const halves: HalfRef[] = [];
+  for (let i = firstLeaving[node]; i < firstLeaving[node + 1]; i++) halves.push({ tile, half: leaving[i] });
+  return halves;
 }
 
 export function signed(degrees: number): number {
