@@ -40,12 +40,12 @@ function opened() {
   return sketchAlong({ track, distancesM: cumulativeDistancesM(track) }, 'quiet');
 }
 
-test('after any edits each link joins two points, and one that keeps its way has kept its ends', () => {
+test('after any edits each link joins two points, and one that keeps its way has kept its ends', async () => {
   const edits = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.nat(30)), {
     maxLength: 25,
     size: 'max',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(emptySketch('quiet'), opened()), edits, (first, steps) => {
       let before = first;
       for (const [step, [name, index]] of steps.entries()) {

@@ -24,13 +24,13 @@ const kilometresOf = (stretches) =>
     [fromM, fromM + lengthM].map((metres) => Math.round(metres / 100) / 10),
   );
 
-test('each generated hill is one climb, from its foot to its top', () => {
+test('each generated hill is one climb, from its foot to its top', async () => {
   const hill = fc.record({
     flatM: fc.integer({ min: 0, max: 3000 }),
     upM: fc.integer({ min: 1000, max: 4000 }),
     percent: fc.integer({ min: 4, max: 12 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(hill, { minLength: 1, maxLength: 4 }), (hills) => {
       const profile = profileOf(
         hills.flatMap(({ flatM, upM, percent }) => [

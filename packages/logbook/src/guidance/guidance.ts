@@ -1,4 +1,5 @@
 import type { FollowStatus } from '@bike/core/follow/follower';
+import type { Route } from '@bike/core/follow/route';
 import type { Track } from '@bike/core/track/track';
 import { Mutex } from 'async-mutex';
 import { createBroadcast } from '../broadcast.ts';
@@ -6,6 +7,7 @@ import type { Context } from '../context.ts';
 import type { Follow } from '../follow/follow.ts';
 import type { Maps } from '../maps/maps.ts';
 import type { Recording } from '../recording/recording.ts';
+import type { SettingValues } from '../settings/values.ts';
 import type { Aim, Question } from './aim.ts';
 import { alongRoute } from './along-route.ts';
 import { homeward, turnaboutOf } from './homeward.ts';
@@ -39,11 +41,13 @@ export function createGuidance(
   context: Context,
   { recording, follow, maps }: { recording: Recording; follow: Follow; maps: Maps },
 ): Guidance {
+  const { settings } = context;
   const updates = createBroadcast();
   const callTurns = createTurnCaller(context.cues);
   const asking = new Mutex();
   let pathfinder: Pathfinder | null = null;
-  let aim: Aim | null = null;
+  const unfinished = settings.current().turnabout;
+  let aim: Aim | null = unfinished && homeward(unfinished);
   let directions = NONE;
 
   async function ask(question: Question): Promise<void> {
@@ -54,9 +58,18 @@ export function createGuidance(
     update();
   }
 
+  /** On a full disk this only costs the way home, after a relaunch. */
+  const remember = (turnabout: SettingValues['turnabout']): Promise<void> =>
+    settings.update({ turnabout }).catch(() => undefined);
+
+  function aimAt(route: Route | null): void {
+    if (aim?.isHomeward) void remember(null);
+    aim = route && alongRoute(route, follow);
+  }
+
   function steer(): void {
     const [live, route] = [recording.current(), follow.route()];
-    if (!aim?.holdsFor(live, route)) aim = route && alongRoute(route, follow);
+    if (!aim?.holdsFor(live, route)) aimAt(route);
     // It holds the graphs of its tiles, and one ride's allowance with the provider.
     if (!live && !aim && !asking.isLocked()) pathfinder = null;
     if (follow.current()?.isCatchingUp || live?.isTrackLoading) return;
@@ -104,10 +117,12 @@ export function createGuidance(
     async backToStart() {
       const turnabout = turnaboutOf(recording.current());
       await follow.stop();
-      await ask(async (finder) => void (aim = await homeward(turnabout, finder)));
+      aim = homeward(turnabout);
+      const question = aim.takeQuestion(recording.current());
+      await Promise.all([question && ask(question), remember(turnabout)]);
     },
     endBackToStart() {
-      if (aim?.isHomeward) aim = null;
+      if (aim?.isHomeward) aimAt(null);
       update();
     },
   };

@@ -33,6 +33,8 @@ const PLACES =
 const PLACES_IN_BOUNDS = `${PLACES}
   WHERE lat BETWEEN ? AND ? AND (lon - ? + ${360 * UNITS_PER_DEGREE}) % ${360 * UNITS_PER_DEGREE} <= ?`;
 
+const NAME_MATCHES = 'name GLOB ?';
+
 type PlaceRow = [lat: number, lon: number, name: string, country: string, population: number];
 
 /** Opens the gazetteer on first use, and again after a failure to open it. */
@@ -68,7 +70,7 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
     async named(text, near, limit) {
       if (text.trim() === '') return [];
       const patterns = anySpellingOf(text.trim()).map((pattern) => `${pattern}*`);
-      const isNamed = patterns.map(() => 'name GLOB ?').join(' OR ');
+      const isNamed = patterns.map(() => NAME_MATCHES).join(' OR ');
       const towns = await select(
         `${PLACES} WHERE population > 0 AND (${isNamed}) ORDER BY population DESC LIMIT ?`,
         [...patterns, TOWNS_WEIGHED],

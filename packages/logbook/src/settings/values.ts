@@ -33,6 +33,8 @@ export interface SettingValues {
   readonly serverUrl: string | null;
   /** The sign-in code that the rider has gone to look for. */
   readonly codeSent: { readonly email: string; readonly atMs: number } | null;
+  /** Where in which ride the rider chose Back to start, so that it outlasts a relaunch. */
+  readonly turnabout: { readonly rideId: string; readonly pointCount: number } | null;
 }
 
 /** What the device's region suggests until the rider chooses. */
@@ -54,5 +56,6 @@ export function defaultSettings(region: Region): SettingValues {
     videosOnMobileData: false,
     serverUrl: null,
     codeSent: null,
+    turnabout: null,
   };
 }

@@ -245,3 +245,20 @@ test('a failure in guidance costs the recording nothing', async (t) => {
   assertNear(distanceM, 300, 15);
   assert.equal(storageProblem, null);
 });
+
+test('Back to start outlasts a kill, also without a map, until the rider ends it', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  provider.stop();
+  await setOff(device);
+  await ride(device, corners('0,0 900,0'));
+  await device.logbook.guidance.backToStart();
+  await ride(device, corners('900,0 600,0'));
+  await (await device.relaunch()).recording.carryOn();
+  await ride(device, corners('600,0 400,0'));
+  assertNear(device.logbook.guidance.current().homeward.remainingM, 400, 30);
+  device.logbook.guidance.endBackToStart();
+  await ride(device, corners('400,0 350,0'));
+  await (await device.relaunch()).recording.carryOn();
+  await ride(device, corners('350,0 300,0'));
+  assert.equal(device.logbook.guidance.current().homeward, null);
+});
