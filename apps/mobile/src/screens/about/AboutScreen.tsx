@@ -50,7 +50,7 @@ const credits = () => [
   { title: 'VersaTiles', subtitle: i18n.t('Map tiles'), url: 'https://versatiles.org' },
   {
     title: i18n.t('Terrain Tiles'),
-    subtitle: i18n.t('By Mapzen, from USGS, Copernicus and other surveys'),
+    subtitle: i18n.t('By Mapzen, from USGS, NOAA, Copernicus and other surveys'),
     url: 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md',
   },
   { title: 'GeoNames', subtitle: i18n.t('Place names, CC BY 4.0'), url: 'https://www.geonames.org' },
