@@ -33,7 +33,7 @@ const PLACES =
 const PLACES_IN_BOUNDS = `${PLACES}
   WHERE lat BETWEEN ? AND ? AND (lon - ? + ${360 * UNITS_PER_DEGREE}) % ${360 * UNITS_PER_DEGREE} <= ?`;
 
-const NAME_MATCHES = 'name GLOB ?';
+const TOWNS_NAMED = `${PLACES} WHERE population > 0 AND name GLOB ? ORDER BY population DESC LIMIT ?`;
 
 type PlaceRow = [lat: number, lon: number, name: string, country: string, population: number];
 
@@ -69,12 +69,9 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
 
     async named(text, near, limit) {
       if (text.trim() === '') return [];
-      const patterns = anySpellingOf(text.trim()).map((pattern) => `${pattern}*`);
-      const isNamed = patterns.map(() => NAME_MATCHES).join(' OR ');
-      const towns = await select(
-        `${PLACES} WHERE population > 0 AND (${isNamed}) ORDER BY population DESC LIMIT ?`,
-        [...patterns, TOWNS_WEIGHED],
-      );
+      const towns: Place[] = [];
+      for (const pattern of anySpellingOf(text.trim()))
+        towns.push(...(await select(TOWNS_NAMED, [`${pattern}*`, TOWNS_WEIGHED])));
       const weightOf = (town: Place): number =>
         town.population / (1 + (near ? distanceBetweenM(near, town) / NEARBY_M : 0)) ** 2;
       return towns.sort((a, b) => weightOf(b) - weightOf(a)).slice(0, limit);
