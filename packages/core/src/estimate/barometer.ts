@@ -75,46 +75,100 @@ export function latestHeightM({ elevM, pressureHPa, length }: Track): number | n
   return known > 0 ? sumM / known + (hasAir ? airAt(length - 1) : 0) : null;
 }
 
+/** The barometer's known heights in a row, each with the point of the track that it was read at. */
+interface Readings {
+  readonly points: Int32Array;
+  readonly timeMs: Float64Array;
+  readonly rawM: Float64Array;
+}
+
 /** The barometer's heights without its noise, gusts, and the steps that a door makes. Unknown where it was silent. */
 function* calmedHeightSteps(
   track: Track,
   pressureHPa: Float64Array,
   timeMs: Float64Array,
 ): Steps<Float64Array> {
-  const { length } = track;
-  const rawM = new Float64Array(length);
-  yield* inSteps({ start: 0, end: length }, (from, to) => {
-    for (let i = from; i < to; i++) rawM[i] = pressureHeightM(pressureHPa[i]);
+  const readings = yield* readingSteps(pressureHPa, timeMs);
+  const calmM = yield* withoutJoltSteps(track, readings);
+  const heightsM = new Float64Array(track.length).fill(NaN);
+  yield* inSteps({ start: 0, end: calmM.length }, (from, to) => {
+    for (let i = from; i < to; i++) heightsM[readings.points[i]] = calmM[i];
   });
-  const trendFrom = (index: number, step: 1 | -1): number => {
-    let other = index;
-    while (Math.abs(timeMs[other + step] - timeMs[index]) <= TREND_MS && rawM[other + step] > -Infinity)
-      other += step;
-    return (rawM[other] - rawM[index]) / (timeMs[other] - timeMs[index]);
+  return yield* meanSteps(heightsM, timeMs, NOISE_OVER_MS);
+}
+
+/** Leaves missing readings out, so that one can hide neither a jolt nor the return from it. */
+function* readingSteps(pressureHPa: Float64Array, pointTimeMs: Float64Array): Steps<Readings> {
+  const { length } = pressureHPa;
+  const [points, timeMs, rawM] = [new Int32Array(length), new Float64Array(length), new Float64Array(length)];
+  let count = 0;
+  yield* inSteps({ start: 0, end: length }, (from, to) => {
+    for (let i = from; i < to; i++) {
+      const heightM = pressureHeightM(pressureHPa[i]);
+      if (heightM !== heightM) continue;
+      points[count] = i;
+      timeMs[count] = pointTimeMs[i];
+      rawM[count++] = heightM;
+    }
+  });
+  return {
+    points: points.subarray(0, count),
+    timeMs: timeMs.subarray(0, count),
+    rawM: rawM.subarray(0, count),
   };
+}
+
+interface Change {
+  readonly riseM: number;
+  readonly spanMs: number;
+}
+
+/** In metres per millisecond. A few readings close together show noise and no trend, so they count for little. */
+function trendOf(...changes: Change[]): number {
+  const total = (key: keyof Change): number => changes.reduce((sum, change) => sum + change[key], 0);
+  return total('riseM') / Math.max(total('spanMs'), TREND_MS / 2);
+}
+
+function* withoutJoltSteps(track: Track, { points, timeMs, rawM }: Readings): Steps<Float64Array> {
+  const { length } = rawM;
+  const calmM = rawM.slice();
   const isJolt = (i: number, trend: number): boolean => {
     const stepMs = timeMs[i] - timeMs[i - 1];
     const excessM = Math.abs(rawM[i] - rawM[i - 1] - trend * stepMs) - JOLT.metres;
-    return stepMs < TREND_MS && excessM > 0 && excessM > JOLT.grade * metresBetween(track, i - 1, i);
+    return (
+      stepMs < TREND_MS &&
+      excessM > 0 &&
+      excessM > JOLT.grade * metresBetween(track, points[i - 1], points[i])
+    );
+  };
+  // A trend is taken from calm readings only, or one jolt would be mistaken for a slope and leave a step behind.
+  const changeBefore = (index: number): Change => {
+    let start = index;
+    while (timeMs[index] - timeMs[start - 1] < TREND_MS) start--;
+    return { riseM: calmM[index] - calmM[start], spanMs: timeMs[index] - timeMs[start] };
+  };
+  const changeAfter = (index: number, trend: number): Change => {
+    let end = index;
+    while (timeMs[end + 1] - timeMs[index] < TREND_MS && !isJolt(end + 1, trend)) end++;
+    return { riseM: rawM[end] - rawM[index], spanMs: timeMs[end] - timeMs[index] };
   };
 
-  const calmM = rawM.slice();
   let [next, offsetM] = [1, 0];
   yield* inSteps({ start: 1, end: length }, (_, to) => {
     for (; next < to; next++) {
       calmM[next] -= offsetM;
-      if (!isJolt(next, 0) || !isJolt(next, trendFrom(next - 1, -1) || 0)) continue;
+      if (!isJolt(next, 0) || !isJolt(next, trendOf(changeBefore(next - 1)))) continue;
       // A gust builds up for a moment before it jolts.
       let first = next - 1;
-      while (timeMs[next] - timeMs[first - 1] <= NOISE_OVER_MS && calmM[first - 1] > -Infinity) first--;
-      const trend = trendFrom(first, -1) || 0;
+      while (timeMs[next] - timeMs[first - 1] <= NOISE_OVER_MS) first--;
+      const before = changeBefore(first);
+      const trend = trendOf(before);
       let [last, joltedAtMs] = [next, timeMs[next]];
       while (timeMs[last + 1] <= Math.min(joltedAtMs + SETTLES_MS, timeMs[next] + 3 * SETTLES_MS)) {
-        if (!(rawM[last + 1] > -Infinity)) break;
         if (isJolt(++last, trend)) joltedAtMs = timeMs[last];
       }
       const spanMs = timeMs[last] - timeMs[first];
-      const expectedM = ((trend + (trendFrom(last, 1) || trend)) / 2) * spanMs;
+      const expectedM = trendOf(before, changeAfter(last, trend)) * spanMs;
       const leftM = rawM[last] - offsetM - calmM[first] - expectedM;
       if (Math.abs(leftM) >= LASTING_M) offsetM += leftM;
       const riseM = rawM[last] - offsetM - calmM[first];
@@ -123,5 +177,5 @@ function* calmedHeightSteps(
       next = last;
     }
   });
-  return yield* meanSteps(calmM, timeMs, NOISE_OVER_MS);
+  return calmM;
 }

@@ -4,6 +4,7 @@ import { computeFigures } from '../../src/figures/figures.ts';
 import { TrackBuilder } from '../../src/track/builder.ts';
 import { assertNear } from '../support/near.ts';
 import { LANDS, phoneRide } from '../support/phone-rides.ts';
+import { seededRandom } from '../support/random.ts';
 import { at, record, stageOf } from '../support/record.ts';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 101);
@@ -66,6 +67,20 @@ for (const [name, options, marks] of [
     }
   });
 }
+
+test('jolts among missing pressure readings leave the heights true', () => {
+  for (const seed of SEEDS) {
+    for (const missing of [0.05, 0.5]) {
+      const random = seededRandom(seed);
+      const air = () => (random() < missing ? null : random() < 0.01 ? -9 : 0);
+      const { fixes, gainM } = phoneRide({ ...TWO_HOURS, seed, air });
+      const { elevGainM, minElevM, maxElevM } = record(fixes);
+      const when = `with seed ${seed} and ${missing} missing`;
+      for (const heightM of [minElevM, maxElevM]) assertNear(heightM, LANDS.flat(), 8, when);
+      assertNear(elevGainM, gainM, 12, when);
+    }
+  }
+});
 
 test('clean heights are saved as they are, whatever accuracy is reported', () => {
   const { fixes } = phoneRide({ seconds: 900, land: LANDS.uneven, verticalAccuracyM: 10 });
