@@ -2,6 +2,7 @@ import { fileTypeFromBuffer } from 'file-type/core';
 import { v5 as uuidV5 } from 'uuid';
 import type { ByteSource } from '../formats/packing/bytes.ts';
 import type { Capture } from './capture.ts';
+import { PHOTO_EXTENSIONS, VIDEO_EXTENSIONS } from './extensions.ts';
 import { readPhotoCapture } from './photo-capture.ts';
 
 export interface MediaFormat {
@@ -9,8 +10,6 @@ export interface MediaFormat {
   readonly extension: string;
 }
 
-const PHOTO_EXTENSIONS = ['jpg', 'png', 'apng', 'heic', 'avif', 'webp', 'gif', 'tif', 'dng'];
-const VIDEO_EXTENSIONS = ['mp4', 'm4v', 'mov', 'webm', 'mkv', '3gp'];
 const SNIFFED_BYTES = 4100;
 
 /** Told by content, never by name. Null for what is neither a photo nor a video. */

@@ -1,6 +1,7 @@
 import { isListedAsOtherSport } from '@bike/core/archive/activity-kind';
 import { readStravaTable } from '@bike/core/archive/strava-table';
 import type { Listing } from '@bike/core/archive/strava-table';
+import { hasMediaName } from '@bike/core/media/extensions';
 import type { Pace } from '@bike/core/pace';
 import { RiderError } from '../../errors.ts';
 import { baseNameOf, folderOf, readEntry } from './entry.ts';
@@ -9,7 +10,8 @@ import { MAX_TABLE_BYTES } from './limits.ts';
 import { failedTask } from './task.ts';
 import type { Plan, Verdict } from './task.ts';
 
-const TRACK_NAME = /\.(gpx|fit|tcx|km[lz])(\.gz)?$/i;
+/** What an export holds beside its tracks. Any other picked file is read as a track, so that the report accounts for it. */
+const isTableOrMedia = ({ name }: Entry): boolean => baseNameOf(name).endsWith('.csv') || hasMediaName(name);
 
 /**
  * Adds Strava's bulk export to the plan: the `whole` of it from a ZIP, or files `picked` from an unpacked one.
@@ -27,7 +29,7 @@ export async function planStravaExport(
   const tracksIn = (folder: string): Entry[] =>
     entries.filter(({ name }) => name.startsWith(root + folder) && !baseNameOf(name).startsWith('.'));
   const activities =
-    extent === 'whole' ? tracksIn('activities/') : entries.filter(({ name }) => TRACK_NAME.test(name));
+    extent === 'whole' ? tracksIn('activities/') : entries.filter((entry) => !isTableOrMedia(entry));
   if (activities.length === 0) return entries;
   const byBaseName = new Map(
     entries.filter(({ name }) => name.startsWith(root)).map((entry) => [baseNameOf(entry.name), entry]),

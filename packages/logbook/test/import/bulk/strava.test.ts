@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bytesSource } from '@bike/core/formats/packing/bytes';
 import { zipEntries } from '@bike/core/formats/packing/zip';
+import { stravaGpx } from '@bike/core/testing/route-files';
 import { importAll, offer, offerContent, tripsOf } from '../../support/archives.ts';
 import { openDevice } from '../../support/device.ts';
 import { memoryFile } from '../../support/media-ports.ts';
@@ -119,6 +120,24 @@ test('an export that was unpacked imports too: packed again in its folder, or pi
   );
   assert.deepEqual([total, await namesOf(picked)], [2, STRAVA_OUTCOME.names.slice(0, 2)]);
   assert.equal((await picked.logbook.trips.media((await tripsOf(picked))[0].id)).length, 1);
+});
+
+test('every file that is picked with activities.csv is imported or reported, except tables and media', async (t) => {
+  const device = await openDevice(t);
+  const { results } = await importAll(device.logbook, [
+    offerContent('activities.csv', stravaEntries()['activities.csv']),
+    ...['a.gpx', 'b.xml', 'c', 'd.txt'].map((name, day) => offerContent(name, stravaGpx(trackOfDay(day)))),
+    offerContent('letter.pdf', 'Dear rider'),
+    offerContent('profile.csv', 'Name'),
+    offerContent('other.JPG', 'A photo of another ride'),
+  ]);
+  assert.deepEqual(results.map(({ fileName, title, outcome }) => `${fileName ?? title}: ${outcome}`).sort(), [
+    'a.gpx: imported',
+    'b.xml: imported',
+    'c: imported',
+    'd.txt: imported',
+    'letter.pdf: failed',
+  ]);
 });
 
 for (const without of ['nothing', 'activities.csv']) {
