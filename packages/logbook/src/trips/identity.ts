@@ -6,7 +6,13 @@ import { z } from 'zod';
 import { checksumOf } from './checksum.ts';
 
 /** A part of one outing, up to but without `to`: in milliseconds for a ride, and from 0 to 1 where it has no times. */
-const stretchSchema = z.object({ outing: z.string().max(100), from: z.number(), to: z.number() });
+const stretchSchema = z.object({
+  outing: z.string().max(100),
+  /** For an outing of a file that holds several: the outing that the whole file is, where it was saved undivided. */
+  partOf: z.string().max(100).optional(),
+  from: z.number(),
+  to: z.number(),
+});
 
 /**
  * The riding that a trip stands for. The same file gives the same outing on every device, and a repair shares its
@@ -69,21 +75,23 @@ export function newIdentity(track: Track, times: Times): RideIdentity {
   return allOf(isTimed(times) ? timedOuting(positionOf(track, 0), times) : untimedOuting(track));
 }
 
+function outingOfRide(track: Track): Stretch | null {
+  const times = extentOf(track.timeMs);
+  return (
+    times && timedOuting(positionOf(track, 0), { kind: 'ride', startedAtMs: times.min, endedAtMs: times.max })
+  );
+}
+
 /**
- * Shares a ride's identity out among the parts of its track, as a split would, so that it is the same riding whether
- * they become one trip or several. Null where there is nothing to share.
+ * Each part of a ride's track is the outing that it would be in a file of its own, so that it is the same riding
+ * whether the parts become one trip or several, or come one by one. Null where there is nothing to divide.
  */
 export function stretchesOfParts(whole: Track, parts: readonly Track[]): Stretch[] | null {
-  const times = extentOf(whole.timeMs);
-  const spans = parts.flatMap(({ timeMs }) => extentOf(timeMs) ?? []);
-  if (!times || parts.length < 2 || spans.length < parts.length) return null;
-  const all = timedOuting(positionOf(whole, 0), {
-    kind: 'ride',
-    startedAtMs: times.min,
-    endedAtMs: times.max,
-  });
-  const starts = spans.map(({ min }) => min).sort((a, b) => a - b);
-  return spans.map(({ min, max }) => ({ ...all, from: min, to: starts.find((ms) => ms > max) ?? all.to }));
+  if (parts.length < 2) return null;
+  const all = outingOfRide(whole);
+  const outings = parts.flatMap((part) => outingOfRide(part) ?? []);
+  if (!all || outings.length < parts.length) return null;
+  return outings.map((each) => ({ ...each, partOf: all.outing }));
 }
 
 /** A trip that has none stored is an outing of its own. Without times, its columns do not tell it from another. */
@@ -93,7 +101,11 @@ export function identityOf(trip: Identifiable): RideIdentity {
   return allOf(isTimed(trip) ? timedOuting(start, trip) : { outing: trip.id, from: 0, to: 1 });
 }
 
-const meet = (a: Stretch, b: Stretch): boolean => a.outing === b.outing && a.from < b.to && b.from < a.to;
+/** The outings that a stretch lies in. */
+export const namesOf = ({ outing, partOf }: Stretch): string[] => (partOf ? [outing, partOf] : [outing]);
+
+const meet = (a: Stretch, b: Stretch): boolean =>
+  a.from < b.to && b.from < a.to && namesOf(a).some((name) => namesOf(b).includes(name));
 const isSome = ({ from, to }: Stretch): boolean => from < to;
 
 export function overlap(a: RideIdentity, b: RideIdentity): boolean {

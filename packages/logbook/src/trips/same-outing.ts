@@ -4,7 +4,7 @@ import { stampAfter } from '../clock.ts';
 import type { Clock } from '../clock.ts';
 import type { Reader } from '../db/database.ts';
 import { checksumOf } from './checksum.ts';
-import { identityOf, overlap } from './identity.ts';
+import { identityOf, namesOf, overlap } from './identity.ts';
 import type { RideIdentity } from './identity.ts';
 import { trips } from './schema.ts';
 import type { Trip } from './trip.ts';
@@ -15,15 +15,16 @@ const LONGEST_OUTING_MS = 30 * DAY_MS;
 /** The trips that stand for some of the same riding, those in Recently deleted included. */
 export async function overlappingTrips(db: Reader, identity: RideIdentity): Promise<Trip[]> {
   const found = new Map<string, Trip>();
-  for (const { outing, from, to } of identity.stretches) {
+  for (const stretch of identity.stretches) {
+    const isNamed = namesOf(stretch).map((name) => sql`instr(${trips.identity}, ${name}) > 0`);
     const mayBeUnstored = or(
       eq(trips.kind, 'route'),
-      between(trips.startedAtMs, from - LONGEST_OUTING_MS, to),
+      between(trips.startedAtMs, stretch.from - LONGEST_OUTING_MS, stretch.to),
     );
     const candidates = db
       .select({ rowid: sql`rowid` })
       .from(trips)
-      .where(or(sql`instr(${trips.identity}, ${outing}) > 0`, and(isNull(trips.identity), mayBeUnstored)));
+      .where(or(...isNamed, and(isNull(trips.identity), mayBeUnstored)));
     for (const trip of await db
       .select()
       .from(trips)
@@ -53,7 +54,7 @@ export async function chosenIdentity(
   const isSecondCopy = replaces.length === 0 && others.some((other) => other.deletedAtMs === null);
   const renamed = (outing: string): string => `${trip.id}-${checksumOf([outing, chosenAtMs]).toString(36)}`;
   const stretches = own.stretches.map((each) =>
-    isSecondCopy ? { ...each, outing: renamed(each.outing) } : each,
+    isSecondCopy ? { outing: renamed(each.outing), from: each.from, to: each.to } : each,
   );
   return { stretches, chosenAtMs };
 }

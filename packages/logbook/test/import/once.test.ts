@@ -238,7 +238,8 @@ for (const trimsAgain of [false, true]) {
   });
 }
 
-const tour = () => gpx(joinTracks([0, 3, 4].map((day) => trackOfDay(day, 400))));
+const tourTrack = () => joinTracks([0, 3, 4].map((day) => trackOfDay(day, 400)));
+const tour = () => gpx(tourTrack());
 const pointsOn = async (device) => (await tripsOf(device)).reduce((sum, trip) => sum + trip.pointCount, 0);
 
 for (const joinsFirst of [false, true]) {
@@ -286,3 +287,38 @@ for (const wasBackedUp of [true, false]) {
     if (wasBackedUp) assert.equal((await tripsOf(a)).length, 1);
   });
 }
+
+for (const days of [[3], [0, 3, 4]])
+  for (const joinOutings of [false, true])
+    for (const winner of ['tour', 'days'])
+      test(`days ${days} count once from their own files and from a tour ${joinOutings ? 'as one trip' : 'in outings'}, with the ${winner} backed up first`, async (t) => {
+        const cloud = await openCloud(t);
+        const [a, b] = [await cloud.device(), await cloud.device()];
+        await importAll(a.logbook, tour(), { joinOutings });
+        for (const day of days) await importAll(b.logbook, gpx(trackOfDay(day, 400)));
+        for (const device of winner === 'tour' ? [a, b] : [b, a]) {
+          await device.logbook.backup.sync.restore();
+          await settle(device);
+          await device.logbook.backup.sync.backUpAll();
+          await settle(device);
+        }
+        for (const device of [a, b, a, b]) await settle(device);
+        assert.deepEqual([await pointsOn(a), await pointsOn(b)], [1200, 1200]);
+      });
+
+for (const winner of ['whole', 'outings'])
+  test(`a tour that was saved whole without an identity counts once beside its outings, with the ${winner} backed up first`, async (t) => {
+    const cloud = await openCloud(t);
+    const [a, b] = [await cloud.device(), await cloud.device()];
+    const { draft } = await previewOf(a.logbook, stravaGpx(tourTrack()));
+    await a.logbook.trips.add({ ...draft, identity: undefined });
+    await importAll(b.logbook, tour());
+    for (const device of winner === 'whole' ? [a, b] : [b, a]) {
+      await device.logbook.backup.sync.restore();
+      await settle(device);
+      await device.logbook.backup.sync.backUpAll();
+      await settle(device);
+    }
+    for (const device of [a, b, a, b]) await settle(device);
+    assert.deepEqual([await pointsOn(a), await pointsOn(b)], [1200, 1200]);
+  });

@@ -5,7 +5,7 @@ import type { Reader, Transaction } from '../../db/database.ts';
 import { pacer } from '../../pace.ts';
 import { planRepair } from '../../repair/plans.ts';
 import { isKept } from '../../trips/conditions.ts';
-import { identityOf, isTimed, overlap, without } from '../../trips/identity.ts';
+import { identityOf, isTimed, namesOf, overlap, without } from '../../trips/identity.ts';
 import type { RideIdentity, Stretch } from '../../trips/identity.ts';
 import type { MediaItem } from '../../trips/media-item.ts';
 import type { PreparedTrip } from '../../trips/prepare.ts';
@@ -39,7 +39,7 @@ export async function settleDoubles(session: SyncSession): Promise<void> {
 
   const staying = new Map<string, Contender[]>();
   for (const trip of all.sort(byRank)) {
-    const outings = new Set(trip.identity.stretches.map(({ outing }) => outing));
+    const outings = new Set(trip.identity.stretches.flatMap(namesOf));
     const rivals = new Set([...outings].flatMap((outing) => staying.get(outing) ?? []));
     const winners = [...rivals].filter((other) => areDoubles(trip, other));
     const left = winners.length > 0 ? await giveWay(session, trip, winners) : trip;
@@ -131,7 +131,11 @@ async function prepareRest(
   const pace = pacer({ signal });
   const whole = await trips.whole(trip.id, pace);
   const { timeMs, length } = whole.ride.track;
-  const ranges = rangesOutside(timeMs ?? [], identity.stretches);
+  // The night between two outings holds no riding, though it ends on the next one's first point.
+  const ridden = identity.stretches.filter(({ from, to }) =>
+    timeMs?.some((atMs) => atMs >= from && atMs < to),
+  );
+  const ranges = rangesOutside(timeMs ?? [], ridden);
   if (ranges.some(({ start, end }) => end - start === length)) return null;
   const { results, problem } = planRepair(whole, { type: 'cut', ranges });
   return problem ? null : trips.prepare({ ...results[0].draft, identity }, pace);
