@@ -113,7 +113,10 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
             variant="floating"
             label={follow ? i18n.t('Recentre the map') : i18n.t('Show the whole route')}
             icon={follow ? LocateFixed : Scan}
-            onPress={camera.recentre}
+            onPress={() => {
+              props.onRecentre?.();
+              camera.recentre();
+            }}
           />
         )}
       </View>

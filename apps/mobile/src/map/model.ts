@@ -118,4 +118,6 @@ export interface MapContent {
   /** Where the map looks, from its first frame on. An engine reports only once it has moved. */
   readonly cameraRef?: Ref<Camera>;
   readonly onCameraSettled?: (camera: Camera) => void;
+  /** The rider asks for `fit` or `follow` again. */
+  readonly onRecentre?: () => void;
 }

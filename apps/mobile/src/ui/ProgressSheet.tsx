@@ -5,15 +5,21 @@ import { Sheet } from './Sheet';
 
 export interface Progress {
   readonly title: string;
+  /** Stands over the bar. */
+  readonly note?: string;
   readonly fraction: number | null;
   readonly onCancel: () => void;
 }
 
-export function ProgressSheet({ title, fraction, onCancel }: Progress): ReactElement {
+export function ProgressSheet({ title, note, fraction, onCancel }: Progress): ReactElement {
   return (
     // A stray tap must not leave the work half done.
     <Sheet title={title} onClose={() => undefined}>
-      <ProgressBar label={i18n.t('Cancel keeps what is done')} fraction={fraction} onCancel={onCancel} />
+      <ProgressBar
+        label={note ?? i18n.t('Cancel keeps what is done')}
+        fraction={fraction}
+        onCancel={onCancel}
+      />
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ export interface Dialogs {
     render: (onAnswer: (answer: Answer) => void) => ReactElement,
   ) => Promise<Answer>;
   /** Shows progress and Cancel once `work` turns out to be long, over any other dialog. False when cancelled. */
-  showProgress: (title: string, work: (job: Job) => Promise<unknown>) => Promise<boolean>;
+  showProgress: (title: string, work: (job: Job) => Promise<unknown>, note?: string) => Promise<boolean>;
 }
 
 interface OpenDialog {
@@ -68,13 +68,13 @@ function createDialogs(
       ask<string | null>(options.title, null, (onAnswer) => <PromptSheet {...options} onAnswer={onAnswer} />),
     choose: <Value,>(options: ChooseOptions<Value>) =>
       ask<Value | null>(options.title, null, (onAnswer) => <ChooseSheet {...options} onAnswer={onAnswer} />),
-    async showProgress(title, work) {
+    async showProgress(title, work, note) {
       const controller = new AbortController();
       const onCancel = (): void => controller.abort();
       try {
         await work({
           signal: controller.signal,
-          onProgress: (progress) => setProgress({ title, fraction: fractionOf(progress), onCancel }),
+          onProgress: (progress) => setProgress({ title, note, fraction: fractionOf(progress), onCancel }),
         });
         return true;
       } catch (error) {

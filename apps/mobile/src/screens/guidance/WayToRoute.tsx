@@ -1,5 +1,4 @@
-import { headingOf } from '@bike/core/follow/line';
-import { distanceBetweenM, RADIANS_PER_DEGREE } from '@bike/core/geo/distance';
+import { distanceBetweenM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
 import { positionOf } from '@bike/core/track/track';
 import { i18n } from '@bike/messages/i18n';
@@ -9,9 +8,9 @@ import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
 import { useFollowing } from '../follow/use-following';
+import { compassPoint } from '../routes/compass-point';
 
 const AT_THE_START_M = 50;
-const POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 
 /** Before Start: where the chosen route begins, as the crow flies. */
 export function WayToRoute({ position }: { position: LatLon }): ReactElement | null {
@@ -21,13 +20,12 @@ export function WayToRoute({ position }: { position: LatLon }): ReactElement | n
   if (!route) return null;
   const start = positionOf(route.line, 0);
   const awayM = distanceBetweenM(position, start);
-  const eighths = Math.round(headingOf(position, start) / RADIANS_PER_DEGREE / 45);
   const message =
     awayM < AT_THE_START_M
       ? i18n.t('You are at the start of the route.')
       : i18n.t(
           'The route starts {distance} to the {point, select, n {north} ne {north-east} e {east} se {south-east} s {south} sw {south-west} w {west} other {north-west}}. You can join it anywhere.',
-          { distance: format.shortDistance(awayM), point: POINTS.at(eighths) },
+          { distance: format.shortDistance(awayM), point: compassPoint(position, start) },
         );
   return <Banner icon={Compass} message={message} />;
 }

@@ -1,118 +1,110 @@
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Planner } from '@bike/logbook/routes/planner';
+import { wordProblem } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { PROFILE_NAMES } from '@bike/routing/profiles';
-import { closeLoop, isLoop, reverse, withProfile } from '@bike/routing/sketch';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Ruler from 'lucide-react-native/icons/ruler';
+import { addPoint, withProfile } from '@bike/routing/sketch';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { MapLayout } from '../../ui/MapLayout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { space } from '../../ui/theme';
+import { EnlargeButton } from '../trip-detail/EnlargeButton';
+import { PlanDetails } from './PlanDetails';
+import { PlanHeadline } from './PlanHeadline';
 import { PlanMap } from './PlanMap';
-import { PlanSummary } from './PlanSummary';
+import { PlanTools } from './PlanTools';
 import { RoundTripButton } from './RoundTripButton';
 import { TownSearch } from './TownSearch';
 import { usePlanView } from './use-plan-view';
 import { useSavePlan } from './use-save-plan';
 
-const MAP_SHARE = 0.44;
+const MAP_SHARES = { usual: 0.44, enlarged: 0.62 };
 
 export function PlanEditor({ planner }: { planner: Planner }): ReactElement {
   const plan = useSyncExternalStore(planner.subscribe, planner.current);
-  const { sketch } = plan;
+  const { sketch, route, problem, isBusy } = plan;
   const [drawing, setDrawing] = useState<'routed' | 'straight'>('routed');
   const [isSearching, setSearching] = useState(false);
-  const view = usePlanView(sketch);
+  const [isMapLarge, setMapLarge] = useState(false);
+  const view = usePlanView(plan);
   const save = useSavePlan(planner, plan.canUndo && sketch.links.length > 0);
-  const start: LatLon | null = sketch.points[0] ?? view.position;
+  const { position } = view;
+  const start: LatLon | null = sketch.points[0] ?? position;
   const profileNames = {
     quiet: i18n.t('Quiet'),
     road: i18n.t('Road'),
     gravel: i18n.t('Gravel'),
     shortest: i18n.t('Shortest'),
   };
-  const tool = { variant: 'secondary' } as const;
 
   return (
     <MapLayout
-      mapShare={MAP_SHARE}
+      mapShare={isMapLarge ? MAP_SHARES.enlarged : MAP_SHARES.usual}
       map={
         <PlanMap
           key={view.key}
           {...{ planner, plan, drawing, view }}
           controls={
-            <IconButton
-              variant="floating"
-              icon={Search}
-              label={i18n.t('Find a town')}
-              onPress={() => setSearching(true)}
-            />
+            <>
+              <IconButton
+                variant="floating"
+                icon={Search}
+                label={i18n.t('Find a town')}
+                onPress={() => setSearching(true)}
+              />
+              <EnlargeButton isLarge={isMapLarge} onChange={setMapLarge} />
+            </>
           }
         />
       }
       footer={
-        <Button
-          label={i18n.t('Save route')}
-          disabled={!plan.route || plan.isBusy}
-          busy={save.isBusy}
-          onPress={save.run}
-        />
+        sketch.links.length === 0 ? (
+          <RoundTripButton {...{ planner, start }} onChosen={view.showChosen} />
+        ) : (
+          <Button
+            label={i18n.t('Save route')}
+            disabled={!route || isBusy}
+            busy={save.isBusy}
+            onPress={save.run}
+          />
+        )
       }
     >
       <View style={styles.top}>
-        <View style={styles.tools}>
-          <IconButton
-            {...tool}
-            icon={Undo2}
-            label={i18n.t('Undo')}
-            disabled={!plan.canUndo}
-            onPress={() => void planner.undo()}
+        {problem ? (
+          <Banner
+            tone="warning"
+            message={wordProblem(problem)}
+            action={{ label: i18n.t('Try again'), onPress: () => void planner.retry() }}
           />
-          <IconButton
-            {...tool}
-            icon={Redo2}
-            label={i18n.t('Redo')}
-            disabled={!plan.canRedo}
-            onPress={() => void planner.redo()}
-          />
-          <IconButton
-            {...tool}
-            icon={ArrowLeftRight}
-            label={i18n.t('Reverse the route')}
-            disabled={sketch.links.length === 0}
-            onPress={() => void planner.edit(reverse)}
-          />
-          <IconButton
-            {...tool}
-            icon={RefreshCw}
-            label={i18n.t('Close the loop')}
-            disabled={sketch.links.length === 0 || isLoop(sketch)}
-            onPress={() => void planner.edit((now) => closeLoop(now, drawing))}
-          />
-          <IconButton
-            icon={Ruler}
-            variant={drawing === 'straight' ? 'tinted' : 'secondary'}
-            label={drawing === 'straight' ? i18n.t('Draw along ways') : i18n.t('Draw straight lines')}
-            onPress={() => setDrawing(drawing === 'straight' ? 'routed' : 'straight')}
-          />
-        </View>
+        ) : (
+          <PlanHeadline plan={plan} isLost={view.isWorld} />
+        )}
+        <PlanTools {...{ planner, plan, drawing }} onDrawing={setDrawing} />
         <SegmentedControl
           label={i18n.t('Kind of route')}
           options={PROFILE_NAMES.map((value) => ({ value, label: profileNames[value] }))}
           value={sketch.profile}
           onChange={(profile) => void planner.edit((now) => withProfile(now, profile))}
         />
-        <PlanSummary {...{ planner, plan }} />
-        {sketch.links.length === 0 && <RoundTripButton {...{ planner, start }} onChosen={view.showAll} />}
+        {route && <PlanDetails {...{ route, isBusy }} onFetchTerrain={() => void planner.fetchTerrain()} />}
+        {position && sketch.points.length === 0 && (
+          <Button
+            label={i18n.t('Start where I am')}
+            icon={LocateFixed}
+            variant="secondary"
+            onPress={() =>
+              void planner.edit((now) => addPoint(now, { lat: position.lat, lon: position.lon }, drawing))
+            }
+          />
+        )}
       </View>
       {isSearching && (
         <TownSearch
@@ -128,6 +120,5 @@ export function PlanEditor({ planner }: { planner: Planner }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.md, marginTop: -space.xs },
-  tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  top: { gap: space.sm, marginTop: -space.sm },
 });

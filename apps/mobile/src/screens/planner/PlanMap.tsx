@@ -120,6 +120,7 @@ export function PlanMap({ planner, plan, drawing, view, controls }: PlanMapProps
             : markers
         }
         fit={view.fit}
+        onRecentre={view.showAll}
         cameraRef={(shown) =>
           void (shown && setCamera((known) => (isSameCamera(known, shown) ? known : shown)))
         }

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { useFormat } from '../../ui/use-format';
+import { wordRoundTrip } from './round-trip-wording';
 
 const LENGTH_M = { usual: 40_000, least: 2_000, most: 200_000 };
 const THUMBNAIL_PT = 72;
@@ -49,9 +50,13 @@ export function RoundTripButton({ planner, start, onChosen }: RoundTripProps): R
     });
     if (length === null) return;
     let routes: DrawnRoute[] = [];
-    const isFound = await dialogs.showProgress(i18n.t('Finding round trips'), async (job) => {
-      routes = await planner.roundTrips(start, metresOf(length), job);
-    });
+    const isFound = await dialogs.showProgress(
+      i18n.t('Finding round trips'),
+      async (job) => {
+        routes = await planner.roundTrips(start, metresOf(length), job);
+      },
+      i18n.t('Trying each direction'),
+    );
     if (!isFound) return;
     const title = i18n.t('Choose a round trip');
     const choices = routes.map((route) => ({
@@ -66,11 +71,8 @@ export function RoundTripButton({ planner, start, onChosen }: RoundTripProps): R
               key={outline}
               leading={<RouteThumbnail path={outline} size={THUMBNAIL_PT} />}
               title={format.distance(route.distanceM)}
-              subtitle={
-                route.climbM === null
-                  ? undefined
-                  : i18n.t('{gain} of climb', { gain: format.elevation(route.climbM) })
-              }
+              subtitle={wordRoundTrip(route, format)}
+              subtitleLines={4}
               onPress={() => onAnswer(route)}
             />
           ))}

@@ -14,7 +14,7 @@ export interface Grip extends ScreenPoint {
 export const GRIP_PT = { point: 44, line: 24 };
 const MOST_LINE_GRIPS = 120;
 /** The map's own buttons stand in its top right corner. */
-const CONTROLS_PT = { width: 80, height: 130 };
+const CONTROLS_PT = { width: 80, height: 180 };
 
 /** Those in view, the points last so that they lie on top. */
 export function gripsOf(

@@ -3,7 +3,7 @@ import type { Bounds } from '@bike/core/geo/bounds';
 import { offsetByM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
 import { allowsRecording } from '@bike/logbook/recording/readiness';
-import type { Sketch } from '@bike/routing/sketch';
+import type { Plan } from '@bike/logbook/routes/planner';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -19,8 +19,12 @@ export interface PlanView {
   readonly fit: Bounds | null;
   /** Changes when the map should leave wherever the rider has moved it. */
   readonly key: number;
+  /** Nothing tells where the rider is, so it opened on the whole world. */
+  readonly isWorld: boolean;
   readonly position: LatLon | null;
+  /** Aims `fit` at what is drawn now. */
   readonly showAll: () => void;
+  readonly showChosen: () => void;
   readonly showPlace: (place: LatLon) => void;
 }
 
@@ -32,11 +36,12 @@ const boundsOfAll = (points: readonly LatLon[]): Bounds =>
 const around = (place: LatLon): Bounds =>
   boundsOfAll([-AROUND_M, AROUND_M].map((metres) => offsetByM(place, metres, metres)));
 
-/** Its points, and the corners round what is kept of an opened line. */
-function outlineOf({ points, links }: Sketch): LatLon[] {
+/** Its points and lines, and the corners round what is kept of an opened line. */
+function outlineOf({ sketch: { points, links }, lines }: Plan): LatLon[] {
   const kept = links.flatMap((link) => (link.kind === 'kept' ? boundsOf(link.line) : []));
   return [
     ...points,
+    ...lines.flatMap((line) => line ?? []),
     ...kept.flatMap(({ south, west, north, east }) => [
       { lat: south, lon: west },
       { lat: north, lon: east },
@@ -45,7 +50,8 @@ function outlineOf({ points, links }: Sketch): LatLon[] {
 }
 
 /** Where the planner's map looks: at the opened trip, else at the rider, else where their latest trip began. It asks for no permission. */
-export function usePlanView(sketch: Sketch): PlanView {
+export function usePlanView(plan: Plan): PlanView {
+  const { sketch } = plan;
   const location = usePermissions()?.location;
   const [isFocused, riding] = [useIsFocused(), useLiveRideValue((live) => live?.lastFix ?? null)];
   const heard = usePosition(isFocused && !riding && location !== undefined && allowsRecording(location));
@@ -64,14 +70,16 @@ export function usePlanView(sketch: Sketch): PlanView {
     key: 0,
   });
   const nearby = position ?? latest;
-  if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(outlineOf(sketch)) });
+  if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(outlineOf(plan)) });
   else if (!view.fit && nearby && (position || sketch.points.length > 0))
     setView({ ...view, fit: around(nearby) });
   return {
     position,
     key: view.key,
+    isWorld: !view.fit && !nearby,
     fit: view.fit === 'all' ? null : (view.fit ?? (nearby ? around(nearby) : WORLD)),
-    showAll: () => setView(({ key }) => ({ fit: 'all', key: key + 1 })),
+    showAll: () => void (sketch.links.length > 0 && setView({ ...view, fit: 'all' })),
+    showChosen: () => setView(({ key }) => ({ fit: 'all', key: key + 1 })),
     showPlace: (place) => setView(({ key }) => ({ fit: around(place), key: key + 1 })),
   };
 }

@@ -1,6 +1,4 @@
-import { placeLabelAt } from '@bike/logbook/places/default-name';
 import type { Planner } from '@bike/logbook/routes/planner';
-import { fitName } from '@bike/logbook/trips/labels';
 import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
@@ -10,6 +8,7 @@ import type { Action } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { useFormat } from '../../ui/use-format';
+import { suggestName } from './route-name';
 
 /** Asks for a name and opens the saved route. Leaving with `isChanged` asks first. */
 export function useSavePlan(planner: Planner, isChanged: boolean): Action<[]> {
@@ -31,15 +30,11 @@ export function useSavePlan(planner: Planner, isChanged: boolean): Action<[]> {
 
   return useAction(async () => {
     const { sketch, route } = planner.current();
-    const [place, distance] = [
-      await placeLabelAt(placeNamer, sketch.points[0]),
-      format.distance(route?.distanceM, 0),
-    ];
     let tripId: string | null = null;
     await dialogs.prompt({
       title: i18n.t('Save route'),
       label: i18n.t('Name'),
-      initialValue: fitName(place ? i18n.t('{distance} from {place}', { distance, place }) : distance),
+      initialValue: await suggestName(placeNamer, sketch, format.distance(route?.distanceM, 0)),
       validate: whyNotAName,
       save: async (name) => (tripId = (await planner.save(name)).id),
     });

@@ -87,7 +87,7 @@ export function RouteSections({ trip, profile }: { trip: Trip; profile: Profile 
         rows={(guide?.cues ?? []).map((cue) => ({
           icon: TURN_ICONS[cue.kind],
           title: wordTurn(cue),
-          value: format.distance(cue.atM),
+          value: format.shortDistance(cue.atM),
         }))}
       />
     </>

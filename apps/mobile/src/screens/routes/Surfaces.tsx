@@ -9,6 +9,16 @@ import { useFormat } from '../../ui/use-format';
 /** A remainder under this is rounding. */
 const LEAST_M = 20;
 
+export function surfaceLengthsM(sections: readonly Section[]): Record<'paved' | 'unpaved' | 'walk', number> {
+  const lengthOf = (isOfSort: (section: Section) => boolean): number =>
+    sections.filter(isOfSort).reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+  return {
+    paved: lengthOf((each) => !each.isWalk && each.surface === 'paved'),
+    unpaved: lengthOf((each) => !each.isWalk && each.surface === 'unpaved'),
+    walk: lengthOf((each) => each.isWalk),
+  };
+}
+
 /** How much of a route is paved, unpaved and walked. What no section names is unknown. */
 export function Surfaces({
   sections,
@@ -19,20 +29,11 @@ export function Surfaces({
 }): ReactElement {
   const format = useFormat();
   const { colors } = useTheme();
-  const lengthOf = (isOfSort: (section: Section) => boolean): number =>
-    sections.filter(isOfSort).reduce((sum, { fromM, toM }) => sum + toM - fromM, 0);
+  const { paved, unpaved, walk } = surfaceLengthsM(sections);
   const known = [
-    {
-      label: i18n.t('Paved'),
-      color: colors.graphic,
-      metres: lengthOf((each) => !each.isWalk && each.surface === 'paved'),
-    },
-    {
-      label: i18n.t('Unpaved'),
-      color: colors.warning,
-      metres: lengthOf((each) => !each.isWalk && each.surface === 'unpaved'),
-    },
-    { label: i18n.t('Walk the bike'), color: colors.danger, metres: lengthOf((each) => each.isWalk) },
+    { label: i18n.t('Paved'), color: colors.graphic, metres: paved },
+    { label: i18n.t('Unpaved'), color: colors.warningFill, metres: unpaved },
+    { label: i18n.t('Walk the bike'), color: colors.text, metres: walk },
   ];
   const unknownM = known.reduce((rest, { metres }) => rest - metres, distanceM);
   const sorts = [

@@ -38,6 +38,9 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
   const isKept = trip.deletedAtMs === null;
   // What lies below the first screenful is drawn after it.
   const isSettled = useDeferredValue(true, false);
+  const offlineMap = isKept && !trip.isIndoor && trip.hasPlaces && (
+    <TripMapSection name={trip.name} line={digest.line} />
+  );
 
   return (
     <MapLayout
@@ -61,6 +64,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
       {isKept && trip.kind === 'route' && <FollowButton trip={trip} />}
       {isSettled && (
         <>
+          {trip.kind === 'route' && offlineMap}
           {isKept && <MediaStrip trip={trip} />}
           {hasDistance(trip) ? (
             <Charts trip={trip} profile={digest.profile} playhead={playhead} />
@@ -75,7 +79,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           {isKept && (
             <>
               {trip.kind === 'ride' && !trip.isIndoor && <FollowButton trip={trip} />}
-              {!trip.isIndoor && trip.hasPlaces && <TripMapSection name={trip.name} line={digest.line} />}
+              {trip.kind !== 'route' && offlineMap}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <NotesAndBike trip={trip} />
               <Actions trip={trip} />
