@@ -146,6 +146,7 @@ test('a round trip from a town is chosen from a few, and leaving it unsaved asks
   await choices.first().click();
   await expect(figure(page, 'Distance')).toHaveAccessibleName(/Distance: [34]\.\d km/);
   await expect(button(page, 'Close the loop')).toBeDisabled();
+  await expect(page.getByRole('img', { name: /^Point/ }).nth(3)).toBeVisible();
   await button(page, 'Overview').click();
   await button(page, 'Cancel').click();
   await expect(button(page, 'Save route')).toBeEnabled();

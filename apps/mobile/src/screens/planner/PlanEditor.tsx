@@ -66,7 +66,7 @@ export function PlanEditor({ planner }: { planner: Planner }): ReactElement {
       }
       footer={
         sketch.links.length === 0 ? (
-          <RoundTripButton {...{ planner, start }} onChosen={view.showChosen} />
+          <RoundTripButton {...{ planner, start }} onChosen={view.showLine} />
         ) : (
           <Button
             label={i18n.t('Save route')}

@@ -51,7 +51,13 @@ export function PlanMap({ planner, plan, drawing, view, controls }: PlanMapProps
   const edit = (change: (now: Sketch) => Sketch): void => void planner.edit(change);
 
   const drawn = useMemo((): MapLine[] => {
-    const waiting = lines.flatMap((line, i) => (line ? [] : [pathOf(sketch.points.slice(i, i + 2))]));
+    const waiting = sketch.links.flatMap((link, i) =>
+      lines[i]
+        ? []
+        : link.kind === 'kept'
+          ? exactPathsOf(link.line)
+          : [pathOf(sketch.points.slice(i, i + 2))],
+    );
     return [
       { id: 'plan', paths: lines.flatMap((line) => (line ? [pathOf(line)] : [])), color, width },
       { id: 'walks', paths: route?.walks.flatMap(exactPathsOf) ?? [], color: INK.text, width, dashed: true },

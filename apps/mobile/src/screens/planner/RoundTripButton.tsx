@@ -1,4 +1,5 @@
 import type { LatLon } from '@bike/core/geo/distance';
+import type { Positions } from '@bike/core/geo/positions';
 import { thumbnailSteps } from '@bike/core/track/thumbnail';
 import { finish } from '@bike/core/track/steps';
 import { surveyRide } from '@bike/core/track/survey';
@@ -25,7 +26,7 @@ interface RoundTripProps {
   readonly planner: Planner;
   /** The one point on the map, or else the rider. */
   readonly start: LatLon | null;
-  readonly onChosen: () => void;
+  readonly onChosen: (line: Positions) => void;
 }
 
 export function RoundTripButton({ planner, start, onChosen }: RoundTripProps): ReactElement {
@@ -82,7 +83,7 @@ export function RoundTripButton({ planner, start, onChosen }: RoundTripProps): R
     ));
     if (!chosen) return;
     void planner.choose(chosen);
-    onChosen();
+    onChosen(chosen.track);
   });
   return <Button label={i18n.t('Round trip from here')} icon={Shuffle} variant="tinted" onPress={find.run} />;
 }

@@ -2,6 +2,7 @@ import { boundsOf } from '@bike/core/geo/bounds';
 import type { Bounds } from '@bike/core/geo/bounds';
 import { offsetByM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
+import type { Positions } from '@bike/core/geo/positions';
 import { allowsRecording } from '@bike/logbook/recording/readiness';
 import type { Plan } from '@bike/logbook/routes/planner';
 import { useIsFocused } from '@react-navigation/native';
@@ -24,7 +25,7 @@ export interface PlanView {
   readonly position: LatLon | null;
   /** Aims `fit` at what is drawn now. */
   readonly showAll: () => void;
-  readonly showChosen: () => void;
+  readonly showLine: (line: Positions) => void;
   readonly showPlace: (place: LatLon) => void;
 }
 
@@ -69,6 +70,7 @@ export function usePlanView(plan: Plan): PlanView {
     fit: sketch.points.length > 0 ? 'all' : null,
     key: 0,
   });
+  const leapTo = (fit: Bounds): void => setView(({ key }) => ({ fit, key: key + 1 }));
   const nearby = position ?? latest;
   if (view.fit === 'all') setView({ ...view, fit: boundsOfAll(outlineOf(plan)) });
   else if (!view.fit && nearby && (position || sketch.points.length > 0))
@@ -79,7 +81,7 @@ export function usePlanView(plan: Plan): PlanView {
     isWorld: !view.fit && !nearby,
     fit: view.fit === 'all' ? null : (view.fit ?? (nearby ? around(nearby) : WORLD)),
     showAll: () => void (sketch.links.length > 0 && setView({ ...view, fit: 'all' })),
-    showChosen: () => setView(({ key }) => ({ fit: 'all', key: key + 1 })),
-    showPlace: (place) => setView(({ key }) => ({ fit: around(place), key: key + 1 })),
+    showLine: (line) => leapTo(boundsOf(line)),
+    showPlace: (place) => leapTo(around(place)),
   };
 }
