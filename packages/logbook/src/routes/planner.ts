@@ -3,6 +3,7 @@ import type { LatLon } from '@bike/core/geo/distance';
 import { finishPaced } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
 import type { Track } from '@bike/core/track/track';
+import { turnOfCoursePoint } from '@bike/routing/cues/course-points';
 import { emptySketch, sketchAlong } from '@bike/routing/sketch';
 import type { Sketch } from '@bike/routing/sketch';
 import { createBroadcast } from '../broadcast.ts';
@@ -62,10 +63,11 @@ export async function openPlanner(context: Context, maps: Maps, tripId?: string)
   const { routeProfile } = settings.current();
   const updates = createBroadcast();
   const router = createSketchRouter(maps);
+  const opened = tripId === undefined ? null : await trips.whole(tripId, pacer());
+  // Its places go with the new route, which has turns of its own.
+  const waypoints = opened?.waypoints.filter((waypoint) => !turnOfCoursePoint(waypoint)) ?? [];
   const history = new History(
-    tripId === undefined
-      ? emptySketch(routeProfile)
-      : await sketchOfTrack((await trips.ride(tripId, pacer())).track, routeProfile),
+    opened ? await sketchOfTrack(opened.ride.track, routeProfile) : emptySketch(routeProfile),
   );
   let work = new AbortController();
   let plan = planOf(NOTHING);
@@ -127,7 +129,7 @@ export async function openPlanner(context: Context, maps: Maps, tripId?: string)
       const { route, isBusy, sketch } = plan;
       if (!route || isBusy || route.distanceM < MIN_TRIP_DISTANCE_M)
         throw new RiderError({ code: 'route-unfinished' });
-      const trip = await saveRoute(context, name, route);
+      const trip = await saveRoute(context, route, { name, waypoints });
       // The route is saved, and the profile is only the next one's default.
       await settings.update({ routeProfile: sketch.profile }).catch(() => undefined);
       return trip;

@@ -6,11 +6,15 @@ import type { Trip } from '../trips/trip.ts';
 import { storeGuide } from './stored-guide.ts';
 
 /** With its turns, so that it can be ridden without the map. */
-export async function saveRoute({ db, trips }: Context, name: string, route: PlannedRoute): Promise<Trip> {
+export async function saveRoute(
+  { db, trips }: Context,
+  route: PlannedRoute,
+  labels: Pick<Trip, 'name' | 'waypoints'>,
+): Promise<Trip> {
   const { track } = route;
   const timeZone = lookUpTimeZone(track.lat[0], track.lon[0]);
   const prepared = await trips.prepare(
-    { name, ride: { track, pauses: [] }, timeZone, kind: 'route', source: 'imported', inTotals: false },
+    { ...labels, ride: { track, pauses: [] }, timeZone, kind: 'route', source: 'imported', inTotals: false },
     pacer(),
   );
   return db.write(async (tx) => {

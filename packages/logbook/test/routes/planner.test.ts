@@ -136,14 +136,21 @@ test('a noisy ride opens along its own streets, and only a dragged part is plann
   ];
   let noise = 0;
   const fixes = fixesThrough(detour, 1e12, () => 4 * Math.sin(noise++ * 0.37));
-  const ride = await device.logbook.trips.add(tripDraft({ ride: rideOf(fixes) }));
+  const waypoints = ['Water', 'Right'].map((kind) => ({
+    ...at(0, 800),
+    kind,
+    name: null,
+    note: null,
+    elevM: null,
+  }));
+  const ride = await device.logbook.trips.add(tripDraft({ ride: rideOf(fixes), waypoints }));
   const planner = await device.logbook.routes.openPlanner(ride.id);
   await planner.retry();
   assertNear(planner.current().route.distanceM, 4000, 25);
   assert.deepEqual(turnsOf(planner.current().route), ['right North 800', 'right East 400', 'left North 0']);
   await planner.edit((sketch) => movePoint(sketch, 4, at(2400, 400)));
   assertNear(planner.current().route.distanceM, 4400, 25);
-  await planner.save('Longer');
+  assert.deepEqual((await planner.save('Longer')).waypoints, [waypoints[0]]);
   assert.deepEqual(await device.logbook.trips.get(ride.id), ride);
 });
 
