@@ -3,10 +3,12 @@ import { offsetByM } from '@bike/core/geo/distance';
 import type { MapCircle, MapLine, Path } from './model';
 import { boundsOfPath } from './paths';
 
+type Disc = Pick<MapCircle, 'centre' | 'radiusM'>;
+
 const measured = new WeakMap<readonly Path[], Path>();
 
 /** The box round all that a map draws, or null when it draws nothing. */
-export function contentBounds(lines: readonly MapLine[], circles: readonly MapCircle[]): Bounds | null {
+export function contentBounds(lines: readonly MapLine[], circles: readonly Disc[]): Bounds | null {
   const points = [...lines.flatMap(({ paths }) => outlineOf(paths)), ...circles.flatMap(cornersOf)];
   return points.length > 0 ? boundsOfPath(points) : null;
 }
@@ -30,6 +32,6 @@ function outlineOf(paths: readonly Path[]): Path {
   return outline;
 }
 
-function cornersOf({ centre, radiusM }: MapCircle): Path {
+function cornersOf({ centre, radiusM }: Disc): Path {
   return [-radiusM, radiusM].map((m) => offsetByM(centre, m, m)).map(({ lat, lon }) => [lon, lat]);
 }

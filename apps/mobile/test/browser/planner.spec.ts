@@ -67,6 +67,7 @@ test('a rider plans and saves a route, goes offline, rides it, leaves it and is 
   await button(page, 'Undo').click();
   await expectKm('2.4');
   expect(provider.requests.join()).not.toContain('terrarium');
+  await expect(figure(page, 'If it is flat')).toHaveAccessibleName(/7 min/);
   await page.getByRole('button', { name: /^Plan with hills/ }).click();
   await expect(figure(page, 'Climb')).toHaveAccessibleName(/Climb: 6\d m/);
   await expect(page.getByText('Paved 2.4 km')).toBeVisible();
@@ -95,6 +96,8 @@ test('a rider plans and saves a route, goes offline, rides it, leaves it and is 
     .click();
   await deliver([{ ...at(-300, -300), timeMs: Date.now(), speedMps: 0, accuracyM: 5 }]);
   await expect(page.getByText(/^The route starts 4\d\d m to the north-east/)).toBeVisible();
+  for (const pin of [page.getByRole('img', { name: 'Finish' }), page.getByTestId('rider-dot')])
+    await expect(pin.filter({ visible: true })).toBeInViewport();
   await button(page, 'Start').click();
   await expect(button(page, 'Pause')).toBeVisible();
   let nowMs = Date.now();

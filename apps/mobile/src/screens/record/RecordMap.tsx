@@ -3,6 +3,7 @@ import { latestHeadingDeg } from '@bike/core/track/heading';
 import type { Track } from '@bike/core/track/track';
 import { i18n } from '@bike/messages/i18n';
 import { memo, useMemo } from 'react';
+import { contentBounds } from '../../map/content-bounds';
 import { MapView } from '../../map/MapView';
 import { RiderDot } from '../../map/pins';
 import { useLiveLine } from '../../map/use-live-line';
@@ -13,7 +14,7 @@ import { RecordTools } from './RecordTools';
 
 const RIDER = <RiderDot />;
 
-/** The followed trip underneath, the ride so far on top, and the rider in the middle. */
+/** The followed trip underneath, the ride so far on top, and the rider in the middle. Before Start it shows both whole. */
 export const RecordMap = memo(function RecordMap({
   track,
   position,
@@ -33,12 +34,15 @@ export const RecordMap = memo(function RecordMap({
     () => [...followed.markers, ...(position ? [{ id: 'rider', position, content: RIDER }] : [])],
     [followed.markers, position],
   );
+  const around = position ? [{ centre: position, radiusM: 0 }] : [];
+  const overview = !track && followed.lines.length > 0 ? contentBounds(followed.lines, around) : null;
   return (
     <MapView
       label={i18n.t('Map of your ride')}
       lines={lines}
       markers={markers}
-      follow={position}
+      follow={overview ? null : position}
+      fit={overview}
       headingDeg={headingUp && track ? latestHeadingDeg(track) : undefined}
       controls={track && <EnlargeButton isLarge={isLarge} onChange={onResize} />}
       tools={<RecordTools isRiding={track !== null} />}

@@ -14,6 +14,11 @@ export function useRidingTime(
   });
   return {
     seconds: pace && distanceM !== null ? 60 * Math.ceil(ridingTimeS(pace, distanceM, climbM) / 60) : null,
-    label: pace?.isOwn ? i18n.t('At your pace') : i18n.t('At a usual pace'),
+    label:
+      climbM === null
+        ? i18n.t('If it is flat')
+        : pace?.isOwn
+          ? i18n.t('At your pace')
+          : i18n.t('At a usual pace'),
   };
 }
