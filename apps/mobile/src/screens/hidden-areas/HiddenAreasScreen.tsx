@@ -72,7 +72,7 @@ export function HiddenAreasScreen({
   const chosen = hiddenAreas.find(({ id }) => id === chosenId);
   const centre = chosen ?? (outline ? undefined : (lastStart ?? hiddenAreas.at(0)));
   const fit = centre
-    ? contentBounds([], [{ id: '', centre, radiusM: SURROUNDINGS_M, color: '' }])
+    ? contentBounds([], [{ centre, radiusM: SURROUNDINGS_M }])
     : contentBounds(
         lines,
         circles.filter(({ id }) => areaIds.includes(id)),

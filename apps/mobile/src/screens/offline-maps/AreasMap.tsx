@@ -30,9 +30,7 @@ export function AreasMap({ areas, chosenId, lastStart, onChoose, onView }: Areas
   const [firstFit] = useState(() =>
     contentBounds(
       lines,
-      lastStart && lines.length === 0
-        ? [{ id: '', centre: lastStart, radiusM: SURROUNDINGS_M, color: '' }]
-        : [],
+      lastStart && lines.length === 0 ? [{ centre: lastStart, radiusM: SURROUNDINGS_M }] : [],
     ),
   );
   useEffect(() => {
