@@ -21,6 +21,8 @@ function installedBrowsers(): string[] {
 export function launchOptions(): LaunchOptions {
   return {
     executablePath: findBrowser(),
+    // Without a UTF-8 locale, Chromium calls every download with a name beyond ASCII "download".
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--no-proxy-server',
