@@ -27,6 +27,8 @@ export async function showMap(mapProvider, initialProps, givenDevice) {
   const device = givenDevice ?? (await openDevice(null));
   devices.push(device);
   await device.logbook.settings.update({ mapProvider });
+  // Opening the gazetteer takes real time, which a search under fake timers does not wait for.
+  await device.logbook.placeNamer.nearest(0, 0);
   const handle = createRef();
   function MapScreen() {
     const [props, setProps] = useState(initialProps);
