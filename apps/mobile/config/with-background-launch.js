@@ -1,6 +1,6 @@
 // After a kill, iOS relaunches the app for new positions without a scene, and Expo starts React Native only for a
 // scene. The fixes would wait in memory until the app was opened, or be lost with the process.
-const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+const withLaunchCode = require('./with-launch-code');
 
 // With scenes, neither the launch options nor the application's state tell such a launch from the rider's, so it is
 // known by no scene coming. A scene that comes later draws into the same host: React Native makes only one.
@@ -16,15 +16,4 @@ const START_WITHOUT_SCENE = `#if !DEBUG
     }
 #endif`;
 
-module.exports = (config) =>
-  withAppDelegate(config, (mod) => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: START_WITHOUT_SCENE,
-      tag: 'background-launch',
-      anchor: /reactNativeFactory = factory/,
-      offset: 1,
-      comment: '//',
-    }).contents;
-    return mod;
-  });
+module.exports = withLaunchCode({ newSrc: START_WITHOUT_SCENE, tag: 'background-launch', offset: 1 });

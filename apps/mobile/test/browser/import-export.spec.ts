@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { generateRide } from '@bike/core/testing/rides';
 import { deviceFit, readContent, stravaGpx } from '@bike/core/testing/route-files';
+import { chooseFile } from './support/choose-file';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { button, figure } from './support/locators';
 
@@ -11,18 +12,6 @@ import { button, figure } from './support/locators';
 const { track } = generateRide({ points: 5000, sensors: true, stops: [{ atPoint: 400, seconds: 120 }] });
 const distanceOn = async (page) =>
   parseFloat((await figure(page, 'Distance').first().getAttribute('aria-label')).split(': ')[1]);
-
-async function choose(page, content) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose files').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'attachment',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
-}
 
 async function drop(page, content) {
   const dataTransfer = await page.evaluateHandle((latin1) => {
@@ -62,7 +51,7 @@ test('check 7: a trip exported as KML and imported again keeps its distance, and
   page,
 }) => {
   await page.goto('/import');
-  await choose(page, stravaGpx(track, { name: 'Up/down &amp; &lt;back&gt;' }));
+  await chooseFile(page, stravaGpx(track, { name: 'Up/down &amp; &lt;back&gt;' }));
   await button(page, 'Save').click();
   await expect(page).toHaveURL(/trips\//);
   const originalKm = await distanceOn(page);
@@ -119,7 +108,7 @@ test('a link is downloaded or cancelled, and each failure says why and saves not
   }
   await download(origin);
   await expect(alert).toContainText('Can’t reach this address');
-  await choose(page, '<gpx>\n<trk>\n</gpx>');
+  await chooseFile(page, '<gpx>\n<trk>\n</gpx>');
   await expect(alert).toContainText('The file is malformed (line 3: closing tag mismatch)');
   await expectAccessible(page);
   await page.goBack();

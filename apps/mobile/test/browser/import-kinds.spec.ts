@@ -5,6 +5,7 @@ import { positionOf } from '@bike/core/track/track';
 import { testClock } from '@bike/logbook/testing/clock';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { activitiesCsv, trackOfDay, zipOf } from '@bike/logbook/testing/strava-archive';
+import { chooseFile } from './support/choose-file';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { button, tripRows } from './support/locators';
@@ -13,15 +14,7 @@ const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function importFile(page, content) {
   await page.goto('/import');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose files').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'file',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(content),
-  });
+  await chooseFile(page, content);
 }
 
 test('a trainer file without positions is kept without a map, and counted apart', async ({ page }) => {

@@ -6,7 +6,6 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { HeaderActions } from '../../ui/HeaderActions';
-import { useFormat } from '../../ui/use-format';
 import { ImportButton } from './StartButtons';
 import type { Selection } from './use-selection';
 
@@ -17,7 +16,6 @@ export function useTripsHeader(
   offersImport: boolean,
 ): void {
   const navigation = useNavigation();
-  const format = useFormat();
   useLayoutEffect(() => {
     navigation.setOptions({
       title: selection.ids
@@ -33,7 +31,7 @@ export function useTripsHeader(
         </HeaderActions>
       ),
     });
-  }, [navigation, format, title, selection, filter, offersImport]);
+  }, [navigation, title, selection, filter, offersImport]);
 }
 
 function SelectionButtons({ selection, filter }: { selection: Selection; filter: TripFilter }): ReactElement {
