@@ -117,4 +117,12 @@ CREATE TABLE `route_guides` (
 );
 --> statement-breakpoint
 ALTER TABLE `trips` ADD `has_corrected_heights` integer DEFAULT false NOT NULL;--> statement-breakpoint
-CREATE INDEX `routes_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`) WHERE kind = 'route';
+CREATE INDEX `routes_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`) WHERE kind = 'route';--> statement-breakpoint
+ALTER TABLE `trips` ADD `tags` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `tour_ids` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
+ALTER TABLE `trips` ADD `filing` text;--> statement-breakpoint
+ALTER TABLE `trips` ADD `end_lat` real;--> statement-breakpoint
+ALTER TABLE `trips` ADD `end_lon` real;--> statement-breakpoint
+ALTER TABLE `trips` ADD `towns` text;--> statement-breakpoint
+CREATE INDEX `tagged_trips` ON `trips` (`tags`,`deleted_at_ms`) WHERE tags <> '[]';--> statement-breakpoint
+CREATE INDEX `tour_stages` ON `trips` (`tour_ids`,`deleted_at_ms`) WHERE tour_ids <> '[]';

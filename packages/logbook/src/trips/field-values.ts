@@ -83,6 +83,6 @@ export function editedColumns(
     ...tidy,
     inTotals: tidy.inTotals && trip.kind === 'ride',
     isIndoor: tidy.isIndoor || !trip.hasPlaces,
-    searchText: foldText([tidy.name, tidy.notes, trip.startPlace].join('\n')),
+    searchText: foldText([tidy.name, tidy.notes, trip.startPlace, ...tidy.tags].join('\n')),
   };
 }

@@ -3,11 +3,13 @@ import { SPORTS } from '@bike/core/formats/sport';
 import { integer, text } from 'drizzle-orm/sqlite-core';
 import { z } from 'zod';
 import { editable, inherited, own } from './field.ts';
+import { filingSchema } from './filing.ts';
+import type { Filing } from './filing.ts';
 import { historySchema } from './history.ts';
 import type { History } from './history.ts';
 import { identitySchema } from './identity.ts';
 import type { RideIdentity } from './identity.ts';
-import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes } from './labels.ts';
+import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes, tidyTags } from './labels.ts';
 import { lapSchema, waypointSchema } from './landmarks.ts';
 
 const KINDS = ['ride', 'route'] as const;
@@ -37,6 +39,18 @@ export const TRIP_FIELDS = {
   bike: editable(text(), z.string().nullable().default(null), {
     tidy: (bike) => fitName(bike ?? '') || null,
     combine: (bikes) => bikes.find((bike) => bike !== null) ?? null,
+  }),
+  tags: editable(list<string>(), z.array(z.string()).readonly().default([]), {
+    tidy: tidyTags,
+    combine: (all) => tidyTags(all.flat()),
+  }),
+  /** The tours that it is a stage of. Held here, they follow it through repairs, deletion and sync. */
+  tourIds: editable(list<string>(), z.array(z.string()).readonly().default([]), {
+    tidy: (ids) => [...new Set(ids)].sort(),
+    combine: (all) => [...new Set(all.flat())].sort(),
+  }),
+  filing: editable(text({ mode: 'json' }).$type<Filing>(), filingSchema.nullable().default(null), {
+    combine: (all) => all.find((filing) => filing !== null) ?? null,
   }),
   inTotals: editable(integer({ mode: 'boolean' }).notNull(), z.boolean().default(true), {
     combine: (all) => all.includes(true),

@@ -1,3 +1,4 @@
+import { foldText } from '@bike/core/text/fold';
 import { RiderError } from '../errors.ts';
 import type { TripProblem } from './problems.ts';
 
@@ -36,6 +37,14 @@ export function tidyNotes(notes: string): string {
   if (notes.length > MAX_NOTES_LENGTH)
     throw new RiderError({ code: 'notes-too-long', max: MAX_NOTES_LENGTH });
   return notes.replaceAll('\0', '');
+}
+
+export const isSameLabel = (a: string, b: string): boolean => foldText(a) === foldText(b);
+
+/** Each once, and in one order, so that equal sets are equal values. */
+export function tidyTags(tags: readonly string[]): readonly string[] {
+  const given = tags.map(fitName).filter(Boolean);
+  return given.filter((tag, i) => given.findIndex((other) => isSameLabel(tag, other)) === i).sort();
 }
 
 function oneLine(text: string): string {

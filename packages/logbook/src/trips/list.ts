@@ -3,6 +3,7 @@ import { and, asc, desc, not } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
+import { hasTag } from './tags.ts';
 import type { Trip } from './trip.ts';
 import { isOnBike } from './bikes.ts';
 import { countsWithin, isKept, isRoute, matches } from './conditions.ts';
@@ -23,6 +24,7 @@ export interface TripFilter {
   /** Only the rides that Overview counts for these days. */
   readonly days?: DayRange;
   readonly bike?: string;
+  readonly tag?: string;
 }
 
 export interface TripQuery extends TripFilter {
@@ -57,12 +59,13 @@ export type ListedTrip = Pick<Trip, keyof typeof LISTED_COLUMNS>;
 
 export async function conditionOf(
   reader: Reader,
-  { kind, search = '', days, bike }: TripFilter,
+  { kind, search = '', days, bike, tag }: TripFilter,
 ): Promise<SQL | undefined> {
   return and(
     days ? countsWithin(days) : isKept,
     kind && (kind === 'route' ? isRoute : not(isRoute)),
     bike === undefined ? undefined : await isOnBike(reader, bike),
+    tag === undefined ? undefined : await hasTag(reader, tag),
     matches(search),
   );
 }

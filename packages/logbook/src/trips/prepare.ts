@@ -64,6 +64,7 @@ export async function prepareTrip(
     localDate: localDateOf(startedAtMs, draft.timeZone),
     startLat: start.lat,
     startLon: start.lon,
+    ...{ endLat: null, endLon: null, towns: null },
     ...(computed.columns as Pick<Trip, keyof Figures | 'thumbnail' | 'looksDriven' | 'hasCorrectedHeights'>),
     pointCount: track.length,
     segmentCount: track.segmentStarts.length,

@@ -32,7 +32,12 @@ export const trips = sqliteTable(
     thumbnail: text().notNull(),
     /** By car or train from end to end, to judge by its speed. */
     looksDriven: integer({ mode: 'boolean' }).notNull().default(false),
-    /** Name, notes and start place through `foldText`. */
+    /** Null until an old trip has been through today's rules, as `towns` is. */
+    endLat: real(),
+    endLon: real(),
+    /** Those that it passes through, in order, with the cities whose suburbs they are. */
+    towns: text({ mode: 'json' }).$type<readonly string[]>(),
+    /** Name, notes, start place and tags through `foldText`. */
     searchText: text().notNull(),
 
     /** Set while the trip is in Recently deleted. */
@@ -48,6 +53,12 @@ export const trips = sqliteTable(
     index('routes_by_date')
       .on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id)
       .where(sql`kind = 'route'`),
+    index('tagged_trips')
+      .on(trip.tags, trip.deletedAtMs)
+      .where(sql`tags <> '[]'`),
+    index('tour_stages')
+      .on(trip.tourIds, trip.deletedAtMs)
+      .where(sql`tour_ids <> '[]'`),
     index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
     index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),

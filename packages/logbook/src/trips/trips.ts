@@ -15,6 +15,8 @@ import type { TripQueries } from './queries.ts';
 import { tripReader } from './reader.ts';
 import type { TripReader } from './reader.ts';
 import { trips } from './schema.ts';
+import { createTags } from './tags.ts';
+import type { Tags } from './tags.ts';
 import type { Origin, Trip, TripDraft, TripObserver } from './trip.ts';
 import { tripWriter } from './writer.ts';
 import type { TripChange, TripWriter } from './writer.ts';
@@ -25,6 +27,7 @@ export const TRIPS_PER_TRANSACTION = 10;
 /** The one way in which trips are stored and changed. Every change announces the topic 'trips'. */
 export interface Trips extends TripReader, TripQueries {
   readonly bikes: Bikes;
+  readonly tags: Tags;
   add(draft: TripDraft, pace?: Pace): Promise<Trip>;
   edit(id: string, change: TripChange): Promise<Trip>;
   remove(ids: readonly string[], job?: Job): Promise<void>;
@@ -64,6 +67,7 @@ export function createTrips(db: Database, rules: Rules, ports: BasePorts): Trips
     ...tripReader(db.read),
     ...tripQueries(db.read, ports.clock),
     bikes: createBikes(db, { changeEach }),
+    tags: createTags(db, { changeEach }),
     async add(draft, pace) {
       const prepared = await prepare(draft, pace);
       return db.write((tx) => within(tx).add(prepared));

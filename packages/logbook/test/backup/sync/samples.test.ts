@@ -26,6 +26,9 @@ test('a trip, settings and a tombstone of format 1 are read as they were written
     name: 'Café loop 🚲',
     notes: 'Headwind',
     bike: 'Tourer',
+    tags: [],
+    tourIds: [],
+    filing: null,
     inTotals: true,
     ...{
       sport: 'cycling',
