@@ -52,7 +52,7 @@ INSERT OR IGNORE INTO `follow_plans` (`trip_id`, `direction`, `since_ms`)
 SELECT `trip_id`, 'forward', 0 FROM `recording_follows` WHERE `trip_id` IN (SELECT `id` FROM `trips`);--> statement-breakpoint
 DROP TABLE `recording_follows`;--> statement-breakpoint
 UPDATE `bulk_results` SET `detail` = json_array(json_object('code', 'as-written', 'text', `detail`)) WHERE `detail` IS NOT NULL;--> statement-breakpoint
-CREATE TABLE `cloud_area_owners` (
+CREATE TABLE `cloud_entry_owners` (
 	`key` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL
 );
@@ -75,7 +75,7 @@ ALTER TABLE `trips` ADD `identity` text;--> statement-breakpoint
 ALTER TABLE `trips` ADD `history` text;--> statement-breakpoint
 CREATE INDEX `trips_by_identity` ON `trips` (`identity`,`kind`,`started_at_ms`);--> statement-breakpoint
 UPDATE `cloud_accounts` SET `server_url` = (SELECT `value` ->> '$' FROM `settings` WHERE `key` = 'serverUrl') WHERE `is_signed_in`;--> statement-breakpoint
-INSERT OR IGNORE INTO `cloud_area_owners` SELECT `key`, `user_id` FROM `settings`, `cloud_accounts`
+INSERT OR IGNORE INTO `cloud_entry_owners` SELECT `key`, `user_id` FROM `settings`, `cloud_accounts`
 WHERE `key` LIKE 'hiddenArea/%' AND `is_in_use` ORDER BY `cloud_accounts`.`rowid`;--> statement-breakpoint
 UPDATE `cloud_links` SET `life_count` = `life_count` - 1, `wish` = 'away', `synced_revision` = `revision`
 WHERE `life_count` % 2 = 1 AND `revision` <> `synced_revision`

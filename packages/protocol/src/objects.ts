@@ -4,7 +4,7 @@ import type { ObjectKind } from './keys.ts';
 const MIB = 1024 * 1024;
 
 export const maxObjectBytes: Record<ObjectKind, number> = {
-  settings: MIB,
+  settings: 8 * MIB,
   trip: 64 * MIB,
   media: 4096 * MIB,
 };

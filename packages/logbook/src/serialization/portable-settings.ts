@@ -1,6 +1,6 @@
 import { UNIT_SYSTEMS } from '@bike/core/units/units';
 import { z } from 'zod';
-import { AREA_KEY_PREFIX } from '../settings/entries.ts';
+import { AREA_KEY_PREFIX, isShelved } from '../settings/entries.ts';
 import type { SettingEntry } from '../settings/entries.ts';
 import { LINE_WIDTHS, MAP_PROVIDERS } from '../settings/values.ts';
 import type { SettingValues } from '../settings/values.ts';
@@ -33,9 +33,9 @@ export const settingEntriesSchema = z.array(
   z.object({ key: z.string(), value: z.unknown(), updatedAtMs: z.int() }),
 );
 
-/** Keeps the entries that may travel between devices and whose values this release understands. */
+/** Keeps the entries that may travel between devices and whose values this release understands. A shelf checks its own. */
 export function portableEntries(entries: readonly SettingEntry[]): SettingEntry[] {
   const schemaOf = (key: string): z.ZodType | undefined =>
     key.startsWith(AREA_KEY_PREFIX) ? hiddenArea : PORTABLE.get(key);
-  return entries.filter(({ key, value }) => schemaOf(key)?.safeParse(value).success);
+  return entries.filter(({ key, value }) => isShelved({ key }) || schemaOf(key)?.safeParse(value).success);
 }

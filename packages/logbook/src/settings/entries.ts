@@ -9,6 +9,11 @@ export interface SettingEntry {
 /** Each hidden area is an entry of its own, so that a merge never drops another device's. */
 export const AREA_KEY_PREFIX = 'hiddenArea/';
 
+/** So is each item on a shelf. */
+export const SHELF_KEY_PREFIX = 'shelf/';
+
+export const isShelved = ({ key }: Pick<SettingEntry, 'key'>): boolean => key.startsWith(SHELF_KEY_PREFIX);
+
 /** A removed area keeps its circle, so that its door never gets another. Release 1.1.0 wrote null for one. */
 type StoredArea = (HiddenArea & { readonly isRemoved?: true }) | null;
 
@@ -24,6 +29,7 @@ export function valuesOf(defaults: SettingValues, entries: Iterable<SettingEntry
   const values: Record<string, unknown> = {};
   const hiddenAreas: HiddenArea[] = [];
   for (const { key, value } of entries) {
+    if (isShelved({ key })) continue;
     if (!key.startsWith(AREA_KEY_PREFIX)) values[key] = value;
     else if (value && !(value as StoredArea)?.isRemoved) hiddenAreas.push(value as HiddenArea);
   }

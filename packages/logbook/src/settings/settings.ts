@@ -14,10 +14,14 @@ export type SettingsObserver = (
   isMerged: boolean,
 ) => Promise<void>;
 
+type Change = readonly [key: string, value: unknown];
+
 export interface Settings {
   /** The same object until a setting changes. */
   current(): SettingValues;
   update(patch: Partial<SettingValues>): Promise<void>;
+  /** For shelves: stores keys and values as changed just now. */
+  write(changes: readonly Change[], tx?: Transaction): Promise<void>;
   /** What the rider has changed, and when. */
   entries(): SettingEntry[];
   /** Takes each entry that is newer than this device's. */
@@ -49,17 +53,18 @@ export async function openSettings(db: Database, clock: Clock, region: Region): 
     tx.changed('settings');
   }
 
-  function stamped([key, value]: [string, unknown]): SettingEntry {
+  function stamped([key, value]: Change): SettingEntry {
     return { key, value, updatedAtMs: stampAfter(clock, stored.get(key)?.updatedAtMs ?? 0) };
   }
 
+  const write: Settings['write'] = (changes, tx) =>
+    tx ? store(tx, changes.map(stamped), false) : db.write((own) => write(changes, own));
+
   return {
+    write,
     current: () => values,
-    update(patch) {
-      // Against what the caller saw, so that an area which sync adds meanwhile does not count as removed.
-      const changes = entriesToWrite(values, patch);
-      return db.write((tx) => store(tx, changes.map(stamped), false));
-    },
+    // Against what the caller saw, so that an area which sync adds meanwhile does not count as removed.
+    update: (patch) => write(entriesToWrite(values, patch)),
     entries: () => [...stored.values()],
     merge: (entries) =>
       db.write((tx) =>

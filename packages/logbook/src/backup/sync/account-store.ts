@@ -4,7 +4,7 @@ import type { Transaction } from '../../db/database.ts';
 import { trips } from '../../trips/schema.ts';
 import { linksOf, saveLink } from './links.ts';
 import type { CloudRider } from './links.ts';
-import { areaOwners, cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
+import { entryOwners, cloudAccounts, cloudLinks, looseMedia } from './schema.ts';
 
 export type Identity = Pick<CloudRider, 'userId' | 'email'>;
 
@@ -45,7 +45,7 @@ export async function openAccountStore({ db, settings }: Context): Promise<Accou
   }
 
   async function forget(tx: Transaction, userId: string): Promise<void> {
-    for (const table of [cloudLinks, looseMedia, areaOwners, cloudAccounts])
+    for (const table of [cloudLinks, looseMedia, entryOwners, cloudAccounts])
       await tx.delete(table).where(eq(table.userId, userId));
   }
 
@@ -57,7 +57,7 @@ export async function openAccountStore({ db, settings }: Context): Promise<Accou
   ): Promise<void> {
     const isEarlier = and(eq(cloudAccounts.email, email), ne(cloudAccounts.userId, userId));
     for (const earlier of await tx.select().from(cloudAccounts).where(isEarlier)) {
-      await tx.update(areaOwners).set({ userId }).where(eq(areaOwners.userId, earlier.userId));
+      await tx.update(entryOwners).set({ userId }).where(eq(entryOwners.userId, earlier.userId));
       if (earlier.serverUrl === serverUrl) await forget(tx, earlier.userId);
     }
   }

@@ -82,8 +82,8 @@ export const looseMedia = sqliteTable(
 /** Trips that were saved while signed out, for the next account that backs up new trips. */
 export const unclaimedTrips = sqliteTable('cloud_unclaimed_trips', { tripId: tripIdColumn().primaryKey() });
 
-/** The account that each hidden area belongs to, by the key of its setting. */
-export const areaOwners = sqliteTable('cloud_area_owners', {
+/** The account that each hidden area and shelved item belongs to, by the key of its setting. */
+export const entryOwners = sqliteTable('cloud_entry_owners', {
   key: text().primaryKey(),
   userId: text().notNull(),
 });

@@ -8,7 +8,7 @@ import { findAccount, findLink, linksOf } from './links.ts';
 import type { CloudRider } from './links.ts';
 import { openAccountStore } from './account-store.ts';
 import type { Identity } from './account-store.ts';
-import { areaObserver } from './area-owners.ts';
+import { areaObserver } from './entry-owners.ts';
 import { cloudLinks, unclaimedTrips } from './schema.ts';
 import { createRunner } from './runner.ts';
 import type { SyncActivity, SyncNeeds } from './runner.ts';

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { isShelved } from '../../settings/entries.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/database.ts';
 import { RiderError } from '../../errors.ts';
@@ -82,7 +83,8 @@ export async function runImport(context: Context, media: Media, { row, plan, sig
     });
   }
 
-  if (row.choices.settings) await settings.merge(plan.settings);
+  // Tours, goals and the like are the rider's work, as trips are.
+  await settings.merge(row.choices.settings ? plan.settings : plan.settings.filter(isShelved));
   const results = await db.read
     .select({ key: bulkResults.key, tripId: bulkResults.tripId })
     .from(bulkResults)

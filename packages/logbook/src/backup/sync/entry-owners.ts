@@ -2,25 +2,25 @@ import { ne } from 'drizzle-orm';
 import { inBatches } from '../../db/batches.ts';
 import type { Transaction } from '../../db/database.ts';
 import { RiderError } from '../../errors.ts';
-import { AREA_KEY_PREFIX, valuesOf } from '../../settings/entries.ts';
+import { AREA_KEY_PREFIX, isShelved, valuesOf } from '../../settings/entries.ts';
 import type { SettingEntry } from '../../settings/entries.ts';
 import type { Settings, SettingsObserver } from '../../settings/settings.ts';
 import type { AccountStore } from './account-store.ts';
-import { areaOwners } from './schema.ts';
+import { entryOwners } from './schema.ts';
 
-/** Gives the account those hidden areas, live or removed, that have no owner yet. Gives the keys of other accounts'. */
-export async function claimAreas(
+/** Gives the account those hidden areas and shelved items, live or removed, that have no owner yet. Gives the keys of other accounts'. */
+export async function claimEntries(
   tx: Transaction,
   userId: string,
   entries: readonly SettingEntry[],
 ): Promise<Set<string>> {
-  const areas = entries.filter(({ key }) => key.startsWith(AREA_KEY_PREFIX));
-  for (const batch of inBatches(areas))
+  const owned = entries.filter((entry) => entry.key.startsWith(AREA_KEY_PREFIX) || isShelved(entry));
+  for (const batch of inBatches(owned))
     await tx
-      .insert(areaOwners)
+      .insert(entryOwners)
       .values(batch.map(({ key }) => ({ key, userId })))
       .onConflictDoNothing();
-  const foreign = await tx.select().from(areaOwners).where(ne(areaOwners.userId, userId));
+  const foreign = await tx.select().from(entryOwners).where(ne(entryOwners.userId, userId));
   return new Set(foreign.map(({ key }) => key));
 }
 
@@ -29,7 +29,7 @@ export function areaObserver(settings: Settings, accounts: AccountStore): Settin
   return async (tx, entries, isMerged) => {
     const rider = accounts.current();
     if (!rider) return;
-    const foreign = await claimAreas(tx, rider.userId, entries);
+    const foreign = await claimEntries(tx, rider.userId, entries);
     const before = settings.current();
     const touched = entries.filter(({ key }) => foreign.has(key));
     const after = valuesOf(before, touched).hiddenAreas;
