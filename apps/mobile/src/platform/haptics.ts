@@ -18,6 +18,7 @@ const PATTERNS: Record<Cue['kind'], () => Promise<void>> = {
   'storage-problem': warning,
   'off-route': warning,
   'back-on-route': success,
+  lap: success,
   turn: heavy,
 };
 

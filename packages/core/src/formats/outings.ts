@@ -3,7 +3,8 @@ import { HOUR_MS } from '../time/durations.ts';
 import { sliceTrack } from '../track/edit.ts';
 import type { Waypoint } from '../track/marks.ts';
 import type { Track } from '../track/track.ts';
-import { lapsWithin, sportOf } from './mend/interpret.ts';
+import { lapsWithin } from '../track/marks.ts';
+import { sportOf } from './mend/interpret.ts';
 import type { RouteFile } from './route-file.ts';
 
 const APART_MS = 6 * HOUR_MS;

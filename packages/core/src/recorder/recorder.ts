@@ -8,6 +8,8 @@ import { isUsable } from './fix.ts';
 import type { Fix, SensedFix } from './fix.ts';
 import { JumpFilter } from './jump-filter.ts';
 import type { Outvote } from './jump-filter.ts';
+import { withFullLaps, withPressedLap } from './lap-ends.ts';
+import type { LapEnd } from './lap-ends.ts';
 import { RideDraft } from './ride-draft.ts';
 import { hasRiddenOff, watchAfter, watchFrom } from './ride-off.ts';
 import type { RideOffWatch } from './ride-off.ts';
@@ -23,7 +25,8 @@ const MAX_HELD_FIXES = 180;
 
 /** Something other than a fix that shapes the ride. It takes effect after the fixes up to `atMs`. */
 export type Mark = { readonly atMs: number } & (
-  | { readonly kind: 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' }
+  | { readonly kind: 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'lap' }
+  | { readonly kind: 'lap-length'; readonly lengthM: number | null }
   /** The app was not running from `atMs` until `relaunchedAtMs`. */
   | { readonly kind: 'interruption'; readonly relaunchedAtMs: number }
 );
@@ -45,6 +48,8 @@ interface Controls {
   readonly manualPause: RideOffWatch | null;
   readonly stop: Stop | null;
   readonly deadUntilMs: number | null;
+  readonly lapLengthM: number | null;
+  readonly lapEnds: readonly LapEnd[];
 }
 
 /** What one recorder hands to the next, as plain data. */
@@ -57,7 +62,7 @@ export interface Carry {
 }
 
 /** The ride so far, which goes on after Stop. A backdated pause revises the end of its track, so only the latest one is valid. */
-export interface Progress extends Ride, Totals {
+export interface Progress extends Ride, Totals, Pick<Controls, 'lapLengthM' | 'lapEnds'> {
   readonly state: 'recording' | 'auto-paused' | 'paused';
   /** The latest good position, also in a pause. */
   readonly lastFix: Fix | null;
@@ -81,7 +86,14 @@ export class Recorder {
   private readonly jumps = new JumpFilter();
   /** Null between two unbroken runs of fixes. */
   private run: { readonly first: number; readonly stops: StopFinder } | null = null;
-  private controls: Controls = { autoPause: true, manualPause: null, stop: null, deadUntilMs: null };
+  private controls: Controls = {
+    autoPause: true,
+    manualPause: null,
+    stop: null,
+    deadUntilMs: null,
+    lapLengthM: null,
+    lapEnds: [],
+  };
   /** The fixes since a Stop that came in a manual pause. They count if the rider turns out to have ridden on. */
   private held: Fix[] = [];
 
@@ -113,6 +125,10 @@ export class Recorder {
     const { stop, manualPause } = this.controls;
     if (mark.kind === 'interruption') {
       this.set({ deadUntilMs: mark.relaunchedAtMs });
+    } else if (mark.kind === 'lap') {
+      this.set({ lapEnds: withPressedLap(this.controls.lapEnds, { atMs: mark.atMs, ...this.totals() }) });
+    } else if (mark.kind === 'lap-length') {
+      this.set({ lapLengthM: mark.lengthM });
     } else if (mark.kind === 'pause') {
       this.breakOff('manual');
       this.jumps.forgetRejected();
@@ -136,11 +152,11 @@ export class Recorder {
 
   progress(): Progress {
     const { run, writer, lastFix } = this;
-    const { autoPause, manualPause, stop } = this.controls;
+    const { autoPause, manualPause, stop, lapLengthM, lapEnds } = this.controls;
     const ride = writer.ride();
     const isMoving = run && !writer.halt;
     return {
-      ...{ lastFix, autoPause, stop },
+      ...{ lastFix, autoPause, stop, lapLengthM, lapEnds },
       state: manualPause ? 'paused' : run && !isMoving && autoPause ? 'auto-paused' : 'recording',
       speedMps: isMoving ? this.series.latestSpeedMps(run.first) : 0,
       elevM: latestHeightM(ride.track) ?? lastFix?.elevM ?? null,
@@ -195,6 +211,7 @@ export class Recorder {
     if (this.wasDeadAfter(previousMs) && fix.timeMs - previousMs >= MIN_INTERRUPTION_MS) {
       this.breakOff('interrupted');
     }
+    const from = this.controls.lapLengthM === null ? null : { atMs: previousMs, ...this.totals() };
     series.push(fix);
     this.lastFix = fix;
     if (this.run) {
@@ -206,6 +223,13 @@ export class Recorder {
       this.beginRun();
     }
     writer.rideTo(series.last);
+    if (from) this.endFullLaps(from, fix.timeMs);
+  }
+
+  private endFullLaps(from: LapEnd, atMs: number): void {
+    const { lapEnds, lapLengthM } = this.controls;
+    const ends = withFullLaps(lapEnds, lapLengthM ?? Infinity, from, { atMs, ...this.totals() });
+    if (ends !== lapEnds) this.set({ lapEnds: ends });
   }
 
   private standFrom(index: number): void {

@@ -2,11 +2,21 @@ import type { Fix } from './fix.ts';
 
 /** `carry-on` takes a Stop back. `relaunch` says that the app was not running before it. */
 export type Press =
-  'start' | 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'relaunch';
+  | 'start'
+  | 'pause'
+  | 'resume'
+  | 'stop'
+  | 'carry-on'
+  | 'auto-pause-on'
+  | 'auto-pause-off'
+  | 'lap'
+  | 'relaunch';
 
 export type Sample =
   | ({ readonly kind: 'fix' } & Fix)
   | { readonly kind: 'pressure'; readonly hPa: number }
+  /** From here on a lap ends by itself at this length. Null is never. */
+  | { readonly kind: 'lap-length'; readonly lengthM: number | null }
   | { readonly kind: Press };
 
 /** When a sample reached the log. The samples of one delivery share their times. */

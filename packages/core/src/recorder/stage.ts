@@ -1,5 +1,7 @@
+import type { Lap } from '../track/marks.ts';
 import type { Ride } from '../track/ride.ts';
 import { isUsable } from './fix.ts';
+import { lapsEndingAt } from './lap-ends.ts';
 import { PressureGauge } from './pressure-gauge.ts';
 import { Recorder } from './recorder.ts';
 import type { Carry, Progress, Totals } from './recorder.ts';
@@ -130,12 +132,14 @@ export class Stage {
   }
 
   /** The ride's last piece, which joins on at the seam, and the whole ride's totals. The draft stays as it is. */
-  ending(until: Until): Totals & { readonly piece: Ride } {
+  ending(until: Until): Totals & { readonly piece: Ride; readonly laps: Lap[] } {
     const apart = new Stage(this.seam, this.entries);
     const isCut = until === 'stop' && apart.progress().stop !== null;
     const stop = apart.events.findLastIndex(({ mark }) => mark?.kind === 'stop');
     const ended = isCut ? apart.replay(apart.events.slice(0, Math.max(stop, 0))) : apart.recorder;
-    return { piece: ended.finish(), ...ended.totals() };
+    const { lapEnds } = ended.progress();
+    const piece = ended.finish();
+    return { piece, ...ended.totals(), laps: lapsEndingAt(lapEnds, ended.totals()) };
   }
 
   private remake(): void {

@@ -1,3 +1,4 @@
+import type { Totals } from '@bike/core/recorder/recorder';
 import type { TurnCue } from '@bike/routing/cues/turn-cue';
 
 export type StorageProblem = 'disk-full' | 'failing';
@@ -9,7 +10,8 @@ export type Cue =
   | { readonly kind: 'riding-while-paused' | 'riding-while-stopped' | 'recording-died' }
   | { readonly kind: 'storage-problem'; readonly problem: StorageProblem }
   | { readonly kind: 'off-route' | 'back-on-route' }
-  | { readonly kind: 'turn'; readonly turn: TurnCue };
+  | ({ readonly kind: 'lap'; readonly number: number } & Totals)
+  | { readonly kind: 'turn'; readonly turn: TurnCue; readonly inM: number };
 
 const TOPICS = {
   started: 'state',
@@ -23,6 +25,7 @@ const TOPICS = {
   'storage-problem': 'storage',
   'off-route': 'route',
   'back-on-route': 'route',
+  lap: 'lap',
   turn: 'turn',
 } as const satisfies Record<Cue['kind'], string>;
 

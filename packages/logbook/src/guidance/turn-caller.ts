@@ -26,7 +26,7 @@ export function createTurnCaller(cues: Cues): CallTurns {
     const due = live.state === 'recording' ? announcer.advance(status.doneM, live.speedMps ?? 0) : null;
     if (due) {
       called = { atM: due.atM, by: announcer };
-      void cues.present({ kind: 'turn', turn: due });
+      void cues.present({ kind: 'turn', turn: due, inM: Math.max(due.atM - status.doneM, 0) });
     }
     const turn = announcer.nextAt(status.doneM);
     if (!turn || called?.by !== announcer || turn.atM > called.atM) withdraw();

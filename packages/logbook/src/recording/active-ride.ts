@@ -1,6 +1,7 @@
-import type { Press } from '@bike/core/recorder/ride-log';
+import type { Arrival, Press, Sample } from '@bike/core/recorder/ride-log';
 import type { Clock } from '../clock.ts';
 import type { Context } from '../context.ts';
+import { lapLengthOf } from '../settings/values.ts';
 import { tripIdAt } from '../trips/trip-id.ts';
 import { Course } from './course.ts';
 import { Journal } from './journal.ts';
@@ -38,7 +39,14 @@ export class ActiveRide {
       draftName: null,
     };
     const presses: Press[] = settings.current().autoPause ? ['start'] : ['start', 'auto-pause-off'];
-    const samples = presses.map((kind) => ({ kind, arrivedAtMs: startedAtMs, uptimeMs: clock.uptimeMs() }));
+    const opening: Sample[] = presses.map((kind) => ({ kind }));
+    const lengthM = lapLengthOf(settings.current());
+    if (lengthM !== null) opening.push({ kind: 'lap-length', lengthM });
+    const samples = opening.map((sample) => ({
+      ...sample,
+      arrivedAtMs: startedAtMs,
+      uptimeMs: clock.uptimeMs(),
+    }));
     const journal = await Journal.begin(db, session, samples);
     return new ActiveRide(journal, await Course.open(journal), clock);
   }
@@ -81,6 +89,15 @@ export class ActiveRide {
       await this.press(isOn ? 'auto-pause-on' : 'auto-pause-off');
   }
 
+  async setLapLength(lengthM: number | null): Promise<void> {
+    if (lengthM !== this.course.progress().lapLengthM)
+      await this.log([{ kind: 'lap-length', lengthM, ...this.arrivalNow() }]);
+  }
+
+  async endLap(): Promise<void> {
+    if (!this.course.progress().stop) await this.press('lap');
+  }
+
   async setStopped(isStopped: boolean): Promise<void> {
     this.isRecovered = false;
     if (isStopped !== (this.course.progress().stop !== null))
@@ -94,7 +111,7 @@ export class ActiveRide {
 
   live(followedTripId: string | null): LiveRide {
     const { tripId, isDemo, draftName } = this.journal.session;
-    const { stop, autoPause: _, ...progress } = this.course.progress();
+    const { stop, autoPause: _, lapLengthM: __, ...progress } = this.course.progress();
     const startedAtMs = this.startOnDeviceClockMs();
     const endMs = stop?.atMs ?? (isDemo ? this.latestMs() : null);
     return {
@@ -124,7 +141,11 @@ export class ActiveRide {
   }
 
   private pressNow(kind: Press): ArrivedSample {
-    return { kind, arrivedAtMs: this.clock.nowMs(), uptimeMs: this.clock.uptimeMs() };
+    return { kind, ...this.arrivalNow() };
+  }
+
+  private arrivalNow(): Omit<Arrival, 'seq'> {
+    return { arrivedAtMs: this.clock.nowMs(), uptimeMs: this.clock.uptimeMs() };
   }
 
   private press(kind: Press): Promise<void> {

@@ -6,6 +6,7 @@ import type { LogEntry } from '@bike/core/recorder/ride-log';
 import { Stage } from '@bike/core/recorder/stage';
 import type { Seam, Until } from '@bike/core/recorder/stage';
 import { decodeTrack, encodeTrack } from '@bike/core/track/codec';
+import type { Lap } from '@bike/core/track/marks';
 import type { Ride } from '@bike/core/track/ride';
 import type { Pace } from '@bike/core/pace';
 import { finishPaced } from '@bike/core/track/steps';
@@ -30,6 +31,8 @@ const START: Joint = { seam: null, size: { points: 0, pauses: 0 } };
 export interface Ending extends Totals {
   readonly pointCount: number;
   readonly piece: Ride;
+  /** Not yet cut to the track. */
+  readonly laps: readonly Lap[];
   /** How much of the settled ride comes before `piece`. */
   readonly after: DraftSize;
 }

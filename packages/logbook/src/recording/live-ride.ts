@@ -2,7 +2,7 @@ import type { Progress } from '@bike/core/recorder/recorder';
 import type { StorageProblem } from '../cues/cue.ts';
 
 /** The ride under way. Every change makes a new object. After Stop its figures stand still, and its track goes on. */
-export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause'> {
+export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause' | 'lapLengthM'> {
   readonly state: Progress['state'] | 'stopping';
   readonly tripId: string;
   readonly followedTripId: string | null;

@@ -7,6 +7,7 @@ import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import { RiderError } from '../errors.ts';
+import { lapLengthOf } from '../settings/values.ts';
 import type { Trip } from '../trips/trip.ts';
 import { ActiveRide } from './active-ride.ts';
 import { createFeed } from './feed.ts';
@@ -42,6 +43,7 @@ export interface Recording {
   readonly playBack: (fixes: readonly SensedFix[]) => Promise<void>;
   readonly pause: () => Promise<void>;
   readonly resume: () => Promise<void>;
+  readonly endLap: () => Promise<void>;
   /** Fixes are still logged until the ride is saved or discarded, so `carryOn` loses nothing. */
   readonly stop: () => Promise<void>;
   /** Takes a Stop back, and a Pause before it, or continues after a relaunch. Either way it asks the device for fixes afresh. */
@@ -154,7 +156,11 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   }
 
   changes.subscribe((topic) => {
-    if (topic === 'settings') void change((ride) => ride.setAutoPause(settings.current().autoPause));
+    if (topic !== 'settings') return;
+    void change(async (ride) => {
+      await ride.setAutoPause(settings.current().autoPause);
+      await ride.setLapLength(lapLengthOf(settings.current()));
+    });
   });
 
   return {
@@ -182,6 +188,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       }),
     pause: () => change((ride) => ride.setPaused(true)),
     resume: () => change((ride) => ride.setPaused(false)),
+    endLap: () => change((ride) => ride.endLap()),
     carryOn: () =>
       change(async (ride) => {
         await ride.setStopped(false);

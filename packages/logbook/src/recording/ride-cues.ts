@@ -1,3 +1,4 @@
+import { lastWholeLap } from '@bike/core/recorder/lap-ends';
 import { topicOf } from '../cues/cue.ts';
 import type { Cue } from '../cues/cue.ts';
 import type { Cues } from '../cues/cues.ts';
@@ -16,6 +17,10 @@ export function warningsOf(ride: LiveRide | null): Cue[] {
 /** Tells the rider of a change of state, and of each warning once. */
 export async function cueChange(cues: Cues, before: LiveRide | null, after: LiveRide | null): Promise<void> {
   if (after && after.state !== before?.state) await cues.present(stateCue(after.state, before === null));
+  if (before && after && after.state !== 'stopping' && after.lapEnds.length > before.lapEnds.length) {
+    const lap = lastWholeLap(after.lapEnds);
+    if (lap) await cues.present({ kind: 'lap', number: after.lapEnds.length, ...lap });
+  }
   const [earlier, standing] = [warningsOf(before), warningsOf(after)];
   for (const cue of earlier) {
     if (!standing.some((other) => topicOf(other) === topicOf(cue))) await cues.withdraw(topicOf(cue));

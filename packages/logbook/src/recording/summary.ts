@@ -1,6 +1,7 @@
 import { isTooShortToSave } from '@bike/core/figures/figures';
 import type { Totals } from '@bike/core/recorder/recorder';
 import type { Until } from '@bike/core/recorder/stage';
+import { lapsWithin } from '@bike/core/track/marks';
 import { positionOf } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
 import { lastRecordedBike } from '../trips/bikes.ts';
@@ -41,12 +42,14 @@ export async function prepareRecordedTrip(
   if ((await outcomeOf(active, until)).isTooShort) return null;
   const { tripId: id, timeZone } = active.journal.session;
   const rest = pacer();
+  const ride = await active.course.finished(until, rest);
   const draft = {
     ...{ id, timeZone, followedTripId },
     name: name ?? (await defaultNameOf(active, context)),
     source: 'recorded' as const,
     bike: await lastRecordedBike(context.db.read),
-    ride: await active.course.finished(until, rest),
+    ride,
+    laps: lapsWithin((await active.course.ending(until)).laps, ride.track),
   };
   return context.trips.prepare(draft, rest);
 }

@@ -2,7 +2,7 @@ import { UNIT_SYSTEMS } from '@bike/core/units/units';
 import { z } from 'zod';
 import { AREA_KEY_PREFIX, isShelved } from '../settings/entries.ts';
 import type { SettingEntry } from '../settings/entries.ts';
-import { LINE_WIDTHS, MAP_PROVIDERS } from '../settings/values.ts';
+import { LINE_WIDTHS, MAP_PROVIDERS, VOICE_SUBJECTS } from '../settings/values.ts';
 import type { SettingValues } from '../settings/values.ts';
 
 /** The settings that follow a rider to a new phone. The rest depend on this device and its permissions. */
@@ -16,6 +16,9 @@ const PORTABLE = new Map<string, z.ZodType>(
     mapProvider: z.enum(MAP_PROVIDERS).nullable(),
     autoPause: z.boolean(),
     keepAwake: z.boolean(),
+    autoLap: z.int().min(0),
+    voiceEvery: z.object({ count: z.int().min(0), of: z.enum(['distance', 'minutes']) }),
+    voiceOmits: z.array(z.enum(VOICE_SUBJECTS)),
   } satisfies { [Key in keyof SettingValues]?: z.ZodType<SettingValues[Key]> }),
 );
 

@@ -1,9 +1,13 @@
 import type { Circle } from '@bike/core/privacy/hidden-area';
+import { UNITS } from '@bike/core/units/units';
 import type { UnitSystem } from '@bike/core/units/units';
 import type { ProfileName } from '@bike/routing/profiles';
 
 export const MAP_PROVIDERS = ['apple', 'google', 'openfreemap', 'versatiles'] as const;
 export const LINE_WIDTHS = { min: 2, max: 10 } as const;
+/** What the voice speaks of besides its figures and warnings. */
+export const VOICE_SUBJECTS = ['pauses', 'laps', 'turns', 'route', 'ghost'] as const;
+export type VoiceSubject = (typeof VOICE_SUBJECTS)[number];
 
 /** A circle that shared rides leave out. */
 export interface HiddenArea extends Circle {
@@ -22,6 +26,14 @@ export interface SettingValues {
   readonly mapProvider: (typeof MAP_PROVIDERS)[number] | null;
   readonly autoPause: boolean;
   readonly keepAwake: boolean;
+  /** A lap ends by itself after so many kilometres or miles. 0 is never. */
+  readonly autoLap: number;
+  /** Record draws no map from this share of the battery down. 0 is never, and 1 always. */
+  readonly mapOffAtBattery: number;
+  readonly voice: boolean;
+  /** How often the voice says the figures: in kilometres or miles, or in minutes of riding. 0 is never. */
+  readonly voiceEvery: { readonly count: number; readonly of: 'distance' | 'minutes' };
+  readonly voiceOmits: readonly VoiceSubject[];
   /** Record's map turns with the rider. */
   readonly headingUp: boolean;
   /** That of the route that was planned last. */
@@ -49,6 +61,11 @@ export function defaultSettings(region: Region): SettingValues {
     mapProvider: null,
     autoPause: true,
     keepAwake: false,
+    autoLap: 0,
+    mapOffAtBattery: 0.15,
+    voice: false,
+    voiceEvery: { count: 5, of: 'distance' },
+    voiceOmits: [],
     headingUp: false,
     routeProfile: 'quiet',
     hiddenAreas: [],
@@ -58,4 +75,8 @@ export function defaultSettings(region: Region): SettingValues {
     codeSent: null,
     turnabout: null,
   };
+}
+
+export function lapLengthOf({ autoLap, units }: SettingValues): number | null {
+  return autoLap > 0 ? autoLap * UNITS[units].distance.inSi : null;
 }

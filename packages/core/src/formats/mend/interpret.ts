@@ -1,8 +1,7 @@
 import { withoutPlaceholders } from '../../estimate/placeholders.ts';
 import { credibleSpeedsOf } from '../../estimate/credible-speeds.ts';
-import { extentOf } from '../../math/extent.ts';
 import { joinTracks, sliceTrack } from '../../track/edit.ts';
-import type { Lap } from '../../track/marks.ts';
+import { lapsWithin } from '../../track/marks.ts';
 import type { Steps } from '../../track/steps.ts';
 import type { Track } from '../../track/track.ts';
 import { isPlannedRoute } from '../pace-of-track.ts';
@@ -41,20 +40,6 @@ export function sportOf(parts: readonly Part[]): Pick<Part, 'sport' | 'isIndoor'
     sport: parts.find(({ sport }) => sport !== null)?.sport ?? null,
     isIndoor: parts.length > 0 && parts.every(({ isIndoor }) => isIndoor),
   };
-}
-
-/** Cut to the track's times, in order. A single lap is none. */
-export function lapsWithin(laps: readonly Lap[], { timeMs }: Track): Lap[] {
-  const times = laps.length > 1 ? extentOf(timeMs) : null;
-  if (!times) return [];
-  const within = laps
-    .map(({ startMs, endMs }) => ({
-      startMs: Math.max(startMs, times.min),
-      endMs: Math.min(endMs, times.max),
-    }))
-    .filter(({ startMs, endMs }) => endMs > startMs)
-    .sort((a, b) => a.startMs - b.startMs);
-  return within.length > 1 ? within : [];
 }
 
 function cyclingOf({ track, parts: all }: RawFile): Pick<RouteFile, 'track' | 'parts'> {

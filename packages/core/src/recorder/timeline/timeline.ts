@@ -54,7 +54,9 @@ export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null =
     const mark: Mark =
       entry.kind === 'relaunch'
         ? { kind: 'interruption', atMs: latestMs, relaunchedAtMs: atMs }
-        : { kind: entry.kind, atMs };
+        : entry.kind === 'lap-length'
+          ? { kind: entry.kind, atMs, lengthM: entry.lengthM }
+          : { kind: entry.kind, atMs };
     latestMs = mark.atMs;
     events.push({ entry, atMs: mark.atMs, mark });
   }
