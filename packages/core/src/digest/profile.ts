@@ -3,6 +3,7 @@ import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import { inSteps } from '../track/steps.ts';
 import type { Steps } from '../track/steps.ts';
 import type { Survey } from '../track/survey.ts';
+import type { OptionalColumns } from '../track/track.ts';
 
 const PROFILE_SAMPLES = 360;
 /** Over shorter stretches, receiver noise swamps speed and gradient. */
@@ -18,6 +19,8 @@ export type ProfileSeries = (typeof PROFILE_SERIES)[number];
  */
 export interface Profile extends Readonly<Record<ProfileSeries, Float64Array | null>> {
   readonly distanceM: number;
+  /** Where in the ride it begins, if it is of a stretch. */
+  readonly startM?: number;
   readonly movingS: Float64Array | null;
 }
 
@@ -28,7 +31,7 @@ export function* profileSteps({
   distancesM,
   heightsM,
   movingS,
-}: Pick<Survey, 'track' | 'distancesM' | 'heightsM' | 'movingS'>): Steps<Profile> {
+}: Pick<Survey, 'distancesM' | 'heightsM' | 'movingS'> & { readonly track: OptionalColumns }): Steps<Profile> {
   const distanceM = distancesM[distancesM.length - 1];
   const stepM = distanceM / (PROFILE_SAMPLES - 1);
   const elevM = heightsM && (yield* averaged(heightsM, distancesM, stepM));
@@ -47,9 +50,14 @@ export function* profileSteps({
   };
 }
 
+/** How far through the profile a distance of the ride lies, from 0 to 1. */
+export function shareAt({ startM = 0, distanceM: lengthM }: Profile, distanceM: number): number {
+  return clamp((distanceM - startM) / lengthM || 0, 0, 1);
+}
+
 /** Where a distance falls among the samples, as an index with a fraction. */
 export function sampleIndexAt(profile: Profile, distanceM: number): number {
-  return clamp(distanceM / profile.distanceM || 0, 0, 1) * (PROFILE_SAMPLES - 1);
+  return shareAt(profile, distanceM) * (PROFILE_SAMPLES - 1);
 }
 
 export function sampleDistanceM(profile: Profile, sampleIndex: number): number {

@@ -40,6 +40,8 @@ const BACKWARD_LEAP_FACTOR = 3;
 /** Two passes share a road when they are this close and within 45° of each other over this span. */
 const SHARED_ROAD = { offsetM: 20, disagreement: 0.15, spanM: 25 };
 const LEAST_BETWEEN_PASSES_M = 100;
+/** Of two legs of a hairpin that are about as near, the first wins. */
+const FARTHER_COST = 0.15;
 
 /**
  * The rider's place after moving `stepM` from `fromM`. Only that stretch of the line is looked at, so crossings and
@@ -104,6 +106,15 @@ export function distanceToLineM(line: Line, index: LineIndex, position: LatLon):
   const nearest = cheapest(matchesOn(line, index.nearestRuns(position), position), ({ offsetM }) => offsetM);
   // An offset is measured on a plane, which is wrong from afar.
   return distanceBetweenM(position, placeAt(line, nearest.alongM));
+}
+
+/** The nearest place on the edges that run between two distances along the line. */
+export function nearestBetween(line: Line, position: LatLon, fromM: number, toM: number): Match {
+  const window = { start: edgeAt(line, fromM), end: edgeAt(line, toM) + 1 };
+  return cheapest(
+    matchesOn(line, [window], position),
+    ({ offsetM, alongM }) => offsetM + FARTHER_COST * Math.abs(alongM - fromM),
+  );
 }
 
 /** The nearest place on each edge that comes within the radius. */

@@ -39,6 +39,12 @@ export interface IndexRange {
   readonly end: number;
 }
 
+/** A stretch of a ride, by the distance ridden. */
+export interface DistanceRange {
+  readonly fromM: number;
+  readonly toM: number;
+}
+
 export function segmentsOf(track: Pick<Track, 'length' | 'segmentStarts'>): IndexRange[] {
   return track.segmentStarts.map((start, i) => ({ start, end: track.segmentStarts[i + 1] ?? track.length }));
 }
