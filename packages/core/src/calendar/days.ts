@@ -59,3 +59,16 @@ export function contains({ from, to }: DayRange, day: Day): boolean {
 export function isSameRange(a: DayRange, b: DayRange): boolean {
   return a.from === b.from && a.to === b.to;
 }
+
+/** Negative when `to` is the earlier. */
+export function daysBetween(from: Day, to: Day): number {
+  return (utcMsOf(to) - utcMsOf(from)) / DAY_MS;
+}
+
+/** The same day of another month, or that month's last if it is shorter. */
+export function addMonths(day: Day, months: number): Day {
+  const first = new Date(utcMsOf(monthAround(day).from));
+  const { from, to } = monthAround(dayAt(first.setUTCMonth(first.getUTCMonth() + months)));
+  const same = `${monthOf(from)}${day.slice(7)}`;
+  return same < to ? same : to;
+}

@@ -10,6 +10,9 @@ export interface Totals {
   readonly elevGainM: number | null;
 }
 
+export const MEASURES = ['distanceM', 'movingS', 'elevGainM', 'trips'] as const satisfies (keyof Totals)[];
+export type Measure = (typeof MEASURES)[number];
+
 export interface Best {
   readonly value: number;
   readonly tripId: string;
@@ -29,6 +32,10 @@ const NOTHING: Summary = { trips: 0, distanceM: 0, movingS: 0, elevGainM: null, 
 /** A ride's summary as it counts when the ride was made on a trainer. */
 export function asIndoor({ trips, distanceM, movingS }: Summary): Summary {
   return { ...NOTHING, indoor: { trips, distanceM, movingS, elevGainM: null } };
+}
+
+export function sumTotals(totals: readonly Totals[]): Totals {
+  return totals.reduce(sumOf, sumOf(NOTHING, NOTHING));
 }
 
 export function combineSummaries(summaries: readonly Summary[]): Summary {

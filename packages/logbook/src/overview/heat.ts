@@ -15,11 +15,13 @@ import type { CountedEdge, HeatLayer } from '@bike/core/heatmap/layers';
 import { decodeTrack } from '@bike/core/track/codec';
 import type { Steps } from '@bike/core/track/steps';
 import type { Track } from '@bike/core/track/track';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
-import { countsWithin, isOutdoors } from '../trips/conditions.ts';
+import { isOutdoors } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
+import { passing } from './filter.ts';
+import type { RideFilter } from './filter.ts';
 import { heatEdges, rideTraces } from './schema.ts';
 
 const MOST_CELLS_ACROSS = 700;
@@ -56,12 +58,15 @@ export async function changeHeat(tx: Transaction, day: Day, edges: string, by: 1
   }
 }
 
-export async function readTraces(reader: Reader, range: DayRange): Promise<Track[]> {
+/** The latest first. */
+export async function readTraces(reader: Reader, range: DayRange, filter: RideFilter, limit: number): Promise<Track[]> {
   const rows = await reader
     .select({ trace: rideTraces.trace })
     .from(trips)
     .innerJoin(rideTraces, eq(rideTraces.tripId, trips.id))
-    .where(and(countsWithin(range), isOutdoors));
+    .where(and(await passing(reader, filter, range), isOutdoors))
+    .orderBy(desc(trips.localDate), desc(trips.startedAtMs))
+    .limit(limit);
   return rows.map(({ trace }) => decodeTrack([trace]));
 }
 

@@ -1,5 +1,5 @@
 import type { Summary } from '@bike/core/records/summary';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { bytes } from '../db/columns.ts';
 import { tripIdColumn } from '../trips/schema.ts';
 
@@ -27,3 +27,21 @@ export const heatEdges = sqliteTable('heat_edges', {
   id: integer().primaryKey(),
   rides: integer().notNull(),
 });
+
+/** The map squares of every ride, whether it counts at present or not. */
+export const rideSquares = sqliteTable('ride_squares', {
+  tripId: tripIdColumn().primaryKey(),
+  squares: text({ mode: 'json' }).$type<number[]>().notNull(),
+});
+
+/** When the road rides that count were in each square. A square's first row is its first visit. */
+export const squareVisits = sqliteTable(
+  'square_visits',
+  {
+    square: integer().notNull(),
+    day: text().notNull(),
+    startedAtMs: integer().notNull(),
+    rides: integer().notNull(),
+  },
+  (visit) => [primaryKey({ columns: [visit.square, visit.day, visit.startedAtMs] })],
+);

@@ -4,9 +4,10 @@ import { asIndoor, combineSummaries } from '@bike/core/records/summary';
 import type { Summary } from '@bike/core/records/summary';
 import { between, eq } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
-import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
 import type { Trip } from '../trips/trip.ts';
+import { passing } from './filter.ts';
+import type { RideFilter } from './filter.ts';
 import { monthSummaries, rideSummaries } from './schema.ts';
 
 /** A ride's summary with its day, or a month's with the first of its days. */
@@ -15,13 +16,17 @@ export interface DatedSummary {
   readonly summary: Summary;
 }
 
-export async function readRides(reader: Reader, range: DayRange): Promise<DatedSummary[]> {
+export async function readRides(reader: Reader, range: DayRange, filter: RideFilter = {}): Promise<DatedSummary[]> {
   const rides = await reader
     .select({ day: trips.localDate, summary: rideSummaries.summary, isIndoor: trips.isIndoor })
     .from(trips)
     .innerJoin(rideSummaries, eq(rideSummaries.tripId, trips.id))
-    .where(countsWithin(range));
-  return rides.map(counted);
+    .where(await passing(reader, filter, range));
+  return rides.map(counted).map((ride) => (filter.indoor ? withIndoorAsMain(ride) : ride));
+}
+
+function withIndoorAsMain({ day, summary: { indoor, ...summary } }: DatedSummary): DatedSummary {
+  return { day, summary: { ...summary, ...indoor } };
 }
 
 function counted({ day, summary, isIndoor }: DatedSummary & { isIndoor: boolean }): DatedSummary {
