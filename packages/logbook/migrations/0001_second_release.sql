@@ -125,4 +125,19 @@ ALTER TABLE `trips` ADD `end_lat` real;--> statement-breakpoint
 ALTER TABLE `trips` ADD `end_lon` real;--> statement-breakpoint
 ALTER TABLE `trips` ADD `towns` text;--> statement-breakpoint
 CREATE INDEX `tagged_trips` ON `trips` (`tags`,`deleted_at_ms`) WHERE tags <> '[]';--> statement-breakpoint
-CREATE INDEX `tour_stages` ON `trips` (`tour_ids`,`deleted_at_ms`) WHERE tour_ids <> '[]';
+CREATE INDEX `tour_stages` ON `trips` (`tour_ids`,`deleted_at_ms`) WHERE tour_ids <> '[]';--> statement-breakpoint
+CREATE TABLE `ride_squares` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`squares` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `square_visits` (
+	`square` integer NOT NULL,
+	`day` text NOT NULL,
+	`started_at_ms` integer NOT NULL,
+	`rides` integer NOT NULL,
+	PRIMARY KEY(`square`, `day`, `started_at_ms`)
+);
+--> statement-breakpoint
+CREATE INDEX `trips_for_totals` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`,`has_places`,`bike`,`tags`);

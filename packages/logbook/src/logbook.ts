@@ -9,6 +9,9 @@ import { createExports } from './export/exports.ts';
 import type { ExportPorts } from './export/ports.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
+import type { Garage } from './garage/garage.ts';
+import { watchServices } from './garage/reminders.ts';
+import type { Goals } from './goals/goals.ts';
 import { createGuidance } from './guidance/guidance.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
@@ -51,6 +54,9 @@ export interface Logbook extends Pick<
   readonly routes: Feature<typeof createRoutes>;
   readonly guidance: Feature<typeof createGuidance>;
   readonly backup: Feature<typeof openBackup>;
+  readonly reminders: Feature<typeof watchServices>;
+  garage(): Promise<Garage>;
+  goals(): Promise<Goals>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -68,7 +74,11 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const maps = await openMaps(context, ports);
   const follow = createFollow(context, recording);
   const repair = createRepair(context);
+  const garage = async (): Promise<Garage> => (await import('./garage/garage.ts')).openGarage(context, ports);
+  const reminders = watchServices(context, garage);
   return {
+    ...{ garage, reminders },
+    goals: async () => (await import('./goals/goals.ts')).openGoals(context),
     ...{ maps, follow, repair },
     ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
@@ -85,11 +95,12 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
       // It may take minutes, and what it leaves undone is taken up next time.
       derived.rebuild().catch(() => undefined);
       await trips.eraseExpired();
+      await reminders.schedule();
       await maps.tidy().catch(() => undefined);
       await Promise.all([backup.sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
-      await Promise.all([maps.close(), outbox.stop(), derived.stop()]);
+      await Promise.all([maps.close(), outbox.stop(), derived.stop(), reminders.idle()]);
       await db.close();
     },
   };

@@ -1,4 +1,4 @@
-import type { Cue, StorageProblem } from '@bike/logbook/cues/cue';
+import type { Cue, DuePart, StorageProblem } from '@bike/logbook/cues/cue';
 import { i18n } from '@bike/messages/i18n';
 import { wordManoeuvre, wordTurn } from '@bike/messages/turns';
 
@@ -29,6 +29,9 @@ export function wordsOf(cue: Cue): CueWords | null {
       };
     case 'storage-problem':
       return storageWords(cue.problem);
+    case 'part-worn':
+    case 'service-date':
+      return serviceWords(cue.parts);
     case 'off-route':
       return { title: i18n.t('You have left the route'), body: i18n.t('Your ride is still being recorded.') };
     case 'back-on-route':
@@ -38,6 +41,15 @@ export function wordsOf(cue: Cue): CueWords | null {
     default:
       return null;
   }
+}
+
+export function serviceWords(parts: readonly DuePart[]): CueWords {
+  return {
+    title: i18n.t('{count, plural, one {Service is due} other {Service is due for # parts}}', {
+      count: parts.length,
+    }),
+    body: parts.map(({ name, bike }) => `${name} · ${bike}`).join('\n'),
+  };
 }
 
 export function storageWords(problem: StorageProblem): CueWords {

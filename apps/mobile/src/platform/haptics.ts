@@ -16,6 +16,8 @@ const PATTERNS: Record<Cue['kind'], () => Promise<void>> = {
   'riding-while-stopped': warning,
   'recording-died': warning,
   'storage-problem': warning,
+  'part-worn': warning,
+  'service-date': warning,
   'off-route': warning,
   'back-on-route': success,
   lap: success,

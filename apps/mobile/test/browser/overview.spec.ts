@@ -15,7 +15,7 @@ test('check 9: trips on three days of this week show their summed distance and t
 }) => {
   const [lastWeekM, ...thisWeekM] = await seedLibrary(page, async ({ trips }) => {
     const distancesM = [];
-    for (const day of [14, 15, 16, 17]) {
+    for (const day of [10, 15, 16, 17]) {
       const ride = { seed: day, points: 100 * day, startMs: Date.UTC(2026, 5, day, 8) };
       distancesM.push((await trips.add(tripDraft({ name: `Ride ${day}`, ride }))).distanceM);
     }
@@ -43,8 +43,8 @@ test('check 9: trips on three days of this week show their summed distance and t
     await expect(page.getByRole('heading', { name: '8 Jun – 14 Jun 2026' })).toBeVisible();
     await expect(button(page, 'Previous week')).toBeDisabled();
     await page.reload();
-    await page.getByRole('button', { name: /^14 Jun 2026/ }).click();
-    await expect(tripRows(page)).toHaveText([/Ride 14/]);
+    await page.getByRole('button', { name: /^10 Jun 2026/ }).click();
+    await expect(tripRows(page)).toHaveText([/Ride 10/]);
     await button(page, 'Show all trips').click();
     await expect(tripRows(page)).toHaveCount(4);
   });

@@ -13,7 +13,12 @@ export function busiestArea(rides: readonly Bounds[]): Bounds | null {
   const outlying = Math.floor(region.length * OUTLYING_SHARE);
   const edge = (side: keyof Bounds, outwards: 1 | -1): number =>
     region.map((box) => box[side]).sort((a, b) => outwards * (b - a))[outlying];
-  const area = { south: edge('south', -1), north: edge('north', 1), west: edge('west', -1), east: edge('east', 1) };
+  const area = {
+    south: edge('south', -1),
+    north: edge('north', 1),
+    west: edge('west', -1),
+    east: edge('east', 1),
+  };
   return shifted(area, wrapLon(area.west) - area.west);
 }
 

@@ -24,7 +24,10 @@ test('a line visits an unbroken chain of squares, among them those of all points
     const at = (share) => [a + (c - a) * share, 13 + b + (d - b) * share];
     const squares = squaresOf(lineOf([at(0), at(1)]));
     const along = squaresOf(lineOf(...Array.from({ length: 98 }, (_, i) => [at(i / 97)])));
-    assert.deepEqual(along.filter((square) => !squares.includes(square)), []);
+    assert.deepEqual(
+      along.filter((square) => !squares.includes(square)),
+      [],
+    );
     const spread = (part) => new Set(squares.map(part)).size;
     assert.equal(squares.length, spread((s) => s >> 14) + spread((s) => s % 2 ** 14) - 1);
   });
@@ -33,14 +36,45 @@ test('a line visits an unbroken chain of squares, among them those of all points
 
 test('a gap, a flight and the date line add no squares between', () => {
   assert.equal(squaresOf(lineOf([[52.5, 13.3]], [[52.5, 13.5]])).length, 2);
-  assert.equal(squaresOf(lineOf([[52.5, 13.3], [48.1, 11.5]])).length, 2);
-  assert.equal(squaresOf(lineOf([[-16.8, 179.99], [-16.8, -179.99]])).length, 2);
+  assert.equal(
+    squaresOf(
+      lineOf([
+        [52.5, 13.3],
+        [48.1, 11.5],
+      ]),
+    ).length,
+    2,
+  );
+  assert.equal(
+    squaresOf(
+      lineOf([
+        [-16.8, 179.99],
+        [-16.8, -179.99],
+      ]),
+    ).length,
+    2,
+  );
 });
 
 test('three squares in a row are drawn with six lines', () => {
-  const sides = sidesOf(squaresOf(lineOf([[0.01, 0.01], [0.01, 0.05]])));
+  const sides = sidesOf(
+    squaresOf(
+      lineOf([
+        [0.01, 0.01],
+        [0.01, 0.05],
+      ]),
+    ),
+  );
   assert.equal(sides.length, 6);
-  assert.deepEqual(sides.filter(([[, lat], [, otherLat]]) => lat === 0 && otherLat === 0), [[[0, 0], [(3 * 360) / 2 ** 14, 0]]]);
+  assert.deepEqual(
+    sides.filter(([[, lat], [, otherLat]]) => lat === 0 && otherLat === 0),
+    [
+      [
+        [0, 0],
+        [(3 * 360) / 2 ** 14, 0],
+      ],
+    ],
+  );
 });
 
 const box = (south, west, size = 0.25) => ({ south, west, north: south + size, east: west + size });

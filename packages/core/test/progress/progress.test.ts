@@ -25,13 +25,16 @@ test('a month’s days stand under their weekdays', () => {
 });
 
 test('the Eddington number meets its definition, and just so many more days raise it', () => {
-  const property = fc.property(fc.array(fc.integer({ min: 0, max: 30_000 }), { size: 'medium' }), (dailyM) => {
-    const { number, daysToNext } = eddingtonOf(dailyM, 1000);
-    const daysOf = (km) => dailyM.filter((metres) => metres >= km * 1000).length;
-    assert.ok(daysOf(number) >= number && daysOf(number + 1) < number + 1);
-    const after = (days) => eddingtonOf([...dailyM, ...Array(days).fill((number + 1) * 1000)], 1000).number;
-    assert.deepEqual([after(daysToNext - 1), after(daysToNext)], [number, number + 1]);
-  });
+  const property = fc.property(
+    fc.array(fc.integer({ min: 0, max: 30_000 }), { size: 'medium' }),
+    (dailyM) => {
+      const { number, daysToNext } = eddingtonOf(dailyM, 1000);
+      const daysOf = (km) => dailyM.filter((metres) => metres >= km * 1000).length;
+      assert.ok(daysOf(number) >= number && daysOf(number + 1) < number + 1);
+      const after = (days) => eddingtonOf([...dailyM, ...Array(days).fill((number + 1) * 1000)], 1000).number;
+      assert.deepEqual([after(daysToNext - 1), after(daysToNext)], [number, number + 1]);
+    },
+  );
   fc.assert(property, { seed: 1 });
 });
 

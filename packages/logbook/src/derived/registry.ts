@@ -6,6 +6,7 @@ import { heat, trace } from './entries/heat.ts';
 import { hints } from './entries/hints.ts';
 import { pauses, survey } from './entries/ride.ts';
 import { route, splits } from './entries/route.ts';
+import { squares } from './entries/squares.ts';
 import { records, summary } from './entries/summary.ts';
 
 /** All that is computed from a track, each after what it needs. */
@@ -19,6 +20,7 @@ export const DERIVATIONS: readonly Derivation[] = [
   digest,
   trace,
   heat,
+  squares,
   records,
   summary,
   route,

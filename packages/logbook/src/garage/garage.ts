@@ -51,7 +51,10 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
   async function bikes(): Promise<GarageBike[]> {
     const known = new Map((await trips.bikes.list()).map((bike) => [bikeIdOf(bike.name), bike]));
     // A part can outlive its bike's name, when another device renames the bike meanwhile.
-    for (const name of [...bikeShelf.list().map((bike) => bike.name), ...partShelf.list().map((part) => part.bike)])
+    for (const name of [
+      ...bikeShelf.list().map((bike) => bike.name),
+      ...partShelf.list().map((part) => part.bike),
+    ])
       if (!known.has(bikeIdOf(name))) known.set(bikeIdOf(name), { name, trips: 0, distanceM: 0 });
     return [...known.values()].map((bike) => {
       const { startingM, isRetired } = detailsOf(bike.name);
@@ -88,7 +91,10 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
         };
         if (id !== bikeIdOf(name)) await bikeShelf.remove([id], tx);
         await bikeShelf.put([{ ...detailsOf(name), ...merged }], tx);
-        await partShelf.put(partsOf(from).map((part) => ({ ...part, bike: name })), tx);
+        await partShelf.put(
+          partsOf(from).map((part) => ({ ...part, bike: name })),
+          tx,
+        );
       });
       return name;
     },
@@ -96,7 +102,10 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
       await trips.bikes.rename(name, null, job);
       await db.write(async (tx) => {
         await bikeShelf.remove([bikeIdOf(name)], tx);
-        await partShelf.remove(partsOf(name).map(({ id }) => id), tx);
+        await partShelf.remove(
+          partsOf(name).map(({ id }) => id),
+          tx,
+        );
       });
     },
     parts: (bike) => wearOfEach(partsOf(bike)),
@@ -105,7 +114,9 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
       const before = partShelf.find(id);
       const sinceNow = draft.sinceDay === today() ? clock.nowMs() : null;
       const sinceMs = before?.sinceDay === draft.sinceDay ? before.sinceMs : sinceNow;
-      await partShelf.put([{ ...draft, id, name: tidyName(draft.name), sinceMs, services: before?.services ?? [] }]);
+      await partShelf.put([
+        { ...draft, id, name: tidyName(draft.name), sinceMs, services: before?.services ?? [] },
+      ]);
       // The answer may take long, and without notifications the reminder still shows in the app.
       if (draft.everyM ?? draft.everyMonths) noticeAccess.request().catch(() => undefined);
     },

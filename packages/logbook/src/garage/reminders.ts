@@ -3,6 +3,7 @@ import type { Day } from '@bike/core/calendar/days';
 import { HOUR_MS } from '@bike/core/time/durations';
 import { localDateOf } from '@bike/core/time/local-time';
 import type { Context } from '../context.ts';
+import type { DuePart } from '../cues/cue.ts';
 import { isSameLabel } from '../trips/labels.ts';
 import { tallyOf } from '../overview/counting.ts';
 import type { Trip } from '../trips/trip.ts';
@@ -27,11 +28,12 @@ export function watchServices(context: Context, garage: () => Promise<Garage>): 
   const [bikeShelf, partShelf] = [openBikeShelf(settings), openPartShelf(settings)];
   const hasParts = (): boolean => partShelf.list().length > 0;
   const partsInUse = async (): Promise<Wear[]> => (hasParts() ? (await garage()).partsInUse() : []);
-  const named = (due: readonly Wear[]) => due.map(({ part: { name, bike } }) => ({ name, bike }));
+  const named = (due: readonly Wear[]): DuePart[] => due.map(({ part: { name, bike } }) => ({ name, bike }));
 
   let queue = Promise.resolve();
   // A reminder that fails here still shows in the app.
-  const enqueue = (work: () => Promise<void>): Promise<void> => (queue = queue.then(work).catch(() => undefined));
+  const enqueue = (work: () => Promise<void>): Promise<void> =>
+    (queue = queue.then(work).catch(() => undefined));
 
   async function announceWornBy({ bike, distanceM }: Trip): Promise<void> {
     const worn = (await partsInUse()).filter(

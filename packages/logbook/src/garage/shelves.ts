@@ -45,7 +45,10 @@ export const openBikeShelf = (settings: Settings): Shelf<BikeDetails> =>
 export const openPartShelf = (settings: Settings): Shelf<Part> => openShelf(settings, 'parts', partSchema);
 
 /** The bike of the last recording, unless it has been retired since. */
-export async function bikeForNewRide({ db, settings }: Pick<Context, 'db' | 'settings'>): Promise<string | null> {
+export async function bikeForNewRide({
+  db,
+  settings,
+}: Pick<Context, 'db' | 'settings'>): Promise<string | null> {
   const name = await lastRecordedBike(db.read);
   return name !== null && openBikeShelf(settings).find(bikeIdOf(name))?.isRetired ? null : name;
 }

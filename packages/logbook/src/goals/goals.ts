@@ -62,7 +62,8 @@ export function openGoals({ db, settings, clock }: Context): Goals {
       db.write(async (tx) => {
         const id = `${draft.span}-${draft.measure}`;
         const before = shelf.find(id);
-        const setOn = before?.target === draft.target ? before.setOn : localDateOf(clock.nowMs(), clock.timeZone());
+        const setOn =
+          before?.target === draft.target ? before.setOn : localDateOf(clock.nowMs(), clock.timeZone());
         if (replaces && replaces.id !== id) await shelf.remove([replaces.id], tx);
         await shelf.put([{ ...draft, id, setOn }], tx);
       }),

@@ -22,7 +22,11 @@ export function isFiltered({ bike, tag, indoor }: RideFilter): boolean {
 }
 
 /** The rides that pass the filter. Among them are the indoor ones that are added up apart. */
-export async function passing(reader: Reader, filter: RideFilter, range?: DayRange): Promise<SQL | undefined> {
+export async function passing(
+  reader: Reader,
+  filter: RideFilter,
+  range?: DayRange,
+): Promise<SQL | undefined> {
   const { bike, tag, indoor } = filter;
   return and(
     countsWithin(range),
@@ -33,6 +37,10 @@ export async function passing(reader: Reader, filter: RideFilter, range?: DayRan
 }
 
 /** The rides that make the main totals. */
-export async function inTotals(reader: Reader, filter: RideFilter, range?: DayRange): Promise<SQL | undefined> {
+export async function inTotals(
+  reader: Reader,
+  filter: RideFilter,
+  range?: DayRange,
+): Promise<SQL | undefined> {
   return and(await passing(reader, filter, range), filter.indoor ? undefined : eq(trips.isIndoor, false));
 }

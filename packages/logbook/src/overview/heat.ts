@@ -59,7 +59,12 @@ export async function changeHeat(tx: Transaction, day: Day, edges: string, by: 1
 }
 
 /** The latest first. */
-export async function readTraces(reader: Reader, range: DayRange, filter: RideFilter, limit: number): Promise<Track[]> {
+export async function readTraces(
+  reader: Reader,
+  range: DayRange,
+  filter: RideFilter,
+  limit: number,
+): Promise<Track[]> {
   const rows = await reader
     .select({ trace: rideTraces.trace })
     .from(trips)

@@ -28,7 +28,11 @@ export interface RideGains {
 
 const distancesOf = (days: readonly DayTotals[]): number[] => days.map(({ distanceM }) => distanceM);
 
-export async function readMilestones(reader: Reader, { from, to }: DayRange, unitM: number): Promise<Milestones> {
+export async function readMilestones(
+  reader: Reader,
+  { from, to }: DayRange,
+  unitM: number,
+): Promise<Milestones> {
   const days = await readDays(reader, await inTotals(reader, {}));
   const visits = await readFirstVisits(reader);
   return {

@@ -39,7 +39,9 @@ export interface PersonalRecord {
 }
 
 /** The grid knows no filter, so one that passes more than `MOST_TRACES` rides gets the latest, and `hasMore`. */
-export type Heatmap = { readonly traces: readonly Track[]; readonly hasMore?: boolean } | { readonly layers: readonly HeatLayer[] };
+export type Heatmap =
+  | { readonly traces: readonly Track[]; readonly hasMore?: boolean }
+  | { readonly layers: readonly HeatLayer[] };
 
 /** Nothing here reads a track. */
 export interface Overview {
@@ -80,7 +82,10 @@ export function createOverview({ db, trips, settings, clock }: Context): Overvie
     days: async (filter) => readDays(db.read, await inTotals(db.read, filter)),
     async hasIndoorRides() {
       const isIndoor = and(countsWithin(), eq(tripTable.isIndoor, true));
-      return (await db.read.select({ day: tripTable.localDate }).from(tripTable).where(isIndoor).limit(1)).length > 0;
+      return (
+        (await db.read.select({ day: tripTable.localDate }).from(tripTable).where(isIndoor).limit(1)).length >
+        0
+      );
     },
     async records({ bests }) {
       const allTime = combined(await readMonths(db.read)).bests;

@@ -52,9 +52,12 @@ export async function reportPeriod(reader: Reader, choice: PeriodChoice): Promis
   const daysIn = async (days: DayRange): Promise<DayTotals[]> =>
     readDays(reader, await inTotals(reader, filter, days));
   const dayBefore = addDays(range.from, -1);
-  const compared = span === 'all' ? null : contains(range, today)
-      ? samePointBefore(span, today, weekStart)
-      : rangeAround(span, dayBefore, weekStart);
+  const compared =
+    span === 'all'
+      ? null
+      : contains(range, today)
+        ? samePointBefore(span, today, weekStart)
+        : rangeAround(span, dayBefore, weekStart);
   return {
     ...range,
     ...{ span, today, filter, barUnit },

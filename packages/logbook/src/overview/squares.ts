@@ -44,7 +44,10 @@ export async function readFirstVisits(reader: Reader): Promise<[square: number, 
 }
 
 /** How many of its squares no earlier ride has visited. */
-export async function countNewSquares(reader: Reader, { id, localDate, startedAtMs }: Visitor): Promise<number> {
+export async function countNewSquares(
+  reader: Reader,
+  { id, localDate, startedAtMs }: Visitor,
+): Promise<number> {
   const [[count]] = await reader.values<[number]>(sql`
     select count(*) from ${rideSquares}, json_each(squares) where trip_id = ${id} and not exists (
       select 1 from ${squareVisits} where square = value and (day, started_at_ms) < (${localDate}, ${startedAtMs})

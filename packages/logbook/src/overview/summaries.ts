@@ -16,7 +16,11 @@ export interface DatedSummary {
   readonly summary: Summary;
 }
 
-export async function readRides(reader: Reader, range: DayRange, filter: RideFilter = {}): Promise<DatedSummary[]> {
+export async function readRides(
+  reader: Reader,
+  range: DayRange,
+  filter: RideFilter = {},
+): Promise<DatedSummary[]> {
   const rides = await reader
     .select({ day: trips.localDate, summary: rideSummaries.summary, isIndoor: trips.isIndoor })
     .from(trips)

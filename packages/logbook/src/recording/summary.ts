@@ -4,7 +4,7 @@ import type { Until } from '@bike/core/recorder/stage';
 import { lapsWithin } from '@bike/core/track/marks';
 import { positionOf } from '@bike/core/track/track';
 import type { Context } from '../context.ts';
-import { lastRecordedBike } from '../trips/bikes.ts';
+import { bikeForNewRide } from '../garage/shelves.ts';
 import { pacer } from '../pace.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
@@ -47,7 +47,7 @@ export async function prepareRecordedTrip(
     ...{ id, timeZone, followedTripId },
     name: name ?? (await defaultNameOf(active, context)),
     source: 'recorded' as const,
-    bike: await lastRecordedBike(context.db.read),
+    bike: await bikeForNewRide(context),
     ride,
     laps: lapsWithin((await active.course.ending(until)).laps, ride.track),
   };

@@ -59,6 +59,19 @@ export const trips = sqliteTable(
     index('tour_stages')
       .on(trip.tourIds, trip.deletedAtMs)
       .where(sql`tour_ids <> '[]'`),
+    // Holds all that sums over years of rides need, so that they read none of the wide rows.
+    index('trips_for_totals').on(
+      ...([
+        trip.deletedAtMs,
+        trip.localDate,
+        trip.startedAtMs,
+        trip.distanceM,
+        trip.movingS,
+        trip.elevGainM,
+      ] as const),
+      ...[trip.inTotals, trip.sport, trip.looksDriven, trip.isConfirmedRide, trip.isIndoor, trip.hasPlaces],
+      ...[trip.bike, trip.tags],
+    ),
     index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
     index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),

@@ -119,9 +119,15 @@ test('a part added on one device while another renames its bike is not lost', as
   await here.rename('Road', 'Racer');
   await there.savePart(part('Road', 'Chain'));
   await sync();
-  assert.deepEqual((await there.bikes()).map(({ name }) => name), ['Racer', 'Road']);
+  assert.deepEqual(
+    (await there.bikes()).map(({ name }) => name),
+    ['Racer', 'Road'],
+  );
   await there.rename('Road', 'Racer');
   await sync();
   assert.deepEqual(namesOf(await here.parts('Racer')), ['Chain']);
-  assert.deepEqual((await here.bikes()).map(({ distanceM }) => distanceM), [1000]);
+  assert.deepEqual(
+    (await here.bikes()).map(({ distanceM }) => distanceM),
+    [1000],
+  );
 });

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY_MS } from '@bike/core/time/durations';
 import { openDevice, tripDraft } from '../support/device.ts';
 
-const rideOn = (day, fields) => tripDraft({ ride: { points: 100, startMs: Date.parse(`${day}T08:00Z`) }, ...fields });
+const rideOn = (day, fields) =>
+  tripDraft({ ride: { points: 100, startMs: Date.parse(`${day}T08:00Z`) }, ...fields });
 const rides = (span, target, countsIndoor = false) => ({ span, measure: 'trips', target, countsIndoor });
 
 async function standings({ logbook }, ...choice) {
@@ -33,7 +34,10 @@ test('a changed goal takes the old one’s place, and one without a target chang
   await goals.set(rides('week', 3));
   await goals.set(rides('month', 12), goals.list()[0]);
   await assert.rejects(goals.set(rides('year', 0), goals.list()[0]));
-  assert.deepEqual(goals.list().map(({ span, target }) => [span, target]), [['month', 12]]);
+  assert.deepEqual(
+    goals.list().map(({ span, target }) => [span, target]),
+    [['month', 12]],
+  );
   await goals.remove(goals.list()[0]);
   assert.deepEqual(goals.list(), []);
 });

@@ -11,7 +11,8 @@ const filled = ({ bars }) => bars.filter((bar) => bar.trips > 0).map((bar) => `$
 test('check 9: trips on three days of this week give their summed distance and three bars', async (t) => {
   const { trips, overview, settings } = (await openDevice(t)).logbook;
   await settings.update({ weekStart: 1 });
-  const lastWeek = await trips.add(rideAt('2026-06-14T10:00Z'));
+  const lastWeek = await trips.add(rideAt('2026-06-10T10:00Z'));
+  await trips.add(rideAt('2026-06-14T10:00Z'));
   let sumM = 0;
   for (const day of [15, 16, 17])
     sumM += (await trips.add(rideAt(`2026-06-${day}T08:00Z`, {}, { seed: day }))).distanceM;
@@ -98,7 +99,13 @@ test('after any changes, totals and heat equal those of a library that only ever
   };
   async function stateOf({ logbook, ports }) {
     const { summary, bars } = await logbook.overview.period('all');
-    return { ...summary, bars, heat: await ports.sql.query('select * from heat_edges order by id') };
+    const heat = await ports.sql.query('select * from heat_edges order by id');
+    return {
+      ...summary,
+      bars,
+      heat,
+      squares: await ports.sql.query('select * from square_visits order by 1, 2'),
+    };
   }
   const steps = fc.array(
     fc.tuple(fc.constantFrom(...Object.keys(changes)), fc.constantFrom(...drafts.map(({ id }) => id))),

@@ -76,7 +76,7 @@ test('a square belongs to the earliest ride that counts, in whatever order the r
   await trips.remove([earlier.id]);
   assert.deepEqual([await newBy(later), await june()], [count, [0, count]]);
   await trips.restore([earlier.id]);
-  await trips.erase([later.id]);
+  await trips.remove([later.id]);
   await trips.edit(earlier.id, { inTotals: false });
   assert.deepEqual(await june(), [0, 0]);
 });
@@ -84,7 +84,8 @@ test('a square belongs to the earliest ride that counts, in whatever order the r
 test('the Eddington number adds up a day’s rides in the rider’s unit, and names the ride that raised it', async (t) => {
   const { trips, overview, settings } = (await openDevice(t)).logbook;
   await settings.update({ units: 'metric' });
-  const ride = (time) => trips.add(tripDraft({ ride: { points: 250, speedMps: 6, startMs: Date.parse(time) } }));
+  const ride = (time) =>
+    trips.add(tripDraft({ ride: { points: 250, speedMps: 6, startMs: Date.parse(time) } }));
   const times = ['05-01T08', '05-01T16', '06-02T08', '06-02T16'].map((time) => `2026-${time}:00Z`);
   const rides = [];
   for (const time of times) rides.push(await ride(time));
