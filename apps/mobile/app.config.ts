@@ -20,6 +20,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      // Sensors go on sending, and reconnect, behind a locked screen.
+      UIBackgroundModes: ['bluetooth-central'],
       NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
       // The App Store demands it, because react-native-image-picker links the camera's API.
       NSCameraUsageDescription:
@@ -73,6 +75,14 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_USAGE }],
+    [
+      'react-native-ble-manager',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Bluetooth connects your heart rate strap, power meter and other bike sensors.',
+      },
+    ],
     'expo-task-manager',
     ['expo-notifications', { icon: NOTIFICATION_ICON, color: '#1A9E47', enableRemoteNotifications: false }],
     [

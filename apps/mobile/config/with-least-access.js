@@ -30,8 +30,10 @@ const UNUSED_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-// The location permissions imply these, and Google Play would hide the app from a tablet without GPS.
+// The permissions imply these, and Google Play would hide the app from a tablet without them.
 const OPTIONAL_HARDWARE = [
+  'android.hardware.bluetooth',
+  'android.hardware.bluetooth_le',
   'android.hardware.location',
   'android.hardware.location.gps',
   'android.hardware.location.network',

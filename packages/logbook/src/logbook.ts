@@ -27,10 +27,21 @@ import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createRoutes } from './routes/routes.ts';
+import type { SensorPorts } from './sensors/ports.ts';
+import { createSensors } from './sensors/sensors.ts';
 import { createSharing } from './sharing/sharing.ts';
 
 export interface Ports
-  extends BasePorts, RecordingPorts, HttpPorts, ExportPorts, MediaPorts, HealthPorts, MapPorts, BackupPorts {}
+  extends
+    BasePorts,
+    RecordingPorts,
+    SensorPorts,
+    HttpPorts,
+    ExportPorts,
+    MediaPorts,
+    HealthPorts,
+    MapPorts,
+    BackupPorts {}
 
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 
@@ -40,6 +51,7 @@ export interface Logbook extends Pick<
   'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
 > {
   readonly recording: Feature<typeof createRecording>;
+  readonly sensors: Feature<typeof createSensors>;
   readonly digests: Feature<typeof createDigests>;
   readonly overview: Feature<typeof createOverview>;
   readonly imports: Feature<typeof createImports>;
@@ -69,6 +81,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   await files.delete(SCRATCH_FOLDER).catch(() => undefined);
 
   const recording = await createRecording(context, ports);
+  const sensors = createSensors(context, ports, recording);
   const media = createMedia(context, ports);
   const backup = await openBackup(context, ports, media);
   const maps = await openMaps(context, ports);
@@ -79,7 +92,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   return {
     ...{ garage, reminders },
     goals: async () => (await import('./goals/goals.ts')).openGoals(context),
-    ...{ maps, follow, repair },
+    ...{ sensors, maps, follow, repair },
     ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),
     overview: createOverview(context),
@@ -100,6 +113,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
       await Promise.all([backup.sync.syncNow(), outbox.wakeAll()]);
     },
     async close() {
+      sensors.close();
       await Promise.all([maps.close(), outbox.stop(), derived.stop(), reminders.idle()]);
       await db.close();
     },

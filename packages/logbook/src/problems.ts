@@ -6,6 +6,7 @@ import type { MapProblem } from './maps/problems.ts';
 import type { RecordingProblem } from './recording/problems.ts';
 import type { RepairProblem } from './repair/problems.ts';
 import type { PlanningProblem } from './routes/problems.ts';
+import type { SensorProblem } from './sensors/problems.ts';
 import type { SerializationProblem } from './serialization/problems.ts';
 import type { TripProblem } from './trips/problems.ts';
 
@@ -31,5 +32,6 @@ export type Problem =
   | PlanningProblem
   | RecordingProblem
   | RepairProblem
+  | SensorProblem
   | SerializationProblem
   | TripProblem;

@@ -10,6 +10,7 @@ import { maps } from './problems/maps.ts';
 import { recording } from './problems/recording.ts';
 import { repair } from './problems/repair.ts';
 import { routes } from './problems/routes.ts';
+import { sensors } from './problems/sensors.ts';
 import { serialization } from './problems/serialization.ts';
 import { trips } from './problems/trips.ts';
 import { word, type Wording } from './wording.ts';
@@ -24,6 +25,7 @@ export const PROBLEMS: Wording<Problem> = {
   ...recording,
   ...repair,
   ...routes,
+  ...sensors,
   ...serialization,
   ...trips,
 };

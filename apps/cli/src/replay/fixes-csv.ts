@@ -1,5 +1,5 @@
 import type { Fix, SensedFix } from '@bike/core/recorder/fix';
-import { isPossiblePressure } from '@bike/core/recorder/pressure-gauge';
+import { isPossiblePressure } from '@bike/core/recorder/gauges';
 import { decodeTextFile } from '@bike/core/text/decode';
 import { i18n } from '@bike/messages/i18n';
 import Papa from 'papaparse';

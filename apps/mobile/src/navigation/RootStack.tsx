@@ -36,6 +36,7 @@ const Settings = lazyComponent(
 );
 const Account = lazyComponent(async () => (await import('../screens/backup/AccountScreen')).AccountScreen);
 const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
+const Sensors = lazyComponent(async () => (await import('../screens/sensors/SensorsScreen')).SensorsScreen);
 const HiddenAreas = lazyComponent(
   async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
 );
@@ -113,6 +114,7 @@ export const RootStack = createNativeStackNavigator({
     },
     Account: { screen: Account, options: () => ({ title: i18n.t('Account') }), linking: 'account' },
     Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
+    Sensors: { screen: Sensors, options: () => ({ title: i18n.t('Sensors') }), linking: 'sensors' },
     HiddenAreas: {
       screen: HiddenAreas,
       options: () => ({ title: i18n.t('Hidden areas') }),

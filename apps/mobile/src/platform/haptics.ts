@@ -21,6 +21,7 @@ const PATTERNS: Record<Cue['kind'], () => Promise<void>> = {
   'off-route': warning,
   'back-on-route': success,
   lap: success,
+  vehicle: warning,
   turn: heavy,
 };
 

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE } from '../geo/distance.ts';
+import { ODOMETER_LAT, odometerLon } from '../track/odometer.ts';
 import type { Track } from '../track/track.ts';
 import { PointCollector } from './point-collector.ts';
 import type { PointOrigin } from './route-file.ts';
@@ -6,8 +6,6 @@ import type { PointOrigin } from './route-file.ts';
 const SENSOR_COLUMNS = ['elevM', 'speedMps', 'heartRateBpm', 'cadenceRpm', 'powerW'] as const;
 /** Where a sensor is only ever logged by itself, a point takes its value from this near in time. */
 const NEAR_MS = 5_000;
-/** Just off 0,0, which is no position. */
-const ODOMETER_LAT = 0.001;
 const LEAST_WORKOUT_MS = 60_000;
 const LONGEST_STEP_S = 30;
 
@@ -71,7 +69,7 @@ export class FilePoints extends PointCollector {
       const stepM = hasOdometer ? metres - readM : (speedMps?.[i] ?? 0) * stepS;
       if (stepM > 0) riddenM += stepM;
       if (metres === metres) readM = metres;
-      return (riddenM / METRES_PER_DEGREE) % 180;
+      return odometerLon(riddenM);
     });
     return { ...track, lon };
   }

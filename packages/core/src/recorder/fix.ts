@@ -1,5 +1,6 @@
 import { isPosition } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
+import type { LoggedReadings } from '../sensors/readings.ts';
 
 const MAX_ACCURACY_M = 30;
 
@@ -13,9 +14,20 @@ export interface Fix extends LatLon {
   readonly verticalAccuracyM?: number | null;
 }
 
-/** A fix with what the other sensors read at its moment. */
-export interface SensedFix extends Fix {
+export interface TimedReadings extends LoggedReadings {
+  readonly timeMs: number;
+}
+
+/** What the other sensors read at the moment of a fix. */
+export interface Sensed extends Partial<Omit<LoggedReadings, 'wheelSpeedMps'>> {
   readonly pressureHPa?: number | null;
+  /** What they read in a silence of the receiver, which this fix ends. */
+  readonly inSilence?: readonly TimedReadings[];
+}
+
+export interface SensedFix extends Fix, Sensed {
+  /** No receiver gave it: it holds what was read in a silence. */
+  readonly isInTunnel?: boolean;
 }
 
 export function isUsable({ lat, lon, accuracyM }: Pick<Fix, 'lat' | 'lon' | 'accuracyM'>): boolean {

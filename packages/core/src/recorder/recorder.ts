@@ -6,6 +6,7 @@ import type { Pause, Ride } from '../track/ride.ts';
 import { FixSeries } from './fix-series.ts';
 import { isUsable } from './fix.ts';
 import type { Fix, SensedFix } from './fix.ts';
+import { INDOOR_PAUSE_MS } from './indoor.ts';
 import { JumpFilter } from './jump-filter.ts';
 import type { Outvote } from './jump-filter.ts';
 import { withFullLaps, withPressedLap } from './lap-ends.ts';
@@ -15,6 +16,7 @@ import { hasRiddenOff, watchAfter, watchFrom } from './ride-off.ts';
 import type { RideOffWatch } from './ride-off.ts';
 import { RideWriter } from './ride-writer.ts';
 import type { WriterCarry } from './ride-writer.ts';
+import { fixesThroughTunnel } from './tunnel.ts';
 
 /** A relaunch that lost less than this did not interrupt the ride. */
 const MIN_INTERRUPTION_MS = 5_000;
@@ -25,7 +27,10 @@ const MAX_HELD_FIXES = 180;
 
 /** Something other than a fix that shapes the ride. It takes effect after the fixes up to `atMs`. */
 export type Mark = { readonly atMs: number } & (
-  | { readonly kind: 'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'lap' }
+  | {
+      readonly kind:
+        'pause' | 'resume' | 'stop' | 'carry-on' | 'auto-pause-on' | 'auto-pause-off' | 'indoors' | 'lap';
+    }
   | { readonly kind: 'lap-length'; readonly lengthM: number | null }
   /** The app was not running from `atMs` until `relaunchedAtMs`. */
   | { readonly kind: 'interruption'; readonly relaunchedAtMs: number }
@@ -45,6 +50,7 @@ export interface Stop extends Totals {
 /** What the rider's presses have left in force. */
 interface Controls {
   readonly autoPause: boolean;
+  readonly isIndoor: boolean;
   readonly manualPause: RideOffWatch | null;
   readonly stop: Stop | null;
   readonly deadUntilMs: number | null;
@@ -69,6 +75,8 @@ export interface Progress extends Ride, Totals, Pick<Controls, 'lapLengthM' | 'l
   readonly speedMps: number;
   readonly elevM: number | null;
   readonly autoPause: boolean;
+  /** Its positions are those of an odometer, and no places. */
+  readonly isIndoor: boolean;
   readonly stop: Stop | null;
   /** The rider has ridden on after Pause or Stop. */
   readonly hasRiddenOff: boolean;
@@ -88,6 +96,7 @@ export class Recorder {
   private run: { readonly first: number; readonly stops: StopFinder } | null = null;
   private controls: Controls = {
     autoPause: true,
+    isIndoor: false,
     manualPause: null,
     stop: null,
     deadUntilMs: null,
@@ -129,6 +138,8 @@ export class Recorder {
       this.set({ lapEnds: withPressedLap(this.controls.lapEnds, { atMs: mark.atMs, ...this.totals() }) });
     } else if (mark.kind === 'lap-length') {
       this.set({ lapLengthM: mark.lengthM });
+    } else if (mark.kind === 'indoors') {
+      this.set({ isIndoor: true });
     } else if (mark.kind === 'pause') {
       this.breakOff('manual');
       this.jumps.forgetRejected();
@@ -152,11 +163,11 @@ export class Recorder {
 
   progress(): Progress {
     const { run, writer, lastFix } = this;
-    const { autoPause, manualPause, stop, lapLengthM, lapEnds } = this.controls;
+    const { autoPause, isIndoor, manualPause, stop, lapLengthM, lapEnds } = this.controls;
     const ride = writer.ride();
     const isMoving = run && !writer.halt;
     return {
-      ...{ lastFix, autoPause, stop, lapLengthM, lapEnds },
+      ...{ lastFix, autoPause, isIndoor, stop, lapLengthM, lapEnds },
       state: manualPause ? 'paused' : run && !isMoving && autoPause ? 'auto-paused' : 'recording',
       speedMps: isMoving ? this.series.latestSpeedMps(run.first) : 0,
       elevM: latestHeightM(ride.track) ?? lastFix?.elevM ?? null,
@@ -205,17 +216,29 @@ export class Recorder {
     return timeMs <= (this.controls.deadUntilMs ?? -Infinity);
   }
 
-  private accept(fix: Fix): void {
-    const { series, writer } = this;
+  private accept(fix: SensedFix): void {
+    const { series } = this;
     const previousMs = series.timeMs[series.last];
     if (this.wasDeadAfter(previousMs) && fix.timeMs - previousMs >= MIN_INTERRUPTION_MS) {
       this.breakOff('interrupted');
+    } else if (this.controls.isIndoor && fix.timeMs - previousMs >= INDOOR_PAUSE_MS) {
+      this.breakOff('auto');
     }
-    const from = this.controls.lapLengthM === null ? null : { atMs: previousMs, ...this.totals() };
+    if (!fix.inSilence) return this.write(fix);
+    const exit = { ...fix, inSilence: undefined };
+    const tunnel = this.run ? fixesThroughTunnel(series.fixes[series.last], exit, fix.inSilence) : [];
+    for (const each of [...tunnel, exit]) this.write(each);
+  }
+
+  private write(fix: SensedFix): void {
+    const { series, writer } = this;
+    const from =
+      this.controls.lapLengthM === null ? null : { atMs: series.timeMs[series.last], ...this.totals() };
     series.push(fix);
     this.lastFix = fix;
     if (this.run) {
-      this.run.stops.see(series.last);
+      // Indoors a rider who gets nowhere may be working hard.
+      if (!this.controls.isIndoor) this.run.stops.see(series.last);
       // With auto-pause off, a silence is a pause only while it lasts.
       if (!this.controls.autoPause && writer.halt === 'auto') this.standFrom(series.last);
     } else {
@@ -239,7 +262,9 @@ export class Recorder {
 
   private yieldTo({ fixes, spikeLength }: Outvote): void {
     const { run } = this;
-    const beforeSpike = this.series.last - spikeLength;
+    const lastTrusted = this.series.last - spikeLength;
+    // A tunnel that led to the spike goes with it.
+    const beforeSpike = this.series.fixes.findLastIndex((fix, i) => i <= lastTrusted && !fix.isInTunnel);
     if (this.isOpening()) {
       this.series = new FixSeries();
       this.draft.truncate({ points: 0, pauses: 0 });

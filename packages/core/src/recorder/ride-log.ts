@@ -1,3 +1,4 @@
+import type { LoggedReadings } from '../sensors/readings.ts';
 import type { Fix } from './fix.ts';
 
 /** `carry-on` takes a Stop back. `relaunch` says that the app was not running before it. */
@@ -10,10 +11,16 @@ export type Press =
   | 'auto-pause-on'
   | 'auto-pause-off'
   | 'lap'
+  | 'indoors'
   | 'relaunch';
+
+export interface SensorsSample extends LoggedReadings {
+  readonly kind: 'sensors';
+}
 
 export type Sample =
   | ({ readonly kind: 'fix' } & Fix)
+  | SensorsSample
   | { readonly kind: 'pressure'; readonly hPa: number }
   /** From here on a lap ends by itself at this length. Null is never. */
   | { readonly kind: 'lap-length'; readonly lengthM: number | null }
@@ -34,3 +41,10 @@ export type LogEntry = Sample & Arrival;
 
 export type FixEntry = Extract<LogEntry, { kind: 'fix' }>;
 export type PressureEntry = Extract<LogEntry, { kind: 'pressure' }>;
+export type SensorsEntry = Extract<LogEntry, { kind: 'sensors' }>;
+/** These have no place on the time line: they belong to the fixes of their moment. */
+export type ReadingEntry = PressureEntry | SensorsEntry;
+
+export function isReading(entry: LogEntry): entry is ReadingEntry {
+  return entry.kind === 'pressure' || entry.kind === 'sensors';
+}

@@ -2,11 +2,13 @@ import type { Lap } from '../track/marks.ts';
 import type { Ride } from '../track/ride.ts';
 import { isUsable } from './fix.ts';
 import { lapsEndingAt } from './lap-ends.ts';
-import { PressureGauge } from './pressure-gauge.ts';
+import type { Sensed } from './fix.ts';
+import { Gauges } from './gauges.ts';
 import { Recorder } from './recorder.ts';
 import type { Carry, Progress, Totals } from './recorder.ts';
 import { RideDraft } from './ride-draft.ts';
 import type { DraftSize } from './ride-draft.ts';
+import { isReading } from './ride-log.ts';
 import type { FixEntry, LogEntry } from './ride-log.ts';
 import { chooseSeam } from './seam.ts';
 import { CLOCK_TOLERANCE_MS } from './timeline/heard-fix.ts';
@@ -50,9 +52,9 @@ export class Stage {
   private readonly base: DraftSize;
   private timeline!: Timeline;
   private recorder!: Recorder;
-  private gauge!: PressureGauge;
-  /** By the `seq` of each fix that has one. */
-  private readonly pressuresHPa = new Map<number, number>();
+  private gauges!: Gauges;
+  /** By the `seq` of each fix. */
+  private readonly sensed = new Map<number, Sensed | undefined>();
   private doubtsLeft = 0;
   private lastTriedToSettleAt = 0;
 
@@ -80,8 +82,8 @@ export class Stage {
     for (const entry of entries) {
       if (entry.kind === 'fix' && !isUsable(entry)) continue;
       this.entries.push(entry);
-      if (entry.kind === 'pressure') {
-        this.gauge.addReading(entry);
+      if (isReading(entry)) {
+        this.gauges.addReading(entry);
         continue;
       }
       const event = entry.kind === 'fix' ? this.nextInOrder(entry) : null;
@@ -90,7 +92,7 @@ export class Stage {
       if (!event) continue;
       this.timeline.events.push(event);
       if (!isInOrder || event.mark) continue;
-      this.notePressure(event.entry, event.atMs);
+      this.noteSensed(event.entry, event.atMs);
       this.feed(this.recorder, event);
     }
     if (!isInOrder) this.remake();
@@ -144,31 +146,29 @@ export class Stage {
 
   private remake(): void {
     this.timeline = timelineOf(this.entries, this.seam);
-    this.notePressures();
+    this.readGauges();
     this.recorder = this.replay(this.timeline.events);
   }
 
-  private notePressures(): void {
-    this.gauge = new PressureGauge();
-    if (!this.entries.some(({ kind }) => kind === 'pressure')) return;
+  private readGauges(): void {
+    this.gauges = new Gauges();
+    if (!this.entries.some(isReading)) return;
     const placedAtMs = new Map(this.events.map(({ entry, atMs }) => [entry, atMs]));
     for (const entry of this.entries) {
       const atMs = placedAtMs.get(entry);
-      if (entry.kind === 'pressure') this.gauge.addReading(entry);
-      else if (entry.kind === 'relaunch') this.gauge.forget();
-      else if (entry.kind === 'fix' && atMs !== undefined) this.notePressure(entry, atMs);
+      if (isReading(entry)) this.gauges.addReading(entry);
+      else if (entry.kind === 'relaunch') this.gauges.forget();
+      else if (entry.kind === 'fix' && atMs !== undefined) this.noteSensed(entry, atMs);
     }
   }
 
-  private notePressure(entry: FixEntry, atMs: number): void {
-    const hPa = this.gauge.pressureAt(entry, atMs);
-    if (hPa === null) this.pressuresHPa.delete(entry.seq);
-    else this.pressuresHPa.set(entry.seq, hPa);
+  private noteSensed(entry: FixEntry, atMs: number): void {
+    this.sensed.set(entry.seq, this.gauges.sensedAt(entry, atMs));
   }
 
   private feed(recorder: Recorder, event: RideEvent): void {
     if (event.mark) recorder.addMark(event.mark);
-    else recorder.addFix(fixAt(event.entry, event.atMs, this.pressuresHPa.get(event.entry.seq)));
+    else recorder.addFix(fixAt(event.entry, event.atMs, this.sensed.get(event.entry.seq)));
   }
 
   private replay(events: readonly RideEvent[]): Recorder {

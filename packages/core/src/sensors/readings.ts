@@ -27,3 +27,6 @@ export const NO_READINGS: Readings = {
   wheelSpeedMps: null,
   vehicles: null,
 };
+
+/** What a ride keeps of them. */
+export type LoggedReadings = Pick<Readings, 'heartRateBpm' | 'cadenceRpm' | 'powerW' | 'wheelSpeedMps'>;

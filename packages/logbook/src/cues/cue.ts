@@ -17,6 +17,8 @@ export type Cue =
   | { readonly kind: 'part-worn' | 'service-date'; readonly parts: readonly DuePart[] }
   | { readonly kind: 'off-route' | 'back-on-route' }
   | ({ readonly kind: 'lap'; readonly number: number } & Totals)
+  /** The radar has found one behind. */
+  | { readonly kind: 'vehicle'; readonly distanceM: number }
   | { readonly kind: 'turn'; readonly turn: TurnCue; readonly inM: number };
 
 const TOPICS = {
@@ -34,6 +36,7 @@ const TOPICS = {
   'off-route': 'route',
   'back-on-route': 'route',
   lap: 'lap',
+  vehicle: 'radar',
   turn: 'turn',
 } as const satisfies Record<Cue['kind'], string>;
 

@@ -4,6 +4,7 @@ import type { Context } from '../context.ts';
 import { lapLengthOf } from '../settings/values.ts';
 import { tripIdAt } from '../trips/trip-id.ts';
 import { Course } from './course.ts';
+import { withIndoorFixes } from './intake.ts';
 import { Journal } from './journal.ts';
 import type { ArrivedSample } from './journal.ts';
 import type { LiveRide } from './live-ride.ts';
@@ -21,6 +22,7 @@ export class ActiveRide {
   isRecovered = false;
   private readonly clock: Clock;
   private heardAtMs: number | null = null;
+  private wheel: LiveRide['wheel'] = null;
 
   private constructor(journal: Journal, course: Course, clock: Clock) {
     this.journal = journal;
@@ -28,7 +30,10 @@ export class ActiveRide {
     this.clock = clock;
   }
 
-  static async begin({ db, clock, settings, newId }: Context, demo?: DemoRide): Promise<ActiveRide> {
+  static async begin(
+    { db, clock, settings, newId }: Context,
+    { demo, isIndoor }: { demo?: DemoRide; isIndoor: boolean },
+  ): Promise<ActiveRide> {
     // A demo ride is dated so that it ends about now.
     const startedAtMs = clock.nowMs() - (demo?.durationMs ?? 0);
     const session: Session = {
@@ -39,6 +44,7 @@ export class ActiveRide {
       draftName: null,
     };
     const presses: Press[] = settings.current().autoPause ? ['start'] : ['start', 'auto-pause-off'];
+    if (isIndoor) presses.push('indoors');
     const opening: Sample[] = presses.map((kind) => ({ kind }));
     const lengthM = lapLengthOf(settings.current());
     if (lengthM !== null) opening.push({ kind: 'lap-length', lengthM });
@@ -73,8 +79,13 @@ export class ActiveRide {
 
   async add(samples: readonly ArrivedSample[]): Promise<void> {
     const before = this.latestMs();
-    const wasUnheard = this.course.progress().lastFix === null;
-    await this.log(samples);
+    const { lastFix, isIndoor } = this.course.progress();
+    const wasUnheard = lastFix === null;
+    const reading = samples.findLast((sample) => sample.kind === 'sensors');
+    if (reading)
+      this.wheel =
+        reading.wheelSpeedMps === null ? null : { speedMps: reading.wheelSpeedMps, atMs: this.clock.nowMs() };
+    await this.log(isIndoor ? withIndoorFixes(samples, lastFix) : samples);
     const isNews = wasUnheard ? this.course.progress().lastFix !== null : this.latestMs() !== before;
     if (isNews) this.heardAtMs = this.clock.nowMs();
   }
@@ -120,7 +131,9 @@ export class ActiveRide {
       ...(stop && { state: 'stopping', distanceM: stop.distanceM, movingS: stop.movingS, speedMps: 0 }),
       riddenSinceStopM: stop && progress.hasRiddenOff ? Math.max(progress.distanceM - stop.distanceM, 0) : 0,
       elapsedUntilMs: endMs === null ? null : startedAtMs + endMs - this.course.stage.startMs,
+      lastFix: progress.isIndoor ? null : progress.lastFix,
       heardAtMs: this.heardAtMs,
+      wheel: this.wheel,
       isRecovered: this.isRecovered,
       isTrackLoading: this.course.isTrackLoading,
       storageProblem: this.journal.problem,

@@ -2,6 +2,7 @@ import type { Fix } from '@bike/core/recorder/fix';
 import { RiderError } from '../errors.ts';
 import type { ActiveRide } from './active-ride.ts';
 import type { DeviceFix, RecordingPorts } from './ports.ts';
+import { allowsRecording } from './readiness.ts';
 
 interface FeedListener {
   readonly onFixes: (fixes: readonly DeviceFix[]) => void;
@@ -28,6 +29,12 @@ export function createFeed(
       if (isDemo) {
         stopDemo = demoRide?.play(startedAtMs, ride.latestMs(), onDemoFixes, onEnd);
         return;
+      }
+      if (ride.course.progress().isIndoor) {
+        // Its fixes are dropped. Where location is allowed, the updates keep the app alive behind a locked screen.
+        const keepAlive = async (): Promise<void> =>
+          allowsRecording(await location.access()) ? location.start(onFixes) : undefined;
+        return keepAlive().catch(() => undefined);
       }
       await location.start(onFixes).catch((cause: unknown) => {
         throw new RiderError(

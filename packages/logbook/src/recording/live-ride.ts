@@ -18,6 +18,8 @@ export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause' 
   readonly elapsedUntilMs: number | null;
   /** When `lastFix` arrived, by the device's clock. Null until one has since the app was launched. */
   readonly heardAtMs: number | null;
+  /** What a wheel sensor last said, and when by the device's clock. */
+  readonly wheel: { readonly speedMps: number; readonly atMs: number } | null;
   /** The app has been relaunched, and the rider has yet to choose between Continue and Stop. */
   readonly isRecovered: boolean;
   readonly isDemo: boolean;
@@ -25,6 +27,9 @@ export interface LiveRide extends Omit<Progress, 'state' | 'stop' | 'autoPause' 
 }
 
 const SIGNAL_LOST_AFTER_MS = 10_000;
+const WHEEL_LOST_AFTER_MS = 4_000;
+/** The wheel takes over sooner than GPS counts as lost, or the speed would freeze at the mouth of a tunnel. */
+const WHEEL_TAKES_OVER_MS = 3_000;
 
 export type Signal = 'searching' | 'good' | 'lost';
 
@@ -33,9 +38,15 @@ export function signalOf({ heardAtMs }: Pick<LiveRide, 'heardAtMs'>, nowMs: numb
   return Math.abs(nowMs - heardAtMs) < SIGNAL_LOST_AFTER_MS ? 'good' : 'lost';
 }
 
-/** Null without GPS, never a stale number. */
+/** The wheel's where GPS is silent. Null without either, never a stale number. */
 export function shownSpeedMps(ride: LiveRide, nowMs: number): number | null {
-  return ride.state !== 'paused' && signalOf(ride, nowMs) === 'good' ? (ride.speedMps ?? 0) : null;
+  const { state, wheel, isIndoor, heardAtMs } = ride;
+  if (state === 'paused') return null;
+  const wheelMps = wheel && Math.abs(nowMs - wheel.atMs) < WHEEL_LOST_AFTER_MS ? wheel.speedMps : null;
+  if (isIndoor || signalOf(ride, nowMs) !== 'good') return wheelMps;
+  return wheelMps !== null && nowMs - (heardAtMs ?? 0) >= WHEEL_TAKES_OVER_MS
+    ? wheelMps
+    : (ride.speedMps ?? 0);
 }
 
 /** Never under the moving time, whatever the device's clock says. */

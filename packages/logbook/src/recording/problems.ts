@@ -1,3 +1,3 @@
 export type RecordingProblem =
-  | { readonly code: 'location-not-started' | 'not-recording' | 'ridden-since-stop' }
+  | { readonly code: 'location-not-started' | 'not-recording' | 'ridden-since-stop' | 'riding-indoors' }
   | { readonly code: 'ride-too-short'; readonly minDistanceM: number };

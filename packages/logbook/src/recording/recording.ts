@@ -2,6 +2,7 @@ import { MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figures';
 import { isUsable } from '@bike/core/recorder/fix';
 import type { Fix, SensedFix } from '@bike/core/recorder/fix';
 import type { Until } from '@bike/core/recorder/stage';
+import type { LoggedReadings } from '@bike/core/sensors/readings';
 import { Mutex } from 'async-mutex';
 import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
@@ -21,6 +22,7 @@ import { createPressureFeed } from './pressure-feed.ts';
 import { createReadiness } from './readiness.ts';
 import type { Readiness } from './readiness.ts';
 import { cueChange } from './ride-cues.ts';
+import { createSensorFeed } from './sensor-feed.ts';
 import { prepareRecordedTrip, summariseRide } from './summary.ts';
 import type { RideSummary } from './summary.ts';
 import { createWatchdog, showsLife } from './watchdog.ts';
@@ -36,11 +38,14 @@ export interface Recording {
   readonly followedTripId: () => string | null;
   /** Before or during a ride. It lasts until a ride is saved. */
   readonly follow: (tripId: string | null, manner?: FollowManner) => Promise<void>;
-  readonly start: (options?: { readonly demo?: boolean }) => Promise<void>;
+  /** An indoor ride is made from the sensors alone. */
+  readonly start: (options?: { readonly demo?: boolean; readonly indoor?: boolean }) => Promise<void>;
   /** Resolves once the fixes are committed, or the live ride says why they are not. */
   readonly receive: (fixes: readonly (DeviceFix | Fix)[]) => Promise<void>;
   /** For fixes that come faster than they were ridden, so that the device's clock says nothing about them. */
   readonly playBack: (fixes: readonly SensedFix[]) => Promise<void>;
+  /** For each packet of a sensor, what all of them read by then. */
+  readonly sense: (readings: LoggedReadings) => void;
   readonly pause: () => Promise<void>;
   readonly resume: () => Promise<void>;
   readonly endLap: () => Promise<void>;
@@ -66,6 +71,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   const updates = createBroadcast<LiveRide | null>();
   const deliveries: Delivery[] = [];
   const pressure = createPressureFeed(ports.barometer, clock);
+  const sensors = createSensorFeed(clock);
   const watchdog = createWatchdog(context);
   const feed = createFeed(ports, {
     onFixes: (fixes) => void receive(fixes),
@@ -107,6 +113,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
 
   async function fallSilent(): Promise<void> {
     pressure.stop();
+    sensors.stop();
     await feed.stop();
     await watchdog.stop();
   }
@@ -123,8 +130,22 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   }
 
   function receive(fixes: readonly (DeviceFix | Fix)[]): Promise<void> {
+    if (live?.isIndoor) return deliver([], []);
     if (active) pressure.keepAlive();
-    const readings = fixes.some(isUsable) ? pressure.take() : [];
+    if (!fixes.some(isUsable)) return deliver(fixes, []);
+    sensors.expectFixes();
+    return deliver(fixes, [...pressure.take(), ...sensors.take()]);
+  }
+
+  function sense(readings: LoggedReadings): void {
+    if (!live) return;
+    if (live.isIndoor) sensors.expectFixes();
+    if (!sensors.note(readings) && !live.isIndoor) return;
+    const waiting = sensors.take();
+    if (waiting.length > 0) void deliver([], waiting);
+  }
+
+  function deliver(fixes: Delivery['fixes'], readings: Delivery['readings']): Promise<void> {
     deliveries.push({ fixes, readings, arrivedAtMs: clock.nowMs(), uptimeMs: clock.uptimeMs() });
     return logDeliveries();
   }
@@ -140,9 +161,9 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       const waiting = deliveries.splice(0);
       const fixes = waiting.flatMap((delivery) => delivery.fixes);
       if (!active) return fallSilent();
-      if (fixes.length === 0) return;
+      if (fixes.length === 0 && waiting.every(({ readings }) => readings.length === 0)) return;
       await active.add((await Promise.all(waiting.map(toSamples))).flat());
-      if (live && showsLife(fixes, live.state)) await watchdog.pushBack();
+      if (live && showsLife(fixes, live)) await watchdog.pushBack();
       await publish();
     });
   }
@@ -164,17 +185,21 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   });
 
   return {
-    ...{ receive, playBack, stop },
+    ...{ receive, playBack, sense, stop },
     readiness: createReadiness(ports, clock, { current: () => live, restartUpdates: () => change(listen) }),
     demoWords,
     current: () => live,
     subscribe: updates.subscribe,
     followedTripId: followed.id,
-    follow: (tripId, manner) => db.write((tx) => followed.set(tx, tripId, manner)),
-    start: ({ demo = false } = {}) =>
+    async follow(tripId, manner) {
+      if (tripId !== null && live?.isIndoor) throw new RiderError({ code: 'riding-indoors' });
+      await db.write((tx) => followed.set(tx, tripId, manner));
+    },
+    start: ({ demo = false, indoor: isIndoor = false } = {}) =>
       mutex.runExclusive(async () => {
         if (active) return;
-        const ride = await ActiveRide.begin(context, demo ? ports.demoRide : undefined);
+        if (isIndoor) await db.write((tx) => followed.set(tx, null));
+        const ride = await ActiveRide.begin(context, { demo: demo ? ports.demoRide : undefined, isIndoor });
         active = ride;
         try {
           await listen(ride);

@@ -17,6 +17,7 @@ export type RecordStatus =
   | 'auto-paused'
   | 'paused'
   | 'gps-lost'
+  | 'no-sensors'
   | 'interrupted'
   | 'stopped'
   | 'stopped-but-rode-on';
@@ -37,6 +38,7 @@ export function rideStatus(ride: LiveRide, nowMs: number): RecordStatus {
   if (ride.state === 'stopping') return ride.riddenSinceStopM > 0 ? 'stopped-but-rode-on' : 'stopped';
   if (ride.state === 'paused') return 'paused';
   const signal = signalOf(ride, nowMs);
+  if (ride.isIndoor && signal !== 'good') return ride.isRecovered ? 'interrupted' : 'no-sensors';
   if (signal === 'searching') return ride.isRecovered ? 'interrupted' : 'searching';
   return signal === 'lost' ? 'gps-lost' : ride.state;
 }

@@ -8,6 +8,7 @@ import { bikeForNewRide } from '../garage/shelves.ts';
 import { pacer } from '../pace.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
+import { SHORTEST_WORKOUT_S } from '../trips/too-short.ts';
 import type { ActiveRide } from './active-ride.ts';
 import type { DemoWords } from './ports.ts';
 
@@ -41,13 +42,15 @@ export async function prepareRecordedTrip(
 ): Promise<PreparedTrip | null> {
   if ((await outcomeOf(active, until)).isTooShort) return null;
   const { tripId: id, timeZone } = active.journal.session;
+  const { riddenBike } = context.settings.current();
   const rest = pacer();
   const ride = await active.course.finished(until, rest);
   const draft = {
     ...{ id, timeZone, followedTripId },
     name: name ?? (await defaultNameOf(active, context)),
     source: 'recorded' as const,
-    bike: await bikeForNewRide(context),
+    ...(active.course.progress().isIndoor && { isIndoor: true, hasPlaces: false, startPlace: null }),
+    bike: riddenBike?.rideId === id ? riddenBike.name : await bikeForNewRide(context),
     ride,
     laps: lapsWithin((await active.course.ending(until)).laps, ride.track),
   };
@@ -56,7 +59,10 @@ export async function prepareRecordedTrip(
 
 async function outcomeOf({ course }: ActiveRide, until: Until): Promise<Outcome> {
   const { distanceM, movingS, pointCount } = await course.ending(until);
-  return { figures: { distanceM, movingS }, isTooShort: isTooShortToSave(pointCount, distanceM) };
+  const isTooShort = course.progress().isIndoor
+    ? movingS < SHORTEST_WORKOUT_S
+    : isTooShortToSave(pointCount, distanceM);
+  return { figures: { distanceM, movingS }, isTooShort };
 }
 
 async function defaultNameOf(
@@ -64,11 +70,11 @@ async function defaultNameOf(
   { placeNamer, locale, demoWords }: NamingContext,
 ): Promise<string> {
   const { startedAtMs, timeZone, isDemo } = journal.session;
-  const { track } = course.progress();
+  const { track, isIndoor } = course.progress();
   const place =
     isDemo && demoWords
       ? demoWords.place
-      : track.length > 0
+      : track.length > 0 && !isIndoor
         ? await placeLabelAt(placeNamer, positionOf(track, 0))
         : null;
   return defaultTripName(place, track.timeMs?.[0] ?? startedAtMs, timeZone, locale);

@@ -15,8 +15,9 @@ export interface Watchdog {
 }
 
 /** Fixes that are all dropped record no more than none, though a pause indoors is no cause for alarm. */
-export function showsLife(fixes: readonly Position[], state: LiveRide['state']): boolean {
+export function showsLife(fixes: readonly Position[], { state, isIndoor }: LiveRide): boolean {
   if (state === 'stopping') return false;
+  if (isIndoor) return true;
   return fixes.some((fix) => (state === 'recording' ? isUsable(fix) : (fix.accuracyM ?? 0) < APPROXIMATE_M));
 }
 

@@ -2,6 +2,7 @@ import type { Circle } from '@bike/core/privacy/hidden-area';
 import { UNITS } from '@bike/core/units/units';
 import type { UnitSystem } from '@bike/core/units/units';
 import type { ProfileName } from '@bike/routing/profiles';
+import type { PairedSensor } from '../sensors/paired-sensor.ts';
 
 export const MAP_PROVIDERS = ['apple', 'google', 'openfreemap', 'versatiles'] as const;
 export const LINE_WIDTHS = { min: 2, max: 10 } as const;
@@ -45,6 +46,9 @@ export interface SettingValues {
   readonly serverUrl: string | null;
   /** The sign-in code that the rider has gone to look for. */
   readonly codeSent: { readonly email: string; readonly atMs: number } | null;
+  readonly sensors: readonly PairedSensor[];
+  /** The bike whose sensors turned in a ride. */
+  readonly riddenBike: { readonly rideId: string; readonly name: string } | null;
   /** Where in which ride the rider chose Back to start, so that it outlasts a relaunch. */
   readonly turnabout: { readonly rideId: string; readonly pointCount: number } | null;
 }
@@ -73,6 +77,8 @@ export function defaultSettings(region: Region): SettingValues {
     videosOnMobileData: false,
     serverUrl: null,
     codeSent: null,
+    sensors: [],
+    riddenBike: null,
     turnabout: null,
   };
 }

@@ -2,7 +2,7 @@ import { isTooShortToSave, MIN_TRIP_DISTANCE_M } from '@bike/core/figures/figure
 import type { Figures } from '@bike/core/track/ride';
 import type { TripDraft } from './trip.ts';
 
-const SHORTEST_WORKOUT_S = 60;
+export const SHORTEST_WORKOUT_S = 60;
 
 /** False for a trainer ride of which only the time and the sensors are known. */
 export function hasDistance(trip: { readonly hasPlaces: boolean; readonly distanceM: number }): boolean {

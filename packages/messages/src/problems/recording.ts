@@ -8,6 +8,7 @@ export const recording: Wording<RecordingProblem> = {
   'not-recording': () => i18n.t('No ride is being recorded.'),
   'ridden-since-stop': () =>
     i18n.t('You have ridden on since Stop. Choose whether that belongs to this ride.'),
+  'riding-indoors': () => i18n.t('Save your indoor ride before you follow a route.'),
   'ride-too-short': ({ minDistanceM }) =>
     i18n.t('A ride under {minDistanceM} m is too short to save.', { minDistanceM }),
 };

@@ -18,6 +18,7 @@ export const STATUS_LOOKS: Record<RecordStatus, StatusLook> = {
   'auto-paused': { word: () => i18n.t('Auto-paused'), tone: 'warning' },
   paused: { word: () => i18n.t('Paused'), tone: 'warning' },
   'gps-lost': { word: () => i18n.t('GPS lost'), tone: 'danger' },
+  'no-sensors': { word: () => i18n.t('Waiting for sensors'), tone: 'warning' },
   interrupted: { word: () => i18n.t('Interrupted'), tone: 'warning' },
   stopped: { word: () => i18n.t('Stopped'), tone: 'info' },
   'stopped-but-rode-on': { word: () => i18n.t('Stopped, but you rode on'), tone: 'danger' },

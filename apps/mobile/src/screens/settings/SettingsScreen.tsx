@@ -3,6 +3,7 @@ import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Bike from 'lucide-react-native/icons/bike';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Cloud from 'lucide-react-native/icons/cloud';
@@ -15,6 +16,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { providerOptions, resolveProvider } from '../../map/providers';
+import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { useUpdateSettings } from '../../state/use-update-settings';
 import { Row } from '../../ui/Row';
@@ -42,6 +44,7 @@ const weekStarts = () => [
 export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
   const settings = useSettings();
+  const { sensors } = useLogbook();
   const update = useUpdateSettings();
   return (
     <Screen>
@@ -108,6 +111,14 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           value={settings.keepAwake}
           onChange={(keepAwake) => update({ keepAwake })}
         />
+        {sensors.isSupported && (
+          <Row
+            icon={Bluetooth}
+            title={i18n.t('Sensors')}
+            chevron
+            onPress={() => navigation.navigate('Sensors')}
+          />
+        )}
         <HealthRow />
       </Section>
 

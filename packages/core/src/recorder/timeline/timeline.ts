@@ -1,6 +1,7 @@
 import { isUsable } from '../fix.ts';
-import type { SensedFix } from '../fix.ts';
+import type { Sensed, SensedFix } from '../fix.ts';
 import type { Mark } from '../recorder.ts';
+import { isReading } from '../ride-log.ts';
 import type { FixEntry, LogEntry } from '../ride-log.ts';
 import type { HeardFix } from './heard-fix.ts';
 import { FixPlacer } from './place-fixes.ts';
@@ -48,7 +49,7 @@ export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null =
   let latestMs = startMs - 1;
   let next = 0;
   for (const entry of entries) {
-    if (entry.kind === 'fix' || entry.kind === 'pressure' || entry.kind === 'start') continue;
+    if (entry.kind === 'fix' || isReading(entry) || entry.kind === 'start') continue;
     for (; arrived[next]?.entry.seq < entry.seq; next++) latestMs = Math.max(latestMs, arrived[next].timeMs);
     const atMs = placePress(entry, arrived, next, latestMs);
     const mark: Mark =
@@ -63,9 +64,9 @@ export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null =
   return { startMs, intervalMs, events: events.sort((a, b) => a.atMs - b.atMs) };
 }
 
-export function fixAt(entry: FixEntry, timeMs: number, pressureHPa: number | null = null): SensedFix {
+export function fixAt(entry: FixEntry, timeMs: number, sensed?: Sensed): SensedFix {
   const { lat, lon, elevM, speedMps, accuracyM, verticalAccuracyM } = entry;
-  return { timeMs, lat, lon, elevM, speedMps, accuracyM, verticalAccuracyM, pressureHPa };
+  return { timeMs, lat, lon, elevM, speedMps, accuracyM, verticalAccuracyM, ...sensed };
 }
 
 /** The usable fixes in order of arrival, each once. */

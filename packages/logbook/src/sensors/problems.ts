@@ -1,0 +1,3 @@
+export interface SensorProblem {
+  readonly code: 'bluetooth-off' | 'bluetooth-denied' | 'bluetooth-missing';
+}
