@@ -22,6 +22,7 @@ test('iOS has a text for each access that the app or its libraries can ask for, 
       .filter((key) => key.includes('UsageDescription'))
       .sort(),
     [
+      'NSBluetoothAlwaysUsageDescription',
       'NSCameraUsageDescription',
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',
@@ -41,8 +42,8 @@ test('iOS has a text for each access that the app or its libraries can ask for, 
   );
 });
 
-test('iOS runs in the background for location alone, never for audio', () => {
-  assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+test('iOS runs in the background for location and sensors, never for audio', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes.toSorted(), ['bluetooth-central', 'location']);
 });
 
 test('iOS starts React Native when a launch brings no scene, and a later scene starts no second one', () => {
@@ -101,6 +102,10 @@ test('Android asks for what the app uses and nothing else, its libraries include
       'ACCESS_FINE_LOCATION',
       'ACCESS_MEDIA_LOCATION',
       'ACCESS_NETWORK_STATE',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
@@ -117,11 +122,21 @@ test('Android asks for what the app uses and nothing else, its libraries include
   );
 });
 
+test('Android scans for sensors without using that for location, and location keeps its own permission', () => {
+  const request = (name) =>
+    manifest['uses-permission'].find((each) => nameOf(each) === `android.permission.${name}`).$;
+  assert.equal(request('BLUETOOTH_SCAN')['android:usesPermissionFlags'], 'neverForLocation');
+  assert.equal(request('ACCESS_FINE_LOCATION')['android:maxSdkVersion'], undefined);
+  assert.equal(manifest['uses-permission-sdk-23'], undefined);
+});
+
 test('Android installs on devices without GPS, plays nothing in the background and makes no backup of its own', () => {
   const required = Object.fromEntries(
     manifest['uses-feature'].map((each) => [nameOf(each), each.$['android:required']]),
   );
   assert.deepEqual(required, {
+    'android.hardware.bluetooth': 'false',
+    'android.hardware.bluetooth_le': 'false',
     'android.hardware.location': 'false',
     'android.hardware.location.gps': 'false',
     'android.hardware.location.network': 'false',

@@ -3,6 +3,7 @@ import { localDateOf } from '@bike/core/time/local-time';
 import type { Context } from '../context.ts';
 import type { Job } from '../pace.ts';
 import type { RecordingPorts } from '../recording/ports.ts';
+import { moveSensors } from '../sensors/roster.ts';
 import type { Bike } from '../trips/bikes.ts';
 import { isSameLabel, tidyName } from '../trips/labels.ts';
 import { bikeIdOf, openBikeShelf, openPartShelf } from './shelves.ts';
@@ -83,6 +84,7 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
       const name = other?.name ?? typed;
       // Trips first: if that is cut short, the old name keeps its details, and renaming it again merges the rest.
       await trips.bikes.rename(from, name, job);
+      await moveSensors(settings, from, name);
       await db.write(async (tx) => {
         const { id, startingM, isRetired } = detailsOf(from);
         const merged = {
@@ -100,6 +102,7 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
     },
     async remove(name, job) {
       await trips.bikes.rename(name, null, job);
+      await moveSensors(settings, name, null);
       await db.write(async (tx) => {
         await bikeShelf.remove([bikeIdOf(name)], tx);
         await partShelf.remove(

@@ -1,6 +1,6 @@
-import { foldText } from '@bike/core/text/fold';
 import { Mutex } from 'async-mutex';
 import type { Settings } from '../settings/settings.ts';
+import { isSameLabel } from '../trips/labels.ts';
 import type { PairedSensor } from './paired-sensor.ts';
 
 /** The paired sensors. They stay on this device, since their ids are its own. */
@@ -10,8 +10,6 @@ export interface Roster {
   readonly add: (sensor: Pick<PairedSensor, 'id' | 'name' | 'kinds'>) => Promise<void>;
   readonly change: (id: string, change: Partial<PairedSensor>) => Promise<void>;
   readonly forget: (id: string) => Promise<void>;
-  /** For a bike that is renamed, or with null removed. */
-  readonly moveBike: (from: string, to: string | null) => Promise<void>;
 }
 
 export function createRoster(settings: Settings): Roster {
@@ -19,8 +17,6 @@ export function createRoster(settings: Settings): Roster {
   const list = (): readonly PairedSensor[] => settings.current().sensors;
   const rewrite = (change: (all: readonly PairedSensor[]) => PairedSensor[]): Promise<void> =>
     mutex.runExclusive(() => settings.update({ sensors: change(list()) }));
-  const changeWhere = (isMeant: (sensor: PairedSensor) => boolean, change: Partial<PairedSensor>) =>
-    rewrite((all) => all.map((sensor) => (isMeant(sensor) ? { ...sensor, ...change } : sensor)));
   return {
     list,
     find: (id) => list().find((sensor) => sensor.id === id),
@@ -29,9 +25,15 @@ export function createRoster(settings: Settings): Roster {
         ...all.filter((other) => other.id !== id),
         { id, name, kinds, bike: null, wheel: null },
       ]),
-    change: (id, change) => changeWhere((sensor) => sensor.id === id, change),
+    change: (id, change) =>
+      rewrite((all) => all.map((sensor) => (sensor.id === id ? { ...sensor, ...change } : sensor))),
     forget: (id) => rewrite((all) => all.filter((sensor) => sensor.id !== id)),
-    moveBike: (from, to) =>
-      changeWhere(({ bike }) => bike !== null && foldText(bike) === foldText(from), { bike: to }),
   };
+}
+
+/** For a bike that is renamed, or with null removed. */
+export async function moveSensors(settings: Settings, from: string, to: string | null): Promise<void> {
+  const { list, change } = createRoster(settings);
+  for (const { id, bike } of list())
+    if (bike !== null && isSameLabel(bike, from)) await change(id, { bike: to });
 }
