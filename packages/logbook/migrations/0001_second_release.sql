@@ -140,4 +140,63 @@ CREATE TABLE `square_visits` (
 	PRIMARY KEY(`square`, `day`, `started_at_ms`)
 );
 --> statement-breakpoint
-CREATE INDEX `trips_for_totals` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`,`has_places`,`bike`,`tags`);
+CREATE INDEX `trips_for_totals` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`,`has_places`,`bike`,`tags`);--> statement-breakpoint
+CREATE TABLE `courses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`found_on_trip_id` text,
+	`start_lat` real NOT NULL,
+	`length_m` real NOT NULL,
+	`gradient` real,
+	`matched_to_seq` integer DEFAULT 0 NOT NULL,
+	`road` text NOT NULL,
+	FOREIGN KEY (`found_on_trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `courses_by_trip` ON `courses` (`found_on_trip_id`);--> statement-breakpoint
+CREATE TABLE `efforts` (
+	`trip_id` text NOT NULL,
+	`course_id` text NOT NULL,
+	`from_m` real NOT NULL,
+	`to_m` real NOT NULL,
+	`time_s` real NOT NULL,
+	PRIMARY KEY(`trip_id`, `course_id`, `from_m`),
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`course_id`) REFERENCES `courses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `efforts_by_time` ON `efforts` (`course_id`,`time_s`,`trip_id`);--> statement-breakpoint
+CREATE TABLE `ride_reaches` (
+	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`trip_id` text NOT NULL,
+	`south` real NOT NULL,
+	`north` real NOT NULL,
+	`cells` blob NOT NULL,
+	`climbs` text NOT NULL,
+	`climb_course_ids` text,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `ride_reaches_tripId_unique` ON `ride_reaches` (`trip_id`);--> statement-breakpoint
+CREATE TABLE `power_bests` (
+	`trip_id` text NOT NULL,
+	`duration_s` integer NOT NULL,
+	`power_w` real NOT NULL,
+	PRIMARY KEY(`trip_id`, `duration_s`),
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `power_bests_by_duration` ON `power_bests` (`duration_s`,`power_w`);--> statement-breakpoint
+CREATE TABLE `ride_training` (
+	`trip_id` text PRIMARY KEY NOT NULL,
+	`normalized_power_w` real,
+	`power_s` integer NOT NULL,
+	`avg_heart_rate_bpm` real,
+	`heart_rate_s` integer NOT NULL,
+	`totals` text NOT NULL,
+	`histograms` text NOT NULL,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+DROP INDEX `trips_by_date`;--> statement-breakpoint
+CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`,`search_text`,`kind`,`bike`,`tags`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`);--> statement-breakpoint
+ALTER TABLE `recording_sessions` ADD `draft_labels` text;

@@ -44,6 +44,6 @@ export async function openContext(
     outbox: createOutbox(db, clock),
     settings: await openSettings(db, clock, region),
     trips: createTrips(db, rules, ports),
-    derived: createDerived(db, changes, rules),
+    derived: createDerived(db, changes, rules, placeNamer),
   };
 }

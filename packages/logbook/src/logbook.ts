@@ -1,5 +1,6 @@
 import { openBackup } from './backup/backup.ts';
 import type { BackupPorts } from './backup/backup.ts';
+import { createCommutes } from './commutes/commutes.ts';
 import { openContext } from './context.ts';
 import type { Context } from './context.ts';
 import type { Derivation } from './derived/derivation.ts';
@@ -7,6 +8,7 @@ import { createDigests } from './digests/digests.ts';
 import { createElevation } from './elevation/elevation.ts';
 import { createExports } from './export/exports.ts';
 import type { ExportPorts } from './export/ports.ts';
+import type { Fact } from './facts/facts.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
 import type { Garage } from './garage/garage.ts';
@@ -17,6 +19,7 @@ import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import type { HttpPorts } from './http/ports.ts';
 import { createImports } from './import/imports.ts';
+import type { ManualRides } from './manual/manual.ts';
 import { openMaps } from './maps/maps.ts';
 import type { MapPorts } from './maps/ports.ts';
 import { createMedia } from './media/media.ts';
@@ -30,6 +33,7 @@ import { createRoutes } from './routes/routes.ts';
 import type { SensorPorts } from './sensors/ports.ts';
 import { createSensors } from './sensors/sensors.ts';
 import { createSharing } from './sharing/sharing.ts';
+import type { Tours } from './tours/tours.ts';
 
 export interface Ports
   extends
@@ -65,6 +69,11 @@ export interface Logbook extends Pick<
   readonly elevation: Feature<typeof createElevation>;
   readonly routes: Feature<typeof createRoutes>;
   readonly guidance: Feature<typeof createGuidance>;
+  readonly commutes: Feature<typeof createCommutes>;
+  readonly tours: () => Promise<Tours>;
+  readonly manualRides: () => Promise<ManualRides>;
+  /** The most remarkable thing about a ride. */
+  readonly bestFact: (tripId: string) => Promise<Fact | null>;
   readonly backup: Feature<typeof openBackup>;
   readonly reminders: Feature<typeof watchServices>;
   garage(): Promise<Garage>;
@@ -103,6 +112,10 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     routes: createRoutes(context, maps),
     guidance: createGuidance(context, { recording, follow, maps }),
     sharing: createSharing(context, ports),
+    commutes: createCommutes(context),
+    tours: async () => (await import('./tours/tours.ts')).createTours(context),
+    manualRides: async () => (await import('./manual/manual.ts')).createManualRides(context, repair),
+    bestFact: async (id) => (await import('./facts/facts.ts')).bestFact(context, await trips.get(id)),
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.

@@ -1,6 +1,7 @@
 import type { Pace } from '@bike/core/pace';
 import type { Ride } from '@bike/core/track/ride';
 import type { Reader, Transaction } from '../db/database.ts';
+import type { PlaceNamer } from '../places/ports.ts';
 import type { Trip, TripEvent } from '../trips/trip.ts';
 
 /** What derivations start from. It holds nothing that a rider can edit, so no edit outdates a value. */
@@ -8,6 +9,7 @@ export interface Subject extends Pick<Trip, 'id' | 'kind' | 'source' | 'hasPlace
   /** The track as it is stored, with the pauses that it came with. */
   readonly given: Ride;
   readonly db: Reader;
+  readonly placeNamer: PlaceNamer;
   readonly pace?: Pace;
 }
 
@@ -27,6 +29,8 @@ export interface Derivation<Value = unknown, Inputs = Record<string, unknown>> {
   readonly needs: { readonly [Name in keyof Inputs]: Derivation<Inputs[Name]> };
   /** Runs before the transaction, and does the heavy work there in paced steps. */
   compute(subject: Subject, inputs: Inputs): Promise<Value>;
+  /** Whether the value only stands in for one that could not be had, so that a later rebuild tries again. */
+  isMissing?(value: Value): boolean;
   /** What it sets in the trip's own row. */
   columns?(value: Value): Partial<Trip>;
   /** Puts the value in the place of an earlier one, if there is one, and keeps any sums over trips right. */

@@ -4,6 +4,7 @@ import type { Changes } from '../changes.ts';
 import type { Database } from '../db/database.ts';
 import { isDiskFull } from '../errors.ts';
 import { pacer } from '../pace.ts';
+import type { PlaceNamer } from '../places/ports.ts';
 import { tripReader } from '../trips/reader.ts';
 import { trips } from '../trips/schema.ts';
 import type { Derivation } from './derivation.ts';
@@ -25,7 +26,7 @@ export interface Derived extends Pick<Rules, 'isCurrent'> {
   stop(): Promise<void>;
 }
 
-export function createDerived(db: Database, changes: Changes, rules: Rules): Derived {
+export function createDerived(db: Database, changes: Changes, rules: Rules, placeNamer: PlaceNamer): Derived {
   const reader = tripReader(db.read);
   const stopping = new AbortController();
   let run: Promise<number> | null = null;
@@ -34,7 +35,11 @@ export function createDerived(db: Database, changes: Changes, rules: Rules): Der
     const { kind, source, hasPlaces } = await reader.get(id);
     const stored = await db.read.select().from(derivedVersions).where(eq(derivedVersions.tripId, id)).get();
     const given = await reader.ride(id, pace);
-    return rules.compute({ id, kind, source, hasPlaces, given, db: db.read, pace }, stored?.versions, also);
+    return rules.compute(
+      { id, kind, source, hasPlaces, given, db: db.read, placeNamer, pace },
+      stored?.versions,
+      also,
+    );
   }
 
   function store(id: string, computed: Computed): Promise<void> {

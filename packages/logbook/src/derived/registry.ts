@@ -4,6 +4,7 @@ import { drive } from './entries/drive.ts';
 import { figures, heightSource, thumbnail } from './entries/figures.ts';
 import { heat, trace } from './entries/heat.ts';
 import { hints } from './entries/hints.ts';
+import { finish, towns } from './entries/places.ts';
 import { pauses, survey } from './entries/ride.ts';
 import { route, splits } from './entries/route.ts';
 import { squares } from './entries/squares.ts';
@@ -26,4 +27,6 @@ export const DERIVATIONS: readonly Derivation[] = [
   route,
   splits,
   hints,
+  finish,
+  towns,
 ];

@@ -42,15 +42,22 @@ export function rulesOf(registry: readonly Derivation[]): Rules {
         values[entry.name] = await entry.compute(subject, Object.fromEntries(inputs));
         await subject.pace?.();
       }
+      const isPostponed = (entry: Derivation): boolean => entry.isMissing?.(values[entry.name]) ?? false;
       return {
         columns: due.reduce((all, entry) => ({ ...all, ...entry.columns?.(values[entry.name]) }), {}),
         valueOf: <Value>({ name }: Derivation<Value>) => values[name] as Value,
         async store(tx, storing) {
           for (const entry of due) await entry.store?.(tx, values[entry.name], storing);
+          const set = {
+            versions: {
+              ...versions,
+              ...Object.fromEntries(due.filter(isPostponed).map(({ name }) => [name, 0])),
+            },
+          };
           await tx
             .insert(derivedVersions)
-            .values({ tripId: storing.trip.id, versions })
-            .onConflictDoUpdate({ target: derivedVersions.tripId, set: { versions } });
+            .values({ tripId: storing.trip.id, ...set })
+            .onConflictDoUpdate({ target: derivedVersions.tripId, set });
         },
       };
     },

@@ -1,3 +1,4 @@
+import { boundsOf } from '@bike/core/geo/bounds';
 import type { Bounds } from '@bike/core/geo/bounds';
 import {
   distanceBetweenM,
@@ -8,9 +9,9 @@ import {
 } from '@bike/core/geo/distance';
 import type { SqlConnection } from '../db/connection.ts';
 import { anySpellingOf } from './any-spelling.ts';
+import { CITY_REACH_M, cityOf, LEAST_CITY_POPULATION, NEAR_M, placeAt } from './naming.ts';
 import type { Place, PlaceNamer } from './ports.ts';
 
-const NEAR_M = 5_000;
 const NEARBY_M = 50_000;
 const TOWNS_WEIGHED = 2_000;
 
@@ -56,15 +57,24 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
     }));
   }
 
+  /** Every place that may name one of the points, or be its city. */
+  async function placesAround(points: readonly LatLon[]): Promise<Place[]> {
+    const bounds = boundsOf({ lat: points.map(({ lat }) => lat), lon: points.map(({ lon }) => lon) });
+    const [near, far] = [NEAR_M, NEAR_M + CITY_REACH_M].map((reachM) => paramsOf(widened(bounds, reachM)));
+    return [
+      ...(await select(`${PLACES_IN_BOUNDS} AND population < ?`, [...near, LEAST_CITY_POPULATION])),
+      ...(await select(`${PLACES_IN_BOUNDS} AND population >= ?`, [...far, LEAST_CITY_POPULATION])),
+    ];
+  }
+
   return {
-    async nearest(lat, lon) {
-      const point = { lat, lon };
-      const candidates = await select(PLACES_IN_BOUNDS, paramsOf(boundsAround(point, NEAR_M)));
-      const [closest] = candidates
-        .map((place) => ({ place, distanceM: distanceBetweenM(point, place) }))
-        .filter(({ distanceM }) => distanceM <= NEAR_M)
-        .sort((a, b) => a.distanceM - b.distanceM);
-      return closest ? closest.place : null;
+    nearest: async (lat, lon) => placeAt({ lat, lon }, await placesAround([{ lat, lon }])),
+
+    async townsAlong(points) {
+      const places = await placesAround(points);
+      const passed = new Set(points.flatMap((point) => placeAt(point, places) ?? []));
+      const towns = [...passed].flatMap((place) => [place, cityOf(place, places) ?? place]);
+      return [...new Set(towns.map(({ name }) => name))];
     },
 
     async named(text, near, limit) {
@@ -85,11 +95,11 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
   };
 }
 
-function boundsAround({ lat, lon }: LatLon, radiusM: number): Bounds {
-  const latReach = radiusM / METRES_PER_DEGREE;
-  const polewardLat = Math.abs(lat) + latReach;
+function widened({ south, west, north, east }: Bounds, reachM: number): Bounds {
+  const latReach = reachM / METRES_PER_DEGREE;
+  const polewardLat = Math.max(-south, north) + latReach;
   const lonReach = polewardLat >= 90 ? 180 : latReach / lonScaleAt(polewardLat);
-  return { south: lat - latReach, north: lat + latReach, west: lon - lonReach, east: lon + lonReach };
+  return { south: south - latReach, north: north + latReach, west: west - lonReach, east: east + lonReach };
 }
 
 function paramsOf({ south, west, north, east }: Bounds): number[] {

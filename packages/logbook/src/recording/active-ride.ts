@@ -10,6 +10,7 @@ import type { ArrivedSample } from './journal.ts';
 import type { LiveRide } from './live-ride.ts';
 import type { DemoRide } from './ports.ts';
 import type { Session } from './schema.ts';
+import type { RideLabels } from './schema.ts';
 
 const EVENTS_FOR_CLOCK = 10;
 /** A smaller difference is the time that delivery takes, and the elapsed time must not flicker with it. */
@@ -42,6 +43,7 @@ export class ActiveRide {
       timeZone: clock.timeZone(),
       isDemo: demo !== undefined,
       draftName: null,
+      draftLabels: null,
     };
     const presses: Press[] = settings.current().autoPause ? ['start'] : ['start', 'auto-pause-off'];
     if (isIndoor) presses.push('indoors');
@@ -113,6 +115,12 @@ export class ActiveRide {
     this.isRecovered = false;
     if (isStopped !== (this.course.progress().stop !== null))
       await this.press(isStopped ? 'stop' : 'carry-on');
+  }
+
+  setDraftLabels(labels: Partial<RideLabels>): Promise<void> {
+    const { session } = this.journal;
+    this.journal.session = { ...session, draftLabels: { ...session.draftLabels, ...labels } };
+    return this.journal.commit();
   }
 
   setDraftName(draftName: string): Promise<void> {

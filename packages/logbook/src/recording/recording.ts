@@ -22,6 +22,7 @@ import { createPressureFeed } from './pressure-feed.ts';
 import { createReadiness } from './readiness.ts';
 import type { Readiness } from './readiness.ts';
 import { cueChange } from './ride-cues.ts';
+import type { RideLabels } from './schema.ts';
 import { createSensorFeed } from './sensor-feed.ts';
 import { prepareRecordedTrip, summariseRide } from './summary.ts';
 import type { RideSummary } from './summary.ts';
@@ -55,6 +56,8 @@ export interface Recording {
   readonly carryOn: () => Promise<void>;
   readonly summary: () => Promise<RideSummary>;
   readonly setDraftName: (name: string) => Promise<void>;
+  /** They last through Resume and a kill, and the trip is saved with them. */
+  readonly setDraftLabels: (labels: Partial<RideLabels>) => Promise<void>;
   /** If the rider has ridden on since Stop, `until` must say whether that belongs to the trip. */
   readonly save: (name: string, options?: { readonly until?: Until }) => Promise<Trip>;
   /** A ride that is long enough to save goes to Recently deleted, with what was ridden since Stop. */
@@ -221,6 +224,7 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
       }),
     summary: () => withWholeRide((ride) => summariseRide(ride, naming)),
     setDraftName: (name) => change((ride) => ride.setDraftName(name)),
+    setDraftLabels: (labels) => change((ride) => ride.setDraftLabels(labels)),
     save: (name, { until } = {}) =>
       withWholeRide(async (ride) => {
         if (!until && ride.hasRiddenSinceStop()) throw new RiderError({ code: 'ridden-since-stop' });

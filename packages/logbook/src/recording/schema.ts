@@ -5,6 +5,10 @@ import type { Pause } from '@bike/core/track/ride';
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { tripIdColumn } from '../trips/schema.ts';
+import type { Trip } from '../trips/trip.ts';
+
+/** What the rider says of a ride when saving it, besides its name. */
+export type RideLabels = Pick<Trip, 'bike' | 'tags' | 'notes'>;
 
 /** One row from Start until the ride is saved or discarded. */
 export const recordingSessions = sqliteTable('recording_sessions', {
@@ -13,6 +17,7 @@ export const recordingSessions = sqliteTable('recording_sessions', {
   timeZone: text().notNull(),
   isDemo: integer({ mode: 'boolean' }).notNull(),
   draftName: text(),
+  draftLabels: text({ mode: 'json' }).$type<Partial<RideLabels>>(),
 });
 
 /** Every sample of that ride, unfiltered, in order of arrival. */

@@ -3,14 +3,17 @@ import type { Totals } from '@bike/core/recorder/recorder';
 import type { Until } from '@bike/core/recorder/stage';
 import { lapsWithin } from '@bike/core/track/marks';
 import { positionOf } from '@bike/core/track/track';
+import { destinationOf, openPlaces } from '../commutes/places.ts';
 import type { Context } from '../context.ts';
 import { bikeForNewRide } from '../garage/shelves.ts';
 import { pacer } from '../pace.ts';
 import { defaultTripName, placeLabelAt } from '../places/default-name.ts';
 import type { PreparedTrip } from '../trips/prepare.ts';
 import { SHORTEST_WORKOUT_S } from '../trips/too-short.ts';
+import type { Trip } from '../trips/trip.ts';
 import type { ActiveRide } from './active-ride.ts';
 import type { DemoWords } from './ports.ts';
+import type { RideLabels } from './schema.ts';
 
 type NamingContext = Context & { readonly demoWords: DemoWords | null };
 
@@ -22,15 +25,19 @@ interface Outcome {
 /** What Stop shows before the ride is saved: the ride up to Stop. */
 export interface RideSummary extends Outcome {
   readonly defaultName: string;
+  /** As the rider has chosen them, and otherwise as the app suggests. */
+  readonly labels: RideLabels;
   /** The ride up to now, if the rider has ridden on since Stop. */
   readonly withRidingSince: Outcome | null;
 }
 
 export async function summariseRide(active: ActiveRide, context: NamingContext): Promise<RideSummary> {
+  const { name, bike, tags, notes } = await suggestionFor(active, context);
   return {
     ...(await outcomeOf(active, 'stop')),
     withRidingSince: active.hasRiddenSinceStop() ? await outcomeOf(active, 'now') : null,
-    defaultName: await defaultNameOf(active, context),
+    defaultName: name,
+    labels: { bike, tags, notes },
   };
 }
 
@@ -42,15 +49,15 @@ export async function prepareRecordedTrip(
 ): Promise<PreparedTrip | null> {
   if ((await outcomeOf(active, until)).isTooShort) return null;
   const { tripId: id, timeZone } = active.journal.session;
-  const { riddenBike } = context.settings.current();
   const rest = pacer();
   const ride = await active.course.finished(until, rest);
+  const suggested = await suggestionFor(active, context);
   const draft = {
+    ...suggested,
     ...{ id, timeZone, followedTripId },
-    name: name ?? (await defaultNameOf(active, context)),
+    name: name ?? suggested.name,
     source: 'recorded' as const,
     ...(active.course.progress().isIndoor && { isIndoor: true, hasPlaces: false, startPlace: null }),
-    bike: riddenBike?.rideId === id ? riddenBike.name : await bikeForNewRide(context),
     ride,
     laps: lapsWithin((await active.course.ending(until)).laps, ride.track),
   };
@@ -63,6 +70,26 @@ async function outcomeOf({ course }: ActiveRide, until: Until): Promise<Outcome>
     ? movingS < SHORTEST_WORKOUT_S
     : isTooShortToSave(pointCount, distanceM);
   return { figures: { distanceM, movingS }, isTooShort };
+}
+
+async function suggestionFor(
+  active: ActiveRide,
+  context: NamingContext,
+): Promise<RideLabels & Pick<Trip, 'name' | 'filing'>> {
+  const formerName = await defaultNameOf(active, context);
+  const { lat, lon, length } = active.course.progress().track;
+  const ends = { startLat: lat[0], startLon: lon[0], endLat: lat[length - 1], endLon: lon[length - 1] };
+  const { riddenBike } = context.settings.current();
+  const to = destinationOf(openPlaces(context.settings).list(), ends);
+  return {
+    name: to?.rideName ?? formerName,
+    filing: to && { name: to.rideName, formerName, tag: to.tag },
+    bike:
+      riddenBike?.rideId === active.journal.session.tripId ? riddenBike.name : await bikeForNewRide(context),
+    tags: to ? [to.tag] : [],
+    notes: '',
+    ...active.journal.session.draftLabels,
+  };
 }
 
 async function defaultNameOf(

@@ -106,7 +106,7 @@ function inheritedFrom(originals: readonly WholeTrip[], part: number): Omit<Trip
   return {
     ...combineFields(INHERITED_FIELDS, originals),
     startedAtMs,
-    startPlace: first.isIndoor ? null : undefined,
+    startPlace: first.isIndoor || !first.hasPlaces ? null : undefined,
   };
 }
 

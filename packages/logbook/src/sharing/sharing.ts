@@ -32,6 +32,7 @@ import { trips } from '../trips/schema.ts';
 import type { HiddenArea } from '../settings/values.ts';
 import { createHiddenAreas } from './areas.ts';
 import type { HiddenAreas } from './areas.ts';
+import { publicNameOf } from '../trips/filing.ts';
 
 const OUTLINE_POINTS = 1500;
 
@@ -159,7 +160,9 @@ export function createSharing(context: Context, { fileWords }: ExportPorts): Sha
       const ride = {
         // The rider's notes stay behind: they are private, and may name the door.
         document: {
-          name: sharedName(await context.trips.get(tripId)) || fileWords.untitledRide(),
+          name:
+            sharedName({ ...(await context.trips.get(tripId)), name: publicNameOf(trip) }) ||
+            fileWords.untitledRide(),
           ...{ line, sport, isIndoor, track, media },
         },
         figures: await finishPaced(figureSteps(survey), pace),

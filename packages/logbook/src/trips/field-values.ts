@@ -16,6 +16,8 @@ type DefaultedName = {
   [Name in keyof Fields]: Fields[Name]['schema'] extends z.ZodDefault ? Name : never;
 }[keyof Fields];
 
+type Towns = { readonly towns: readonly string[] | null };
+
 const fields: Record<FieldName, Field<Role, unknown, z.ZodType>> = TRIP_FIELDS;
 
 export const FIELD_NAMES = Object.keys(fields) as FieldName[];
@@ -74,15 +76,35 @@ export function differIn<Name extends FieldName>(
 
 /** The columns that an edit can change, as they are stored. Throws when a value breaks its limit. */
 export function editedColumns(
-  trip: FieldValues,
+  trip: FieldValues & Towns,
 ): FieldValues<FieldName<'editable'>> & { searchText: string } {
   const tidy = mapFields(EDITABLE_FIELDS, (name) =>
     fields[name].tidy ? fields[name].tidy(trip[name]) : trip[name],
   );
+  const isIndoor = tidy.isIndoor || (!trip.hasPlaces && trip.source !== 'manual');
   return {
     ...tidy,
     inTotals: tidy.inTotals && trip.kind === 'ride',
-    isIndoor: tidy.isIndoor || !trip.hasPlaces,
-    searchText: foldText([tidy.name, tidy.notes, trip.startPlace, ...tidy.tags].join('\n')),
+    isIndoor,
+    searchText: searchTextOf({ ...trip, ...tidy, isIndoor }),
   };
+}
+
+export function searchTextOf({
+  name,
+  notes,
+  startPlace,
+  tags,
+  isIndoor,
+  towns,
+}: FieldValues & Towns): string {
+  return foldText([name, notes, startPlace, ...tags, ...((!isIndoor && towns) || [])].join('\n'));
+}
+
+/** The value for edits that two devices made unaware of each other, where it loses neither. Else undefined. */
+export function unite<Name extends FieldName>(
+  name: Name,
+  trips: readonly FieldValues<NoInfer<Name>>[],
+): unknown {
+  return fields[name].isSet ? combineFields([name], trips)[name] : undefined;
 }

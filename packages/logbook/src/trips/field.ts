@@ -12,6 +12,8 @@ export interface FieldRules<Value> {
   tidy?(value: Value): Value;
   /** One value for trips that are merged, given in order of time. Without this rule, the first. */
   combine?(values: readonly Value[]): Value;
+  /** Rival edits of two devices are combined too, where otherwise the later wins. */
+  readonly isSet?: boolean;
 }
 
 export interface Field<Its extends Role, Column, Schema extends z.ZodType> extends FieldRules<

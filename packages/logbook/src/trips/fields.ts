@@ -13,7 +13,8 @@ import { fitName, fitNotes, MAX_NOTES_LENGTH, nameProblem, tidyName, tidyNotes, 
 import { lapSchema, waypointSchema } from './landmarks.ts';
 
 const KINDS = ['ride', 'route'] as const;
-const SOURCES = ['recorded', 'imported'] as const;
+/** From the most to the least trusted. */
+const SOURCES = ['recorded', 'imported', 'manual'] as const;
 
 const flag = (initially: boolean) => integer({ mode: 'boolean' }).notNull().default(initially);
 const list = <Item>() => text({ mode: 'json' }).$type<readonly Item[]>().notNull().default([]);
@@ -42,12 +43,14 @@ export const TRIP_FIELDS = {
   }),
   tags: editable(list<string>(), z.array(z.string()).readonly().default([]), {
     tidy: tidyTags,
-    combine: (all) => tidyTags(all.flat()),
+    combine: (all) => tidyTags(all.flat().sort()),
+    isSet: true,
   }),
   /** The tours that it is a stage of. Held here, they follow it through repairs, deletion and sync. */
   tourIds: editable(list<string>(), z.array(z.string()).readonly().default([]), {
     tidy: (ids) => [...new Set(ids)].sort(),
     combine: (all) => [...new Set(all.flat())].sort(),
+    isSet: true,
   }),
   filing: editable(text({ mode: 'json' }).$type<Filing>(), filingSchema.nullable().default(null), {
     combine: (all) => all.find((filing) => filing !== null) ?? null,
@@ -67,7 +70,7 @@ export const TRIP_FIELDS = {
   /** A route was never ridden as it stands: it is dated by its import and stays out of totals and records. */
   kind: inherited(text({ enum: KINDS }).notNull(), z.enum(KINDS)),
   source: inherited(text({ enum: SOURCES }).notNull(), z.enum(SOURCES), {
-    combine: (sources) => (sources.includes('imported') ? 'imported' : 'recorded'),
+    combine: (sources) => SOURCES.findLast((source) => sources.includes(source)) ?? 'recorded',
   }),
   followedTripId: inherited(text(), z.string().nullable().default(null)),
   // Any IANA name: another device may know zones that this one does not.

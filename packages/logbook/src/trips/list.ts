@@ -1,12 +1,13 @@
-import type { DayRange } from '@bike/core/calendar/days';
-import { and, asc, desc, not } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import type { Day, DayRange } from '@bike/core/calendar/days';
+import { and, asc, desc, gte, lte, not } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
+import { matches } from './search.ts';
 import { hasTag } from './tags.ts';
 import type { Trip } from './trip.ts';
 import { isOnBike } from './bikes.ts';
-import { countsWithin, isKept, isRoute, matches } from './conditions.ts';
+import { countsWithin, isKept, isRoute } from './conditions.ts';
 
 /** Each follows an index, so a page costs the same however many trips there are. */
 const ORDERS = {
@@ -18,9 +19,19 @@ const ORDERS = {
 };
 export type TripOrder = keyof typeof ORDERS;
 
+/** Both ends belong to it, and either may be open. */
+export interface Interval<Value> {
+  readonly from?: Value;
+  readonly to?: Value;
+}
+
 export interface TripFilter {
   readonly kind?: Trip['kind'];
   readonly search?: string;
+  /** In which a search may name months. */
+  readonly locales?: readonly string[];
+  readonly dates?: Interval<Day>;
+  readonly distanceM?: Interval<number>;
   /** Only the rides that Overview counts for these days. */
   readonly days?: DayRange;
   readonly bike?: string;
@@ -29,6 +40,8 @@ export interface TripFilter {
 
 export interface TripQuery extends TripFilter {
   readonly order?: TripOrder;
+  /** Leaves out what comes before this year in an order by date. */
+  readonly fromYear?: number;
   readonly limit: number;
 }
 
@@ -54,19 +67,31 @@ export const LISTED_COLUMNS = {
   elevGainM,
   thumbnail,
   cloudState,
+  source: trips.source,
+  bike: trips.bike,
+  tags: trips.tags,
 };
 export type ListedTrip = Pick<Trip, keyof typeof LISTED_COLUMNS>;
 
 export async function conditionOf(
   reader: Reader,
-  { kind, search = '', days, bike, tag }: TripFilter,
+  { kind, search = '', locales, days, bike, tag, ...filter }: TripFilter,
 ): Promise<SQL | undefined> {
   return and(
     days ? countsWithin(days) : isKept,
     kind && (kind === 'route' ? isRoute : not(isRoute)),
     bike === undefined ? undefined : await isOnBike(reader, bike),
     tag === undefined ? undefined : await hasTag(reader, tag),
-    matches(search),
+    within(localDate, filter.dates),
+    within(distanceM, filter.distanceM),
+    matches(search, locales),
+  );
+}
+
+function within<Value>(column: Column, { from, to }: Interval<Value> = {}): SQL | undefined {
+  return and(
+    from === undefined ? undefined : gte(column, from),
+    to === undefined ? undefined : lte(column, to),
   );
 }
 
@@ -76,11 +101,14 @@ export function pageOf<Item>(rows: readonly Item[], limit: number): Page<Item> {
 }
 
 export async function listTrips(reader: Reader, query: TripQuery): Promise<Page<ListedTrip>> {
-  const { order = 'newest', limit } = query;
+  const { order = 'newest', fromYear, limit } = query;
+  const rest: Partial<Record<TripOrder, Interval<Day>>> = fromYear
+    ? { newest: { to: `${fromYear}-12-31` }, oldest: { from: `${fromYear}-01-01` } }
+    : {};
   const rows = await reader
     .select(LISTED_COLUMNS)
     .from(trips)
-    .where(await conditionOf(reader, query))
+    .where(and(await conditionOf(reader, query), within(localDate, rest[order])))
     .orderBy(...ORDERS[order])
     .limit(limit + 1);
   return pageOf(rows, limit);

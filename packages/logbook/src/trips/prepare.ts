@@ -56,10 +56,19 @@ export async function prepareTrip(
   });
   await pace?.();
   const { id, source, hasPlaces } = fields;
-  const computed = await rules.compute({ id, kind, source, hasPlaces, given: { track, pauses }, db, pace });
+  const computed = await rules.compute({
+    id,
+    kind,
+    source,
+    hasPlaces,
+    given: { track, pauses },
+    db,
+    placeNamer,
+    pace,
+  });
   const row: Trip = {
     ...fields,
-    ...editedColumns(fields),
+    ...editedColumns({ ...fields, towns: computed.columns.towns ?? null }),
     endedAtMs: lastMs === null ? startedAtMs : Math.max(lastMs, pauses.at(-1)?.endMs ?? lastMs),
     localDate: localDateOf(startedAtMs, draft.timeZone),
     startLat: start.lat,

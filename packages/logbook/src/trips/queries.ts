@@ -7,6 +7,8 @@ import { trips } from './schema.ts';
 import type { DeletionReason } from './trip.ts';
 import { conditionOf, LISTED_COLUMNS, listTrips, pageOf } from './list.ts';
 import type { ListedTrip, Page, TripFilter, TripQuery } from './list.ts';
+import { totalsWhere, yearsWhere } from './totals.ts';
+import type { ListTotals } from './totals.ts';
 
 export const RECENTLY_DELETED_MS = 30 * DAY_MS;
 
@@ -21,6 +23,9 @@ export interface TripQueries {
   list(query: TripQuery): Promise<Page<ListedTrip>>;
   /** Of every trip that matches, for Select all. */
   ids(filter: TripFilter): Promise<string[]>;
+  totals(filter: TripFilter): Promise<ListTotals>;
+  /** Those with a trip that matches, the latest first. */
+  years(filter: TripFilter): Promise<number[]>;
   /** The most recently deleted first. */
   deleted(limit: number): Promise<Page<DeletedTrip>>;
   deletedIds(): Promise<string[]>;
@@ -34,6 +39,8 @@ export function tripQueries(read: Reader, clock: Clock): TripQueries {
   return {
     list: (query) => listTrips(read, query),
     ids: async (filter) => idsWhere(await conditionOf(read, filter)),
+    totals: async (filter) => totalsWhere(read, await conditionOf(read, filter)),
+    years: async (filter) => yearsWhere(read, await conditionOf(read, filter)),
     async deleted(limit) {
       const rows = await read
         .select({

@@ -37,7 +37,7 @@ export const trips = sqliteTable(
     endLon: real(),
     /** Those that it passes through, in order, with the cities whose suburbs they are. */
     towns: text({ mode: 'json' }).$type<readonly string[]>(),
-    /** Name, notes, start place and tags through `foldText`. */
+    /** Name, notes, start place, tags and towns through `foldText`. */
     searchText: text().notNull(),
 
     /** Set while the trip is in Recently deleted. */
@@ -74,7 +74,13 @@ export const trips = sqliteTable(
     ),
     index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
-    index('trips_by_date').on(trip.deletedAtMs, trip.localDate, trip.startedAtMs, trip.id, trip.searchText),
+    // This one also holds all that filters and their totals need.
+    index('trips_by_date').on(
+      trip.deletedAtMs,
+      ...[trip.localDate, trip.startedAtMs, trip.id, trip.searchText],
+      ...[trip.kind, trip.bike, trip.tags, trip.distanceM, trip.movingS, trip.elevGainM],
+      ...[trip.inTotals, trip.sport, trip.looksDriven, trip.isConfirmedRide, trip.isIndoor],
+    ),
     index('trips_by_distance').on(trip.deletedAtMs, trip.distanceM, trip.id, trip.searchText),
     index('trips_by_moving_time').on(trip.deletedAtMs, trip.movingS, trip.id, trip.searchText),
     index('trips_by_climb').on(trip.deletedAtMs, trip.elevGainM, trip.id, trip.searchText),

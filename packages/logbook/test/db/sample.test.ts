@@ -77,7 +77,15 @@ test('the trips of version 1 have their heatmap at once, and are rebuilt without
   const before = await read();
   assert.equal(before.traces.length, 1);
   assert.equal(await derived.rebuild(), 0);
-  assert.deepEqual(await read(), before);
+  const after = await read();
+  assert.deepEqual(after.all[0].towns, ['Berlin']);
+  const gains = after.all.map(({ endLat, endLon, towns, searchText }) => ({
+    endLat,
+    endLon,
+    towns,
+    searchText,
+  }));
+  assert.deepEqual(after, { ...before, all: before.all.map((trip, i) => ({ ...trip, ...gains[i] })) });
 });
 
 test('version 1 goes on following what it followed, and not a plan that was left behind', async (t) => {

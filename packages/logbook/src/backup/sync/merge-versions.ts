@@ -1,7 +1,7 @@
 import { checksumOf } from '../../trips/checksum.ts';
 import { absorbing, historyOf } from '../../trips/edits.ts';
 import type { Editable, Versioned } from '../../trips/edits.ts';
-import { combineFields, differIn, EDITABLE_FIELDS, mapFields } from '../../trips/field-values.ts';
+import { combineFields, differIn, EDITABLE_FIELDS, mapFields, unite } from '../../trips/field-values.ts';
 import type { FieldName, FieldValues } from '../../trips/field-values.ts';
 import { followedBy, hasChanged, hasSeen, isBehind, isEdited, joined, latest } from '../../trips/history.ts';
 import type { Edit, History } from '../../trips/history.ts';
@@ -38,9 +38,12 @@ export function mergeVersions(ours: Version, theirs: Version, known: Known): Mer
     const [winner, loser] = isOurs ? [a, b] : [b, a];
     fields[name] = joined(winner, loser);
     const isMerelyOld = !isOurs && !isEdited(a) && known.isInStep;
-    if (differIn(name, ours, theirs) && !hasSeen(winner, loser) && !isMerelyOld)
-      lost[name] = (isOurs ? theirs : ours)[name];
-    return (isOurs ? ours : theirs)[name];
+    const areRivals = differIn(name, ours, theirs) && !hasSeen(winner, loser) && !isMerelyOld;
+    const united = areRivals ? unite(name, [ours, theirs]) : undefined;
+    if (united !== undefined)
+      fields[name] = followedBy(fields[name], [latest(winner)[0] + 1, checksumOf(united)]);
+    else if (areRivals) lost[name] = (isOurs ? theirs : ours)[name];
+    return united ?? (isOurs ? ours : theirs)[name];
   });
 
   const isLater = (a: History, b: History, id: string): boolean => (a.media[id] ?? 0) > (b.media[id] ?? 0);

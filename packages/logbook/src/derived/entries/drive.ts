@@ -8,8 +8,8 @@ export const drive = derivation({
   name: 'drive',
   version: 1,
   needs: { survey },
-  async compute({ kind, pace }, inputs) {
-    if (kind === 'route') return false;
+  async compute({ kind, source, pace }, inputs) {
+    if (kind === 'route' || source === 'manual') return false;
     const strays = await finishPaced(straySteps(inputs.survey), pace);
     return finishPaced(driveSteps(inputs.survey.track, strays), pace);
   },

@@ -22,8 +22,8 @@ export const heat = derivation({
   name: 'heat',
   version: 1,
   needs: { trace },
-  async compute({ pace }, inputs) {
-    if (!inputs.trace) return null;
+  async compute({ hasPlaces, pace }, inputs) {
+    if (!inputs.trace || !hasPlaces) return null;
     const [data] = encodeTrack(inputs.trace);
     return { data, edges: await finishPaced(edgeListSteps(data), pace) };
   },

@@ -10,8 +10,8 @@ export const hints = derivation({
   version: 1,
   needs: { survey },
   compute: async ({ kind, source, given, pace }, inputs) =>
-    // A planned route's times and corners are made up, so they prove nothing.
-    kind === 'route' && given.track.timeMs
+    // The times and corners of a planned route, or of a ride entered by hand, are made up, so they prove nothing.
+    (kind === 'route' && given.track.timeMs) || source === 'manual'
       ? []
       : await finishPaced(flawSteps(inputs.survey, source === 'imported'), pace),
   /** A rider who has said no is not asked again, neither by new rules nor after some other repair. */

@@ -1,5 +1,6 @@
 import { boundsOf } from '@bike/core/geo/bounds';
 import { effortSteps } from '@bike/core/records/records';
+import type { Efforts } from '@bike/core/records/records';
 import type { Summary } from '@bike/core/records/summary';
 import { finishPaced } from '@bike/core/track/steps';
 import { eq } from 'drizzle-orm';
@@ -16,15 +17,20 @@ export const records = derivation({
   name: 'records',
   version: 1,
   needs: { survey, figures },
-  compute: async ({ kind, pace }, inputs) =>
-    kind === 'ride' ? await finishPaced(effortSteps(inputs.survey, inputs.figures), pace) : {},
+  async compute({ kind, source, pace }, inputs): Promise<Efforts> {
+    if (kind === 'route') return {};
+    // The pace and slopes of a ride entered by hand are made up.
+    if (source === 'manual') return { longestRide: inputs.figures.distanceM };
+    return finishPaced(effortSteps(inputs.survey, inputs.figures), pace);
+  },
 });
 
 export const summary = derivation({
   name: 'summary',
   version: 1,
   needs: { figures, records, trace },
-  compute: async (_, inputs) => inputs.trace && { ...inputs, bounds: boundsOf(inputs.trace) },
+  compute: async ({ hasPlaces }, inputs) =>
+    inputs.trace && { ...inputs, bounds: hasPlaces ? boundsOf(inputs.trace) : null },
   async store(tx, value, { trip }) {
     if (!value) return;
     const { id: tripId, startedAtMs, localDate: day } = trip;

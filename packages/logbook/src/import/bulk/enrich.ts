@@ -13,6 +13,8 @@ export interface Brought {
   readonly name: string;
   readonly notes: string;
   readonly bike: string | null;
+  readonly tags?: readonly string[];
+  readonly tourIds?: readonly string[];
   readonly media: readonly MediaItem[];
   /** The name inside the track's file. */
   readonly fileName?: string;
@@ -45,7 +47,13 @@ export async function enrich(
         : '';
     const isOpen = (field: 'notes' | 'bike'): boolean =>
       !trip[field] && !isEdited(historyOf(trip).fields[field]);
+    const added = (field: 'tags' | 'tourIds'): TripChange =>
+      brought[field]?.length && trip[field].length === 0 && !isEdited(historyOf(trip).fields[field])
+        ? { [field]: brought[field] }
+        : {};
     const change: TripChange = {
+      ...added('tags'),
+      ...added('tourIds'),
       ...(name && name !== trip.name && { name }),
       ...(brought.notes && isOpen('notes') && { notes: fitNotes(brought.notes) }),
       ...(brought.bike && isOpen('bike') && { bike: brought.bike }),

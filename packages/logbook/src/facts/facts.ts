@@ -1,0 +1,30 @@
+import type { Context } from '../context.ts';
+import { whyUncounted } from '../overview/counting.ts';
+import type { Trip } from '../trips/trip.ts';
+import { fastestOnRoute, firstRide, milestone, newTown, record, rideOfWeek } from './finders.ts';
+
+/**
+ * What can be said of a ride, the most remarkable first. A feature adds a finder here, which gives a `kind` with
+ * its values or null, and words it in the app's `screens/facts/wording.ts`.
+ */
+const FINDERS = [
+  firstRide,
+  record('all'),
+  fastestOnRoute,
+  milestone,
+  record('year'),
+  newTown,
+  rideOfWeek,
+] as const;
+
+export type Fact = NonNullable<Awaited<ReturnType<(typeof FINDERS)[number]>>>;
+
+/** Null for a trip that is out of the totals. */
+export async function bestFact(context: Context, trip: Trip): Promise<Fact | null> {
+  if (trip.deletedAtMs !== null || whyUncounted(trip)) return null;
+  for (const find of FINDERS) {
+    const fact = await find(context, trip);
+    if (fact) return fact;
+  }
+  return null;
+}
