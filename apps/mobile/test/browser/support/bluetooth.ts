@@ -1,0 +1,78 @@
+import { CHANNELS, fullUuid } from '@bike/core/sensors/channels';
+
+const ADDRESS = '09:09:09:09:09:09';
+
+/** A sensor in Chromium's own Bluetooth emulation, which the page chooses whenever it asks. Call it before going to the page. */
+export async function emulateSensor(page, name, channels) {
+  const browser = await page.context().browser().newBrowserCDPSession();
+  const emulate = (command, params) => browser.send(`BluetoothEmulation.${command}`, params);
+  const channelsById = new Map();
+  const values = { battery: [87] };
+  let isInRange = true;
+
+  async function addServices() {
+    for (const channel of [...channels, 'battery']) {
+      const { service, characteristic } = CHANNELS[channel];
+      const { serviceId } = await emulate('addService', { address: ADDRESS, serviceUuid: service });
+      const { characteristicId } = await emulate('addCharacteristic', {
+        serviceId,
+        characteristicUuid: characteristic,
+        properties: { read: true, notify: true },
+      });
+      await emulate('addDescriptor', { characteristicId, descriptorUuid: fullUuid('2902') });
+      channelsById.set(characteristicId, channel);
+    }
+  }
+
+  await emulate('disable');
+  await emulate('enable', { state: 'powered-on', leSupported: true });
+  await emulate('simulatePreconnectedPeripheral', {
+    ...{ address: ADDRESS, name, manufacturerData: [] },
+    knownServiceUuids: channels.map((channel) => CHANNELS[channel].service),
+  });
+  // Answers that come after the page has gone are refused.
+  const answer = (command, params) => emulate(command, params).catch(() => undefined);
+  browser.on('BluetoothEmulation.gattOperationReceived', async ({ type }) => {
+    // Every disconnection erases the services.
+    if (type === 'connection' && isInRange) await addServices().catch(() => undefined);
+    await answer('simulateGATTOperationResponse', { address: ADDRESS, type, code: isInRange ? 0 : 8 });
+  });
+  browser.on('BluetoothEmulation.characteristicOperationReceived', ({ characteristicId, type }) => {
+    const data =
+      type === 'read'
+        ? Buffer.from(values[channelsById.get(characteristicId)]).toString('base64')
+        : undefined;
+    void answer('simulateCharacteristicOperationResponse', { characteristicId, type, code: 0, data });
+  });
+
+  const prompts = await page.context().newCDPSession(page);
+  await prompts.send('DeviceAccess.enable');
+  prompts.on('DeviceAccess.deviceRequestPrompted', ({ id, devices }) => {
+    if (devices.length > 0)
+      prompts.send('DeviceAccess.selectPrompt', { id, deviceId: devices[0].id }).catch(() => undefined);
+  });
+
+  // No command sends a notification, but reading a characteristic fires the same event.
+  await page.addInitScript(() => {
+    const { prototype } = BluetoothRemoteGATTCharacteristic;
+    const { startNotifications } = prototype;
+    window.subscribed = {};
+    prototype.startNotifications = async function () {
+      return (window.subscribed[this.uuid] = await startNotifications.call(this));
+    };
+  });
+
+  return {
+    /** It is lost, as a notification is, unless the page has subscribed. */
+    async send(channel, bytes) {
+      values[channel] = bytes;
+      const read = (uuid) => window.subscribed[uuid]?.readValue().catch(() => undefined);
+      await page.evaluate(read, CHANNELS[channel].characteristic);
+    },
+    async leave() {
+      isInRange = false;
+      await emulate('simulateGATTDisconnection', { address: ADDRESS });
+    },
+    comeBack: () => void (isInRange = true),
+  };
+}
