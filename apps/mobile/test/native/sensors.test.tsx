@@ -2,7 +2,6 @@ import { heartPacket, radarPacket, wheelPacket } from '@bike/core/testing/packet
 import { openDevice } from '@bike/logbook/testing/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
-import { recordingPorts } from '../../src/platform/recording-ports';
 import { RadarStrip } from '../../src/screens/sensors/RadarStrip';
 import { SensorsScreen } from '../../src/screens/sensors/SensorsScreen';
 import { nativeBleManager, radio } from './support/ble-manager';
@@ -26,7 +25,9 @@ beforeEach(async () => {
     .spyOn(PermissionsAndroid, 'requestMultiple')
     .mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
   asked.mockClear();
-  device = await openDevice(null, { loadBluetooth: recordingPorts.loadBluetooth });
+  device = await openDevice(null, {
+    loadBluetooth: async () => require('../../src/platform/bluetooth').bluetooth,
+  });
 });
 
 afterEach(() => device.dispose());

@@ -8,6 +8,8 @@ import { wordsOf } from '../../cues/wording';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
+import { useCanRideIndoors } from '../sensors/IndoorStart';
+import { SensorNotices } from '../sensors/SensorNotices';
 
 interface NoticesProps {
   ride: LiveRide | null;
@@ -41,7 +43,8 @@ export function Notices({ ride, permissions }: NoticesProps): ReactElement {
         const words = wordsOf(cue);
         return words && <Banner key={cue.kind} tone="danger" title={words.title} message={words.body} />;
       })}
-      {!ride?.isDemo && <AccessNotice ride={ride} permissions={permissions} />}
+      {!ride?.isDemo && !ride?.isIndoor && <AccessNotice ride={ride} permissions={permissions} />}
+      <SensorNotices isRiding={ride !== null} />
     </>
   );
 }
@@ -49,6 +52,7 @@ export function Notices({ ride, permissions }: NoticesProps): ReactElement {
 function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null {
   const { openSettings, request, requestAlways } = useLogbook().recording.readiness;
   const { run } = useAction((ask: () => Promise<unknown>) => ask());
+  const ridesIndoors = useCanRideIndoors();
   if (!permissions) return null;
   const { location, areNoticesRefused } = permissions;
   const settings = openSettings
@@ -56,6 +60,7 @@ function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null 
     : undefined;
   const refusal = refusals()[location];
 
+  if (location === 'no-gps' && ridesIndoors) return null;
   if (location === 'no-gps') {
     return (
       <Banner

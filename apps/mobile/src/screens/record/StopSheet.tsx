@@ -57,11 +57,13 @@ export function StopSheet({ ride }: { ride: LiveRide }): ReactElement {
     <Sheet
       title={isTooShort ? i18n.t('Too short to save') : i18n.t('Save your ride')}
       message={
-        isTooShort
-          ? i18n.t('A trip needs at least {distance}. Discard this one, or ride on.', {
-              distance: format.shortDistance(MIN_TRIP_DISTANCE_M),
-            })
-          : undefined
+        isTooShort && ride.isIndoor
+          ? i18n.t('An indoor ride needs at least a minute. Discard this one, or ride on.')
+          : isTooShort
+            ? i18n.t('A trip needs at least {distance}. Discard this one, or ride on.', {
+                distance: format.shortDistance(MIN_TRIP_DISTANCE_M),
+              })
+            : undefined
       }
       clearance={CONTROLS_HEIGHT}
       // A stray tap must not restart a finished ride.

@@ -5,11 +5,15 @@ import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { Button } from '../../ui/Button';
 
-/** Offered to a rider who has a sensor that can tell of a ride on a trainer. */
+/** Whether a sensor is paired that can tell of a ride on a trainer. */
+export function useCanRideIndoors(): boolean {
+  return useSettings().sensors.some(({ kinds }) => kinds.some((kind) => kind !== 'radar'));
+}
+
 export function IndoorStart(): ReactElement | null {
   const { recording } = useLogbook();
   const start = useAction(() => recording.start({ indoor: true }));
-  if (!useSettings().sensors.some(({ kinds }) => kinds.some((kind) => kind !== 'radar'))) return null;
+  if (!useCanRideIndoors()) return null;
   return (
     <Button
       label={i18n.t('Ride indoors')}

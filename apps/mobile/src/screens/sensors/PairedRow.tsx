@@ -24,14 +24,16 @@ interface PairedRowProps {
 const toMm = (metres: number): number => Math.round(metres * 1000);
 
 export function PairedRow({ sensor, onReconnect }: PairedRowProps): ReactElement {
-  const { sensors, trips } = useLogbook();
+  const { sensors, garage } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
   const { id, bike, wheel, kinds } = sensor;
   const status = sensors.statusOf(id);
 
   async function chooseOwner(): Promise<void> {
-    const ridden = (await trips.bikes.list()).map(({ name }) => name);
+    const ridden = (await (await garage()).bikes()).flatMap(({ name, isRetired }) =>
+      isRetired ? [] : [name],
+    );
     const names = [...new Set([...ridden, ...sensors.list().flatMap((other) => other.bike ?? [])])];
     const choices = [null, ...names];
     const chosen = await dialogs.choose({
