@@ -2,11 +2,14 @@ import { computeFigures } from '@bike/core/figures/figures';
 import type { Sport } from '@bike/core/formats/sport';
 import { extentOf } from '@bike/core/math/extent';
 import type { Figures, Ride } from '@bike/core/track/ride';
+import { finish } from '@bike/core/track/steps';
+import { sensorTotalSteps } from '@bike/core/training/sensor-totals';
+import type { SensorTotals } from '@bike/core/training/sensor-totals';
 import { DASH } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
 
-/** One file's line. `points`, `segments` and `pauses` are counts. */
-export interface Summary extends Figures {
+/** One file's line. `points`, `segments`, `pauses` and `laps` are counts. */
+export interface Summary extends Figures, SensorTotals {
   readonly file: string;
   readonly format?: string;
   readonly sport?: Sport;
@@ -16,6 +19,7 @@ export interface Summary extends Figures {
   readonly points: number;
   readonly segments: number;
   readonly pauses: number;
+  readonly laps: number | null;
   readonly startedAt: string | null;
 }
 
@@ -25,7 +29,7 @@ export interface Failure {
   readonly message: string;
 }
 
-export function summarise(file: string, name: string, ride: Ride): Summary {
+export function summarise(file: string, name: string, ride: Ride, laps: number | null): Summary {
   const times = extentOf(ride.track.timeMs);
   return {
     file,
@@ -33,8 +37,12 @@ export function summarise(file: string, name: string, ride: Ride): Summary {
     points: ride.track.length,
     segments: ride.track.segmentStarts.length,
     pauses: ride.pauses.length,
+    laps,
     startedAt: times && new Date(times.min).toISOString(),
     ...computeFigures(ride),
+    ...finish(sensorTotalSteps(ride.track)),
+    // It needs no times.
+    maxHeartRateBpm: extentOf(ride.track.heartRateBpm)?.max || null,
   };
 }
 

@@ -27,6 +27,9 @@ export interface Context extends Omit<BasePorts, 'sql' | 'region' | 'cuePresente
   readonly settings: Settings;
   readonly trips: Trips;
   readonly derived: Derived;
+  /** Aborts when the logbook closes, for work that nobody waits for. */
+  readonly closing: AbortSignal;
+  close(): Promise<void>;
 }
 
 export async function openContext(
@@ -38,12 +41,19 @@ export async function openContext(
   const changes: Changes = createBroadcast();
   const db = createDatabase(sql, changes);
   const rules = rulesOf(derivations);
+  const closer = new AbortController();
+  const outbox = createOutbox(db, clock);
+  const derived = createDerived(db, changes, rules, placeNamer);
   return {
-    ...{ files, zlib, placeNamer, clock, locale, newId, db, changes },
+    ...{ files, zlib, placeNamer, clock, locale, newId, db, changes, outbox, derived },
     cues: createCues(ports),
-    outbox: createOutbox(db, clock),
     settings: await openSettings(db, clock, region),
     trips: createTrips(db, rules, ports),
-    derived: createDerived(db, changes, rules, placeNamer),
+    closing: closer.signal,
+    async close() {
+      closer.abort();
+      await Promise.all([outbox.stop(), derived.stop()]);
+      await db.close();
+    },
   };
 }

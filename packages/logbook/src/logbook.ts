@@ -24,16 +24,20 @@ import { openMaps } from './maps/maps.ts';
 import type { MapPorts } from './maps/ports.ts';
 import { createMedia } from './media/media.ts';
 import type { MediaPorts } from './media/ports.ts';
+import { onDemand } from './on-demand.ts';
+import type { OnDemand } from './on-demand.ts';
 import { createOverview } from './overview/overview.ts';
 import type { BasePorts } from './ports.ts';
 import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createRoutes } from './routes/routes.ts';
+import type { Segments } from './segments/segments.ts';
 import type { SensorPorts } from './sensors/ports.ts';
 import { createSensors } from './sensors/sensors.ts';
 import { createSharing } from './sharing/sharing.ts';
 import type { Tours } from './tours/tours.ts';
+import type { Training } from './training/training.ts';
 
 export interface Ports
   extends
@@ -78,6 +82,8 @@ export interface Logbook extends Pick<
   readonly reminders: Feature<typeof watchServices>;
   garage(): Promise<Garage>;
   goals(): Promise<Goals>;
+  readonly segments: OnDemand<Segments>;
+  readonly training: OnDemand<Training>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -85,7 +91,7 @@ export interface Logbook extends Pick<
 
 export async function openLogbook(ports: Ports, derivations?: readonly Derivation[]): Promise<Logbook> {
   const context = await openContext(ports, derivations);
-  const { db, trips, derived, settings, changes, outbox, files, clock, placeNamer } = context;
+  const { trips, derived, settings, changes, outbox, files, clock, placeNamer } = context;
   // Leftovers only take space, so failing to clear them must not keep the rider from their trips.
   await files.delete(SCRATCH_FOLDER).catch(() => undefined);
 
@@ -116,6 +122,8 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     tours: async () => (await import('./tours/tours.ts')).createTours(context),
     manualRides: async () => (await import('./manual/manual.ts')).createManualRides(context, repair),
     bestFact: async (id) => (await import('./facts/facts.ts')).bestFact(context, await trips.get(id)),
+    segments: onDemand(async () => (await import('./segments/segments.ts')).createSegments(context)),
+    training: onDemand(async () => (await import('./training/training.ts')).createTraining(context)),
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.
@@ -127,8 +135,8 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     },
     async close() {
       sensors.close();
-      await Promise.all([maps.close(), outbox.stop(), derived.stop(), reminders.idle()]);
-      await db.close();
+      await Promise.all([maps.close(), reminders.idle()]);
+      await context.close();
     },
   };
 }

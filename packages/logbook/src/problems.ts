@@ -7,6 +7,7 @@ import type { RecordingProblem } from './recording/problems.ts';
 import type { RepairProblem } from './repair/problems.ts';
 import type { PlanningProblem } from './routes/problems.ts';
 import type { SensorProblem } from './sensors/problems.ts';
+import type { SegmentProblem } from './segments/problems.ts';
 import type { SerializationProblem } from './serialization/problems.ts';
 import type { TripProblem } from './trips/problems.ts';
 
@@ -33,5 +34,6 @@ export type Problem =
   | RecordingProblem
   | RepairProblem
   | SensorProblem
+  | SegmentProblem
   | SerializationProblem
   | TripProblem;

@@ -11,6 +11,7 @@ import { recording } from './problems/recording.ts';
 import { repair } from './problems/repair.ts';
 import { routes } from './problems/routes.ts';
 import { sensors } from './problems/sensors.ts';
+import { segments } from './problems/segments.ts';
 import { serialization } from './problems/serialization.ts';
 import { trips } from './problems/trips.ts';
 import { word, type Wording } from './wording.ts';
@@ -26,6 +27,7 @@ export const PROBLEMS: Wording<Problem> = {
   ...repair,
   ...routes,
   ...sensors,
+  ...segments,
   ...serialization,
   ...trips,
 };

@@ -14,20 +14,18 @@ async function inspect(paths: string[], options: { json?: boolean; rescue?: bool
   const { failureOf, readRoute } = await import('../read-route.ts');
   const { report, summarise } = await import('../summary.ts');
   const { outingsOf } = await import('@bike/core/formats/outings');
-  const { extentOf } = await import('@bike/core/math/extent');
   await report(
     paths,
     (path) =>
       readRoute(path, options).then(
         ({ file, draft }) => ({
-          ...summarise(path, draft.name, draft.ride),
+          ...summarise(path, draft.name, draft.ride, file.laps.length || (file.hasLaps ? 1 : null)),
           format: file.format,
           sport: draft.sport,
           indoor: draft.isIndoor,
           isRoute: draft.kind === 'route',
           waypoints: file.waypoints.length,
           trips: draft.kind === 'ride' ? outingsOf(file).length : 1,
-          maxHeartRateBpm: extentOf(file.track.heartRateBpm)?.max ?? null,
           damage: file.damage,
         }),
         (error: unknown) => failureOf(path, error),

@@ -58,8 +58,8 @@ async function record(file: string, fixes: readonly Fix[]): Promise<Summary | Fa
       };
     }
     const trip = await recording.save(defaultName);
-    return summarise(file, trip.name, await context.trips.ride(trip.id));
+    return summarise(file, trip.name, await context.trips.ride(trip.id), trip.laps.length || null);
   } finally {
-    await context.db.close();
+    await context.close();
   }
 }

@@ -49,13 +49,15 @@ export interface RouteFile extends Omit<Part, 'start'> {
   readonly waypoints: readonly Waypoint[];
   /** None where the whole ride is one lap. */
   readonly laps: readonly Lap[];
+  /** The file states laps, if only one. */
+  readonly hasLaps: boolean;
   /** `cut-off`: it was rescued. `checksum`: it could be read, but some value may be wrong. */
   readonly damage: 'cut-off' | 'checksum' | null;
   readonly leftOut: LeftOut;
 }
 
 /** What a file says, before any of it is doubted. */
-export interface RawFile extends Omit<RouteFile, 'sport' | 'isIndoor' | 'damage'> {
+export interface RawFile extends Omit<RouteFile, 'sport' | 'isIndoor' | 'damage' | 'hasLaps'> {
   /** When the file says that it was made. NaN where it does not. */
   readonly statedTimeMs: number;
   readonly hasWrongChecksum?: boolean;

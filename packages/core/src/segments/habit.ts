@@ -1,4 +1,4 @@
-import { median } from '../math/median.ts';
+import { medianOf } from '../math/median.ts';
 
 const LATEST = 5;
 const LEAST_EARLIER = 3;
@@ -16,10 +16,10 @@ export interface Habit {
 /** Of the times on one road, the latest first. Null for fewer than three. */
 export function habitOf(timesS: readonly number[]): Habit | null {
   if (timesS.length < LEAST_EARLIER) return null;
-  const recent = timesS.slice(0, HABIT_RIDES);
-  const usualS = median(recent);
+  const recent = Float64Array.from(timesS.slice(0, HABIT_RIDES));
+  const usualS = medianOf(recent.slice());
   if (recent.length < LATEST + LEAST_EARLIER) return { usualS, trendS: null };
-  const changeS = median(recent.slice(0, LATEST)) - median(recent.slice(LATEST));
+  const changeS = medianOf(recent.slice(0, LATEST)) - medianOf(recent.slice(LATEST));
   return { usualS, trendS: Math.abs(changeS) < STEADY_SHARE * usualS ? 0 : changeS };
 }
 

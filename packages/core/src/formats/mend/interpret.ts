@@ -31,6 +31,7 @@ export function* interpretSteps(raw: RawFile, damage: RouteFile['damage']): Step
     ...sportOf(parts),
     name: isWhole ? raw.name : (parts[0].name ?? raw.name),
     laps: lapsWithin(laps, track),
+    hasLaps: laps.length > 0,
     leftOut: { ...raw.leftOut, otherSportPoints: raw.track.length - track.length },
   };
 }
