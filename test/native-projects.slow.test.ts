@@ -42,8 +42,8 @@ test('iOS has a text for each access that the app or its libraries can ask for, 
   );
 });
 
-test('iOS runs in the background for location and sensors, never for audio', () => {
-  assert.deepEqual(infoPlist.UIBackgroundModes.toSorted(), ['bluetooth-central', 'location']);
+test('iOS runs in the background for location, sensors and the voice', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes.toSorted(), ['audio', 'bluetooth-central', 'location']);
 });
 
 test('iOS starts React Native when a launch brings no scene, and a later scene starts no second one', () => {
@@ -109,6 +109,7 @@ test('Android asks for what the app uses and nothing else, its libraries include
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
@@ -175,17 +176,17 @@ test('Google Maps is set up only in a build that has a key', async () => {
   assert.match(keyed.podfile, /react-native-maps\/Google/);
 });
 
-test('the app’s own zlib module is linked on both phones', () => {
-  for (const [platform, name] of [
-    ['apple', 'BikeZlibModule'],
-    ['android', 'bike.zlib.BikeZlibModule'],
+test('the app’s own modules are linked on both phones', () => {
+  for (const [platform, ...names] of [
+    ['apple', 'BikeZlibModule', 'BikeCallsModule'],
+    ['android', 'bike.zlib.BikeZlibModule', 'bike.calls.BikeCallsModule'],
   ]) {
     const linked = execFileSync(
       join(ROOT, 'node_modules/.bin/expo-modules-autolinking'),
       ['resolve', '--json', '--platform', platform],
       { cwd: join(ROOT, 'apps/mobile'), encoding: 'utf8' },
     );
-    assert.ok(linked.includes(`"${name}"`), platform);
+    for (const name of names) assert.ok(linked.includes(`"${name}"`), name);
   }
 });
 

@@ -29,7 +29,7 @@ async function importGraph(platform) {
         name: 'libraries-are-leaves',
         setup: (bundler) =>
           bundler.onResolve({ filter: /.*/ }, ({ path }) =>
-            /^(\.|@bike\/)/.test(path) && !/\.(db|png|css)$/.test(path) ? undefined : { external: true },
+            /^(\.|@bike\/)/.test(path) && !/\.(db|png|css|wav)$/.test(path) ? undefined : { external: true },
           ),
       },
     ],

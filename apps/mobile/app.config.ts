@@ -20,8 +20,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
-      // Sensors go on sending, and reconnect, behind a locked screen.
-      UIBackgroundModes: ['bluetooth-central'],
+      // Behind a locked screen sensors go on sending, and the voice speaks. expo-audio's own option would also
+      // add Android's playback service.
+      UIBackgroundModes: ['bluetooth-central', 'audio'],
       NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
       // The App Store demands it, because react-native-image-picker links the camera's API.
       NSCameraUsageDescription:
@@ -97,7 +98,12 @@ const config: ExpoConfig = {
         granularPermissions: ['photo', 'video'],
       },
     ],
-    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    // Told that it plays nothing in the background, it would take the voice's background mode away.
+    'expo-video',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       '@kingstinct/react-native-healthkit',

@@ -27,6 +27,8 @@ import type { MediaPorts } from './media/ports.ts';
 import { onDemand } from './on-demand.ts';
 import type { OnDemand } from './on-demand.ts';
 import { createOverview } from './overview/overview.ts';
+import { createPocket } from './pocket/pocket.ts';
+import type { PocketPorts } from './pocket/ports.ts';
 import type { BasePorts } from './ports.ts';
 import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
@@ -44,6 +46,7 @@ export interface Ports
     BasePorts,
     RecordingPorts,
     SensorPorts,
+    PocketPorts,
     HttpPorts,
     ExportPorts,
     MediaPorts,
@@ -78,6 +81,7 @@ export interface Logbook extends Pick<
   readonly manualRides: () => Promise<ManualRides>;
   /** The most remarkable thing about a ride. */
   readonly bestFact: (tripId: string) => Promise<Fact | null>;
+  readonly pocket: Feature<typeof createPocket>;
   readonly backup: Feature<typeof openBackup>;
   readonly reminders: Feature<typeof watchServices>;
   garage(): Promise<Garage>;
@@ -101,6 +105,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const backup = await openBackup(context, ports, media);
   const maps = await openMaps(context, ports);
   const follow = createFollow(context, recording);
+  const guidance = createGuidance(context, { recording, follow, maps });
   const repair = createRepair(context);
   const garage = async (): Promise<Garage> => (await import('./garage/garage.ts')).openGarage(context, ports);
   const reminders = watchServices(context, garage);
@@ -116,7 +121,8 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     health: createHealth(context, ports),
     elevation: createElevation(context, { repair, maps, recording, follow }),
     routes: createRoutes(context, maps),
-    guidance: createGuidance(context, { recording, follow, maps }),
+    guidance,
+    pocket: createPocket(context, ports, { recording, follow, guidance }),
     sharing: createSharing(context, ports),
     commutes: createCommutes(context),
     tours: async () => (await import('./tours/tours.ts')).createTours(context),

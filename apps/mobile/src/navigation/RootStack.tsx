@@ -34,6 +34,8 @@ const Heatmap = lazyComponent(async () => (await import('../screens/overview/Hea
 const Settings = lazyComponent(
   async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen,
 );
+const Pages = lazyComponent(async () => (await import('../screens/record/pages/PagesScreen')).PagesScreen);
+const Voice = lazyComponent(async () => (await import('../screens/record/settings/VoiceScreen')).VoiceScreen);
 const Account = lazyComponent(async () => (await import('../screens/backup/AccountScreen')).AccountScreen);
 const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
 const Sensors = lazyComponent(async () => (await import('../screens/sensors/SensorsScreen')).SensorsScreen);
@@ -112,6 +114,8 @@ export const RootStack = createNativeStackNavigator({
       options: () => ({ ...AS_TAB, title: i18n.t('Settings') }),
       linking: 'settings',
     },
+    Pages: { screen: Pages, options: () => ({ title: i18n.t('Pages of figures') }), linking: 'pages' },
+    Voice: { screen: Voice, options: () => ({ title: i18n.t('Voice') }), linking: 'voice' },
     Account: { screen: Account, options: () => ({ title: i18n.t('Account') }), linking: 'account' },
     Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
     Sensors: { screen: Sensors, options: () => ({ title: i18n.t('Sensors') }), linking: 'sensors' },

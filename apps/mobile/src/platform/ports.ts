@@ -11,6 +11,7 @@ import { mapDisk } from './map-disk';
 import { mapSources } from './map-sources';
 import { mediaPorts } from './media-ports';
 import { placeNamer } from './place-namer';
+import { pocketPorts } from './pocket-ports';
 import { recordingPorts } from './recording-ports';
 import { deviceLocale, deviceRegion } from './region';
 import { zlib } from './zlib';
@@ -31,6 +32,7 @@ export async function openPorts(): Promise<Ports> {
     mapDisk,
     ...cloudPorts,
     ...recordingPorts,
+    ...pocketPorts,
     ...mediaPorts,
     ...healthPorts,
   };

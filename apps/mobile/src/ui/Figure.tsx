@@ -20,7 +20,7 @@ interface AmountProps {
   color?: Ink;
 }
 
-const isKnown = (value: Parts | null): value is Parts => value !== null && value[0].number !== DASH;
+export const isKnown = (value: Parts | null): value is Parts => value !== null && value[0].number !== DASH;
 
 /** Large numbers with small units. */
 export function Amount({ value, size = 'regular', color }: AmountProps): ReactElement {

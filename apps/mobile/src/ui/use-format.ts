@@ -11,7 +11,10 @@ const formats = new Map<UnitSystem, Format>();
 
 /** Numbers and dates in the device's locale and the rider's units. */
 export function useFormat(): Format {
-  const { units } = useSettings();
+  return formatIn(useSettings().units);
+}
+
+export function formatIn(units: UnitSystem): Format {
   const format = formats.get(units) ?? {
     ...createNumberFormat(deviceLocale(), units),
     ...createDateFormat(deviceLocale()),

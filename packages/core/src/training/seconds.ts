@@ -5,7 +5,7 @@ import type { IndexRange, Track } from '../track/track.ts';
 export type SensorColumn = 'heartRateBpm' | 'cadenceRpm' | 'powerW';
 
 /** Devices that record sparingly wait up to about this long. After a longer silence their timer had stopped. */
-const LONGEST_STEP_MS = 15_000;
+export const LONGEST_STEP_MS = 15_000;
 
 /** A sensor's value for each second in which it was heard, with the pauses closed up. */
 export function* secondSteps(

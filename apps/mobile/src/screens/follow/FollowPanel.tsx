@@ -1,6 +1,7 @@
 import { elevationAhead } from '@bike/core/follow/direction';
 import type { PassGuess } from '@bike/core/follow/joining';
 import type { Following } from '@bike/logbook/follow/follow';
+import { raceLeadS } from '@bike/logbook/follow/race-lead';
 import { i18n } from '@bike/messages/i18n';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import X from 'lucide-react-native/icons/x';
@@ -105,15 +106,15 @@ function PassChoice({ pass, passCount }: PassGuess): ReactElement {
 
 function RouteProgress({ following }: { following: Following }): ReactElement {
   const format = useFormat();
-  const { remainingM, climbRemainingM, aheadS, phase, isWrongWay } = following;
+  const { remainingM, climbRemainingM } = following;
+  const aheadS = raceLeadS(following);
   const lead = aheadS === null ? null : leadOf(aheadS);
-  const isLeadKnown = phase === 'finished' || (phase === 'on-route' && !isWrongWay);
   return (
     <FigureGrid columns={following.hasGhost ? 4 : 3}>
       <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(remainingM)} />
       <Figure label={i18n.t('To climb')} size="small" value={format.parts.elevation(climbRemainingM)} />
       <Arrival progress={following} />
-      {lead && isLeadKnown ? (
+      {lead ? (
         <Figure
           label={lead.text}
           size="small"

@@ -5,12 +5,18 @@ import { Figure } from '../../ui/Figure';
 import { useFormat } from '../../ui/use-format';
 import { useNowMs } from '../record/use-now';
 import { useRidingTime } from '../routes/use-riding-time';
+import { timeOfDay } from './time-of-day';
 
 /** The time of day at which the rider gets there without another stop. */
 export function Arrival({ progress }: { progress: RouteProgress }): ReactElement {
   const format = useFormat();
   const nowMs = useNowMs();
   const { seconds } = useRidingTime(progress.remainingM, progress.climbRemainingM);
-  const [number, unit] = seconds ? format.time(nowMs + 1000 * seconds).split(/(?<=\d)\s/) : [];
-  return <Figure label={i18n.t('Arrival')} size="small" value={number ? [{ number, unit }] : null} />;
+  return (
+    <Figure
+      label={i18n.t('Arrival')}
+      size="small"
+      value={timeOfDay(seconds ? nowMs + 1000 * seconds : null, format)}
+    />
+  );
 }

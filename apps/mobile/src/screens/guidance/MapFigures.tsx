@@ -23,7 +23,7 @@ export function MapFigures({ ride, nowMs }: { ride: LiveRide; nowMs: number }): 
         <Text variant="headline" color={phase.ink}>
           {phase.text}
         </Text>
-      )}{' '}
+      )}
       <FigureGrid columns={3}>
         <Figure label={i18n.t('Speed')} size="small" value={format.parts.speed(shownSpeedMps(ride, nowMs))} />
         {progress ? (

@@ -1,5 +1,6 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import { i18n } from '@bike/messages/i18n';
+import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
@@ -9,9 +10,12 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
+import { useLayout } from '../../ui/use-layout';
 
 /** A press puts another button under the finger, which the second half of a double tap must not hit. */
 const REST_MS = 400;
+/** Under this, three buttons have no room for icons. */
+const ROOMY_WIDTH = 420;
 
 interface ControlsProps {
   state: LiveRide['state'] | undefined;
@@ -25,6 +29,9 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
     await press();
     await new Promise((resolve) => setTimeout(resolve, REST_MS));
   });
+
+  const lap = useAction(recording.endLap);
+  const hasIcons = useLayout().textWidth >= ROOMY_WIDTH || state === 'paused';
 
   async function start(): Promise<void> {
     if (await requestAccess()) await recording.start();
@@ -58,18 +65,27 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
       {state === 'paused' ? (
         <Button {...shared} label={i18n.t('Resume')} icon={Play} onPress={() => run(recording.resume)} />
       ) : (
-        <Button
-          {...shared}
-          label={i18n.t('Pause')}
-          icon={Pause}
-          variant="warning"
-          onPress={() => run(recording.pause)}
-        />
+        <>
+          <Button
+            {...shared}
+            label={i18n.t('Pause')}
+            icon={hasIcons ? Pause : undefined}
+            variant="warning"
+            onPress={() => run(recording.pause)}
+          />
+          <Button
+            {...shared}
+            label={i18n.t('Lap')}
+            icon={hasIcons ? Flag : undefined}
+            variant="secondary"
+            onPress={lap.run}
+          />
+        </>
       )}
       <Button
         {...shared}
         label={i18n.t('Stop')}
-        icon={Square}
+        icon={hasIcons ? Square : undefined}
         variant="danger"
         onPress={() => run(recording.stop)}
       />
@@ -78,6 +94,6 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flexGrow: 1, paddingHorizontal: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
+  half: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

@@ -1,99 +1,81 @@
-import { elapsedS, shownSpeedMps, signalOf } from '@bike/logbook/recording/live-ride';
+import { clamp } from '@bike/core/math/clamp';
+import type { FieldId } from '@bike/logbook/dashboard/fields';
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
-import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Figure, FigureGrid } from '../../ui/Figure';
+import { useDetailsWidth } from '../../ui/MapLayout';
 import { TextScaleLimit } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
-import { useLayout } from '../../ui/use-layout';
 import { FollowPanel } from '../follow/FollowPanel';
 import { useFollowing } from '../follow/use-following';
 import { HomewardPanel } from '../guidance/HomewardPanel';
 import { useDirections } from '../guidance/use-directions';
+import { ClimbPage } from './pages/ClimbPage';
+import { FIELD_LOOKS } from './pages/field-looks';
+import { FigureCells } from './pages/FigureCells';
+import type { Reading } from './pages/FigureCells';
+import { Pager } from './pages/Pager';
+import { useInstruments } from './pages/use-instruments';
+import type { Paging } from './pages/use-shown-page';
 
-/** From this width on, four small figures fit one row with hours on the clock. */
-const ONE_ROW_WIDTH = 375;
-/** Under this, as on a phone on its side, the largest speed would push the other figures out of view. */
+/** Under this, as on a phone on its side, a page and a route's panel do not both fit, and the route matters more. */
 const TALL_HEIGHT = 480;
-/** Under this a rider who is being led needs the room for the map. */
-const GUIDED_HEIGHT = 900;
 const MOST_TEXT_SCALE = 1.3;
+/** What a page takes of the window's height from a map above it. Without one it fills the panel. */
+const PAGE_HEIGHTS = {
+  underMap: { share: 0.36, least: 226, most: 340 },
+  overPanel: { share: 0.22, least: 170, most: 260 },
+  filling: { share: 0, least: 160, most: 160 },
+};
 
-interface FiguresProps {
+interface DashboardProps {
   ride: LiveRide | null;
   nowMs: number;
+  paging: Paging;
+  isMapShown: boolean;
 }
 
 /** The live figures. A rider cannot scroll, so their text, which is large already, grows only a little. */
-export function Dashboard(props: FiguresProps): ReactElement {
-  return (
-    <TextScaleLimit value={MOST_TEXT_SCALE}>
-      <Readings {...props} />
-    </TextScaleLimit>
-  );
-}
-
-/** A followed trip's panel takes room from the figures, and all of it before Start. */
-function Readings({ ride, nowMs }: FiguresProps): ReactElement {
+export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): ReactElement {
+  const { page } = paging;
   const [following, homeward] = [useFollowing(), useDirections('homeward')];
-  const isFollowing = following !== null || homeward !== null;
-  const fitsOneRow = useLayout().textWidth >= ONE_ROW_WIDTH;
+  const format = useFormat();
+  const instruments = useInstruments(ride, nowMs);
+  const read = (id: FieldId): Reading => ({
+    label: FIELD_LOOKS[id].label(),
+    value: FIELD_LOOKS[id].value(instruments, format),
+  });
   const { height } = useWindowDimensions();
-  const [isLow, isShort] = [height < TALL_HEIGHT, height < GUIDED_HEIGHT];
-  if (isFollowing && !ride) return <FollowPanel />;
-  const figures = <Figures ride={ride} nowMs={nowMs} inOneRow={(isFollowing || isLow) && fitsOneRow} />;
-  // Where not everything fits, being off route matters more than the figures.
-  const figuresLead = fitsOneRow && !(isLow && isFollowing);
-  return (
+  const isUnderMap = useDetailsWidth() === null && isMapShown;
+  const isLed = following !== null || homeward !== null;
+  const isAstray = following !== null && (following.phase === 'off-route' || following.isWrongWay);
+  // Other pages have the room for themselves, unless the rider has left the route.
+  const hasPanels = isLed && (isAstray || (page.hasMap && !page.climb));
+  const panels = hasPanels && (
     <>
-      <Speed
-        ride={ride}
-        nowMs={nowMs}
-        size={(isFollowing && isShort) || (isLow && !(ride && figuresLead)) ? 'large' : 'hero'}
-      />
-      {figuresLead && figures}
       <FollowPanel />
       <HomewardPanel />
-      {!figuresLead && figures}
     </>
   );
-}
-
-function Speed({ ride, nowMs, size }: FiguresProps & { size: 'large' | 'hero' }): ReactElement {
-  const format = useFormat();
+  const { share, least, most } = PAGE_HEIGHTS[!isUnderMap ? 'filling' : hasPanels ? 'overPanel' : 'underMap'];
+  const panelsLead = height < TALL_HEIGHT && isAstray;
   return (
-    <Figure
-      label={i18n.t('Speed')}
-      size={size}
-      align="center"
-      value={format.parts.speed(ride ? shownSpeedMps(ride, nowMs) : 0)}
-    />
-  );
-}
-
-function Figures({ ride, nowMs, inOneRow }: FiguresProps & { inOneRow: boolean }): ReactElement {
-  const format = useFormat();
-  const elevM = ride && signalOf(ride, nowMs) === 'good' ? ride.elevM : null;
-  const look = { align: 'center', size: inOneRow ? 'small' : 'regular' } as const;
-  return (
-    <FigureGrid columns={inOneRow ? 4 : 2}>
-      <Figure
-        {...look}
-        label={i18n.t('Distance')}
-        value={format.parts.distance(ride?.distanceM ?? 0, inOneRow ? 1 : 2)}
-      />
-      <Figure {...look} label={i18n.t('Moving time')} value={format.parts.clock(ride?.movingS ?? 0)} />
-      <Figure
-        {...look}
-        label={i18n.t('Elevation')}
-        value={elevM === null ? null : format.parts.elevation(elevM)}
-      />
-      <Figure
-        {...look}
-        label={i18n.t('Elapsed time')}
-        value={format.parts.clock(ride ? elapsedS(ride, nowMs) : 0)}
-      />
-    </FigureGrid>
+    <TextScaleLimit value={MOST_TEXT_SCALE}>
+      {isLed && !ride ? (
+        <FollowPanel />
+      ) : (
+        <>
+          {panelsLead && panels}
+          <Pager paging={paging} minHeight={clamp(share * height, least, most)}>
+            {page.climb ? (
+              <ClimbPage climb={page.climb} speed={read('speed')} />
+            ) : (
+              <FigureCells readings={page.fields.map(read)} />
+            )}
+          </Pager>
+          {!panelsLead && panels}
+        </>
+      )}
+    </TextScaleLimit>
   );
 }

@@ -7,33 +7,37 @@ import { PanelWidth } from '../../ui/use-layout';
 
 interface RecordLayoutProps {
   isHeaderless: boolean;
+  /** Above the map, or in its place. */
+  turn: ReactNode;
+  /** Null gives the figures the whole screen. */
   map: ReactNode;
   status: ReactNode;
   controls: ReactNode;
+  /** They keep their room. */
+  hidesControls: boolean;
   children: ReactNode;
 }
 
 const MIN_MAP_SHARE = 0.2;
 
 /** The figures take the room that they need and the map the rest. State and controls never scroll away. */
-export function RecordLayout({
-  isHeaderless,
-  map,
-  status,
-  controls,
-  children,
-}: RecordLayoutProps): ReactElement {
+export function RecordLayout(props: RecordLayoutProps): ReactElement {
+  const { isHeaderless, turn, map, status, controls, hidesControls, children } = props;
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const panelWidth = useDetailsWidth();
-  const beside = panelWidth !== null;
-  const panel = beside ? { width: panelWidth + insets.left, paddingLeft: insets.left } : styles.shrinks;
+  const detailsWidth = useDetailsWidth();
+  const panelWidth = map ? detailsWidth : null;
+  const panel = !map
+    ? [styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]
+    : panelWidth === null
+      ? styles.shrinks
+      : { width: panelWidth + insets.left, paddingLeft: insets.left };
+  const ground = { backgroundColor: colors.surface, paddingTop: isHeaderless ? insets.top : 0 };
   return (
-    <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.surface }]}>
-      <View
-        style={[styles.fill, { minHeight: height * MIN_MAP_SHARE, marginTop: isHeaderless ? insets.top : 0 }]}
-      >
+    <View style={[styles.fill, panelWidth !== null && styles.beside, ground]}>
+      <View style={map ? [styles.fill, { minHeight: height * MIN_MAP_SHARE }] : null}>
+        {turn}
         {map}
       </View>
       <PanelWidth value={panelWidth}>
@@ -42,7 +46,12 @@ export function RecordLayout({
           <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
             {children}
           </ScrollView>
-          <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+          <View
+            style={[
+              styles.controls,
+              { paddingBottom: Math.max(insets.bottom, space.md), opacity: hidesControls ? 0 : 1 },
+            ]}
+          >
             {controls}
           </View>
         </View>
@@ -60,7 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
   },
   controls: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
 });

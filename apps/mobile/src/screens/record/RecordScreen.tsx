@@ -1,7 +1,10 @@
 import { allowsRecording } from '@bike/logbook/recording/readiness';
 import { idleStatus, rideStatus } from '@bike/logbook/recording/status';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { i18n } from '@bike/messages/i18n';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { keepAwake } from '../../platform/keep-awake';
 import { useLogbook } from '../../state/use-logbook';
@@ -13,10 +16,15 @@ import { WayToRoute } from '../guidance/WayToRoute';
 import { Controls } from './Controls';
 import { Dashboard } from './Dashboard';
 import { Notices } from './Notices';
+import { useShownPage } from './pages/use-shown-page';
 import { RecordLayout } from './RecordLayout';
 import { RecordMap } from './RecordMap';
+import { SavingNotice } from './SavingNotice';
 import { StatusBand } from './StatusBand';
 import { StopSheet } from './StopSheet';
+import { TouchLock } from './TouchLock';
+import { useBatterySaving } from './use-battery-saving';
+import { useLapToast } from './use-lap-toast';
 import { useLargeMap } from './use-large-map';
 import { useLiveRide } from './use-live-ride';
 import { useNowMs } from './use-now';
@@ -34,7 +42,22 @@ export function RecordScreen(): ReactElement {
   const isRefused = location !== undefined && location !== 'unasked' && !isAllowed;
   const position = usePosition(isFocused && !ride && isAllowed);
 
-  const [isMapLarge, setMapLarge] = useLargeMap(ride !== null);
+  const isRiding = ride !== null;
+  const paging = useShownPage(ride);
+  const [isSaving, showMap] = useBatterySaving(isRiding);
+  const wantsMap = !isRiding || (paging.page.hasMap && !ride.isIndoor);
+  const isMapShown = wantsMap && !isSaving;
+  const [isMapLarge, setMapLarge] = useLargeMap(isRiding && isMapShown && !paging.page.climb);
+  const [wantsLock, setWantsLock] = useState(false);
+  const isLocked = wantsLock && isFocused && isRiding && ride.state !== 'stopping';
+  useLapToast(ride);
+
+  const navigation = useNavigation();
+  // A swipe turns a page, and must not leave the screen.
+  useLayoutEffect(
+    () => navigation.setOptions({ headerShown: !isRiding, gestureEnabled: !isRiding }),
+    [navigation, isRiding],
+  );
 
   // A browser stops recording when its screen turns off, so there the setting has no say.
   const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
@@ -44,22 +67,31 @@ export function RecordScreen(): ReactElement {
   return (
     <>
       <RecordLayout
-        isHeaderless={isMapLarge}
+        isHeaderless={isRiding}
+        hidesControls={isLocked}
+        turn={<NextTurn />}
         map={
-          <>
-            <NextTurn />
+          isMapShown ? (
             <RecordMap
               track={ride?.track ?? null}
               position={ride?.lastFix ?? position}
               isLarge={isMapLarge}
               onResize={setMapLarge}
             />
-          </>
+          ) : null
         }
         status={
           <StatusBand
             status={ride ? rideStatus(ride, nowMs) : idleStatus(location, position, nowMs)}
             note={ride?.isDemo ? demoWords?.status : undefined}
+            actions={
+              isRiding
+                ? [
+                    { label: i18n.t('Leave Record'), icon: ChevronLeft, onPress: () => navigation.goBack() },
+                    { label: i18n.t('Lock the screen'), icon: Lock, onPress: () => setWantsLock(true) },
+                  ]
+                : undefined
+            }
           />
         }
         controls={
@@ -67,15 +99,17 @@ export function RecordScreen(): ReactElement {
         }
       >
         <Notices ride={ride} permissions={permissions} />
+        {wantsMap && isSaving && <SavingNotice onShowMap={showMap} />}
         {!ride && position && <WayToRoute position={position} />}
         {isRefused && !ride ? (
           <FollowPanel />
         ) : ride && isMapLarge ? (
           <MapFigures ride={ride} nowMs={nowMs} />
         ) : (
-          <Dashboard ride={ride} nowMs={nowMs} />
+          <Dashboard ride={ride} nowMs={nowMs} paging={paging} isMapShown={isMapShown} />
         )}
       </RecordLayout>
+      {isLocked && <TouchLock onUnlock={() => setWantsLock(false)} />}
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && <StopSheet ride={ride} />}
     </>
   );

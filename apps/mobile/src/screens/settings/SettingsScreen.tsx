@@ -25,6 +25,7 @@ import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { HealthRow } from '../health/HealthRow';
+import { ComputerRows } from '../record/settings/ComputerRows';
 import { ChoiceRow } from './ChoiceRow';
 import { LineSection } from './LineSection';
 
@@ -119,6 +120,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
             onPress={() => navigation.navigate('Sensors')}
           />
         )}
+        <ComputerRows />
         <HealthRow />
       </Section>
 

@@ -21,6 +21,7 @@ import { Charts } from './Charts';
 import { DriveNotice } from './DriveNotice';
 import { EnlargeButton } from './EnlargeButton';
 import { Figures } from './Figures';
+import { Laps } from './Laps';
 import { PlaybackBar } from './PlaybackBar';
 import { createPlayhead } from './playhead';
 import { Splits } from './Splits';
@@ -71,6 +72,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           ) : (
             <TimeCharts tripId={trip.id} />
           )}
+          {trip.laps.length > 1 && <Laps trip={trip} />}
           {trip.kind === 'route' ? (
             <RouteSections trip={trip} profile={digest.profile} />
           ) : (

@@ -27,6 +27,9 @@ export const phone = {
       updates: null,
       isWatched: false,
       channels: [],
+      /** The buttons of each category. */
+      categories: new Map(),
+      responseListeners: [],
       scheduled: new Map(),
       /** The ids of the notifications on the screen. Scheduling or cancelling one leaves it there. */
       showing: new Set(),
@@ -110,7 +113,10 @@ export const location = {
 };
 
 export const notifications = {
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  setNotificationCategoryAsync: async (id, buttons) => void phone.categories.set(id, buttons),
+  addNotificationResponseReceivedListener: (listener) => void phone.responseListeners.push(listener),
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler() {},
   setNotificationChannelAsync: async (id) => void phone.channels.push(id),

@@ -1,0 +1,6 @@
+import type { PocketPorts } from '@bike/logbook/pocket/ports';
+
+export const pocketPorts: PocketPorts = {
+  loadSpeaker: async () => (await import('./speech')).speaker,
+  loadLockScreen: async () => (await import('./lock-screen')).lockScreen,
+};

@@ -1,0 +1,3 @@
+import type { PocketPorts } from '@bike/logbook/pocket/ports';
+
+export const pocketPorts: PocketPorts = { loadSpeaker: async () => (await import('./speech')).speaker };

@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's handle for a bundled asset. */
+  const assetModule: number;
+  export default assetModule;
+}
