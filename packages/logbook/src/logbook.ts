@@ -84,8 +84,8 @@ export interface Logbook extends Pick<
   readonly pocket: Feature<typeof createPocket>;
   readonly backup: Feature<typeof openBackup>;
   readonly reminders: Feature<typeof watchServices>;
-  garage(): Promise<Garage>;
-  goals(): Promise<Goals>;
+  readonly garage: OnDemand<Garage>;
+  readonly goals: OnDemand<Goals>;
   readonly segments: OnDemand<Segments>;
   readonly training: OnDemand<Training>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
@@ -107,11 +107,11 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const follow = createFollow(context, recording);
   const guidance = createGuidance(context, { recording, follow, maps });
   const repair = createRepair(context);
-  const garage = async (): Promise<Garage> => (await import('./garage/garage.ts')).openGarage(context, ports);
+  const garage = onDemand(async () => (await import('./garage/garage.ts')).openGarage(context, ports));
   const reminders = watchServices(context, garage);
   return {
     ...{ garage, reminders },
-    goals: async () => (await import('./goals/goals.ts')).openGoals(context),
+    goals: onDemand(async () => (await import('./goals/goals.ts')).openGoals(context)),
     ...{ sensors, maps, follow, repair },
     ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
     digests: createDigests(context),

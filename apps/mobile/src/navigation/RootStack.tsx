@@ -39,6 +39,7 @@ const Voice = lazyComponent(async () => (await import('../screens/record/setting
 const Account = lazyComponent(async () => (await import('../screens/backup/AccountScreen')).AccountScreen);
 const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
 const Sensors = lazyComponent(async () => (await import('../screens/sensors/SensorsScreen')).SensorsScreen);
+const Bike = lazyComponent(async () => (await import('../screens/bikes/BikeScreen')).BikeScreen);
 const HiddenAreas = lazyComponent(
   async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
 );
@@ -119,6 +120,7 @@ export const RootStack = createNativeStackNavigator({
     Account: { screen: Account, options: () => ({ title: i18n.t('Account') }), linking: 'account' },
     Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
     Sensors: { screen: Sensors, options: () => ({ title: i18n.t('Sensors') }), linking: 'sensors' },
+    Bike: { screen: Bike, options: () => ({ title: i18n.t('Bike') }), linking: 'bike' },
     HiddenAreas: {
       screen: HiddenAreas,
       options: () => ({ title: i18n.t('Hidden areas') }),

@@ -29,7 +29,7 @@ export function MeterRow(props: MeterRowProps): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={[title, detail, status].filter(Boolean).join(', ')}
+      aria-label={[title, status, detail].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.fill }]}
     >

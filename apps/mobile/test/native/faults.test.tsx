@@ -95,7 +95,7 @@ test('Overview pages by the span just chosen, before its figures have come', asy
   await fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
   await press(/^Previous/);
   await press(/^Previous/);
-  await waitFor(() => expect(period).toHaveBeenLastCalledWith('month', '2026-04-30'));
+  await waitFor(() => expect(period).toHaveBeenLastCalledWith('month', '2026-04-30', {}));
 });
 
 test('a screen that failed to load is loaded again at Try again, and not before', async () => {

@@ -18,6 +18,7 @@ const STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
   dayOfMonth: { day: 'numeric' },
+  month: { month: 'short' },
   monthInitial: { month: 'narrow' },
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

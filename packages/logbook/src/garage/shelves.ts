@@ -7,6 +7,8 @@ import { openShelf } from '../settings/shelves.ts';
 import type { Shelf } from '../settings/shelves.ts';
 import { lastRecordedBike } from '../trips/bikes.ts';
 
+export const MOST_MONTHS = 240;
+
 const day = z.string().refine(isDay);
 const metres = z.number().nonnegative();
 
@@ -30,7 +32,7 @@ const partSchema = z.object({
   extraM: metres,
   /** It is due after whichever comes first. */
   everyM: z.number().positive().nullable(),
-  everyMonths: z.number().int().positive().max(1200).nullable(),
+  everyMonths: z.number().int().positive().max(MOST_MONTHS).nullable(),
   /** The latest first, each with the distance since the one before. */
   services: z.array(z.object({ day, afterM: metres })),
 });

@@ -13,12 +13,14 @@ const NO_BIKE = Symbol('no bike');
 export function useChooseBike(
   onAssigned?: () => void,
 ): Action<[tripIds: readonly string[], current?: string | null]> {
-  const { bikes } = useLogbook().trips;
+  const { trips, garage } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
 
   async function choose(current?: string | null): Promise<string | symbol | null> {
-    const known = await bikes.list();
+    const known = (await (await garage()).bikes()).filter(
+      ({ name, isRetired }) => !isRetired || name === current,
+    );
     if (known.length === 0) return NEW_BIKE;
     return dialogs.choose<string | symbol>({
       title: i18n.t('Bike'),
@@ -37,7 +39,11 @@ export function useChooseBike(
 
   return useAction(async (tripIds, current) => {
     async function assign(name: string | null): Promise<void> {
-      if (await dialogs.showProgress(i18n.t('Changing the bike'), (job) => bikes.assign(tripIds, name, job)))
+      if (
+        await dialogs.showProgress(i18n.t('Changing the bike'), (job) =>
+          trips.bikes.assign(tripIds, name, job),
+        )
+      )
         onAssigned?.();
     }
     const choice = await choose(current);

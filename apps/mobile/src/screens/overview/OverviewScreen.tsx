@@ -1,10 +1,12 @@
-import type { Span } from '@bike/core/calendar/periods';
+import { SPANS } from '@bike/core/calendar/periods';
+import type { Measure } from '@bike/core/records/summary';
+import { isFiltered } from '@bike/logbook/overview/filter';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import type { ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/IconButton';
 import { MapLayout } from '../../ui/MapLayout';
@@ -15,56 +17,60 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { useLayout } from '../../ui/use-layout';
-import { DistanceBars } from './DistanceBars';
+import { ActiveFilter, FilterButton } from './Filter';
+import { Goals } from './Goals';
 import { HeatmapView } from './HeatmapView';
+import { spanOptions } from './labels';
+import { Milestones } from './Milestones';
+import { PeriodBars } from './PeriodBars';
 import { PeriodPager } from './PeriodPager';
 import { IndoorTotals, PeriodTotals } from './PeriodTotals';
 import { Records } from './Records';
-import { spanOf, useNeighbour, usePeriod, type PeriodParams } from './use-period';
+import { RidingDays } from './RidingDays';
+import { filterOf, spanOf, useNeighbour, usePeriod, type PeriodPage, type PeriodParams } from './use-period';
+import { YearByYear } from './YearByYear';
 
-const spanOptions = (): { value: Span; label: string }[] => [
-  { value: 'week', label: i18n.t('Week') },
-  { value: 'month', label: i18n.t('Month') },
-  { value: 'year', label: i18n.t('Year') },
-  { value: 'all', label: i18n.t('All') },
-];
+const useOverviewNavigation = (): NavigationProp<ReactNavigation.RootParamList, 'Overview'> =>
+  useNavigation();
 
 export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): ReactElement {
-  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Overview'>>();
+  const navigation = useOverviewNavigation();
   const { wide } = useLayout();
   const query = usePeriod(route.params);
   const period = query.data;
   const neighbour = useNeighbour(route.params, query);
+  const filtering = {
+    filter: filterOf(route.params),
+    onChange: (change: PeriodParams) => navigation.setParams({ ...change }),
+  };
 
   const details = (
     <>
       <View style={styles.choice}>
-        <SegmentedControl
-          label={i18n.t('Period')}
-          options={spanOptions()}
-          value={spanOf(route.params)}
-          onChange={(span) => navigation.setParams({ span })}
-        />
+        <View style={styles.spans}>
+          <View style={styles.fill}>
+            <SegmentedControl
+              label={i18n.t('Period')}
+              options={spanOptions(SPANS)}
+              value={spanOf(route.params)}
+              onChange={(span) => navigation.setParams({ span })}
+            />
+          </View>
+          <FilterButton {...filtering} />
+        </View>
+        <ActiveFilter {...filtering} />
         {period && (
-          <PeriodPager period={period} onPage={(side) => navigation.setParams({ day: neighbour(side) })} />
+          <PeriodPager
+            period={period}
+            onPage={(side) => navigation.setParams({ day: neighbour(side) })}
+            onToday={() => navigation.setParams({ day: undefined })}
+          />
         )}
         {period && (period.summary.trips > 0 || Boolean(period.previous?.trips)) && (
           <PeriodTotals period={period} />
         )}
       </View>
-      {!period && <QueryFallback query={query} />}
-      {period?.summary.indoor && <IndoorTotals totals={period.summary.indoor} />}
-      {period?.summary.trips === 0 && !period.summary.indoor && <NoRides period={period} />}
-      {period && period.summary.trips > 0 && (
-        <>
-          <DistanceBars
-            period={period}
-            onPress={({ from, to }) => navigation.navigate('Trips', { from, to })}
-          />
-          {!wide && <HeatmapPreview period={period} />}
-          <Records period={period} />
-        </>
-      )}
+      {period ? <PeriodSections period={period} /> : <QueryFallback query={query} />}
     </>
   );
   return wide ? (
@@ -74,14 +80,61 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
   );
 }
 
-function NoRides({ period: { span, earlier } }: { period: PeriodReport }): ReactElement {
+/** From how it is going, over when and where the rider rode, to what stands out. */
+function PeriodSections({ period }: { period: PeriodPage }): ReactElement {
+  const navigation = useOverviewNavigation();
+  const { wide } = useLayout();
+  const [measure, setMeasure] = useState<Measure>('distanceM');
+  // What lies below the first screenful is drawn after it.
+  const isSettled = useDeferredValue(true, false);
+  const { span, summary, filter } = period;
+  const hasRides = summary.trips > 0;
+  const showTrips = ({ from, to }: Pick<PeriodReport, 'from' | 'to'>): void =>
+    navigation.navigate('Trips', { from, to, bike: filter.bike, tag: filter.tag });
+  const goals = !isFiltered(filter) && <Goals period={period} />;
+  const hasGoals = period.goals.length > 0;
+
+  return (
+    <>
+      {hasGoals && goals}
+      {hasRides && (
+        <PeriodBars period={period} measure={measure} onMeasure={setMeasure} onPress={showTrips} />
+      )}
+      {summary.indoor && <IndoorTotals totals={summary.indoor} />}
+      {!hasRides && !summary.indoor && <NoRides period={period} />}
+      {!hasGoals && goals}
+      {isSettled && (span === 'year' || span === 'all') && <YearByYear period={period} measure={measure} />}
+      {isSettled && hasRides && (
+        <>
+          {(span === 'month' || span === 'year') && (
+            <RidingDays
+              period={period}
+              measure={measure}
+              onDay={(day) => showTrips({ from: day, to: day })}
+              onMonth={(day) => navigation.setParams({ span: 'month', day })}
+            />
+          )}
+          {!wide && period.busiest && <HeatmapPreview period={period} />}
+          {!isFiltered(filter) && <Milestones period={period} />}
+          <Records period={period} />
+        </>
+      )}
+    </>
+  );
+}
+
+function NoRides({ period: { span, earlier, filter } }: { period: PeriodReport }): ReactElement {
   return (
     <EmptyState
       icon={CalendarOff}
-      title={i18n.t(
-        '{span, select, week {No rides in this week} month {No rides in this month} year {No rides in this year} other {No rides yet}}',
-        { span },
-      )}
+      title={
+        isFiltered(filter)
+          ? i18n.t('No rides match the filter')
+          : i18n.t(
+              '{span, select, week {No rides in this week} month {No rides in this month} year {No rides in this year} other {No rides yet}}',
+              { span },
+            )
+      }
       message={
         earlier
           ? i18n.t(
@@ -95,9 +148,10 @@ function NoRides({ period: { span, earlier } }: { period: PeriodReport }): React
 }
 
 /** A still picture, since a map that pans would trap the scrolling finger. */
-function HeatmapPreview({ period }: { period: PeriodReport }): ReactElement {
+function HeatmapPreview({ period }: { period: PeriodPage }): ReactElement {
   const navigation = useNavigation();
-  const open = (): void => navigation.navigate('Heatmap', { span: period.span, day: period.from });
+  const open = (): void =>
+    navigation.navigate('Heatmap', { span: period.span, day: period.from, ...period.filter });
   return (
     <Section title={i18n.t('Heatmap')}>
       <View style={styles.preview}>
@@ -118,4 +172,9 @@ function HeatmapPreview({ period }: { period: PeriodReport }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ choice: { gap: space.md }, preview: { height: 280 } });
+const styles = StyleSheet.create({
+  choice: { gap: space.md },
+  spans: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  preview: { height: 280 },
+});

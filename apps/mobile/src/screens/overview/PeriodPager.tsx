@@ -1,9 +1,11 @@
+import { contains } from '@bike/core/calendar/days';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
 import { i18n } from '@bike/messages/i18n';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/theme';
@@ -13,9 +15,11 @@ import { periodLabel } from './labels';
 export function PeriodPager({
   period,
   onPage,
+  onToday,
 }: {
   period: PeriodReport;
   onPage: (side: 'earlier' | 'later') => void;
+  onToday: () => void;
 }): ReactElement {
   const format = useFormat();
   const { span, earlier, later } = period;
@@ -25,7 +29,10 @@ export function PeriodPager({
         {periodLabel(period, format)}
       </Text>
       {span !== 'all' && (
-        <>
+        <View style={styles.buttons}>
+          {!contains(period, period.today) && (
+            <Button label={i18n.t('Today')} variant="plain" size="small" onPress={onToday} />
+          )}
           <IconButton
             icon={ChevronLeft}
             label={i18n.t(
@@ -43,13 +50,14 @@ export function PeriodPager({
             disabled={!later}
             onPress={() => onPage('later')}
           />
-        </>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.touch },
-  title: { flex: 1, paddingLeft: space.xs },
+  pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: size.touch },
+  buttons: { flexDirection: 'row', gap: space.sm, marginLeft: 'auto' },
+  title: { flexGrow: 1, flexBasis: 100, paddingLeft: space.xs },
 });

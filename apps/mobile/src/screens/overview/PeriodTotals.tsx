@@ -1,3 +1,4 @@
+import { rangeLabel } from '@bike/core/calendar/range-label';
 import type { Totals } from '@bike/core/records/summary';
 import { textOf, type Parts } from '@bike/core/units/number-format';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
@@ -8,7 +9,7 @@ import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 
 export function PeriodTotals({
-  period: { span, summary, previous },
+  period: { span, summary, previous, from, to, today },
 }: {
   period: PeriodReport;
 }): ReactElement {
@@ -31,8 +32,8 @@ export function PeriodTotals({
       footer={
         previous
           ? i18n.t(
-              'Changes are from {span, select, week {the whole week} month {the whole month} other {the whole year}} before.',
-              { span },
+              '{span, select, week {Compared with the same point of last week: {days}.} month {Compared with the same point of last month: {days}.} year {Compared with the same point of last year: {days}.} other {Compared with {days}.}}',
+              { span: from <= today && today <= to ? span : 'whole', days: rangeLabel(previous, format) },
             )
           : undefined
       }

@@ -1,6 +1,5 @@
 import { isSprint, SPRINT_DISTANCES_M } from '@bike/core/records/records';
 import type { PersonalRecord } from '@bike/logbook/overview/overview';
-import type { PeriodReport } from '@bike/logbook/overview/period-report';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import Mountain from 'lucide-react-native/icons/mountain';
@@ -8,23 +7,15 @@ import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { useLogbookQuery } from '../../state/use-logbook-query';
-import { QueryFallback } from '../../ui/QueryFallback';
 import { Row, type RowProps } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useFormat, type Format } from '../../ui/use-format';
+import type { PeriodPage } from './use-period';
 
-export function Records({ period: { span, summary } }: { period: PeriodReport }): ReactElement | null {
+export function Records({ period: { span, records } }: { period: PeriodPage }): ReactElement | null {
   const navigation = useNavigation();
   const format = useFormat();
-  const query = useLogbookQuery({
-    key: ['records', summary.bests],
-    topics: ['trips'],
-    read: ({ overview }) => overview.records(summary),
-    keepPrevious: true,
-  });
-  if (query.error) return <QueryFallback query={query} />;
-  if (!query.data?.length) return null;
+  if (records.length === 0) return null;
 
   return (
     <Section
@@ -33,7 +24,7 @@ export function Records({ period: { span, summary } }: { period: PeriodReport })
         { span },
       )}
     >
-      {query.data.map((record) => {
+      {records.map((record) => {
         const { trip } = record;
         const look = lookOf(record, format);
         const hasTrophy = span !== 'all' && record.isAllTime;

@@ -1,15 +1,33 @@
 import { addDays, isDay, type Day } from '@bike/core/calendar/days';
 import { rangeAround, SPANS } from '@bike/core/calendar/periods';
 import type { Span } from '@bike/core/calendar/periods';
+import type { Bounds } from '@bike/core/geo/bounds';
 import { localDateOf } from '@bike/core/time/local-time';
+import type { GoalProgress } from '@bike/logbook/goals/goals';
+import { INDOOR_CHOICES, isFiltered, type RideFilter } from '@bike/logbook/overview/filter';
+import type { PersonalRecord } from '@bike/logbook/overview/overview';
 import type { PeriodReport } from '@bike/logbook/overview/period-report';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { useSettings } from '../../state/use-settings';
 
-/** `day` is any day of the period, as YYYY-MM-DD. Both may come from a typed address. */
-export type PeriodParams = { span?: string; day?: string } | undefined;
+/** `day` is any day of the period, as YYYY-MM-DD. All may come from a typed address. */
+export type PeriodParams = Partial<Record<'span' | 'day' | keyof RideFilter, string>> | undefined;
+
+/** It is read as one, so that no part of the last period is ever shown under the next one's heading. */
+export interface PeriodPage extends PeriodReport {
+  readonly records: readonly PersonalRecord[];
+  readonly goals: readonly GoalProgress[];
+  readonly busiest: Bounds | null;
+}
+
+export function filterOf(params: PeriodParams): RideFilter {
+  const text = (value: unknown): string | undefined =>
+    typeof value === 'string' && value ? value : undefined;
+  const indoor = INDOOR_CHOICES.find((choice) => choice === params?.indoor);
+  return { bike: text(params?.bike), tag: text(params?.tag), indoor };
+}
 
 export function spanOf(params: PeriodParams): Span {
   return SPANS.find((span) => span === params?.span) ?? 'week';
@@ -19,14 +37,24 @@ function dayOf(params: PeriodParams): Day | undefined {
   return isDay(params?.day) ? params.day : undefined;
 }
 
-export function usePeriod(params: PeriodParams): UseQueryResult<PeriodReport> {
+export function usePeriod(params: PeriodParams): UseQueryResult<PeriodPage> {
   const span = spanOf(params);
   const day = dayOf(params);
+  const filter = filterOf(params);
   return useLogbookQuery({
     // An app that stays open overnight must not go on showing last week.
-    key: ['period', span, day, new Date().toDateString()],
+    key: ['period', span, day, filter, new Date().toDateString()],
     topics: ['trips', 'settings'],
-    read: ({ overview }) => overview.period(span, day),
+    async read(logbook) {
+      const { overview } = logbook;
+      const period = await overview.period(span, day, filter);
+      const [records, busiest, goals] = await Promise.all([
+        overview.records(period.summary),
+        overview.busiestArea(period),
+        isFiltered(filter) ? [] : logbook.goals().then((goals) => goals.progress(period)),
+      ]);
+      return { ...period, records, busiest, goals };
+    },
     keepPrevious: true,
   });
 }

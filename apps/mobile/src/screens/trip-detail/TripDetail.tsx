@@ -13,6 +13,7 @@ import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
 import { MediaStrip } from '../media/MediaStrip';
 import { TripMapSection } from '../offline-maps/TripMapSection';
+import { RideGains } from '../overview/RideGains';
 import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { RouteSections } from '../routes/RouteSections';
@@ -83,6 +84,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
               {trip.kind === 'ride' && !trip.isIndoor && <FollowButton trip={trip} />}
               {trip.kind !== 'route' && offlineMap}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
+              <RideGains trip={trip} />
               <NotesAndBike trip={trip} />
               <Actions trip={trip} />
             </>

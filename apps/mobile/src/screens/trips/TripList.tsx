@@ -8,6 +8,7 @@ import { GroupedList } from '../../ui/GroupedList';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { ServiceBanner } from '../bikes/ServiceBanner';
 import { BulkImportBanner } from '../import/bulk/BulkImportBanner';
 import { RecordingBanner } from '../record/RecordingBanner';
 import { FilterBanner } from './FilterBanner';
@@ -49,6 +50,7 @@ export function TripList({ title, whenNone, ...props }: TripListProps): ReactEle
       <Screen>
         <RecordingBanner />
         <BulkImportBanner />
+        <ServiceBanner />
         {whenNone}
       </Screen>
     );
@@ -91,6 +93,7 @@ export function TripList({ title, whenNone, ...props }: TripListProps): ReactEle
             <>
               <RecordingBanner />
               <BulkImportBanner />
+              <ServiceBanner />
               <FilterBanner {...filter} />
               <ListTools
                 {...{ search, order }}

@@ -8,10 +8,10 @@ import { ImportButton, RecordButton } from './StartButtons';
 import { TripList } from './TripList';
 
 /** `from` and `to` are days as YYYY-MM-DD. All may come from a typed address. */
-type TripsParams = { from?: string; to?: string; bike?: string } | undefined;
+type TripsParams = { from?: string; to?: string; bike?: string; tag?: string } | undefined;
 
 export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactElement {
-  const { from, to, bike } = route.params ?? {};
+  const { from, to, bike, tag } = route.params ?? {};
   return (
     <TripList
       title={i18n.t('Trips')}
@@ -19,6 +19,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
         kind: 'ride',
         days: isDay(from) && isDay(to) ? { from, to } : undefined,
         bike: typeof bike === 'string' ? bike : undefined,
+        tag: typeof tag === 'string' ? tag : undefined,
       }}
       whenNone={
         <EmptyState

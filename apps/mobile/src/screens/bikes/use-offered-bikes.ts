@@ -1,0 +1,16 @@
+import type { GarageBike } from '@bike/logbook/garage/garage';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+
+export function useBikes(): UseQueryResult<GarageBike[]> {
+  return useLogbookQuery({
+    key: ['garage'],
+    topics: ['trips', 'settings'],
+    read: async (logbook) => (await logbook.garage()).bikes(),
+  });
+}
+
+/** The bikes that a ride may be given: all but the retired ones. */
+export function useOfferedBikes(): GarageBike[] {
+  return useBikes().data?.filter((bike) => !bike.isRetired) ?? [];
+}
