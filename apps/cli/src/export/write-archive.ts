@@ -83,6 +83,6 @@ async function restoreAndExport(
     return { ...archive, leftOut: leftOut.filter((reason) => typeof reason === 'string') };
   } finally {
     await context.outbox.stop();
-    await context.db.close();
+    await context.close();
   }
 }

@@ -1,5 +1,6 @@
+import { clamp } from '@bike/core/math/clamp';
 import { i18n } from '@bike/messages/i18n';
-import { ticks } from 'd3-array';
+import { ticks, tickStep } from 'd3-array';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,8 +23,10 @@ export const Axes = memo(function Axes({ isOverTime }: { isOverTime: boolean }):
   const { colors } = useTheme();
   const format = useFormat();
   const unit = isOverTime ? { inSi: 60, symbol: i18n.t('min') } : format.units.distance;
-  const distances = ticks(0, profile.distanceM / unit.inSi, Math.max(width / 80, 2));
-  const decimals = distances[1] >= 1 ? 0 : distances[1] >= 0.1 ? 1 : 2;
+  const { startM = 0 } = profile;
+  const span = [startM / unit.inSi, (startM + profile.distanceM) / unit.inSi, Math.max(width / 80, 2)] as const;
+  const distances = ticks(...span);
+  const decimals = clamp(Math.ceil(-Math.log10(tickStep(...span))), 0, 3) || 0;
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

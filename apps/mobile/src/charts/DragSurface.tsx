@@ -18,11 +18,12 @@ interface DragSurfaceProps {
   readonly onTouch?: (distanceM: number) => void;
   /** For a tap, and for each step of a sideways drag. */
   readonly onMove: (distanceM: number) => void;
+  readonly onRelease?: (isCancelled: boolean) => void;
   readonly children: ReactNode;
 }
 
 /** Turns taps and sideways drags on a chart into distances. Upright drags still scroll the screen. */
-export function DragSurface({ onTouch, onMove, children }: DragSurfaceProps): ReactElement {
+export function DragSurface({ onTouch, onMove, onRelease, children }: DragSurfaceProps): ReactElement {
   const plot = usePlot();
   const distanceOf = ({ x }: { x: number }): number => distanceAtM(plot, x - OVERHANG_PT);
   const move = (event: { x: number }): void => onMove(distanceOf(event));
@@ -34,6 +35,7 @@ export function DragSurface({ onTouch, onMove, children }: DragSurfaceProps): Re
       onBegin: (event) => onTouch?.(distanceOf(event)),
       onActivate: move,
       onUpdate: move,
+      onDeactivate: ({ canceled }) => onRelease?.(canceled),
     }),
     useTapGesture({ disableReanimated: true, maxDistance: UPRIGHT_PT, onActivate: move }),
   );

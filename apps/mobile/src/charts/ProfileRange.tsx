@@ -1,3 +1,4 @@
+import type { DistanceRange } from '@bike/core/track/track';
 import { i18n } from '@bike/messages/i18n';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
@@ -8,16 +9,11 @@ import { DragSurface } from './DragSurface';
 import { usePlot, xAt } from './plot';
 import { sliderProps } from './slider-props';
 
-export interface DistanceRange {
-  readonly fromM: number;
-  readonly toM: number;
-}
-
 interface ProfileRangeProps {
   readonly range: DistanceRange;
   readonly onChange: (range: DistanceRange) => void;
-  /** Whether the part between the handles is what stays or what goes. What goes is veiled. */
-  readonly selects?: 'kept' | 'removed';
+  /** Whether the part between the handles is what stays, what goes or what is looked at. The rest, or what goes, is veiled. */
+  readonly selects?: 'kept' | 'removed' | 'shown';
 }
 
 const ENDS = ['fromM', 'toM'] as const;
@@ -31,9 +27,9 @@ export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRange
   const held = useRef<End>('fromM');
   const { fromM, toM } = range;
   const totalM = plot.profile.distanceM;
-  const ink = { backgroundColor: selects === 'kept' ? colors.text : colors.danger };
+  const ink = { backgroundColor: selects !== 'removed' ? colors.text : colors.danger };
   const veiled =
-    selects === 'kept'
+    selects !== 'removed'
       ? [
           [0, fromM],
           [toM, totalM],
@@ -55,7 +51,7 @@ export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRange
           key={i}
           style={[
             styles.veil,
-            { left: xAt(plot, startM), width: xAt(plot, endM - startM), backgroundColor: colors.dangerSoft },
+            { left: xAt(plot, startM), width: xAt(plot, endM - startM), backgroundColor: selects === 'shown' ? colors.surface : colors.dangerSoft },
           ]}
         />
       ))}

@@ -1,4 +1,4 @@
-import { sampleIndexAt, withoutGaps } from '@bike/core/digest/profile';
+import { sampleIndexAt, shareAt, withoutGaps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import { clamp } from '@bike/core/math/clamp';
 import { extent } from '@bike/core/math/extent';
@@ -49,11 +49,11 @@ export function curveOf(profile: Profile, series: ChartSeries, format: Format): 
 }
 
 export function xAt({ profile, width }: Plot, distanceM: number): number {
-  return clamp(distanceM / profile.distanceM || 0, 0, 1) * width;
+  return shareAt(profile, distanceM) * width;
 }
 
 export function distanceAtM({ profile, width }: Plot, x: number): number {
-  return clamp(x / width, 0, 1) * profile.distanceM;
+  return (profile.startM ?? 0) + clamp(x / width, 0, 1) * profile.distanceM;
 }
 
 export function yOf({ min, max }: Curve, value: number, height: number): number {

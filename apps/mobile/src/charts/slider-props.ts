@@ -17,21 +17,22 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface DistanceSlider {
   readonly label: string;
   readonly distanceM: number;
+  readonly startM?: number;
   readonly totalM: number;
   readonly spoken: string;
   readonly onChange: (distanceM: number) => void;
 }
 
 /** Lets a keyboard or a screen reader move what others drag along a chart. */
-export function sliderProps({ label, distanceM, totalM, spoken, onChange }: DistanceSlider): ViewProps {
-  const move = (steps: number): void => onChange(clamp(distanceM + (steps * totalM) / STEPS, 0, totalM));
+export function sliderProps({ label, distanceM, startM = 0, totalM, spoken, onChange }: DistanceSlider): ViewProps {
+  const move = (steps: number): void => onChange(clamp(distanceM + (steps * totalM) / STEPS, startM, startM + totalM));
   return {
     accessible: true,
     tabIndex: 0,
     role: 'slider',
     'aria-label': label,
-    'aria-valuemin': 0,
-    'aria-valuemax': Math.round(totalM),
+    'aria-valuemin': Math.round(startM),
+    'aria-valuemax': Math.round(startM + totalM),
     'aria-valuenow': Math.round(distanceM),
     'aria-valuetext': spoken,
     accessibilityActions: ACTIONS,

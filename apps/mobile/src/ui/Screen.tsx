@@ -11,10 +11,13 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls by itself, which then gets the full width and no padding. */
   scroll?: boolean;
+  /** What something laid over the top of the screen covers before any scrolling. */
+  headroom?: number;
+  onScroll?: (offset: number) => void;
 }
 
 /** The body of a screen under its header. Children are stacked with even gaps. */
-export function Screen({ children, footer, scroll = true }: ScreenProps): ReactElement {
+export function Screen({ children, footer, scroll = true, headroom = 0, onScroll }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -29,11 +32,13 @@ export function Screen({ children, footer, scroll = true }: ScreenProps): ReactE
       {scroll ? (
         <ScrollView
           tabIndex={0}
+          scrollEventThrottle={16}
+          onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y))}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,
             styles.content,
-            { paddingBottom: space.xl + (footer ? 0 : insets.bottom) },
+            { paddingTop: space.lg + headroom, paddingBottom: space.xl + (footer ? 0 : insets.bottom) },
           ]}
         >
           {children}
@@ -55,7 +60,7 @@ export function Screen({ children, footer, scroll = true }: ScreenProps): ReactE
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: size.readableWidth, alignSelf: 'center', paddingHorizontal: space.lg },
-  content: { flexGrow: 1, paddingTop: space.lg, gap: space.xl },
+  content: { flexGrow: 1, gap: space.xl },
   footer: { borderTopWidth: StyleSheet.hairlineWidth },
   actions: { paddingTop: space.md, gap: space.sm },
 });

@@ -4,8 +4,11 @@ import { profileSteps } from '@bike/core/digest/profile';
 import type { Profile } from '@bike/core/digest/profile';
 import { routeLineSteps } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
+import type { Stretch } from '@bike/core/digest/stretch';
 import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
+import type { Survey } from '@bike/core/track/survey';
+import type { DistanceRange } from '@bike/core/track/track';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { digest } from '../derived/entries/digest.ts';
@@ -14,18 +17,37 @@ import { trips } from '../trips/schema.ts';
 import { tripDigests } from './schema.ts';
 
 const FINE_LINE_POINTS = 20_000;
+const KEPT_MS = 30_000;
 
 export interface Digests {
   /** Reads a track only to renew a digest from older rules. */
   get(tripId: string): Promise<Digest>;
   /** The line in more detail, for a long trip seen close up. Reads the full track. */
   fineLine(tripId: string): Promise<RouteLine>;
+  /** Reads the full track, and keeps it for a while, since the rider goes on to move the ends. */
+  stretch(tripId: string, range: DistanceRange): Promise<Stretch>;
   /** For a ride without distance: a profile whose distances are seconds of moving time. Reads the full track. */
   timeProfile(tripId: string): Promise<Profile>;
 }
 
 export function createDigests(context: Context): Digests {
-  const { db, derived } = context;
+  const { db, derived, clock } = context;
+  let kept: { readonly tripId: string; readonly survey: Promise<Survey>; readonly cancel: () => void } | null = null;
+
+  async function readSurvey(tripId: string): Promise<Survey> {
+    const pace = pacer();
+    return finishPaced(surveySteps(await context.trips.ride(tripId, pace)), pace);
+  }
+
+  function keptSurvey(tripId: string): Promise<Survey> {
+    kept?.cancel();
+    const survey = kept?.tripId === tripId ? kept.survey : readSurvey(tripId);
+    const forget = (): void => void (kept = null);
+    survey.catch(forget);
+    kept = { tripId, survey, cancel: clock.after(KEPT_MS, forget) };
+    return survey;
+  }
+
   return {
     async get(tripId) {
       const row = await db.read
@@ -38,14 +60,13 @@ export function createDigests(context: Context): Digests {
       return stored ?? (await derived.renew(tripId, digest)).content;
     },
     async timeProfile(tripId) {
-      const pace = pacer();
-      const survey = await finishPaced(surveySteps(await context.trips.ride(tripId, pace)), pace);
-      return finishPaced(profileSteps({ ...survey, distancesM: survey.movingS ?? survey.distancesM }), pace);
+      const survey = await readSurvey(tripId);
+      return finishPaced(profileSteps({ ...survey, distancesM: survey.movingS ?? survey.distancesM }), pacer());
     },
-    async fineLine(tripId) {
-      const pace = pacer();
-      const survey = await finishPaced(surveySteps(await context.trips.ride(tripId, pace)), pace);
-      return finishPaced(routeLineSteps(survey, FINE_LINE_POINTS), pace);
+    fineLine: async (tripId) => finishPaced(routeLineSteps(await readSurvey(tripId), FINE_LINE_POINTS), pacer()),
+    async stretch(tripId, range) {
+      const { stretchSteps } = await import('@bike/core/digest/stretch');
+      return finishPaced(stretchSteps(await keptSurvey(tripId), range), pacer());
     },
   };
 }

@@ -1,4 +1,6 @@
 import { comparableTimesS } from '@bike/core/follow/ranking';
+import { habitOf } from '@bike/core/segments/habit';
+import type { Habit } from '@bike/core/segments/habit';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { splits } from '../derived/entries/route.ts';
@@ -25,6 +27,7 @@ export interface SameRoute {
   readonly rides: readonly RouteRide[];
   /** The trip's place among them, from 1. Null for a planned route, a ride out of the totals, or one that is mostly gaps. */
   readonly rank: number | null;
+  readonly habit: Habit | null;
 }
 
 /** Null when no other ride took the trip's route. Reads only the tracks of rides that have no current splits. */
@@ -35,8 +38,9 @@ export async function findSameRoute(
   const filed = await ridesOfRoute(context, tripId);
   if (filed.every(({ ride }) => ride.id === tripId)) return null;
   const timesS = comparableTimesS(await splitsOfRides(context, filed));
-  const rides = filed
-    .flatMap(({ ride }, i) => (timesS[i] === null ? [] : [{ ride, timeS: timesS[i] }]))
+  const timed = filed.flatMap(({ ride }, i) => (timesS[i] === null ? [] : [{ ride, timeS: timesS[i] }]));
+  const habit = habitOf(timed.sort((a, b) => b.ride.startedAtMs - a.ride.startedAtMs).map(({ timeS }) => timeS));
+  const rides = timed
     .sort((a, b) => a.timeS - b.timeS || a.ride.startedAtMs - b.ride.startedAtMs)
     .map(({ ride, timeS }) => ({
       ...ride,
@@ -44,7 +48,7 @@ export async function findSameRoute(
         Math.abs(timeS - ride.movingS) > Math.max(NEGLIGIBLE.leastS, NEGLIGIBLE.share * timeS),
     }));
   if (rides.every((ride) => ride.id === tripId)) return null;
-  return { rides, rank: rides.findIndex((ride) => ride.id === tripId) + 1 || null };
+  return { rides, habit, rank: rides.findIndex((ride) => ride.id === tripId) + 1 || null };
 }
 
 interface FiledRide extends Filing {

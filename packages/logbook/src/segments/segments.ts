@@ -48,6 +48,7 @@ export interface CourseReport extends Omit<Segment, 'name'>, Standing {
  * announces `SEGMENTS_TOPIC`. Also read again for `trips` and `settings`.
  */
 export interface Segments {
+  hasAny(): boolean;
   list(): Promise<(Segment & Standing)[]>;
   ofTrip(tripId: string): Promise<RideEfforts>;
   /** Of a segment or a climb. Null once it is gone. */
@@ -128,6 +129,7 @@ export function createSegments(context: Context): Segments {
   }
 
   return {
+    hasAny: () => shelf.list().length > 0,
     async list() {
       await mirrorShelf();
       catchUp(shelf.list().map(({ id }) => id));

@@ -7,7 +7,7 @@ import type { PowerBest } from '@bike/core/training/power-bests';
 import type { SensorTotals } from '@bike/core/training/sensor-totals';
 import { HEART_RATE_ZONES, POWER_ZONES, secondsInZones, zoneStarts } from '@bike/core/training/zones';
 import type { Histogram } from '@bike/core/training/zones';
-import { and, desc, eq, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, max, or, sql } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { training as trainingEntry } from '../derived/entries/training.ts';
 import { countsWithin } from '../trips/conditions.ts';
@@ -39,8 +39,8 @@ export interface PowerRecord extends PowerBest {
 /** What sensors say of rides. Indoor rides count. Topics: `trips` and `settings`. */
 export interface Training {
   readonly thresholds: ThresholdHistory;
-  /** Which sensors any counted ride has. */
-  sensors(): Promise<Record<'heartRate' | 'power', boolean>>;
+  /** Any counted ride has a heart rate or power. */
+  hasSensorRides(): Promise<boolean>;
   /** Null for a ride without sensors. */
   ofTrip(tripId: string): Promise<RideTraining | null>;
   powerCurve(range?: DayRange): Promise<PowerRecord[]>;
@@ -90,15 +90,10 @@ export function createTraining({ db, settings, derived, trips: tripStore }: Cont
 
   return {
     thresholds,
-    async sensors() {
-      const withHeart = db.read
-        .select({ id: trips.id })
-        .from(rideTraining)
-        .crossJoin(trips)
-        .where(and(isItsTrip, sql`${heartRateS} > 0`, countsWithin()))
-        .limit(1);
-      const power = await recordOf(BEST_DURATIONS_S[0]);
-      return { heartRate: (await withHeart).length > 0, power: power.length > 0 };
+    async hasSensorRides() {
+      const isExerted = or(gt(heartRateS, 0), gt(powerS, 0));
+      const rides = db.read.select({ id: trips.id }).from(rideTraining).crossJoin(trips);
+      return Boolean(await rides.where(and(isItsTrip, isExerted, countsWithin())).limit(1).get());
     },
     async ofTrip(tripId) {
       const stored = await storedOf(tripId);

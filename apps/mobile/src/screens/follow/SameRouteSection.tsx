@@ -1,8 +1,11 @@
+import { isPodium } from '@bike/core/segments/habit';
 import type { RouteRide, SameRoute } from '@bike/logbook/follow/same-route';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Ghost from 'lucide-react-native/icons/ghost';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -10,6 +13,7 @@ import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
+import { wordTrend } from '../segments/wording';
 import { useStartFollowing } from './use-start-following';
 import { ordinal, summaryOf } from './wording';
 
@@ -30,14 +34,17 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
   const format = useFormat();
   const race = useStartFollowing();
   const [count, setCount] = useState(FIRST_SHOWN);
-  const { rides, rank } = route;
+  const { rides, rank, habit } = route;
   const [best] = rides;
   const shown = rides
     .map((ride, i) => ({ ride, place: i + 1 }))
     .filter(({ place }) => place <= count || place === rank);
   return (
     <Section title={i18n.t('Same route')}>
-      <Row icon={Trophy} title={summaryOf(route)} />
+      <Row icon={isPodium(rank, rides.length) ? Trophy : Repeat} title={summaryOf(route)} />
+      {habit && (
+        <Row icon={Timer} title={i18n.t('Usual time')} subtitle={wordTrend(habit, format)} value={format.clock(habit.usualS)} />
+      )}
       <Row
         icon={Ghost}
         tone="accent"

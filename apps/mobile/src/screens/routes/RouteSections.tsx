@@ -18,6 +18,7 @@ import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
 import { signsWin, TURN_ICONS } from '../guidance/turn-look';
+import { wordCategory, wordSlope } from '../segments/wording';
 import { ShortList } from './ShortList';
 import { Surfaces } from './Surfaces';
 
@@ -60,10 +61,8 @@ export function RouteSections({ trip, profile }: { trip: Trip; profile: Profile 
         title={i18n.t('Climbs')}
         rows={findClimbs(profile).map(({ fromM, lengthM, gainM, gradient }) => ({
           icon: TrendingUp,
-          title: i18n.t('{length} at {gradient}', {
-            length: format.distance(lengthM),
-            gradient: format.percent(gradient, 1),
-          }),
+          title: wordSlope({ lengthM, gradient }, format),
+          value: wordCategory({ lengthM, gradient }) ?? undefined,
           subtitle: i18n.t('{gain} up, from {distance}', {
             gain: format.elevation(gainM),
             distance: format.distance(fromM),

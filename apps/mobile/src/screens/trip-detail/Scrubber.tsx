@@ -1,4 +1,6 @@
 import { readingAt } from '@bike/core/digest/profile';
+import { clamp } from '@bike/core/math/clamp';
+import type { DistanceRange } from '@bike/core/track/track';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../charts/DragSurface';
@@ -7,6 +9,7 @@ import { ProfileMarker } from '../../charts/ProfileMarker';
 import { SERIES } from '../../charts/series';
 import type { ChartSeries } from '../../charts/series';
 import { sliderProps } from '../../charts/slider-props';
+import { Sweep } from '../../charts/Sweep';
 import { useFormat } from '../../ui/use-format';
 import type { Playhead } from './playhead';
 import { usePlayhead } from './use-playhead';
@@ -16,24 +19,24 @@ interface ScrubberProps {
   readonly label: string;
   /** What a screen reader says after the distance. */
   readonly series: ChartSeries;
+  readonly onSweep?: (range: DistanceRange) => void;
 }
 
 /** Shows and moves the playhead on the chart that it is placed in. */
-export function Scrubber(props: ScrubberProps): ReactElement {
-  return (
-    <DragSurface onMove={props.playhead.scrubTo}>
-      <Position {...props} />
-    </DragSurface>
-  );
+export function Scrubber({ onSweep, ...props }: ScrubberProps): ReactElement {
+  const surface = { onMove: props.playhead.scrubTo, children: <Position {...props} /> };
+  return onSweep ? <Sweep {...surface} onSweep={onSweep} /> : <DragSurface {...surface} />;
 }
 
 function Position({ playhead, label, series }: ScrubberProps): ReactElement {
   const { profile } = usePlot();
   const format = useFormat();
   const distanceM = usePlayhead(playhead, ({ moment }) => moment?.distanceM ?? null);
-  const value = readingAt(profile, distanceM ?? 0)[series];
+  const { startM = 0, distanceM: totalM } = profile;
+  const shownM = clamp(distanceM ?? 0, startM, startM + totalM);
+  const value = readingAt(profile, shownM)[series];
   const spoken = [
-    format.distance(distanceM ?? 0),
+    format.distance(shownM),
     ...(value === null ? [] : [SERIES[series].write(value, format)]),
   ].join(', ');
   return (
@@ -42,12 +45,13 @@ function Position({ playhead, label, series }: ScrubberProps): ReactElement {
       {...sliderProps({
         label,
         spoken,
-        distanceM: distanceM ?? 0,
-        totalM: profile.distanceM,
+        distanceM: shownM,
+        startM,
+        totalM,
         onChange: playhead.scrubTo,
       })}
     >
-      {distanceM !== null && <ProfileMarker distanceM={distanceM} />}
+      {distanceM !== null && (distanceM === shownM || profile.startM === undefined) && <ProfileMarker distanceM={shownM} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { Digest } from '@bike/core/digest/digest';
+import type { DistanceRange } from '@bike/core/track/track';
 import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
@@ -6,7 +7,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useSettings } from '../../state/use-settings';
 import { Banner } from '../../ui/Banner';
-import { MapLayout } from '../../ui/MapLayout';
+import { MapLayout, useRoomUnderMap } from '../../ui/MapLayout';
 import { useLayout } from '../../ui/use-layout';
 import { NotesAndBike } from '../bikes/NotesAndBike';
 import { FollowButton } from '../follow/FollowButton';
@@ -17,6 +18,8 @@ import { RideGains } from '../overview/RideGains';
 import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { RouteSections } from '../routes/RouteSections';
+import { RideSegments } from '../segments/RideSegments';
+import { RideTraining } from '../training/RideTraining';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
 import { DriveNotice } from './DriveNotice';
@@ -36,16 +39,25 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
   const playhead = useMemo(() => createPlayhead(digest), [digest]);
   const { units } = useSettings();
   const [isMapLarge, setMapLarge] = useState(false);
+  const [zoom, setZoom] = useState<DistanceRange | null>(null);
   const { cramped } = useLayout();
+  const areChartsWide = useRoomUnderMap() && trip.hasPlaces && !isMapLarge;
   const isKept = trip.deletedAtMs === null;
   // What lies below the first screenful is drawn after it.
   const isSettled = useDeferredValue(true, false);
   const offlineMap = isKept && !trip.isIndoor && trip.hasPlaces && (
     <TripMapSection name={trip.name} line={digest.line} />
   );
+  const charts = hasDistance(trip) ? (
+    <Charts trip={trip} profile={digest.profile} playhead={playhead} zoom={zoom} onZoom={setZoom} />
+  ) : (
+    <TimeCharts trip={trip} />
+  );
 
   return (
     <MapLayout
+      collapses
+      underMap={areChartsWide && charts}
       mapShare={isMapLarge ? MAP_SHARES.enlarged : cramped ? MAP_SHARES.besideLargeText : undefined}
       map={
         trip.hasPlaces ? (
@@ -53,6 +65,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
             trip={trip}
             digest={digest}
             playhead={playhead}
+            zoom={zoom}
             controls={<EnlargeButton isLarge={isMapLarge} onChange={setMapLarge} />}
           />
         ) : null
@@ -63,15 +76,17 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
       {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
-      {isKept && trip.kind === 'route' && <FollowButton trip={trip} />}
+      {isKept && trip.hasPlaces && !trip.isIndoor && <FollowButton trip={trip} />}
       {isSettled && (
         <>
           {trip.kind === 'route' && offlineMap}
           {isKept && <MediaStrip trip={trip} />}
-          {hasDistance(trip) ? (
-            <Charts trip={trip} profile={digest.profile} playhead={playhead} />
-          ) : (
-            <TimeCharts tripId={trip.id} />
+          {!areChartsWide && charts}
+          {trip.kind === 'ride' && (
+            <>
+              {trip.hasPlaces && <RideSegments tripId={trip.id} />}
+              <RideTraining tripId={trip.id} />
+            </>
           )}
           {trip.laps.length > 1 && <Laps trip={trip} />}
           {trip.kind === 'route' ? (
@@ -81,7 +96,6 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
           )}
           {isKept && (
             <>
-              {trip.kind === 'ride' && !trip.isIndoor && <FollowButton trip={trip} />}
               {trip.kind !== 'route' && offlineMap}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <RideGains trip={trip} />

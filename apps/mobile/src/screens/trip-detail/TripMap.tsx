@@ -1,9 +1,10 @@
 import type { Digest } from '@bike/core/digest/digest';
-import { positionAlong } from '@bike/core/digest/route-line';
+import { lineBetween, positionAlong } from '@bike/core/digest/route-line';
 import type { RouteLine } from '@bike/core/digest/route-line';
 import { shadingOf } from '@bike/core/digest/shading';
 import { boundsOf } from '@bike/core/geo/bounds';
 import type { LatLon } from '@bike/core/geo/distance';
+import type { DistanceRange } from '@bike/core/track/track';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useMemo, useState } from 'react';
@@ -33,6 +34,8 @@ interface TripMapProps {
   readonly trip: Trip;
   readonly digest: Digest;
   readonly playhead: Playhead;
+  /** The stretch that the charts are zoomed in on. */
+  readonly zoom: DistanceRange | null;
   readonly controls: ReactNode;
 }
 
@@ -40,7 +43,7 @@ interface TripMapProps {
 const VISIBLE_ERROR_PT = 1.5;
 const MEDIA_PIN_HEADROOM_PT = 40;
 
-export function TripMap({ trip, digest, playhead, controls }: TripMapProps): ReactElement {
+export function TripMap({ trip, digest, playhead, zoom, controls }: TripMapProps): ReactElement {
   const format = useFormat();
   const [colouring, setColouring] = useState<Colouring>('plain');
   const { line, onCameraSettled } = useLineForZoom(trip.id, digest.line);
@@ -50,16 +53,20 @@ export function TripMap({ trip, digest, playhead, controls }: TripMapProps): Rea
     () => (colouring === 'plain' ? null : shadingOf(digest.profile, colouring)),
     [digest, colouring],
   );
-  const lines = useRouteLines(line, shading, shades);
-  const fit = useMemo(() => boundsOf(digest.line), [digest]);
+  const stretch = useMemo(() => zoom && lineBetween(line, zoom.fromM, zoom.toM), [line, zoom]);
+  const lines = useRouteLines(line, shading, shades, stretch);
+  const fit = useMemo(
+    () => boundsOf(zoom ? lineBetween(digest.line, zoom.fromM, zoom.toM) : digest.line),
+    [digest, zoom],
+  );
+  const hasMedia = Boolean(useTripMedia(trip.id).data?.length);
   const moving = useMemo(() => movingDot(playhead, line), [playhead, line]);
   const pauses = useMemo(
-    () => pauseMarkers(digest.stops, format, (stop) => playhead.scrubTo(stop.distanceM)),
-    [digest, format, playhead],
+    () => pauseMarkers(digest.stops, format, (stop) => playhead.scrubTo(stop.distanceM), hasMedia),
+    [digest, format, playhead, hasMedia],
   );
   const waypoints = useMemo(() => waypointMarkers(trip.waypoints), [trip.waypoints]);
   const media = useMediaMarkers(trip);
-  const hasMedia = Boolean(useTripMedia(trip.id).data?.length);
   const write = (value: number): string =>
     colouring === 'gradient' ? format.percent(value) : format.speed(value, 0);
 

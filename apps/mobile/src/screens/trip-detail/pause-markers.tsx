@@ -16,11 +16,12 @@ const CLUSTER_RADIUS_PT = 72;
 /** A pin's width: its icon and padding, and each character of its words at their largest. */
 const PIN_PT = { frame: 36, character: 8 };
 
-/** Pauses with their durations. Those that crowd share a pin, which a press zooms in on. */
+/** Pauses with their durations. Those that crowd share a pin, which a press zooms in on. They hang where photos' pins stand. */
 export function pauseMarkers(
   stops: readonly Stop[],
   format: Format,
   onPress: (stop: Stop) => void,
+  hangs: boolean,
 ): MarkerSource {
   return clustered(stops.filter(isNoticeable), CLUSTER_RADIUS_PT, (members, zoomToSplit) => {
     const duration = format.duration(totalDurationS(members));
@@ -35,9 +36,9 @@ export function pauseMarkers(
     const characters = words.length + (members.length > 1 ? String(members.length).length : 0);
     return {
       label: `${what}, ${duration}`,
-      anchor: 'bottom',
+      anchor: hangs ? 'top' : 'bottom',
       size: { width: PIN_PT.frame + characters * PIN_PT.character, height: size.touch },
-      content: <PausePin words={words} count={members.length} wasInterrupted={wasInterrupted} />,
+      content: <PausePin {...{ words, wasInterrupted, hangs }} count={members.length} />,
       onPress: () => onPress(members[0]),
       zoomOnPress: zoomToSplit ?? undefined,
     };
@@ -48,15 +49,17 @@ function PausePin({
   words,
   count,
   wasInterrupted,
+  hangs,
 }: {
   words: string;
   count: number;
   wasInterrupted: boolean;
+  hangs: boolean;
 }): ReactElement {
   const { colors } = useTheme();
   const ground = { backgroundColor: colors.raised };
   return (
-    <View style={styles.pin}>
+    <View style={[styles.pin, hangs && styles.hanging]}>
       <View style={[styles.pill, ground]}>
         <View style={[styles.count, count > 1 && { backgroundColor: colors.warningFill }]}>
           <Icon
@@ -82,6 +85,7 @@ function PausePin({
 
 const styles = StyleSheet.create({
   pin: { minHeight: size.touch, paddingHorizontal: 4, alignItems: 'center', justifyContent: 'flex-end' },
+  hanging: { flexDirection: 'column-reverse' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
