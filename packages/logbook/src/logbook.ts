@@ -108,6 +108,8 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const guidance = createGuidance(context, { recording, follow, maps });
   const repair = createRepair(context);
   const garage = onDemand(async () => (await import('./garage/garage.ts')).openGarage(context, ports));
+  const segments = onDemand(async () => (await import('./segments/segments.ts')).createSegments(context));
+  const training = onDemand(async () => (await import('./training/training.ts')).createTraining(context));
   const reminders = watchServices(context, garage);
   return {
     ...{ garage, reminders },
@@ -127,9 +129,11 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     commutes: createCommutes(context),
     tours: async () => (await import('./tours/tours.ts')).createTours(context),
     manualRides: async () => (await import('./manual/manual.ts')).createManualRides(context, repair),
-    bestFact: async (id) => (await import('./facts/facts.ts')).bestFact(context, await trips.get(id)),
-    segments: onDemand(async () => (await import('./segments/segments.ts')).createSegments(context)),
-    training: onDemand(async () => (await import('./training/training.ts')).createTraining(context)),
+    async bestFact(id) {
+      const analysis = { segments: await segments(), training: await training() };
+      return (await import('./facts/facts.ts')).bestFact({ ...context, ...analysis }, await trips.get(id));
+    },
+    ...{ segments, training },
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.

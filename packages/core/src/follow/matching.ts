@@ -40,8 +40,7 @@ const BACKWARD_LEAP_FACTOR = 3;
 /** Two passes share a road when they are this close and within 45° of each other over this span. */
 const SHARED_ROAD = { offsetM: 20, disagreement: 0.15, spanM: 25 };
 const LEAST_BETWEEN_PASSES_M = 100;
-/** Of two legs of a hairpin that are about as near, the first wins. */
-const FARTHER_COST = 0.15;
+const STEPS_AHEAD = 4;
 
 /**
  * The rider's place after moving `stepM` from `fromM`. Only that stretch of the line is looked at, so crossings and
@@ -108,12 +107,12 @@ export function distanceToLineM(line: Line, index: LineIndex, position: LatLon):
   return distanceBetweenM(position, placeAt(line, nearest.alongM));
 }
 
-/** The nearest place on the edges that run between two distances along the line. */
-export function nearestBetween(line: Line, position: LatLon, fromM: number, toM: number): Match {
-  const window = { start: edgeAt(line, fromM), end: edgeAt(line, toM) + 1 };
+/** The place that best fits a position about `stepM` ahead of `fromM`. */
+export function nearestAhead(line: Line, position: LatLon, fromM: number, stepM: number): Match {
+  const window = { start: edgeAt(line, fromM), end: edgeAt(line, fromM + STEPS_AHEAD * stepM) + 1 };
   return cheapest(
     matchesOn(line, [window], position),
-    ({ offsetM, alongM }) => offsetM + FARTHER_COST * Math.abs(alongM - fromM),
+    ({ offsetM, alongM }) => offsetM + COST_PER_UNEXPECTED_METRE * Math.abs(alongM - fromM - stepM),
   );
 }
 

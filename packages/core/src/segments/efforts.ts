@@ -3,7 +3,8 @@ import { lengthOfM, lineSteps, placeAt, vertexSteps } from '../follow/line.ts';
 import type { Line } from '../follow/line.ts';
 import { indexSteps } from '../follow/line-index.ts';
 import type { LineIndex } from '../follow/line-index.ts';
-import { matchesWithin, nearestBetween } from '../follow/matching.ts';
+import { matchesWithin, nearestAhead } from '../follow/matching.ts';
+import { distanceBetweenM } from '../geo/distance.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { fractionalIndexOf, interpolate } from '../track/interpolation.ts';
 import type { Ride } from '../track/ride.ts';
@@ -29,6 +30,13 @@ export interface TimedLine extends Measured {
   readonly vertexM: readonly number[];
   readonly timeMs: Float64Array;
   readonly movingS: Float64Array;
+}
+
+/** Along the ride's line. */
+interface Passage {
+  readonly startM: number;
+  readonly endM: number;
+  readonly misfitM: number;
 }
 
 const VERTEX_SPACING_M = 20;
@@ -64,45 +72,47 @@ export function* effortSteps(ride: TimedLine, course: Course): Steps<Effort[]> {
   const lengthM = lengthOfM(road);
   const count = Math.ceil(lengthM / GATE_SPACING_M);
   const gates = Array.from({ length: count + 1 }, (_, gate) => placeAt(road, (lengthM * gate) / count));
-  const efforts: Effort[] = [];
-  let freeFromM = -Infinity;
+  const passages: Passage[] = [];
   for (const startM of count > 0 ? passesOf(ride, gates[0]) : []) {
-    // On a circuit, one lap begins where the last ended.
-    const endM = startM < freeFromM - END_WIDTH_M ? null : passGates(ride.line, gates, startM, lengthM);
-    const effort = endM === null ? null : timed(ride, startM, endM);
-    if (endM !== null && effort) {
-      efforts.push(effort);
-      freeFromM = endM;
-    }
+    const passage = passGates(ride.line, gates, startM, lengthM);
+    if (passage) passages.push(passage);
     yield;
   }
-  return efforts;
+  // The legs of a hairpin lie within a gate's width, so one passage can be found from several starts.
+  const best: Passage[] = [];
+  for (const passage of passages.sort((a, b) => a.misfitM - b.misfitM))
+    if (best.every((other) => overlapM(passage, other) <= END_WIDTH_M)) best.push(passage);
+  return best.sort((a, b) => a.startM - b.startM).flatMap((passage) => timed(ride, passage) ?? []);
 }
+
+const overlapM = (a: Passage, b: Passage): number => Math.min(a.endM, b.endM) - Math.max(a.startM, b.startM);
 
 /** The nearest place of each pass by a position. */
 function passesOf({ line, index }: TimedLine, position: LatLon): number[] {
   const passesM: number[] = [];
   const near = matchesWithin(line, index, position, END_WIDTH_M).sort((a, b) => a.offsetM - b.offsetM);
   for (const { alongM } of near)
-    if (passesM.every((m) => Math.abs(m - alongM) > 2 * END_WIDTH_M)) passesM.push(alongM);
+    if (passesM.every((m) => Math.abs(m - alongM) > END_WIDTH_M)) passesM.push(alongM);
   return passesM.sort((a, b) => a - b);
 }
 
-/** Where along the line the last gate is passed, if all are passed in order. */
-function passGates(line: Line, gates: readonly LatLon[], startM: number, lengthM: number): number | null {
+/** Null unless all gates are passed in order. */
+function passGates(line: Line, gates: readonly LatLon[], startM: number, lengthM: number): Passage | null {
   const last = gates.length - 1;
-  let [atM, strays] = [startM, 0];
+  let [atM, strays, misfitM] = [startM, 0, distanceBetweenM(placeAt(line, startM), gates[0])];
   for (let gate = 1; gate <= last; gate++) {
-    const { alongM, offsetM } = nearestBetween(line, gates[gate], atM, atM + 3 * GATE_SPACING_M);
+    const { alongM, offsetM } = nearestAhead(line, gates[gate], atM, lengthM / last);
     if (offsetM > (gate === last ? END_WIDTH_M : STRAYS.widthM)) return null;
     if (offsetM > GATE_WIDTH_M && ++strays > STRAYS.share * last) return null;
+    misfitM += offsetM + Math.abs(alongM - atM - lengthM / last);
     atM = alongM;
   }
-  return Math.abs(atM - startM - lengthM) <= LENGTH_NOISE.leastM + LENGTH_NOISE.share * lengthM ? atM : null;
+  const isAsLong = Math.abs(atM - startM - lengthM) <= LENGTH_NOISE.leastM + LENGTH_NOISE.share * lengthM;
+  return isAsLong ? { startM, endM: atM, misfitM } : null;
 }
 
 /** Null where the ride has a gap, or its clock went wrong. */
-function timed(ride: TimedLine, startM: number, endM: number): Effort | null {
+function timed(ride: TimedLine, { startM, endM }: Passage): Effort | null {
   const [first, last] = [startM, endM].map((m) => fractionalIndexOf(ride.line.alongM, m));
   if (ride.gaps.subarray(Math.floor(first), Math.ceil(last)).includes(1)) return null;
   const [fromM, toM] = [first, last].map((vertex) => interpolate(ride.vertexM, vertex));

@@ -1,6 +1,8 @@
 import type { Context } from '../context.ts';
 import { whyUncounted } from '../overview/counting.ts';
 import type { Trip } from '../trips/trip.ts';
+import { fastestOnCourse, powerRecord } from './effort-finders.ts';
+import type { Analysis } from './effort-finders.ts';
 import { fastestOnRoute, firstRide, milestone, newTown, record, rideOfWeek } from './finders.ts';
 
 /**
@@ -10,6 +12,8 @@ import { fastestOnRoute, firstRide, milestone, newTown, record, rideOfWeek } fro
 const FINDERS = [
   firstRide,
   record('all'),
+  fastestOnCourse,
+  powerRecord,
   fastestOnRoute,
   milestone,
   record('year'),
@@ -20,7 +24,7 @@ const FINDERS = [
 export type Fact = NonNullable<Awaited<ReturnType<(typeof FINDERS)[number]>>>;
 
 /** Null for a trip that is out of the totals. */
-export async function bestFact(context: Context, trip: Trip): Promise<Fact | null> {
+export async function bestFact(context: Context & Analysis, trip: Trip): Promise<Fact | null> {
   if (trip.deletedAtMs !== null || whyUncounted(trip)) return null;
   for (const find of FINDERS) {
     const fact = await find(context, trip);

@@ -97,6 +97,7 @@ export async function matchRide(needs: Needs, ride: ReachRow, near: CourseRow[],
 /** Times on some courses every ride that they have not seen. It reads only the tracks that come near, each once. */
 export async function matchCourses(needs: Needs, ids: readonly string[], pace: Pace): Promise<void> {
   const { db, trips, changes } = needs;
+  if (ids.length === 0) return;
   const last = await lastSeq(needs);
   const isOneOfThem = inArray(courses.id, [...ids]);
   const due = await db.read

@@ -63,6 +63,9 @@ export interface Segments {
   idle(): Promise<void>;
 }
 
+/** So few are timed while the screen waits, which gives a ride that was just saved its rank. */
+const RIDES_AT_ONCE = 5;
+
 export function createSegments(context: Context): Segments {
   const { db, trips, derived, newId, closing } = context;
   const shelf = openSegmentShelf(context.settings);
@@ -86,7 +89,7 @@ export function createSegments(context: Context): Segments {
 
   function catchUp(ids: readonly string[]): void {
     // What a full disk or closing leaves undone is taken up when it is next asked for.
-    if (ids.length > 0) background.runExclusive(() => matchCourses(context, ids, pace)).catch(() => undefined);
+    background.runExclusive(() => matchCourses(context, ids, pace)).catch(() => undefined);
   }
 
   async function reachOf(tripId: string): Promise<ReachRow | undefined> {
@@ -142,7 +145,10 @@ export function createSegments(context: Context): Segments {
       const { ride, near } = found;
       const last = await lastSeq(context);
       const shown = near.filter(({ id }) => shelf.find(id) || ride.climbCourseIds?.includes(id));
-      const behind = shown.filter(({ matchedToSeq }) => matchedToSeq < last).map(({ id }) => id);
+      const lagging = (least: number, most: number): string[] =>
+        shown.flatMap(({ id, matchedToSeq }) => (matchedToSeq <= last - least && matchedToSeq >= last - most ? [id] : []));
+      const behind = lagging(RIDES_AT_ONCE + 1, Infinity);
+      await matchCourses(context, lagging(1, RIDES_AT_ONCE), pace);
       const isRanked = tallyOf(await trips.get(tripId)) === 'road';
       const own = (await effortsOf(tripId)).filter(({ courseId }) => shown.some(({ id }) => id === courseId));
       const ranked = await Promise.all(

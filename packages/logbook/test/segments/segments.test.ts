@@ -52,9 +52,9 @@ test('a deleted ride leaves the ranking, a repaired one is timed afresh, and the
   const [first, second, third] = [await ride(device, 0), await ride(device, 1, { speedMps: 8 }), await ride(device, 2, { speedMps: 10 })];
   const id = await (await device.logbook.segments()).mark(first.id, STRETCH, 'Hill');
   assert.deepEqual(await timesOn(device, id), [200, 250, 400]);
-  await repair.apply(second.id, { type: 'cut', ranges: [{ start: 0, end: 20 }] });
-  await repair.apply(third.id, { type: 'cut', ranges: [{ start: 0, end: 200 }] });
-  await trips.delete([first.id]);
+  await repair.applyTo(second.id, { type: 'cut', ranges: [{ start: 0, end: 20 }] });
+  await repair.applyTo(third.id, { type: 'cut', ranges: [{ start: 0, end: 200 }] });
+  await trips.remove([first.id]);
   await trips.erase([first.id]);
   assert.deepEqual(await timesOn(device, id), [250]);
 });
@@ -71,7 +71,7 @@ test('a climb is found once, however its rides differ, and goes with the last of
   assert.equal(new Set(found.map(({ effort }) => effort.courseId)).size, 1);
 
   const erase = async (ids) => {
-    await device.logbook.trips.delete(ids);
+    await device.logbook.trips.remove(ids);
     await device.logbook.trips.erase(ids);
   };
   await erase([rides[0].id]);

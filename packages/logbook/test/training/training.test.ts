@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { readRouteFile } from '@bike/core/formats/read';
-import { bytesSource } from '@bike/core/formats/source';
+import { bytesSource } from '@bike/core/formats/packing/bytes';
 import { medianOf } from '@bike/core/math/median';
 import { nodeZlib } from '@bike/core/node/zlib';
 import { CORPUS_DIR, skipWithoutCorpus } from '@bike/core/testing/corpus';
@@ -61,7 +61,7 @@ test('fitness and records count a trainer ride, and neither a deleted ride nor a
   await training.thresholds.put([{ id: '2026-01-01', thresholdPowerW: 200, ...HEART }]);
   const indoor = await anHour(logbook, 0, { powerW: () => 200 }, { isIndoor: true });
   await anHour(logbook, 1, { powerW: () => 400 }, { inTotals: false });
-  await logbook.trips.delete([(await anHour(logbook, 1, { powerW: () => 500 })).id]);
+  await logbook.trips.remove([(await anHour(logbook, 1, { powerW: () => 500 })).id]);
   assert.ok(await training.hasSensorRides());
   assert.deepEqual(new Set((await training.powerCurve()).map(({ tripId }) => tripId)), new Set([indoor.id]));
   const [first, second] = await training.fitness({ from: '2026-06-13', to: '2026-06-14' });
