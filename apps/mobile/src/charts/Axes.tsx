@@ -24,7 +24,11 @@ export const Axes = memo(function Axes({ isOverTime }: { isOverTime: boolean }):
   const format = useFormat();
   const unit = isOverTime ? { inSi: 60, symbol: i18n.t('min') } : format.units.distance;
   const { startM = 0 } = profile;
-  const span = [startM / unit.inSi, (startM + profile.distanceM) / unit.inSi, Math.max(width / 80, 2)] as const;
+  const span = [
+    startM / unit.inSi,
+    (startM + profile.distanceM) / unit.inSi,
+    Math.max(width / 80, 2),
+  ] as const;
   const distances = ticks(...span);
   const decimals = clamp(Math.ceil(-Math.log10(tickStep(...span))), 0, 3) || 0;
 

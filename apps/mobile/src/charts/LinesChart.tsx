@@ -36,17 +36,29 @@ export function LinesChart({ label, lines, ticks, markedShare }: LinesChartProps
   const end = top.points.at(-1);
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
-      <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
         <GridLines scale={scale} />
         {width > 0 && (
           <Svg width={width} height={PLOT_HEIGHT + DOT_RADIUS} style={styles.lines}>
             {markedShare !== undefined && (
-              <Line x1={xOf(markedShare)} x2={xOf(markedShare)} y1={yOf(scale.top)} y2={PLOT_HEIGHT} stroke={colors.muted} strokeDasharray="2 3" />
+              <Line
+                x1={xOf(markedShare)}
+                x2={xOf(markedShare)}
+                y1={yOf(scale.top)}
+                y2={PLOT_HEIGHT}
+                stroke={colors.muted}
+                strokeDasharray="2 3"
+              />
             )}
             {lines.map((line) => (
               <Polyline
                 key={line.name}
-                points={line.points.map(([share, value]) => `${xOf(share).toFixed(1)},${yOf(value).toFixed(1)}`).join(' ')}
+                points={line.points
+                  .map(([share, value]) => `${xOf(share).toFixed(1)},${yOf(value).toFixed(1)}`)
+                  .join(' ')}
                 fill="none"
                 stroke={line.color}
                 strokeWidth={line.width}
@@ -59,7 +71,12 @@ export function LinesChart({ label, lines, ticks, markedShare }: LinesChartProps
         )}
         {width > 0 &&
           ticks.map((tick) => (
-            <Text key={tick.share} {...AXIS_LABEL} align="center" style={[styles.tick, { left: xOf(tick.share) - LABEL_PT / 2 }]}>
+            <Text
+              key={tick.share}
+              {...AXIS_LABEL}
+              align="center"
+              style={[styles.tick, { left: xOf(tick.share) - LABEL_PT / 2 }]}
+            >
               {tick.label}
             </Text>
           ))}

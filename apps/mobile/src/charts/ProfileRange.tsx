@@ -51,7 +51,11 @@ export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRange
           key={i}
           style={[
             styles.veil,
-            { left: xAt(plot, startM), width: xAt(plot, endM - startM), backgroundColor: selects === 'shown' ? colors.surface : colors.dangerSoft },
+            {
+              left: xAt(plot, startM),
+              width: xAt(plot, endM - startM),
+              backgroundColor: selects === 'shown' ? colors.surface : colors.dangerSoft,
+            },
           ]}
         />
       ))}

@@ -28,7 +28,10 @@ export function Sweep({ onMove, onSweep, children }: SweepProps): ReactElement {
     const lengthPt = Math.abs(xAt(plot, distanceM) - xAt(plot, startM));
     const swept = { fromM: Math.min(startM, distanceM), toM: Math.max(startM, distanceM) };
     const range = lengthPt >= SHORTEST_PT ? swept : null;
-    drag.current = lengthPt < farthestPt - WOBBLE_PT ? null : { startM, range, farthestPt: Math.max(farthestPt, lengthPt) };
+    drag.current =
+      lengthPt < farthestPt - WOBBLE_PT
+        ? null
+        : { startM, range, farthestPt: Math.max(farthestPt, lengthPt) };
     setShaded(drag.current?.range ?? null);
   }
 
@@ -39,12 +42,20 @@ export function Sweep({ onMove, onSweep, children }: SweepProps): ReactElement {
   }
 
   return (
-    <DragSurface onTouch={(startM) => (drag.current = { startM, farthestPt: 0, range: null })} onMove={move} onRelease={release}>
+    <DragSurface
+      onTouch={(startM) => (drag.current = { startM, farthestPt: 0, range: null })}
+      onMove={move}
+      onRelease={release}
+    >
       {shaded && (
         <View
           style={[
             styles.shade,
-            { left: xAt(plot, shaded.fromM), right: plot.width - xAt(plot, shaded.toM), backgroundColor: plot.color },
+            {
+              left: xAt(plot, shaded.fromM),
+              right: plot.width - xAt(plot, shaded.toM),
+              backgroundColor: plot.color,
+            },
           ]}
         />
       )}

@@ -24,8 +24,16 @@ interface DistanceSlider {
 }
 
 /** Lets a keyboard or a screen reader move what others drag along a chart. */
-export function sliderProps({ label, distanceM, startM = 0, totalM, spoken, onChange }: DistanceSlider): ViewProps {
-  const move = (steps: number): void => onChange(clamp(distanceM + (steps * totalM) / STEPS, startM, startM + totalM));
+export function sliderProps({
+  label,
+  distanceM,
+  startM = 0,
+  totalM,
+  spoken,
+  onChange,
+}: DistanceSlider): ViewProps {
+  const move = (steps: number): void =>
+    onChange(clamp(distanceM + (steps * totalM) / STEPS, startM, startM + totalM));
   return {
     accessible: true,
     tabIndex: 0,

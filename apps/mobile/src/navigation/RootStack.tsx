@@ -31,9 +31,13 @@ const Overview = lazyComponent(
   async () => (await import('../screens/overview/OverviewScreen')).OverviewScreen,
 );
 const Segment = lazyComponent(async () => (await import('../screens/segments/SegmentScreen')).SegmentScreen);
-const Segments = lazyComponent(async () => (await import('../screens/segments/SegmentsScreen')).SegmentsScreen);
+const Segments = lazyComponent(
+  async () => (await import('../screens/segments/SegmentsScreen')).SegmentsScreen,
+);
 const Fitness = lazyComponent(async () => (await import('../screens/training/FitnessScreen')).FitnessScreen);
-const Thresholds = lazyComponent(async () => (await import('../screens/training/ThresholdsScreen')).ThresholdsScreen);
+const Thresholds = lazyComponent(
+  async () => (await import('../screens/training/ThresholdsScreen')).ThresholdsScreen,
+);
 const Heatmap = lazyComponent(async () => (await import('../screens/overview/HeatmapScreen')).HeatmapScreen);
 const Settings = lazyComponent(
   async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen,
@@ -114,9 +118,17 @@ export const RootStack = createNativeStackNavigator({
       linking: 'overview',
     },
     Segments: { screen: Segments, options: () => ({ title: i18n.t('Segments') }), linking: 'segments' },
-    Segment: { screen: Segment, options: () => ({ title: i18n.t('Segment') }), linking: 'segments/:courseId' },
+    Segment: {
+      screen: Segment,
+      options: () => ({ title: i18n.t('Segment') }),
+      linking: 'segments/:courseId',
+    },
     Fitness: { screen: Fitness, options: () => ({ title: i18n.t('Fitness') }), linking: 'fitness' },
-    Thresholds: { screen: Thresholds, options: () => ({ title: i18n.t('Thresholds') }), linking: 'thresholds' },
+    Thresholds: {
+      screen: Thresholds,
+      options: () => ({ title: i18n.t('Thresholds') }),
+      linking: 'thresholds',
+    },
     Heatmap: { screen: Heatmap, options: () => ({ title: i18n.t('Heatmap') }), linking: 'overview/heatmap' },
     Settings: {
       screen: Settings,

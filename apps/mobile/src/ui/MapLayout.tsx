@@ -35,20 +35,38 @@ export function useDetailsWidth(): number | null {
 }
 
 /** A map that stays in view while the details scroll: above them on a phone, beside them on a wide screen. */
-export function MapLayout({ map, underMap, children, footer, mapShare = 0.36, collapses }: MapLayoutProps): ReactElement {
+export function MapLayout({
+  map,
+  underMap,
+  children,
+  footer,
+  mapShare = 0.36,
+  collapses,
+}: MapLayoutProps): ReactElement {
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const width = useDetailsWidth();
   const beside = width !== null;
   const fullHeight = Math.round(height * mapShare);
-  const { shown, drawn, onScroll } = useCollapse(fullHeight, collapses && !beside ? height * COLLAPSED_SHARE : fullHeight);
+  const { shown, drawn, onScroll } = useCollapse(
+    fullHeight,
+    collapses && !beside ? height * COLLAPSED_SHARE : fullHeight,
+  );
   if (map === null) return <Screen footer={footer}>{children}</Screen>;
   return (
     <View style={[styles.fill, beside && styles.beside, { backgroundColor: colors.fill }]}>
-      <View style={beside ? styles.fill : [collapses && styles.above, { height: shown, backgroundColor: colors.fill }]}>
+      <View
+        style={
+          beside ? styles.fill : [collapses && styles.above, { height: shown, backgroundColor: colors.fill }]
+        }
+      >
         <View style={beside ? styles.fill : { height: drawn }}>{map}</View>
         {underMap ? (
-          <ScrollView tabIndex={0} style={[styles.under, { backgroundColor: colors.background }]} contentContainerStyle={styles.padded}>
+          <ScrollView
+            tabIndex={0}
+            style={[styles.under, { backgroundColor: colors.background }]}
+            contentContainerStyle={styles.padded}
+          >
             {underMap}
           </ScrollView>
         ) : null}
@@ -71,7 +89,10 @@ export function useRoomUnderMap(): boolean {
 }
 
 /** The map's frame follows the finger. The map itself is resized once scrolling rests, since that draws it afresh. */
-function useCollapse(fullHeight: number, leastHeight: number): { shown: number; drawn: number; onScroll: (offset: number) => void } {
+function useCollapse(
+  fullHeight: number,
+  leastHeight: number,
+): { shown: number; drawn: number; onScroll: (offset: number) => void } {
   const room = Math.max(fullHeight - Math.round(leastHeight), 0);
   const [scrolled, setScrolled] = useState(0);
   const [rested, setRested] = useState(0);
@@ -90,7 +111,15 @@ function useCollapse(fullHeight: number, leastHeight: number): { shown: number; 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   beside: { flexDirection: 'row-reverse' },
-  above: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, overflow: 'hidden', justifyContent: 'center' },
+  above: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    overflow: 'hidden',
+    justifyContent: 'center',
+  },
   under: { flexGrow: 0, maxHeight: '54%' },
   padded: { padding: space.lg, paddingLeft: 0 },
 });

@@ -17,7 +17,13 @@ interface ScreenProps {
 }
 
 /** The body of a screen under its header. Children are stacked with even gaps. */
-export function Screen({ children, footer, scroll = true, headroom = 0, onScroll }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  footer,
+  scroll = true,
+  headroom = 0,
+  onScroll,
+}: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@bike/core/time/durations';
 import { TEST_NOW_MS } from '@bike/logbook/testing/clock';
 import { tripDraft } from '@bike/logbook/testing/device';
-import { declineEncryption, signIn, test } from './support/cloud';
+import { restoredElsewhere, test } from './support/cloud';
 import { expect } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { button, tripRows } from './support/locators';
@@ -15,22 +15,6 @@ const field = (page, name) => page.getByRole('textbox', { name });
 const km = (metres) => `${(metres / 1000).toFixed(1)} km`;
 
 test.beforeEach(({ page }) => page.clock.setSystemTime(TEST_NOW_MS));
-
-/** Backs everything up, and gives a second device that has restored it. */
-async function restoredElsewhere(page, browser, cloud, nowMs = TEST_NOW_MS) {
-  await signIn(page, cloud);
-  await button(page, 'Back up all').click();
-  await declineEncryption(page);
-  await expect(page.getByText(/backed up/i).first()).toBeVisible();
-  await page.goto('/');
-  await expect(tripRows(page).first()).toContainText('Synced');
-  const other = await (await browser.newContext()).newPage();
-  await other.clock.setSystemTime(nowMs);
-  await signIn(other, cloud);
-  await button(other, 'Restore').click();
-  await expect(other.getByText('1 trip restored')).toBeVisible();
-  return other;
-}
 
 test('a goal says how far behind the rider is, after a restart and a restore too', async ({
   page,

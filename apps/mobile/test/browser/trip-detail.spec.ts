@@ -46,6 +46,8 @@ test('Trip Detail shows the figures, and one scrubber and playback move the dot,
   const halfway = await dot.boundingBox();
   const { x, y, width } = await speed.boundingBox();
   await page.mouse.down();
+  // To and fro, since a drag in one direction zooms.
+  await page.mouse.move(x + 0.7 * width, y + 50, { steps: 4 });
   await page.mouse.move(x + width / 10, y + 50, { steps: 8 });
   await page.mouse.up();
   await expect.poll(() => metresOn(elevation)).toBeCloseTo(trip.distanceM / 10, -2.3);

@@ -31,7 +31,9 @@ export function* profileSteps({
   distancesM,
   heightsM,
   movingS,
-}: Pick<Survey, 'distancesM' | 'heightsM' | 'movingS'> & { readonly track: OptionalColumns }): Steps<Profile> {
+}: Pick<Survey, 'distancesM' | 'heightsM' | 'movingS'> & {
+  readonly track: OptionalColumns;
+}): Steps<Profile> {
   const distanceM = distancesM[distancesM.length - 1];
   const stepM = distanceM / (PROFILE_SAMPLES - 1);
   const elevM = heightsM && (yield* averaged(heightsM, distancesM, stepM));

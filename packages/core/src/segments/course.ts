@@ -24,7 +24,10 @@ export function trackOfCourse({ lat, lon }: Pick<RouteLine, 'lat' | 'lon'> | Cou
 
 export function* courseSteps({ track, distancesM }: Measured, { fromM, toM }: DistanceRange): Steps<Course> {
   const cut = trackOfCourse(lineBetween({ ...track, distancesM, errorM: 0 }, fromM, toM));
-  const kept = pickPoints(cut, yield* mostSignificantSteps(yield* significanceSteps(cut), MOST_COURSE_POINTS));
+  const kept = pickPoints(
+    cut,
+    yield* mostSignificantSteps(yield* significanceSteps(cut), MOST_COURSE_POINTS),
+  );
   const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
   return { lat: Array.from(kept.lat, toMetre), lon: Array.from(kept.lon, toMetre) };
 }

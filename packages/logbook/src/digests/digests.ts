@@ -32,7 +32,11 @@ export interface Digests {
 
 export function createDigests(context: Context): Digests {
   const { db, derived, clock } = context;
-  let kept: { readonly tripId: string; readonly survey: Promise<Survey>; readonly cancel: () => void } | null = null;
+  let kept: {
+    readonly tripId: string;
+    readonly survey: Promise<Survey>;
+    readonly cancel: () => void;
+  } | null = null;
 
   async function readSurvey(tripId: string): Promise<Survey> {
     const pace = pacer();
@@ -61,9 +65,13 @@ export function createDigests(context: Context): Digests {
     },
     async timeProfile(tripId) {
       const survey = await readSurvey(tripId);
-      return finishPaced(profileSteps({ ...survey, distancesM: survey.movingS ?? survey.distancesM }), pacer());
+      return finishPaced(
+        profileSteps({ ...survey, distancesM: survey.movingS ?? survey.distancesM }),
+        pacer(),
+      );
     },
-    fineLine: async (tripId) => finishPaced(routeLineSteps(await readSurvey(tripId), FINE_LINE_POINTS), pacer()),
+    fineLine: async (tripId) =>
+      finishPaced(routeLineSteps(await readSurvey(tripId), FINE_LINE_POINTS), pacer()),
     async stretch(tripId, range) {
       const { stretchSteps } = await import('@bike/core/digest/stretch');
       return finishPaced(stretchSteps(await keptSurvey(tripId), range), pacer());

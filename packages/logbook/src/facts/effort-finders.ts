@@ -15,13 +15,16 @@ const LEAST_ATTEMPTS = 3;
 const NAMED_DURATIONS_S = [3600, 1200, 300, 60];
 
 /** It does not wait for a segment or climb that older rides are still to be timed on. */
-export const fastestOnCourse: Finder<{ kind: 'fastest-on-segment'; name: string | null; attempts: number }> = async (
-  { segments },
-  { id },
-) => {
+export const fastestOnCourse: Finder<{
+  kind: 'fastest-on-segment';
+  name: string | null;
+  attempts: number;
+}> = async ({ segments }, { id }) => {
   const ride = await segments.ofTrip(id);
   const climbs = ride.climbs.flatMap(({ effort }) => (effort ? [{ ...effort, name: null }] : []));
-  const won = [...ride.segments, ...climbs].find(({ rank, attempts }) => rank === 1 && attempts >= LEAST_ATTEMPTS);
+  const won = [...ride.segments, ...climbs].find(
+    ({ rank, attempts }) => rank === 1 && attempts >= LEAST_ATTEMPTS,
+  );
   return won ? { kind: 'fastest-on-segment', name: won.name, attempts: won.attempts } : null;
 };
 

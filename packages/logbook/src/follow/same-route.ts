@@ -39,7 +39,9 @@ export async function findSameRoute(
   if (filed.every(({ ride }) => ride.id === tripId)) return null;
   const timesS = comparableTimesS(await splitsOfRides(context, filed));
   const timed = filed.flatMap(({ ride }, i) => (timesS[i] === null ? [] : [{ ride, timeS: timesS[i] }]));
-  const habit = habitOf(timed.sort((a, b) => b.ride.startedAtMs - a.ride.startedAtMs).map(({ timeS }) => timeS));
+  const habit = habitOf(
+    timed.sort((a, b) => b.ride.startedAtMs - a.ride.startedAtMs).map(({ timeS }) => timeS),
+  );
   const rides = timed
     .sort((a, b) => a.timeS - b.timeS || a.ride.startedAtMs - b.ride.startedAtMs)
     .map(({ ride, timeS }) => ({

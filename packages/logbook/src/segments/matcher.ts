@@ -27,7 +27,11 @@ const isNear = ({ cells }: Pick<ReachRow, 'cells'>, { road }: CourseRow): boolea
   comesNear(new Uint32Array(cells.slice().buffer), road);
 
 export async function coursesNear({ db }: Needs, ride: ReachRow): Promise<CourseRow[]> {
-  const inBand = between(courses.startLat, ride.south - REACH_LEEWAY_DEGREES, ride.north + REACH_LEEWAY_DEGREES);
+  const inBand = between(
+    courses.startLat,
+    ride.south - REACH_LEEWAY_DEGREES,
+    ride.north + REACH_LEEWAY_DEGREES,
+  );
   return (await db.read.select().from(courses).where(inBand)).filter((course) => isNear(ride, course));
 }
 
@@ -45,14 +49,20 @@ async function timeOn(line: TimedLine | null, due: readonly CourseRow[], pace: P
 }
 
 /** A ride or a course may have been erased since it was read. False if the ride was. */
-async function store(tx: Transaction, ride: ReachRow, due: readonly CourseRow[], timed: Timed[]): Promise<boolean> {
+async function store(
+  tx: Transaction,
+  ride: ReachRow,
+  due: readonly CourseRow[],
+  timed: Timed[],
+): Promise<boolean> {
   const { seq, tripId } = ride;
   if (!(await tx.select({ seq: rideReaches.seq }).from(rideReaches).where(eq(rideReaches.seq, seq)).get()))
     return false;
   for (const { id } of due) {
     if (!(await tx.select({ id: courses.id }).from(courses).where(eq(courses.id, id)).get())) continue;
     await tx.delete(efforts).where(and(eq(efforts.tripId, tripId), eq(efforts.courseId, id)));
-    for (const effort of timed) if (effort.courseId === id) await tx.insert(efforts).values({ ...effort, tripId });
+    for (const effort of timed)
+      if (effort.courseId === id) await tx.insert(efforts).values({ ...effort, tripId });
   }
   return true;
 }
@@ -116,7 +126,7 @@ export async function matchCourses(needs: Needs, ids: readonly string[], pace: P
       .set({ matchedToSeq })
       .where(and(isOneOfThem, lt(courses.matchedToSeq, matchedToSeq)));
   let announcedAtMs = performance.now();
-  for (let seq = Math.min(...due.map(({ matchedToSeq }) => matchedToSeq)); seq < last; ) {
+  for (let seq = Math.min(...due.map(({ matchedToSeq }) => matchedToSeq)); seq < last;) {
     const rides = await db.read
       .select()
       .from(rideReaches)

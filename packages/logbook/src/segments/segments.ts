@@ -82,7 +82,10 @@ export function createSegments(context: Context): Segments {
       for (const { id } of rows) if (!shelf.find(id)) await tx.delete(courses).where(eq(courses.id, id));
       for (const { id, lengthM, gradient, road } of segments)
         if (!rows.some((row) => row.id === id))
-          await tx.insert(courses).values({ id, lengthM, gradient, road, startLat: road.lat[0] }).onConflictDoNothing();
+          await tx
+            .insert(courses)
+            .values({ id, lengthM, gradient, road, startLat: road.lat[0] })
+            .onConflictDoNothing();
     });
     mirrored = segments;
   }
@@ -106,7 +109,8 @@ export function createSegments(context: Context): Segments {
     if (!ride) return null;
     const near = await coursesNear(context, ride);
     const isFiled =
-      ride.climbs.length === 0 || ride.climbCourseIds?.every((id) => !id || near.some((each) => each.id === id));
+      ride.climbs.length === 0 ||
+      ride.climbCourseIds?.every((id) => !id || near.some((each) => each.id === id));
     const timedIds = new Set((await effortsOf(tripId)).map(({ courseId }) => courseId));
     const isTimed = near.every(
       ({ id, foundOnTripId, matchedToSeq }) => foundOnTripId || matchedToSeq >= ride.seq || timedIds.has(id),
@@ -146,7 +150,9 @@ export function createSegments(context: Context): Segments {
       const last = await lastSeq(context);
       const shown = near.filter(({ id }) => shelf.find(id) || ride.climbCourseIds?.includes(id));
       const lagging = (least: number, most: number): string[] =>
-        shown.flatMap(({ id, matchedToSeq }) => (matchedToSeq <= last - least && matchedToSeq >= last - most ? [id] : []));
+        shown.flatMap(({ id, matchedToSeq }) =>
+          matchedToSeq <= last - least && matchedToSeq >= last - most ? [id] : [],
+        );
       const behind = lagging(RIDES_AT_ONCE + 1, Infinity);
       await matchCourses(context, lagging(1, RIDES_AT_ONCE), pace);
       const isRanked = tallyOf(await trips.get(tripId)) === 'road';
@@ -154,7 +160,11 @@ export function createSegments(context: Context): Segments {
       const ranked = await Promise.all(
         own.map(async (effort) => {
           const standing = await standingOn(db.read, effort.courseId, effort.timeS);
-          return { ...effort, ...standing, rank: isRanked && !behind.includes(effort.courseId) ? standing.rank : null };
+          return {
+            ...effort,
+            ...standing,
+            rank: isRanked && !behind.includes(effort.courseId) ? standing.rank : null,
+          };
         }),
       );
       catchUp(behind);

@@ -25,4 +25,5 @@ const schema = z.object({
   road: z.object({ lat: degrees(90), lon: degrees(180) }).refine(({ lat, lon }) => lat.length === lon.length),
 });
 
-export const openSegmentShelf = (settings: Settings): Shelf<Segment> => openShelf(settings, 'segments', schema);
+export const openSegmentShelf = (settings: Settings): Shelf<Segment> =>
+  openShelf(settings, 'segments', schema);

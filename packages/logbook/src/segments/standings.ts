@@ -24,7 +24,11 @@ const isRankedOn = (courseId: string): SQL | undefined =>
   and(eq(efforts.courseId, courseId), eq(trips.id, efforts.tripId), isKept, isCounted, isOutdoors);
 
 /** With the place that a time has among the attempts, by the whole seconds that riders see. */
-export async function standingOn(db: Reader, courseId: string, timeS = 0): Promise<Standing & { rank: number }> {
+export async function standingOn(
+  db: Reader,
+  courseId: string,
+  timeS = 0,
+): Promise<Standing & { rank: number }> {
   const [standing] = await db
     .select({
       attempts: count(),
@@ -37,7 +41,12 @@ export async function standingOn(db: Reader, courseId: string, timeS = 0): Promi
   return standing;
 }
 
-export function attemptsOn(db: Reader, courseId: string, order: 'fastest' | 'latest', limit: number): Promise<Attempt[]> {
+export function attemptsOn(
+  db: Reader,
+  courseId: string,
+  order: 'fastest' | 'latest',
+  limit: number,
+): Promise<Attempt[]> {
   const { tripId, fromM, timeS } = efforts;
   return db
     .select({ tripId, fromM, timeS, startedAtMs: trips.startedAtMs, timeZone: trips.timeZone })

@@ -93,7 +93,12 @@ export function createTraining({ db, settings, derived, trips: tripStore }: Cont
     async hasSensorRides() {
       const isExerted = or(gt(heartRateS, 0), gt(powerS, 0));
       const rides = db.read.select({ id: trips.id }).from(rideTraining).crossJoin(trips);
-      return Boolean(await rides.where(and(isItsTrip, isExerted, countsWithin())).limit(1).get());
+      return Boolean(
+        await rides
+          .where(and(isItsTrip, isExerted, countsWithin()))
+          .limit(1)
+          .get(),
+      );
     },
     async ofTrip(tripId) {
       const stored = await storedOf(tripId);

@@ -11,7 +11,12 @@ const STRETCH = { fromM: 1000, toM: 3000 };
 const land = (m) => 300 + 0.06 * Math.min(Math.max(m - 1000, 0), 2000);
 
 const ride = ({ logbook }, day, options = {}, fields = {}) =>
-  logbook.trips.add(tripDraft({ ...fields, ride: hillRide({ startMs: RIDE_START_MS + day * DAY_MS, seed: day + 1, ...options }) }));
+  logbook.trips.add(
+    tripDraft({
+      ...fields,
+      ride: hillRide({ startMs: RIDE_START_MS + day * DAY_MS, seed: day + 1, ...options }),
+    }),
+  );
 
 /** What a screen shows once the background is done. */
 async function settled({ logbook }, read) {
@@ -42,14 +47,25 @@ test('a segment ranks past and future rides, and reads only the tracks that come
   await device.relaunch();
   const later = await ride(device, 5, { speedMps: 10 });
   const { segments } = await settled(device, (all) => all.ofTrip(later.id));
-  assert.deepEqual(segments.map(({ name, rank, attempts }) => [name, rank, attempts]), [['Mill hill', 1, 3]]);
-  assert.deepEqual(await device.logbook.bestFact(later.id), { kind: 'fastest-on-segment', name: 'Mill hill', attempts: 3 });
+  assert.deepEqual(
+    segments.map(({ name, rank, attempts }) => [name, rank, attempts]),
+    [['Mill hill', 1, 3]],
+  );
+  assert.deepEqual(await device.logbook.bestFact(later.id), {
+    kind: 'fastest-on-segment',
+    name: 'Mill hill',
+    attempts: 3,
+  });
 });
 
 test('a deleted ride leaves the ranking, a repaired one is timed afresh, and the segment outlives its ride', async (t) => {
   const device = await openDevice(t);
   const { trips, repair } = device.logbook;
-  const [first, second, third] = [await ride(device, 0), await ride(device, 1, { speedMps: 8 }), await ride(device, 2, { speedMps: 10 })];
+  const [first, second, third] = [
+    await ride(device, 0),
+    await ride(device, 1, { speedMps: 8 }),
+    await ride(device, 2, { speedMps: 10 }),
+  ];
   const id = await (await device.logbook.segments()).mark(first.id, STRETCH, 'Hill');
   assert.deepEqual(await timesOn(device, id), [200, 250, 400]);
   await repair.applyTo(second.id, { type: 'cut', ranges: [{ start: 0, end: 20 }] });
@@ -67,7 +83,14 @@ test('a climb is found once, however its rides differ, and goes with the last of
   const climbsOf = async ({ id }) => (await settled(device, (segments) => segments.ofTrip(id))).climbs;
   const found = [];
   for (const trip of rides) found.push(...(await climbsOf(trip)));
-  assert.deepEqual(found.map(({ effort }) => [effort.rank, effort.attempts]), [[2, 3], [1, 3], [3, 3]]);
+  assert.deepEqual(
+    found.map(({ effort }) => [effort.rank, effort.attempts]),
+    [
+      [2, 3],
+      [1, 3],
+      [3, 3],
+    ],
+  );
   assert.equal(new Set(found.map(({ effort }) => effort.courseId)).size, 1);
 
   const erase = async (ids) => {

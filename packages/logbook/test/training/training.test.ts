@@ -18,15 +18,26 @@ const near = (actual, expected, tolerance) =>
 /** An hour. Each of `sensors` gives its value at a second. */
 function anHour({ trips }, day, sensors, fields = {}, options = {}) {
   const { track, pauses } = generateRide({ points: 3600, startMs: RIDE_START_MS + day * DAY_MS, ...options });
-  const columns = Object.entries(sensors).map(([name, at]) => [name, Float64Array.from({ length: 3600 }, (_, s) => at(s))]);
-  return trips.add(tripDraft({ ...fields, ride: { pauses, track: { ...track, ...Object.fromEntries(columns) } } }));
+  const columns = Object.entries(sensors).map(([name, at]) => [
+    name,
+    Float64Array.from({ length: 3600 }, (_, s) => at(s)),
+  ]);
+  return trips.add(
+    tripDraft({ ...fields, ride: { pauses, track: { ...track, ...Object.fromEntries(columns) } } }),
+  );
 }
 
 test('an hour at the threshold is a load of 100, and a later threshold leaves it so', async (t) => {
   const { logbook } = await openDevice(t);
   const training = await logbook.training();
   const stops = [{ atPoint: 1000, seconds: 1800 }];
-  const old = await anHour(logbook, 0, { powerW: () => 200, heartRateBpm: (s) => (s < 600 ? 110 : 160) }, {}, { stops });
+  const old = await anHour(
+    logbook,
+    0,
+    { powerW: () => 200, heartRateBpm: (s) => (s < 600 ? 110 : 160) },
+    {},
+    { stops },
+  );
   assert.equal((await training.ofTrip(old.id)).load, null);
   await training.thresholds.put([{ id: '2026-07-01', thresholdPowerW: 200, ...HEART }]);
   await training.thresholds.put([{ id: '2026-08-01', thresholdPowerW: 400, ...HEART }]);
@@ -75,7 +86,8 @@ test('the totals of real rides agree with their devices’', { skip: skipWithout
   const training = await logbook.training();
   const { files } = JSON.parse(readFileSync(join(CORPUS_DIR, '../sensors/device-totals.json'), 'utf8'));
   const errors = { heartRate: [], cadence: [], power: [], work: [], normalized: [], load: [], bests: [] };
-  const note = (list, ours, theirs, isShare = true) => theirs && list.push(Math.abs(ours - theirs) / (isShare ? theirs : 1));
+  const note = (list, ours, theirs, isShare = true) =>
+    theirs && list.push(Math.abs(ours - theirs) / (isShare ? theirs : 1));
   for (const [name, { ftp, device, recomputed }] of Object.entries(files)) {
     const bytes = readFileSync(join(CORPUS_DIR, 'files', name));
     const { track } = await readRouteFile(bytesSource(bytes), { zlib: nodeZlib, workout: true });
@@ -90,7 +102,15 @@ test('the totals of real rides agree with their devices’', { skip: skipWithout
     note(errors.load, load?.value, device.trainingStressScore);
     for (const { durationS, powerW } of bests) note(errors.bests, powerW, recomputed.bestPower?.[durationS]);
   }
-  const limits = { heartRate: 1, cadence: 2, power: 0.02, work: 0.02, normalized: 0.03, load: 0.05, bests: 0.02 };
+  const limits = {
+    heartRate: 1,
+    cadence: 2,
+    power: 0.02,
+    work: 0.02,
+    normalized: 0.03,
+    load: 0.05,
+    bests: 0.02,
+  };
   for (const [name, list] of Object.entries(errors)) {
     const [median, worst] = [medianOf(Float64Array.from(list)), Math.max(...list)];
     t.diagnostic(`${name}: median ${median.toFixed(4)}, worst ${worst.toFixed(4)} of ${list.length}`);

@@ -43,7 +43,12 @@ function Ranking({ route }: { route: SameRoute }): ReactElement {
     <Section title={i18n.t('Same route')}>
       <Row icon={isPodium(rank, rides.length) ? Trophy : Repeat} title={summaryOf(route)} />
       {habit && (
-        <Row icon={Timer} title={i18n.t('Usual time')} subtitle={wordTrend(habit, format)} value={format.clock(habit.usualS)} />
+        <Row
+          icon={Timer}
+          title={i18n.t('Usual time')}
+          subtitle={wordTrend(habit, format)}
+          value={format.clock(habit.usualS)}
+        />
       )}
       <Row
         icon={Ghost}

@@ -43,7 +43,8 @@ export function leadOf(aheadS: number): Phrase {
 
 export function summaryOf({ rides: { length: count }, rank }: SameRoute): string {
   // Nobody wants to hear that it was their 196th fastest.
-  if (rank === null || rank > Math.max(NAMED_PLACES, count / 10)) return i18n.t('{count, plural, one {Ridden once} other {Ridden # times}}', { count });
+  if (rank === null || rank > Math.max(NAMED_PLACES, count / 10))
+    return i18n.t('{count, plural, one {Ridden once} other {Ridden # times}}', { count });
   return i18n.t(
     'Ridden {count, plural, one {once} other {# times}}; this was your {rank, selectordinal, =1 {fastest} one {#st fastest} two {#nd fastest} few {#rd fastest} other {#th fastest}}',
     { count, rank },

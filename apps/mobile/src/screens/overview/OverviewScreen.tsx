@@ -17,6 +17,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/states';
 import { space } from '../../ui/theme';
 import { useLayout } from '../../ui/use-layout';
+import { AnalysisLinks } from '../training/AnalysisLinks';
 import { ActiveFilter, FilterButton } from './Filter';
 import { Goals } from './Goals';
 import { HeatmapView } from './HeatmapView';
@@ -71,6 +72,7 @@ export function OverviewScreen({ route }: StaticScreenProps<PeriodParams>): Reac
         )}
       </View>
       {period ? <PeriodSections period={period} /> : <QueryFallback query={query} />}
+      {period && <AnalysisLinks />}
     </>
   );
   return wide ? (

@@ -13,7 +13,7 @@ import { radius, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { barLabel, totalsLabel } from './labels';
 import { lookOfMeasure, measureOptions } from './measures';
-import { AXIS_LABEL, GridLines, PLOT_HEIGHT, scaleTo, ValueAxis } from './ValueAxis';
+import { AXIS_LABEL, GridLines, PLOT_HEIGHT, scaleTo, ValueAxis } from '../../charts/ValueAxis';
 
 const MOST_BARS_WITH_VALUES = 7;
 /** More bars than this keep their width, and scroll. */

@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { totalsLabel } from './labels';
-import { AXIS_LABEL } from './ValueAxis';
+import { AXIS_LABEL } from '../../charts/ValueAxis';
 
 /** A day's disc, in points on a month's page, and as a share of its cell in a year's. */
 const DISC_PT = { least: 22, most: 36 };

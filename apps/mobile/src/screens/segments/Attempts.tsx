@@ -22,19 +22,29 @@ export function Attempts({ report, tripId }: { report: CourseReport; tripId?: st
   const { data } = useLogbookQuery({
     key: ['attempts', report.id, order, limit],
     topics: SEGMENT_TOPICS,
-    read: async (logbook) => ({ order, attempts: await (await logbook.segments()).attempts(report.id, order, limit) }),
+    read: async (logbook) => ({
+      order,
+      attempts: await (await logbook.segments()).attempts(report.id, order, limit),
+    }),
     keepPrevious: true,
   });
   const { attempts = [], order: shownOrder } = data ?? {};
-  const placeOf = (timeS: number): number => 1 + attempts.findIndex((each) => Math.round(each.timeS) === Math.round(timeS));
+  const placeOf = (timeS: number): number =>
+    1 + attempts.findIndex((each) => Math.round(each.timeS) === Math.round(timeS));
   const orders = [
     { value: 'fastest', label: i18n.t('Fastest') },
     { value: 'latest', label: i18n.t('Latest') },
   ] as const;
   return (
     <Section
-      title={i18n.t('{count, plural, =0 {Not ridden yet} one {Ridden once} other {Ridden # times}}', { count: report.attempts })}
-      action={report.attempts > 1 && <SegmentedControl label={i18n.t('Order')} options={orders} value={order} onChange={setOrder} />}
+      title={i18n.t('{count, plural, =0 {Not ridden yet} one {Ridden once} other {Ridden # times}}', {
+        count: report.attempts,
+      })}
+      action={
+        report.attempts > 1 && (
+          <SegmentedControl label={i18n.t('Order')} options={orders} value={order} onChange={setOrder} />
+        )
+      }
       footer={i18n.t('Stops on the way count towards the time.')}
     >
       {report.isMatching && <Row busy title={i18n.t('Looking through your rides…')} />}
@@ -54,7 +64,9 @@ export function Attempts({ report, tripId }: { report: CourseReport; tripId?: st
           onPress={() => navigation.dispatch(StackActions.push('TripDetail', { tripId: attempt.tripId }))}
         />
       ))}
-      {report.attempts > limit && <Row tone="accent" title={i18n.t('Show more rides')} onPress={() => setLimit(limit + PAGE)} />}
+      {report.attempts > limit && (
+        <Row tone="accent" title={i18n.t('Show more rides')} onPress={() => setLimit(limit + PAGE)} />
+      )}
     </Section>
   );
 }

@@ -32,7 +32,9 @@ import { useNameSegment } from './use-name-segment';
 import { wordCategory, wordSlope, wordTrend } from './wording';
 
 /** A segment or a climb. `tripId` is the ride that the rider came from. */
-export function SegmentScreen({ route }: StaticScreenProps<{ courseId: string; tripId?: string }>): ReactElement {
+export function SegmentScreen({
+  route,
+}: StaticScreenProps<{ courseId: string; tripId?: string }>): ReactElement {
   const { courseId, tripId } = route.params;
   const navigation = useNavigation();
   const query = useLogbookQuery({
@@ -42,7 +44,9 @@ export function SegmentScreen({ route }: StaticScreenProps<{ courseId: string; t
   });
   const isClimb = query.data?.name === null;
   useLayoutEffect(() => {
-    navigation.setOptions({ title: isClimb ? i18n.t({ id: 'Climb (a hill)', message: 'Climb' }) : i18n.t('Segment') });
+    navigation.setOptions({
+      title: isClimb ? i18n.t({ id: 'Climb (a hill)', message: 'Climb' }) : i18n.t('Segment'),
+    });
   }, [navigation, isClimb]);
 
   if (query.data) return <Segment report={query.data} tripId={tripId} />;
@@ -69,10 +73,21 @@ function Segment({ report, tripId }: { report: CourseReport; tripId?: string }):
         </Text>
         <FigureGrid>
           <Figure label={i18n.t('Best time')} value={format.parts.clock(bestS)} />
-          {habit && <Figure label={i18n.t('Usual time')} value={format.parts.clock(habit.usualS)} note={wordTrend(habit, format)} />}
+          {habit && (
+            <Figure
+              label={i18n.t('Usual time')}
+              value={format.parts.clock(habit.usualS)}
+              note={wordTrend(habit, format)}
+            />
+          )}
           <Figure size="small" label={i18n.t('Distance')} value={format.parts.distance(lengthM, 2)} />
           {gradient !== null && (
-            <Figure size="small" label={i18n.t('Gradient')} value={format.parts.percent(gradient, 1)} note={category ?? undefined} />
+            <Figure
+              size="small"
+              label={i18n.t('Gradient')}
+              value={format.parts.percent(gradient, 1)}
+              note={category ?? undefined}
+            />
           )}
         </FigureGrid>
       </Section>
@@ -111,9 +126,13 @@ function Actions({ report: { id, name } }: { report: CourseReport }): ReactEleme
       <Row
         icon={Pencil}
         title={name === null ? i18n.t('Save as segment') : i18n.t('Rename')}
-        onPress={() => nameSegment({ initialValue: name ?? '', save: (segments, typed) => segments.rename(id, typed) })}
+        onPress={() =>
+          nameSegment({ initialValue: name ?? '', save: (segments, typed) => segments.rename(id, typed) })
+        }
       />
-      {name !== null && <Row icon={Trash} tone="danger" title={i18n.t('Delete segment')} onPress={remove.run} />}
+      {name !== null && (
+        <Row icon={Trash} tone="danger" title={i18n.t('Delete segment')} onPress={remove.run} />
+      )}
     </Section>
   );
 }

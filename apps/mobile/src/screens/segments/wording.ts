@@ -5,9 +5,14 @@ import type { RankedEffort } from '@bike/logbook/segments/segments';
 import { i18n } from '@bike/messages/i18n';
 import type { Format } from '../../ui/use-format';
 
-export function wordSlope({ lengthM, gradient }: { lengthM: number; gradient: number | null }, format: Format): string {
+export function wordSlope(
+  { lengthM, gradient }: { lengthM: number; gradient: number | null },
+  format: Format,
+): string {
   const length = format.distance(lengthM);
-  return gradient === null ? length : i18n.t('{length} at {gradient}', { length, gradient: format.percent(gradient, 1) });
+  return gradient === null
+    ? length
+    : i18n.t('{length} at {gradient}', { length, gradient: format.percent(gradient, 1) });
 }
 
 export function wordCategory(climb: Pick<Climb, 'lengthM' | 'gradient'>): string | null {

@@ -21,8 +21,17 @@ export function AnalysisLinks(): ReactElement | null {
   if (!data?.hasSensors && !data?.hasSegments) return null;
   return (
     <Section>
-      {data.hasSensors && <Row icon={HeartPulse} title={i18n.t('Fitness')} chevron onPress={() => navigation.navigate('Fitness')} />}
-      {data.hasSegments && <Row icon={Flag} title={i18n.t('Segments')} chevron onPress={() => navigation.navigate('Segments')} />}
+      {data.hasSensors && (
+        <Row
+          icon={HeartPulse}
+          title={i18n.t('Fitness')}
+          chevron
+          onPress={() => navigation.navigate('Fitness')}
+        />
+      )}
+      {data.hasSegments && (
+        <Row icon={Flag} title={i18n.t('Segments')} chevron onPress={() => navigation.navigate('Segments')} />
+      )}
     </Section>
   );
 }

@@ -23,7 +23,8 @@ import { useToday, useTrainingQuery } from './queries';
 const SPANS_IN_MONTHS = [3, 6, 12];
 const DAYS_A_MONTH = 30.4;
 
-const wordSpan = (count: number): string => i18n.t('{count, plural, one {# month} other {# months}}', { count });
+const wordSpan = (count: number): string =>
+  i18n.t('{count, plural, one {# month} other {# months}}', { count });
 
 export function FitnessScreen(_: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();
@@ -59,7 +60,12 @@ export function FitnessScreen(_: StaticScreenProps<undefined>): ReactElement {
         </Section>
       )}
       {data && data.records.length > 1 && (
-        <PowerCurve title={i18n.t('Power curve')} label={wordSpan(months)} bests={data.bests} records={data.records} />
+        <PowerCurve
+          title={i18n.t('Power curve')}
+          label={wordSpan(months)}
+          bests={data.bests}
+          records={data.records}
+        />
       )}
     </Screen>
   );
@@ -69,16 +75,24 @@ function Fitness({ days }: { days: readonly FitnessDay[] }): ReactElement {
   const format = useFormat();
   const { dark, colors } = useTheme();
   const shareOf = (index: number): number => index / (days.length - 1);
-  const pointsOf = (key: 'fitness' | 'fatigue'): ChartLine['points'] => days.map((day, i) => [shareOf(i), day[key]]);
+  const pointsOf = (key: 'fitness' | 'fatigue'): ChartLine['points'] =>
+    days.map((day, i) => [shareOf(i), day[key]]);
   const lines = [
-    { name: i18n.t('Fatigue'), color: SERIES.cadenceRpm.color[dark ? 'dark' : 'light'], width: 1, points: pointsOf('fatigue') },
+    {
+      name: i18n.t('Fatigue'),
+      color: SERIES.cadenceRpm.color[dark ? 'dark' : 'light'],
+      width: 1,
+      points: pointsOf('fatigue'),
+    },
     { name: i18n.t('Fitness'), color: colors.graphic, width: 2.5, points: pointsOf('fitness') },
   ];
   const [fitness, fatigue] = lines.map(({ points }) => Math.round(points[points.length - 1][1])).reverse();
   return (
     <Section
       padded
-      footer={i18n.t('Fitness is your training load over six weeks, and fatigue over one. Form is the difference: above 0 you are fresh.')}
+      footer={i18n.t(
+        'Fitness is your training load over six weeks, and fatigue over one. Form is the difference: above 0 you are fresh.',
+      )}
     >
       <FigureGrid columns={3}>
         <Figure label={i18n.t('Fitness')} value={format.parts.number(fitness)} />

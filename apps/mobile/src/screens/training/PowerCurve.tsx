@@ -26,7 +26,8 @@ export function PowerCurve({ title, label, bests, records }: PowerCurveProps): R
   const { dark, colors } = useTheme();
   const durationsS = [...bests, ...records].map(({ durationS }) => durationS);
   const [shortestS, longestS] = [Math.min(...durationsS), Math.max(...durationsS)];
-  const shareOf = (durationS: number): number => Math.log(durationS / shortestS) / Math.log(longestS / shortestS) || 0;
+  const shareOf = (durationS: number): number =>
+    Math.log(durationS / shortestS) / Math.log(longestS / shortestS) || 0;
   const pointsOf = (all: readonly PowerBest[]): ChartLine['points'] =>
     all.map(({ durationS, powerW }) => [shareOf(durationS), powerW]);
   const lines = [
@@ -34,7 +35,9 @@ export function PowerCurve({ title, label, bests, records }: PowerCurveProps): R
     { name: label, color: SERIES.powerW.color[dark ? 'dark' : 'light'], width: 2.5, points: pointsOf(bests) },
   ].filter(({ points }) => points.length > 0);
   const namedS = NAMED_S.filter((durationS) => durationsS.includes(durationS));
-  const [ownW, recordW] = [bests, records].map((all) => new Map(all.map((best) => [best.durationS, best.powerW])));
+  const [ownW, recordW] = [bests, records].map(
+    (all) => new Map(all.map((best) => [best.durationS, best.powerW])),
+  );
 
   function noteOf(durationS: number): string | undefined {
     const record = recordW.get(durationS);

@@ -37,7 +37,9 @@ export function RideTraining({ tripId }: { tripId: string }): ReactElement | nul
             />
           )}
         </FigureGrid>
-        {heartRateZones && <ZoneBars series="heartRateBpm" title={i18n.t('Heart rate zones')} zones={heartRateZones} />}
+        {heartRateZones && (
+          <ZoneBars series="heartRateBpm" title={i18n.t('Heart rate zones')} zones={heartRateZones} />
+        )}
         {powerZones && <ZoneBars series="powerW" title={i18n.t('Power zones')} zones={powerZones} />}
       </Section>
       {lacksThreshold && (
@@ -58,5 +60,7 @@ export function RideTraining({ tripId }: { tripId: string }): ReactElement | nul
 
 function RideBests({ bests }: { bests: readonly PowerBest[] }): ReactElement {
   const { data: records = [] } = useTrainingQuery(['power-curve'], (training) => training.powerCurve());
-  return <PowerCurve title={i18n.t('Power bests')} label={i18n.t('This ride')} bests={bests} records={records} />;
+  return (
+    <PowerCurve title={i18n.t('Power bests')} label={i18n.t('This ride')} bests={bests} records={records} />
+  );
 }

@@ -68,11 +68,19 @@ function Form({ today, current, suggested, history }: FormProps): ReactElement {
   const textOf = (field: Field): string => typed[field] ?? String(current[field] ?? '');
   const save = useAction(async () => {
     if (FIELDS.some((field) => errorOf(field, textOf(field)))) return setShowsErrors(true);
-    const [thresholdPowerW, maxHeartRateBpm, restingHeartRateBpm] = FIELDS.map((field) => Number(textOf(field)));
+    const [thresholdPowerW, maxHeartRateBpm, restingHeartRateBpm] = FIELDS.map((field) =>
+      Number(textOf(field)),
+    );
     await (
       await logbook.training()
     ).thresholds.put([
-      { id: today, thresholdPowerW: thresholdPowerW || null, maxHeartRateBpm: maxHeartRateBpm || null, restingHeartRateBpm, isWoman },
+      {
+        id: today,
+        thresholdPowerW: thresholdPowerW || null,
+        maxHeartRateBpm: maxHeartRateBpm || null,
+        restingHeartRateBpm,
+        isWoman,
+      },
     ]);
     navigation.goBack();
   });
@@ -138,7 +146,13 @@ function History({ history }: Pick<FormProps, 'history'>): ReactElement {
             key={id}
             title={i18n.t('From {date}', { date })}
             subtitle={values.filter(Boolean).join(' · ')}
-            trailing={<IconButton icon={Trash} label={i18n.t('Delete the values from {date}', { date })} onPress={() => remove.run(id)} />}
+            trailing={
+              <IconButton
+                icon={Trash}
+                label={i18n.t('Delete the values from {date}', { date })}
+                onPress={() => remove.run(id)}
+              />
+            }
           />
         );
       })}

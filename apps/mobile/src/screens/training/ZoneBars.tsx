@@ -10,7 +10,15 @@ import { useFormat } from '../../ui/use-format';
 
 const CELL = { variant: 'callout', color: 'secondary', maxFontSizeMultiplier: 1.3 } as const;
 
-export function ZoneBars({ title, series, zones }: { title: string; series: ChartSeries; zones: Zones }): ReactElement {
+export function ZoneBars({
+  title,
+  series,
+  zones,
+}: {
+  title: string;
+  series: ChartSeries;
+  zones: Zones;
+}): ReactElement {
   const format = useFormat();
   const color = SERIES[series].color[useTheme().dark ? 'dark' : 'light'];
   const { starts, seconds } = zones;
@@ -30,7 +38,11 @@ export function ZoneBars({ title, series, zones }: { title: string; series: Char
           key={zone}
           accessible
           role="group"
-          aria-label={i18n.t('Zone {zone}, {range}: {time}', { zone: zone + 1, range: rangeOf(zone), time: format.clock(zoneS) })}
+          aria-label={i18n.t('Zone {zone}, {range}: {time}', {
+            zone: zone + 1,
+            range: rangeOf(zone),
+            time: format.clock(zoneS),
+          })}
           style={styles.row}
         >
           <Text {...CELL} color="text" weight="600">
@@ -43,7 +55,11 @@ export function ZoneBars({ title, series, zones }: { title: string; series: Char
             <View
               style={[
                 styles.bar,
-                { width: `${(100 * zoneS) / longestS}%`, backgroundColor: color, opacity: 0.4 + (0.6 * zone) / starts.length },
+                {
+                  width: `${(100 * zoneS) / longestS}%`,
+                  backgroundColor: color,
+                  opacity: 0.4 + (0.6 * zone) / starts.length,
+                },
               ]}
             />
           </View>

@@ -35,7 +35,11 @@ interface ChartsProps {
 
 const MAIN_SERIES: readonly ChartSeries[] = ['elevM', 'speedMps'];
 const SENSOR_HEIGHT = 80;
-const AVERAGES = { heartRateBpm: 'avgHeartRateBpm', cadenceRpm: 'avgCadenceRpm', powerW: 'avgPowerW' } as const;
+const AVERAGES = {
+  heartRateBpm: 'avgHeartRateBpm',
+  cadenceRpm: 'avgCadenceRpm',
+  powerW: 'avgPowerW',
+} as const;
 
 /** A chart for each series that the trip has, all moved by one scrubber. A drag one way across any zooms all. */
 export function Charts({ trip, profile, playhead, zoom, onZoom }: ChartsProps): ReactElement | null {
@@ -87,7 +91,9 @@ export function Charts({ trip, profile, playhead, zoom, onZoom }: ChartsProps): 
             size="small"
             icon={ZoomIn}
             label={i18n.t('Zoom in')}
-            onPress={() => zoomOn(present.at(-1), { fromM: profile.distanceM / 3, toM: (2 * profile.distanceM) / 3 })}
+            onPress={() =>
+              zoomOn(present.at(-1), { fromM: profile.distanceM / 3, toM: (2 * profile.distanceM) / 3 })
+            }
           />
         </View>
       )}
@@ -146,7 +152,8 @@ export function useOverall(trip: Trip, profile: Profile, series: ChartSeries, fo
     const { write } = SERIES[series];
     if (series === 'elevM') return i18n.t('{value} highest', { value: write(trip.maxElevM, format) });
     // A file without times has no totals.
-    const average = series === 'speedMps' ? trip.avgSpeedMps : (totals?.[AVERAGES[series]] ?? averageOf(profile, series));
+    const average =
+      series === 'speedMps' ? trip.avgSpeedMps : (totals?.[AVERAGES[series]] ?? averageOf(profile, series));
     return i18n.t('{value} average', { value: write(average, format) });
   }, [series, trip, profile, format, totals]);
 }

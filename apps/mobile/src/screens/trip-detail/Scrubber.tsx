@@ -51,7 +51,9 @@ function Position({ playhead, label, series }: ScrubberProps): ReactElement {
         onChange: playhead.scrubTo,
       })}
     >
-      {distanceM !== null && (distanceM === shownM || profile.startM === undefined) && <ProfileMarker distanceM={shownM} />}
+      {distanceM !== null && (distanceM === shownM || profile.startM === undefined) && (
+        <ProfileMarker distanceM={shownM} />
+      )}
     </View>
   );
 }

@@ -51,8 +51,17 @@ export function StretchCard({ trip, profile, zoom, stretch, onZoom }: StretchCar
     ...(sensors ? [sensors.avgHeartRateBpm, sensors.avgCadenceRpm, sensors.avgPowerW] : []),
   ];
   return (
-    <View role="region" aria-label={i18n.t('Stretch')} style={[styles.card, { borderColor: colors.separator }]}>
-      <ProfileChart profile={profile} series={profile.elevM ? 'elevM' : 'speedMps'} height={size.touch} axes={false}>
+    <View
+      role="region"
+      aria-label={i18n.t('Stretch')}
+      style={[styles.card, { borderColor: colors.separator }]}
+    >
+      <ProfileChart
+        profile={profile}
+        series={profile.elevM ? 'elevM' : 'speedMps'}
+        height={size.touch}
+        axes={false}
+      >
         <ProfileRange
           range={zoom}
           selects="shown"
@@ -63,7 +72,14 @@ export function StretchCard({ trip, profile, zoom, stretch, onZoom }: StretchCar
         {figures.map((figure) => figure && <Figure key={figure.label} size="small" {...figure} />)}
       </FigureGrid>
       <View style={styles.actions}>
-        <Button variant="secondary" size="small" icon={ZoomOut} style={styles.action} label={i18n.t('Zoom out')} onPress={() => onZoom(null)} />
+        <Button
+          variant="secondary"
+          size="small"
+          icon={ZoomOut}
+          style={styles.action}
+          label={i18n.t('Zoom out')}
+          onPress={() => onZoom(null)}
+        />
         {trip.hasPlaces && !trip.isIndoor && (
           <Button
             variant="secondary"
@@ -71,7 +87,9 @@ export function StretchCard({ trip, profile, zoom, stretch, onZoom }: StretchCar
             icon={Flag}
             style={styles.action}
             label={i18n.t('Save as segment')}
-            onPress={() => nameSegment({ save: (segments, name) => segments.mark(trip.id, zoom, name), thenOpen: true })}
+            onPress={() =>
+              nameSegment({ save: (segments, name) => segments.mark(trip.id, zoom, name), thenOpen: true })
+            }
           />
         )}
       </View>

@@ -29,7 +29,15 @@ export function TimeCharts({ trip }: { trip: Trip }): ReactElement | null {
   );
 }
 
-function TimeChart({ trip, profile, series }: { trip: Trip; profile: Profile; series: ChartSeries }): ReactElement {
+function TimeChart({
+  trip,
+  profile,
+  series,
+}: {
+  trip: Trip;
+  profile: Profile;
+  series: ChartSeries;
+}): ReactElement {
   const overall = useOverall(trip, profile, series, useFormat());
   return (
     <TitledChart

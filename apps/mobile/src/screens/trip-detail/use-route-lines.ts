@@ -20,7 +20,10 @@ export function useRouteLines(
   return useMemo(() => {
     const route = { id: 'route', paths, ...style };
     if (stretch && !shading)
-      return [{ ...route, opacity: FADED, casing: false }, { ...route, id: 'stretch', paths: exactPathsOf(stretch) }];
+      return [
+        { ...route, opacity: FADED, casing: false },
+        { ...route, id: 'stretch', paths: exactPathsOf(stretch) },
+      ];
     if (!shading) return [route];
     const { width } = style;
     return [

@@ -1,5 +1,7 @@
+import { TEST_NOW_MS } from '@bike/logbook/testing/clock';
 import { startTestServer } from '@bike/server/testing/test-server';
 import { expect, test as base } from './fixtures';
+import { button, tripRows } from './locators';
 
 export const EMAIL = 'rider@example.com';
 
@@ -35,3 +37,19 @@ export async function signIn(page, cloud) {
 /** Answers the offer that comes before the first backup. */
 export const declineEncryption = (page) =>
   page.getByRole('button', { name: /^Back up without encryption/ }).click();
+
+/** Backs everything up, and gives a second device that has restored it. */
+export async function restoredElsewhere(page, browser, cloud, nowMs = TEST_NOW_MS) {
+  await signIn(page, cloud);
+  await button(page, 'Back up all').click();
+  await declineEncryption(page);
+  await expect(page.getByText(/backed up/i).first()).toBeVisible();
+  await page.goto('/');
+  await expect(tripRows(page).first()).toContainText('Synced');
+  const other = await (await browser.newContext()).newPage();
+  await other.clock.setSystemTime(nowMs);
+  await signIn(other, cloud);
+  await button(other, 'Restore').click();
+  await expect(other.getByText(/^\d+ trips? restored/)).toBeVisible();
+  return other;
+}

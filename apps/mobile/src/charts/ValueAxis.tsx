@@ -1,9 +1,9 @@
 import { nice, ticks } from 'd3-array';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
-import { space, useTheme } from '../../ui/theme';
-import { useFormat } from '../../ui/use-format';
+import { Text } from '../ui/Text';
+import { space, useTheme } from '../ui/theme';
+import { useFormat } from '../ui/use-format';
 
 export const PLOT_HEIGHT = 170;
 /** Room at the top of the plot for the tallest bar's value. */
