@@ -46,10 +46,9 @@ export function createSpeechQueue(
   const ageMs = ({ sinceMs }: Entry): number => Math.abs(clock.nowMs() - sinceMs);
 
   function keepMoving(): void {
-    if (speaking) {
-      if (ageMs(speaking) >= LONGEST_SPEECH_MS) speaking.control.abort();
-      return;
-    }
+    if (speaking && ageMs(speaking) < LONGEST_SPEECH_MS) return;
+    speaking?.control.abort();
+    speaking = null;
     waiting = waiting
       .filter((entry) => ageMs(entry) <= 1000 * entry.keepsS)
       .sort((a, b) => a.keepsS - b.keepsS);
@@ -60,14 +59,14 @@ export function createSpeechQueue(
   async function speak(entry: Entry): Promise<void> {
     const control = new AbortController();
     speaking = { ...entry, control, sinceMs: clock.nowMs() };
-    const cancel = clock.after(LONGEST_SPEECH_MS, () => control.abort());
+    const cancel = clock.after(LONGEST_SPEECH_MS, keepMoving);
     try {
       await say(entry.announcement, control.signal);
     } catch {
       // The next one may fare better.
     }
     cancel();
-    speaking = null;
+    if (speaking?.control === control) speaking = null;
     keepMoving();
   }
 

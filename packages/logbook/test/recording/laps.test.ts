@@ -40,9 +40,12 @@ test('pressed laps outlast a kill and a clock that is set, and a double press is
       [2, 1500],
     ],
   );
-  const { laps } = await finish(device);
+  const { id, laps } = await finish(device);
   secondsOf(laps).forEach((seconds, i) => assertNear(seconds, [100, 1500, 50][i], 1));
   assert.equal(laps.length, 3);
+  const { exports, imports } = device.logbook;
+  const { draft } = await imports.preview((await exports.exportTrip(id, 'fit')).file);
+  assert.deepEqual(secondsOf(draft.laps), secondsOf(laps));
 });
 
 test('laps by distance end at that very distance, however the fixes are batched, and count from a press', async (t) => {
