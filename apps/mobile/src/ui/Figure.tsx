@@ -10,7 +10,6 @@ const SIZES = {
   small: { number: 'heading', unit: 'footnote' },
   regular: { number: 'title', unit: 'callout' },
   large: { number: 'display', unit: 'headline' },
-  hero: { number: 'hero', unit: 'heading' },
 } as const;
 
 interface AmountProps {

@@ -14,7 +14,6 @@ export interface TextProps extends NativeTextProps {
 
 /** Type that is large already grows less, as the systems' own titles do. */
 export const MAX_SCALE: Partial<Record<TextVariant, number>> = {
-  hero: 1.1,
   display: 1.3,
   title: 1.5,
   heading: 1.7,

@@ -17,7 +17,6 @@ export const size = {
 } as const;
 
 export const typeScale = {
-  hero: { fontSize: 88, lineHeight: 96, fontWeight: '700', letterSpacing: -2 },
   display: { fontSize: 40, lineHeight: 46, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.4 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.2 },

@@ -47,7 +47,7 @@ export function RecordScreen(): ReactElement {
   const [isSaving, showMap] = useBatterySaving(isRiding);
   const wantsMap = !isRiding || (paging.page.hasMap && !ride.isIndoor);
   const isMapShown = wantsMap && !isSaving;
-  const [isMapLarge, setMapLarge] = useLargeMap(isRiding && isMapShown && !paging.page.climb);
+  const [isMapLarge, setMapLarge] = useLargeMap(isRiding && isMapShown, paging.page.climb !== undefined);
   const [wantsLock, setWantsLock] = useState(false);
   const isLocked = wantsLock && isFocused && isRiding && ride.state !== 'stopping';
   useLapToast(ride);

@@ -8,10 +8,13 @@ import { useDirections } from '../guidance/use-directions';
 const ROOMY_HEIGHT = 760;
 
 /** Whether a ride's map takes the room of most figures. Until the rider chooses, it does where it must. */
-export function useLargeMap(isRiding: boolean): [isLarge: boolean, setLarge: (isLarge: boolean) => void] {
+export function useLargeMap(
+  isRiding: boolean,
+  isClimbing: boolean,
+): [isLarge: boolean, setLarge: (isLarge: boolean) => void] {
   const [chosen, choose] = useState<boolean | null>(null);
   const isLed = [useFollowing(), useDirections('homeward')].some(Boolean);
   const isShort = useWindowDimensions().height < ROOMY_HEIGHT;
-  const isLarge = useDetailsWidth() === null && isRiding && (chosen ?? (isLed && isShort));
+  const isLarge = useDetailsWidth() === null && isRiding && (chosen ?? (isLed && isShort && !isClimbing));
   return [isLarge, choose];
 }

@@ -126,5 +126,9 @@ export const notifications = {
   requestPermissionsAsync: async () => ask('notices'),
   scheduleNotificationAsync: async (request) => void phone.scheduled.set(request.identifier, request),
   cancelScheduledNotificationAsync: async (id) => void phone.scheduled.delete(id),
-  dismissNotificationAsync: async (id) => void phone.showing.delete(id),
+  async dismissNotificationAsync(id) {
+    phone.showing.delete(id);
+    // One without a delay was shown at once.
+    if (!phone.scheduled.get(id)?.trigger.seconds) phone.scheduled.delete(id);
+  },
 };

@@ -13,9 +13,9 @@ export interface Cell extends Size {
 }
 
 /** In ems of the system's bold type, with a little to spare. */
-const EMS = { digit: 0.66, mark: 0.36, letter: 0.62, percent: 1 };
+const EMS = { digit: 0.64, mark: 0.36, letter: 0.62, percent: 1 };
 /** As of "24.3 km/h", whose unit counts for more at a small size. */
-const USUAL_EMS = { first: 3.1, other: 3.8 };
+const USUAL_EMS = { first: 3, other: 3.8 };
 export const LINE_EMS = 1.12;
 export const MARGIN_PT = 4;
 /** How much taller the first figure's row is than another. */
