@@ -31,7 +31,7 @@ test('a goal says how far behind the rider is, after a restart and a restore too
   await field(sheet, 'Target (km)').fill('300');
   await button(sheet, 'Save').click();
 
-  const goal = `300.0 km a month, ${km(distanceM)} done, ${km(300_000 - distanceM)} to go, ${km(160_000 - distanceM)} behind`;
+  const goal = `300 km a month, ${km(160_000 - distanceM)} behind, ${km(distanceM)} done, ${km(300_000 - distanceM)} to go`;
   await expect(button(page, goal)).toBeVisible();
   await expectAccessibleInBothThemes(page);
   await page.reload();
@@ -42,7 +42,7 @@ test('a goal says how far behind the rider is, after a restart and a restore too
   await button(other, goal).click();
   await field(other, 'Target (km)').fill('1,5');
   await button(other, 'Save').click();
-  await row(other, /^1\.5 km a month.*Reached$/).click();
+  await row(other, /^1\.5 km a month, Reached/).click();
   await button(other, 'Remove goal').click();
   await expect(other.getByRole('heading', { name: 'Goals' })).toBeHidden();
   await other.context().close();
@@ -64,13 +64,13 @@ test('a due part greets the rider on Trips, after a restart and a restore too', 
   await button(page, 'Add a part').click();
   await button(page, 'Chain').click();
   await field(page, /^Fitted/).fill('2026-06-01');
-  await field(page, /^Wear/).fill('2999');
+  await field(page, /^Starting/).fill('2999');
   await button(page, 'Save').click();
-  await expect(row(page, /^Chain, 3,00\d km since 1 Jun 2026, Due$/)).toBeVisible();
+  await expect(row(page, /^Chain, Due, 3,00\d km since 1 Jun 2026$/)).toBeVisible();
   await button(page, 'Add a part').click();
   await button(page, 'Tubeless sealant').click();
   await button(page, 'Save').click();
-  await expect(row(page, /^Tubeless sealant.*Due on 17 Oct 2026$/)).toBeVisible();
+  await expect(row(page, /^Tubeless sealant, Due on 17 Oct 2026/)).toBeVisible();
   await expectAccessibleInBothThemes(page);
   await page.goto('/');
   await expect(row(page, /^Service is due\s*Chain · Gravel$/)).toBeVisible();
@@ -80,11 +80,11 @@ test('a due part greets the rider on Trips, after a restart and a restore too', 
   await row(other, /^Service is due for 2 parts/).click();
   await row(other, /^Chain/).click();
   await button(other, 'Serviced or replaced today').click();
-  await expect(row(other, /^Chain, 0\.0 km.*Due in 3,000 km$/)).toBeVisible();
+  await expect(row(other, /^Chain, Due in 3,000 km, 0\.0 km/)).toBeVisible();
 
   await test.step('a retired bike reminds of nothing, and is not offered', async () => {
     await other.getByRole('switch', { name: 'Retired' }).click();
-    await expect(row(other, /^Tubeless sealant.*2026$/)).toBeVisible();
+    await expect(row(other, /^Tubeless sealant, 0\.0 km/)).toBeVisible();
     await other.goto(`/trips/${trip.id}`);
     await row(other, 'Bike, Gravel').click();
     await radio(other, 'No bike').click();

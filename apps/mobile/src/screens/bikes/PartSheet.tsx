@@ -93,7 +93,8 @@ export function PartSheet({ bike, part, onClose }: PartSheetProps): ReactElement
       <TextField {...field('since')} label={i18n.t('Fitted or last serviced (year-month-day)')} />
       <TextField
         {...field('extra')}
-        label={i18n.t('Wear that no trip here holds ({symbol})', { symbol })}
+        label={i18n.t('Starting distance ({symbol})', { symbol })}
+        hint={i18n.t('Wear that is not among your trips.')}
         inputMode="decimal"
       />
     </FormSheet>

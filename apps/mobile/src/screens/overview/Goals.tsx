@@ -55,9 +55,15 @@ function GoalRow({
   elapsed,
   onPress,
 }: GoalProgress & { onPress: () => void }): ReactElement {
-  const { show } = lookOfMeasure(goal.measure, useFormat());
+  const format = useFormat();
+  const { show, unit } = lookOfMeasure(goal.measure, format);
+  const isWholeDistance =
+    goal.measure === 'distanceM' && Math.round((goal.target / unit.inSi) * 10) % 10 === 0;
   const isOpen = state !== 'reached' && state !== 'missed';
-  const values = { span: goal.span, target: show(goal.target) };
+  const values = {
+    span: goal.span,
+    target: isWholeDistance ? format.distance(goal.target, 0) : show(goal.target),
+  };
   return (
     <MeterRow
       title={

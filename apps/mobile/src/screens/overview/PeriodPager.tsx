@@ -57,7 +57,13 @@ export function PeriodPager({
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: size.touch },
+  pager: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    minHeight: size.touch,
+  },
   buttons: { flexDirection: 'row', gap: space.sm, marginLeft: 'auto' },
   title: { flexGrow: 1, flexBasis: 100, paddingLeft: space.xs },
 });

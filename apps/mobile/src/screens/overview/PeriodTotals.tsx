@@ -32,7 +32,7 @@ export function PeriodTotals({
       footer={
         previous
           ? i18n.t(
-              '{span, select, week {Compared with the same point of last week: {days}.} month {Compared with the same point of last month: {days}.} year {Compared with the same point of last year: {days}.} other {Compared with {days}.}}',
+              '{span, select, week {Compared with the same point of last week.} month {Compared with the same point of last month.} year {Compared with the same point of last year.} other {Compared with {days}.}}',
               { span: from <= today && today <= to ? span : 'whole', days: rangeLabel(previous, format) },
             )
           : undefined
