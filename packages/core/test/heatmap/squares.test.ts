@@ -18,7 +18,7 @@ test('a square is the map tile of zoom 14', () => {
   assert.deepEqual(squaresOf(lineOf([[52.5163, 13.3777]])), [8800 * 2 ** 14 + 5373]);
 });
 
-test('a line visits an unbroken chain of squares, among them those of all points along it', () => {
+test('a line visits an unbroken chain of squares, among them those of all points along it', async () => {
   const offset = fc.integer({ min: -500, max: 500 }).map((n) => n / 10_007);
   const property = fc.property(offset, offset, offset, offset, (a, b, c, d) => {
     const at = (share) => [a + (c - a) * share, 13 + b + (d - b) * share];
@@ -31,7 +31,7 @@ test('a line visits an unbroken chain of squares, among them those of all points
     const spread = (part) => new Set(squares.map(part)).size;
     assert.equal(squares.length, spread((s) => s >> 14) + spread((s) => s % 2 ** 14) - 1);
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('a gap, a flight and the date line add no squares between', () => {

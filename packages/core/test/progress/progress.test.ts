@@ -24,7 +24,7 @@ test('a month’s days stand under their weekdays', () => {
   assert.equal(weeksOfMonth(monthAround('2026-02-10'), 0).length, 4);
 });
 
-test('the Eddington number meets its definition, and just so many more days raise it', () => {
+test('the Eddington number meets its definition, and just so many more days raise it', async () => {
   const property = fc.property(
     fc.array(fc.integer({ min: 0, max: 30_000 }), { size: 'medium' }),
     (dailyM) => {
@@ -35,7 +35,7 @@ test('the Eddington number meets its definition, and just so many more days rais
       assert.deepEqual([after(daysToNext - 1), after(daysToNext)], [number, number + 1]);
     },
   );
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
 
 test('a goal is behind only by the days that are over, and ahead only beyond today’s share', () => {

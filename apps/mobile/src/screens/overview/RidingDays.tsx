@@ -163,6 +163,7 @@ function SmallMonth({ month, today, weekStart, ridden, sizeOf, onPress }: MonthP
 /** One path for a month's dots is far quicker to draw than a circle each. */
 function dot(column: number, row: number, exactRadius: number): string {
   const r = Number(exactRadius.toFixed(2));
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- an SVG path
   return `M${column + 0.5} ${row + 0.5}m${-r} 0a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 }
 
