@@ -47,9 +47,12 @@ export async function emulateSensor(page, name, channels) {
 
   const prompts = await page.context().newCDPSession(page);
   await prompts.send('DeviceAccess.enable');
+  // A prompt is reported again as its list changes, and a second answer crashes the browser.
+  let answeredId;
   prompts.on('DeviceAccess.deviceRequestPrompted', ({ id, devices }) => {
-    if (devices.length > 0)
-      prompts.send('DeviceAccess.selectPrompt', { id, deviceId: devices[0].id }).catch(() => undefined);
+    if (devices.length === 0 || id === answeredId) return;
+    answeredId = id;
+    void prompts.send('DeviceAccess.selectPrompt', { id, deviceId: devices[0].id });
   });
 
   // No command sends a notification, but reading a characteristic fires the same event.
