@@ -100,5 +100,5 @@ test('without GPS a trainer records an indoor ride, and a radar shows at the edg
   await button(page, 'Stop').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Power', exact: true })).toBeVisible();
-  await expect(page.getByText(/Indoor/).first()).toBeVisible();
+  await expect(page.getByText(/–.* · Indoor/)).toBeVisible();
 });
