@@ -11,6 +11,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
 import { useLayout } from '../../ui/use-layout';
+import { IndoorStart } from '../sensors/IndoorStart';
 
 /** A press puts another button under the finger, which the second half of a double tap must not hit. */
 const REST_MS = 400;
@@ -49,6 +50,7 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
             onPress={() => run(() => recording.start({ demo: true }))}
           />
         )}
+        <IndoorStart />
         <Button
           label={i18n.t('Start')}
           icon={Play}

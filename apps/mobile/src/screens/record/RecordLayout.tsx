@@ -11,6 +11,8 @@ interface RecordLayoutProps {
   turn: ReactNode;
   /** Null gives the figures the whole screen. */
   map: ReactNode;
+  /** Down the right side of everything. */
+  edge: ReactNode;
   status: ReactNode;
   controls: ReactNode;
   /** They keep their room. */
@@ -22,7 +24,7 @@ const MIN_MAP_SHARE = 0.2;
 
 /** The figures take the room that they need and the map the rest. State and controls never scroll away. */
 export function RecordLayout(props: RecordLayoutProps): ReactElement {
-  const { isHeaderless, turn, map, status, controls, hidesControls, children } = props;
+  const { isHeaderless, turn, map, edge, status, controls, hidesControls, children } = props;
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -35,33 +37,37 @@ export function RecordLayout(props: RecordLayoutProps): ReactElement {
       : { width: panelWidth + insets.left, paddingLeft: insets.left };
   const ground = { backgroundColor: colors.surface, paddingTop: isHeaderless ? insets.top : 0 };
   return (
-    <View style={[styles.fill, panelWidth !== null && styles.beside, ground]}>
-      <View style={map ? [styles.fill, { minHeight: height * MIN_MAP_SHARE }] : null}>
-        {turn}
-        {map}
-      </View>
-      <PanelWidth value={panelWidth}>
-        <View style={panel}>
-          {status}
-          <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
-            {children}
-          </ScrollView>
-          <View
-            style={[
-              styles.controls,
-              { paddingBottom: Math.max(insets.bottom, space.md), opacity: hidesControls ? 0 : 1 },
-            ]}
-          >
-            {controls}
-          </View>
+    <View style={styles.withEdge}>
+      <View style={[styles.fill, panelWidth !== null && styles.beside, ground]}>
+        <View style={map ? [styles.fill, { minHeight: height * MIN_MAP_SHARE }] : null}>
+          {turn}
+          {map}
         </View>
-      </PanelWidth>
+        <PanelWidth value={panelWidth}>
+          <View style={panel}>
+            {status}
+            <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
+              {children}
+            </ScrollView>
+            <View
+              style={[
+                styles.controls,
+                { paddingBottom: Math.max(insets.bottom, space.md), opacity: hidesControls ? 0 : 1 },
+              ]}
+            >
+              {controls}
+            </View>
+          </View>
+        </PanelWidth>
+      </View>
+      {edge}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  withEdge: { flex: 1, flexDirection: 'row' },
   beside: { flexDirection: 'row-reverse' },
   shrinks: { flexShrink: 1 },
   figures: {

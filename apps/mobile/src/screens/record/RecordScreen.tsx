@@ -13,6 +13,7 @@ import { FollowPanel } from '../follow/FollowPanel';
 import { MapFigures } from '../guidance/MapFigures';
 import { NextTurn } from '../guidance/NextTurn';
 import { WayToRoute } from '../guidance/WayToRoute';
+import { RadarStrip } from '../sensors/RadarStrip';
 import { Controls } from './Controls';
 import { Dashboard } from './Dashboard';
 import { Notices } from './Notices';
@@ -59,8 +60,10 @@ export function RecordScreen(): ReactElement {
     [navigation, isRiding],
   );
 
-  // A browser stops recording when its screen turns off, so there the setting has no say.
-  const wantsScreenOn = useSettings().keepAwake || location === 'in-front-only';
+  // A browser stops recording when its screen turns off, so there the setting has no say. So may an indoor ride
+  // that has no location updates to keep the app alive.
+  const wantsScreenOn =
+    useSettings().keepAwake || location === 'in-front-only' || (!!ride?.isIndoor && !isAllowed);
   const staysAwake = wantsScreenOn && isFocused && ride !== null;
   useEffect(() => (staysAwake ? keepAwake() : undefined), [staysAwake]);
 
@@ -69,6 +72,7 @@ export function RecordScreen(): ReactElement {
       <RecordLayout
         isHeaderless={isRiding}
         hidesControls={isLocked}
+        edge={!ride?.isIndoor && <RadarStrip isHeaderless={isRiding} />}
         turn={<NextTurn />}
         map={
           isMapShown ? (

@@ -15,7 +15,7 @@ const CLOSE_M = 40;
 const MARK = 24;
 
 /** The road behind, down the edge of the screen: the rider at the top, and each vehicle on its way up. */
-export function RadarStrip(): ReactElement | null {
+export function RadarStrip({ isHeaderless }: { isHeaderless: boolean }): ReactElement | null {
   const { sensors } = useLogbook();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export function RadarStrip(): ReactElement | null {
         styles.strip,
         {
           backgroundColor: alarm ?? colors.fill,
-          paddingTop: insets.top + space.sm,
+          paddingTop: (isHeaderless ? insets.top : 0) + space.sm,
           paddingBottom: insets.bottom + space.sm,
           paddingRight: insets.right + space.xs,
         },

@@ -46,7 +46,11 @@ export async function emulateSensor(page, name, channels) {
   });
 
   const prompts = await page.context().newCDPSession(page);
-  await prompts.send('DeviceAccess.enable');
+  // It holds for one document.
+  page.on(
+    'load',
+    () => void prompts.send('DeviceAccess.disable').then(() => prompts.send('DeviceAccess.enable')),
+  );
   // A prompt is reported again as its list changes, and a second answer crashes the browser.
   let answeredId;
   prompts.on('DeviceAccess.deviceRequestPrompted', ({ id, devices }) => {
