@@ -1,29 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { heartPacket, powerPacket, radarPacket, steadyWheelPacket } from '@bike/core/testing/packets';
-import { launchOptions } from '../../../../scripts/lib/browser.ts';
-import { emulateSensor } from './support/bluetooth';
-import { expect, expectAccessible, test } from './support/fixtures';
-import { button, figure } from './support/locators';
+import { heartPacket } from '@bike/core/testing/packets';
+import { emulateSensor, pair, until, withFeatures } from './support/bluetooth';
+import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 import { installReceiver } from './support/receiver';
 
-const options = launchOptions();
-test.use({ launchOptions: { ...options, args: [...options.args, '--enable-features=WebBluetooth'] } });
-
-/** Repeats `step`, as a sensor does, until `locator` shows. */
-const until = (locator, step) =>
-  expect.poll(() => step().then(() => locator.isVisible()), { intervals: [300] }).toBe(true);
-
-async function pair(page, name, values, step) {
-  await page.goto('/settings');
-  await button(page, 'Sensors').click();
-  await button(page, 'Add a sensor').click();
-  await until(page.getByText(values), step);
-  await expectAccessible(page);
-  await button(page, `Add ${name}`).click();
-  await expect(page.getByText('On every ride')).toBeVisible();
-  await page.goBack();
-  await button(page, 'Record').first().click();
-}
+// With these a page remembers its devices, and reconnects without a tap.
+test.use(withFeatures('WebBluetooth', 'WebBluetoothNewPermissionsBackend', 'WebBluetoothGetDevices'));
 
 test('a strap is paired, lost and regained, outlasts a kill, and is in the chart and the exported file', async ({
   page,
@@ -55,10 +38,8 @@ test('a strap is paired, lost and regained, outlasts a kill, and is in the chart
   strap.comeBack();
   await rideAt(142);
 
-  await page.reload();
+  await strap.reloadPage();
   await button(page, 'Continue').click();
-  // This browser gives a new page no device that the rider has not chosen there.
-  await button(page, 'Connect').click();
   await rideAt(153);
 
   await button(page, 'Stop').click();
@@ -70,35 +51,4 @@ test('a strap is paired, lost and regained, outlasts a kill, and is in the chart
     .slice(1);
   const rates = points.map((point) => /:hr>(\d+)/.exec(point)?.[1] ?? 'none');
   expect(rates.filter((rate, i) => rate !== rates[i - 1]).join(' ')).toMatch(/131 none 142 (none )?153$/);
-});
-
-test('without GPS a trainer records an indoor ride, and a radar shows at the edge', async ({ page }) => {
-  await page.addInitScript(() => {
-    delete Navigator.prototype.geolocation;
-    // Both clocks can be put forward, so that a minute's ride takes seconds.
-    window.skippedMs = 0;
-    for (const clock of [Date, performance]) {
-      const now = clock.now.bind(clock);
-      clock.now = () => now() + window.skippedMs;
-    }
-  });
-  const trainer = await emulateSensor(page, 'Trainer', ['power', 'speedAndCadence', 'radar']);
-  let second = 0;
-  async function pedal() {
-    await page.evaluate(() => (window.skippedMs += 1000));
-    await trainer.send('power', powerPacket(210, 90, ++second));
-    await trainer.send('speedAndCadence', steadyWheelPacket(4, second));
-    await trainer.send('radar', radarPacket([130, 35], [131, 100]));
-  }
-  await pair(page, 'Trainer', /210 W · 30.3 km\/h · 90 rpm · 2 vehicles behind/, pedal);
-  await until(page.getByRole('img', { name: '2 vehicles behind' }), pedal);
-  await expectAccessible(page);
-  await button(page, 'Ride indoors').click();
-  await expect(button(page, 'Pause')).toBeVisible();
-  for (let i = 0; i < 65; i++) await pedal();
-  await expect(figure(page, 'Speed').first()).toHaveAccessibleName(/30.3/);
-  await button(page, 'Stop').click();
-  await button(page, 'Save').click();
-  await expect(page.getByRole('heading', { name: 'Power', exact: true })).toBeVisible();
-  await expect(page.getByText(/–.* · Indoor/)).toBeVisible();
 });

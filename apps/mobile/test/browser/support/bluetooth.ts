@@ -1,4 +1,7 @@
 import { CHANNELS, fullUuid } from '@bike/core/sensors/channels';
+import { launchOptions } from '../../../../../scripts/lib/browser.ts';
+import { expect, expectAccessible } from './fixtures';
+import { button } from './locators';
 
 const ADDRESS = '09:09:09:09:09:09';
 
@@ -24,12 +27,16 @@ export async function emulateSensor(page, name, channels) {
     }
   }
 
-  await emulate('disable');
-  await emulate('enable', { state: 'powered-on', leSupported: true });
-  await emulate('simulatePreconnectedPeripheral', {
-    ...{ address: ADDRESS, name, manufacturerData: [] },
-    knownServiceUuids: channels.map((channel) => CHANNELS[channel].service),
-  });
+  async function switchOn() {
+    await emulate('disable');
+    await emulate('enable', { state: 'powered-on', leSupported: true });
+    await emulate('simulatePreconnectedPeripheral', {
+      ...{ address: ADDRESS, name, manufacturerData: [] },
+      knownServiceUuids: channels.map((channel) => CHANNELS[channel].service),
+    });
+  }
+
+  await switchOn();
   // Answers that come after the page has gone are refused.
   const answer = (command, params) => emulate(command, params).catch(() => undefined);
   browser.on('BluetoothEmulation.gattOperationReceived', async ({ type }) => {
@@ -46,11 +53,7 @@ export async function emulateSensor(page, name, channels) {
   });
 
   const prompts = await page.context().newCDPSession(page);
-  // It holds for one document.
-  page.on(
-    'load',
-    () => void prompts.send('DeviceAccess.disable').then(() => prompts.send('DeviceAccess.enable')),
-  );
+  await prompts.send('DeviceAccess.enable');
   // A prompt is reported again as its list changes, and a second answer crashes the browser.
   let answeredId;
   prompts.on('DeviceAccess.deviceRequestPrompted', ({ id, devices }) => {
@@ -80,6 +83,34 @@ export async function emulateSensor(page, name, channels) {
       isInRange = false;
       await emulate('simulateGATTDisconnection', { address: ADDRESS });
     },
+    /** Kills the app. The emulated adapter goes with the page, and is made anew. */
+    async reloadPage() {
+      await page.reload();
+      await switchOn();
+    },
     comeBack: () => void (isInRange = true),
   };
+}
+
+/** For `test.use`. */
+export function withFeatures(...features) {
+  const options = launchOptions();
+  return { launchOptions: { ...options, args: [...options.args, `--enable-features=${features.join()}`] } };
+}
+
+/** Repeats `step`, as a sensor does, until `locator` shows. */
+export const until = (locator, step) =>
+  expect.poll(() => step().then(() => locator.isVisible()), { intervals: [300] }).toBe(true);
+
+/** Pairs it once it shows `values`, and opens Record. */
+export async function pair(page, name, values, step) {
+  await page.goto('/settings');
+  await button(page, 'Sensors').click();
+  await button(page, 'Add a sensor').click();
+  await until(page.getByText(values), step);
+  await expectAccessible(page);
+  await button(page, `Add ${name}`).click();
+  await expect(page.getByText('On every ride')).toBeVisible();
+  await page.goBack();
+  await button(page, 'Record').first().click();
 }
