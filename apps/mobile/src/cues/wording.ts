@@ -24,7 +24,7 @@ export function wordsOf(cue: Cue): CueWords | null {
       return {
         title: i18n.t('Recording may have stopped'),
         body: i18n.t(
-          'No good position has arrived for a few minutes. Open the app to check. The ride so far is safe.',
+          'Nothing has been recorded for a few minutes. Open the app to check. The ride so far is safe.',
         ),
       };
     case 'storage-problem':

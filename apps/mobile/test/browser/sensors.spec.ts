@@ -45,7 +45,10 @@ test('a strap is paired, lost and regained, outlasts a kill, and is in the chart
   await button(page, 'Stop').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Heart rate' })).toBeVisible();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export GPX').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Export GPX' }).click(),
+  ]);
   const points = readFileSync(await download.path(), 'utf8')
     .split('<trkpt')
     .slice(1);

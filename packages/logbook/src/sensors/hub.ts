@@ -110,7 +110,7 @@ export class Hub {
   private hear(id: string, sensor: Sensor, channel: Channel): void {
     const paired = this.roster.find(id);
     if (!paired) return;
-    if (sensor.kinds.size > paired.kinds.length)
+    if ([...sensor.kinds].some((kind) => !paired.kinds.includes(kind)))
       this.roster.change(id, { kinds: [...new Set([...paired.kinds, ...sensor.kinds])] }).catch(ignore);
     if (paired.bike !== null) this.watchBike(paired.bike, sensor);
     if (!this.ride) return;

@@ -42,6 +42,7 @@ export class Link {
   }
 
   private connect(): void {
+    const beganAtMs = this.clock.uptimeMs();
     this.retryAtMs = Infinity;
     this.cancel = this.bluetooth.connect(this.deviceId, {
       onPacket: (channel, bytes) => {
@@ -54,7 +55,8 @@ export class Link {
         const hasWorked = (this.sensor?.kinds.size ?? 0) > 0;
         this.sensor = null;
         this.isUnknown = why === 'unknown';
-        if (hasWorked) return this.connect();
+        // Only an attempt that failed at once needs a rest.
+        if (hasWorked || this.clock.uptimeMs() - beganAtMs >= RETRY_AFTER_MS) return this.connect();
         this.retryAtMs = this.clock.uptimeMs() + RETRY_AFTER_MS;
         this.cancel = this.clock.after(RETRY_AFTER_MS, () => this.retry());
       },

@@ -124,6 +124,9 @@ test('a connection that fails is tried again by the fixes alone, as timers stand
   assert.deepEqual(rider.bluetooth.linkedIds(), []);
   await rider.ride([ride(1)], () => {});
   assert.deepEqual(rider.bluetooth.linkedIds(), ['strap']);
+  rider.device.clock.advance(30_000);
+  rider.bluetooth.drop('strap');
+  assert.deepEqual(rider.bluetooth.linkedIds(), ['strap'], 'one that timed out needs no fix');
 });
 
 test('a sensor that the system has forgotten is taken up by a search under its new id', async (t) => {
