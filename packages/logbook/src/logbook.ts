@@ -77,8 +77,8 @@ export interface Logbook extends Pick<
   readonly routes: Feature<typeof createRoutes>;
   readonly guidance: Feature<typeof createGuidance>;
   readonly commutes: Feature<typeof createCommutes>;
-  readonly tours: () => Promise<Tours>;
-  readonly manualRides: () => Promise<ManualRides>;
+  readonly tours: OnDemand<Tours>;
+  readonly manualRides: OnDemand<ManualRides>;
   /** The most remarkable thing about a ride. */
   readonly bestFact: (tripId: string) => Promise<Fact | null>;
   readonly pocket: Feature<typeof createPocket>;
@@ -127,8 +127,10 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     pocket: createPocket(context, ports, { recording, follow, guidance }),
     sharing: createSharing(context, ports),
     commutes: createCommutes(context),
-    tours: async () => (await import('./tours/tours.ts')).createTours(context),
-    manualRides: async () => (await import('./manual/manual.ts')).createManualRides(context, repair),
+    tours: onDemand(async () => (await import('./tours/tours.ts')).createTours(context)),
+    manualRides: onDemand(async () =>
+      (await import('./manual/manual.ts')).createManualRides(context, repair),
+    ),
     async bestFact(id) {
       const analysis = { segments: await segments(), training: await training() };
       return (await import('./facts/facts.ts')).bestFact({ ...context, ...analysis }, await trips.get(id));

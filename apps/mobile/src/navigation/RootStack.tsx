@@ -48,6 +48,15 @@ const Account = lazyComponent(async () => (await import('../screens/backup/Accou
 const Bikes = lazyComponent(async () => (await import('../screens/bikes/BikesScreen')).BikesScreen);
 const Sensors = lazyComponent(async () => (await import('../screens/sensors/SensorsScreen')).SensorsScreen);
 const Bike = lazyComponent(async () => (await import('../screens/bikes/BikeScreen')).BikeScreen);
+const Tours = lazyComponent(async () => (await import('../screens/tours/ToursScreen')).ToursScreen);
+const Tour = lazyComponent(async () => (await import('../screens/tours/TourScreen')).TourScreen);
+const TourStages = lazyComponent(
+  async () => (await import('../screens/tours/TourStagesScreen')).TourStagesScreen,
+);
+const Places = lazyComponent(async () => (await import('../screens/places/PlacesScreen')).PlacesScreen);
+const ManualRide = lazyComponent(
+  async () => (await import('../screens/manual/ManualRideScreen')).ManualRideScreen,
+);
 const HiddenAreas = lazyComponent(
   async () => (await import('../screens/hidden-areas/HiddenAreasScreen')).HiddenAreasScreen,
 );
@@ -141,6 +150,15 @@ export const RootStack = createNativeStackNavigator({
     Bikes: { screen: Bikes, options: () => ({ title: i18n.t('Bikes') }), linking: 'bikes' },
     Sensors: { screen: Sensors, options: () => ({ title: i18n.t('Sensors') }), linking: 'sensors' },
     Bike: { screen: Bike, options: () => ({ title: i18n.t('Bike') }), linking: 'bike' },
+    Tours: { screen: Tours, options: () => ({ title: i18n.t('Tours') }), linking: 'tours' },
+    Tour: { screen: Tour, options: () => ({ title: i18n.t('Tour') }), linking: 'tours/:tourId' },
+    TourStages: {
+      screen: TourStages,
+      options: () => ({ title: i18n.t('Choose stages') }),
+      linking: 'tours/:tourId/stages',
+    },
+    Places: { screen: Places, options: () => ({ title: i18n.t('Named places') }), linking: 'places' },
+    ManualRide: { screen: ManualRide, options: () => ({ title: i18n.t('Enter a ride') }), linking: 'enter' },
     HiddenAreas: {
       screen: HiddenAreas,
       options: () => ({ title: i18n.t('Hidden areas') }),

@@ -25,6 +25,8 @@ interface GroupedListProps<Item> {
   /** Shown under the header when there are no groups. */
   empty?: ReactElement;
   onEndReached?: () => void;
+  /** For a table, which is not held to the width of text. */
+  isFullWidth?: boolean;
 }
 
 /** Sections of any length. */
@@ -32,9 +34,8 @@ export function GroupedList<Item extends { id: string }>(props: GroupedListProps
   const { groups, renderRow, header, empty, onEndReached } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const margin =
-    space.lg +
-    Math.max(0, (useWindowDimensions().width - insets.left - insets.right - size.readableWidth) / 2);
+  const spare = useWindowDimensions().width - insets.left - insets.right - size.readableWidth;
+  const margin = space.lg + (props.isFullWidth ? 0 : Math.max(0, spare / 2));
   return (
     <LongList
       data={groups.flatMap(linesOf)}

@@ -3,7 +3,16 @@ import { whyUncounted } from '../overview/counting.ts';
 import type { Trip } from '../trips/trip.ts';
 import { fastestOnCourse, powerRecord } from './effort-finders.ts';
 import type { Analysis } from './effort-finders.ts';
-import { fastestOnRoute, firstRide, milestone, newTown, record, rideOfWeek } from './finders.ts';
+import {
+  eddington,
+  fastestOnRoute,
+  firstRide,
+  milestone,
+  newSquares,
+  newTown,
+  record,
+  rideOfWeek,
+} from './finders.ts';
 
 /**
  * What can be said of a ride, the most remarkable first. A feature adds a finder here, which gives a `kind` with
@@ -17,7 +26,9 @@ const FINDERS = [
   fastestOnRoute,
   milestone,
   record('year'),
+  eddington,
   newTown,
+  newSquares,
   rideOfWeek,
 ] as const;
 

@@ -6,6 +6,7 @@ import { and, gt, lt, ne, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { findSameRoute } from '../follow/same-route.ts';
+import { createOverview } from '../overview/overview.ts';
 import { combined, readMonths } from '../overview/summaries.ts';
 import { countsWithin } from '../trips/conditions.ts';
 import { trips } from '../trips/schema.ts';
@@ -18,6 +19,8 @@ type Finder<Fact> = (context: Context, trip: Trip) => Promise<Fact | null>;
 const LEAST_RIVALS = 3;
 /** The same way measures this much longer on some days, which makes no record. */
 const NOISE = 0.02;
+/** Below this, nearly every ride raises it. */
+const LEAST_EDDINGTON = 10;
 const MILESTONE_UNITS = 500;
 const RECORDS: readonly RecordKind[] = [
   'longestRide',
@@ -68,6 +71,16 @@ export const milestone: Finder<{ kind: 'milestone'; distanceM: number }> = async
   const before = await totalsWhere(db.read, onRoad(ridesBefore(trip, yearAround(trip.localDate))));
   const distanceM = Math.floor((before.distanceM + trip.distanceM) / stepM) * stepM;
   return !trip.isIndoor && distanceM > before.distanceM ? { kind: 'milestone', distanceM } : null;
+};
+
+export const eddington: Finder<{ kind: 'eddington'; number: number }> = async (context, trip) => {
+  const { eddington: number } = await createOverview(context).gains(trip);
+  return number !== null && number >= LEAST_EDDINGTON ? { kind: 'eddington', number } : null;
+};
+
+export const newSquares: Finder<{ kind: 'new-squares'; count: number }> = async (context, trip) => {
+  const { newSquares: count } = await createOverview(context).gains(trip);
+  return count > 0 ? { kind: 'new-squares', count } : null;
 };
 
 export const newTown: Finder<{ kind: 'new-town'; town: string }> = async (context, trip) => {

@@ -1,6 +1,7 @@
 import { foldText } from '@bike/core/text/fold';
 import { and, count, desc, inArray, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { inBatches } from '../db/batches.ts';
 import type { Database, Reader } from '../db/database.ts';
 import type { Job } from '../pace.ts';
 import { isKept } from './conditions.ts';
@@ -17,6 +18,8 @@ export interface Tag {
 export interface Tags {
   /** The most used first. */
   list(): Promise<Tag[]>;
+  /** Those that every one of the trips has. */
+  sharedBy(tripIds: readonly string[]): Promise<readonly string[]>;
   /** Leaves the trips' other tags as they are. */
   change(tripIds: readonly string[], change: TagChange, job?: Job): Promise<void>;
 }
@@ -61,6 +64,19 @@ export function createTags(db: Database, trips: Pick<Trips, 'changeEach'>): Tags
           tags.set(foldText(spelling), { name, trips: trips + list.trips });
         }
       return [...tags.values()].sort((a, b) => b.trips - a.trips);
+    },
+    async sharedBy(tripIds) {
+      const lists: (readonly string[])[] = [];
+      for (const ids of inBatches(tripIds)) {
+        const rows = await db.read
+          .selectDistinct({ tags: tripTable.tags })
+          .from(tripTable)
+          .where(inArray(tripTable.id, ids));
+        lists.push(...rows.map(({ tags }) => tags));
+      }
+      return (lists.at(0) ?? []).filter((tag) =>
+        lists.every((tags) => tags.some((own) => isSameLabel(own, tag))),
+      );
     },
     change: (tripIds, change, job) =>
       trips.changeEach(

@@ -9,11 +9,14 @@ import { useFormat } from '../../ui/use-format';
 const NEW_BIKE = Symbol('new bike');
 const NO_BIKE = Symbol('no bike');
 
-/** Asks for a bike and puts it on the trips. `current` is ticked, where the trips share one. */
-export function useChooseBike(
-  onAssigned?: () => void,
-): Action<[tripIds: readonly string[], current?: string | null]> {
-  const { trips, garage } = useLogbook();
+type AskForBike = (
+  current: string | null | undefined,
+  assign: (name: string | null) => Promise<void>,
+) => Promise<void>;
+
+/** `current` is ticked. */
+export function useAskForBike(): AskForBike {
+  const { garage } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
 
@@ -37,15 +40,7 @@ export function useChooseBike(
     });
   }
 
-  return useAction(async (tripIds, current) => {
-    async function assign(name: string | null): Promise<void> {
-      if (
-        await dialogs.showProgress(i18n.t('Changing the bike'), (job) =>
-          trips.bikes.assign(tripIds, name, job),
-        )
-      )
-        onAssigned?.();
-    }
+  return async (current, assign) => {
     const choice = await choose(current);
     if (choice === NEW_BIKE) {
       await dialogs.prompt({
@@ -58,5 +53,20 @@ export function useChooseBike(
     } else if (choice !== null) {
       await assign(typeof choice === 'string' ? choice : null);
     }
-  });
+  };
+}
+
+/** Asks for a bike and puts it on the trips. `current` is ticked, where the trips share one. */
+export function useChooseBike(
+  onAssigned?: () => void,
+): Action<[tripIds: readonly string[], current?: string | null]> {
+  const { bikes } = useLogbook().trips;
+  const dialogs = useDialogs();
+  const askForBike = useAskForBike();
+  return useAction((tripIds, current) =>
+    askForBike(current, async (name) => {
+      if (await dialogs.showProgress(i18n.t('Changing the bike'), (job) => bikes.assign(tripIds, name, job)))
+        onAssigned?.();
+    }),
+  );
 }

@@ -25,17 +25,7 @@ export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
     <>
       <MediaOffer tripId={trip.id} />
       <Section title={items.length > 0 ? countOf(items) : undefined}>
-        {items.length > 0 && (
-          <FlatList
-            horizontal
-            data={items}
-            renderItem={({ item }) => <StripItem item={item} trip={trip} />}
-            getItemLayout={(_, index) => ({ length: STEP, offset: space.md + STEP * index, index })}
-            initialNumToRender={6}
-            windowSize={3}
-            contentContainerStyle={styles.strip}
-          />
-        )}
+        {items.length > 0 && <Thumbnails shots={items.map((item) => ({ item, trip }))} />}
         <Row
           title={i18n.t('Attach media')}
           icon={ImagePlus}
@@ -47,7 +37,27 @@ export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-function StripItem({ item, trip }: { item: MediaItem; trip: Trip }): ReactElement {
+interface Shot {
+  readonly item: MediaItem;
+  readonly trip: Pick<Trip, 'id' | 'timeZone'>;
+}
+
+export function Thumbnails({ shots }: { shots: readonly Shot[] }): ReactElement {
+  return (
+    <FlatList
+      horizontal
+      data={shots}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: shot }) => <StripItem {...shot} />}
+      getItemLayout={(_, index) => ({ length: STEP, offset: space.md + STEP * index, index })}
+      initialNumToRender={6}
+      windowSize={3}
+      contentContainerStyle={styles.strip}
+    />
+  );
+}
+
+function StripItem({ item, trip }: Shot): ReactElement {
   const navigation = useNavigation();
   const label = labelOf(item, trip.timeZone, useFormat());
   const isUnavailable = useThumbnail(item).data?.isAvailable === false;

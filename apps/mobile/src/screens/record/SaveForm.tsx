@@ -1,4 +1,5 @@
 import type { LiveRide } from '@bike/logbook/recording/live-ride';
+import type { RideLabels } from '@bike/logbook/recording/schema';
 import type { RideSummary } from '@bike/logbook/recording/summary';
 import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
@@ -12,8 +13,9 @@ import { Button } from '../../ui/Button';
 import { Figure, FigureGrid } from '../../ui/Figure';
 import { TextField } from '../../ui/TextField';
 import { useFormat } from '../../ui/use-format';
+import { LabelChips } from '../tags/LabelChips';
 
-/** The stopped ride's figures and name. With riding since Stop, the rider chooses where the trip ends. */
+/** The stopped ride's figures, name, bike, tags and note. With riding since Stop, the rider chooses where the trip ends. */
 export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSummary }): ReactElement {
   const { figures, isTooShort, defaultName } = summary;
   const { recording } = useLogbook();
@@ -21,6 +23,7 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
   const format = useFormat();
   const hasRiddenOn = ride.hasRiddenOff;
   const [name, setName] = useState(ride.draftName || defaultName);
+  const [chosen, setChosen] = useState<Partial<RideLabels>>({});
   const [error, setError] = useState<string | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const save = useAction(async (until?: 'stop' | 'now') => {
@@ -28,7 +31,7 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
     setError(problem);
     if (problem) return;
     const trip = await recording.save(name, { until });
-    navigation.dispatch(StackActions.replace('TripDetail', { tripId: trip.id }));
+    navigation.dispatch(StackActions.replace('TripDetail', { tripId: trip.id, saved: 'now' }));
   }, setFailure);
 
   return (
@@ -55,6 +58,13 @@ export function SaveForm({ ride, summary }: { ride: LiveRide; summary: RideSumma
           void recording.setDraftName(typed);
         }}
         onSubmitEditing={hasRiddenOn ? undefined : () => save.run()}
+      />
+      <LabelChips
+        labels={{ ...summary.labels, ...chosen }}
+        onChange={async (change) => {
+          setChosen({ ...chosen, ...change });
+          await recording.setDraftLabels(change);
+        }}
       />
       {failure && (
         // Freeing space may mean deleting trips, so there has to be a way to them.

@@ -9,6 +9,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -126,6 +127,13 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
 
       <Section title={i18n.t('Your trips')}>
         <Row icon={Bike} title={i18n.t('Bikes')} chevron onPress={() => navigation.navigate('Bikes')} />
+        <Row
+          icon={MapPin}
+          title={i18n.t('Named places')}
+          subtitle={i18n.t('Commutes file themselves')}
+          chevron
+          onPress={() => navigation.navigate('Places')}
+        />
         <Row
           icon={EyeOff}
           title={i18n.t('Hidden areas')}

@@ -3,6 +3,7 @@ import { hasDistance } from '@bike/logbook/trips/too-short';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Route from 'lucide-react-native/icons/route';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Sigma from 'lucide-react-native/icons/sigma';
@@ -44,7 +45,15 @@ export function Actions({ trip }: { trip: Trip }): ReactElement {
             onChange={count.run}
           />
         )}
-        {hasDistance(trip) && (
+        {trip.source === 'manual' && (
+          <Row
+            icon={Pencil}
+            title={i18n.t('Change the figures')}
+            chevron
+            onPress={() => navigation.navigate('ManualRide', { tripId: trip.id })}
+          />
+        )}
+        {trip.source !== 'manual' && hasDistance(trip) && (
           <Row
             icon={Scissors}
             title={i18n.t('Repair')}

@@ -1,19 +1,13 @@
 import type { Trip } from '@bike/logbook/trips/trip';
 import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
-import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
+import { NameHeading } from '../trips/NameHeading';
 import { sportName } from '../trips/sports';
-
-const LONGEST_LARGE_NAME = 22;
 
 /** The trip's name, which can be changed, and when and where it began. */
 export function Title({ trip }: { trip: Trip }): ReactElement {
@@ -28,20 +22,13 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
       validate: whyNotAName,
       save: (name) => trips.edit(trip.id, { name }),
     });
-  const isLong = trip.name.length > LONGEST_LARGE_NAME;
 
   return (
-    <View style={styles.title}>
-      <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant={isLong ? 'heading' : 'title'}>
-          {trip.name}
-        </Text>
-        <Text variant="footnote" color="secondary">
-          {whenAndWhere(trip, format)}
-        </Text>
-      </View>
-      {trip.deletedAtMs === null && <IconButton label={i18n.t('Rename')} icon={Pencil} onPress={rename} />}
-    </View>
+    <NameHeading
+      name={trip.name}
+      detail={whenAndWhere(trip, format)}
+      onRename={trip.deletedAtMs === null ? rename : undefined}
+    />
   );
 }
 
@@ -62,8 +49,3 @@ function whenAndWhere(
   const where = isIndoor ? i18n.t('Indoor') : startPlace && !name.includes(startPlace) && startPlace;
   return [sport !== 'cycling' && sportName(sport), when, where].filter(Boolean).join(' · ');
 }
-
-const styles = StyleSheet.create({
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: -space.sm },
-  words: { flex: 1, gap: 2 },
-});

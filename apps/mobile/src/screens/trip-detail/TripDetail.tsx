@@ -10,6 +10,7 @@ import { Banner } from '../../ui/Banner';
 import { MapLayout, useRoomUnderMap } from '../../ui/MapLayout';
 import { useLayout } from '../../ui/use-layout';
 import { NotesAndBike } from '../bikes/NotesAndBike';
+import { BestFact } from '../facts/BestFact';
 import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
 import { MediaStrip } from '../media/MediaStrip';
@@ -19,6 +20,7 @@ import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { RouteSections } from '../routes/RouteSections';
 import { RideSegments } from '../segments/RideSegments';
+import { TagsAndTours } from '../tags/TagsAndTours';
 import { RideTraining } from '../training/RideTraining';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
@@ -35,7 +37,14 @@ import { TripMap } from './TripMap';
 
 const MAP_SHARES = { enlarged: 0.64, besideLargeText: 0.28 };
 
-export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): ReactElement {
+interface TripDetailProps {
+  trip: Trip;
+  digest: Digest;
+  /** It has just been saved. */
+  isNew?: boolean;
+}
+
+export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactElement {
   const playhead = useMemo(() => createPlayhead(digest), [digest]);
   const { units } = useSettings();
   const [isMapLarge, setMapLarge] = useState(false);
@@ -73,6 +82,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
       footer={trip.hasPlaces && <PlaybackBar profile={digest.profile} playhead={playhead} />}
     >
       <Title trip={trip} />
+      {isNew && <BestFact tripId={trip.id} />}
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
       {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
@@ -100,6 +110,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <RideGains trip={trip} />
               <NotesAndBike trip={trip} />
+              <TagsAndTours trip={trip} />
               <Actions trip={trip} />
             </>
           )}
@@ -109,7 +120,7 @@ export function TripDetail({ trip, digest }: { trip: Trip; digest: Digest }): Re
   );
 }
 
-function DeletedBanner({ trip }: { trip: Trip }): ReactElement {
+export function DeletedBanner({ trip }: { trip: Trip }): ReactElement {
   const restore = useRestoreTrip();
   return (
     <Banner

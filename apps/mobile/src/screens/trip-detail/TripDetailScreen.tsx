@@ -13,10 +13,13 @@ import { IconButton } from '../../ui/IconButton';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { EnteredRide } from '../manual/EnteredRide';
 import { TripDetail } from './TripDetail';
 
-export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
-  const { tripId } = route.params;
+export function TripDetailScreen({
+  route,
+}: StaticScreenProps<{ tripId: string; saved?: 'now' }>): ReactElement {
+  const { tripId, saved } = route.params;
   const navigation = useNavigation();
   const trip = useTrip(tripId);
   // A trip's track never changes, so no topic makes its digest stale.
@@ -44,7 +47,9 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
     });
   }, [navigation, canShare, isRoute, tripId]);
 
-  if (trip.data && digest.data) return <TripDetail key={tripId} trip={trip.data} digest={digest.data} />;
+  if (trip.data?.source === 'manual') return <EnteredRide trip={trip.data} />;
+  if (trip.data && digest.data)
+    return <TripDetail key={tripId} trip={trip.data} digest={digest.data} isNew={saved === 'now'} />;
   return (
     <Screen>
       {trip.data === null ? (

@@ -8,15 +8,15 @@ import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
 
 /** Says that Overview or Bikes has narrowed the list, and leads back to all of it. */
-export function FilterBanner({ days, bike }: TripFilter): ReactElement | null {
+export function FilterBanner({ days, bike, tag }: TripFilter): ReactElement | null {
   const navigation = useNavigation();
   const format = useFormat();
-  if (!days && bike === undefined) return null;
+  if (!days && bike === undefined && tag === undefined) return null;
   return (
     <Banner
       tone="accent"
       icon={ListFilter}
-      title={[days && rangeLabel(days, format), bike].filter(Boolean).join(' · ')}
+      title={[days && rangeLabel(days, format), bike, tag].filter(Boolean).join(' · ')}
       action={{
         label: i18n.t('Show all trips'),
         onPress: () => navigation.reset({ routes: [{ name: 'Trips' }] }),

@@ -1,18 +1,15 @@
-import { MAX_SEARCH_LENGTH } from '@bike/logbook/trips/conditions';
 import type { TripOrder } from '@bike/logbook/trips/list';
 import { i18n } from '@bike/messages/i18n';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../state/use-action';
 import { useDialogs } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
-import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { orderLabels } from './orders';
+import { SearchField, type SearchFieldProps } from './SearchField';
 
 const orderOptions = () =>
   Object.entries(orderLabels()).map(([value, label]) => ({
@@ -20,9 +17,7 @@ const orderOptions = () =>
     label,
   }));
 
-interface ListToolsProps {
-  search: string;
-  onSearch: (search: string) => void;
+interface ListToolsProps extends SearchFieldProps {
   order: TripOrder;
   onOrder: (order: TripOrder) => void;
   isSelecting: boolean;
@@ -47,23 +42,7 @@ export function ListTools({
   return (
     <View style={styles.tools}>
       <View style={styles.search}>
-        <TextField
-          label={i18n.t('Search names, notes and places')}
-          hideLabel
-          icon={Search}
-          placeholder={i18n.t('Search')}
-          value={search}
-          onChangeText={onSearch}
-          maxLength={MAX_SEARCH_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
-          trailing={
-            search !== '' && (
-              <IconButton icon={X} label={i18n.t('Clear search')} onPress={() => onSearch('')} />
-            )
-          }
-        />
+        <SearchField search={search} onSearch={onSearch} />
       </View>
       <IconButton
         icon={ArrowUpDown}

@@ -15,10 +15,6 @@ interface SelectableTripRowProps {
 }
 
 export function SelectableTripRow({ isSelected, onToggle, ...row }: SelectableTripRowProps): ReactElement {
-  const { colors } = useTheme();
-  const look = isSelected
-    ? { backgroundColor: colors.accentFill, borderColor: colors.graphic }
-    : { borderColor: colors.muted };
   return (
     <TripRow
       {...row}
@@ -26,12 +22,18 @@ export function SelectableTripRow({ isSelected, onToggle, ...row }: SelectableTr
       aria-checked={isSelected}
       onPress={onToggle}
       {...pressedBySpace(onToggle)}
-      leading={
-        <View style={[styles.tick, look]}>
-          {isSelected && <Icon icon={Check} color="onAccent" size={16} />}
-        </View>
-      }
+      leading={<Tick isSelected={isSelected} />}
     />
+  );
+}
+
+export function Tick({ isSelected }: { isSelected: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const look = isSelected
+    ? { backgroundColor: colors.accentFill, borderColor: colors.graphic }
+    : { borderColor: colors.muted };
+  return (
+    <View style={[styles.tick, look]}>{isSelected && <Icon icon={Check} color="onAccent" size={16} />}</View>
   );
 }
 

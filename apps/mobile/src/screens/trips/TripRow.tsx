@@ -3,6 +3,7 @@ import type { ListedTrip } from '@bike/logbook/trips/list';
 import { hasDistance } from '@bike/logbook/trips/too-short';
 import { textOf } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 import { Amount } from '../../ui/Figure';
@@ -48,7 +49,7 @@ export function TripRow({
   const when =
     trip.kind === 'route'
       ? i18n.t('Route · {date}', { date: format.date(trip.startedAtMs, trip.timeZone) })
-      : [date, remarkOn(trip)].filter(Boolean).join(' · ');
+      : [date, remarkOn(trip), ...trip.tags].filter(Boolean).join(' · ');
   const main = hasDistance(trip)
     ? format.parts.distance(trip.distanceM)
     : format.parts.duration(trip.movingS);
@@ -66,7 +67,7 @@ export function TripRow({
     >
       <Separator inset={leading || !hasThumbnail ? space.md : THUMBNAIL_SIZE + 2 * space.md} />
       {leading}
-      {hasThumbnail && <RouteThumbnail path={trip.hasPlaces ? trip.thumbnail : null} size={THUMBNAIL_SIZE} />}
+      {hasThumbnail && <TripThumbnail trip={trip} size={THUMBNAIL_SIZE} />}
       <View style={styles.words}>
         <Text variant="callout" weight="600" numberOfLines={cramped ? 3 : 1}>
           {trip.name}
@@ -96,7 +97,12 @@ export function TripRow({
   );
 }
 
-function remarkOn(trip: ListedTrip): string | null {
+export function TripThumbnail({ trip, size }: { trip: ListedTrip; size: number }): ReactElement {
+  const path = trip.hasPlaces ? trip.thumbnail : null;
+  return <RouteThumbnail path={path} size={size} instead={trip.isIndoor ? undefined : PencilLine} />;
+}
+
+export function remarkOn(trip: ListedTrip): string | null {
   switch (whyUncounted(trip)) {
     case 'sport':
       return sportName(trip.sport);

@@ -4,7 +4,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/states';
-import { ImportButton, RecordButton } from './StartButtons';
+import { EnterRideButton, ImportButton, RecordButton } from './StartButtons';
 import { TripList } from './TripList';
 
 /** `from` and `to` are days as YYYY-MM-DD. All may come from a typed address. */
@@ -31,6 +31,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
         >
           <RecordButton />
           <ImportButton />
+          <EnterRideButton />
         </EmptyState>
       }
     />

@@ -4,7 +4,7 @@ import type { Group } from '../../ui/GroupedList';
 import type { Format } from '../../ui/use-format';
 import { orderLabels } from './orders';
 
-function isByDate(order: TripOrder): boolean {
+export function isByDate(order: TripOrder): boolean {
   return order === 'newest' || order === 'oldest';
 }
 

@@ -5,6 +5,7 @@ import type { Group } from '../../ui/GroupedList';
 import { useFormat } from '../../ui/use-format';
 import { useIsImportInFront } from '../import/bulk/use-is-import-in-front';
 import { groupTrips } from './groups';
+import { isNarrowed } from './narrowing';
 import { useGrowingLimit } from './use-growing-limit';
 
 export interface TripGroups {
@@ -16,17 +17,22 @@ export interface TripGroups {
   readonly showMore: () => void;
 }
 
-export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups {
+export function useTripGroups(filter: TripFilter, order: TripOrder, fromYear?: number): TripGroups {
   const format = useFormat();
-  const [limit, growPast] = useGrowingLimit(JSON.stringify([filter, order]));
-  const isWhole = !filter.search && !filter.days && filter.bike === undefined;
+  const [limit, growPast] = useGrowingLimit(JSON.stringify([filter, order, fromYear]));
+  const isWhole = !isNarrowed(filter);
   const enabled = !useIsImportInFront();
   const query = useLogbookQuery({
-    key: ['trip-list', filter, order, limit],
+    key: ['trip-list', filter, order, fromYear, limit],
     topics: ['trips'],
     enabled,
     // The rows of the last read stay until the next, so it remembers what it was asked.
-    read: async ({ trips }) => ({ ...(await trips.list({ ...filter, order, limit })), order, isWhole }),
+    read: async ({ trips }) => ({
+      ...(await trips.list({ ...filter, order, fromYear, limit })),
+      order,
+      isWhole,
+      fromYear,
+    }),
     keepPrevious: true,
   });
   const { data } = query;
@@ -45,7 +51,7 @@ export function useTripGroups(filter: TripFilter, order: TripOrder): TripGroups 
         format,
         data.isWhole && filter.kind === 'ride' ? months.data : undefined,
       ),
-    isLibraryEmpty: data?.isWhole === true && data.items.length === 0,
+    isLibraryEmpty: data?.isWhole === true && !data.fromYear && data.items.length === 0,
     query,
     showMore: () => growPast(data),
   };

@@ -6,14 +6,14 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { HeaderActions } from '../../ui/HeaderActions';
-import { ImportButton } from './StartButtons';
+import { EnterRideButton, ImportButton } from './StartButtons';
 import type { Selection } from './use-selection';
 
 export function useTripsHeader(
   title: string,
   selection: Selection,
   filter: TripFilter,
-  offersImport: boolean,
+  hasTrips: boolean,
 ): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {
@@ -26,12 +26,23 @@ export function useTripsHeader(
           {selection.ids ? (
             <SelectionButtons selection={selection} filter={filter} />
           ) : (
-            offersImport && <ImportButton variant="plain" size="small" />
+            hasTrips && (
+              <>
+                <Button
+                  label={i18n.t('Tours')}
+                  variant="plain"
+                  size="small"
+                  onPress={() => navigation.navigate('Tours')}
+                />
+                <ImportButton variant="plain" size="small" />
+                {filter.kind === 'ride' && <EnterRideButton isIcon />}
+              </>
+            )
           )}
         </HeaderActions>
       ),
     });
-  }, [navigation, title, selection, filter, offersImport]);
+  }, [navigation, title, selection, filter, hasTrips]);
 }
 
 function SelectionButtons({ selection, filter }: { selection: Selection; filter: TripFilter }): ReactElement {

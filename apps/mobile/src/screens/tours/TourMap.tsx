@@ -1,0 +1,77 @@
+import { wrapLon } from '@bike/core/geo/distance';
+import type { Tour } from '@bike/logbook/tours/tour';
+import { i18n } from '@bike/messages/i18n';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapView } from '../../map/MapView';
+import type { MapMarker, Path } from '../../map/model';
+import { exactPathsOf } from '../../map/paths';
+import { useFollowedLineStyle, useLineStyle } from '../../map/use-line-style';
+import { useLogbookQuery } from '../../state/use-logbook-query';
+import { Text } from '../../ui/Text';
+import { radius, useTheme } from '../../ui/theme';
+
+export const isMapped = ({ hasPlaces, isIndoor }: Tour['rides'][number]): boolean => hasPlaces && !isIndoor;
+
+/** What was ridden over what was planned, with each stage's number where it ends. */
+export function TourMap({ tour: { name, rides, routes } }: { tour: Tour }): ReactElement {
+  const navigation = useNavigation();
+  const [ridden, planned] = [useLineStyle(), useFollowedLineStyle()];
+  const [rideIds, routeIds] = [rides, routes].map((stages) => stages.filter(isMapped).map(({ id }) => id));
+  // A trip's track never changes, so no topic makes these stale.
+  const { data } = useLogbookQuery({
+    key: ['tour-lines', rideIds, routeIds],
+    topics: [],
+    keepPrevious: true,
+    async read({ digests }) {
+      const byId: Record<string, Path[]> = {};
+      for (const id of [...rideIds, ...routeIds]) byId[id] = exactPathsOf((await digests.get(id)).line);
+      return { byId, ridden: rideIds.flatMap((id) => byId[id]), planned: routeIds.flatMap((id) => byId[id]) };
+    },
+  });
+  const lines = useMemo(
+    () =>
+      data && [
+        { id: 'planned', ...(data.ridden.length > 0 ? planned : ridden), paths: data.planned },
+        { id: 'ridden', ...ridden, paths: data.ridden },
+      ],
+    [data, planned, ridden],
+  );
+  const markers = (rides.length > 0 ? rides : routes).flatMap(({ id, name: stage }, index): MapMarker[] => {
+    const end = data?.byId[id]?.at(-1)?.at(-1);
+    if (!end) return [];
+    return [
+      {
+        id,
+        position: { lat: end[1], lon: wrapLon(end[0]) },
+        label: i18n.t('End of stage {number}, {stage}', { number: index + 1, stage }),
+        content: <StageNumber number={index + 1} />,
+        onPress: () => navigation.navigate('TripDetail', { tripId: id }),
+      },
+    ];
+  });
+  return <MapView label={i18n.t('Map of {name}', { name })} lines={lines} markers={markers} />;
+}
+
+export function StageNumber({ number }: { number: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: colors.text, borderColor: colors.surface }]}>
+      <Text variant="caption" weight="700" maxFontSizeMultiplier={1} style={{ color: colors.surface }}>
+        {number}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    minWidth: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radius.full,
+  },
+});
