@@ -69,7 +69,7 @@ export function PairedRow({ sensor, onReconnect }: PairedRowProps): ReactElement
       validate: (text) =>
         text === '' || (Number(text) >= range.min && Number(text) <= range.max)
           ? null
-          : i18n.t('Enter a number from {min} to {max}.', range),
+          : i18n.t('Enter a number from {min} to {max}.', { min: range.min, max: range.max }),
       save: (text) =>
         sensors.change(id, {
           wheel: text
