@@ -56,7 +56,8 @@ export function timelineOf(entries: readonly LogEntry[], anchor: Anchor | null =
       entry.kind === 'relaunch'
         ? { kind: 'interruption', atMs: latestMs, relaunchedAtMs: atMs }
         : entry.kind === 'lap-length'
-          ? { kind: entry.kind, atMs, lengthM: entry.lengthM }
+          ? // It holds for all that arrives after it, whatever the clocks say.
+            { kind: entry.kind, atMs: latestMs, lengthM: entry.lengthM }
           : { kind: entry.kind, atMs };
     latestMs = mark.atMs;
     events.push({ entry, atMs: mark.atMs, mark });
