@@ -192,3 +192,16 @@ test('the banner shows a ride under way and leads back to it', async () => {
   await press(/Recording.*0\.6 km/);
   expect(navigations[0].payload.name).toBe('Record');
 });
+
+test('Lap starts the lap page afresh, and a screen reader opens the touch lock without holding', async () => {
+  await openMidRide();
+  await press('Lap');
+  await press('Next page');
+  await press('Next page');
+  await pedal(ride(20));
+  expect(await screen.findByLabelText('Lap time: 0:20')).toBeTruthy();
+  expect(screen.getByLabelText('Last lap: 0:59')).toBeTruthy();
+  await press('Lock the screen');
+  await fireEvent(await button('Hold to unlock'), 'accessibilityAction');
+  expect(screen.queryByText('Hold to unlock')).toBeNull();
+});

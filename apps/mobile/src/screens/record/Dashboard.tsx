@@ -25,6 +25,7 @@ const MOST_TEXT_SCALE = 1.3;
 const PAGE_HEIGHTS = {
   underMap: { share: 0.36, least: 226, most: 340 },
   overPanel: { share: 0.22, least: 170, most: 260 },
+  climb: { share: 0.26, least: 210, most: 300 },
   filling: { share: 0, least: 160, most: 160 },
 };
 
@@ -49,15 +50,16 @@ export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): 
   const isUnderMap = useDetailsWidth() === null && isMapShown;
   const isLed = following !== null || homeward !== null;
   const isAstray = following !== null && (following.phase === 'off-route' || following.isWrongWay);
-  // Other pages have the room for themselves, unless the rider has left the route.
-  const hasPanels = isLed && (isAstray || (page.hasMap && !page.climb));
+  // Pages without a map have the room for themselves, unless the rider has left the route.
+  const hasPanels = isLed && (isAstray || page.hasMap);
   const panels = hasPanels && (
     <>
       <FollowPanel />
       <HomewardPanel />
     </>
   );
-  const { share, least, most } = PAGE_HEIGHTS[!isUnderMap ? 'filling' : hasPanels ? 'overPanel' : 'underMap'];
+  const { share, least, most } =
+    PAGE_HEIGHTS[!isUnderMap ? 'filling' : !hasPanels ? 'underMap' : page.climb ? 'climb' : 'overPanel'];
   const panelsLead = height < TALL_HEIGHT && isAstray;
   return (
     <TextScaleLimit value={MOST_TEXT_SCALE}>

@@ -3,7 +3,6 @@ import { credibleSpeedsOf } from '../../estimate/credible-speeds.ts';
 import { joinTracks, sliceTrack } from '../../track/edit.ts';
 import { lapsWithin } from '../../track/marks.ts';
 import type { Steps } from '../../track/steps.ts';
-import type { Track } from '../../track/track.ts';
 import { isPlannedRoute } from '../pace-of-track.ts';
 import type { Part, RawFile, RouteFile } from '../route-file.ts';
 import { mendClock } from './clock.ts';

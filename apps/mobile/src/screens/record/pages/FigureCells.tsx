@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isKnown } from '../../../ui/Figure';
 import { Text } from '../../../ui/Text';
-import { size as sizes, typeScale } from '../../../ui/theme';
+import { size as sizes, typeScale, useTheme } from '../../../ui/theme';
 import { useLayout } from '../../../ui/use-layout';
 import { fittedSize, LINE_EMS, MARGIN_PT, planGrid, unitSizeOf } from './grid-plan';
 import type { Cell, Size } from './grid-plan';
@@ -46,6 +46,7 @@ function FigureCell({
   cell,
   labelPt,
 }: Reading & { cell: Cell; labelPt: number }): ReactElement {
+  const { colors } = useTheme();
   const { fontSize: mostPt, ...box } = cell;
   const parts: Parts = isKnown(value) ? value : [{ number: DASH }];
   const fontSize = fittedSize(parts, cell);
@@ -58,7 +59,7 @@ function FigureCell({
       accessible
       role="group"
       aria-label={`${label}: ${isKnown(value) ? textOf(value) : i18n.t('not known')}`}
-      style={[styles.cell, box]}
+      style={[styles.cell, box, box.top > 0 && styles.ruled, { borderColor: colors.separator }]}
     >
       <Text
         {...FITTED}
@@ -97,6 +98,7 @@ function FigureCell({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   cell: { position: 'absolute', justifyContent: 'center' },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth },
   // A nested line height would replace the number's on a phone.
   unit: { letterSpacing: 0, lineHeight: undefined },
 });

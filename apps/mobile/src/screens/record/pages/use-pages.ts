@@ -4,7 +4,7 @@ import { openPages } from '@bike/logbook/dashboard/pages';
 import type { Page, Pages } from '@bike/logbook/dashboard/pages';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useLogbook } from '../../../state/use-logbook';
-import { useSensors } from '../../sensors/use-sensors';
+import { useSettings } from '../../../state/use-settings';
 import { useBattery } from '../use-battery';
 
 export function usePages(): [readonly Page[], Pages] {
@@ -15,7 +15,10 @@ export function usePages(): [readonly Page[], Pages] {
 
 /** What this rider's devices can measure, besides what `now` holds for. */
 export function useMetNeeds(now: Record<'places' | 'route' | 'ghost', boolean>): ReadonlySet<Need> {
+  const { sensors } = useLogbook();
+  // Pairing changes the settings.
+  useSettings();
   const holds = { ...now, battery: useBattery() !== null };
   const others = (Object.keys(holds) as (keyof typeof holds)[]).filter((need) => holds[need]);
-  return new Set([...needsMetBy(useSensors().kinds), ...others]);
+  return new Set([...needsMetBy(sensors.kinds()), ...others]);
 }
