@@ -19,6 +19,8 @@ export interface RowProps {
   value?: string;
   icon?: Glyph;
   leading?: ReactNode;
+  /** Any text that `leading` shows. */
+  leadingLabel?: string;
   /** A control goes here only in a row without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -45,7 +47,7 @@ export function Row(props: RowProps): ReactElement {
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'radio'}
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={[props.leadingLabel, title, subtitle, value].filter(Boolean).join(', ')}
       aria-checked={checked}
       aria-busy={busy}
       disabled={disabled || busy}

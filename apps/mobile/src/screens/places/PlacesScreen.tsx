@@ -96,6 +96,7 @@ function FrequentRow(props: {
   return (
     <Row
       leading={<StageNumber number={number} />}
+      leadingLabel={String(number)}
       title={usePlaceName(point) ?? i18n.t('Place {number}', { number })}
       subtitle={i18n.t('{rides, plural, one {# recent ride} other {# recent rides}}', { rides })}
       chevron

@@ -93,6 +93,7 @@ function StageRow({ stage, index, remark, trailing }: StageRowProps): ReactEleme
     <Row
       testID="stage"
       leading={<StageNumber number={index + 1} />}
+      leadingLabel={String(index + 1)}
       title={stage.name}
       subtitle={[remark, figures, stage.notes].filter(Boolean).join('\n')}
       subtitleLines={5}

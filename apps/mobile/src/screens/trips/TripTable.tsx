@@ -115,7 +115,7 @@ export function TableRow({ trip, isPreviewed, isSelected, onPress }: TableRowPro
   return (
     <Pressable
       testID="trip-row"
-      aria-label={[trip.name, ...cells, labels].filter(Boolean).join(', ')}
+      aria-label={[trip.name, labels, ...cells].filter(Boolean).join(', ')}
       {...(isSelected === undefined
         ? { role: 'button', 'aria-current': isPreviewed }
         : { role: 'checkbox', 'aria-checked': isSelected, ...pressedBySpace(onPress) })}
