@@ -5,7 +5,7 @@ import { HOUR_MS } from './time.ts';
 /** Clears away what has expired, now and every hour. Any number of instances may do so at once. */
 export async function startHousekeeping(
   { settings, now, log }: Pick<Context, 'settings' | 'now' | 'log'>,
-  { codes, clientLimit, sessions, looseBlobs }: Services,
+  { codes, clientLimit, sessions, looseBlobs, closedAccounts }: Services,
 ): Promise<() => Promise<void>> {
   async function tidy(uploadsEndedBy: number): Promise<void> {
     try {
@@ -13,6 +13,7 @@ export async function startHousekeeping(
       await clientLimit.prune();
       await sessions.prune();
       await looseBlobs.sweep(uploadsEndedBy);
+      await closedAccounts.sweep();
     } catch (err) {
       log.warn({ err }, 'Housekeeping failed, and runs again in an hour');
     }

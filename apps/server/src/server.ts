@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { keyedHash, storedSecret } from './auth/secret.ts';
 import type { Context } from './context.ts';
+import { diskOf } from './disk.ts';
 import { startHousekeeping } from './housekeeping.ts';
 import { addRoutes, createApp } from './http/app.ts';
 import type { LogStream } from './http/logging.ts';
@@ -46,11 +47,11 @@ async function assemble(app: FastifyInstance, options: ServerOptions): Promise<v
     ? smtpMailer(settings.smtpUrl, settings.mailFrom)
     : outboxMailer(join(dataDir, 'outbox'), settings.mailFrom, show);
 
-  const context: Context = { settings, db, blobs, mailer, hash, now, log };
+  const context: Context = { settings, db, blobs, disk: diskOf(settings, dataDir), mailer, hash, now, log };
   const services = await createServices(context);
   app.addHook('onClose', () => services.codeSender.idle());
   app.addHook('onClose', await startHousekeeping(context, services));
-  await addRoutes(app, db, services, webRoot);
+  await addRoutes(app, context, services, webRoot);
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

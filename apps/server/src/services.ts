@@ -5,6 +5,7 @@ import { createSessions, type Sessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
 import { createKeyrings, type Keyrings } from './encryption/keyrings.ts';
 import { createCatalog } from './objects/catalog.ts';
+import { type ClosedAccounts, createClosedAccounts } from './objects/closed-accounts.ts';
 import { createLooseBlobs, type LooseBlobs } from './objects/loose-blobs.ts';
 import { createObjects, type Objects } from './objects/objects.ts';
 import { createUpload, type Upload } from './objects/uploads.ts';
@@ -18,21 +19,24 @@ export interface Services {
   keyrings: Keyrings;
   looseBlobs: LooseBlobs;
   objects: Objects;
+  closedAccounts: ClosedAccounts;
   upload: Upload;
 }
 
 export async function createServices(context: Context): Promise<Services> {
-  const codes = createCodes(context);
+  const clientLimit = createClientLimit(context);
+  const codes = createCodes(context, clientLimit);
   const catalog = createCatalog(context.db.read);
   const looseBlobs = createLooseBlobs(context);
   return {
     codes,
     codeSender: createCodeSender(context, codes),
-    clientLimit: createClientLimit(context),
+    clientLimit,
     sessions: await createSessions(context),
     keyrings: createKeyrings(context, catalog),
     looseBlobs,
     objects: createObjects(context, catalog, looseBlobs),
+    closedAccounts: createClosedAccounts(context, looseBlobs),
     upload: createUpload(context, catalog, looseBlobs),
   };
 }

@@ -12,6 +12,7 @@ const variables = z
   .object({
     BIKE_SECRET: z.string().min(32, 'Give at least 32 random characters.').optional(),
     BIKE_QUOTA: size.prefault('10GB'),
+    BIKE_RESERVE: size.prefault('200MB'),
     BIKE_ALLOW: list
       .pipe(
         z.array(
@@ -59,6 +60,7 @@ export interface S3Settings {
 export interface Settings {
   secret?: string;
   quotaBytes: number;
+  reserveBytes: number;
   /** Who may sign in: a list of addresses and @domains, or only those who have an account. */
   allowed: string[] | 'existing' | 'everyone';
   trustedProxies?: string[];
@@ -92,6 +94,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return {
     secret: given.BIKE_SECRET,
     quotaBytes: given.BIKE_QUOTA,
+    reserveBytes: given.BIKE_RESERVE,
     allowed: whoIsAllowed(given.BIKE_ALLOW, given.BIKE_SMTP_URL),
     trustedProxies: given.BIKE_TRUST_PROXY,
     logLevel: given.BIKE_LOG_LEVEL,

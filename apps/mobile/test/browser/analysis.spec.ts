@@ -89,7 +89,7 @@ test('thresholds give a ride its zones and load, and the rider a fitness chart',
   await expectAccessibleInBothThemes(page);
 });
 
-test('on a phone the map gives way as the page scrolls, and comes back', async ({ page }) => {
+test('on a phone the map gives way as the page scrolls, and comes back @map', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 800 });
   const trip = await seedLibrary(page, ({ trips }) => trips.add(tripDraft()));
   await page.goto(`/trips/${trip.id}`);

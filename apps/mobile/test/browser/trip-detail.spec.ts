@@ -18,6 +18,8 @@ const metresOn = async (slider) => Number(await slider.getAttribute('aria-valuen
 test('Trip Detail shows the figures, and one scrubber and playback move the dot, the charts and the clock @map', async ({
   page,
 }) => {
+  // On a phone the map would be drawn again as it gives way to the charts.
+  await page.setViewportSize({ width: 1280, height: 1000 });
   await countRedraws(page);
   const trip = await openTrip(page, {
     ride: { points: 3002, sensors: true, stops: [{ atPoint: 1000, seconds: 600 }] },

@@ -5,6 +5,7 @@ import type { Queries } from '../db/database.ts';
 import type { Tables } from '../db/schema.ts';
 import { Refusal, unlessRefused } from '../refusal.ts';
 import { DAY_MS, MINUTE_MS } from '../time.ts';
+import type { ClientLimit } from './client-limit.ts';
 
 export const CODE_LIFE_MS = 10 * MINUTE_MS;
 export const RESEND_WAIT_MS = MINUTE_MS;
@@ -20,11 +21,14 @@ export interface Codes {
   /** Takes back a code that could not be sent, so that the rider need not wait to ask again. */
   withdraw(email: string, code: string): Promise<void>;
   /** Uses the code up, or throws. */
-  redeem(email: string, code: string): Promise<void>;
+  redeem(email: string, code: string, ip: string): Promise<void>;
   prune(): Promise<void>;
 }
 
-export function createCodes({ db, hash, now }: Pick<Context, 'db' | 'hash' | 'now'>): Codes {
+export function createCodes(
+  { db, hash, now }: Pick<Context, 'db' | 'hash' | 'now'>,
+  clientLimit: ClientLimit,
+): Codes {
   const hashCode = (email: string, code: string): string => hash('code', `${code}:${email}`);
   const freshDay = (): Pick<CodeRow, 'day_started_at' | 'day_sends' | 'day_failures'> => ({
     day_started_at: now(),
@@ -56,6 +60,21 @@ export function createCodes({ db, hash, now }: Pick<Context, 'db' | 'hash' | 'no
       row.day_started_at + DAY_MS - now(),
     );
 
+  async function tryCode(tx: Queries, email: string, code: string): Promise<Refusal | void> {
+    const row = await lock(tx, email);
+    if (row.day_failures >= FAILURES_PER_DAY) return dailyLimit(row);
+    if (row.code_hash === null || now() >= row.sent_at + CODE_LIFE_MS) {
+      return new Refusal('code_expired', 'That code no longer works. Ask for a new one.');
+    }
+    // The hashes are keyed, so the time that comparing takes tells nothing about the code.
+    if (row.code_hash === hashCode(email, code)) return store(tx, { ...row, code_hash: null });
+
+    const tries = row.tries + 1;
+    const code_hash = tries < TRIES_PER_CODE ? row.code_hash : null;
+    await store(tx, { ...row, tries, code_hash, day_failures: row.day_failures + 1 });
+    return new Refusal('wrong_code', 'That code is not right. Check the newest e-mail.');
+  }
+
   return {
     async issue(email) {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
@@ -80,22 +99,8 @@ export function createCodes({ db, hash, now }: Pick<Context, 'db' | 'hash' | 'no
         await store(tx, { ...row, code_hash: null, sent_at: 0, day_sends: Math.max(0, row.day_sends - 1) });
       }),
 
-    async redeem(email, code) {
-      const outcome = await db.write(async (tx) => {
-        const row = await lock(tx, email);
-        if (row.day_failures >= FAILURES_PER_DAY) return dailyLimit(row);
-        if (row.code_hash === null || now() >= row.sent_at + CODE_LIFE_MS) {
-          return new Refusal('code_expired', 'That code no longer works. Ask for a new one.');
-        }
-        // The hashes are keyed, so the time that comparing takes tells nothing about the code.
-        if (row.code_hash === hashCode(email, code)) return store(tx, { ...row, code_hash: null });
-
-        const tries = row.tries + 1;
-        const code_hash = tries < TRIES_PER_CODE ? row.code_hash : null;
-        await store(tx, { ...row, tries, code_hash, day_failures: row.day_failures + 1 });
-        return new Refusal('wrong_code', 'That code is not right. Check the newest e-mail.');
-      });
-      unlessRefused(outcome);
+    async redeem(email, code, ip) {
+      unlessRefused(await db.write((tx) => clientLimit.guess(tx, ip, () => tryCode(tx, email, code))));
     },
 
     prune: () =>

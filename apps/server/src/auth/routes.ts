@@ -36,8 +36,8 @@ export const authRoutes: FastifyPluginAsyncZod<Services> = async (
   app.post(
     paths.verifyCode,
     { schema: { summary: 'Sign in with a code', body: verifyCodeBody, response: { 200: sessionReply } } },
-    async ({ body }) => {
-      await codes.redeem(body.email, body.code);
+    async ({ body, ip }) => {
+      await codes.redeem(body.email, body.code, ip);
       return sessions.start(body.email, body.deviceName);
     },
   );

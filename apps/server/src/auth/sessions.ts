@@ -98,7 +98,7 @@ export async function createSessions(
       const userId = await db.write(async (tx) => {
         const user = await tx
           .insertInto('users')
-          .values({ id: randomUUID(), email, used_bytes: 0, object_count: 0, keyring: null })
+          .values({ id: randomUUID(), email, used_bytes: 0, object_count: 0, keyring: null, is_closed: 0 })
           .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
           .returning('id')
           .executeTakeFirstOrThrow();

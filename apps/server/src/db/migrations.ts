@@ -36,6 +36,7 @@ function migrations(byteOrder: string): Record<string, Migration> {
       async up(db) {
         const statements = [
           sql`alter table users add column keyring text`,
+          sql`alter table users add column is_closed integer not null default 0`,
           sql`alter table sessions add column started_at bigint`,
           sql`alter table sessions add column device_name text`,
           sql`alter table objects add column is_sealed integer not null default 0`,

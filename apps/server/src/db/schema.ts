@@ -7,6 +7,8 @@ export interface Tables {
     object_count: number;
     /** As JSON. Null for an account that was never encrypted. */
     keyring: string | null;
+    /** 1 from its deletion until its last object is erased. Its address is gone by then. */
+    is_closed: number;
   };
   sign_in_codes: {
     address_hash: string;

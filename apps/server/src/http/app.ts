@@ -3,7 +3,7 @@ import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { deviceRoutes } from '../auth/device-routes.ts';
 import { authRoutes } from '../auth/routes.ts';
-import type { Database } from '../db/database.ts';
+import type { Context } from '../context.ts';
 import { encryptionRoutes } from '../encryption/routes.ts';
 import { MAX_UPLOAD_MS } from '../objects/loose-blobs.ts';
 import { objectRoutes } from '../objects/routes.ts';
@@ -40,7 +40,7 @@ export function createApp(settings: Settings, logStream?: LogStream): FastifyIns
 
 export async function addRoutes(
   app: FastifyInstance,
-  db: Database,
+  context: Context,
   services: Services,
   webRoot?: string,
 ): Promise<void> {
@@ -56,7 +56,7 @@ export async function addRoutes(
       reply.header('cache-control', 'no-store');
       next();
     });
-    addHealthRoute(api, db);
+    addHealthRoute(api, context);
     await api.register(authRoutes, services);
     await api.register(deviceRoutes, services);
     await api.register(encryptionRoutes, services);

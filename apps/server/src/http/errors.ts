@@ -1,5 +1,6 @@
 import { type ErrorReply, errorStatus } from '@bike/protocol/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { diskFull } from '../disk.ts';
 import { Refusal } from '../refusal.ts';
 
 const DISK_FULL = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'];
@@ -18,7 +19,7 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
 
   request.log.error({ req: request, err: error }, 'A request failed');
   return DISK_FULL.includes(error.code)
-    ? new Refusal('unavailable', 'The server has run out of disk space. Try again later.')
+    ? diskFull()
     : new Refusal('internal', 'The server failed. Try again later.');
 }
 

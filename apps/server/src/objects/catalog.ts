@@ -43,6 +43,7 @@ export function createCatalog(db: Queries): Catalog {
         object_count: eb('object_count', '+', objects),
       }))
       .where('id', '=', userId)
+      .where('is_closed', '=', 0)
       .returning(USAGE),
   );
   const remove = precompile((key: string) => db.deleteFrom('objects').where('key', '=', key));
@@ -73,7 +74,9 @@ export function createCatalog(db: Queries): Catalog {
       const owned = from.selectFrom('objects').select('key').where('user_id', '=', userId);
       return (await owned.where('is_sealed', '=', Number(isSealed)).limit(1).execute()).length > 0;
     },
-    usage: precompile((userId: string) => db.selectFrom('users').select(USAGE).where('id', '=', userId)),
+    usage: precompile((userId: string) =>
+      db.selectFrom('users').select(USAGE).where('id', '=', userId).where('is_closed', '=', 0),
+    ),
     lockUsage: (tx, userId) => addUsage(tx, userId, 0, 0),
 
     async replace(tx, userId, before, after) {

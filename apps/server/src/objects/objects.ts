@@ -1,15 +1,12 @@
 import type { Readable } from 'node:stream';
-import { setTimeout } from 'node:timers/promises';
 import type { ListQuery, ListReply, UsageReply } from '@bike/protocol/objects';
 import type { Context } from '../context.ts';
 import { type Asker, keyringOf, refuseOutdated } from '../encryption/guard.ts';
 import { notSignedIn, Refusal, unlessRefused } from '../refusal.ts';
 import { type Catalog, etagOf } from './catalog.ts';
-import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
+import type { LooseBlobs } from './loose-blobs.ts';
 import { allowsWrite, failsIfMatch, failsIfNoneMatch, preconditionFailed } from './preconditions.ts';
 import type { Target } from './target.ts';
-
-const ERASE_WAIT_MS = 10_000;
 
 export interface Download {
   etag: string;
@@ -23,8 +20,6 @@ export interface Objects {
   delete(target: Target): Promise<void>;
   list(asker: Asker, query: ListQuery): Promise<ListReply>;
   usage(userId: string): Promise<UsageReply>;
-  /** Deletes the user, with every session and object. */
-  deleteAccount(userId: string): Promise<void>;
 }
 
 export function createObjects(
@@ -82,27 +77,6 @@ export function createObjects(
         quotaBytes: settings.quotaBytes,
         objectCount: usage.object_count,
       };
-    },
-
-    async deleteAccount(userId) {
-      const condemned = await db.write(async (tx) => {
-        await catalog.lockUsage(tx, userId);
-        const owned = tx
-          .selectFrom('objects')
-          .select((eb) => ['blob_id', eb.lit(CONDEMNED).as('keep_until')])
-          .where('user_id', '=', userId);
-        const rows = await tx
-          .insertInto('loose_blobs')
-          .columns(['id', 'keep_until'])
-          .expression(owned)
-          .returning('id')
-          .execute();
-        await tx.deleteFrom('objects').where('user_id', '=', userId).execute();
-        await tx.deleteFrom('users').where('id', '=', userId).execute();
-        return rows.map(({ id }) => id);
-      });
-      // Years of photos take longer to erase than a phone waits, and are already out of reach.
-      await Promise.race([loose.erase(condemned), setTimeout(ERASE_WAIT_MS, undefined, { ref: false })]);
     },
   };
 }

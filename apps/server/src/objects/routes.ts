@@ -36,7 +36,7 @@ function target(request: FastifyRequest): Target {
 
 export const objectRoutes: FastifyPluginCallbackZod<Services> = (
   app,
-  { sessions, objects, upload },
+  { sessions, objects, closedAccounts, upload },
   done,
 ) => {
   requireSignIn(app, sessions);
@@ -113,7 +113,7 @@ export const objectRoutes: FastifyPluginCallbackZod<Services> = (
     paths.account,
     { schema: { summary: 'Delete the account and all that it stores', response: { 204: z.null() } } },
     async ({ userId }, reply) => {
-      await objects.deleteAccount(userId);
+      await closedAccounts.close(userId);
       return reply.code(204).send(null);
     },
   );

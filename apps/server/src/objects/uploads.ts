@@ -15,6 +15,8 @@ import type { Target } from './target.ts';
 const MAX_OBJECTS_PER_USER = 500_000;
 /** What a user's unfinished uploads may hold beyond one quota's worth. */
 const ARRIVING_SLACK_BYTES = 64 * 1024 * 1024;
+/** The disk is asked again after this much, since other uploads fill it too. */
+const DISK_CHECK_BYTES = 1024 * 1024;
 
 type Blob = Pick<Entry, 'blob_id' | 'size_bytes'>;
 
@@ -25,12 +27,16 @@ export type Upload = (
   declaredBytes: number,
 ) => Promise<ObjectInfo>;
 
+/** A deletion is a tombstone in a trip's place, and a removal a note in the settings. */
+const makesRoom = ({ kind }: Target, old: Entry | undefined, sizeBytes: number): boolean =>
+  kind === 'settings' || (kind === 'trip' && old !== undefined && sizeBytes <= old.size_bytes);
+
 /**
  * The body streams into a new blob, and one transaction then points the key at it. A write is judged
  * before its first byte and as it grows, to refuse early, and again under the user's lock, to be exact.
  */
 export function createUpload(
-  { db, blobs, settings }: Pick<Context, 'db' | 'blobs' | 'settings'>,
+  { db, blobs, disk, settings }: Pick<Context, 'db' | 'blobs' | 'disk' | 'settings'>,
   catalog: Catalog,
   loose: LooseBlobs,
 ): Upload {
@@ -72,14 +78,14 @@ export function createUpload(
   async function receive(
     userId: string,
     body: AsyncIterable<Buffer>,
-    checkSize: (sizeBytes: number) => void,
+    checkSize: (sizeBytes: number) => Promise<void>,
   ): Promise<Blob> {
     const entry = { blob_id: await loose.begin(), size_bytes: 0 };
     async function* metered(): AsyncGenerator<Buffer> {
       for await (const chunk of body) {
         entry.size_bytes += chunk.length;
         const totalBytes = countArriving(userId, chunk.length);
-        checkSize(entry.size_bytes);
+        await checkSize(entry.size_bytes);
         // Each of many parallel uploads may fit the quota while together they fill the disk.
         if (totalBytes > settings.quotaBytes + ARRIVING_SLACK_BYTES) {
           throw new Refusal('rate_limited', 'Too much is being uploaded at once. Try again.', MINUTE_MS);
@@ -123,11 +129,16 @@ export function createUpload(
   }
 
   return async (target, body, declaredBytes) => {
-    const usage = await catalog.usage(db.read, target.userId);
-    if (!usage) throw notSignedIn();
+    const usage = unlessRefused((await catalog.usage(db.read, target.userId)) ?? notSignedIn());
     const old = await catalog.current(db.read, target);
-    const checkSize = (sizeBytes: number): void => unlessRefused(judge(target, usage, old, sizeBytes));
-    checkSize(declaredBytes);
+    let checkedBytes = -Infinity;
+    async function checkSize(sizeBytes: number): Promise<void> {
+      unlessRefused(judge(target, usage, old, sizeBytes));
+      if (makesRoom(target, old, sizeBytes) || Math.abs(sizeBytes - checkedBytes) < DISK_CHECK_BYTES) return;
+      await disk.requireRoom(checkedBytes < 0 ? sizeBytes : DISK_CHECK_BYTES);
+      checkedBytes = sizeBytes;
+    }
+    await checkSize(declaredBytes);
 
     const blob = await receive(target.userId, body, checkSize);
     // If this throws, the commit may yet have happened. The blob stays, and a sweep can tell.

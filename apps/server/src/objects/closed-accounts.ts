@@ -1,0 +1,71 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Context } from '../context.ts';
+import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
+
+const ERASE_WAIT_MS = 10_000;
+/** Other riders' writes wait for each transaction. */
+const OBJECTS_PER_TRANSACTION = 200;
+
+export interface ClosedAccounts {
+  /** Ends all access and frees the address at once, then erases what the account stored. */
+  close(userId: string): Promise<void>;
+  /** Finishes what a stop has left. */
+  sweep(): Promise<void>;
+}
+
+export function createClosedAccounts(
+  { db, log }: Pick<Context, 'db' | 'log'>,
+  loose: LooseBlobs,
+): ClosedAccounts {
+  const condemnSome = (userId: string): Promise<string[]> =>
+    db.write(async (tx) => {
+      const some = tx
+        .selectFrom('objects')
+        .select('key')
+        .where('user_id', '=', userId)
+        .limit(OBJECTS_PER_TRANSACTION);
+      const rows = await tx
+        .deleteFrom('objects')
+        .where('key', 'in', some)
+        .returning('blob_id as id')
+        .execute();
+      if (rows.length === 0) return [];
+      await tx
+        .insertInto('loose_blobs')
+        .values(rows.map(({ id }) => ({ id, keep_until: CONDEMNED })))
+        .execute();
+      return rows.map(({ id }) => id);
+    });
+
+  async function erase(userId: string): Promise<void> {
+    for (let ids = await condemnSome(userId); ids.length > 0; ids = await condemnSome(userId))
+      await loose.erase(ids);
+    await db.write((tx) => tx.deleteFrom('users').where('id', '=', userId).execute());
+  }
+
+  return {
+    async close(userId) {
+      await db.write(async (tx) => {
+        await tx
+          .updateTable('users')
+          .set({ is_closed: 1, email: userId, keyring: null })
+          .where('id', '=', userId)
+          .execute();
+        await tx.deleteFrom('sessions').where('user_id', '=', userId).execute();
+      });
+      const erasing = erase(userId).catch((err: unknown) =>
+        log.warn({ err }, 'An account is left for the next sweep'),
+      );
+      // Years of photos take longer to erase than a phone waits, and are already out of reach.
+      await Promise.race([erasing, setTimeout(ERASE_WAIT_MS, undefined, { ref: false })]);
+    },
+    async sweep() {
+      for (const { id } of await db.read
+        .selectFrom('users')
+        .select('id')
+        .where('is_closed', '=', 1)
+        .execute())
+        await erase(id);
+    },
+  };
+}
