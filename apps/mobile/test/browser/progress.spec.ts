@@ -63,7 +63,7 @@ test('a due part greets the rider on Trips, after a restart and a restore too', 
 
   await button(page, 'Add a part').click();
   await button(page, 'Chain').click();
-  await field(page, /^Fitted/).fill('2026-06-01');
+  await page.getByLabel('Fitted or last serviced').fill('2026-06-01');
   await field(page, /^Starting/).fill('2999');
   await button(page, 'Save').click();
   await expect(row(page, /^Chain, Due, 3,00\d km since 1 Jun 2026$/)).toBeVisible();

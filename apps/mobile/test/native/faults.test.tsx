@@ -15,6 +15,7 @@ import { lazyComponent } from '../../src/ui/lazy-component';
 import { press, renderScreen } from './support/render';
 
 jest.mock('expo-network', () => require('./support/expo-network'));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('react-native-maps', () => require('./support/react-native-maps'));
 jest.mock('@maplibre/maplibre-react-native', () => require('./support/maplibre-native'));
 

@@ -15,7 +15,7 @@ export function utcMsOf(day: Day): number {
   return parseIsoTimeMs(`${day}T00:00:00Z`);
 }
 
-function dayAt(utcMs: number): Day {
+export function dayAt(utcMs: number): Day {
   return new Date(utcMs).toISOString().slice(0, 10);
 }
 

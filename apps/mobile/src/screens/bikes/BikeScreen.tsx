@@ -23,7 +23,7 @@ import { EmptyState, Loading } from '../../ui/states';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { useFormat } from '../../ui/use-format';
 import { Parts } from './Parts';
-import { useBikes } from './use-offered-bikes';
+import { useBikes } from './use-bikes';
 
 export function BikeScreen({ route }: StaticScreenProps<{ name: string }>): ReactElement {
   const navigation = useNavigation();

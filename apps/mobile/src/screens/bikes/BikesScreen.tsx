@@ -18,7 +18,7 @@ import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { useFormat } from '../../ui/use-format';
 import { useDueParts } from './use-due-parts';
-import { useBikes } from './use-offered-bikes';
+import { useBikes } from './use-bikes';
 
 export function BikesScreen(_: StaticScreenProps<undefined>): ReactElement {
   const navigation = useNavigation();

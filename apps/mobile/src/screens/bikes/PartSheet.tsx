@@ -1,4 +1,4 @@
-import { isDay } from '@bike/core/calendar/days';
+import { dayAt, utcMsOf } from '@bike/core/calendar/days';
 import { localDateOf } from '@bike/core/time/local-time';
 import { asTypedNumber, parseTypedNumber } from '@bike/core/units/typed-number';
 import { MOST_MONTHS, type Part } from '@bike/logbook/garage/shelves';
@@ -6,6 +6,7 @@ import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useLogbook } from '../../state/use-logbook';
+import { DateField } from '../../ui/DateField';
 import { FormSheet } from '../../ui/FormSheet';
 import { TextField } from '../../ui/TextField';
 import { useFormat } from '../../ui/use-format';
@@ -41,16 +42,13 @@ export function PartSheet({ bike, part, onClose }: PartSheetProps): ReactElement
     const [every, months, extra] = [texts.every, texts.months, texts.extra].map((text) =>
       parseTypedNumber(text.trim() || '0'),
     );
-    const sinceDay = texts.since.trim();
+    const sinceDay = texts.since;
     const isMonths = months !== null && Number.isInteger(months) && months <= MOST_MONTHS;
     const found = {
       name: whyNotAName(texts.name),
       every: every === null ? i18n.t('Enter a number.') : null,
       months: isMonths ? null : i18n.t('Enter a whole number up to {most}.', { most: MOST_MONTHS }),
-      since:
-        isDay(sinceDay) && sinceDay <= today
-          ? null
-          : i18n.t('Enter today or an earlier day, such as {today}.', { today }),
+      since: sinceDay && sinceDay <= today ? null : i18n.t('Choose today or an earlier day.'),
       extra: extra === null ? i18n.t('Enter a number.') : null,
     };
     setErrors(found);
@@ -62,13 +60,15 @@ export function PartSheet({ bike, part, onClose }: PartSheetProps): ReactElement
     return true;
   }
 
+  function change(key: Field, text: string): void {
+    setTexts({ ...texts, [key]: text });
+    setErrors({ ...errors, [key]: null });
+  }
+
   const field = (key: Field): Omit<ComponentProps<typeof TextField>, 'label'> => ({
     value: texts[key],
     error: errors[key],
-    onChangeText(text) {
-      setTexts({ ...texts, [key]: text });
-      setErrors({ ...errors, [key]: null });
-    },
+    onChangeText: (text) => change(key, text),
   });
 
   return (
@@ -90,7 +90,13 @@ export function PartSheet({ bike, part, onClose }: PartSheetProps): ReactElement
         hint={i18n.t('Whichever comes first. Both may stay empty.')}
         inputMode="numeric"
       />
-      <TextField {...field('since')} label={i18n.t('Fitted or last serviced (year-month-day)')} />
+      <DateField
+        label={i18n.t('Fitted or last serviced')}
+        mode="date"
+        valueMs={utcMsOf(texts.since)}
+        error={errors.since}
+        onChange={(ms) => change('since', Number.isNaN(ms) ? '' : dayAt(ms))}
+      />
       <TextField
         {...field('extra')}
         label={i18n.t('Starting distance ({symbol})', { symbol })}

@@ -9,8 +9,3 @@ export function useBikes(): UseQueryResult<GarageBike[]> {
     read: async (logbook) => (await logbook.garage()).bikes(),
   });
 }
-
-/** The bikes that a ride may be given: all but the retired ones. */
-export function useOfferedBikes(): GarageBike[] {
-  return useBikes().data?.filter((bike) => !bike.isRetired) ?? [];
-}
