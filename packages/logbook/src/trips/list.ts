@@ -1,6 +1,6 @@
 import type { Day, DayRange } from '@bike/core/calendar/days';
-import { and, asc, desc, gte, lte, not } from 'drizzle-orm';
-import type { Column, SQL } from 'drizzle-orm';
+import { and, asc, desc, gte, lte, not, sql } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
 import { matches } from './search.ts';
@@ -83,12 +83,13 @@ export async function conditionOf(
     bike === undefined ? undefined : await isOnBike(reader, bike),
     tag === undefined ? undefined : await hasTag(reader, tag),
     within(localDate, filter.dates),
-    within(distanceM, filter.distanceM),
+    // The plus keeps SQLite from the index of distances, with which it would read and sort every match.
+    within(sql`+${distanceM}`, filter.distanceM),
     matches(search, locales),
   );
 }
 
-function within<Value>(column: Column, { from, to }: Interval<Value> = {}): SQL | undefined {
+function within<Value>(column: SQLWrapper, { from, to }: Interval<Value> = {}): SQL | undefined {
   return and(
     from === undefined ? undefined : gte(column, from),
     to === undefined ? undefined : lte(column, to),

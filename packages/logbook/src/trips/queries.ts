@@ -1,8 +1,9 @@
 import { DAY_MS } from '@bike/core/time/durations';
-import { desc, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, isNotNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Clock } from '../clock.ts';
 import type { Reader } from '../db/database.ts';
+import { isKept } from './conditions.ts';
 import { trips } from './schema.ts';
 import type { DeletionReason } from './trip.ts';
 import { conditionOf, LISTED_COLUMNS, listTrips, pageOf } from './list.ts';
@@ -23,6 +24,8 @@ export interface TripQueries {
   list(query: TripQuery): Promise<Page<ListedTrip>>;
   /** Of every trip that matches, for Select all. */
   ids(filter: TripFilter): Promise<string[]>;
+  /** Whether any trip has a bike. Unlike the list of bikes, it stops at the first. */
+  hasBikes(): Promise<boolean>;
   totals(filter: TripFilter): Promise<ListTotals>;
   /** Those with a trip that matches, the latest first. */
   years(filter: TripFilter): Promise<number[]>;
@@ -39,6 +42,14 @@ export function tripQueries(read: Reader, clock: Clock): TripQueries {
   return {
     list: (query) => listTrips(read, query),
     ids: async (filter) => idsWhere(await conditionOf(read, filter)),
+    hasBikes: async () =>
+      (
+        await read
+          .select({ bike: trips.bike })
+          .from(trips)
+          .where(and(isKept, isNotNull(trips.bike)))
+          .limit(1)
+      ).length > 0,
     totals: async (filter) => totalsWhere(read, await conditionOf(read, filter)),
     years: async (filter) => yearsWhere(read, await conditionOf(read, filter)),
     async deleted(limit) {

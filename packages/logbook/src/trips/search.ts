@@ -54,7 +54,7 @@ function monthsIn(locales: readonly string[], year?: string): { month: string; w
     const formatter = new Intl.DateTimeFormat(withGregorianCalendar(locale), style);
     return MONTHS.map((month) => ({
       month,
-      words: foldText(formatter.format(Date.parse(`${year ?? 2000}-${month}-15`))),
+      words: foldText(formatter.format(Date.UTC(Number(year ?? 2000), Number(month) - 1, 15))),
     }));
   });
 }

@@ -4,7 +4,6 @@ import type { SQL } from 'drizzle-orm';
 import { inBatches } from '../db/batches.ts';
 import type { Database, Reader } from '../db/database.ts';
 import type { Job } from '../pace.ts';
-import { isKept } from './conditions.ts';
 import { isSameLabel, tidyTags } from './labels.ts';
 import { trips as tripTable } from './schema.ts';
 import type { Trips } from './trips.ts';
@@ -54,7 +53,8 @@ export function createTags(db: Database, trips: Pick<Trips, 'changeEach'>): Tags
       const lists = await db.read
         .select({ tags: tripTable.tags, trips: count() })
         .from(tripTable)
-        .where(and(isTagged, isKept))
+        // The plus keeps SQLite to the index of tagged trips.
+        .where(and(isTagged, sql`+${tripTable.deletedAtMs} is null`))
         .groupBy(tripTable.tags)
         .orderBy(desc(count()));
       const tags = new Map<string, Tag>();

@@ -61,7 +61,7 @@ export function usePlanView(plan: Plan): PlanView {
     key: ['latest-start'],
     topics: [],
     async read({ trips }) {
-      const listed = (await trips.list({ limit: 10 })).items.find(({ isIndoor }) => !isIndoor);
+      const listed = (await trips.list({ limit: 10 })).items.find((trip) => trip.hasPlaces && !trip.isIndoor);
       const trip = listed && (await trips.get(listed.id));
       return trip ? { lat: trip.startLat, lon: trip.startLon } : null;
     },

@@ -29,18 +29,21 @@ const OTHER = Symbol('other');
 
 /** A chip shows only where the library gives it something to choose. */
 export function FilterChips({ kind, narrowing, onNarrow, jump }: FilterChipsProps): ReactElement {
-  const { clock } = useLogbook();
+  const {
+    clock,
+    trips: { bikes },
+  } = useLogbook();
   const dialogs = useDialogs();
   const format = useFormat();
   const [sheet, setSheet] = useState<'dates' | 'distance' | null>(null);
   const { dates, distanceM, bike, tag } = narrowing;
   const narrow = (change: Narrowing): void => onNarrow({ ...narrowing, ...change });
   const today = localDateOf(clock.nowMs(), clock.timeZone());
-  const { data: { bikes = [], tags = [], years = [] } = {} } = useLogbookQuery({
+  const { data: { hasBikes, tags = [], years = [] } = {} } = useLogbookQuery({
     key: ['filter-choices', kind],
     topics: ['trips'],
     read: async ({ trips }) => ({
-      bikes: (await trips.bikes.list()).map(({ name }) => name),
+      hasBikes: await trips.hasBikes(),
       tags: (await trips.tags.list()).map(({ name }) => name),
       years: await trips.years({ kind }),
     }),
@@ -51,11 +54,14 @@ export function FilterChips({ kind, narrowing, onNarrow, jump }: FilterChipsProp
     async (
       title: string,
       any: string,
-      names: readonly string[],
+      names: readonly string[] | Promise<readonly string[]>,
       now: string | undefined,
       set: (name?: string) => void,
     ) => {
-      const options = [{ value: ANY, label: any }, ...names.map((name) => ({ value: name, label: name }))];
+      const options = [
+        { value: ANY, label: any },
+        ...(await names).map((name) => ({ value: name, label: name })),
+      ];
       const choice = await dialogs.choose<string | symbol>({ title, options, selected: now ?? ANY });
       if (choice !== null) set(typeof choice === 'string' ? choice : undefined);
     },
@@ -78,6 +84,7 @@ export function FilterChips({ kind, narrowing, onNarrow, jump }: FilterChipsProp
     if (choice === OTHER) setSheet('dates');
     else if (choice !== null) narrow({ dates: typeof choice === 'symbol' ? undefined : choice });
   });
+  const bikeNames = async (): Promise<string[]> => (await bikes.list()).map(({ name }) => name);
   const year = jump?.year?.toString();
   const onClose = (): void => setSheet(null);
 
@@ -112,12 +119,14 @@ export function FilterChips({ kind, narrowing, onNarrow, jump }: FilterChipsProp
           value={distanceM && distanceLabel(distanceM, format)}
           onPress={() => setSheet('distance')}
         />
-        {(bikes.length > 0 || bike) && (
+        {(hasBikes || bike) && (
           <Chip
             label={i18n.t('Bike')}
             value={bike}
             onPress={() =>
-              choose.run(i18n.t('Bike'), i18n.t('Any bike'), bikes, bike, (name) => narrow({ bike: name }))
+              choose.run(i18n.t('Bike'), i18n.t('Any bike'), bikeNames(), bike, (name) =>
+                narrow({ bike: name }),
+              )
             }
           />
         )}

@@ -157,7 +157,7 @@ export function TripList({ title, whenNone, ...props }: TripListProps): ReactEle
                   onNarrow={fromTop(setNarrowing)}
                   jump={isByDate(order) ? { year: fromYear, to: setFromYear } : null}
                 />
-                {isNarrowed(filter) && <FilterTotals filter={filter} onClear={clear} />}
+                {isNarrowed(filter) && listed.length > 0 && <FilterTotals filter={filter} onClear={clear} />}
                 {isTable && previewed && <TableHead order={order} onOrder={fromTop(setOrder)} />}
               </>
             }
