@@ -113,7 +113,7 @@ export class Sensor {
       if (distanceM !== NO_DISTANCE) this.vehicles.set(id, { id, distanceM, atMs: nowMs });
   }
 
-  private vehiclesAt(nowMs: number): Vehicle[] {
+  vehiclesAt(nowMs: number): Vehicle[] {
     const seen: Vehicle[] = [];
     for (const { id, distanceM, atMs } of this.vehicles.values()) {
       if (nowMs - atMs < VEHICLE_GONE_AFTER_MS) seen.push({ id, distanceM });

@@ -45,8 +45,8 @@ export interface Recording {
   readonly receive: (fixes: readonly (DeviceFix | Fix)[]) => Promise<void>;
   /** For fixes that come faster than they were ridden, so that the device's clock says nothing about them. */
   readonly playBack: (fixes: readonly SensedFix[]) => Promise<void>;
-  /** For each packet of a sensor, what all of them read by then. */
-  readonly sense: (readings: LoggedReadings) => void;
+  /** For each packet of a sensor. `read` gives what all of them say, and is asked once a second. */
+  readonly sense: (read: () => LoggedReadings) => void;
   readonly pause: () => Promise<void>;
   readonly resume: () => Promise<void>;
   readonly endLap: () => Promise<void>;
@@ -136,16 +136,12 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
     if (live?.isIndoor) return deliver([], []);
     if (active) pressure.keepAlive();
     if (!fixes.some(isUsable)) return deliver(fixes, []);
-    sensors.expectFixes();
     return deliver(fixes, [...pressure.take(), ...sensors.take()]);
   }
 
-  function sense(readings: LoggedReadings): void {
-    if (!live) return;
-    if (live.isIndoor) sensors.expectFixes();
-    if (!sensors.note(readings) && !live.isIndoor) return;
-    const waiting = sensors.take();
-    if (waiting.length > 0) void deliver([], waiting);
+  function sense(read: () => LoggedReadings): void {
+    const due = live ? sensors.hear(read, !live.isIndoor) : [];
+    if (due.length > 0) void deliver([], due);
   }
 
   function deliver(fixes: Delivery['fixes'], readings: Delivery['readings']): Promise<void> {

@@ -71,7 +71,7 @@ export class Hub {
   }
 
   /** Of two sensors of a kind, the one that was paired first speaks, and the other stands in for it. */
-  readings(): Readings {
+  readonly readings = (): Readings => {
     const nowMs = this.nowMs();
     let all = NO_READINGS;
     for (const paired of this.roster.list()) {
@@ -88,7 +88,7 @@ export class Hub {
       };
     }
     return all;
-  }
+  };
 
   /** For each change of the ride. */
   seeRide(ride: LiveRide | null): void {
@@ -110,12 +110,15 @@ export class Hub {
   private hear(id: string, sensor: Sensor, channel: Channel): void {
     const paired = this.roster.find(id);
     if (!paired) return;
-    if ([...sensor.kinds].some((kind) => !paired.kinds.includes(kind)))
+    for (const kind of sensor.kinds) {
+      if (paired.kinds.includes(kind)) continue;
       this.roster.change(id, { kinds: [...new Set([...paired.kinds, ...sensor.kinds])] }).catch(ignore);
+      break;
+    }
     if (paired.bike !== null) this.watchBike(paired.bike, sensor);
-    if (!this.ride) return;
-    if (channel !== 'radar') return this.recording.sense(this.readings());
-    const vehicle = this.radar.see(this.readings().vehicles ?? [], this.nowMs());
+    if (!this.ride || !this.bike.admits(paired.bike)) return;
+    if (channel !== 'radar') return this.recording.sense(this.readings);
+    const vehicle = this.radar.see(sensor.vehiclesAt(this.nowMs()), this.nowMs());
     if (vehicle && this.ride.state === 'recording' && !this.ride.isIndoor)
       void this.context.cues.present({ kind: 'vehicle', distanceM: vehicle.distanceM });
   }
