@@ -5,6 +5,8 @@ import type { Cues } from './cues/cues.ts';
 import { createDatabase } from './db/database.ts';
 import type { Database } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
+import { createRoom } from './db/room.ts';
+import type { Room } from './db/room.ts';
 import type { Derivation } from './derived/derivation.ts';
 import { createDerived } from './derived/derived.ts';
 import type { Derived } from './derived/derived.ts';
@@ -21,6 +23,7 @@ import type { Trips } from './trips/trips.ts';
 /** What features are built on. */
 export interface Context extends Omit<BasePorts, 'sql' | 'region' | 'cuePresenters'> {
   readonly db: Database;
+  readonly room: Room;
   readonly changes: Changes;
   readonly cues: Cues;
   readonly outbox: Outbox;
@@ -43,12 +46,13 @@ export async function openContext(
   const rules = rulesOf(derivations);
   const closer = new AbortController();
   const outbox = createOutbox(db, clock);
+  const room = createRoom(db, files, outbox);
   const derived = createDerived(db, changes, rules, placeNamer);
   return {
-    ...{ files, zlib, placeNamer, clock, locale, newId, db, changes, outbox, derived },
+    ...{ files, zlib, placeNamer, clock, locale, newId, db, room, changes, outbox, derived },
     cues: createCues(ports),
     settings: await openSettings(db, clock, region),
-    trips: createTrips(db, rules, ports),
+    trips: createTrips(db, room, rules, ports),
     closing: closer.signal,
     async close() {
       closer.abort();

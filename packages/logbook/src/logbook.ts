@@ -38,6 +38,7 @@ import type { Segments } from './segments/segments.ts';
 import type { SensorPorts } from './sensors/ports.ts';
 import { createSensors } from './sensors/sensors.ts';
 import { createSharing } from './sharing/sharing.ts';
+import type { StorageUsage } from './storage/usage.ts';
 import type { Tours } from './tours/tours.ts';
 import type { Training } from './training/training.ts';
 
@@ -59,7 +60,7 @@ type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType
 /** Everything that a rider can do, without a screen. */
 export interface Logbook extends Pick<
   Context,
-  'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
+  'room' | 'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
 > {
   readonly recording: Feature<typeof createRecording>;
   readonly sensors: Feature<typeof createSensors>;
@@ -88,6 +89,7 @@ export interface Logbook extends Pick<
   readonly goals: OnDemand<Goals>;
   readonly segments: OnDemand<Segments>;
   readonly training: OnDemand<Training>;
+  storageUsage(): Promise<StorageUsage>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -95,7 +97,7 @@ export interface Logbook extends Pick<
 
 export async function openLogbook(ports: Ports, derivations?: readonly Derivation[]): Promise<Logbook> {
   const context = await openContext(ports, derivations);
-  const { trips, derived, settings, changes, outbox, files, clock, placeNamer } = context;
+  const { room, trips, derived, settings, changes, outbox, files, clock, placeNamer } = context;
   // Leftovers only take space, so failing to clear them must not keep the rider from their trips.
   await files.delete(SCRATCH_FOLDER).catch(() => undefined);
 
@@ -115,7 +117,20 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     ...{ garage, reminders },
     goals: onDemand(async () => (await import('./goals/goals.ts')).openGoals(context)),
     ...{ sensors, maps, follow, repair },
-    ...{ trips, derived, settings, changes, outbox, files, clock, placeNamer, recording, media, backup },
+    ...{
+      room,
+      trips,
+      derived,
+      settings,
+      changes,
+      outbox,
+      files,
+      clock,
+      placeNamer,
+      recording,
+      media,
+      backup,
+    },
     digests: createDigests(context),
     overview: createOverview(context),
     imports: createImports(context, ports, media),
@@ -136,6 +151,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
       return (await import('./facts/facts.ts')).bestFact({ ...context, ...analysis }, await trips.get(id));
     },
     ...{ segments, training },
+    storageUsage: async () => (await import('./storage/usage.ts')).measureStorage(context, maps),
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.

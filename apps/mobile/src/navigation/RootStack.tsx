@@ -69,6 +69,7 @@ const ExportEverything = lazyComponent(
 const RecentlyDeleted = lazyComponent(
   async () => (await import('../screens/recently-deleted/RecentlyDeletedScreen')).RecentlyDeletedScreen,
 );
+const Storage = lazyComponent(async () => (await import('../screens/storage/StorageScreen')).StorageScreen);
 const About = lazyComponent(async () => (await import('../screens/about/AboutScreen')).AboutScreen);
 const Licences = lazyComponent(async () => (await import('../screens/about/LicencesScreen')).LicencesScreen);
 const Licence = lazyComponent(async () => (await import('../screens/about/LicenceScreen')).LicenceScreen);
@@ -179,6 +180,7 @@ export const RootStack = createNativeStackNavigator({
       options: () => ({ title: i18n.t('Recently deleted') }),
       linking: 'recently-deleted',
     },
+    Storage: { screen: Storage, options: () => ({ title: i18n.t('Storage') }), linking: 'storage' },
     About: { screen: About, options: () => ({ title: i18n.t('About') }), linking: 'about' },
     Licences: { screen: Licences, options: () => ({ title: i18n.t('Licences') }), linking: 'about/licences' },
     Licence: { screen: Licence, options: () => ({ title: i18n.t('Licence') }), linking: 'about/licence' },

@@ -24,6 +24,7 @@ export function connectionOf(database: SQLiteDatabase): SqlConnection {
       if (idle.push({ sql, statement }) > KEPT_STATEMENTS) await idle.shift()?.statement.finalizeAsync();
       return rows as unknown[][];
     },
+    exec: (sql) => database.execAsync(sql),
     close: () => database.closeAsync(),
   };
 }

@@ -20,7 +20,11 @@ export function Launch({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     if (!logbook) return;
-    const resume = (): void => void logbook.resume().catch((error: unknown) => showToast(explain(error)));
+    const resume = (): void =>
+      void logbook
+        .resume()
+        .finally(() => logbook.room.prepare())
+        .catch((error: unknown) => showToast(explain(error)));
     resume();
     return onForeground(resume);
   }, [logbook]);

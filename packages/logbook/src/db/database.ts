@@ -20,6 +20,8 @@ export interface Database {
   readonly read: Reader;
   /** Commits all of `work` or none. Transactions run one after the other. */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Has the connection alone, for statements that cannot run in a transaction. */
+  maintain<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -43,6 +45,7 @@ export function createDatabase(connection: SqlConnection, changes: Changes): Dat
   return {
     read: drizzleOver((sql, params) => mutex.runExclusive(() => connection.query(sql, params))),
     write: (work) => mutex.runExclusive(() => transact(work)),
+    maintain: (work) => mutex.runExclusive(() => work(connection)),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

@@ -12,6 +12,12 @@ export async function migrate(
   if (version > migrations.length) {
     throw new RiderError({ code: 'database-newer' });
   }
+  await connection.query('PRAGMA secure_delete = ON', []);
+  if (version === 0) {
+    // So that erasing can shrink the file. Once the file exists, it takes a VACUUM.
+    await connection.query('PRAGMA auto_vacuum = INCREMENTAL', []);
+    await connection.query('VACUUM', []);
+  }
   if (version < migrations.length) {
     // Foreign keys are off so that a migration can rebuild a table without emptying those that refer to it.
     await connection.query('PRAGMA foreign_keys = OFF', []);

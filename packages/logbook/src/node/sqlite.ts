@@ -22,6 +22,7 @@ export function openNodeSqlite(path: string): SqlConnection {
       statement.run(params);
       return [];
     },
+    exec: async (sql) => void database.exec(sql),
     async close() {
       database.close();
     },

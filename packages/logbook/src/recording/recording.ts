@@ -123,11 +123,13 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
 
   /** `work` commits together with the end of the session, so the ride is always in exactly one place. */
   async function end(ride: ActiveRide, work: (tx: Transaction) => Promise<unknown>): Promise<void> {
-    await db.write(async (tx) => {
-      await work(tx);
-      await ride.journal.erase(tx);
-      tx.afterCommit(() => (active = null));
-    });
+    await context.room.free(() =>
+      db.write(async (tx) => {
+        await work(tx);
+        await ride.journal.erase(tx);
+        tx.afterCommit(() => (active = null));
+      }),
+    );
     await fallSilent();
     await publish();
   }

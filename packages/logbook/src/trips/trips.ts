@@ -2,6 +2,7 @@ import type { Pace } from '@bike/core/pace';
 import { lte } from 'drizzle-orm';
 import { inBatches } from '../db/batches.ts';
 import type { Database, Transaction } from '../db/database.ts';
+import type { Room } from '../db/room.ts';
 import type { Rules } from '../derived/rules.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
@@ -47,8 +48,11 @@ export interface Trips extends TripReader, TripQueries {
   observe(observer: TripObserver): void;
 }
 
-export function createTrips(db: Database, rules: Rules, ports: BasePorts): Trips {
-  const observers: TripObserver[] = [rules.observer];
+export function createTrips(db: Database, room: Room, rules: Rules, ports: BasePorts): Trips {
+  const observers: TripObserver[] = [
+    rules.observer,
+    async (tx, { type }) => (type === 'erased' ? room.noteErased(tx) : undefined),
+  ];
   const prepare: Trips['prepare'] = (draft, pace, tx) =>
     prepareTrip(draft, { ...ports, rules, db: tx ?? db.read }, pace);
   const within: Trips['within'] = (tx, origin = 'rider') => tripWriter(tx, origin, ports.clock, observers);
@@ -61,7 +65,10 @@ export function createTrips(db: Database, rules: Rules, ports: BasePorts): Trips
       });
     }
   };
-  const erase: Trips['erase'] = (ids, job) => changeEach(ids, (writer, id) => writer.erase(id), job);
+  const erase: Trips['erase'] = async (ids, job) => {
+    if (ids.length === 0) return;
+    await room.erasing(() => changeEach(ids, (writer, id) => writer.erase(id), job));
+  };
 
   return {
     ...tripReader(db.read),
@@ -72,8 +79,11 @@ export function createTrips(db: Database, rules: Rules, ports: BasePorts): Trips
       const prepared = await prepare(draft, pace);
       return db.write((tx) => within(tx).add(prepared));
     },
-    edit: (id, change) => db.write((tx) => within(tx).edit(id, change)),
-    remove: (ids, job) => changeEach(ids, (writer, id) => writer.remove(id), job),
+    edit(id, change) {
+      const write = (): Promise<Trip> => db.write((tx) => within(tx).edit(id, change));
+      return change.detachIds?.length ? room.free(write) : write();
+    },
+    remove: (ids, job) => room.free(() => changeEach(ids, (writer, id) => writer.remove(id), job)),
     restore: (ids, job) => changeEach(ids, (writer, id) => writer.restore(id), job),
     erase,
     changeEach,

@@ -3,6 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import Sqlite from 'better-sqlite3';
+import { migrate } from '../../src/db/migrate.ts';
+import { openNodeSqlite } from '../../src/node/sqlite.ts';
 import { openDevice } from '../support/device.ts';
 
 const SAMPLE = new URL('../samples/database-v1.db.gz', import.meta.url);
@@ -61,6 +63,46 @@ test('a database of version 1 opens whole, with the ride that was being recorded
   await recording.stop();
   const saved = await recording.save('Found again');
   assert.deepEqual([Math.round(saved.distanceM), saved.followedTripId], [360, ROUTE]);
+});
+
+test('a kill or a full disk at any statement of the migration leaves version 1 to open whole', async (t) => {
+  const device = await openDevice(t);
+  await device.ports.sql.kill();
+  writeFileSync(device.databasePath, gunzipSync(readFileSync(SAMPLE)));
+  const dump = () => {
+    const sqlite = new Sqlite(device.databasePath);
+    const tables = sqlite.prepare(`select name, sql from sqlite_schema where type = 'table'`).all();
+    const rows = tables.map(({ name }) => sqlite.prepare(`select * from "${name}"`).all());
+    sqlite.close();
+    return [tables, rows];
+  };
+  const before = dump();
+  let interruptions = 0;
+  for (let isDone = false; !isDone; interruptions++) {
+    const sql = openNodeSqlite(device.databasePath);
+    let left = interruptions;
+    // The kill loses the rollback too.
+    const query = (text, params) =>
+      left-- > 0 || (interruptions % 2 && text === 'ROLLBACK')
+        ? sql.query(text, params)
+        : Promise.reject(new Error('disk is full'));
+    await migrate({ ...sql, query }).catch(() => undefined);
+    await sql.close();
+    const sqlite = new Sqlite(device.databasePath);
+    isDone = sqlite.pragma('user_version', { simple: true }) > 1;
+    sqlite.close();
+    if (!isDone) assert.deepEqual(dump(), before);
+  }
+  assert.ok(interruptions > 50);
+  assert.equal((await (await device.relaunch()).trips.get(RIDE)).name, 'Café ride');
+});
+
+test('the space that version 1 had kept after erasing is given back', async (t) => {
+  const logbook = await openSample(t, `create table old as select zeroblob(900000); drop table old`);
+  const before = await logbook.room.databaseBytes();
+  await logbook.room.prepare();
+  assert.ok((await logbook.room.databaseBytes()) < before - 100_000);
+  assert.equal((await logbook.trips.get(RIDE)).name, 'Café ride');
 });
 
 test('the trips of version 1 have their heatmap at once, and are rebuilt without being changed', async (t) => {

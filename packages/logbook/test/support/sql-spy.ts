@@ -28,6 +28,7 @@ export function spyOnSql(connection) {
       if (spy.statements.push(sql) > 100_000) spy.statements.splice(0, 50_000);
       return connection.query(sql, params);
     },
+    exec: (sql) => connection.exec(sql),
     close: () => connection.close(),
   };
   return spy;

@@ -10,6 +10,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -151,6 +152,12 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           title={i18n.t('Recently deleted')}
           chevron
           onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+        <Row
+          icon={HardDrive}
+          title={i18n.t('Storage')}
+          chevron
+          onPress={() => navigation.navigate('Storage')}
         />
       </Section>
 

@@ -7,6 +7,7 @@ import type { SyncSession } from './session.ts';
 /** One transfer that gets no answer may be that object's fault. This many in a row are the connection's. */
 const MAX_SILENCES = 3;
 const STOPS_ALL: readonly Problem['code'][] = [
+  'disk-full',
   'session_ended',
   'unauthorized',
   'backup-locked',

@@ -7,6 +7,7 @@ import { pacer } from '../../pace.ts';
 import type { Job } from '../../pace.ts';
 import type { Problem } from '../../problems.ts';
 import { noteAlsoBackedUp } from './also-backed-up.ts';
+import { forgetErased } from './forget-erased.ts';
 import { bulkImports, bulkResults } from './schema.ts';
 import type { BulkImportRow, BulkResult, ImportChoices } from './schema.ts';
 import type { ChosenFile, Contents } from './sources.ts';
@@ -57,6 +58,7 @@ export function createBulkImport(context: Context, media: Media): BulkImport {
   const worker = createWorker(context, media);
   const { jobs, held } = worker;
   context.trips.observe(noteAlsoBackedUp);
+  context.trips.observe(forgetErased);
 
   async function prepare(files: readonly ChosenFile[], job?: Job): Promise<PreparedImport> {
     const { contentsOf, keepAndPlan } = await import('./sources.ts');

@@ -75,7 +75,14 @@ export function ImportReport({ status }: { status: BulkImportStatus }): ReactEle
         ? () => (asksForSport(line) ? settle.run(line) : navigation.navigate('TripDetail', { tripId }))
         : undefined;
     const subtitle = [wordRemarks(remarks), fileName].filter(Boolean).join('\n');
-    return <Row title={title} subtitle={subtitle} chevron={open !== undefined} onPress={open} />;
+    return (
+      <Row
+        title={title || i18n.t('An erased trip')}
+        subtitle={subtitle}
+        chevron={open !== undefined}
+        onPress={open}
+      />
+    );
   }
 
   return (
