@@ -50,7 +50,7 @@ test('replay prints a line a file, whatever the order of its rows or a cached fi
   const [line] = lines;
   assert.equal(
     Object.keys(line).join(' '),
-    'file name points segments pauses startedAt distanceM totalS movingS avgSpeedMps maxSpeedMps elevGainM elevLossM minElevM maxElevM',
+    'file name points segments pauses laps startedAt distanceM totalS movingS avgSpeedMps maxSpeedMps elevGainM elevLossM minElevM maxElevM avgHeartRateBpm maxHeartRateBpm avgCadenceRpm avgPowerW maxPowerW normalizedPowerW workKj',
   );
   assert.deepEqual([line.name, line.startedAt], ['Berlin, Germany, 13 Jun 2026', '2026-06-13T08:00:00.000Z']);
   assert.deepEqual([line.segments, line.pauses, line.totalS], [2, 1, 260]);
