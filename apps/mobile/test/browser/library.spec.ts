@@ -156,14 +156,15 @@ test('the Save sheet takes a bike, tags and a note, and the ride opens with its 
   await expect(button(page, 'Pause')).toBeEnabled();
   await deliver(generateFixes([ride(100, 10)], { startMs: Date.now() }));
   await button(page, 'Stop').click();
-  for (const [chip, label, text] of [
-    ['Bike', 'Name', 'Brompton'],
-    ['Tags', 'New tag', 'Rain'],
-    ['Note', 'How was the ride?', 'Wet feet'],
+  for (const [chip, name, label, text] of [
+    ['Bike', 'New bike', 'Name', 'Brompton'],
+    ['Tags', 'Tags', 'New tag', 'Rain'],
+    ['Note', 'Notes', 'How was the ride?', 'Wet feet'],
   ]) {
     await button(page, chip).click();
-    await field(sheet(page), label).fill(text);
-    await button(sheet(page), 'Save').click();
+    const dialog = page.getByRole('dialog', { name });
+    await field(dialog, label).fill(text);
+    await button(dialog, 'Save').click();
     await expect(button(page, `${chip}, ${text}`)).toBeVisible();
   }
   await expectAccessible(page);
