@@ -140,7 +140,7 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     routes: createRoutes(context, maps),
     guidance,
     pocket: createPocket(context, ports, { recording, follow, guidance }),
-    sharing: createSharing(context, ports),
+    sharing: createSharing(context, ports, media),
     commutes: createCommutes(context),
     tours: onDemand(async () => (await import('./tours/tours.ts')).createTours(context)),
     manualRides: onDemand(async () =>

@@ -13,6 +13,7 @@ async function share(page, button = 'Share') {
 }
 
 async function nearestToStartM(page, button) {
+  await page.getByRole('radio', { name: 'File' }).click();
   const points = [...String((await share(page, button)).bytes).matchAll(/lat="([^"]+)" lon="([^"]+)"/g)];
   return Math.min(...points.map(([, lat, lon]) => distanceBetweenM(BERLIN, { lat: +lat, lon: +lon })));
 }
@@ -38,7 +39,6 @@ test('Share hides the start, shows it on request, and draws a picture', async ({
   expect([picture.bytes.readUInt32BE(16), picture.bytes.readUInt32BE(20)]).toEqual([1080, 1350]);
   expect(picture.bytes.length).toBeGreaterThan(30_000);
 
-  await page.getByRole('radio', { name: 'GPX' }).click();
   await page.getByRole('switch', { name: 'Show start and end' }).click();
   expect(await nearestToStartM(page, 'Share with start and end')).toBeLessThan(0.1);
 });
@@ -81,7 +81,7 @@ test('a ride inside an area says so until the area is made smaller, and areas ar
   });
   await page.goto(`/trips/${trip.id}/share`);
   await expect(page.getByText('This ride lies wholly inside a hidden area')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeHidden();
 
   await page.getByRole('button', { name: /^Hidden areas/ }).click();
   await page.getByRole('button', { name: /500 m radius/ }).click();

@@ -31,6 +31,7 @@ afterEach(() => device.dispose());
 async function openShare() {
   const trip = await device.logbook.trips.add(tripDraft({ ride: { points: 1500 } }));
   await renderScreen(device.logbook, ShareScreen, { tripId: trip.id });
+  await fireEvent.press(await screen.findByLabelText('File', {}, SLOW));
 }
 
 async function pressWhenReady(name) {
@@ -65,6 +66,7 @@ test('a stay goes out only while its switch is on and the button says so', async
   const ride = outing([{ to: [2000, 0] }, { stayS: 1800 }, { to: [4000, 0] }]).ride;
   const trip = await device.logbook.trips.add(tripDraft({ ride }));
   await renderScreen(device.logbook, ShareScreen, { tripId: trip.id });
+  await fireEvent.press(await screen.findByLabelText('File', {}, SLOW));
   expect(nearestM(await share(), cafe)).toBeGreaterThan(249);
   await fireEvent(screen.getByLabelText(/^Show the stay at 10:0/), 'valueChange', true);
   const shared = await share('Share with 1 stay');

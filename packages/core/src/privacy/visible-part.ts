@@ -10,6 +10,7 @@ import type { Circle } from './hidden-area.ts';
 /** What every hidden stretch seems to have taken. Its real time would tell how far in the rider went. */
 const HIDDEN_STRETCH_MS = 1000;
 const SAMPLE_SPACING_M = 200;
+export const OUTLINE_POINTS = 1500;
 
 /** What a share leaves out. */
 export interface Cover {
@@ -60,7 +61,7 @@ export function visiblePart(track: Track, cover: Cover): Track {
   return visible.build();
 }
 
-function visibleLines(track: Track, cover: Cover): (IndexRange & { followsHidden: boolean })[] {
+export function visibleLines(track: Track, cover: Cover): (IndexRange & { followsHidden: boolean })[] {
   const isHidden = hiddenPoints(track, cover);
   const segmentStarts = new Set(track.segmentStarts);
   const isOpen = (to: number): boolean =>

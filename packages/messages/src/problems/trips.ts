@@ -5,6 +5,8 @@ import type { Wording } from '../wording.ts';
 export const trips: Wording<TripProblem> = {
   'trip-gone': () => i18n.t('This trip is no longer on this device.'),
   'followed-trip-deleted': () => i18n.t('This trip has been deleted. Restore it to follow it.'),
+  'photo-not-shareable': () => i18n.t('A chosen photo is hidden or no longer on this trip. Choose again.'),
+  'photo-unreadable': () => i18n.t('A chosen photo could not be opened. Leave it out, or try again.'),
   'trip-without-places': () => i18n.t('This ride has no route.'),
   'entry-date': () => i18n.t('Choose a date and time that have passed.'),
   'entry-duration': () => i18n.t('Enter a time between a minute and 48 hours.'),

@@ -1,4 +1,4 @@
-import type { SharePreview, Stay } from '@bike/logbook/sharing/sharing';
+import type { SharePreview, Stay } from '@bike/logbook/sharing/shared-ride';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../ui/SwitchRow';

@@ -1,7 +1,7 @@
 import { withoutGaps } from '@bike/core/digest/profile';
 import { extent } from '@bike/core/math/extent';
 import { svgPathOf } from '@bike/core/track/thumbnail';
-import type { SharedRide } from '@bike/logbook/sharing/sharing';
+import type { SharedRide } from '@bike/logbook/sharing/shared-ride';
 import { WordedError } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
 import { useState } from 'react';

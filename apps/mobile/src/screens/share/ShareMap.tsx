@@ -1,4 +1,4 @@
-import type { SharePreview } from '@bike/logbook/sharing/sharing';
+import type { SharePreview } from '@bike/logbook/sharing/shared-ride';
 import { i18n } from '@bike/messages/i18n';
 import Camera from 'lucide-react-native/icons/camera';
 import { useMemo } from 'react';
