@@ -7,7 +7,7 @@ import { MAPS_FOLDER } from '@bike/logbook/maps/layout';
 import { ROOT } from '../scripts/lib/paths.ts';
 import { generateNativeProjects, mergedPermissions, nameOf } from './support/native-projects.ts';
 
-const { appDelegate, infoPlist, entitlements, manifest, podfile, gradleProperties } =
+const { appDelegate, infoPlist, entitlements, mainActivity, manifest, podfile, gradleProperties } =
   await generateNativeProjects({
     GOOGLE_MAPS_API_KEY: '',
   });
@@ -165,6 +165,25 @@ test('Android meets the conditions of Health Connect', () => {
     ),
   );
   assert.deepEqual(application['activity-alias'].map(nameOf), ['ViewPermissionUsageActivity']);
+});
+
+test('both of Health Connect’s links open the privacy policy, at launch and while running', () => {
+  const [{ action }] = application['activity-alias'][0]['intent-filter'];
+  for (const name of ['androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE', nameOf(action[0])])
+    assert.ok(mainActivity.includes(`intent.action == "${name}"`), name);
+  assert.match(mainActivity, /Uri\.parse\("biketrips:\/\/privacy"\)/);
+  assert.match(mainActivity, /linkToPrivacy\(intent\)\s+\/\/.*\s+super\.onCreate/);
+  assert.match(mainActivity, /linkToPrivacy\(intent\)\s+super\.onNewIntent/);
+  assert.equal(mainActivity.match(/override fun onNewIntent/g).length, 1);
+});
+
+test('no library links the microphone’s prompt, for which the app has no text', () => {
+  const sources = globSync(join(ROOT, 'node_modules/{expo-,react-native-}*/ios/**/*.{swift,m,mm}'));
+  assert.ok(sources.some((path) => path.includes('expo-audio')));
+  assert.deepEqual(
+    sources.filter((path) => /[. ]requestRecordPermission\b/.test(readFileSync(path, 'utf8'))),
+    [],
+  );
 });
 
 test('Google Maps is set up only in a build that has a key', async () => {

@@ -50,6 +50,7 @@ const config: ExpoConfig = {
     './config/with-file-types',
     './config/with-background-launch',
     './config/with-maps-out-of-backup',
+    './config/with-privacy-link',
     // Health Connect needs Android 8. Plain HTTP is for a backup server on the rider's own network.
     ['expo-build-properties', { android: { minSdkVersion: 26, usesCleartextTraffic: true } }],
     [

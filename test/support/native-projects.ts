@@ -23,6 +23,7 @@ export async function generateNativeProjects(env) {
       appDelegate: read('ios/*/AppDelegate.swift'),
       infoPlist: plist.parse(read('ios/*/Info.plist')),
       entitlements: plist.parse(read('ios/*/*.entitlements')),
+      mainActivity: read('android/app/src/main/java/**/MainActivity.kt'),
       podfile: read('ios/Podfile'),
       gradleProperties: read('android/gradle.properties'),
       manifest: (await readAndroidManifestAsync(join(app, 'android/app/src/main/AndroidManifest.xml')))

@@ -71,6 +71,7 @@ const RecentlyDeleted = lazyComponent(
 );
 const Storage = lazyComponent(async () => (await import('../screens/storage/StorageScreen')).StorageScreen);
 const About = lazyComponent(async () => (await import('../screens/about/AboutScreen')).AboutScreen);
+const Privacy = lazyComponent(async () => (await import('../screens/about/PrivacyScreen')).PrivacyScreen);
 const Licences = lazyComponent(async () => (await import('../screens/about/LicencesScreen')).LicencesScreen);
 const Licence = lazyComponent(async () => (await import('../screens/about/LicenceScreen')).LicenceScreen);
 
@@ -182,6 +183,7 @@ export const RootStack = createNativeStackNavigator({
     },
     Storage: { screen: Storage, options: () => ({ title: i18n.t('Storage') }), linking: 'storage' },
     About: { screen: About, options: () => ({ title: i18n.t('About') }), linking: 'about' },
+    Privacy: { screen: Privacy, options: () => ({ title: i18n.t('Privacy policy') }), linking: 'privacy' },
     Licences: { screen: Licences, options: () => ({ title: i18n.t('Licences') }), linking: 'about/licences' },
     Licence: { screen: Licence, options: () => ({ title: i18n.t('Licence') }), linking: 'about/licence' },
   },

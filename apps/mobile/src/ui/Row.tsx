@@ -24,6 +24,8 @@ export interface RowProps {
   /** A control goes here only in a row without `onPress`. */
   trailing?: ReactNode;
   onPress?: () => void;
+  /** Makes the words a larger target for the control in `trailing`, which is what screen readers and keyboards reach. */
+  onPressWords?: () => void;
   /** Says that pressing leads to another screen. */
   chevron?: boolean;
   /** Makes the row one of a set of choices. */
@@ -69,6 +71,17 @@ function RowContent(props: RowProps): ReactElement {
   const { title, subtitle, value, icon, leading, trailing, chevron, checked, tone = 'text', busy } = props;
   const { colors } = useTheme();
   const { cramped } = useLayout();
+  const { onPressWords } = props;
+  const words = (
+    <>
+      <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>
+      {subtitle ? (
+        <Text variant="footnote" color="secondary" numberOfLines={props.subtitleLines}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   const valueText = value ? (
     <Text color="secondary" align={cramped ? 'left' : 'right'} style={!cramped && styles.value}>
       {value}
@@ -80,12 +93,13 @@ function RowContent(props: RowProps): ReactElement {
       {icon && !cramped && <Icon icon={icon} color={tone === 'danger' ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.words}>
-        <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>
-        {subtitle ? (
-          <Text variant="footnote" color="secondary" numberOfLines={props.subtitleLines}>
-            {subtitle}
-          </Text>
-        ) : null}
+        {onPressWords ? (
+          <Pressable accessible={false} tabIndex={-1} style={styles.wordsTarget} onPress={onPressWords}>
+            {words}
+          </Pressable>
+        ) : (
+          words
+        )}
         {cramped && valueText}
         {cramped && trailing ? <View style={styles.under}>{trailing}</View> : null}
       </View>
@@ -108,6 +122,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   words: { flex: 1, gap: 2 },
+  wordsTarget: { gap: 2, marginVertical: -10, paddingVertical: 10 },
   under: { flexDirection: 'row', marginTop: space.sm },
   value: { maxWidth: '55%' },
   disabled: { opacity: 0.45 },

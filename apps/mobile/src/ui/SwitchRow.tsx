@@ -11,6 +11,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
   return (
     <Row
       {...row}
+      onPressWords={row.disabled ? undefined : () => onChange(!value)}
       trailing={<Switch label={row.title} value={value} onChange={onChange} disabled={row.disabled} />}
     />
   );

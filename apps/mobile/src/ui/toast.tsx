@@ -5,6 +5,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { CONTROL_TEXT_SCALE, Text } from './Text';
 import { radius, space, useTheme } from './theme';
 
+/** The tallest of the platforms' headers. */
+const HEADER_PT = 64;
 const MIN_VISIBLE_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 
@@ -34,9 +36,9 @@ function Notice({ message }: { message?: string }): ReactElement {
 // The library leaves a hidden toast mounted off screen, where a screen reader would still find it.
 const config: ToastConfig = { notice: ({ text1, isVisible }) => isVisible && <Notice message={text1} /> };
 
-/** Goes last in the app, so that it lies over every screen. It covers the header, and leaves the map in view. */
+/** Goes last in the app, so that it lies over every screen. It stands under the header, clear of the title and of a footer's buttons. */
 export function ToastHost(): ReactElement {
-  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + space.sm} />;
+  return <Toast config={config} type="notice" topOffset={useSafeAreaInsets().top + HEADER_PT + space.sm} />;
 }
 
 const styles = StyleSheet.create({

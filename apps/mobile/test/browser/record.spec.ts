@@ -92,6 +92,8 @@ test('without permission the browser explains itself, and the labelled demo ride
   await button(page, 'Stop').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: /^Demo ride, / }).first()).toBeVisible();
+  await page.goto('/overview?span=all');
+  await expect(page.getByText('No rides yet')).toBeVisible();
 });
 
 test('on a phone on its side, every figure and both controls are in view', async ({ page }) => {

@@ -57,9 +57,14 @@ test('Settings starts with safe defaults, previews the line and keeps every chan
   await expect(button(page, 'Week starts on, Sunday')).toBeVisible();
   await expect(button(page, 'Map provider, VersaTiles')).toBeVisible();
   await expect(autoPause).not.toBeChecked();
+  await page.getByText('Pauses while you stand still.').click();
+  await expect(autoPause).toBeChecked();
 
   await button(page, 'About').click();
-  await expect(page.getByRole('heading', { name: 'What leaves this device' })).toBeVisible();
   await expect(page.getByRole('button', { name: /^GeoNames/ })).toBeVisible();
+  await expectAccessibleInBothThemes(page);
+  await page.getByRole('button', { name: /^Privacy policy/ }).click();
+  await expect(page).toHaveURL(/\/privacy$/);
+  await expect(page.getByRole('heading', { name: 'What leaves this device' })).toBeVisible();
   await expectAccessibleInBothThemes(page);
 });

@@ -79,6 +79,10 @@ test('"While using" warns but records, and the warning goes once "Always" is giv
   expect(screen.getByText(/tracking may stop/)).toBeOnTheScreen();
   expect(phone.updates).not.toBeNull();
   await press('Allow always');
+  // Play's disclosure comes before the system's prompt.
+  await screen.findByText(/collects location data .* even when the app is closed or not in use/);
+  expect(screen.getByText(/tracking may stop/, { includeHiddenElements: true })).toBeOnTheScreen();
+  await press('Continue');
   await waitFor(() => expect(screen.queryByText(/tracking may stop/)).toBeNull());
 });
 

@@ -48,7 +48,7 @@ export async function prepareRecordedTrip(
   context: NamingContext,
 ): Promise<PreparedTrip | null> {
   if ((await outcomeOf(active, until)).isTooShort) return null;
-  const { tripId: id, timeZone } = active.journal.session;
+  const { tripId: id, timeZone, isDemo } = active.journal.session;
   const rest = pacer();
   const ride = await active.course.finished(until, rest);
   const suggested = await suggestionFor(active, context);
@@ -57,6 +57,7 @@ export async function prepareRecordedTrip(
     ...{ id, timeZone, followedTripId },
     name: name ?? suggested.name,
     source: 'recorded' as const,
+    inTotals: !isDemo,
     ...(active.course.progress().isIndoor && { isIndoor: true, hasPlaces: false, startPlace: null }),
     ride,
     laps: lapsWithin((await active.course.ending(until)).laps, ride.track),

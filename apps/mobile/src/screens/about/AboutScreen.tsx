@@ -2,43 +2,13 @@ import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bike from 'lucide-react-native/icons/bike';
-import Cloud from 'lucide-react-native/icons/cloud';
-import Link from 'lucide-react-native/icons/link';
-import MapIcon from 'lucide-react-native/icons/map';
-import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { LinkRow } from './LinkRow';
-
-const whatLeaves = () => [
-  {
-    icon: MapIcon,
-    title: i18n.t('Map tiles'),
-    subtitle: i18n.t(
-      'Your map provider sees your IP address and which parts of the map you look at. It never gets your route.',
-    ),
-  },
-  {
-    icon: Cloud,
-    title: i18n.t('Backups'),
-    subtitle: i18n.t(
-      'Only if you sign in: your e-mail address, your settings, and the trips, photos and videos that you back up go to the server shown in Account. With encryption on, it can read only the address and the models of your devices.',
-    ),
-  },
-  {
-    icon: Share,
-    title: i18n.t('Shares and exports'),
-    subtitle: i18n.t('They go where you send them, and nowhere else.'),
-  },
-  {
-    icon: Link,
-    title: i18n.t('Links that you import'),
-    subtitle: i18n.t('The site behind the link sees the download.'),
-  },
-];
 
 const credits = () => [
   {
@@ -74,13 +44,14 @@ export function AboutScreen(_: StaticScreenProps<undefined>): ReactElement {
         title={i18n.t('Bike Trip Recorder')}
         message={version ? `${i18n.t('Version {version}', { version })}\n${promise}` : promise}
       />
-      <Section
-        title={i18n.t('What leaves this device')}
-        footer={i18n.t('Everything else stays here. Place names are looked up on the device.')}
-      >
-        {whatLeaves().map((row) => (
-          <Row key={row.title} {...row} />
-        ))}
+      <Section>
+        <Row
+          icon={ShieldCheck}
+          title={i18n.t('Privacy policy')}
+          subtitle={i18n.t('What leaves this device')}
+          chevron
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </Section>
       <Section title={i18n.t('Credits')}>
         {credits().map((credit) => (

@@ -8,6 +8,7 @@ import { wordsOf } from '../../cues/wording';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Banner } from '../../ui/Banner';
+import { useDialogs } from '../../ui/dialogs';
 import { useCanRideIndoors } from '../sensors/IndoorStart';
 import { SensorNotices } from '../sensors/SensorNotices';
 
@@ -52,6 +53,7 @@ export function Notices({ ride, permissions }: NoticesProps): ReactElement {
 function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null {
   const { openSettings, request, requestAlways } = useLogbook().recording.readiness;
   const { run } = useAction((ask: () => Promise<unknown>) => ask());
+  const dialogs = useDialogs();
   const ridesIndoors = useCanRideIndoors();
   if (!permissions) return null;
   const { location, areNoticesRefused } = permissions;
@@ -59,6 +61,19 @@ function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null 
     ? { label: i18n.t('Open settings'), onPress: () => run(openSettings) }
     : undefined;
   const refusal = refusals()[location];
+
+  /** Google Play requires these words, and the rider's consent, before the system's prompt. */
+  async function discloseAndAsk(): Promise<void> {
+    const isAgreed = await dialogs.confirm({
+      title: i18n.t('Record in the background'),
+      message: i18n.t(
+        'Bike Trip Recorder collects location data to record your ride, even when the app is closed or not in use. It does so only from Start until you save or discard the ride, and the data stays on this device unless you back it up or share it.',
+      ),
+      confirmLabel: i18n.t('Continue'),
+      cancelLabel: i18n.t('Not now'),
+    });
+    if (isAgreed) await requestAlways();
+  }
 
   if (location === 'no-gps' && ridesIndoors) return null;
   if (location === 'no-gps') {
@@ -87,7 +102,7 @@ function AccessNotice({ ride, permissions }: NoticesProps): ReactElement | null 
     );
   }
   if (location === 'while-using') {
-    const action = { label: i18n.t('Allow always'), onPress: () => run(requestAlways) };
+    const action = { label: i18n.t('Allow always'), onPress: () => run(discloseAndAsk) };
     const message = i18n.t(
       'Location is allowed only while using the app, so tracking may stop when you leave it.',
     );
