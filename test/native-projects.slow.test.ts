@@ -4,13 +4,23 @@ import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { MAPS_FOLDER } from '@bike/logbook/maps/layout';
+import { LANGUAGES } from '@bike/messages/languages';
 import { ROOT } from '../scripts/lib/paths.ts';
 import { generateNativeProjects, mergedPermissions, nameOf } from './support/native-projects.ts';
 
-const { appDelegate, infoPlist, entitlements, mainActivity, manifest, podfile, gradleProperties } =
-  await generateNativeProjects({
-    GOOGLE_MAPS_API_KEY: '',
-  });
+const {
+  appDelegate,
+  infoPlist,
+  entitlements,
+  mainActivity,
+  manifest,
+  podfile,
+  gradleProperties,
+  permissionStrings,
+  androidLocales,
+} = await generateNativeProjects({
+  GOOGLE_MAPS_API_KEY: '',
+});
 const [application] = manifest.application;
 const intentFilters = application.activity[0]['intent-filter'];
 const googleKeyIn = ({ application: [{ 'meta-data': entries }] }) =>
@@ -40,6 +50,23 @@ test('iOS has a text for each access that the app or its libraries can ask for, 
     /Allow \$\(PRODUCT_NAME\)|Expo Dev Launcher/,
     'a library’s stock wording',
   );
+});
+
+test('both phones list the app’s languages, and iOS has each permission’s text in each', () => {
+  assert.deepEqual(infoPlist.CFBundleLocalizations, LANGUAGES);
+  const english = {
+    ...Object.fromEntries(Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'))),
+    ...infoPlist.NSLocationTemporaryUsageDescriptionDictionary,
+  };
+  for (const language of LANGUAGES) {
+    assert.ok(androidLocales.includes(`android:name="${language}"`));
+    const texts = new Map(
+      [...permissionStrings[language].matchAll(/^"(.+)" = "(.+)";$/gm)].map(([, key, text]) => [key, text]),
+    );
+    assert.deepEqual([...texts.keys()].sort(), Object.keys(english).sort());
+    for (const [key, text] of texts)
+      assert.equal(text === english[key], language === 'en', `${language} ${key}`);
+  }
 });
 
 test('iOS runs in the background for location, sensors and the voice', () => {

@@ -1,3 +1,6 @@
+import { LANGUAGES } from '@bike/messages/languages';
+import { i18nIn } from '@bike/messages/node/catalogues';
+import { permissionTexts } from '@bike/messages/permission-texts';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
@@ -5,8 +8,7 @@ const APP_ID = process.env.APP_ID ?? 'org.biketriprecorder.app';
 const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const GREEN = '#34D15F';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
-// expo-location's plugin sets the same key, and would delete it.
-const MOTION_USAGE = 'The barometer measures how much you climb, far better than GPS can.';
+const USAGE = permissionTexts(i18nIn('en'));
 
 const config: ExpoConfig = {
   name: 'Bike Trip Recorder',
@@ -16,6 +18,10 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Android words its own prompts.
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { ios: permissionTexts(i18nIn(language)) }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -23,10 +29,9 @@ const config: ExpoConfig = {
       // Behind a locked screen sensors go on sending, and the voice speaks. expo-audio's own option would also
       // add Android's playback service.
       UIBackgroundModes: ['bluetooth-central', 'audio'],
-      NSLocalNetworkUsageDescription: 'Your trips can be backed up to a server on your own network.',
+      NSLocalNetworkUsageDescription: USAGE.NSLocalNetworkUsageDescription,
       // The App Store demands it, because react-native-image-picker links the camera's API.
-      NSCameraUsageDescription:
-        'The app never opens the camera. It attaches photos and videos that you have taken.',
+      NSCameraUsageDescription: USAGE.NSCameraUsageDescription,
     },
   },
   android: {
@@ -65,24 +70,23 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location draws your route and measures your ride.',
-        locationAlwaysAndWhenInUsePermission:
-          'Choose Always so that your ride keeps recording while the screen is locked or you use another app.',
-        locationFullAccuracyPermission: 'A route can only be recorded with your precise location.',
+        locationWhenInUsePermission: USAGE.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: USAGE.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationFullAccuracyPermission: USAGE.ExpoLocationFullAccuracy,
         locationAlwaysPermission: false,
-        motionUsagePermission: MOTION_USAGE,
+        // With false, this plugin would delete the barometer's text.
+        motionUsagePermission: USAGE.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
       },
     ],
-    ['expo-sensors', { motionPermission: MOTION_USAGE }],
+    ['expo-sensors', { motionPermission: USAGE.NSMotionUsageDescription }],
     [
       'react-native-ble-manager',
       {
         neverForLocation: true,
-        bluetoothAlwaysPermission:
-          'Bluetooth connects your heart rate strap, power meter and other bike sensors.',
+        bluetoothAlwaysPermission: USAGE.NSBluetoothAlwaysUsageDescription,
       },
     ],
     'expo-task-manager',
@@ -91,9 +95,9 @@ const config: ExpoConfig = {
       // react-native-image-picker has no plugin. It only opens the system's picker, which needs no permission.
       'expo-media-library',
       {
-        photosPermission: 'Photos and videos taken during a ride can be pinned to its map.',
+        photosPermission: USAGE.NSPhotoLibraryUsageDescription,
         // For Save Image in the share sheet.
-        savePhotosPermission: 'A picture of your ride is added to Photos when you choose to save it.',
+        savePhotosPermission: USAGE.NSPhotoLibraryAddUsageDescription,
         isAccessMediaLocationEnabled: true,
         preventAutomaticLimitedAccessAlert: true,
         granularPermissions: ['photo', 'video'],
@@ -109,16 +113,15 @@ const config: ExpoConfig = {
     [
       '@kingstinct/react-native-healthkit',
       {
-        NSHealthUpdateUsageDescription: 'The distance of each ride you record is added to Health.',
-        NSHealthShareUsageDescription:
-          'The app reads nothing from Health. It only removes the distance of a ride you delete.',
+        NSHealthUpdateUsageDescription: USAGE.NSHealthUpdateUsageDescription,
+        NSHealthShareUsageDescription: USAGE.NSHealthShareUsageDescription,
         background: false,
       },
     ],
     'react-native-health-connect',
     ['react-native-maps', { iosGoogleMapsApiKey: GOOGLE_MAPS_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_KEY }],
     '@maplibre/maplibre-react-native',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
   ],
 };
 

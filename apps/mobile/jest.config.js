@@ -28,7 +28,11 @@ function project(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/setup.ts'],
-    transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
+    transform: {
+      [SCRIPTS]: babel,
+      '\\.mjs$': babel,
+      '\\.po$': '<rootDir>/test/native/support/catalogue-transformer.js',
+    },
     transformIgnorePatterns: [allowList.replace('(?!(', `(?!(${UNTRANSPILED.join('|')}|`), ...ignored],
   };
 }

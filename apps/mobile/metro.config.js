@@ -11,6 +11,8 @@ for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('./metro/catalogue-transformer');
 // These settings are compiled into the code, so cached modules must not outlive them.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)

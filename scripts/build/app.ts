@@ -14,6 +14,7 @@ const SOURCES = [
   ...['core/src', 'logbook/src', 'logbook/generated', 'messages/src', 'protocol/src', 'routing/src'].map(
     (name) => `packages/${name}`,
   ),
+  'packages/messages/locales',
   'package-lock.json',
   'scripts/build',
 ];

@@ -1,6 +1,7 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, relative, sep } from 'node:path';
 import { GAZETTEER_PATH } from '@bike/logbook/node/gazetteer-path';
+import { CATALOGUES } from '@bike/messages/node/catalogues';
 import { build, type Plugin } from 'esbuild';
 import { licencesOf } from '../../apps/mobile/metro/licences.js';
 import { CLI, ROOT, WEB_APP } from '../lib/paths.ts';
@@ -31,7 +32,7 @@ function writeLicences(bundledFiles: string[]): void {
   writeFileSync(join(DIST, 'THIRD-PARTY-LICENCES.txt'), sections.join('\n'));
 }
 
-/** Fills dist/ with the command, the gazetteer and the browser app. Node does not strip types in an installed package. */
+/** Fills dist/ with the command, its languages, the gazetteer and the browser app. Node does not strip types in an installed package. */
 export async function buildPackage(): Promise<void> {
   await ensureWebApp();
   rmSync(DIST, { recursive: true, force: true });
@@ -51,6 +52,6 @@ export async function buildPackage(): Promise<void> {
     logLevel: 'warning',
   });
   writeLicences(Object.keys(metafile.inputs).map((input) => join(ROOT, input)));
-  for (const path of [GAZETTEER_PATH, WEB_APP])
+  for (const path of [CATALOGUES, GAZETTEER_PATH, WEB_APP])
     cpSync(path, join(DIST, relative(ROOT, path)), { recursive: true });
 }

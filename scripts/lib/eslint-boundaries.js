@@ -16,7 +16,7 @@ const SIDE_DOOR = ban(
 const TEST_CODE = ban('^@bike/\\w+/testing/|^(\\.\\./)+test/', 'Test support is for tests.');
 const REACT = ban('^(@?react|@?expo)', 'React and Expo belong in apps/mobile.');
 const NODE = ban(
-  `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/(core|logbook)/node/|(\\.\\.?/)+node/)`,
+  `^(node:|(${builtinModules.join('|')}|better-sqlite3)$|@bike/(core|logbook|messages)/node/|(\\.\\.?/)+node/)`,
   'This code also runs on phones and in browsers. Node adapters live in src/node.',
 );
 const SQL = {
@@ -51,11 +51,12 @@ export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
   importsOf('packages/core/src/node', onlyWorkspaces(), REACT),
   importsOf('packages/messages/src', onlyWorkspaces('core', 'logbook', 'routing'), REACT, NODE),
+  importsOf('packages/messages/src/node', onlyWorkspaces(), REACT),
   importsOf('packages/routing/src', onlyWorkspaces('core'), REACT, NODE),
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),
-  importsOf('apps/server/src', onlyWorkspaces('protocol'), REACT),
+  importsOf('apps/server/src', onlyWorkspaces('messages', 'protocol'), REACT),
   importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'messages', 'routing', 'server'), REACT),
   importsOf('apps/mobile/src', ...APP),
   importsOf('apps/mobile/src/screens', ...APP, SQL, PLATFORM),

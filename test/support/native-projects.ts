@@ -1,6 +1,7 @@
 import { cpSync, globSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { LANGUAGES } from '@bike/messages/languages';
 import { CACHE, MOBILE, ROOT } from '../../scripts/lib/paths.ts';
 import { runExpo } from '../../scripts/lib/tools.ts';
 
@@ -22,6 +23,10 @@ export async function generateNativeProjects(env) {
     return {
       appDelegate: read('ios/*/AppDelegate.swift'),
       infoPlist: plist.parse(read('ios/*/Info.plist')),
+      permissionStrings: Object.fromEntries(
+        LANGUAGES.map((language) => [language, read(`ios/**/${language}.lproj/InfoPlist.strings`)]),
+      ),
+      androidLocales: read('android/**/locales_config.xml'),
       entitlements: plist.parse(read('ios/*/*.entitlements')),
       mainActivity: read('android/app/src/main/java/**/MainActivity.kt'),
       podfile: read('ios/Podfile'),

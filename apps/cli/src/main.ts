@@ -1,4 +1,5 @@
-import { i18n } from '@bike/messages/i18n';
+import { i18n, speak } from '@bike/messages/i18n';
+import { readCatalogue } from '@bike/messages/node/catalogues';
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { convertCommand } from './commands/convert.ts';
@@ -7,6 +8,9 @@ import { inspectCommand } from './commands/inspect.ts';
 import { planCommand } from './commands/plan.ts';
 import { replayCommand } from './commands/replay.ts';
 import { serveCommand } from './commands/serve.ts';
+import { tongue } from './language.ts';
+
+speak(i18n, tongue, readCatalogue(tongue.language));
 
 const program = new Command(manifest.name)
   .description(manifest.description)

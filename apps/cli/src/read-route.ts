@@ -10,9 +10,11 @@ import { nodePlaceNamer } from '@bike/logbook/node/place-namer';
 import { i18n } from '@bike/messages/i18n';
 import { wordRemarks } from '@bike/messages/import';
 import { explainFailure } from './explain-failure.ts';
+import { tongue } from './language.ts';
 import type { Failure } from './summary.ts';
 
-const naming = { placeNamer: nodePlaceNamer(), clock: systemClock, locale: 'en-GB' };
+const locale = (): string => tongue.locale;
+const naming = { placeNamer: nodePlaceNamer(undefined, locale), clock: systemClock, locale };
 
 /** Reads a file with the app's own import code. */
 export async function readRoute(

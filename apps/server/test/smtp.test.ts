@@ -21,7 +21,7 @@ async function send(t, scheme, host, options) {
   t.after(() => mailbox.close());
   const url = mailbox.smtpUrl.replace('smtp://', `${scheme}://me:${encodeURIComponent(PASSWORD)}@`);
   const error = await smtpMailer(url, 'rides@example.com')
-    .sendCode('rider@example.com', '123456')
+    .sendCode('rider@example.com', '123456', 'en')
     .catch((failure) => failure);
   return { error, logins, mailbox };
 }

@@ -14,7 +14,7 @@ export interface BasePorts extends CuePorts {
   readonly placeNamer: PlaceNamer;
   readonly clock: Clock;
   /** The device's BCP 47 language tag. */
-  readonly locale: string;
+  readonly locale: () => string;
   readonly region: Region;
   /** A UUID from a secure source of randomness. */
   readonly newId: () => string;

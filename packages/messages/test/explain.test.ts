@@ -22,7 +22,7 @@ test('a problem is worded with its values', () => {
       /account is deleted.*storage is full/,
     ],
     [{ code: 'wrong_code', serverSays: 'No.' }, /^That code is not right/],
-    [{ code: 'unavailable', serverSays: 'Out of disk space.' }, /^Out of disk space\.$/],
+    [{ code: 'unavailable', serverSays: 'Out of disk space.' }, /^The server is unavailable/],
     [{ code: 'trip-gone' }, /no longer on this device/],
     [{ code: 'followed-trip-deleted' }, /has been deleted/],
     [{ code: 'notes-too-long', max: 20_000 }, /^Notes hold at most 20000 characters\.$/],

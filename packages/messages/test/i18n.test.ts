@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { i18n, writeCountsIn } from '../src/i18n.ts';
+import { i18n, speak } from '../src/i18n.ts';
 
 const TRIPS = '{count, plural, one {# trip} other {# trips}}';
 const trips = (...counts: number[]): string[] => counts.map((count) => i18n.t(TRIPS, { count }));
 
-afterEach(() => {
-  i18n.activate('en');
-  writeCountsIn('en');
-});
+const writeCountsIn = (locale: string) => speak(i18n, { language: 'en', locale });
+
+afterEach(() => writeCountsIn('en'));
 
 test('English needs no catalogue', () => {
   assert.deepEqual(trips(0, 1, 5000), ['0 trips', '1 trip', '5,000 trips']);

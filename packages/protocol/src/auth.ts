@@ -15,7 +15,14 @@ const signInCode = z
   .trim()
   .regex(new RegExp(`^[0-9]{${CODE_LENGTH}}$`), 'Enter the six digits from the e-mail.');
 
-export const requestCodeBody = z.object({ email: emailAddress });
+export const requestCodeBody = z.object({
+  email: emailAddress,
+  language: z
+    .string()
+    .max(35)
+    .optional()
+    .describe('Of the mail, such as "de". English if left out or unknown.'),
+});
 
 export const requestCodeReply = z.object({
   expiresIn: z.number().int().describe('Seconds for which the code works.'),

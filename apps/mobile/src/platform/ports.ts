@@ -2,6 +2,7 @@ import { systemClock } from '@bike/logbook/clock';
 import type { Ports } from '@bike/logbook/logbook';
 import { fileWords } from '@bike/messages/file-words';
 import { randomUUID } from 'expo-crypto';
+import { currentLocale } from '../state/language';
 import { cloudPorts } from './cloud-ports';
 import { openDatabase } from './database';
 import { files } from './files';
@@ -13,7 +14,7 @@ import { mediaPorts } from './media-ports';
 import { placeNamer } from './place-namer';
 import { pocketPorts } from './pocket-ports';
 import { recordingPorts } from './recording-ports';
-import { deviceLocale, deviceRegion } from './region';
+import { deviceRegion } from './region';
 import { zlib } from './zlib';
 
 export async function openPorts(): Promise<Ports> {
@@ -23,7 +24,7 @@ export async function openPorts(): Promise<Ports> {
     zlib,
     placeNamer,
     clock: systemClock,
-    locale: deviceLocale(),
+    locale: currentLocale,
     region: deviceRegion(),
     fileWords,
     newId: randomUUID,

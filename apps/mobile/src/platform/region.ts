@@ -1,8 +1,9 @@
 import type { Region } from '@bike/logbook/settings/values';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
-export function deviceLocale(): string {
-  return getLocales()[0].languageTag;
+/** The preferred one first. */
+export function deviceLocales(): string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
 }
 
 export function deviceRegion(): Region {

@@ -4,15 +4,15 @@ import type { Region } from '@bike/logbook/settings/values';
 const MILE_REGIONS = ['US', 'GB', 'LR', 'MM'];
 const MONDAY = 1;
 
-export function deviceLocale(): string {
+export function deviceLocales(): string[] {
   // Chromium on Linux can report "en-US@posix", which Intl rejects.
-  return navigator.language.replace(/@.*/, '');
+  return [navigator.language, ...navigator.languages].map((tag) => tag.replace(/@.*/, ''));
 }
 
 export function deviceRegion(): Region {
   // Firefox has no week information. Elsewhere it counts from 1 for Monday to 7 for Sunday.
   const locale: Intl.Locale & { getWeekInfo?: () => { firstDay: number } } = new Intl.Locale(
-    deviceLocale(),
+    deviceLocales()[0],
   ).maximize();
   return {
     units: MILE_REGIONS.includes(locale.region ?? '') ? 'imperial' : 'metric',

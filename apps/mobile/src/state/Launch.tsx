@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { onForeground } from '../platform/foreground';
 import { ErrorState, Loading } from '../ui/states';
 import { showToast } from '../ui/toast';
+import { switchLanguage } from './language';
 import { getLogbook } from './logbook-instance';
 import { LogbookProvider } from './LogbookProvider';
 
@@ -20,11 +21,15 @@ export function Launch({ children }: { children: ReactNode }): ReactElement {
 
   useEffect(() => {
     if (!logbook) return;
-    const resume = (): void =>
-      void logbook
+    const tell = (error: unknown): void => showToast(explain(error));
+    const resume = (): void => {
+      logbook
         .resume()
         .finally(() => logbook.room.prepare())
-        .catch((error: unknown) => showToast(explain(error)));
+        .catch(tell);
+      // The device's language may have changed meanwhile.
+      switchLanguage(logbook.settings.current().language).catch(tell);
+    };
     resume();
     return onForeground(resume);
   }, [logbook]);

@@ -1,3 +1,4 @@
+import { acceptedLanguage } from '@bike/messages/languages';
 import {
   refreshBody,
   requestCodeBody,
@@ -28,7 +29,7 @@ export const authRoutes: FastifyPluginAsyncZod<Services> = async (
       },
     },
     async ({ body }) => {
-      await codeSender.send(body.email);
+      await codeSender.send(body.email, acceptedLanguage(body.language));
       return { expiresIn: CODE_LIFE_MS / 1000, resendAfterS: RESEND_WAIT_MS / 1000 };
     },
   );

@@ -8,8 +8,8 @@ import { codeMessage, type Mailer } from './mailer.ts';
 export function outboxMailer(folder: string, from: string, show: (line: string) => void): Mailer {
   const composer = createTransport({ streamTransport: true, buffer: true, newline: 'windows' });
   return {
-    async sendCode(email, code) {
-      const { message } = await composer.sendMail(codeMessage(from, email, code));
+    async sendCode(email, code, language) {
+      const { message } = await composer.sendMail(codeMessage(from, email, code, language));
       const path = join(folder, `${Date.now()}-${randomUUID()}`);
       await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(path, message, { mode: 0o600 });

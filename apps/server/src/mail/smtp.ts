@@ -20,8 +20,8 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: STEP_TIMEOUT_MS,
   });
   return {
-    async sendCode(email, code) {
-      await transport.sendMail(codeMessage(from, email, code));
+    async sendCode(email, code, language) {
+      await transport.sendMail(codeMessage(from, email, code, language));
     },
   };
 }

@@ -38,6 +38,9 @@ export interface NumberFormat extends Measures<string> {
   readonly parts: Measures<Parts>;
 }
 
+/** How a language writes a symbol, where not as English does. */
+export type UnitSymbols = Readonly<Partial<Record<string, string>>>;
+
 const UNKNOWN: Parts = [{ number: DASH }];
 const BYTE_SYMBOLS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const ROUNDS_TO_1000 = { whole: 999.5, withOneDecimal: 999.95 };
@@ -45,7 +48,7 @@ const ROUNDS_TO_1000 = { whole: 999.5, withOneDecimal: 999.95 };
 const isKnown = (value: Measure): value is number => Number.isFinite(value);
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-function measuresInParts(locale: string, units: Units): Measures<Parts> {
+function measuresInParts(locale: string, units: Units, symbols: UnitSymbols): Measures<Parts> {
   // Making an Intl formatter costs far more than using one.
   const byDecimals: Intl.NumberFormat[] = [];
 
@@ -60,7 +63,7 @@ function measuresInParts(locale: string, units: Units): Measures<Parts> {
   }
 
   const part = (value: number, unit: string, decimals = 0): Parts => [
-    { number: number(value, decimals), unit },
+    { number: number(value, decimals), unit: symbols[unit] ?? unit },
   ];
 
   function withUnit(si: Measure, unit: Unit, decimals: number): Parts {
@@ -108,15 +111,20 @@ function measuresInParts(locale: string, units: Units): Measures<Parts> {
   };
 }
 
-export function createNumberFormat(locale: string, system: UnitSystem): NumberFormat {
+export function createNumberFormat(
+  locale: string,
+  system: UnitSystem,
+  symbols: UnitSymbols = {},
+): NumberFormat {
   const units = UNITS[system];
-  const parts = measuresInParts(locale, units);
+  const { speed } = units;
+  const parts = measuresInParts(locale, units, symbols);
   const inText =
     <Args extends unknown[]>(write: (...args: Args) => Parts) =>
     (...args: Args): string =>
       textOf(write(...args));
   return {
-    units,
+    units: { ...units, speed: { ...speed, symbol: symbols[speed.symbol] ?? speed.symbol } },
     parts,
     number: inText(parts.number),
     distance: inText(parts.distance),

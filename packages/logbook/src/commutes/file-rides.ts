@@ -34,7 +34,7 @@ export async function fileRides(
     rides.filter((ride) => isMisfiled(places, ride)).map((ride) => ride.id),
     async (writer, rideId) => {
       const trip = await writer.find(rideId);
-      const change = trip?.deletedAtMs === null && filingChange(trip, destinationOf(places, trip), locale);
+      const change = trip?.deletedAtMs === null && filingChange(trip, destinationOf(places, trip), locale());
       if (change) await writer.edit(rideId, change);
     },
   );

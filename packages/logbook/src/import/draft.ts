@@ -72,7 +72,7 @@ export async function outingDraftsOf(
     const startMs = extentOf(outing.track.timeMs)?.min;
     drafts.push(
       isNameShared && startMs !== undefined
-        ? { ...draft, name: defaultTripName(draft.name, startMs, draft.timeZone, naming.locale) }
+        ? { ...draft, name: defaultTripName(draft.name, startMs, draft.timeZone, naming.locale()) }
         : draft,
     );
   }
@@ -119,7 +119,7 @@ async function draftStandingFor(
   return {
     name:
       ownNameOf(file) ||
-      defaultTripName(start && (await placeLabelAt(placeNamer, start)), startMs, timeZone, locale),
+      defaultTripName(start && (await placeLabelAt(placeNamer, start)), startMs, timeZone, locale()),
     notes: fitNotes(file.description ?? ''),
     source: 'imported',
     ...{ kind, sport, isIndoor, timeZone, waypoints },

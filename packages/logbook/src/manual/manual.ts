@@ -21,7 +21,7 @@ export function createManualRides({ trips, clock, locale }: Context, repair: Rep
     if (problem) throw new RiderError(problem);
   }
   const nameOf = (startedAtMs: number, timeZone: string): string =>
-    defaultTripName(null, startedAtMs, timeZone, locale);
+    defaultTripName(null, startedAtMs, timeZone, locale());
 
   return {
     async enter(entry, labels = {}) {

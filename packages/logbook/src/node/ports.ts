@@ -14,7 +14,7 @@ export function nodePorts(databasePath: string, filesDir: string): BasePorts {
     zlib: nodeZlib,
     placeNamer: nodePlaceNamer(),
     clock: systemClock,
-    locale: 'en-GB',
+    locale: () => 'en-GB',
     region: { units: 'metric', weekStart: 1 },
     cuePresenters: [],
     newId: randomUUID,

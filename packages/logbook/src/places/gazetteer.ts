@@ -21,14 +21,14 @@ export const UNITS_PER_DEGREE = 1e4;
 /** Rows are stored in order of latitude, so the table is its own index. */
 export const GAZETTEER_SCHEMA = `
   PRAGMA user_version = 1;
-  CREATE TABLE countries (id INTEGER PRIMARY KEY, name TEXT NOT NULL);
+  CREATE TABLE countries (id INTEGER, language TEXT, name TEXT NOT NULL, PRIMARY KEY (id, language)) WITHOUT ROWID;
   CREATE TABLE places (
     lat INTEGER, lon INTEGER, name TEXT NOT NULL, country INTEGER NOT NULL, population INTEGER NOT NULL,
     PRIMARY KEY (lat, lon)
   ) WITHOUT ROWID;`;
 
-const PLACES =
-  'SELECT lat, lon, name, (SELECT name FROM countries WHERE id = country), population FROM places';
+const COUNTRY = `SELECT name FROM countries WHERE id = country AND language IN (?, 'en') ORDER BY language = 'en'`;
+const PLACES = `SELECT lat, lon, name, (${COUNTRY}), population FROM places`;
 
 /** Measuring longitude eastwards from the western edge makes the date line no special case. */
 const PLACES_IN_BOUNDS = `${PLACES}
@@ -38,8 +38,8 @@ const TOWNS_NAMED = `${PLACES} WHERE population > 0 AND name GLOB ? ORDER BY pop
 
 type PlaceRow = [lat: number, lon: number, name: string, country: string, population: number];
 
-/** Opens the gazetteer on first use, and again after a failure to open it. */
-export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer {
+/** Opens the gazetteer on first use, and again after a failure to open it. Countries are named in the locale's language. */
+export function createGazetteer(open: () => Promise<SqlConnection>, locale = () => 'en'): PlaceNamer {
   let opening: Promise<SqlConnection> | undefined;
 
   async function select(sql: string, params: (number | string)[]): Promise<Place[]> {
@@ -47,7 +47,7 @@ export function createGazetteer(open: () => Promise<SqlConnection>): PlaceNamer 
       opening = undefined;
       throw error;
     });
-    const rows = (await (await opening).query(sql, params)) as PlaceRow[];
+    const rows = (await (await opening).query(sql, [locale().split('-')[0], ...params])) as PlaceRow[];
     return rows.map(([lat, lon, name, country, population]) => ({
       lat: lat / UNITS_PER_DEGREE,
       lon: lon / UNITS_PER_DEGREE,

@@ -105,5 +105,5 @@ async function defaultNameOf(
       : track.length > 0 && !isIndoor
         ? await placeLabelAt(placeNamer, positionOf(track, 0))
         : null;
-  return defaultTripName(place, track.timeMs?.[0] ?? startedAtMs, timeZone, locale);
+  return defaultTripName(place, track.timeMs?.[0] ?? startedAtMs, timeZone, locale());
 }

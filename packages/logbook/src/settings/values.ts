@@ -16,6 +16,8 @@ export interface HiddenArea extends Circle {
 }
 
 export interface SettingValues {
+  /** Such as "de". Null is the device's. */
+  readonly language: string | null;
   readonly units: UnitSystem;
   /** As `Date.getDay` counts: 0 is Sunday. */
   readonly weekStart: number;
@@ -59,6 +61,7 @@ export type Region = Pick<SettingValues, 'units' | 'weekStart'>;
 export function defaultSettings(region: Region): SettingValues {
   return {
     ...region,
+    language: null,
     lineColor: '#e6197a',
     lineWidth: 5,
     lineStyle: 'solid',

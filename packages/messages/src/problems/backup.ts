@@ -1,4 +1,4 @@
-import type { BackupProblem, CloudProblem } from '@bike/logbook/backup/problems';
+import type { BackupProblem } from '@bike/logbook/backup/problems';
 import type { Problem } from '@bike/logbook/problems';
 import { i18n } from '../i18n.ts';
 import type { Wording } from '../wording.ts';
@@ -51,15 +51,13 @@ export const backup = (wordCause: (problem: Problem) => string): Wording<BackupP
   mail_failed: () =>
     i18n.t('The server could not send the e-mail. Try again later, or tell whoever runs it.'),
   quota_full: () => i18n.t('Cloud storage full'),
-  bad_request: asTheServerSays,
-  bad_key: asTheServerSays,
-  not_found: asTheServerSays,
-  too_large: asTheServerSays,
-  rate_limited: asTheServerSays,
-  unavailable: asTheServerSays,
+  bad_request: ({ code, serverSays }) =>
+    i18n.t('The server did not accept the request ({detail}).', {
+      detail: serverSays?.replace(/\.$/, '') ?? code,
+    }),
+  bad_key: () => i18n.t('The server does not know this kind of data. It may need an update.'),
+  not_found: () => i18n.t('The server does not have this.'),
+  too_large: () => i18n.t('This is too large for the server.'),
+  rate_limited: () => i18n.t('There were too many requests. Try again in a minute.'),
+  unavailable: () => i18n.t('The server is unavailable or has run out of disk space. Try again later.'),
 });
-
-/** For a code with several causes, which only the reply tells apart. */
-function asTheServerSays({ code, serverSays }: CloudProblem): string {
-  return serverSays ?? code;
-}

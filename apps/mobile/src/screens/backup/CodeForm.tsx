@@ -27,7 +27,7 @@ export function CodeForm({ email, onBack, onSignedIn }: CodeFormProps): ReactEle
     onSignedIn();
   }, setProblem);
   const resend = useAction(async () => {
-    await account.requestCode(email);
+    await account.requestCode(email, i18n.locale);
     setCode('');
     setProblem(null);
     showToast(i18n.t('A new code is on its way.'));

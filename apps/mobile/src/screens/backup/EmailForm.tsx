@@ -26,7 +26,7 @@ export function EmailForm({ email, onChange, onSent }: EmailFormProps): ReactEle
   const [problem, setProblem] = useState<string | null>(null);
   const send = useAction(async () => {
     setProblem(null);
-    await account.requestCode(email);
+    await account.requestCode(email, i18n.locale);
     onSent();
   }, setProblem);
 

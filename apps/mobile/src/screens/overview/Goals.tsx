@@ -60,21 +60,18 @@ function GoalRow({
   const isWholeDistance =
     goal.measure === 'distanceM' && Math.round((goal.target / unit.inSi) * 10) % 10 === 0;
   const isOpen = state !== 'reached' && state !== 'missed';
-  const values = {
-    span: goal.span,
-    target: isWholeDistance ? format.distance(goal.target, 0) : show(goal.target),
-  };
+  const target = isWholeDistance ? format.distance(goal.target, 0) : show(goal.target);
   return (
     <MeterRow
       title={
         goal.measure === 'elevGainM'
           ? i18n.t(
               '{span, select, week {Climb {target} a week} month {Climb {target} a month} other {Climb {target} a year}}',
-              values,
+              { span: goal.span, target },
             )
           : i18n.t(
               '{span, select, week {{target} a week} month {{target} a month} other {{target} a year}}',
-              values,
+              { span: goal.span, target },
             )
       }
       status={i18n.t(

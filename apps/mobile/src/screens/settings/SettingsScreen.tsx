@@ -1,4 +1,4 @@
-import { UNITS } from '@bike/core/units/units';
+import { UNIT_SYSTEMS } from '@bike/core/units/units';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
@@ -26,15 +26,14 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { formatIn } from '../../ui/use-format';
 import { HealthRow } from '../health/HealthRow';
 import { ComputerRows } from '../record/settings/ComputerRows';
 import { ChoiceRow } from './ChoiceRow';
+import { LanguageRow } from './LanguageRow';
 import { LineSection } from './LineSection';
 
-const UNIT_OPTIONS = [
-  { value: 'metric', label: UNITS.metric.speed.symbol },
-  { value: 'imperial', label: UNITS.imperial.speed.symbol },
-] as const;
+const unitOptions = () => UNIT_SYSTEMS.map((value) => ({ value, label: formatIn(value).units.speed.symbol }));
 const unitNames = () => ({ metric: i18n.t('Kilometres, metres'), imperial: i18n.t('Miles, feet') });
 /** Every day that some region starts its week on. */
 const weekStarts = () => [
@@ -62,6 +61,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
       </Section>
 
       <Section title={i18n.t('Display')}>
+        <LanguageRow />
         <Row
           icon={Ruler}
           title={i18n.t('Units')}
@@ -69,7 +69,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           trailing={
             <SegmentedControl
               label={i18n.t('Units')}
-              options={UNIT_OPTIONS}
+              options={unitOptions()}
               value={settings.units}
               onChange={(units) => update({ units })}
             />

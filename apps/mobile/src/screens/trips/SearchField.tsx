@@ -4,7 +4,8 @@ import { i18n } from '@bike/messages/i18n';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { deviceLocale } from '../../platform/region';
+import { deviceLocales } from '../../platform/region';
+import { currentLocale } from '../../state/language';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 
@@ -13,9 +14,9 @@ export interface SearchFieldProps {
   onSearch: (search: string) => void;
 }
 
-/** Months are named in the app's language, and in the device's, in which dates are shown. */
+/** Months are named in the app's language, as its dates show them, and in the device's language. */
 export function searchFor(typed: string): Pick<TripFilter, 'search' | 'locales'> {
-  return { search: typed.trim(), locales: [i18n.locale, deviceLocale()] };
+  return { search: typed.trim(), locales: [i18n.locale, currentLocale(), deviceLocales()[0]] };
 }
 
 export function SearchField({ search, onSearch }: SearchFieldProps): ReactElement {

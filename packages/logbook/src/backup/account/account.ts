@@ -18,7 +18,8 @@ export interface Account {
   serverUrl(): string | null;
   /** Only while signed out, so that a token never goes to another server. */
   setServerUrl(typed: string): Promise<void>;
-  requestCode(email: string): Promise<RequestCodeReply>;
+  /** The mail is written in `language`, if the server speaks it. */
+  requestCode(email: string, language?: string): Promise<RequestCodeReply>;
   /** The address whose code has been sent and may still work. It outlasts the screen and the app. */
   awaitedEmail(): string | null;
   abandonCode(): Promise<void>;
@@ -70,8 +71,8 @@ export function createAccount(
       if (sync.rider()) throw new RiderError({ code: 'server-in-use' });
       await settings.update({ serverUrl: parseServerUrl(typed) });
     },
-    async requestCode(email) {
-      const reply = await signingIn((server) => server.requestCode(email));
+    async requestCode(email, language) {
+      const reply = await signingIn((server) => server.requestCode(email, language));
       await settings.update({ codeSent: { email: email.trim(), atMs: clock.nowMs() } });
       return reply;
     },

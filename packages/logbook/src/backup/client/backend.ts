@@ -24,7 +24,7 @@ export interface Backend {
   readonly url: string;
   /** Adds the session's token. */
   readonly send: Send;
-  requestCode(email: string): Promise<RequestCodeReply>;
+  requestCode(email: string, language?: string): Promise<RequestCodeReply>;
   verifyCode(email: string, code: string): Promise<{ userId: string; email: string }>;
   /** Forgets the tokens, after giving `end` the one that `endSession` needs. */
   signOut(end: (refreshToken: string) => Promise<void>): Promise<void>;
@@ -87,8 +87,8 @@ export function connectBackend(
   return {
     url: serverUrl,
     send: sendSigned,
-    requestCode: async (email) =>
-      (await post(paths.requestCode, checked(requestCodeBody, { email }))).json(requestCodeReply),
+    requestCode: async (email, language) =>
+      (await post(paths.requestCode, checked(requestCodeBody, { email, language }))).json(requestCodeReply),
     async verifyCode(email, code) {
       const body = checked(verifyCodeBody, {
         email,

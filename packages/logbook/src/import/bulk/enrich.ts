@@ -42,7 +42,7 @@ export async function enrich(
   const edits = forms.flatMap((trip) => {
     const attach = media.filter((item) => ownerOf(item) === trip);
     const name =
-      forms.length === 1 && !namedIds.has(trip.id) && hasGivenName(trip, brought, context.locale)
+      forms.length === 1 && !namedIds.has(trip.id) && hasGivenName(trip, brought, context.locale())
         ? fitName(brought.name)
         : '';
     const isOpen = (field: 'notes' | 'bike'): boolean =>
