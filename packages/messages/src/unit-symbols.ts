@@ -6,7 +6,7 @@ export function unitSymbols(i18n: I18n): UnitSymbols {
   return {
     'km/h': i18n.t('km/h'),
     h: i18n.t({ id: 'h (hours)', message: 'h' }),
-    min: i18n.t({ id: 'min (minutes)', message: 'min' }),
+    min: i18n.t('min'),
     s: i18n.t({ id: 's (seconds)', message: 's' }),
     B: i18n.t({ id: 'B (bytes)', message: 'B' }),
     KB: i18n.t('KB'),

@@ -10,7 +10,7 @@ jest.mock('expo-file-system', () => require('./support/expo-file-system'));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({
   Weekday: { SUNDAY: 1, MONDAY: 2 },
-  getLocales: jest.fn(),
+  getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]),
   getCalendars: jest.fn(),
 }));
 

@@ -66,7 +66,7 @@ test('places are found across the date line and over the pole', async () => {
   const edges = createGazetteer(async () => {
     const db = await openNodeSqlite(':memory:');
     for (const statement of GAZETTEER_SCHEMA.split(';').slice(0, -1)) await db.query(statement, []);
-    await db.query(`INSERT INTO countries VALUES (0, 'Edge')`, []);
+    await db.query(`INSERT INTO countries VALUES (0, 'en', 'Edge')`, []);
     await db.query(
       `INSERT INTO places VALUES (-168000, 1799900, 'West', 0, 1), (100000, -1799900, 'East', 0, 2), (899900, 100000, 'Pole', 0, 3)`,
       [],

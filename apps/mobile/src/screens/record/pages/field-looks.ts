@@ -143,7 +143,7 @@ export const FIELD_LOOKS: Record<FieldId, FieldLook> = {
     value: counted(watts, ({ metered }) => metered?.normalizedPowerW),
   },
   work: {
-    label: () => i18n.t('Work'),
+    label: () => i18n.t({ id: 'Work (energy)', message: 'Work' }),
     value: counted(
       () => 'kJ',
       ({ metered }) => metered?.workKj,
