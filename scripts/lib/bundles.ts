@@ -19,7 +19,7 @@ export function webScripts(): string[] {
 }
 
 /** The scripts that the page loads before it shows anything. */
-export function webStartupScripts(): string[] {
-  const page = readFileSync(join(WEB_APP, 'index.html'), 'utf8');
-  return [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => join(WEB_APP, path));
+export function webStartupScripts(app = WEB_APP): string[] {
+  const page = readFileSync(join(app, 'index.html'), 'utf8');
+  return [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => join(app, path));
 }

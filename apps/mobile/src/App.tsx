@@ -1,19 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Navigation } from './navigation/Navigation';
 import { AppBoundary } from './navigation/ScreenBoundary';
 import { Launch } from './state/Launch';
 import { DialogProvider } from './ui/dialogs';
+import { GestureRoot } from './ui/GestureRoot';
 import { useTheme } from './ui/theme';
 import { ToastHost } from './ui/toast';
 
 export function App(): ReactElement {
   const { colors } = useTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+    <GestureRoot style={[styles.root, { backgroundColor: colors.background }]}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <Launch>
@@ -25,7 +25,7 @@ export function App(): ReactElement {
         </Launch>
         <ToastHost />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

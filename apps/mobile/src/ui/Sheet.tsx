@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
+import { Rising } from './Rising';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
 import { useLayout } from './use-layout';
@@ -18,8 +18,6 @@ interface SheetProps {
   clearance?: number;
   children: ReactNode;
 }
-
-const RISE = { animationName: { from: { transform: [{ translateY: space.xl }] } }, animationDuration: 140 };
 
 /** A card over the screen: within the thumb's reach on a phone, centred on a wide screen. */
 export function Sheet({ visible = true, ...props }: SheetProps): ReactElement | null {
@@ -50,7 +48,7 @@ function OpenSheet({ title, message, onClose, clearance = 0, children }: SheetPr
           style={StyleSheet.absoluteFill}
         />
         {/* The card takes the focus, so that a held Enter confirms nothing. */}
-        <Animated.View tabIndex={-1} style={[styles.card, card, RISE]}>
+        <Rising tabIndex={-1} style={[styles.card, card]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={false}
@@ -66,7 +64,7 @@ function OpenSheet({ title, message, onClose, clearance = 0, children }: SheetPr
             ) : null}
             {children}
           </ScrollView>
-        </Animated.View>
+        </Rising>
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -3,11 +3,10 @@ import { i18n } from '@bike/messages/i18n';
 import isEqual from 'fast-deep-equal';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
+import { SwipeToAsk } from '../../ui/SwipeToAsk';
 import { useTheme } from '../../ui/theme';
 import { CloudBadge } from '../backup/CloudBadge';
 import { TripRow } from './TripRow';
@@ -25,10 +24,7 @@ const actions = () => [
   { name: 'select', label: i18n.t('Select') },
 ];
 
-/**
- * A swipe asks at once and the row slides back, so no reused row is ever left open. Each letter of a search reads
- * the trips afresh, so they are compared by value.
- */
+/** Each letter of a search reads the trips afresh, so they are compared by value. */
 export const SwipeableTripRow = memo(function SwipeableTripRow({
   trip,
   showsClimb,
@@ -36,26 +32,13 @@ export const SwipeableTripRow = memo(function SwipeableTripRow({
   onSelect,
   onDelete,
 }: SwipeableTripRowProps): ReactElement {
-  const swipeable = useRef<SwipeableMethods>(null);
-  // In a browser, the end of a drag with the mouse is also a click.
-  const wasDragged = useRef(false);
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={(progress) => <DeleteHint progress={progress} />}
-      onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
-      onSwipeableClose={() => (wasDragged.current = false)}
-      onSwipeableWillOpen={() => {
-        swipeable.current?.close();
-        onDelete(trip);
-      }}
-    >
+    <SwipeToAsk hint={<DeleteHint />} onSwipe={() => onDelete(trip)}>
       <TripRow
         trip={trip}
         showsClimb={showsClimb}
-        onPress={() => !wasDragged.current && onOpen(trip)}
-        onLongPress={() => !wasDragged.current && onSelect(trip)}
+        onPress={() => onOpen(trip)}
+        onLongPress={() => onSelect(trip)}
         accessibilityActions={actions()}
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'delete' ? onDelete(trip) : onSelect(trip)
@@ -63,20 +46,18 @@ export const SwipeableTripRow = memo(function SwipeableTripRow({
         badge={<CloudBadge state={trip.cloudState} />}
         trailing={<Icon icon={ChevronRight} color="muted" size={18} />}
       />
-    </Swipeable>
+    </SwipeToAsk>
   );
 }, isEqual);
 
-function DeleteHint({ progress }: { progress: SharedValue<number> }): ReactElement {
-  // At rest it would show as a fringe round the group's corners.
-  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
+function DeleteHint(): ReactElement {
   return (
-    <Animated.View style={[styles.hint, visibility, { backgroundColor: useTheme().colors.dangerFill }]}>
+    <View style={[styles.hint, { backgroundColor: useTheme().colors.dangerFill }]}>
       <Icon icon={Trash} color="onDanger" size={24} />
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { width: 110, alignItems: 'center', justifyContent: 'center' },
+  hint: { height: '100%', width: 110, alignItems: 'center', justifyContent: 'center' },
 });

@@ -36,7 +36,7 @@ async function buildLibrary(fill, ports = {}) {
   }
 }
 
-async function installLibrary(page, contents) {
+export async function installLibrary(page, contents) {
   await page.route('**/seed/**', (route) => {
     const path = decodeURIComponent(new URL(route.request().url()).pathname.slice('/seed/'.length));
     const [folder, name] = path.split('/');
