@@ -46,7 +46,8 @@ export function LineSketch({ lines, viewport }: LineSketchProps): ReactElement |
   );
 }
 
-function outlineOf(paths: DrawnLine['paths'], viewport: Viewport): string {
+/** As an SVG path. */
+export function outlineOf(paths: DrawnLine['paths'], viewport: Viewport): string {
   const pointOf = ([lon, lat]: [number, number]): string => {
     const { x, y } = offsetOf({ lat, lon }, viewport);
     return `${(x + viewport.width / 2).toFixed(1)} ${(y + viewport.height / 2).toFixed(1)}`;

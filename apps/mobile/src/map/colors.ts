@@ -25,6 +25,8 @@ const DARK: MapColors = {
   gradientShades: ['#3A6DF0', '#4396EE', '#7CC0EA', '#AEB7B0', '#F7B450', '#F5763C', '#F03A4B'],
 };
 
+export const MAP_COLORS: Record<'light' | 'dark', MapColors> = { light: LIGHT, dark: DARK };
+
 const LEAST_CASING_CONTRAST = 2;
 
 export function useMapColors(): MapColors {

@@ -1,14 +1,30 @@
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
+import type { HostInstance } from 'react-native';
+import type Svg from 'react-native-svg';
 
 export interface PictureSize {
   readonly width: number;
   readonly height: number;
 }
 
+/** An `Svg`, and the view that it fills. */
+export interface Drawing {
+  readonly svg: Svg;
+  readonly frame: HostInstance;
+}
+
+/** Android draws an image that it has cached without saying that it has loaded. */
+export const reportsImageLoads = (): boolean => Platform.OS !== 'android';
+
 /**
- * How to lay out an `Svg` and call its `toDataURL` for a picture of so many pixels. iOS draws it at the size of its
- * layout whatever size is asked for, and leaves the rest blank, so the layout must be the picture's own.
+ * How to lay out an `Svg` for a picture of so many pixels. iOS draws it at the size of its layout whatever size is
+ * asked for, and leaves the rest blank, so the layout must be the picture's own.
  */
-export function captureOf({ width, height }: PictureSize): { layout: PictureSize; options?: PictureSize } {
-  return { layout: { width: width / PixelRatio.get(), height: height / PixelRatio.get() } };
+export function layoutFor({ width, height }: PictureSize): PictureSize {
+  return { width: width / PixelRatio.get(), height: height / PixelRatio.get() };
+}
+
+/** A PNG in Base64. Null when it cannot be drawn. */
+export function pngOf({ svg }: Drawing): Promise<string | null> {
+  return new Promise((resolve) => svg.toDataURL((png?: string) => resolve(png ?? null)));
 }

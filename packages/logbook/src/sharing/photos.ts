@@ -1,5 +1,6 @@
 import { bareJpeg } from '@bike/core/privacy/bare-jpeg';
 import type { BareJpeg } from '@bike/core/privacy/bare-jpeg';
+import base64 from 'base64-js';
 import { RiderError } from '../errors.ts';
 import type { Media } from '../media/media.ts';
 import type { Thumbnailer } from '../media/ports.ts';
@@ -18,4 +19,8 @@ export async function barePhotoOf(
   const photo = drawn && bareJpeg(drawn);
   if (!photo) throw new RiderError({ code: 'photo-unreadable' });
   return photo;
+}
+
+export function jpegUriOf({ jpeg }: BareJpeg): string {
+  return `data:image/jpeg;base64,${base64.fromByteArray(jpeg)}`;
 }

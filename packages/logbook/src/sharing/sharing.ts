@@ -1,4 +1,5 @@
 import { safeFileName } from '@bike/core/formats/file-name';
+import type { TripDocument } from '@bike/core/formats/trip-document';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { BareJpeg } from '@bike/core/privacy/bare-jpeg';
 import { areasOn, OUTLINE_POINTS } from '@bike/core/privacy/visible-part';
@@ -9,6 +10,7 @@ import type { Track } from '@bike/core/track/track';
 import base64 from 'base64-js';
 import { and, desc } from 'drizzle-orm';
 import type { Context } from '../context.ts';
+import { documentFrom } from '../export/exports.ts';
 import type { ExportedFile } from '../export/exports.ts';
 import type { ExportPorts } from '../export/ports.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
@@ -17,6 +19,7 @@ import type { Media } from '../media/media.ts';
 import type { MediaPorts } from '../media/ports.ts';
 import { pacer } from '../pace.ts';
 import { isKept, isOutdoors } from '../trips/conditions.ts';
+import { publicNameOf } from '../trips/filing.ts';
 import { trips } from '../trips/schema.ts';
 import { createHiddenAreas } from './areas.ts';
 import type { HiddenAreas } from './areas.ts';
@@ -42,6 +45,8 @@ export interface Sharing {
   preview(tripId: string, showsEnds: boolean, shownStayIds?: readonly number[]): Promise<SharePreview>;
   /** One of a preview's photos, at most `sizePx` on its longer side and without any metadata. Refuses any other. */
   photo(preview: SharePreview, photoId: string, sizePx?: number): Promise<BareJpeg>;
+  /** For another app, which may publish it: all that was measured, but no notes, photos or named places. */
+  wholeRide(tripId: string): Promise<TripDocument>;
 }
 
 export function createSharing(
@@ -82,6 +87,10 @@ export function createSharing(
     async preview(tripId, showsEnds, shownStayIds = []) {
       const { previewOf } = await import('./preview.ts');
       return previewOf(context, { hiddenAreas, fileWords }, { tripId, showsEnds, shownStayIds });
+    },
+    async wholeRide(tripId) {
+      const trip = await context.trips.whole(tripId, pacer());
+      return documentFrom({ ...trip, name: publicNameOf(trip), notes: '', media: [] });
     },
     async photo({ photos }, photoId, sizePx = PHOTO_PX) {
       const { barePhotoOf } = await import('./photos.ts');

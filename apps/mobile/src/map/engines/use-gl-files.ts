@@ -1,7 +1,10 @@
+import { onDemand } from '@bike/logbook/on-demand';
 import { useQuery } from '@tanstack/react-query';
 import { prewarm, setWorkerUrl } from 'maplibre-gl';
 
 const RETRY_MS = 3000;
+
+export const installGlFiles = onDemand(install);
 
 /**
  * Whether maplibre-gl has its worker and its stylesheet. Left to itself, it would keep a worker that failed to
@@ -10,7 +13,7 @@ const RETRY_MS = 3000;
 export function useGlFiles(): boolean {
   return useQuery({
     queryKey: ['map-engine-files'],
-    queryFn: install,
+    queryFn: installGlFiles,
     staleTime: 'static',
     gcTime: Infinity,
     refetchInterval: ({ state }) => !state.data && RETRY_MS,

@@ -31,6 +31,8 @@ const MAP_CREDIT = [
   link('https://www.openmaptiles.org', '© OpenMapTiles'),
   link('https://www.openstreetmap.org/copyright', '© OpenStreetMap'),
 ].join(' ');
+/** For a picture, which has no links. */
+export const MAP_CREDIT_TEXT = 'OpenFreeMap © OpenMapTiles © OpenStreetMap contributors';
 const TERRAIN_CREDIT = link('https://github.com/tilezen/joerd/blob/master/docs/attribution.md', 'Mapzen');
 /* eslint-enable lingui/no-unlocalized-strings */
 

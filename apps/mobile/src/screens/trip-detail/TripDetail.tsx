@@ -20,6 +20,7 @@ import { useRestoreTrip } from '../recently-deleted/use-restore-trip';
 import { RepairHint } from '../repair/RepairHint';
 import { RouteSections } from '../routes/RouteSections';
 import { RideSegments } from '../segments/RideSegments';
+import { SendToApp } from '../share/SendToApp';
 import { TagsAndTours } from '../tags/TagsAndTours';
 import { RideTraining } from '../training/RideTraining';
 import { Actions } from './Actions';
@@ -57,6 +58,7 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
   const offlineMap = isKept && !trip.isIndoor && trip.hasPlaces && (
     <TripMapSection name={trip.name} line={digest.line} />
   );
+  const sendToApp = isKept && trip.kind === 'ride' && <SendToApp trip={trip} />;
   const charts = hasDistance(trip) ? (
     <Charts trip={trip} profile={digest.profile} playhead={playhead} zoom={zoom} onZoom={setZoom} />
   ) : (
@@ -86,6 +88,7 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
       {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
+      {isNew && sendToApp}
       {isKept && trip.hasPlaces && !trip.isIndoor && <FollowButton trip={trip} />}
       {isSettled && (
         <>
@@ -111,6 +114,7 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
               <RideGains trip={trip} />
               <NotesAndBike trip={trip} />
               <TagsAndTours trip={trip} />
+              {!isNew && sendToApp}
               <Actions trip={trip} />
             </>
           )}
