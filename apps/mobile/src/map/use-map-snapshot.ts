@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useNetworkState } from 'expo-network';
+import type { StyleSpecification } from 'maplibre-gl';
 import { mapSources } from '../platform/map-sources';
 import { useLogbook } from '../state/use-logbook';
 import { MAP_COLORS } from './colors';
@@ -29,7 +30,7 @@ export function useMapSnapshot(viewport: Viewport | null, scheme: 'light' | 'dar
     const timer = setTimeout(() => deadline.abort(), LONGEST_WAIT_MS);
     return snapshotOf({
       ...{ viewport: view, maps, signal: deadline.signal },
-      styleAt: (folderUri) => cyclingStyle(look, filesAt(folderUri), null),
+      styleAt: (folderUri) => withoutIcons(cyclingStyle(look, filesAt(folderUri), null)),
     }).finally(() => clearTimeout(timer));
   }
 
@@ -46,4 +47,10 @@ export function useMapSnapshot(viewport: Viewport | null, scheme: 'light' | 'dar
     queryFn: viewport ? () => snapshot(viewport) : skipToken,
     ...{ staleTime: Infinity, gcTime: KEPT_MS, retry: false },
   });
+}
+
+/** Stations and taps help on the road, and are clutter in a picture. */
+function withoutIcons(style: StyleSpecification): StyleSpecification {
+  const layers = style.layers.filter((layer) => !(layer.type === 'symbol' && layer.layout?.['icon-image']));
+  return { ...style, layers };
 }

@@ -20,6 +20,7 @@ import { SendToApp } from '../../src/screens/share/SendToApp';
 import { ShareScreen } from '../../src/screens/share/ShareScreen';
 import { renderScreen } from './support/render';
 
+jest.mock('expo-network', () => jest.requireActual('./support/expo-network'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@maplibre/maplibre-react-native', () => ({ StaticMapImageManager: { createImage: jest.fn() } }));
 jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
@@ -74,7 +75,9 @@ test('the picture waits for its map, is laid out at its size in pixels under the
   await press('Share');
   await screen.findByText('The picture could not be drawn. Try again.');
 
-  jest.mocked(svgModule.toDataURL).mockImplementationOnce((_view, size, answer) => answer(btoa(`size ${size}`)));
+  jest
+    .mocked(svgModule.toDataURL)
+    .mockImplementationOnce((_view, size, answer) => answer(btoa(`size ${size}`)));
   expect(await sharedBy('Share')).toEqual({
     dialogTitle: 'Lakes.png',
     mimeType: 'image/png',
@@ -105,26 +108,40 @@ test('read back from the picture, no piece of the line touches a hidden area', a
   const start = fc.constantFrom(BERLIN, { lat: -16.8, lon: 179.999 }, { lat: 78.2, lon: 15.6 });
   let legs = 0;
   await fc.assert(
-    fc.asyncProperty(fc.nat(), start, fc.nat(1199), fc.constantFrom('post', 'story'), async (seed, from, at, shape) => {
-      const ride = generateRide({ seed, start: from, points: 1200 });
-      await settings.update({ hiddenAreas: [{ id: 'friend', ...positionOf(ride.track, at), radiusM: 400 }] });
-      const shared = (await sharing.preview((await trips.add(tripDraft({ ride }))).id, false)).ride;
-      if (!shared) return;
-      const { outline } = shared;
-      const { viewport, width, height, titleY } = layoutOf(outline, shape, 3, true);
-      await render(<RouteLine {...{ outline, viewport }} line={{ color: 'red', width: 5 }} casing="white" />);
-      // The path is written to a tenth of a point.
-      const roundingM = 0.1 * metresPerPoint(viewport) + 1;
-      let last;
-      for (const [, command, x, y] of screen.getByTestId('picture-route').props.d.matchAll(/([ML])(\S+) ([^ML]+)/g)) {
-        expect(+x > 0 && +x < width && +y > 0 && +y < titleY).toBe(true);
-        const place = positionAt({ x: x - width / 2, y: y - height / 2 }, viewport);
-        const previous = command === 'L' ? last : place;
-        expect(settings.current().hiddenAreas.filter((area) => crosses(area, previous, place, -roundingM))).toEqual([]);
-        last = place;
-        legs++;
-      }
-    }),
+    fc.asyncProperty(
+      fc.nat(),
+      start,
+      fc.nat(1199),
+      fc.constantFrom('post', 'story'),
+      async (seed, from, at, shape) => {
+        const ride = generateRide({ seed, start: from, points: 1200 });
+        await settings.update({
+          hiddenAreas: [{ id: 'friend', ...positionOf(ride.track, at), radiusM: 400 }],
+        });
+        const shared = (await sharing.preview((await trips.add(tripDraft({ ride }))).id, false)).ride;
+        if (!shared) return;
+        const { outline } = shared;
+        const { viewport, width, height, titleY } = layoutOf(outline, shape, 3, true);
+        await render(
+          <RouteLine {...{ outline, viewport }} line={{ color: 'red', width: 5 }} casing="white" />,
+        );
+        // The path is written to a tenth of a point.
+        const roundingM = 0.1 * metresPerPoint(viewport) + 1;
+        let last;
+        for (const [, command, x, y] of screen
+          .getByTestId('picture-route')
+          .props.d.matchAll(/([ML])(\S+) ([^ML]+)/g)) {
+          expect(+x > 0 && +x < width && +y > 0 && +y < titleY).toBe(true);
+          const place = positionAt({ x: x - width / 2, y: y - height / 2 }, viewport);
+          const previous = command === 'L' ? last : place;
+          expect(
+            settings.current().hiddenAreas.filter((area) => crosses(area, previous, place, -roundingM)),
+          ).toEqual([]);
+          last = place;
+          legs++;
+        }
+      },
+    ),
     { seed: 5, numRuns: 12 },
   );
   expect(legs).toBeGreaterThan(200);

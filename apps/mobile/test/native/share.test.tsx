@@ -10,8 +10,11 @@ import { HiddenAreasScreen } from '../../src/screens/hidden-areas/HiddenAreasScr
 import { ShareScreen } from '../../src/screens/share/ShareScreen';
 import { renderScreen } from './support/render';
 
+jest.mock('expo-network', () => jest.requireActual('./support/expo-network'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@maplibre/maplibre-react-native', () => ({ StaticMapImageManager: { createImage: async () => 'data:,' } }));
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  StaticMapImageManager: { createImage: async () => 'data:,' },
+}));
 jest.mock('../../src/map/MapView', () => ({ MapView: () => null }));
 
 const SLOW = { timeout: 30_000 };

@@ -32,6 +32,7 @@ test('no comment, application block or trailer survives, wherever it stands and 
 });
 
 test('what is cut off, or no JPEG, is refused', () => {
-  for (let length = 0; length < photo.length; length++) assert.equal(bareJpeg(photo.subarray(0, length)), null);
+  for (let length = 0; length < photo.length; length++)
+    assert.equal(bareJpeg(photo.subarray(0, length)), null);
   assert.equal(bareJpeg(Buffer.from('<svg onload="alert(1)"/>')), null);
 });

@@ -1,6 +1,6 @@
 import type { Trip } from '@bike/logbook/trips/trip';
 import { i18n } from '@bike/messages/i18n';
-import Send from 'lucide-react-native/icons/send';
+import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../state/use-action';
@@ -36,7 +36,7 @@ function SendAs({ tripId, format }: { tripId: string; format: 'fit' | 'gpx' }): 
   return (
     <Button
       label={i18n.t('Send {format}', { format: format.toUpperCase() })}
-      icon={Send}
+      icon={Upload}
       variant="tinted"
       size="small"
       busy={send.isBusy}

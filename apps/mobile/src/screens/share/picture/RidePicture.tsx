@@ -1,4 +1,5 @@
 import type { Track } from '@bike/core/track/track';
+import { getContrast } from 'color2k';
 import { useId } from 'react';
 import type { ReactElement, Ref } from 'react';
 import Svg, { Defs, G, Image, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
@@ -15,9 +16,10 @@ export type Background = 'map' | 'photo' | 'transparent';
 export type Scheme = 'light' | 'dark';
 
 /** How much of the ground's colour lies over the image: under the route, and under the words. */
-const VEILS = { map: [0.12, 0.95], photo: [0.1, 0.72] } as const;
+const VEILS = { map: [0.05, 0.9], photo: [0.1, 0.72] } as const;
 /** The veil thickens over this height above the words. */
 const FADE = 70;
+const LEAST_CONTRAST = 3;
 
 export interface Scene {
   readonly layout: Layout;
@@ -44,6 +46,7 @@ export function RidePicture({ scene, onImageLoad, ref }: RidePictureProps): Reac
   const { surface, text } = themes[scheme].colors;
   const size = { width: layout.width, height: layout.height };
   const profile = elevM && profilePaths(elevM, layout);
+  const hill = background === 'map' && getContrast(line.color, surface) >= LEAST_CONTRAST ? line.color : text;
   return (
     <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
       {background !== 'transparent' && (
@@ -78,12 +81,12 @@ export function RidePicture({ scene, onImageLoad, ref }: RidePictureProps): Reac
         <G>
           <Defs>
             <LinearGradient id={`${id}hill`} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0} stopColor={text} stopOpacity={0.3} />
-              <Stop offset={1} stopColor={text} stopOpacity={0} />
+              <Stop offset={0} stopColor={hill} stopOpacity={0.35} />
+              <Stop offset={1} stopColor={hill} stopOpacity={0} />
             </LinearGradient>
           </Defs>
           <Path d={profile.area} fill={`url(#${id}hill)`} />
-          <Path d={profile.ridge} fill="none" stroke={text} strokeWidth={1.5} strokeLinejoin="round" />
+          <Path d={profile.ridge} fill="none" stroke={hill} strokeWidth={2} strokeLinejoin="round" />
         </G>
       )}
       <Caption words={words} layout={layout} ink={text} />

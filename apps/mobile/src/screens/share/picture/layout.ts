@@ -7,12 +7,12 @@ import { cameraFitting } from '../../../map/projection';
 
 export const PIXELS_PER_POINT = 2;
 export const MARGIN = 36;
-export const FIGURE_ROW = 66;
+export const FIGURE_ROW = 70;
 
 /** In points. Apps lay their own controls over the top and the foot of a story. */
 const SHAPES = {
   post: { width: 540, height: 675, top: 44, foot: 0 },
-  story: { width: 540, height: 960, top: 130, foot: 110 },
+  story: { width: 540, height: 960, top: 120, foot: 84 },
 } as const;
 export type Shape = keyof typeof SHAPES;
 
