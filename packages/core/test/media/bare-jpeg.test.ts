@@ -22,7 +22,7 @@ test('no comment, application block or trailer survives, wherever it stands and 
     const length = bytes.length + 2;
     return Buffer.concat([Uint8Array.of(0xff, marker, length >> 8, length & 0xff), bytes]);
   });
-  fc.assert(
+  void fc.assert(
     fc.property(block, block, content, (first, last, trailer) => {
       const parts = [photo.subarray(0, 2), first, photo.subarray(2, -2), last, photo.subarray(-2), trailer];
       assert.deepEqual(bareJpeg(Buffer.concat(parts)), bare);
