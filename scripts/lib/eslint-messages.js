@@ -38,7 +38,7 @@ const NOT_FOR_RIDERS = {
 /** XML, SQL, HTTP, and the names of elements in KML and TCX. */
 const FOR_MACHINES = [
   '<[?/]?[a-zA-Z]',
-  '^\\s*(PRAGMA|BEGIN|WHERE) ',
+  '^\\s*(PRAGMA|BEGIN|WHERE|CREATE|INSERT|DELETE|DROP) ',
   '^(lat|lon)=',
   '^Bearer\\b',
   '^(Activity|Cadence|Course|Document|Folder|Lap|Name|Notes|Placemark|Point|Polygon|Speed|Sport|Time|Track|Trackpoint|Value|Watts)$',

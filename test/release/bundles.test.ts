@@ -51,7 +51,14 @@ for (const platform of PHONES) {
 // An import can be lazy in the source and still land in a chunk that the page loads at once.
 test('the browser app’s first scripts hold no map engine, geoid, importer, chart or gesture library', () => {
   const [all, atStart] = [textOf(webScripts()), textOf(webStartupScripts())];
-  for (const mark of ['maplibregl-canvas', 'meanSeaLevel', 'unclosed tag', 'LineChartProvider', 'GestureHandlerRootView', '[Reanimated]']) {
+  for (const mark of [
+    'maplibregl-canvas',
+    'meanSeaLevel',
+    'unclosed tag',
+    'LineChartProvider',
+    'GestureHandlerRootView',
+    '[Reanimated]',
+  ]) {
     assert.ok(all.includes(mark), `${mark} is nowhere`);
     assert.ok(!atStart.includes(mark), `${mark} is loaded at start-up`);
   }

@@ -46,6 +46,8 @@ const GATE_WIDTH_M = 40;
 /** Trees and tunnels throw a receiver off for a while. Another way is further off, or for longer. */
 const STRAYS = { share: 0.1, widthM: 100 };
 const LENGTH_NOISE = { leastM: 40, share: 0.1 };
+/** A device's auto-pause can miss this much of setting off. The time that it took still counts. */
+const LATE_RESUME_M = 100;
 /** A stop this near an end is a wait at the line. */
 const LINE_ZONE_M = 20;
 
@@ -60,7 +62,9 @@ export function* timedLineSteps(ride: Ride): Steps<TimedLine | null> {
   return {
     ...{ track, distancesM, movingS, line, timeMs: track.timeMs },
     index: yield* indexSteps(line),
-    gaps: yield* gapSteps(track, movingS, indices),
+    gaps: (yield* gapSteps(track, movingS, indices)).map((gap, edge) =>
+      line.alongM[edge + 1] - line.alongM[edge] > LATE_RESUME_M ? gap : 0,
+    ),
     vertexM: indices.map((i) => distancesM[i]),
   };
 }

@@ -47,6 +47,7 @@ test('a stop on the way counts, and a wait at the start or finish line does not'
   const course = courseOf(hillRide());
   const stoppingAt = (atM) => timesOn(course, hillRide({ stop: { atM, seconds: 120 } }));
   assertTimes(stoppingAt(2000), [520], 2);
+  assertTimes(timesOn(course, hillRide({ gap: { fromM: 2000, toM: 2060 } })), [400], 2);
   assertTimes(stoppingAt(1005), [400], 2);
   assertTimes(stoppingAt(2995), [400], 2);
 });

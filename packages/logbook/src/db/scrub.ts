@@ -22,7 +22,7 @@ export async function shrink(db: Database): Promise<void> {
   await emptyLog(db);
   if (!(await isShrinkable(db))) {
     // Once, for a database of the first release. It also wipes what that had erased.
-    await pragma(db, `auto_vacuum = ${INCREMENTAL}`);
+    await pragma(db, `auto_vacuum=${INCREMENTAL}`);
     await db.maintain((connection) => connection.query('VACUUM', []));
     await emptyLog(db);
   }

@@ -36,13 +36,21 @@ function route(index) {
   return pickPoints(track, every);
 }
 
+const routes = [];
+function thinRide(index, startMs) {
+  const track = (routes[index] ??= route(index));
+  return { ...track, timeMs: track.timeMs.map((ms) => startMs + ms) };
+}
+
 /** Adds `count` rides round Berlin, some routes far more often than others, over the `years` up to `endMs`. */
-export async function fillLibrary(logbook, count, { years = 10, endMs = TEST_NOW_MS } = {}) {
+export async function fillLibrary(
+  logbook,
+  count,
+  { years = 10, endMs = TEST_NOW_MS, rideOf = thinRide } = {},
+) {
   const random = seededRandom(7);
-  const routes = [];
   for (let age = count - 1; age >= 0; age--) {
     const index = Math.floor(random() ** 2.5 * ROUTES);
-    const track = (routes[index] ??= route(index));
     const day = Math.floor((endMs - (age * years * YEAR_MS) / count) / DAY_MS) - 1;
     const startMs = day * DAY_MS + Math.round((6 + 9 * random()) * 3_600_000);
     await logbook.trips.add({
@@ -52,7 +60,7 @@ export async function fillLibrary(logbook, count, { years = 10, endMs = TEST_NOW
       startPlace: 'Berlin, Germany',
       source: 'recorded',
       timeZone: 'Europe/Berlin',
-      ride: { track: { ...track, timeMs: track.timeMs.map((ms) => startMs + ms) }, pauses: [] },
+      ride: { track: rideOf(index, startMs, (age * 0.618) % 1), pauses: [] },
     });
   }
 }

@@ -67,14 +67,12 @@ export function Parts({ bike }: { bike: GarageBike }): ReactElement {
   }
 
   const offer = useAction(async (part: Part) => {
-    const history = part.services
-      .slice(0, SERVICES_SHOWN)
-      .map(({ day, afterM }) =>
-        i18n.t('Serviced on {date}, after {distance}.', {
-          date: dateOf(day),
-          distance: format.distance(afterM),
-        }),
-      );
+    const history = part.services.slice(0, SERVICES_SHOWN).map(({ day, afterM }) =>
+      i18n.t('Serviced on {date}, after {distance}.', {
+        date: dateOf(day),
+        distance: format.distance(afterM),
+      }),
+    );
     const chosen = await dialogs.choose<() => Promise<void>>({
       title: part.name,
       message: history.join('\n'),

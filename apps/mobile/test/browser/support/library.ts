@@ -40,6 +40,7 @@ export async function installLibrary(page, contents) {
   await page.route('**/seed/**', (route) => {
     const path = decodeURIComponent(new URL(route.request().url()).pathname.slice('/seed/'.length));
     const [folder, name] = path.split('/');
+    if (contents.get(path) instanceof URL) return route.continue({ url: contents.get(path).href });
     return folder in SCRIPT_FOLDERS
       ? route.fulfill({ path: join(SCRIPT_FOLDERS[folder], name) })
       : route.fulfill({ contentType: 'text/html', body: contents.get(path) ?? '' });
