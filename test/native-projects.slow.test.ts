@@ -225,7 +225,7 @@ test('Google Maps is set up only in a build that has a key', async () => {
 test('the app’s own modules are linked on both phones', () => {
   for (const [platform, ...names] of [
     ['apple', 'BikeZlibModule', 'BikeCallsModule'],
-    ['android', 'bike.zlib.BikeZlibModule', 'bike.calls.BikeCallsModule'],
+    ['android', 'bike.zlib.BikeZlibModule', 'bike.calls.BikeCallsModule', 'bike.voice.BikeVoiceModule'],
   ]) {
     const linked = execFileSync(
       join(ROOT, 'node_modules/.bin/expo-modules-autolinking'),

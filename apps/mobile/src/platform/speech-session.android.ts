@@ -1,4 +1,3 @@
-import { i18n } from '@bike/messages/i18n';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import silence from '../../assets/silence.wav';
 import { nativeCalls } from '../../modules/calls';
@@ -6,10 +5,7 @@ import { SPEECH_MODE } from './speech-mode';
 
 export const isInCall = (): boolean => nativeCalls.isInCall();
 
-/** With a region, expo-speech falls back to the phone's language. */
-export const speechLanguage = (): string => i18n.locale.replace(/-.*/, '');
-
-/** expo-speech takes no audio focus, so a player of silence holds it. */
+/** Speech takes no audio focus, so a player of silence holds it. */
 export async function whileDucked(speak: () => Promise<void>): Promise<void> {
   await setAudioModeAsync(SPEECH_MODE);
   const player = createAudioPlayer(silence);

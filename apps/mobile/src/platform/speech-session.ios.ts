@@ -1,4 +1,3 @@
-import { i18n } from '@bike/messages/i18n';
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { nativeCalls } from '../../modules/calls';
 import { SPEECH_MODE } from './speech-mode';
@@ -7,7 +6,6 @@ import { SPEECH_MODE } from './speech-mode';
 const LET_GO_MS = 300;
 
 export const isInCall = (): boolean => nativeCalls.isInCall();
-export const speechLanguage = (): string => i18n.locale;
 
 /** The music stays low for as long as the session is active. */
 export async function whileDucked(speak: () => Promise<void>): Promise<void> {

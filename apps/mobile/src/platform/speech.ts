@@ -1,7 +1,8 @@
 import type { Speaker } from '@bike/logbook/pocket/ports';
-import * as Speech from 'expo-speech';
+import { i18n } from '@bike/messages/i18n';
 import { speechOf } from '../cues/spoken';
-import { isInCall, speechLanguage, whileDucked } from './speech-session';
+import * as Speech from './speech-engine';
+import { isInCall, whileDucked } from './speech-session';
 
 /** An engine that has not begun by then never will, and the music must come back. */
 const START_WITHIN_MS = 5_000;
@@ -20,7 +21,7 @@ function utter(text: string, signal: AbortSignal): Promise<void> {
     }
     signal.addEventListener('abort', cutShort);
     Speech.speak(text, {
-      language: speechLanguage(),
+      language: i18n.locale,
       onStart: () => clearTimeout(waiting),
       onBoundary: () => void (isInCall() && cutShort()),
       onDone: () => end(),

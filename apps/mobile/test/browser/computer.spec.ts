@@ -203,6 +203,14 @@ test('the climb page comes by itself with what is left, and goes at the top', as
   await expect(figure(page, 'Height left')).toHaveAccessibleName(/: 4[123] m/);
   await expect(figure(page, 'Gradient left')).toHaveAccessibleName('Gradient left: 7%');
   await expectAccessible(page);
+  for (const [width, height] of [
+    [667, 375],
+    [320, 568],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(page.getByTestId('follow-panel')).toBeInViewport({ ratio: 0.99 });
+  }
+  await page.setViewportSize({ width: 390, height: 844 });
   await button(page, 'Next page').click();
   await expect(pageMark(page, 'Page 1 of 4')).toBeVisible();
   await swipe(page, 120);

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { heartPacket } from '@bike/core/testing/packets';
+import { heartPacket, radarPacket } from '@bike/core/testing/packets';
 import { emulateSensor, pair, until, withFeatures } from './support/bluetooth';
 import { expect, test } from './support/fixtures';
 import { button } from './support/locators';
@@ -54,4 +54,27 @@ test('a strap is paired, lost and regained, outlasts a kill, and is in the chart
     .slice(1);
   const rates = points.map((point) => /:hr>(\d+)/.exec(point)?.[1] ?? 'none');
   expect(rates.filter((rate, i) => rate !== rates[i - 1]).join(' ')).toMatch(/131 none 142 (none )?153$/);
+});
+
+test('the thresholds for zones are reached from a paired strap', async ({ page }) => {
+  const strap = await emulateSensor(page, 'Polar H10', ['heartRate']);
+  await pair(page, 'Polar H10', '72 bpm', () => strap.send('heartRate', heartPacket(72)));
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Sensors/ }).click();
+  await page.getByRole('button', { name: /^Set your thresholds/ }).click();
+  await expect(page.getByRole('heading', { name: 'Thresholds' })).toBeVisible();
+});
+
+test('the button of the touch lock leaves the radar in view', async ({ page }) => {
+  await installReceiver(page);
+  const radar = await emulateSensor(page, 'Varia', ['radar']);
+  const approach = () => radar.send('radar', radarPacket([130, 135], [131, 60]));
+  await pair(page, 'Varia', '2 vehicles behind', approach);
+  await button(page, 'Start').click();
+  const strip = page.getByRole('img', { name: '2 vehicles behind' });
+  await until(strip, approach);
+  const edge = await strip.boundingBox();
+  await button(page, 'Lock the screen').click();
+  const { x, width } = await button(page, 'Hold to unlock').boundingBox();
+  expect(x + width).toBeLessThan(edge.x);
 });

@@ -32,6 +32,8 @@ export interface StopListener {
   onSilence?(before: number): void;
 }
 
+export type Stops = Pick<StopFinder, 'spot' | 'takeOver' | 'see' | 'finish'>;
+
 interface OpenStop {
   readonly first: number;
   allowedDriftM: number;

@@ -2,11 +2,12 @@ import { latestHeightM } from '../estimate/barometer.ts';
 import { MIN_TRIP_DISTANCE_M } from '../figures/figures.ts';
 import type { LatLon } from '../geo/distance.ts';
 import { StopFinder } from '../pauses/stop-finder.ts';
+import type { Stops } from '../pauses/stop-finder.ts';
 import type { Pause, Ride } from '../track/ride.ts';
 import { FixSeries } from './fix-series.ts';
 import { isUsable } from './fix.ts';
 import type { Fix, SensedFix } from './fix.ts';
-import { INDOOR_PAUSE_MS } from './indoor.ts';
+import { INDOOR_PAUSE_MS, IndoorStops } from './indoor.ts';
 import { JumpFilter } from './jump-filter.ts';
 import type { Outvote } from './jump-filter.ts';
 import { withFullLaps, withPressedLap } from './lap-ends.ts';
@@ -93,7 +94,7 @@ export class Recorder {
   private writer: RideWriter;
   private readonly jumps = new JumpFilter();
   /** Null between two unbroken runs of fixes. */
-  private run: { readonly first: number; readonly stops: StopFinder } | null = null;
+  private run: { readonly first: number; readonly stops: Stops } | null = null;
   private controls: Controls = {
     autoPause: true,
     isIndoor: false,
@@ -226,7 +227,7 @@ export class Recorder {
     }
     if (!fix.inSilence) return this.write(fix);
     const exit = { ...fix, inSilence: undefined };
-    const tunnel = this.run ? fixesThroughTunnel(series.fixes[series.last], exit, fix.inSilence) : [];
+    const tunnel = this.run ? fixesThroughTunnel(series.fixes, exit, fix.inSilence) : [];
     for (const each of [...tunnel, exit]) this.write(each);
   }
 
@@ -237,8 +238,8 @@ export class Recorder {
     series.push(fix);
     this.lastFix = fix;
     if (this.run) {
-      // Indoors a rider who gets nowhere may be working hard.
-      if (!this.controls.isIndoor) this.run.stops.see(series.last);
+      // A standstill takes no points, and indoors those hold the recovery between two efforts.
+      if (this.controls.autoPause || !this.controls.isIndoor) this.run.stops.see(series.last);
       // With auto-pause off, a silence is a pause only while it lasts.
       if (!this.controls.autoPause && writer.halt === 'auto') this.standFrom(series.last);
     } else {
@@ -289,7 +290,7 @@ export class Recorder {
     return this.writer.distanceM < MIN_TRIP_DISTANCE_M && timeMs[last] - timeMs[0] < OPENING_MS;
   }
 
-  private beginRun(): StopFinder {
+  private beginRun(): Stops {
     const { series, writer } = this;
     const listener = {
       onStop: (first: number): void => writer.pauseAt(first, this.controls.autoPause ? 'auto' : 'standing'),
@@ -300,7 +301,9 @@ export class Recorder {
         writer.pauseAt(before, 'auto');
       },
     };
-    const stops = new StopFinder(series, series.last, listener);
+    const stops = this.controls.isIndoor
+      ? new IndoorStops(series, listener)
+      : new StopFinder(series, series.last, listener);
     this.run = { first: series.last, stops };
     return stops;
   }

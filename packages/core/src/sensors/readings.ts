@@ -30,3 +30,10 @@ export const NO_READINGS: Readings = {
 
 /** What a ride keeps of them. */
 export type LoggedReadings = Pick<Readings, 'heartRateBpm' | 'cadenceRpm' | 'powerW' | 'wheelSpeedMps'>;
+
+const LONGEST_STEP_S = 3;
+
+/** How long a reading speaks for, which came `sinceMs` after the one before. */
+export function readingLastsS(sinceMs: number): number {
+  return Math.min(Math.max(sinceMs / 1000, 0), LONGEST_STEP_S);
+}

@@ -4,13 +4,13 @@ import type { Context } from '../context.ts';
 import { lapLengthOf } from '../settings/values.ts';
 import { tripIdAt } from '../trips/trip-id.ts';
 import { Course } from './course.ts';
-import { withIndoorFixes } from './intake.ts';
 import { Journal } from './journal.ts';
 import type { ArrivedSample } from './journal.ts';
 import type { LiveRide } from './live-ride.ts';
 import type { DemoRide } from './ports.ts';
 import type { Session } from './schema.ts';
 import type { RideLabels } from './schema.ts';
+import { WheelLog } from './wheel-log.ts';
 
 const EVENTS_FOR_CLOCK = 10;
 /** A smaller difference is the time that delivery takes, and the elapsed time must not flicker with it. */
@@ -23,7 +23,7 @@ export class ActiveRide {
   isRecovered = false;
   private readonly clock: Clock;
   private heardAtMs: number | null = null;
-  private wheel: LiveRide['wheel'] = null;
+  private readonly wheel = new WheelLog();
 
   private constructor(journal: Journal, course: Course, clock: Clock) {
     this.journal = journal;
@@ -81,15 +81,14 @@ export class ActiveRide {
 
   async add(samples: readonly ArrivedSample[]): Promise<void> {
     const before = this.latestMs();
-    const { lastFix, isIndoor } = this.course.progress();
+    const { lastFix, isIndoor, state } = this.course.progress();
     const wasUnheard = lastFix === null;
-    const reading = samples.findLast((sample) => sample.kind === 'sensors');
-    if (reading)
-      this.wheel =
-        reading.wheelSpeedMps === null ? null : { speedMps: reading.wheelSpeedMps, atMs: this.clock.nowMs() };
-    await this.log(isIndoor ? withIndoorFixes(samples, lastFix) : samples);
+    if (!isIndoor) this.wheel.see(samples);
+    await this.log(isIndoor ? this.wheel.withIndoorFixes(samples, lastFix) : samples);
     const isNews = wasUnheard ? this.course.progress().lastFix !== null : this.latestMs() !== before;
     if (isNews) this.heardAtMs = this.clock.nowMs();
+    // The track bridges a silence only from a fix of this launch, and never in a pause.
+    if (isNews || this.heardAtMs === null || state === 'paused') this.wheel.forgetUnplaced();
   }
 
   async setPaused(isPaused: boolean): Promise<void> {
@@ -136,12 +135,14 @@ export class ActiveRide {
     return {
       ...progress,
       ...{ tripId, followedTripId, startedAtMs, isDemo, draftName },
+      distanceM: progress.distanceM + this.wheel.unplaced.distanceM,
+      movingS: progress.movingS + Math.round(this.wheel.unplaced.movingS),
       ...(stop && { state: 'stopping', distanceM: stop.distanceM, movingS: stop.movingS, speedMps: 0 }),
       riddenSinceStopM: stop && progress.hasRiddenOff ? Math.max(progress.distanceM - stop.distanceM, 0) : 0,
       elapsedUntilMs: endMs === null ? null : startedAtMs + endMs - this.course.stage.startMs,
       lastFix: progress.isIndoor ? null : progress.lastFix,
       heardAtMs: this.heardAtMs,
-      wheel: this.wheel,
+      wheel: this.wheel.latest,
       isRecovered: this.isRecovered,
       isTrackLoading: this.course.isTrackLoading,
       storageProblem: this.journal.problem,

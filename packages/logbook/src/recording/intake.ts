@@ -1,5 +1,4 @@
-import type { Fix, SensedFix } from '@bike/core/recorder/fix';
-import { nextIndoorFix } from '@bike/core/recorder/indoor';
+import type { SensedFix } from '@bike/core/recorder/fix';
 import type { Arrival } from '@bike/core/recorder/ride-log';
 import type { ArrivedSample } from './journal.ts';
 import type { DeviceFix } from './ports.ts';
@@ -34,17 +33,6 @@ export async function toSamples({ fixes, readings, ...arrival }: Delivery): Prom
     });
   }
   return samples;
-}
-
-/** What an indoor ride logs of `samples`: each reading of the sensors, with the fix that it makes. */
-export function withIndoorFixes(samples: readonly ArrivedSample[], lastFix: Fix | null): ArrivedSample[] {
-  let fix = lastFix;
-  return samples.flatMap((sample) => {
-    const { arrivedAtMs, uptimeMs } = sample;
-    if (sample.kind !== 'sensors' || arrivedAtMs === null) return [];
-    fix = nextIndoorFix(fix, arrivedAtMs, sample.wheelSpeedMps);
-    return [sample, { kind: 'fix', ...fix, arrivedAtMs, uptimeMs }];
-  });
 }
 
 async function elevationOf({ lat, lon, heightM, heightAbove }: DeviceFix): Promise<number | null> {

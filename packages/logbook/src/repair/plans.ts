@@ -83,12 +83,16 @@ function planOf(
     draft: { ...draft, history: historyAfterRepair(originals, draft) },
     figures: figuresOnceSaved(draft),
   }));
-  const isTooShort = results.some(({ draft, figures }) => isTooShortToKeep(draft, figures));
+  const short = results.find(({ draft, figures }) => isTooShortToKeep(draft, figures));
+  const tooShort: RepairProblem =
+    short?.draft.hasPlaces === false
+      ? { code: 'repair-too-brief' }
+      : { code: 'repair-too-short', minDistanceM: MIN_TRIP_DISTANCE_M };
   return {
     originals,
     results,
     mediaLeftBehind: leftBehindIds.length,
-    problem: problem ?? (isTooShort ? { code: 'repair-too-short', minDistanceM: MIN_TRIP_DISTANCE_M } : null),
+    problem: problem ?? (short ? tooShort : null),
   };
 }
 

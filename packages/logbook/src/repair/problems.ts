@@ -7,6 +7,7 @@ export type RepairProblem =
         | 'merge-trip-deleted'
         | 'merge-too-large'
         | 'repair-not-undoable'
+        | 'repair-too-brief'
         | 'terrain-missing';
     }
   | { readonly code: 'merge-overlaps'; readonly earlierName: string; readonly laterName: string }

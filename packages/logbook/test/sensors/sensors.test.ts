@@ -16,55 +16,7 @@ import { portableEntries } from '../../src/serialization/portable-settings.ts';
 import { testBluetooth, untilLinked } from '../support/bluetooth.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { countRows } from '../support/recording.ts';
-
-async function riderWith(t, ids, startOptions) {
-  const bluetooth = testBluetooth();
-  const device = await openDevice(t, { loadBluetooth: async () => bluetooth });
-  for (const id of ids) await device.logbook.sensors.pair({ id, name: id });
-  await device.logbook.recording.start(startOptions);
-  await untilLinked(bluetooth, ids[0]);
-  const startMs = device.clock.nowMs();
-  const recording = () => device.logbook.recording;
-  return {
-    ...{ bluetooth, device, recording, send: bluetooth.send },
-    /** Each second the sensors send, and a little later the receiver gives its fix, if any. */
-    async ride(legs, sense, alter = (fix) => fix) {
-      const fromMs = device.clock.nowMs();
-      const fixes = generateFixes(legs, {
-        startMs: fromMs,
-        start: recording().current().lastFix ?? undefined,
-      });
-      const seconds = legs.reduce((sum, leg) => sum + leg.seconds, 0);
-      for (let second = 1; second <= seconds; second++) {
-        device.clock.advance(700);
-        sense((fromMs - startMs) / 1000 + second);
-        device.clock.advance(300);
-        await recording().receive(fixes.filter(({ timeMs }) => timeMs === fromMs + second * 1000).map(alter));
-      }
-    },
-    async kill(deadMs) {
-      device.logbook.sensors.close();
-      device.clock.advance(deadMs);
-      await device.relaunch();
-      await untilLinked(bluetooth, ids[0]);
-    },
-    async save() {
-      await recording().stop();
-      const trip = await recording().save('Ride');
-      const { track, pauses } = await device.logbook.exports.documentOf(trip.id);
-      const valuesAt = (column, fromS, toS) => [
-        ...new Set(
-          track[column].filter(
-            (_, i) => track.timeMs[i] >= startMs + fromS * 1000 && track.timeMs[i] <= startMs + toS * 1000,
-          ),
-        ),
-      ];
-      return { trip, track, pauses, valuesAt };
-    },
-  };
-}
-
-const silent = (leg) => ({ ...leg, isSilent: true });
+import { riderWith, silent } from '../support/sensor-rider.ts';
 
 test('a search shows live values, and a paired sensor stays on this device and is connected only when needed', async (t) => {
   const bluetooth = testBluetooth();

@@ -20,6 +20,7 @@ export const repair: Wording<RepairProblem> = {
     }),
   'merge-trip-deleted': () => i18n.t('One of these trips has been deleted. Choose the trips to merge again.'),
   'merge-too-large': () => i18n.t('Together these trips have over a million points. Merge fewer of them.'),
+  'repair-too-brief': () => i18n.t('An indoor ride needs at least a minute.'),
   'repair-too-short': ({ minDistanceM }) =>
     i18n.t('A trip must be at least {minDistanceM} m long.', { minDistanceM }),
   'repair-outdated': ({ name }) =>

@@ -27,21 +27,28 @@ import { leadOf, phaseOf } from './wording';
 
 const PROFILE_PT = 32;
 
+interface FollowPanelProps {
+  figuresLead?: boolean;
+  /** Nothing but the figures. */
+  isBrief?: boolean;
+}
+
 /** What remains of the followed trip, and how the race against it stands. */
-export function FollowPanel(): ReactElement | null {
+export function FollowPanel({ figuresLead = false, isBrief = false }: FollowPanelProps): ReactElement | null {
   const following = useFollowing();
   const { colors } = useTheme();
   return (
     following && (
       <View testID="follow-panel" style={[styles.panel, { borderColor: colors.separator }]}>
-        <Header following={following} />
+        {!isBrief && !figuresLead && <Header following={following} />}
         {!following.isCatchingUp && (
           <>
             {following.guess && <PassChoice {...following.guess} />}
             <RouteProgress following={following} />
-            <Elevation following={following} />
+            {!isBrief && <Elevation following={following} />}
           </>
         )}
+        {!isBrief && figuresLead && <Header following={following} />}
       </View>
     )
   );

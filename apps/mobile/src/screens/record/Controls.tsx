@@ -11,6 +11,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
 import { useLayout } from '../../ui/use-layout';
+import { useFollowing } from '../follow/use-following';
 import { IndoorStart } from '../sensors/IndoorStart';
 
 /** A press puts another button under the finger, which the second half of a double tap must not hit. */
@@ -31,6 +32,7 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
     await new Promise((resolve) => setTimeout(resolve, REST_MS));
   });
 
+  const isFollowing = useFollowing() !== null;
   const lap = useAction(recording.endLap);
   const hasIcons = useLayout().textWidth >= ROOMY_WIDTH || state === 'paused';
 
@@ -50,7 +52,7 @@ export function Controls({ state, hasGps, requestAccess }: ControlsProps): React
             onPress={() => run(() => recording.start({ demo: true }))}
           />
         )}
-        <IndoorStart />
+        {!(isFollowing && hasGps) && <IndoorStart />}
         <Button
           label={i18n.t('Start')}
           icon={Play}

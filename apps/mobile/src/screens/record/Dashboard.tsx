@@ -20,11 +20,16 @@ import type { Paging } from './pages/use-shown-page';
 
 /** Under this, as on a phone on its side, a page and a route's panel do not both fit, and the route matters more. */
 const TALL_HEIGHT = 480;
+/** Under this the route's figures come before its name and buttons, which would push them out of view. */
+const ROOMY_HEIGHT = 700;
+/** More than these need more height to be read. */
+const FEW_FIELDS = 6;
 const MOST_TEXT_SCALE = 1.3;
 /** What a page takes of the window's height from a map above it. Without one it fills the panel. */
 const PAGE_HEIGHTS = {
   underMap: { share: 0.36, least: 226, most: 340 },
   overPanel: { share: 0.22, least: 170, most: 260 },
+  fullOverPanel: { share: 0.28, least: 170, most: 300 },
   climb: { share: 0.26, least: 210, most: 300 },
   filling: { share: 0, least: 160, most: 160 },
 };
@@ -52,14 +57,15 @@ export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): 
   const isAstray = following !== null && (following.phase === 'off-route' || following.isWrongWay);
   // Pages without a map have the room for themselves, unless the rider has left the route.
   const hasPanels = isLed && (isAstray || page.hasMap);
+  const figuresLead = height < ROOMY_HEIGHT && following?.phase === 'on-route' && !isAstray;
   const panels = hasPanels && (
     <>
-      <FollowPanel />
+      <FollowPanel figuresLead={figuresLead} isBrief={figuresLead && page.climb !== undefined} />
       <HomewardPanel />
     </>
   );
-  const { share, least, most } =
-    PAGE_HEIGHTS[!isUnderMap ? 'filling' : !hasPanels ? 'underMap' : page.climb ? 'climb' : 'overPanel'];
+  const overPanel = page.climb ? 'climb' : page.fields.length > FEW_FIELDS ? 'fullOverPanel' : 'overPanel';
+  const { share, least, most } = PAGE_HEIGHTS[!isUnderMap ? 'filling' : !hasPanels ? 'underMap' : overPanel];
   const panelsLead = height < TALL_HEIGHT && isAstray;
   return (
     <TextScaleLimit value={MOST_TEXT_SCALE}>

@@ -8,6 +8,7 @@ import { Overlay } from '../../ui/Overlay';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { radius, size, space, useTheme } from '../../ui/theme';
+import { useRadarWidth } from '../sensors/RadarStrip';
 
 /** Longer than a drop of rain stays in one place. */
 const HOLD_MS = 1200;
@@ -16,10 +17,11 @@ const HOLD_MS = 1200;
 export function TouchLock({ onUnlock }: { onUnlock: () => void }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const margins = { bottom: Math.max(insets.bottom, space.md), marginRight: useRadarWidth() };
   return (
     <Overlay label={i18n.t('The screen is locked')} onClose={onUnlock}>
       <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />
-      <View style={[styles.foot, { bottom: Math.max(insets.bottom, space.md) }]}>
+      <View style={[styles.foot, margins]}>
         <Pressable
           role="button"
           aria-label={i18n.t('Hold to unlock')}

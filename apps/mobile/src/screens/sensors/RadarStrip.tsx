@@ -14,12 +14,17 @@ const RANGE_M = 140;
 const CLOSE_M = 40;
 const MARK = 24;
 
+/** Without the phone's inset. 0 for a rider without a radar. */
+export function useRadarWidth(): number {
+  return useSettings().sensors.some(({ kinds }) => kinds.includes('radar')) ? MARK + 2 * space.xs : 0;
+}
+
 /** The road behind, down the edge of the screen: the rider at the top, and each vehicle on its way up. */
 export function RadarStrip({ isHeaderless }: { isHeaderless: boolean }): ReactElement | null {
   const { sensors } = useLogbook();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const hasRadar = useSettings().sensors.some(({ kinds }) => kinds.includes('radar'));
+  const hasRadar = useRadarWidth() > 0;
   usePolling(250, hasRadar);
   if (!hasRadar) return null;
   const { vehicles } = sensors.readings();

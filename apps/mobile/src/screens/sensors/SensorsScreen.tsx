@@ -1,5 +1,6 @@
 import type { BluetoothDevice } from '@bike/logbook/sensors/ports';
 import { i18n } from '@bike/messages/i18n';
+import { useNavigation } from '@react-navigation/native';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Plus from 'lucide-react-native/icons/plus';
@@ -24,6 +25,7 @@ export function SensorsScreen(_: StaticScreenProps<undefined>): ReactElement {
   const paired = useSettings().sensors;
   const [problem, setProblem] = useState<string | null>(null);
   const { search, isStarting, start, stop } = useSearch(setProblem);
+  const navigation = useNavigation();
   useConnectedSensors();
   usePolling(500, paired.length > 0 || search !== null);
   const found = search?.found() ?? [];
@@ -70,6 +72,16 @@ export function SensorsScreen(_: StaticScreenProps<undefined>): ReactElement {
             ))}
         </Section>
       ))}
+      {paired.some(({ kinds }) => kinds.includes('heartRate') || kinds.includes('power')) && (
+        <Section>
+          <Row
+            title={i18n.t('Set your thresholds')}
+            subtitle={i18n.t('To see time in zones, load and fitness')}
+            chevron
+            onPress={() => navigation.navigate('Thresholds')}
+          />
+        </Section>
+      )}
       {paired.length + found.length === 0 && !isSearching && (
         <EmptyState
           icon={Bluetooth}

@@ -36,6 +36,8 @@ export async function emulateSensor(page, name, channels) {
     });
   }
 
+  // The browser has one emulated adapter, which the next test needs.
+  page.on('close', () => void browser.detach().catch(() => undefined));
   await switchOn();
   // Answers that come after the page has gone are refused.
   const answer = (command, params) => emulate(command, params).catch(() => undefined);

@@ -1,4 +1,4 @@
-// The native halves of expo-speech, expo-audio and the app's calls module, as their sources behave.
+// The native halves of expo-speech, expo-audio and the app's calls and voice modules, as their sources behave.
 import { Platform } from 'react-native';
 
 const isIos = Platform.OS === 'ios';
@@ -7,10 +7,12 @@ export const sound = {
   reset(settings = {}) {
     Object.assign(sound, {
       isInCall: false,
-      /** Android's engine takes no more utterances, and says nothing of it, once the activity was destroyed. */
+      /** The engine takes an utterance and never begins. */
       isEngineDead: false,
       /** iOS refuses to close a session so often, while the synthesiser still holds it. */
       refusals: 0,
+      /** On Android expo-speech has then shut its engine down. */
+      isSwipedAway: false,
       mode: null,
       holdsFocus: false,
       utterance: null,
@@ -27,7 +29,7 @@ export const sound = {
   },
 };
 
-export const speech = {
+const engine = {
   speak(text, options) {
     if (sound.isEngineDead) return;
     // iOS activates the app's session by itself, and Android takes no focus.
@@ -37,6 +39,31 @@ export const speech = {
     options.onStart();
   },
   stop: async () => sound.end('onStopped'),
+};
+
+export const speech = {
+  ...engine,
+  speak: (text, options) => (!isIos && sound.isSwipedAway) || engine.speak(text, options),
+};
+
+const STAGES = {
+  onStart: 'start',
+  onBoundary: 'word',
+  onDone: 'done',
+  onStopped: 'stopped',
+  onError: 'error',
+};
+let onProgress;
+
+export const voice = {
+  nativeVoice: {
+    addListener: (_event, listener) => (onProgress = listener),
+    async speak(id, text, language) {
+      const reports = Object.entries(STAGES).map(([name, stage]) => [name, () => onProgress({ id, stage })]);
+      engine.speak(text, { language, ...Object.fromEntries(reports) });
+    },
+    stop: engine.stop,
+  },
 };
 
 export const audio = {

@@ -59,7 +59,13 @@ function Outline({ profile, climb, doneM }: ClimbInView): ReactElement {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${STEPS} 1`} preserveAspectRatio="none">
         {slopes.map(({ points, colour }) => (
-          <Polygon key={points} points={points} fill={colors[colour]} />
+          <Polygon
+            key={points}
+            points={points}
+            fill={colors[colour]}
+            stroke={colors[colour]}
+            vectorEffect="non-scaling-stroke"
+          />
         ))}
       </Svg>
       <View style={[styles.done, done]}>

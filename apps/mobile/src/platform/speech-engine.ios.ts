@@ -1,0 +1,1 @@
+export { speak, stop } from 'expo-speech';
