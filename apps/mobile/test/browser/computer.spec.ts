@@ -79,6 +79,29 @@ test('pages turn by swipe and by button, and their figures fit upright and on th
   }
 });
 
+test('large text makes no figure smaller, and stays inside the buttons of a small phone', async ({
+  page,
+}) => {
+  const numberPt = () => figure(page, 'Distance').evaluate((cell) => cell.lastChild.style.fontSize);
+  await page.setViewportSize({ width: 390, height: 568 });
+  await page.goto('/record');
+  await (
+    await start(page)
+  )(30);
+  await expect(figure(page, 'Distance')).toHaveAccessibleName('Distance: 0.30 km');
+  const usualPt = await numberPt();
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await button(page, 'Continue').click();
+  await expect.poll(numberPt).toBe(usualPt);
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const name of ['Pause', 'Lap', 'Stop']) {
+    const spareWidth = (button) => button.offsetWidth - button.lastChild.offsetWidth;
+    await expect.poll(() => button(page, name).evaluate(spareWidth)).toBeGreaterThanOrEqual(16);
+  }
+});
+
 test('a rider arranges the pages, and they outlast a reload', async ({ page }) => {
   await page.goto('/record');
   await button(page, 'Arrange the pages').click();

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { heartPacket, radarPacket } from '@bike/core/testing/packets';
+import { tripDraft } from '@bike/logbook/testing/device';
 import { emulateSensor, pair, until, withFeatures } from './support/bluetooth';
 import { expect, test } from './support/fixtures';
+import { seedLibrary } from './support/library';
 import { button } from './support/locators';
 import { installReceiver } from './support/receiver';
 
@@ -56,9 +58,14 @@ test('a strap is paired, lost and regained, outlasts a kill, and is in the chart
   expect(rates.filter((rate, i) => rate !== rates[i - 1]).join(' ')).toMatch(/131 none 142 (none )?153$/);
 });
 
-test('the thresholds for zones are reached from a paired strap', async ({ page }) => {
+test('a strap leads to the thresholds for zones, and offers no indoor ride beside a route', async ({
+  page,
+}) => {
+  await seedLibrary(page, async ({ trips, follow }) => follow.start((await trips.add(tripDraft())).id));
   const strap = await emulateSensor(page, 'Polar H10', ['heartRate']);
   await pair(page, 'Polar H10', '72 bpm', () => strap.send('heartRate', heartPacket(72)));
+  await expect(page.getByTestId('follow-panel')).toBeVisible();
+  await expect(button(page, 'Ride indoors')).toHaveCount(0);
   await page.goto('/settings');
   await page.getByRole('button', { name: /^Sensors/ }).click();
   await page.getByRole('button', { name: /^Set your thresholds/ }).click();

@@ -3,6 +3,7 @@ import { ClimbMeter } from '../figures/climb.ts';
 
 /** How slowly the level follows each source. A receiver's height wanders by metres, and the air's by decimetres. */
 const CALM_S = { air: 4, receiver: 20 };
+const CALM_FOR_NOISE = { sPerM: 10, mostS: 45 };
 /** Over a shorter stretch noise swamps a gradient. */
 const GRADIENT_OVER_M = { air: 50, receiver: 120 };
 
@@ -10,6 +11,8 @@ type Source = keyof typeof CALM_S;
 
 /** Climb and gradient while riding. It cannot look ahead as Save does, so it lags and the saved figure may differ. */
 export class HeightMeter {
+  /** Null is unknown. Calming cuts the top off every hill, so heights get only as much as their noise calls for. */
+  receiverNoiseM: number | null = null;
   private readonly climb = new ClimbMeter();
   private source: Source | null = null;
   private levelM = NaN;
@@ -38,7 +41,10 @@ export class HeightMeter {
     if (source !== this.source) this.breakOff();
     if (!source) return;
     const heightM = source === 'air' ? pressureHeightM(pressureHPa) : elevM;
-    const share = 1 - Math.exp(-stepS / CALM_S[source]);
+    const noiseM = source === 'receiver' ? this.receiverNoiseM : null;
+    const calmS =
+      noiseM === null ? CALM_S[source] : Math.min(noiseM * CALM_FOR_NOISE.sPerM, CALM_FOR_NOISE.mostS);
+    const share = 1 - Math.exp(-stepS / calmS);
     this.levelM = this.source ? this.levelM + share * (heightM - this.levelM) : heightM;
     this.source = source;
     this.hasHeard = true;

@@ -1,3 +1,4 @@
+import { heightNoiseM } from '../estimate/height-noise.ts';
 import { TopSpeedMeter } from '../figures/top-speed.ts';
 import { metresBetween } from '../geo/positions.ts';
 import { fractionalIndexOf } from '../track/interpolation.ts';
@@ -8,6 +9,7 @@ import { HeightMeter } from './height-meter.ts';
 
 /** A few frames' work for an interpreter. */
 const POINTS_AT_ONCE = 3_000;
+const NOISE_POINTS = { every: 128, over: 256 };
 
 /** The figures of a ride under way that its recorder does not keep. */
 export type Metered = Readonly<
@@ -43,6 +45,14 @@ class Mean {
   }
 }
 
+/** Null where heights are missing, which show no noise and are not clean for that. */
+function noiseBefore({ elevM }: Track, timeMs: Float64Array, end: number): number | null {
+  const start = Math.max(end - NOISE_POINTS.over, 0);
+  const heightsM = elevM?.subarray(start, end);
+  if (!heightsM || heightsM.includes(NaN)) return null;
+  return heightNoiseM(heightsM, { timeMs: timeMs.subarray(start, end), length: end - start });
+}
+
 /** Reads each point of a growing track once, so that a second costs the same however long the ride is. */
 export class RideMeter {
   private readonly top = new TopSpeedMeter();
@@ -65,6 +75,7 @@ export class RideMeter {
       const end = Math.min(start + POINTS_AT_ONCE, length);
       const breaks = new Set(track.segmentStarts.filter((first) => first >= start));
       for (let i = start; i < end; i++) {
+        if (i % NOISE_POINTS.every === 0) this.heights.receiverNoiseM = noiseBefore(track, timeMs, i);
         if (breaks.has(i)) this.heights.breakOff();
         else this.take(track, i, timeMs[i], timeMs[i] - timeMs[i - 1]);
         this.seenUntilMs = timeMs[i];

@@ -61,3 +61,13 @@ test('a receiver’s noise on the flat is no climb, nor is the barometer’s fal
   for (let s = 0; s < 120; s++) meter.add(21_600 + 4 * s, 1, 300 + 0.08 * 4 * s, NaN);
   assertNear(meter.gradient, 0.08, 0.005);
 });
+
+test('clean heights keep the tops of short hills, and noisy ones on the flat make no climb', () => {
+  const random = seededRandom(5);
+  const hour = sliceTrack(track, { start: 1000, end: 3900 });
+  const withHeights = (heightAt) => ({ ...hour, elevM: hour.timeMs.map((_, i) => heightAt(i)) });
+  const rolling = withHeights((i) => 100 + 4 * Math.sin(i / 15));
+  const savedM = computeFigures({ track: rolling, pauses: [] }).elevGainM;
+  assertNear(new RideMeter().read(rolling).gainM / savedM, 1, 0.05);
+  assertNear(new RideMeter().read(withHeights(() => 300 + 8 * random())).gainM, 0, 10);
+});

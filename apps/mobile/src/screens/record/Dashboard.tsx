@@ -4,7 +4,6 @@ import type { LiveRide } from '@bike/logbook/recording/live-ride';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDetailsWidth } from '../../ui/MapLayout';
-import { TextScaleLimit } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
 import { FollowPanel } from '../follow/FollowPanel';
 import { useFollowing } from '../follow/use-following';
@@ -17,6 +16,7 @@ import type { Reading } from './pages/FigureCells';
 import { Pager } from './pages/Pager';
 import { useInstruments } from './pages/use-instruments';
 import type { Paging } from './pages/use-shown-page';
+import { RidingText } from './RidingText';
 
 /** Under this, as on a phone on its side, a page and a route's panel do not both fit, and the route matters more. */
 const TALL_HEIGHT = 480;
@@ -24,7 +24,6 @@ const TALL_HEIGHT = 480;
 const ROOMY_HEIGHT = 700;
 /** More than these need more height to be read. */
 const FEW_FIELDS = 6;
-const MOST_TEXT_SCALE = 1.3;
 /** What a page takes of the window's height from a map above it. Without one it fills the panel. */
 const PAGE_HEIGHTS = {
   underMap: { share: 0.36, least: 226, most: 340 },
@@ -41,7 +40,7 @@ interface DashboardProps {
   isMapShown: boolean;
 }
 
-/** The live figures. A rider cannot scroll, so their text, which is large already, grows only a little. */
+/** The live figures. */
 export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): ReactElement {
   const { page } = paging;
   const [following, homeward] = [useFollowing(), useDirections('homeward')];
@@ -68,7 +67,7 @@ export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): 
   const { share, least, most } = PAGE_HEIGHTS[!isUnderMap ? 'filling' : !hasPanels ? 'underMap' : overPanel];
   const panelsLead = height < TALL_HEIGHT && isAstray;
   return (
-    <TextScaleLimit value={MOST_TEXT_SCALE}>
+    <RidingText>
       {isLed && !ride ? (
         <FollowPanel />
       ) : (
@@ -84,6 +83,6 @@ export function Dashboard({ ride, nowMs, paging, isMapShown }: DashboardProps): 
           {!panelsLead && panels}
         </>
       )}
-    </TextScaleLimit>
+    </RidingText>
   );
 }

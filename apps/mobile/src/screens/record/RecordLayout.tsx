@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDetailsWidth } from '../../ui/MapLayout';
 import { space, useTheme } from '../../ui/theme';
 import { PanelWidth } from '../../ui/use-layout';
+import { RidingText } from './RidingText';
 
 interface RecordLayoutProps {
   isHeaderless: boolean;
@@ -45,7 +46,7 @@ export function RecordLayout(props: RecordLayoutProps): ReactElement {
         </View>
         <PanelWidth value={panelWidth}>
           <View style={panel}>
-            {status}
+            <RidingText>{status}</RidingText>
             <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
               {children}
             </ScrollView>
@@ -55,7 +56,7 @@ export function RecordLayout(props: RecordLayoutProps): ReactElement {
                 { paddingBottom: Math.max(insets.bottom, space.md), opacity: hidesControls ? 0 : 1 },
               ]}
             >
-              {controls}
+              <RidingText>{controls}</RidingText>
             </View>
           </View>
         </PanelWidth>

@@ -20,6 +20,7 @@ import { Notices } from './Notices';
 import { useShownPage } from './pages/use-shown-page';
 import { RecordLayout } from './RecordLayout';
 import { RecordMap } from './RecordMap';
+import { RidingText } from './RidingText';
 import { SavingNotice } from './SavingNotice';
 import { StatusBand } from './StatusBand';
 import { StopSheet } from './StopSheet';
@@ -108,12 +109,18 @@ export function RecordScreen(): ReactElement {
         {isRefused && !ride ? (
           <FollowPanel />
         ) : ride && isMapLarge ? (
-          <MapFigures ride={ride} nowMs={nowMs} />
+          <RidingText>
+            <MapFigures ride={ride} nowMs={nowMs} />
+          </RidingText>
         ) : (
           <Dashboard ride={ride} nowMs={nowMs} paging={paging} isMapShown={isMapShown} />
         )}
       </RecordLayout>
-      {isLocked && <TouchLock onUnlock={() => setWantsLock(false)} />}
+      {isLocked && (
+        <RidingText>
+          <TouchLock onUnlock={() => setWantsLock(false)} />
+        </RidingText>
+      )}
       {isFocused && ride?.state === 'stopping' && !ride.isRecovered && <StopSheet ride={ride} />}
     </>
   );

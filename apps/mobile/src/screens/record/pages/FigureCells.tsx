@@ -18,6 +18,7 @@ export interface Reading {
 
 /** Until the first layout has been measured. */
 const USUAL_SIZE: Size = { width: 360, height: 240 };
+const USUAL_LABEL_PT = typeScale.footnote.fontSize;
 const LABEL = { lineEms: 1.3, letterEms: 0.56, leastPt: 10, mostPt: 20, shareOfNumber: 0.28 };
 /** The sizes here have the rider's text size in them already. */
 const FITTED = { numberOfLines: 1, allowFontScaling: false, align: 'center' } as const;
@@ -25,8 +26,9 @@ const FITTED = { numberOfLines: 1, allowFontScaling: false, align: 'center' } as
 /** Figures that fill the room that they are given. */
 export function FigureCells({ readings }: { readings: readonly Reading[] }): ReactElement {
   const [size, setSize] = useState(USUAL_SIZE);
-  const labelPt = typeScale.footnote.fontSize * useLayout().textScale;
-  const cells = planGrid(size, readings.length, labelPt * LABEL.lineEms, sizes.touch);
+  const labelPt = USUAL_LABEL_PT * useLayout().textScale;
+  // Large text gets the room that the numbers leave, or it would make them smaller.
+  const cells = planGrid(size, readings.length, USUAL_LABEL_PT * LABEL.lineEms, sizes.touch);
   return (
     <View
       style={styles.fill}
@@ -52,7 +54,10 @@ function FigureCell({
   const fontSize = fittedSize(parts, cell);
   const lineHeight = Math.round(mostPt * LINE_EMS);
   const roomPt = (box.height - lineHeight - MARGIN_PT) / LABEL.lineEms;
-  const wantedPt = Math.max(labelPt, Math.min(mostPt * LABEL.shareOfNumber, LABEL.mostPt, roomPt));
+  const wantedPt = Math.max(
+    USUAL_LABEL_PT,
+    Math.min(Math.max(mostPt * LABEL.shareOfNumber, labelPt), LABEL.mostPt, roomPt),
+  );
   const fitsPt = Math.max((box.width - MARGIN_PT) / (label.length * LABEL.letterEms), LABEL.leastPt);
   return (
     <View
