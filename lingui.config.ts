@@ -11,7 +11,7 @@ export default defineConfig({
   catalogs: [
     {
       path: '<rootDir>/packages/messages/locales/{locale}',
-      include: ['<rootDir>/apps/*/src/**/*.{ts,tsx}', '<rootDir>/packages/messages/src/**/*.ts'],
+      include: ['<rootDir>/apps/*/src/**/*.{ts,tsx}', '<rootDir>/packages/{messages,page}/src/**/*.ts'],
       exclude: ['**/*.d.ts'],
     },
   ],

@@ -4,8 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const withLicences = require('./metro/with-licences');
 const withMendedSqlite = require('./metro/with-mended-sqlite');
 
-// The browser's map engine loads these by URL, so they are served as they are, outside the bundle.
-for (const file of ['maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
+// The browser's map engine and shared links load these by URL, so they are served as they are, outside the bundle.
+for (const file of ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css']) {
   cpSync(require.resolve(`maplibre-gl/dist/${file}`), path.join(__dirname, 'public/maplibre', file));
 }
 

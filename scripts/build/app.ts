@@ -11,9 +11,15 @@ const SOURCES = [
   ...['app.config.ts', 'assets', 'config', 'index.ts', 'metro', 'metro.config.js', 'src'].map(
     (name) => `apps/mobile/${name}`,
   ),
-  ...['core/src', 'logbook/src', 'logbook/generated', 'messages/src', 'protocol/src', 'routing/src'].map(
-    (name) => `packages/${name}`,
-  ),
+  ...[
+    'core/src',
+    'logbook/src',
+    'logbook/generated',
+    'messages/src',
+    'page/src',
+    'protocol/src',
+    'routing/src',
+  ].map((name) => `packages/${name}`),
   'packages/messages/locales',
   'package-lock.json',
   'scripts/build',

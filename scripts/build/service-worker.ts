@@ -18,12 +18,13 @@ export async function addServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out paths with node_modules in them, as SQLite's WebAssembly has.
-    globIgnores: ['metadata.json'],
+    // Only shared links load the map engine by URL.
+    globIgnores: ['metadata.json', 'maplibre/maplibre-gl.mjs'],
     maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
     dontCacheBustURLsMatching: /[-.][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
     // The server's own addresses, and files, are not screens.
-    navigateFallbackDenylist: [/^\/(auth|cloud|health)\b/, /^[^?]*\.\w+(\?|$)/],
+    navigateFallbackDenylist: [/^\/(auth|cloud|health|s)\b/, /^[^?]*\.\w+(\?|$)/],
     // A new version waits until the app is closed: a ride under way still loads its own version's chunks.
     skipWaiting: false,
     clientsClaim: true,

@@ -1,5 +1,5 @@
 // Who may import what. Imports run one way: apps → messages → logbook → routing → core, and logbook → protocol ← server.
-// Only apps may import messages: core and the logbook speak in codes.
+// Only apps and the shared page may import messages: core and the logbook speak in codes.
 import { builtinModules } from 'node:module';
 
 const ban = (regex, message) => ({ regex, message });
@@ -45,7 +45,7 @@ const importsOf = (folder, ...patterns) => ({
 });
 
 const LOGBOOK = [onlyWorkspaces('core', 'protocol', 'routing'), REACT];
-const APP = [onlyWorkspaces('core', 'logbook', 'messages', 'routing'), NODE, PRESSABLE];
+const APP = [onlyWorkspaces('core', 'logbook', 'messages', 'page', 'routing'), NODE, PRESSABLE];
 
 export const boundaries = [
   importsOf('packages/{core,protocol}/src', onlyWorkspaces(), REACT, NODE),
@@ -56,7 +56,8 @@ export const boundaries = [
   importsOf('packages/logbook/src', ...LOGBOOK, NODE),
   importsOf('packages/logbook/src/{serialization,import,export}', ...LOGBOOK, NODE, BACKUP),
   importsOf('packages/logbook/src/node', ...LOGBOOK),
-  importsOf('apps/server/src', onlyWorkspaces('messages', 'protocol'), REACT),
+  importsOf('packages/page/src', onlyWorkspaces('core', 'messages', 'protocol'), REACT, NODE),
+  importsOf('apps/server/src', onlyWorkspaces('core', 'messages', 'page', 'protocol'), REACT),
   importsOf('apps/cli/src', onlyWorkspaces('core', 'logbook', 'messages', 'routing', 'server'), REACT),
   importsOf('apps/mobile/src', ...APP),
   importsOf('apps/mobile/src/screens', ...APP, SQL, PLATFORM),

@@ -5,7 +5,7 @@ import { HOUR_MS } from './time.ts';
 /** Clears away what has expired, now and every hour. Any number of instances may do so at once. */
 export async function startHousekeeping(
   { settings, now, log }: Pick<Context, 'settings' | 'now' | 'log'>,
-  { codes, clientLimit, sessions, looseBlobs, closedAccounts }: Services,
+  { codes, clientLimit, sessions, looseBlobs, closedAccounts, links }: Services,
 ): Promise<() => Promise<void>> {
   async function tidy(uploadsEndedBy: number): Promise<void> {
     try {
@@ -14,6 +14,7 @@ export async function startHousekeeping(
       await sessions.prune();
       await looseBlobs.sweep(uploadsEndedBy);
       await closedAccounts.sweep();
+      await links.sweep();
     } catch (err) {
       log.warn({ err }, 'Housekeeping failed, and runs again in an hour');
     }

@@ -4,6 +4,9 @@ import { type Codes, createCodes } from './auth/codes.ts';
 import { createSessions, type Sessions } from './auth/sessions.ts';
 import type { Context } from './context.ts';
 import { createKeyrings, type Keyrings } from './encryption/keyrings.ts';
+import { createLinks, type Links } from './links/links.ts';
+import { createStages, type Stages } from './links/stages.ts';
+import { createVisits, type Visits } from './links/visits.ts';
 import { createCatalog } from './objects/catalog.ts';
 import { type ClosedAccounts, createClosedAccounts } from './objects/closed-accounts.ts';
 import { createLooseBlobs, type LooseBlobs } from './objects/loose-blobs.ts';
@@ -21,6 +24,9 @@ export interface Services {
   objects: Objects;
   closedAccounts: ClosedAccounts;
   upload: Upload;
+  links: Links;
+  linkStages: Stages;
+  visits: Visits;
 }
 
 export async function createServices(context: Context): Promise<Services> {
@@ -28,6 +34,7 @@ export async function createServices(context: Context): Promise<Services> {
   const codes = createCodes(context, clientLimit);
   const catalog = createCatalog(context.db.read);
   const looseBlobs = createLooseBlobs(context);
+  const links = createLinks(context, catalog, looseBlobs);
   return {
     codes,
     codeSender: createCodeSender(context, codes),
@@ -36,7 +43,10 @@ export async function createServices(context: Context): Promise<Services> {
     keyrings: createKeyrings(context, catalog),
     looseBlobs,
     objects: createObjects(context, catalog, looseBlobs),
-    closedAccounts: createClosedAccounts(context, looseBlobs),
+    closedAccounts: createClosedAccounts(context, looseBlobs, links),
+    links,
+    linkStages: createStages(context, catalog, looseBlobs),
+    visits: createVisits(context),
     upload: createUpload(context, catalog, looseBlobs),
   };
 }

@@ -8,6 +8,8 @@ const size = z
   .regex(/^\d+(\.\d+)? *([kmgt]?b)?$/i, 'Give a size, such as 500MB or 10GB.')
   .transform((text) => bytes.parse(text) ?? 0);
 
+const webUrl = z.url({ protocol: /^https?$/, error: 'Give an http:// or https:// URL.' });
+
 const variables = z
   .object({
     BIKE_SECRET: z.string().min(32, 'Give at least 32 random characters.').optional(),
@@ -31,8 +33,10 @@ const variables = z
       .optional(),
     BIKE_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Give an smtp:// or smtps:// URL.' }).optional(),
     BIKE_MAIL_FROM: z.string().default('Bike Trip Recorder <no-reply@localhost>'),
+    BIKE_MAP_STYLE: webUrl.default('https://tiles.openfreemap.org/styles/liberty'),
+    BIKE_MAP_STYLE_DARK: webUrl.default('https://tiles.openfreemap.org/styles/dark'),
     BIKE_S3_BUCKET: z.string().optional(),
-    BIKE_S3_ENDPOINT: z.url({ protocol: /^https?$/, error: 'Give an http:// or https:// URL.' }).optional(),
+    BIKE_S3_ENDPOINT: webUrl.optional(),
     BIKE_S3_REGION: z.string().default('us-east-1'),
     BIKE_S3_ACCESS_KEY_ID: z.string().optional(),
     BIKE_S3_SECRET_ACCESS_KEY: z.string().optional(),
@@ -68,6 +72,8 @@ export interface Settings {
   databaseUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
+  /** Under the line of a shared link. */
+  mapStyles: { light: string; dark: string };
   s3?: S3Settings;
 }
 
@@ -101,6 +107,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     databaseUrl: given.BIKE_DATABASE_URL,
     smtpUrl: given.BIKE_SMTP_URL,
     mailFrom: given.BIKE_MAIL_FROM,
+    mapStyles: { light: given.BIKE_MAP_STYLE, dark: given.BIKE_MAP_STYLE_DARK },
     s3: bucket
       ? { bucket, region: given.BIKE_S3_REGION, endpoint: given.BIKE_S3_ENDPOINT, credentials }
       : undefined,

@@ -84,9 +84,11 @@ test('bad bodies get a clear refusal', async () => {
 test('the OpenAPI description covers every route, from the schemas that validate it', async () => {
   const api = await (await get('/openapi.json')).json();
   const object = `${paths.objects}/{key}`;
+  const link = `${paths.links}/{linkId}`;
+  const { shared, ...routes } = paths;
   assert.deepEqual(
     Object.keys(api.paths).sort(),
-    [...Object.values(paths), object, `${paths.devices}/{id}`].sort(),
+    [...Object.values(routes), object, `${paths.devices}/{id}`, link, `${link}/stages/{tripId}`].sort(),
   );
   assert.deepEqual(Object.keys(api.paths[object]).sort(), ['delete', 'get', 'put']);
   assert.deepEqual(api.paths[object].put.security, [{ accessToken: [] }]);

@@ -19,6 +19,8 @@ import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import type { HttpPorts } from './http/ports.ts';
 import { createImports } from './import/imports.ts';
+import type { Links } from './links/links.ts';
+import { watchLinks } from './links/watch.ts';
 import type { ManualRides } from './manual/manual.ts';
 import { openMaps } from './maps/maps.ts';
 import type { MapPorts } from './maps/ports.ts';
@@ -79,6 +81,7 @@ export interface Logbook extends Pick<
   readonly guidance: Feature<typeof createGuidance>;
   readonly commutes: Feature<typeof createCommutes>;
   readonly tours: OnDemand<Tours>;
+  readonly links: OnDemand<Links>;
   readonly manualRides: OnDemand<ManualRides>;
   /** The most remarkable thing about a ride. */
   readonly bestFact: (tripId: string) => Promise<Fact | null>;
@@ -112,6 +115,12 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const garage = onDemand(async () => (await import('./garage/garage.ts')).openGarage(context, ports));
   const segments = onDemand(async () => (await import('./segments/segments.ts')).createSegments(context));
   const training = onDemand(async () => (await import('./training/training.ts')).createTraining(context));
+  const sharing = createSharing(context, ports, media);
+  const tours = onDemand(async () => (await import('./tours/tours.ts')).createTours(context));
+  const links = onDemand(async () =>
+    (await import('./links/links.ts')).createLinks(context, ports, { backup, sharing, tours }),
+  );
+  watchLinks(context, { network: ports.network, sync: backup.sync, links });
   const reminders = watchServices(context, garage);
   return {
     ...{ garage, reminders },
@@ -140,9 +149,8 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
     routes: createRoutes(context, maps),
     guidance,
     pocket: createPocket(context, ports, { recording, follow, guidance }),
-    sharing: createSharing(context, ports, media),
+    ...{ sharing, tours, links },
     commutes: createCommutes(context),
-    tours: onDemand(async () => (await import('./tours/tours.ts')).createTours(context)),
     manualRides: onDemand(async () =>
       (await import('./manual/manual.ts')).createManualRides(context, repair),
     ),

@@ -10,4 +10,7 @@ export const paths = {
   encryption: '/cloud/encryption',
   usage: '/cloud/usage',
   objects: '/cloud/objects',
+  links: '/cloud/links',
+  /** A link's page is at `${paths.shared}/${id}`. */
+  shared: '/s',
 } as const;

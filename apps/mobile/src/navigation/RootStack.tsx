@@ -53,6 +53,10 @@ const Tour = lazyComponent(async () => (await import('../screens/tours/TourScree
 const TourStages = lazyComponent(
   async () => (await import('../screens/tours/TourStagesScreen')).TourStagesScreen,
 );
+const TourLink = lazyComponent(async () => (await import('../screens/links/TourLinkScreen')).TourLinkScreen);
+const SharedLinks = lazyComponent(
+  async () => (await import('../screens/links/SharedLinksScreen')).SharedLinksScreen,
+);
 const Places = lazyComponent(async () => (await import('../screens/places/PlacesScreen')).PlacesScreen);
 const ManualRide = lazyComponent(
   async () => (await import('../screens/manual/ManualRideScreen')).ManualRideScreen,
@@ -158,6 +162,16 @@ export const RootStack = createNativeStackNavigator({
       screen: TourStages,
       options: () => ({ title: i18n.t('Choose stages') }),
       linking: 'tours/:tourId/stages',
+    },
+    TourLink: {
+      screen: TourLink,
+      options: () => ({ title: i18n.t('Share tour') }),
+      linking: 'tours/:tourId/share',
+    },
+    SharedLinks: {
+      screen: SharedLinks,
+      options: () => ({ title: i18n.t('Shared links') }),
+      linking: 'links',
     },
     Places: { screen: Places, options: () => ({ title: i18n.t('Named places') }), linking: 'places' },
     ManualRide: { screen: ManualRide, options: () => ({ title: i18n.t('Enter a ride') }), linking: 'enter' },

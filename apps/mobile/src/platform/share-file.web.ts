@@ -1,5 +1,6 @@
 import type { ExportedFile } from '@bike/logbook/export/exports';
 import { blobOf } from './blob-file';
+import { offer } from './web-share';
 
 /** Web Share where the browser allows it for this file, else a download. */
 export async function shareFile({ file, mimeType }: ExportedFile): Promise<'offered' | 'downloaded'> {
@@ -12,13 +13,4 @@ export async function shareFile({ file, mimeType }: ExportedFile): Promise<'offe
   });
   link.click();
   return 'downloaded';
-}
-
-/** Chromium says that it can share any file, and then refuses the types that are not on its list. */
-async function offer(data: ShareData): Promise<boolean> {
-  if (!('canShare' in navigator && navigator.canShare(data))) return false;
-  return navigator.share(data).then(
-    () => true,
-    (error: Error) => error.name === 'AbortError',
-  );
 }

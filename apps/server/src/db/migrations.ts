@@ -41,6 +41,14 @@ function migrations(byteOrder: string): Record<string, Migration> {
           sql`alter table sessions add column device_name text`,
           sql`alter table objects add column is_sealed integer not null default 0`,
           sql`alter table objects add column kept_etag text`,
+          sql`create table links (
+            id text primary key, user_id text not null references users, subject_id text not null,
+            head text not null, created_at bigint not null, expires_at bigint)`,
+          sql`create index links_by_user on links (user_id)`,
+          sql`create table link_stages (
+            link_id text not null references links, trip_id text not null, place bigint not null,
+            version text not null, areas_at bigint not null, blobs text not null, size_bytes bigint not null,
+            primary key (link_id, trip_id))`,
         ];
         for (const statement of statements) await statement.execute(db);
       },

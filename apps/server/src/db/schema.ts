@@ -38,6 +38,25 @@ export interface Tables {
     /** The ETag from before a conversion. Otherwise the blob's id is the ETag. */
     kept_etag: string | null;
   };
-  /** Blobs that no object names: uploads under way, and what is waiting to be erased. */
+  links: {
+    id: string;
+    user_id: string;
+    subject_id: string;
+    /** As JSON. */
+    head: string;
+    created_at: number;
+    expires_at: number | null;
+  };
+  link_stages: {
+    link_id: string;
+    trip_id: string;
+    place: number;
+    version: string;
+    areas_at: number;
+    /** As JSON, the id and size of each. */
+    blobs: string;
+    size_bytes: number;
+  };
+  /** Blobs that no object or stage names: uploads under way, and what is waiting to be erased. */
   loose_blobs: { id: string; keep_until: number };
 }

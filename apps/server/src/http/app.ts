@@ -5,6 +5,8 @@ import { deviceRoutes } from '../auth/device-routes.ts';
 import { authRoutes } from '../auth/routes.ts';
 import type { Context } from '../context.ts';
 import { encryptionRoutes } from '../encryption/routes.ts';
+import { publicLinkRoutes } from '../links/public-routes.ts';
+import { linkRoutes } from '../links/routes.ts';
 import { MAX_UPLOAD_MS } from '../objects/loose-blobs.ts';
 import { objectRoutes } from '../objects/routes.ts';
 import type { Services } from '../services.ts';
@@ -61,6 +63,8 @@ export async function addRoutes(
     await api.register(deviceRoutes, services);
     await api.register(encryptionRoutes, services);
     await api.register(objectRoutes, services);
+    await api.register(linkRoutes, services);
+    await api.register(publicLinkRoutes, { ...services, mapStyles: context.settings.mapStyles });
   });
   await app.register(webApp, { webRoot });
 }

@@ -17,10 +17,11 @@ export async function describeApi(app: FastifyInstance): Promise<void> {
       const response = { ...(route.schema?.response as object | undefined), default: errorReply };
       const { schema, url } = jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
       // A streamed body has no schema to validate with, so it is described here.
-      const upload = route.route.method === 'PUT' && {
-        consumes: ['application/octet-stream'],
-        body: { type: 'string', format: 'binary' },
-      };
+      const upload = route.route.method === 'PUT' &&
+        !route.schema?.body && {
+          consumes: ['application/octet-stream'],
+          body: { type: 'string', format: 'binary' },
+        };
       return { schema: { ...schema, ...upload }, url: url.replace('*', ':key') };
     },
   });

@@ -8,7 +8,7 @@ import { Refusal } from '../refusal.ts';
 
 /** The bundler puts a hash of the content in these names, so they never change. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[^/\\]*$/;
-const API_PATH = /^\/(auth|cloud)(\/|$)/;
+const API_PATH = /^\/(auth|cloud|s)(\/|$)/;
 
 const NOT_BUILT = 'The Bike Trip Recorder server is running, but its browser app is not built.\n';
 

@@ -31,6 +31,8 @@ export interface Catalog {
   lockUsage(tx: Queries, userId: string): Promise<Usage | undefined>;
   /** Puts one entry in place of another, either side being undefined for nothing, and keeps the usage in step. */
   replace(tx: Queries, userId: string, before?: Entry, after?: Entry): Promise<void>;
+  /** For what counts against the quota without being an object. */
+  addBytes(tx: Queries, userId: string, bytes: number): Promise<unknown>;
   list(query: ListQuery): Promise<ListReply>;
 }
 
@@ -78,6 +80,7 @@ export function createCatalog(db: Queries): Catalog {
       db.selectFrom('users').select(USAGE).where('id', '=', userId).where('is_closed', '=', 0),
     ),
     lockUsage: (tx, userId) => addUsage(tx, userId, 0, 0),
+    addBytes: (tx, userId, bytes) => addUsage(tx, userId, bytes, 0),
 
     async replace(tx, userId, before, after) {
       if (before && before.key !== after?.key) await remove(tx, before.key);

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Context } from '../context.ts';
+import type { Links } from '../links/links.ts';
 import { CONDEMNED, type LooseBlobs } from './loose-blobs.ts';
 
 const ERASE_WAIT_MS = 10_000;
@@ -16,6 +17,7 @@ export interface ClosedAccounts {
 export function createClosedAccounts(
   { db, log }: Pick<Context, 'db' | 'log'>,
   loose: LooseBlobs,
+  links: Pick<Links, 'revokeAll'>,
 ): ClosedAccounts {
   const condemnSome = (userId: string): Promise<string[]> =>
     db.write(async (tx) => {
@@ -38,6 +40,7 @@ export function createClosedAccounts(
     });
 
   async function erase(userId: string): Promise<void> {
+    await links.revokeAll(userId);
     for (let ids = await condemnSome(userId); ids.length > 0; ids = await condemnSome(userId))
       await loose.erase(ids);
     await db.write((tx) => tx.deleteFrom('users').where('id', '=', userId).execute());

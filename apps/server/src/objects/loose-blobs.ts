@@ -10,7 +10,7 @@ export const CONDEMNED = 0;
 const SWEEP_PAGE = 32;
 
 /**
- * Every blob is named either by an object or by a row here, from before its first byte until it is
+ * Every blob is named by an object, a link's stage or a row here, from before its first byte until it is
  * erased. So a kill at any moment leaves nothing unaccounted for, and nothing is ever erased merely
  * because the database does not know it.
  */

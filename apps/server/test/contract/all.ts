@@ -2,6 +2,7 @@ import { beforeEach, describe } from 'node:test';
 import type { Deployment } from '../support/deployment.ts';
 import { codeTests } from './codes.ts';
 import { encryptionTests } from './encryption.ts';
+import { linkTests } from './links.ts';
 import { objectTests } from './objects.ts';
 import { sessionTests } from './sessions.ts';
 import { uploadTests } from './uploads.ts';
@@ -14,5 +15,6 @@ export function contractTests(deployment: Deployment) {
   describe('sessions', () => sessionTests(deployment));
   describe('objects', () => objectTests(deployment));
   describe('encryption', () => encryptionTests(deployment));
+  describe('links', () => linkTests(deployment));
   describe('uploads', () => uploadTests(deployment));
 }

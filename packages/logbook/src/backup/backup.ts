@@ -4,6 +4,7 @@ import { backendProvider, createAccount } from './account/account.ts';
 import type { Account } from './account/account.ts';
 import { createDevices } from './account/devices.ts';
 import type { Devices } from './account/devices.ts';
+import type { Backend } from './client/backend.ts';
 import type { CloudStore } from './client/cloud-store.ts';
 import type { CloudPorts } from './client/ports.ts';
 import { createEncryption } from './encryption/encryption.ts';
@@ -16,6 +17,8 @@ export type BackupPorts = CloudPorts & EncryptionPorts;
 
 export interface Backup {
   readonly account: Account;
+  /** The rider's server, for what is no backup. */
+  readonly backend: () => Promise<Backend>;
   readonly devices: Devices;
   readonly encryption: Encryption;
   readonly sync: Sync;
@@ -28,6 +31,7 @@ export async function openBackup(context: Context, ports: BackupPorts, media: Me
   const sync: Sync = await openSync(context, { network: ports.network, media, openStore });
   return {
     account: createAccount(context, ports, sync, backend, layer.leaving),
+    backend,
     devices: createDevices(backend),
     encryption: layer.encryption,
     sync,

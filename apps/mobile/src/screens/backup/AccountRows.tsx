@@ -1,6 +1,8 @@
 import type { CloudRider } from '@bike/logbook/backup/sync/links';
 import { i18n } from '@bike/messages/i18n';
+import { useNavigation } from '@react-navigation/native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
@@ -18,6 +20,7 @@ import { DevicesSection } from './DevicesSection';
 /** `isSettled` is false during a backup, when asking for the usage after each trip would only slow it. */
 export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled: boolean }): ReactElement {
   const { account, encryption } = useLogbook().backup;
+  const navigation = useNavigation();
   const dialogs = useDialogs();
   const { bytes } = useFormat();
   const usage = useLogbookQuery({
@@ -70,6 +73,12 @@ export function AccountRows({ rider, isSettled }: { rider: CloudRider; isSettled
               : noUsage
           }
           icon={HardDrive}
+        />
+        <Row
+          title={i18n.t('Shared links')}
+          icon={Link}
+          chevron
+          onPress={() => navigation.navigate('SharedLinks')}
         />
       </Section>
       <DevicesSection userId={rider.userId} />

@@ -1,5 +1,6 @@
 import { FileError } from '@bike/core/formats/file-error';
 import type { Leniency } from '@bike/logbook/import/preview';
+import { webAddressOf } from '@bike/logbook/import/download';
 import { i18n } from '@bike/messages/i18n';
 import { explainImportFailure } from '@bike/messages/import';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -17,18 +18,22 @@ import { SourceChooser } from './SourceChooser';
 import { useImport } from './use-import';
 import type { ImportSource } from './use-import';
 
-/** `files` is a key from `handOver`. */
-export function ImportScreen({ route }: StaticScreenProps<{ files?: string } | undefined>): ReactElement {
+/** `files` is a key from `handOver`, and `url` comes from a shared link's "Open in the app". */
+export function ImportScreen({
+  route,
+}: StaticScreenProps<{ files?: string; url?: string } | undefined>): ReactElement {
   const filesKey = route.params?.files;
-  return <ImportSteps key={filesKey} filesKey={filesKey} />;
+  const url = webAddressOf(route.params?.url ?? '');
+  return <ImportSteps key={filesKey ?? url} filesKey={filesKey} url={url} />;
 }
 
-function ImportSteps({ filesKey }: { filesKey: string | undefined }): ReactElement {
+function ImportSteps({ filesKey, url }: { filesKey: string | undefined; url: string | null }): ReactElement {
   const navigation = useNavigation();
-  const [link, setLink] = useState('');
+  const [link, setLink] = useState(url ?? '');
   const [source, setSource] = useState<ImportSource | null>(() => {
     const files = filesOf(filesKey);
-    return files.length > 0 ? { files } : null;
+    if (files.length > 0) return { files };
+    return url ? { url } : null;
   });
   const [leniency, setLeniency] = useState<Leniency>({});
   function choose(chosen: ImportSource | null): void {

@@ -5,12 +5,16 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import type { Panel, Share } from './panel';
 import { usePicturePanel } from './picture/use-picture-panel';
 import { useFilePanel } from './use-file-panel';
+import { useLinkPanel } from './use-link-panel';
+import { usePagePanel } from './use-page-panel';
 
 export const PREVIEW_SHARE = 0.4;
 
 const wayOptions = () =>
   [
     { value: 'picture', label: i18n.t('Picture') },
+    { value: 'link', label: i18n.t('Link') },
+    { value: 'page', label: i18n.t({ id: 'Page (web page)', message: 'Page' }) },
     { value: 'file', label: i18n.t('File') },
   ] as const;
 export type Way = ReturnType<typeof wayOptions>[number]['value'];
@@ -26,6 +30,8 @@ interface SharePanelsProps {
 export function SharePanels({ share, way, onWay, children }: SharePanelsProps): ReactElement {
   const panels: Record<Way, Panel> = {
     picture: usePicturePanel(share),
+    link: useLinkPanel(share),
+    page: usePagePanel(share),
     file: useFilePanel(share),
   };
   const { preview, options, footer } = panels[way];

@@ -5,6 +5,7 @@ import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Share from 'lucide-react-native/icons/share';
 import Tent from 'lucide-react-native/icons/tent';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -106,6 +107,12 @@ function TourDetail({ tour }: { tour: Tour }): ReactElement {
           onPress={editNotes.run}
         />
         {stages.length > 0 && <Row title={i18n.t('Choose stages')} chevron {...chooseStages} />}
+        <Row
+          icon={Share}
+          title={i18n.t('Share tour')}
+          chevron
+          onPress={() => navigation.navigate('TourLink', { tourId: id })}
+        />
         <Row icon={Trash} tone="danger" title={i18n.t('Delete tour')} onPress={remove.run} />
       </Section>
     </MapLayout>

@@ -1,0 +1,144 @@
+import { OUTLINE_POINTS } from '@bike/core/privacy/visible-part';
+import { MAX_SHARED_PHOTOS } from '@bike/protocol/links';
+import type { LinkInfo, PageRide } from '@bike/protocol/links';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import base64 from 'base64-js';
+import { CloudError } from '../backup/client/cloud-store.ts';
+import type { Context } from '../context.ts';
+import type { OnDemand } from '../on-demand.ts';
+import { whyUncounted } from '../overview/counting.ts';
+import { AREA_KEY_PREFIX } from '../settings/entries.ts';
+import type { SharePreview } from '../sharing/shared-ride.ts';
+import type { Sharing } from '../sharing/sharing.ts';
+import type { Tour } from '../tours/tour.ts';
+import type { Tours } from '../tours/tours.ts';
+import type { LinkClient } from './client.ts';
+import { pageRideOf } from './page-ride.ts';
+import type { KeptLink } from './shelf.ts';
+
+export interface UpkeepNeeds {
+  readonly client: LinkClient;
+  readonly sharing: Sharing;
+  readonly tours: OnDemand<Tours>;
+}
+
+export interface UpkeepOptions {
+  readonly goneTripId?: string;
+  /** The rider is waiting, and is told of a photo that cannot be read. Otherwise the rest goes out without it. */
+  readonly isAsked?: boolean;
+}
+
+/** Makes what the server shows agree with this device. 'ended' means that the link's trip or tour is gone. */
+export type Upkeep = (link: KeptLink, remote: LinkInfo, options: UpkeepOptions) => Promise<'kept' | 'ended'>;
+
+interface Content {
+  readonly tripId: string;
+  readonly ride: PageRide;
+  readonly preview: SharePreview;
+  readonly photoIds: readonly string[];
+}
+
+/** The rides that its totals count, as far as they have a line on a map. */
+export const sharedStagesOf = ({ rides }: Tour): Tour['rides'] =>
+  rides.filter((ride) => ride.hasPlaces && !ride.isIndoor && !whyUncounted(ride));
+
+const versionOf = (ride: PageRide, photoIds: readonly string[]): string =>
+  bytesToHex(sha256(utf8ToBytes(JSON.stringify([ride, photoIds]))));
+
+const isRefusal = (error: unknown): boolean => error instanceof CloudError && error.code !== 'unreachable';
+
+export function createUpkeep({ trips, settings }: Context, { client, sharing, tours }: UpkeepNeeds): Upkeep {
+  const areaEntries = () => settings.entries().filter(({ key }) => key.startsWith(AREA_KEY_PREFIX));
+
+  async function contentOf({ kind, title, choice }: KeptLink, tripId: string): Promise<Content[]> {
+    const preview = await sharing.preview(tripId, choice.showsEnds, choice.stayIds);
+    if (!preview.ride) return [];
+    const ride = await pageRideOf(preview.ride, preview, kind === 'tour' ? OUTLINE_POINTS : undefined);
+    const photoIds = preview.photos.map(({ id }) => id).filter((id) => choice.photoIds.includes(id));
+    // Without its track, of which a long tour has too many to hold.
+    return [
+      {
+        tripId,
+        ride: kind === 'ride' ? { ...ride, name: title } : ride,
+        preview: { ...preview, ride: null },
+        photoIds: photoIds.slice(0, MAX_SHARED_PHOTOS),
+      },
+    ];
+  }
+
+  /** A stage's door may lie on an earlier stage's way, so it goes round again until no area is new. */
+  async function contentsOf(link: KeptLink, tripIds: readonly string[]): Promise<Content[]> {
+    const before = JSON.stringify(areaEntries());
+    const contents: Content[] = [];
+    for (const tripId of tripIds) contents.push(...(await contentOf(link, tripId)));
+    return JSON.stringify(areaEntries()) === before ? contents : contentsOf(link, tripIds);
+  }
+
+  async function photosOf({ preview, photoIds }: Content, isAsked?: boolean): Promise<Map<string, string>> {
+    const photos = new Map<string, string>();
+    for (const id of photoIds) {
+      try {
+        photos.set(id, base64.fromByteArray((await sharing.photo(preview, id)).jpeg));
+      } catch (error) {
+        if (isAsked) throw error;
+      }
+    }
+    return photos;
+  }
+
+  async function publish(
+    remote: LinkInfo,
+    content: Content,
+    areasAtMs: number,
+    isAsked?: boolean,
+  ): Promise<void> {
+    const { tripId, ride, photoIds } = content;
+    const shown = remote.stages.find((stage) => stage.tripId === tripId);
+    if (shown?.version === versionOf(ride, photoIds)) return;
+    const photos = await photosOf(content, isAsked);
+    const version = versionOf(ride, [...photos.keys()]);
+    if (shown?.version === version) return;
+    const stage = { areasAtMs, place: ride.lines[0][0][3] ?? 0, ride };
+    try {
+      await client.putStage(remote.id, tripId, { ...stage, version, photos: [...photos.values()] });
+    } catch (error) {
+      if (!shown || !isRefusal(error)) throw error;
+      // The old one may show a door that is now hidden. Taking it down needs no room, and the line alone little.
+      await client.removeStage(remote.id, tripId);
+      await client.putStage(remote.id, tripId, { ...stage, version: versionOf(ride, []), photos: [] });
+      throw error;
+    }
+  }
+
+  return async (link, remote, { goneTripId, isAsked }) => {
+    const tour = link.kind === 'tour' ? await (await tours()).find(link.subjectId) : null;
+    const trip = link.kind === 'ride' ? await trips.find(link.subjectId) : null;
+    if (link.kind === 'tour' ? !tour : trip && trip.deletedAtMs !== null) return 'ended';
+    const title = tour?.name ?? link.title;
+    if (title !== remote.head.title) await client.setHead(link.id, { ...remote.head, title });
+
+    const stages = tour ? sharedStagesOf(tour) : trip ? [trip] : [];
+    const contents = await contentsOf(
+      link,
+      stages.map(({ id }) => id),
+    );
+    for (const { tripId } of remote.stages) {
+      if (contents.some((content) => content.tripId === tripId)) continue;
+      // A stage that this device has never had is another's to keep up.
+      if (tripId === goneTripId || (await trips.find(tripId))) await client.removeStage(link.id, tripId);
+    }
+
+    const areasAtMs = Math.max(0, ...areaEntries().map(({ updatedAtMs }) => updatedAtMs));
+    // Another device has hidden something that this one has yet to hear of. Hearing of it brings it back here.
+    if (!isAsked && remote.stages.some((stage) => stage.areasAtMs > areasAtMs)) return 'kept';
+    const failures: unknown[] = [];
+    for (const content of contents)
+      await publish(remote, content, areasAtMs, isAsked).catch((error: unknown) => {
+        if (!isRefusal(error)) throw error;
+        failures.push(error);
+      });
+    if (failures.length > 0) throw failures[0];
+    return 'kept';
+  };
+}

@@ -1,0 +1,67 @@
+import type { Network } from '../backup/client/ports.ts';
+import type { Sync } from '../backup/sync/sync.ts';
+import type { Context } from '../context.ts';
+import type { OnDemand } from '../on-demand.ts';
+import { AREA_KEY_PREFIX, SHELF_KEY_PREFIX } from '../settings/entries.ts';
+import type { Links } from './links.ts';
+import { LINKS_SHELF, openLinkShelf } from './shelf.ts';
+
+const LINK_KEY_PREFIX = `${SHELF_KEY_PREFIX}${LINKS_SHELF}/`;
+
+interface Upkeep {
+  readonly linkId: string;
+  /** A stage that was deleted. By the time that the job runs, it may be erased without trace. */
+  readonly goneTripId?: string;
+}
+
+/** Queues a link's upkeep with whatever may outdate it, be it the rider's doing or another device's. */
+export function watchLinks(
+  { trips, settings, outbox, changes }: Context,
+  { network, sync, links }: { network: Network; sync: Pick<Sync, 'rider'>; links: OnDemand<Links> },
+): void {
+  const shelf = openLinkShelf(settings);
+  const queue = outbox.queue<Upkeep>('link', async (_key, { linkId, goneTripId }) =>
+    shelf.find(linkId) ? (await links()).keepUp(linkId, goneTripId) : 'done',
+  );
+
+  trips.observe(async (tx, event) => {
+    const { id, tourIds } = event.trip;
+    const subjectIds = [id, ...tourIds, ...(event.type === 'edited' ? event.before.tourIds : [])];
+    const isGone = event.type === 'deleted' || event.type === 'erased';
+    for (const link of shelf.list().filter(({ subjectId }) => subjectIds.includes(subjectId))) {
+      const linkId = link.id;
+      if (link.kind === 'ride' && isGone) await shelf.put([{ ...link, isRevoked: true }], tx);
+      else if (isGone || (link.kind === 'tour' && !tourIds.includes(link.subjectId)))
+        await queue.add(tx, `${linkId}/${id}`, { linkId, goneTripId: id });
+      else await queue.add(tx, linkId, { linkId });
+    }
+  });
+
+  settings.observe(async (tx, entries) => {
+    const keys = entries.map(({ key }) => key);
+    const outdated = shelf
+      .list()
+      .filter(({ subjectId }) =>
+        keys.some((key) => key.startsWith(AREA_KEY_PREFIX) || key.endsWith(`/${subjectId}`)),
+      );
+    const changed = keys.filter((key) => key.startsWith(LINK_KEY_PREFIX));
+    for (const linkId of [
+      ...outdated.map(({ id }) => id),
+      ...changed.map((key) => key.slice(LINK_KEY_PREFIX.length)),
+    ])
+      await queue.add(tx, linkId, { linkId });
+  });
+
+  function wake(): void {
+    // A failure here is the database's, and leaves the jobs queued.
+    if (shelf.list().length > 0) queue.wake().catch(() => undefined);
+  }
+
+  network.subscribe(wake);
+  let userId = sync.rider()?.userId;
+  changes.subscribe(() => {
+    if (userId === sync.rider()?.userId) return;
+    userId = sync.rider()?.userId;
+    wake();
+  });
+}

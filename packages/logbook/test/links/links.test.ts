@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { distanceBetweenM, offsetByM } from '@bike/core/geo/distance';
+import { BERLIN } from '@bike/core/testing/rides';
+import { tripDraft } from '../support/device.ts';
+import { linesOf, shareLink, visit } from '../support/links.ts';
+import { outing } from '../support/outings.ts';
+import { openCloud, settle } from '../support/riders.ts';
+import { openPair } from '../support/synced-pair.ts';
+
+const eastwards = (fromM, toM, name = 'Stage') =>
+  tripDraft({ name, ride: outing([{ to: [toM - fromM, 0] }], { start: offsetByM(BERLIN, fromM, 0) }).ride });
+const isOpen = async (link) => (await visit(link)).isOpen;
+/** The rides here are straight, so a line passes a place if its ends lie either side. */
+const passes = async (link, eastM) =>
+  (await linesOf(link)).some(
+    (line) => distanceBetweenM(BERLIN, line[0]) < eastM && eastM < distanceBetweenM(BERLIN, line.at(-1)),
+  );
+
+async function sharedRide(t, options = {}) {
+  const cloud = await openCloud(t, options);
+  const device = await cloud.device();
+  const trip = await device.logbook.trips.add(eastwards(0, 9000));
+  return { cloud, device, trip, link: await shareLink(device, trip.id) };
+}
+
+async function sharedTour(t) {
+  const cloud = await openCloud(t);
+  const device = await cloud.device();
+  const tours = await device.logbook.tours();
+  const tourId = await tours.create('Eastwards');
+  async function addStage(draft, { logbook } = device) {
+    const trip = await logbook.trips.add(draft);
+    await (await logbook.tours()).add(tourId, [trip.id]);
+    await logbook.outbox.idle();
+    return trip;
+  }
+  const link = await shareLink(device, tourId, { head: { kind: 'tour', title: 'Eastwards' } });
+  return { cloud, device, tours, tourId, addStage, link };
+}
+
+test('a link that is revoked offline says so, and ends after a relaunch with a connection', async (t) => {
+  const { device, link } = await sharedRide(t);
+  device.ports.network.set('offline');
+  await (await device.logbook.links()).revoke(link);
+  await device.logbook.outbox.idle();
+  assert.equal((await device.logbook.links()).known()[0].isRevoked, true);
+  assert.ok(await isOpen(link));
+  await device.relaunch();
+  device.ports.network.set('unmetered');
+  await device.logbook.resume();
+  assert.ok(!(await isOpen(link)));
+  assert.deepEqual((await device.logbook.links()).known(), []);
+});
+
+test('a trip that is deleted and erased while signed out loses its link at the next sign-in', async (t) => {
+  const { cloud, device, trip, link } = await sharedRide(t);
+  await device.logbook.backup.account.signOut();
+  await device.logbook.trips.remove([trip.id]);
+  await device.logbook.trips.erase([trip.id]);
+  await device.logbook.outbox.idle();
+  await cloud.signIn(device);
+  assert.ok(!(await isOpen(link)));
+});
+
+for (const knowsOfIt of [true, false])
+  test(`a link ends when another device deletes its trip, ${knowsOfIt ? 'after' : 'before'} hearing of the link`, async (t) => {
+    const { a, b, trip } = await openPair(t);
+    const link = await shareLink(a, trip.id);
+    await settle(a, ...(knowsOfIt ? [b] : []));
+    assert.ok(await isOpen(link));
+    await b.logbook.trips.remove([trip.id]);
+    await settle(b);
+    assert.ok(!(await isOpen(link)));
+  });
+
+test('a device that never synced lists and revokes a lost phone’s link', async (t) => {
+  const { cloud, link } = await sharedRide(t);
+  const { logbook } = await cloud.device();
+  const links = await logbook.links();
+  const [listed] = await links.list();
+  assert.equal(listed.url, link.url);
+  await links.revoke(listed);
+  await logbook.outbox.idle();
+  assert.ok(!(await isOpen(link)));
+});
+
+test('sharing again keeps the address, unless the link was revoked', async (t) => {
+  const { device, trip, link } = await sharedRide(t);
+  assert.ok(!(await passes(link, 50)));
+  assert.equal((await shareLink(device, trip.id, { choice: { showsEnds: true } })).url, link.url);
+  assert.ok(await passes(link, 50));
+  await (await device.logbook.links()).revoke(link);
+  assert.notEqual((await shareLink(device, trip.id)).url, link.url);
+  assert.ok(!(await isOpen(link)));
+});
+
+test('a link that does not fit the quota is refused, and leaves nothing', async (t) => {
+  const device = await (await openCloud(t, { quotaBytes: 100 })).device();
+  const trip = await device.logbook.trips.add(eastwards(0, 9000));
+  await assert.rejects(shareLink(device, trip.id), { code: 'quota_full' });
+  await device.logbook.outbox.idle();
+  assert.deepEqual(await (await device.logbook.links()).list(), []);
+});
+
+test('a place that is hidden later leaves the link, even when the new line does not fit', async (t) => {
+  const { device, link } = await sharedRide(t);
+  await device.logbook.sharing.areas.hide([offsetByM(BERLIN, 3000, 0)]);
+  await device.logbook.outbox.idle();
+  assert.deepEqual([await passes(link, 3000), await passes(link, 6000)], [false, true]);
+
+  const full = () => Response.json({ error: 'quota_full', message: '' }, { status: 507 });
+  device.ports.http.around = async (send, line) => (line.startsWith('PUT /cloud/links') ? full() : send());
+  await device.logbook.sharing.areas.hide([offsetByM(BERLIN, 6000, 0)]);
+  await device.logbook.outbox.idle();
+  assert.ok(!(await isOpen(link)));
+  assert.equal((await device.logbook.links()).known()[0].problem.code, 'quota_full');
+});
+
+test('a tour’s link grows, sends each stage once, and hides a new door on an earlier stage', async (t) => {
+  const { device, tours, tourId, addStage, link } = await sharedTour(t);
+  assert.match((await visit(link)).page, /nothing to see yet/);
+  await addStage(eastwards(0, 9000, 'First day'));
+  await addStage(eastwards(9000, 20_000, 'Second day'));
+  assert.equal(device.ports.http.requests.filter((line) => line.startsWith('PUT /cloud/links')).length, 2);
+  assert.ok(await passes(link, 4000));
+
+  await addStage(eastwards(4000, 7000, 'Back again'));
+  await tours.rename(tourId, 'There and back');
+  await device.logbook.outbox.idle();
+  const { page, gpxUrls } = await visit(link);
+  assert.match(page, /<h1[^>]*>There and back/);
+  assert.equal(gpxUrls.length, 3);
+  assert.ok(!(await passes(link, 4000)));
+});
+
+test('a stage leaves the link when it is taken out, or erased offline, and the link ends with the tour', async (t) => {
+  const { device, tours, tourId, addStage, link } = await sharedTour(t);
+  const [first, second] = [await addStage(eastwards(0, 9000)), await addStage(eastwards(9000, 20_000))];
+  await addStage(eastwards(20_000, 30_000, 'The one that stays'));
+  device.ports.network.set('offline');
+  await tours.takeOut(tourId, [first.id]);
+  await device.logbook.trips.remove([second.id]);
+  await device.logbook.trips.erase([second.id]);
+  device.ports.network.set('unmetered');
+  await settle(device);
+  const { page, gpxUrls } = await visit(link);
+  assert.equal(gpxUrls.length, 1);
+  assert.match(page, /The one that stays/);
+
+  await tours.remove(tourId);
+  await device.logbook.outbox.idle();
+  assert.ok(!(await isOpen(link)));
+});
+
+test('two devices each add their own stages to a tour’s link', async (t) => {
+  const { cloud, device, addStage, link } = await sharedTour(t);
+  const other = await cloud.device();
+  await device.logbook.backup.sync.backUpAll();
+  await other.logbook.backup.sync.restore();
+  await settle(device, other);
+  await addStage(eastwards(0, 9000));
+  await addStage(eastwards(9000, 20_000), other);
+  await settle(device, other, device, other);
+  assert.equal((await visit(link)).gpxUrls.length, 2);
+});
