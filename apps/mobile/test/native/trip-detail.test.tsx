@@ -18,8 +18,9 @@ let device;
 beforeEach(async () => (device = await openDevice(null)));
 afterEach(() => device.dispose());
 
-async function openTrip(draft) {
+async function openTrip(draft, beforeOpening = async (_trip) => {}) {
   const trip = await device.logbook.trips.add(tripDraft(draft));
+  await beforeOpening(trip);
   const rendered = await renderScreen(device.logbook, TripDetailScreen, { tripId: trip.id });
   await startMap();
   for (const chart of await screen.findAllByTestId('profile-chart')) {
@@ -48,7 +49,11 @@ test('a screen reader scrubs a chart, which renders neither the map nor a path a
 });
 
 test('a long trip opens without its track, which is read for a finer line once the rider zooms in', async () => {
-  const { trip } = await openTrip({ ride: { points: 40_000 } });
+  const { trip } = await openTrip({ ride: { points: 40_000 } }, async ({ id }) => {
+    // Timing its climbs reads it, once in its life.
+    await (await device.logbook.segments()).ofTrip(id);
+    device.ports.sql.statements.length = 0;
+  });
   const drawnPoints = () => platformMap.lines().at(-1).coordinates.length;
   expect(device.ports.sql.statements.filter((sql) => /^select.*track_chunks/.test(sql))).toEqual([]);
   expect(drawnPoints()).toBe(1500);

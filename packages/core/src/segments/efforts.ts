@@ -39,7 +39,7 @@ interface Passage {
   readonly misfitM: number;
 }
 
-const VERTEX_SPACING_M = 20;
+const VERTEX_SPACING_M = 10;
 const GATE_SPACING_M = 50;
 const END_WIDTH_M = 30;
 const GATE_WIDTH_M = 40;
@@ -72,7 +72,8 @@ export function* timedLineSteps(ride: Ride): Steps<TimedLine | null> {
 /** Every passage, in the order ridden. */
 export function* effortSteps(ride: TimedLine, course: Course): Steps<Effort[]> {
   const track = trackOfCourse(course);
-  const road = yield* lineSteps(track, yield* vertexSteps(track, VERTEX_SPACING_M));
+  // Thinning a line that is already simplified would cut its hairpins.
+  const road = yield* lineSteps(track, [...course.lat.keys()]);
   const lengthM = lengthOfM(road);
   const count = Math.ceil(lengthM / GATE_SPACING_M);
   const gates = Array.from({ length: count + 1 }, (_, gate) => placeAt(road, (lengthM * gate) / count));
