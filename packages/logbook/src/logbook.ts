@@ -8,20 +8,18 @@ import { createDigests } from './digests/digests.ts';
 import { createElevation } from './elevation/elevation.ts';
 import { createExports } from './export/exports.ts';
 import type { ExportPorts } from './export/ports.ts';
-import type { Fact } from './facts/facts.ts';
 import { SCRATCH_FOLDER } from './files/ports.ts';
 import { createFollow } from './follow/follow.ts';
-import type { Garage } from './garage/garage.ts';
 import { watchServices } from './garage/reminders.ts';
-import type { Goals } from './goals/goals.ts';
 import { createGuidance } from './guidance/guidance.ts';
 import { createHealth } from './health/health.ts';
 import type { HealthPorts } from './health/ports.ts';
 import type { HttpPorts } from './http/ports.ts';
 import { createImports } from './import/imports.ts';
+import { lazyFeatures } from './lazy-features.ts';
+import type { LazyFeatures } from './lazy-features.ts';
 import type { Links } from './links/links.ts';
 import { watchLinks } from './links/watch.ts';
-import type { ManualRides } from './manual/manual.ts';
 import { openMaps } from './maps/maps.ts';
 import type { MapPorts } from './maps/ports.ts';
 import { createMedia } from './media/media.ts';
@@ -36,13 +34,9 @@ import type { RecordingPorts } from './recording/ports.ts';
 import { createRecording } from './recording/recording.ts';
 import { createRepair } from './repair/repair.ts';
 import { createRoutes } from './routes/routes.ts';
-import type { Segments } from './segments/segments.ts';
 import type { SensorPorts } from './sensors/ports.ts';
 import { createSensors } from './sensors/sensors.ts';
 import { createSharing } from './sharing/sharing.ts';
-import type { StorageUsage } from './storage/usage.ts';
-import type { Tours } from './tours/tours.ts';
-import type { Training } from './training/training.ts';
 
 export interface Ports
   extends
@@ -60,10 +54,13 @@ export interface Ports
 type Feature<Create extends (...needs: never[]) => unknown> = Awaited<ReturnType<Create>>;
 
 /** Everything that a rider can do, without a screen. */
-export interface Logbook extends Pick<
-  Context,
-  'room' | 'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
-> {
+export interface Logbook
+  extends
+    LazyFeatures,
+    Pick<
+      Context,
+      'room' | 'trips' | 'derived' | 'settings' | 'changes' | 'outbox' | 'files' | 'clock' | 'placeNamer'
+    > {
   readonly recording: Feature<typeof createRecording>;
   readonly sensors: Feature<typeof createSensors>;
   readonly digests: Feature<typeof createDigests>;
@@ -80,19 +77,10 @@ export interface Logbook extends Pick<
   readonly routes: Feature<typeof createRoutes>;
   readonly guidance: Feature<typeof createGuidance>;
   readonly commutes: Feature<typeof createCommutes>;
-  readonly tours: OnDemand<Tours>;
   readonly links: OnDemand<Links>;
-  readonly manualRides: OnDemand<ManualRides>;
-  /** The most remarkable thing about a ride. */
-  readonly bestFact: (tripId: string) => Promise<Fact | null>;
   readonly pocket: Feature<typeof createPocket>;
   readonly backup: Feature<typeof openBackup>;
   readonly reminders: Feature<typeof watchServices>;
-  readonly garage: OnDemand<Garage>;
-  readonly goals: OnDemand<Goals>;
-  readonly segments: OnDemand<Segments>;
-  readonly training: OnDemand<Training>;
-  storageUsage(): Promise<StorageUsage>;
   /** Takes up unfinished work. For when the rider opens the app, not for the background task. */
   resume(): Promise<void>;
   close(): Promise<void>;
@@ -112,54 +100,26 @@ export async function openLogbook(ports: Ports, derivations?: readonly Derivatio
   const follow = createFollow(context, recording);
   const guidance = createGuidance(context, { recording, follow, maps });
   const repair = createRepair(context);
-  const garage = onDemand(async () => (await import('./garage/garage.ts')).openGarage(context, ports));
-  const segments = onDemand(async () => (await import('./segments/segments.ts')).createSegments(context));
-  const training = onDemand(async () => (await import('./training/training.ts')).createTraining(context));
+  const lazy = lazyFeatures(context, ports, { maps, repair });
   const sharing = createSharing(context, ports, media);
-  const tours = onDemand(async () => (await import('./tours/tours.ts')).createTours(context));
   const links = onDemand(async () =>
-    (await import('./links/links.ts')).createLinks(context, ports, { backup, sharing, tours }),
+    (await import('./links/links.ts')).createLinks(context, ports, { backup, sharing, tours: lazy.tours }),
   );
   watchLinks(context, { network: ports.network, sync: backup.sync, links });
-  const reminders = watchServices(context, garage);
+  const reminders = watchServices(context, lazy.garage);
   return {
-    ...{ garage, reminders },
-    goals: onDemand(async () => (await import('./goals/goals.ts')).openGoals(context)),
-    ...{ sensors, maps, follow, repair },
-    ...{
-      room,
-      trips,
-      derived,
-      settings,
-      changes,
-      outbox,
-      files,
-      clock,
-      placeNamer,
-      recording,
-      media,
-      backup,
-    },
+    ...lazy,
+    ...{ room, trips, derived, settings, changes, outbox, files, clock, placeNamer },
+    ...{ recording, sensors, follow, guidance, maps, media, repair, backup, sharing, links, reminders },
+    commutes: createCommutes(context),
     digests: createDigests(context),
-    overview: createOverview(context),
-    imports: createImports(context, ports, media),
+    elevation: createElevation(context, { repair, maps, recording, follow }),
     exports: createExports(context, ports, media),
     health: createHealth(context, ports),
-    elevation: createElevation(context, { repair, maps, recording, follow }),
-    routes: createRoutes(context, maps),
-    guidance,
+    imports: createImports(context, ports, media),
+    overview: createOverview(context),
     pocket: createPocket(context, ports, { recording, follow, guidance }),
-    ...{ sharing, tours, links },
-    commutes: createCommutes(context),
-    manualRides: onDemand(async () =>
-      (await import('./manual/manual.ts')).createManualRides(context, repair),
-    ),
-    async bestFact(id) {
-      const analysis = { segments: await segments(), training: await training() };
-      return (await import('./facts/facts.ts')).bestFact({ ...context, ...analysis }, await trips.get(id));
-    },
-    ...{ segments, training },
-    storageUsage: async () => (await import('./storage/usage.ts')).measureStorage(context, maps),
+    routes: createRoutes(context, maps),
     async resume() {
       await recording.stopOrphanedUpdates();
       // It may take minutes, and what it leaves undone is taken up next time.

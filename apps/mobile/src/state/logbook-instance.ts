@@ -1,17 +1,11 @@
 import { openLogbook } from '@bike/logbook/logbook';
 import type { Logbook } from '@bike/logbook/logbook';
+import { onDemand } from '@bike/logbook/on-demand';
 import { openPorts } from '../platform/ports';
 import { switchLanguage } from './language';
 
-let opening: Promise<Logbook> | undefined;
-
 /** The one logbook that screens and the background task share. After a failure the next call tries again. */
-export function getLogbook(): Promise<Logbook> {
-  return (opening ??= open().catch((error: unknown) => {
-    opening = undefined;
-    throw error;
-  }));
-}
+export const getLogbook = onDemand(open);
 
 /** The language is set before anything is worded, a failure to open included. Words that will not load stop nothing. */
 async function open(): Promise<Logbook> {

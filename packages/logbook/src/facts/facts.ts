@@ -1,6 +1,5 @@
 import type { Context } from '../context.ts';
 import { whyUncounted } from '../overview/counting.ts';
-import type { Trip } from '../trips/trip.ts';
 import { fastestOnCourse, powerRecord } from './effort-finders.ts';
 import type { Analysis } from './effort-finders.ts';
 import {
@@ -34,12 +33,21 @@ const FINDERS = [
 
 export type Fact = NonNullable<Awaited<ReturnType<(typeof FINDERS)[number]>>>;
 
-/** Null for a trip that is out of the totals. */
-export async function bestFact(context: Context & Analysis, trip: Trip): Promise<Fact | null> {
-  if (trip.deletedAtMs !== null || whyUncounted(trip)) return null;
-  for (const find of FINDERS) {
-    const fact = await find(context, trip);
-    if (fact) return fact;
-  }
-  return null;
+export interface Facts {
+  /** The most remarkable thing about a ride. Null for a trip that is out of the totals. */
+  bestOf(tripId: string): Promise<Fact | null>;
+}
+
+export function createFacts(context: Context & Analysis): Facts {
+  return {
+    async bestOf(tripId) {
+      const trip = await context.trips.get(tripId);
+      if (trip.deletedAtMs !== null || whyUncounted(trip)) return null;
+      for (const find of FINDERS) {
+        const fact = await find(context, trip);
+        if (fact) return fact;
+      }
+      return null;
+    },
+  };
 }

@@ -5,6 +5,7 @@ import { createBroadcast } from '../broadcast.ts';
 import type { Context } from '../context.ts';
 import { SCRATCH_FOLDER } from '../files/ports.ts';
 import type { HttpPorts } from '../http/ports.ts';
+import { onDemand } from '../on-demand.ts';
 import { pacer } from '../pace.ts';
 import type { Job } from '../pace.ts';
 import { openAreas, storedCellsOf } from './areas.ts';
@@ -16,7 +17,6 @@ import type { Estimate } from './estimate.ts';
 import { filesOf, MAPS_FOLDER, TERRAIN_ZOOMS, terrainPath, tilePath } from './layout.ts';
 import type { TileFile } from './layout.ts';
 import type { MapPorts } from './ports.ts';
-import type { Source } from './source.ts';
 import { storeIn } from './store.ts';
 import { createUpkeep } from './upkeep.ts';
 import type { Upkeep } from './upkeep.ts';
@@ -62,7 +62,6 @@ export async function openMaps(context: Context, ports: MapPorts & HttpPorts): P
   const { announce, subscribe } = createBroadcast();
   let listed: MapArea[] | null = null;
   let covered: Coverage | null = null;
-  let source: Source | null = null;
 
   function onAreas(): void {
     listed = null;
@@ -74,10 +73,9 @@ export async function openMaps(context: Context, ports: MapPorts & HttpPorts): P
     onAreas();
   }
 
-  async function openSource(): Promise<Source> {
-    const { createSource } = await import('./source.ts');
-    return (source ??= createSource({ http: ports.http, clock: context.clock }, ports.mapSources));
-  }
+  const openSource = onDemand(async () =>
+    (await import('./source.ts')).createSource({ http: ports.http, clock: context.clock }, ports.mapSources),
+  );
 
   const areas = await openAreas(context.db, onAreas);
   const downloads = createDownloads(context, { ...ports, areas, store, openSource, onTurn: onFiles });

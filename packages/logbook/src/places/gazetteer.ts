@@ -8,6 +8,7 @@ import {
   wrapLon,
 } from '@bike/core/geo/distance';
 import type { SqlConnection } from '../db/connection.ts';
+import { onDemand } from '../on-demand.ts';
 import { anySpellingOf } from './any-spelling.ts';
 import { CITY_REACH_M, cityOf, LEAST_CITY_POPULATION, NEAR_M, placeAt } from './naming.ts';
 import type { Place, PlaceNamer } from './ports.ts';
@@ -40,14 +41,10 @@ type PlaceRow = [lat: number, lon: number, name: string, country: string, popula
 
 /** Opens the gazetteer on first use, and again after a failure to open it. Countries are named in the locale's language. */
 export function createGazetteer(open: () => Promise<SqlConnection>, locale = () => 'en'): PlaceNamer {
-  let opening: Promise<SqlConnection> | undefined;
+  const connection = onDemand(open);
 
   async function select(sql: string, params: (number | string)[]): Promise<Place[]> {
-    opening ??= open().catch((error: unknown) => {
-      opening = undefined;
-      throw error;
-    });
-    const rows = (await (await opening).query(sql, [locale().split('-')[0], ...params])) as PlaceRow[];
+    const rows = (await (await connection()).query(sql, [locale().split('-')[0], ...params])) as PlaceRow[];
     return rows.map(([lat, lon, name, country, population]) => ({
       lat: lat / UNITS_PER_DEGREE,
       lon: lon / UNITS_PER_DEGREE,

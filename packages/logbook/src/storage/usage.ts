@@ -15,7 +15,15 @@ export interface StorageUsage {
   readonly maps: number;
 }
 
-export async function measureStorage({ db, files, room }: Context, maps: Maps): Promise<StorageUsage> {
+export interface Storage {
+  usage(): Promise<StorageUsage>;
+}
+
+export const createStorage = (context: Context, maps: Maps): Storage => ({
+  usage: () => measure(context, maps),
+});
+
+async function measure({ db, files, room }: Context, maps: Maps): Promise<StorageUsage> {
   const [{ points, deletedPoints }] = await db.read
     .select({
       points: sql<number>`total(${trips.pointCount})`,

@@ -41,10 +41,10 @@ test('erasing everything gives the space back', async (t) => {
   const emptyBytes = await device.logbook.room.databaseBytes();
   const ids = await fill(device, 20, 5000);
   await device.logbook.trips.edit(ids[0], { attach: [await mediaItem(device, 'photo', 70_000)] });
-  const full = await device.logbook.storageUsage();
+  const full = await (await device.logbook.storage()).usage();
   assert.ok(full.trips > emptyBytes + 1_000_000 && full.media === 70_000 && full.deleted === 0);
   await device.logbook.trips.remove(ids);
-  const { deleted, ...kept } = await device.logbook.storageUsage();
+  const { deleted, ...kept } = await (await device.logbook.storage()).usage();
   assert.deepEqual([kept, deleted >= full.trips + 70_000], [{ trips: 0, media: 0, maps: 0 }, true]);
   await device.logbook.trips.erase(ids);
   assert.ok(bytesOnDisk(device) <= emptyBytes + 100_000, `${bytesOnDisk(device)} bytes`);

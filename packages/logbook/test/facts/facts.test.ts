@@ -13,7 +13,7 @@ test('each ride gets the most remarkable fact that is true of it', async (t) => 
   let day = -100;
   async function factOf(from, to, speedMps = 6, fields = {}) {
     const ride = rideBetween(from, to, { day: day++, speedMps });
-    return logbook.bestFact((await logbook.trips.add(tripDraft({ ride, ...fields }))).id);
+    return (await logbook.facts()).bestOf((await logbook.trips.add(tripDraft({ ride, ...fields }))).id);
   }
   assert.deepEqual(await factOf(HOME, WORK), { kind: 'first-ride' });
   assert.equal((await factOf(HOME, WORK, 6.5)).kind, 'week');

@@ -51,7 +51,7 @@ test('a segment ranks past and future rides, and reads only the tracks that come
     segments.map(({ name, rank, attempts }) => [name, rank, attempts]),
     [['Mill hill', 1, 3]],
   );
-  assert.deepEqual(await device.logbook.bestFact(later.id), {
+  assert.deepEqual(await (await device.logbook.facts()).bestOf(later.id), {
     kind: 'fastest-on-segment',
     name: 'Mill hill',
     attempts: 3,

@@ -12,7 +12,7 @@ export function BestFact({ tripId }: { tripId: string }): ReactElement | null {
   const { data: fact } = useLogbookQuery({
     key: ['best-fact', tripId],
     topics: ['trips'],
-    read: ({ bestFact }) => bestFact(tripId),
+    read: async ({ facts }) => (await facts()).bestOf(tripId),
   });
   if (!fact || isDismissed) return null;
   return (

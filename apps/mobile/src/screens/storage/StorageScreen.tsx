@@ -23,7 +23,7 @@ function Measured(): ReactElement {
   const query = useLogbookQuery({
     key: ['storage', useId()],
     topics: [],
-    read: (logbook) => logbook.storageUsage(),
+    read: async ({ storage }) => (await storage()).usage(),
   });
   return query.data ? <Usage usage={query.data} /> : <QueryFallback query={query} />;
 }
