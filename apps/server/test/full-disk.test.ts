@@ -9,6 +9,7 @@ import { paths } from '@bike/protocol/paths';
 import { postJson } from './support/client.ts';
 import { assertRefused, riderOf } from './support/deployment.ts';
 import { temporaryFolder } from './support/folders.ts';
+import { linksOf, stageOf } from './support/links.ts';
 import { SERVER_MAIN, startServerProcess } from './support/server-process.ts';
 import { startTestServer } from './support/test-server.ts';
 
@@ -36,6 +37,7 @@ test('within the reserve, uploads are refused and health says so, while a rider 
   const before = riderOf(await roomy.signIn('rider@example.com'), () => roomy.url);
   const [trip, photo] = [before.newTripKey(), before.newMediaKey()];
   for (const key of [trip, photo]) await before.put(key, Buffer.alloc(5000));
+  const link = await (await linksOf(before).create()).json();
   await roomy.close();
 
   const full = await startTestServer({ dataDir, env: { BIKE_RESERVE: '100000TB' } });
@@ -45,16 +47,19 @@ test('within the reserve, uploads are refused and health says so, while a rider 
   const rider = riderOf(await full.signIn('rider@example.com'), () => full.url);
   await assertRefused(rider.put(rider.newMediaKey(), 'x'), 'unavailable');
   await assertRefused(rider.put(trip, new Blob([Buffer.alloc(6000)]).stream()), 'unavailable');
+  await assertRefused(linksOf(rider).create(), 'unavailable');
+  await assertRefused(linksOf(rider).put(link.id, 'trip', stageOf()), 'unavailable');
   const replies = [
     await postJson(full.url + paths.refresh, { refreshToken: before.refreshToken }),
     await rider.put(trip, 'tombstone'),
     await rider.put(settingsKey(rider.userId), 'removed'),
     await rider.delete(photo),
+    await linksOf(rider).revoke(link.id),
     await rider.call('DELETE', paths.account),
   ];
   assert.deepEqual(
     replies.map(({ status }) => status),
-    [200, 200, 200, 204, 204],
+    [200, 200, 200, 204, 204, 204],
   );
   assert.deepEqual(await readdir(join(dataDir, 'objects')), []);
 });

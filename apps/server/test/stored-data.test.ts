@@ -12,6 +12,7 @@ import sample2 from './samples/v2.json' with { type: 'json' };
 import { postJson } from './support/client.ts';
 import { assertRefused, riderOf } from './support/deployment.ts';
 import { temporaryFolder } from './support/folders.ts';
+import { linksOf, stageOf } from './support/links.ts';
 import { startTestServer } from './support/test-server.ts';
 
 const now = () => Date.parse(sample.madeAt) + 24 * 3_600_000;
@@ -34,7 +35,7 @@ test('the data folder of release 1 opens with its account, session and objects',
   assert.equal((await server.signIn(sample.email)).userId, sample.userId);
 });
 
-test('the data folder of release 2 opens with its devices, keyring and half-converted objects', async (t) => {
+test('the data folder of release 2 opens with its devices, keyring, link and half-converted objects', async (t) => {
   const server = await startTestServer({ dataDir: await copyOfSample('v2'), now });
   t.after(() => server.close());
   const refreshed = await postJson(server.url + paths.refresh, { refreshToken: sample2.refreshToken });
@@ -49,6 +50,23 @@ test('the data folder of release 2 opens with its devices, keyring and half-conv
     text: await (await rider.get(info.key, headers)).text(),
   }));
   assert.deepEqual(await Promise.all(found), sample2.objects);
+  assert.match(
+    await (await fetch(`${server.url}${paths.shared}/${sample2.linkId}`)).text(),
+    /Lakes.*13\.0 km/,
+  );
+});
+
+test('an expired link is erased by the next housekeeping, and its room freed', async (t) => {
+  const dataDir = temporaryFolder();
+  const earlier = await startTestServer({ dataDir, now: () => now() - 2 * 86_400_000 });
+  const links = linksOf(riderOf(await earlier.signIn(sample.email), () => earlier.url));
+  const { id } = await (await links.create({ expiresInDays: 1 })).json();
+  assert.equal((await links.put(id, 'trip', stageOf())).status, 204);
+  await earlier.close();
+  const server = await startTestServer({ dataDir, now });
+  t.after(() => server.close());
+  assert.deepEqual(await readdir(join(dataDir, 'objects')), []);
+  assert.equal((await riderOf(await server.signIn(sample.email), () => server.url).usage()).usedBytes, 0);
 });
 
 test('over a lowered quota, objects can still be read, shrunk and deleted', async (t) => {

@@ -38,7 +38,7 @@ export const UNPACKER = `{
   });
 }`;
 
-/** Puts a real map in the place of the sketch, once it has loaded. */
+/** Puts a real map in the place of the sketch, once it has loaded. Without WebGL or tiles, the sketch stays. */
 export const MAP = `{
   const container = document.querySelector('.map');
   const { engine, worker, lines, light, dark, color, bounds, words } = container.dataset;
@@ -66,5 +66,5 @@ export const MAP = `{
     chart.addEventListener('scrub', ({ detail }) => pin.setLngLat(detail));
     chart.querySelector('input').dispatchEvent(new Event('input'));
     pin.addTo(map);
-  });
+  }).catch(() => container.remove());
 }`;

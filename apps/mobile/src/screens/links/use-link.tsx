@@ -73,7 +73,7 @@ export function useLink(
 
   const options = rider ? (
     <>
-      {link && (
+      {link && !send.isBusy && (
         <LinkSection link={link} footer={i18n.t('Sharing again makes this link show what you see here.')} />
       )}
       {(!link || link.isRevoked) && (
