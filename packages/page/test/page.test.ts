@@ -3,7 +3,9 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import { distanceToLegM } from '@bike/core/privacy/leg';
+import { jittered } from '@bike/core/testing/journeys';
 import { generateJpeg } from '@bike/core/testing/media-files';
+import { seededRandom } from '@bike/core/testing/random';
 import { BERLIN, generateRide } from '@bike/core/testing/rides';
 import { pointAt } from '@bike/core/track/track';
 import { openDevice, tripDraft } from '@bike/logbook/testing/device';
@@ -33,7 +35,8 @@ const textAt = async (url) => (await fetch(url)).text();
 
 test('the page of a five-hour ride is under 150 KB, and needs nothing else', async (t) => {
   const device = await openDevice(t);
-  const trip = await device.logbook.trips.add(tripDraft({ ride: { points: 5 * 3600, sensors: true } }));
+  const track = jittered(generateRide({ points: 5 * 3600, sensors: true }).track, 1, seededRandom(1));
+  const trip = await device.logbook.trips.add(tripDraft({ ride: { track, pauses: [] } }));
   const page = await pageOf(device, trip.id);
   t.diagnostic(`${Buffer.byteLength(page)} bytes`);
   assert.ok(Buffer.byteLength(page) < 150_000);

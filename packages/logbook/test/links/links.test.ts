@@ -74,6 +74,18 @@ for (const knowsOfIt of [true, false])
     assert.ok(!(await isOpen(link)));
   });
 
+test('what a repair cuts off leaves the links: a ride’s link ends, and a tour’s shows the repaired stage', async (t) => {
+  const { device, addStage, link } = await sharedTour(t);
+  const trip = await addStage(eastwards(0, 9000));
+  const ownLink = await shareLink(device, trip.id);
+  await device.logbook.repair.applyTo(trip.id, { type: 'cut', ranges: [{ start: 0, end: 150 }] });
+  await device.logbook.outbox.idle();
+  assert.deepEqual(
+    [await isOpen(ownLink), await passes(link, 2000), await passes(link, 6000)],
+    [false, false, true],
+  );
+});
+
 test('a device that never synced lists and revokes a lost phone’s link', async (t) => {
   const { cloud, link } = await sharedRide(t);
   const { logbook } = await cloud.device();
