@@ -9,6 +9,9 @@ const SCRIPT_FOLDERS = {
   sqlite: join(dirname(require.resolve('expo-sqlite/package.json')), 'web/wa-sqlite'),
 };
 
+/** A large database does not pass through the browser's driver whole. */
+const PART_BYTES = 16 * 2 ** 20;
+
 /**
  * Fills a logbook in Node with `fill(logbook, device)` and makes it the browser's own. Gives what `fill` returns.
  * The page is left blank: go to the screen under test afterwards.
@@ -40,7 +43,8 @@ export async function installLibrary(page, contents) {
   await page.route('**/seed/**', (route) => {
     const path = decodeURIComponent(new URL(route.request().url()).pathname.slice('/seed/'.length));
     const [folder, name] = path.split('/');
-    if (contents.get(path) instanceof URL) return route.continue({ url: contents.get(path).href });
+    const from = Number(route.request().headers().from);
+    if (from >= 0) return route.fulfill({ body: contents.get(path).subarray(from, from + PART_BYTES) });
     return folder in SCRIPT_FOLDERS
       ? route.fulfill({ path: join(SCRIPT_FOLDERS[folder], name) })
       : route.fulfill({ contentType: 'text/html', body: contents.get(path) ?? '' });

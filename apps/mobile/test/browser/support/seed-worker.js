@@ -5,19 +5,21 @@ import { SQLITE_OK, SQLITE_OPEN_CREATE, SQLITE_OPEN_MAIN_DB } from '../sqlite/VF
 const DATABASE = 'logbook.db';
 const FILE_ID = 1;
 
-const download = (path) => fetch(`/seed/${path}`);
+const download = (path, headers) => fetch(`/seed/${path}`, { headers });
 
 async function writeDatabase() {
-  const bytes = new Uint8Array(await (await download('database')).arrayBuffer());
   // An app that was open in this page holds the files a moment longer.
   let pool;
   while (!pool) pool = await AccessHandlePoolVFS.create('expo-sqlite').catch(unlessHeld);
   for (const name of [DATABASE, `${DATABASE}-wal`]) pool.jDelete(name);
   const results = [
     pool.jOpen(DATABASE, FILE_ID, SQLITE_OPEN_CREATE | SQLITE_OPEN_MAIN_DB, new DataView(new ArrayBuffer(4))),
-    pool.jWrite(FILE_ID, bytes, 0),
-    pool.jClose(FILE_ID),
   ];
+  for (let from = 0, bytes; bytes?.length !== 0; from += bytes.length) {
+    bytes = new Uint8Array(await (await download('database', { from })).arrayBuffer());
+    results.push(pool.jWrite(FILE_ID, bytes, from));
+  }
+  results.push(pool.jClose(FILE_ID));
   await pool.close();
   if (results.some((result) => result !== SQLITE_OK)) throw new Error(`SQLite results ${results}`);
 }
