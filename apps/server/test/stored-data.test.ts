@@ -80,6 +80,25 @@ test('over a lowered quota, objects can still be read, shrunk and deleted', asyn
   assert.equal((await rider.delete(key)).status, 204);
 });
 
+test('a migration that breaks off leaves release 1’s data as it was, and is made at the next start', async (t) => {
+  const dataDir = await copyOfSample();
+  const sqlite = new Sqlite(join(dataDir, 'server.db'));
+  t.after(() => sqlite.close());
+  // The last step of a migration is to note it.
+  sqlite.exec(
+    `create trigger full before insert on kysely_migration begin select raise(abort, 'disk is full'); end`,
+  );
+  const schema = () => sqlite.prepare('select sql from sqlite_schema').pluck().all();
+  const before = schema();
+  await assert.rejects(startTestServer({ dataDir }), /database cannot be opened/);
+  assert.deepEqual(schema(), before);
+  sqlite.exec('drop trigger full');
+  const server = await startTestServer({ dataDir, now });
+  t.after(() => server.close());
+  const rider = riderOf(await server.signIn(sample.email), () => server.url);
+  assert.equal(String(await rider.read(sample.objects[0].key)), sample.objects[0].text);
+});
+
 test('a damaged database stops the start and is kept', async () => {
   const dataDir = await copyOfSample();
   await writeFile(join(dataDir, 'server.db'), 'not a database');
