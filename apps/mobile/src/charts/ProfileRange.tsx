@@ -80,7 +80,7 @@ export function ProfileRange({ range, onChange, selects = 'kept' }: ProfileRange
 }
 
 const styles = StyleSheet.create({
-  veil: { position: 'absolute', top: 0, bottom: 0, opacity: 0.75 },
+  veil: { position: 'absolute', top: -2, bottom: -2, opacity: 0.75 },
   handle: {
     position: 'absolute',
     top: 0,

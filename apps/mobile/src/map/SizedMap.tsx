@@ -39,7 +39,15 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     top: FIT_MARGIN.top + (props.headroomPt ?? 0),
     ...(props.controls ? { right: CONTROLS_WIDTH } : {}),
   };
-  const camera = useMapCamera({ fit, follow, headingDeg: props.headingDeg, size, insets, margin });
+  const camera = useMapCamera({
+    fit,
+    follow,
+    subject: props.subject,
+    headingDeg: props.headingDeg,
+    size,
+    insets,
+    margin,
+  });
   // The engine opens afresh for another theme too, since Google on Android reads it only once.
   const basemap = useBasemap(
     `${provider.id} ${scheme}`,

@@ -103,6 +103,8 @@ export interface MapContent {
   /** Turns a map that follows, so that this direction is up. */
   readonly headingDeg?: number;
   readonly fit?: Bounds | null;
+  /** When this changes, a map that the rider has moved shows `fit` again. */
+  readonly subject?: unknown;
   /** The edges that something covers. */
   readonly insets?: Partial<Insets>;
   /** Room above what is fitted, for markers that stand taller than the usual pins. */

@@ -15,6 +15,7 @@ const GLIDE_MS = 400;
 
 interface Aim {
   readonly fit: Bounds | null;
+  readonly subject?: unknown;
   readonly follow: LatLon | null;
   readonly headingDeg?: number;
   readonly size: Size;
@@ -39,9 +40,14 @@ export interface MapCamera {
   readonly zoomIn: (camera: Camera) => void;
 }
 
-export function useMapCamera({ fit, follow, headingDeg, size, insets, margin }: Aim): MapCamera {
+export function useMapCamera({ fit, subject, follow, headingDeg, size, insets, margin }: Aim): MapCamera {
   const engine = useRef<EngineHandle>(null);
   const [isFree, setFree] = useState(false);
+  const [lastSubject, setLastSubject] = useState(subject);
+  if (subject !== lastSubject) {
+    setLastSubject(subject);
+    setFree(false);
+  }
   const [settled, setSettled] = useState<Camera | null>(null);
   const [followZoom, setFollowZoom] = useState(FOLLOW_ZOOM);
   const target = follow

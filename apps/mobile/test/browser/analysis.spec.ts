@@ -6,9 +6,11 @@ import { restoredElsewhere, test } from './support/cloud';
 import { expect } from './support/fixtures';
 import { seedLibrary } from './support/library';
 import { button } from './support/locators';
+import { mapPixels } from './support/map';
 import { expectAccessibleInBothThemes } from './support/themes';
 
 const land = (m) => 300 + 0.06 * Math.min(Math.max(m - 1000, 0), 2000);
+const LEGEND_PIXELS = 200;
 const row = (page, name) => page.getByRole('button', { name });
 const figure = (page, name) => page.getByRole('group', { name });
 
@@ -52,6 +54,7 @@ test('a drag zooms in on a stretch, which becomes a segment that outlasts a rest
     await expect(device.getByRole('heading', { name: 'Mill <b>hill</b>' })).toBeVisible();
     await expect(row(device, /1st · 36\.\d km\/h, 1:(39|40|41)$/)).toBeVisible();
     await expect(row(device, /3rd · 14\.4 km\/h/)).toBeVisible();
+    await expect(device.getByRole('img', { name: 'Elevation chart' })).toBeVisible();
   }
   await expectRanking(page);
   await expectAccessibleInBothThemes(page);
@@ -100,4 +103,38 @@ test('on a phone the map gives way as the page scrolls, and comes back @map', as
   await expect.poll(mapHeight).toBe(160);
   await page.mouse.wheel(0, -400);
   await expect.poll(mapHeight).toBe(288);
+});
+
+test('the map shows the whole stretch, also after it was moved, and colours nothing else @map', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+  const trip = await seedLibrary(page, ({ trips }) =>
+    trips.add(tripDraft({ ride: hillRide({ land, everyS: 2 }) })),
+  );
+  await page.goto(`/trips/${trip.id}`);
+  const [steep, level] = ['#B3172B', '#9AA39C'];
+  await button(page, 'Map options').click();
+  await page.getByRole('radio', { name: 'Gradient' }).click();
+  await button(page, 'Done').click();
+  const isColoured = async () =>
+    (await mapPixels(page, steep, level)).map(({ length }) => length > LEGEND_PIXELS);
+  await expect.poll(isColoured).toEqual([true, true]);
+  await page.mouse.move(900, 200);
+  await page.mouse.down();
+  await page.mouse.move(1300, 380, { steps: 4 });
+  await page.mouse.up();
+  await expect(button(page, 'Show the whole route')).toBeVisible();
+
+  const { x, y, width } = await page.getByRole('slider', { name: 'Elevation chart' }).boundingBox();
+  await page.mouse.move(x + width * 0.35, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.65, y + 40, { steps: 8 });
+  await page.mouse.up();
+  await expect(button(page, 'Show the whole route')).toBeHidden();
+  await expect.poll(isColoured).toEqual([true, false]);
+  const heightPx =
+    (await page.getByTestId('map').boundingBox()).height * (await page.evaluate(() => devicePixelRatio));
+  const foot = async () => Math.max(...(await mapPixels(page, steep))[0].map((pixel) => pixel.y)) / heightPx;
+  await expect.poll(foot).toBeCloseTo(0.87, 1);
 });

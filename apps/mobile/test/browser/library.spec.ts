@@ -58,7 +58,8 @@ test('a tour is made of trips, and is the same after a restart and a restore @ma
     await expect(device.getByTestId('stage')).toHaveText([/Along the Havel.*Day 1/, /Orchards.*Day 2/]);
     await expect(figure(device, 'Distance')).toHaveAccessibleName(/31\.5 km/);
     await expect(starting(device, 'Notes')).toContainText('Cherries everywhere');
-    await expect(starting(device, 'Photo')).toBeVisible();
+    await expect(starting(device, 'Photo')).toHaveCount(2);
+    await expect(starting(device, 'Photo.*on the map')).toBeVisible();
     await expect(starting(device, 'End of stage')).toHaveCount(2);
   }
   await expectTour(page);

@@ -131,7 +131,27 @@ test('years are compared at the same point, filtered, and lead to their days and
   await page.goto(`/trips/${early.id}`);
   await expect(page.getByText('Raised your Eddington number to 1')).toBeVisible();
   await row(page, /^\d new map squares?$/).click();
-  await expect(button(page, 'Hide map squares')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Map squares' })).toBeVisible();
+  await expect(page).toHaveURL(`/trips/${early.id}/squares`);
+  await expect(page.getByTestId('map').filter({ visible: true })).toBeVisible();
+});
+
+test('a bar of indoor rides leads to those alone, and a rider without sensors reads nothing of them', async ({
+  page,
+}) => {
+  const road = await seedLibrary(page, async ({ trips }) => {
+    await trips.add(rideOn('2026-04-06', { name: 'Rollers', isIndoor: true }));
+    return trips.add(rideOn('2026-04-05', { name: 'Spring' }));
+  });
+  const ofSensors = page.getByText(/fitness|power|heart|cadence|threshold|zone|effort|sensor/i);
+  await page.goto(`/trips/${road.id}`);
+  await expect(row(page, /new map squares?$/)).toBeAttached();
+  await expect(ofSensors).toHaveCount(0);
+  await page.goto('/overview?span=year&indoor=only');
+  await expect(row(page, /^1 riding day in April/)).toBeAttached();
+  await expect(ofSensors).toHaveCount(0);
+  await row(page, /^April 2026: /).click();
+  await expect(tripRows(page)).toHaveText([/Rollers/]);
 });
 
 test('years that lie off the chart have a button', async ({ page }) => {

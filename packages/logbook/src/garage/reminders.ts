@@ -9,6 +9,7 @@ import { tallyOf } from '../overview/counting.ts';
 import type { Trip } from '../trips/trip.ts';
 import type { Garage } from './garage.ts';
 import { openBikeShelf, openPartShelf } from './shelves.ts';
+import type { Part } from './shelves.ts';
 import type { Wear } from './wear.ts';
 
 const REMINDER_HOUR = 9;
@@ -35,14 +36,20 @@ export function watchServices(context: Context, garage: () => Promise<Garage>): 
   const enqueue = (work: () => Promise<void>): Promise<void> =>
     (queue = queue.then(work).catch(() => undefined));
 
-  async function announceWornBy({ bike, distanceM }: Trip): Promise<void> {
-    const worn = (await partsInUse()).filter(
-      ({ part, wornM }) =>
-        isSameLabel(part.bike, bike ?? '') &&
-        part.everyM !== null &&
-        wornM >= part.everyM &&
-        wornM - distanceM < part.everyM,
-    );
+  /** An import adds many rides at once, which may wear a part out only together. */
+  const newRides: Trip[] = [];
+
+  async function announceWorn(): Promise<void> {
+    const count = newRides.length;
+    if (count === 0) return;
+    const parts = await partsInUse();
+    // The wear may or may not hold a ride that came meanwhile, whose own turn then judges them all.
+    if (newRides.length > count) return;
+    const rides = newRides.splice(0);
+    const worn = parts.filter(({ part, wornM }) => {
+      const addedM = rides.reduce((sum, ride) => sum + (wears(ride, part) ? ride.distanceM : 0), 0);
+      return part.everyM !== null && wornM >= part.everyM && wornM - addedM < part.everyM;
+    });
     if (worn.length > 0) await cues.present({ kind: 'part-worn', parts: named(worn) });
   }
 
@@ -57,11 +64,15 @@ export function watchServices(context: Context, garage: () => Promise<Garage>): 
 
   trips.observe(async (tx, event) => {
     const { trip, origin } = event;
-    const isNewRide = event.type === 'added' && event.replaces.length === 0 && trip.source === 'recorded';
-    const isMoved = event.type === 'edited' && event.before.bike !== trip.bike;
+    const isNewRide = event.type === 'added' && event.replaces.length === 0;
+    // Renaming a bike moves all its rides, and wears nothing.
     const isRecent = clock.nowMs() - trip.endedAtMs < 24 * HOUR_MS;
-    if (origin === 'rider' && (isNewRide || isMoved) && isRecent && tallyOf(trip))
-      tx.afterCommit(() => void enqueue(() => announceWornBy(trip)));
+    const isMoved = event.type === 'edited' && event.before.bike !== trip.bike && isRecent;
+    if (origin === 'rider' && (isNewRide || isMoved) && tallyOf(trip))
+      tx.afterCommit(() => {
+        newRides.push(trip);
+        void enqueue(announceWorn);
+      });
   });
 
   let seen = [bikeShelf.list(), partShelf.list()];
@@ -72,6 +83,12 @@ export function watchServices(context: Context, garage: () => Promise<Garage>): 
   });
 
   return { hasParts, schedule: () => (hasParts() ? enqueue(schedule) : queue), idle: () => queue };
+}
+
+/** As `wearOf` has it. */
+function wears({ bike, localDate, startedAtMs }: Trip, part: Part): boolean {
+  const isSince = part.sinceMs === null ? localDate >= part.sinceDay : startedAtMs >= part.sinceMs;
+  return isSince && isSameLabel(part.bike, bike ?? '');
 }
 
 /** To the hour. No zone is more than 14 hours ahead of UTC. */

@@ -36,7 +36,9 @@ export interface Repeat {
 }
 
 type Needs = Pick<Context, 'db' | 'trips'>;
-type Newcomer = Pick<TripDraft, 'kind' | 'ride' | 'isIndoor' | 'identity'>;
+type Newcomer = Pick<TripDraft, 'kind' | 'ride' | 'isIndoor' | 'identity' | 'source'>;
+
+const isEntered = ({ source }: Pick<Trip, 'source'>): boolean => source === 'manual';
 
 /**
  * A ride repeats the forms of its own identity, and rides at the same places at the same times. A route repeats any
@@ -77,14 +79,14 @@ export async function countedTwinsOf(context: Needs, trip: Trip): Promise<Trip[]
   const pace = pacer();
   const ride = await context.trips.ride(trip.id, pace);
   const times = { min: trip.startedAtMs, max: trip.endedAtMs };
-  const repeat = await repeatedRides(context, { ride, isIndoor: trip.isIndoor }, times, pace);
+  const repeat = await repeatedRides(context, { ...trip, ride }, times, pace);
   return repeat?.trips.filter((other) => other.id !== trip.id && !whyUncounted(other)) ?? [];
 }
 
 /** The live rides that another device recorded along with this one, for all of it or for a part. */
 async function repeatedRides(
   context: Needs,
-  { ride, isIndoor }: Pick<Newcomer, 'ride' | 'isIndoor'>,
+  { ride, isIndoor, source }: Pick<Newcomer, 'ride' | 'isIndoor' | 'source'>,
   { min: startMs, max: endMs }: { min: number; max: number },
   pace?: Pace,
 ): Promise<Repeat | null> {
@@ -94,8 +96,8 @@ async function repeatedRides(
     const [fromMs, toMs] = [Math.max(startMs, trip.startedAtMs), Math.min(endMs, trip.endedAtMs)];
     const ours = during(ride.track, fromMs, toMs);
     if (toMs - fromMs < HANDOVER.mostMs && spanM(ours) < HANDOVER.mostM) continue;
-    // A game and a bike computer record one trainer ride at different places.
-    if (isIndoor && trip.isIndoor) {
+    // A game and a bike computer record one trainer ride at different places, and an entry by hand has none.
+    if ((isIndoor && trip.isIndoor) || isEntered({ source }) || isEntered(trip)) {
       alike.push(trip);
       continue;
     }
@@ -107,8 +109,9 @@ async function repeatedRides(
     await pace?.();
   }
   if (alike.length === 0) return null;
-  // An identity also holds the time that a repair has cut away.
+  // An identity also holds the time that a repair has cut away. An entry by hand never stands for a recording.
   const covered = alike
+    .filter((trip) => isEntered({ source }) || !isEntered(trip))
     .flatMap((trip) => identityOf(trip).stretches)
     .map((each) => ({ ...each, outing: '' }));
   const newMs = without([{ outing: '', from: startMs, to: endMs }], covered).reduce(

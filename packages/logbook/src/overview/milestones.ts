@@ -9,14 +9,16 @@ import type { Trip } from '../trips/trip.ts';
 import { tallyOf } from './counting.ts';
 import { readDays } from './days.ts';
 import { inTotals } from './filter.ts';
-import { countNewSquares, readFirstVisits } from './squares.ts';
+import { readFirstVisits, readNewSquares, readSquaresBefore } from './squares.ts';
+
+/** Visited before a period or a ride, and first visited in it. */
+export type Squares = Readonly<Record<'earlier' | 'added', readonly number[]>>;
 
 /** Of all road rides up to the end of a period. */
 export interface Milestones {
   readonly eddington: Eddington;
   readonly eddingtonBefore: number;
-  /** Visited before the period, and first visited in it. */
-  readonly squares: { readonly earlier: readonly number[]; readonly added: readonly number[] };
+  readonly squares: Squares;
 }
 
 /** What a ride added to those before it. */
@@ -45,6 +47,10 @@ export async function readMilestones(
   };
 }
 
+export async function readRideSquares(reader: Reader, trip: Trip): Promise<Squares> {
+  return { earlier: await readSquaresBefore(reader, trip), added: await readNewSquares(reader, trip) };
+}
+
 export async function readGains(reader: Reader, trip: Trip, unitM: number): Promise<RideGains> {
   if (tallyOf(trip) !== 'road') return { newSquares: 0, eddington: null };
   const isEarlier = or(
@@ -56,5 +62,8 @@ export async function readGains(reader: Reader, trip: Trip, unitM: number): Prom
   const [before, after] = [sameDayM, sameDayM + trip.distanceM].map(
     (dayM) => eddingtonOf([...distancesOf(days), dayM], unitM).number,
   );
-  return { newSquares: await countNewSquares(reader, trip), eddington: after > before ? after : null };
+  return {
+    newSquares: (await readNewSquares(reader, trip)).length,
+    eddington: after > before ? after : null,
+  };
 }

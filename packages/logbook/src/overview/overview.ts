@@ -19,7 +19,7 @@ import { readDays } from './days.ts';
 import { inTotals, isFiltered } from './filter.ts';
 import type { RideFilter } from './filter.ts';
 import { readHeat, readTraces } from './heat.ts';
-import type { Milestones, RideGains } from './milestones.ts';
+import type { Milestones, RideGains, Squares } from './milestones.ts';
 import { reportPeriod } from './period-report.ts';
 import type { PeriodReport } from './period-report.ts';
 import { combined, readMonths } from './summaries.ts';
@@ -57,6 +57,7 @@ export interface Overview {
   /** The Eddington number is in the rider's unit of distance, here and in `gains`. */
   milestones(period: DayRange): Promise<Milestones>;
   gains(trip: Trip): Promise<RideGains>;
+  squaresOf(trip: Trip): Promise<Squares>;
   /** By YYYY-MM. */
   monthlyDistancesM(): Promise<Record<string, number>>;
 }
@@ -108,6 +109,7 @@ export function createOverview({ db, trips, settings, clock }: Context): Overvie
     busiestArea: async (period) => (await import('./busiest.ts')).readBusiestArea(db.read, period),
     milestones: async (period) => (await loadMilestones()).readMilestones(db.read, period, unitM()),
     gains: async (trip) => (await loadMilestones()).readGains(db.read, trip, unitM()),
+    squaresOf: async (trip) => (await loadMilestones()).readRideSquares(db.read, trip),
     async monthlyDistancesM() {
       const months = await readMonths(db.read);
       return Object.fromEntries(months.map(({ day, summary }) => [monthOf(day), summary.distanceM]));

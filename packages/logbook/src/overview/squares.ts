@@ -1,5 +1,6 @@
 import type { Day } from '@bike/core/calendar/days';
 import { eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../db/database.ts';
 import type { Trip } from '../trips/trip.ts';
 import { rideSquares, squareVisits } from './schema.ts';
@@ -31,26 +32,33 @@ export async function changeVisits(
 }
 
 /** It leaps from square to square in the index, so a thousand visits to one cost no more than one. */
-export async function readFirstVisits(reader: Reader): Promise<[square: number, day: Day][]> {
-  const [[visits]] = await reader.values<[string]>(sql`
+const withVisited = sql`
     with recursive visited(id) as (
       select min(square) from ${squareVisits}
       union all
       select (select min(square) from ${squareVisits} where square > id) from visited where id is not null
-    )
+    )`;
+
+const visitedBefore = (square: SQL, { localDate, startedAtMs }: Visitor): SQL => sql`exists (
+  select 1 from ${squareVisits} where square = ${square} and (day, started_at_ms) < (${localDate}, ${startedAtMs})
+)`;
+
+export async function readFirstVisits(reader: Reader): Promise<[square: number, day: Day][]> {
+  const [[visits]] = await reader.values<[string]>(sql`${withVisited}
     select json_group_array(json_array(id, (select min(day) from ${squareVisits} where square = id)))
     from visited where id is not null`);
   return JSON.parse(visits) as [number, Day][];
 }
 
-/** How many of its squares no earlier ride has visited. */
-export async function countNewSquares(
-  reader: Reader,
-  { id, localDate, startedAtMs }: Visitor,
-): Promise<number> {
-  const [[count]] = await reader.values<[number]>(sql`
-    select count(*) from ${rideSquares}, json_each(squares) where trip_id = ${id} and not exists (
-      select 1 from ${squareVisits} where square = value and (day, started_at_ms) < (${localDate}, ${startedAtMs})
-    )`);
-  return count;
+export async function readSquaresBefore(reader: Reader, ride: Visitor): Promise<number[]> {
+  const query = sql`${withVisited} select id from visited where ${visitedBefore(sql`id`, ride)}`;
+  return (await reader.values<[number]>(query)).flat();
+}
+
+/** Those of its squares that no earlier ride has visited. */
+export async function readNewSquares(reader: Reader, ride: Visitor): Promise<number[]> {
+  const query = sql`
+    select value from ${rideSquares}, json_each(squares)
+    where trip_id = ${ride.id} and not ${visitedBefore(sql`value`, ride)}`;
+  return (await reader.values<[number]>(query)).flat();
 }

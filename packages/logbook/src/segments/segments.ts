@@ -31,8 +31,10 @@ export interface RankedEffort extends Effort, Standing {
 }
 
 export interface RideEfforts {
+  /** Without those that the rider has made segments of. */
   readonly climbs: readonly (Climb & { readonly effort: RankedEffort | null })[];
-  readonly segments: readonly (RankedEffort & Pick<Segment, 'name' | 'lengthM'>)[];
+  readonly segments: readonly (RankedEffort &
+    Pick<Segment, 'name' | 'lengthM'> & { readonly climb: Climb | null })[];
 }
 
 export interface CourseReport extends Omit<Segment, 'name'>, Standing {
@@ -65,6 +67,11 @@ export interface Segments {
 
 /** So few are timed while the screen waits, which gives a ride that was just saved its rank. */
 const RIDES_AT_ONCE = 5;
+/** Of a stretch's length: how far its ends may lie from another's, in all. */
+const SAME_ENDS = 0.05;
+
+const isSameStretch = (a: DistanceRange, b: DistanceRange): boolean =>
+  Math.abs(a.fromM - b.fromM) + Math.abs(a.toM - b.toM) <= SAME_ENDS * (a.toM - a.fromM);
 
 export function createSegments(context: Context): Segments {
   const { db, trips, derived, newId, closing } = context;
@@ -168,18 +175,18 @@ export function createSegments(context: Context): Segments {
         }),
       );
       catchUp(behind);
-      return {
-        climbs: ride.climbs.map((climb, i) => {
-          const middleM = climb.fromM + climb.lengthM / 2;
-          const isIt = ({ courseId, fromM, toM }: RankedEffort): boolean =>
-            courseId === ride.climbCourseIds?.[i] && fromM < middleM && middleM < toM;
-          return { ...climb, effort: ranked.find(isIt) ?? null };
-        }),
-        segments: ranked.flatMap((effort) => {
-          const segment = shelf.find(effort.courseId);
-          return segment ? [{ ...effort, name: segment.name, lengthM: segment.lengthM }] : [];
-        }),
-      };
+      const climbs = ride.climbs.map((climb, i) => {
+        const middleM = climb.fromM + climb.lengthM / 2;
+        const isIt = ({ courseId, fromM, toM }: RankedEffort): boolean =>
+          courseId === ride.climbCourseIds?.[i] && fromM < middleM && middleM < toM;
+        return { ...climb, effort: ranked.find(isIt) ?? null };
+      });
+      const segments = ranked.flatMap((effort) => {
+        const segment = shelf.find(effort.courseId);
+        const climb = climbs.find((each) => each.effort && isSameStretch(each.effort, effort)) ?? null;
+        return segment ? [{ ...effort, name: segment.name, lengthM: segment.lengthM, climb }] : [];
+      });
+      return { segments, climbs: climbs.filter((climb) => !segments.some((each) => each.climb === climb)) };
     },
     async report(id) {
       const course = await courseOf(id);

@@ -11,6 +11,7 @@ import { efforts } from './schema.ts';
 export interface Attempt extends Pick<Trip, 'startedAtMs' | 'timeZone'> {
   readonly tripId: string;
   readonly fromM: number;
+  readonly toM: number;
   readonly timeS: number;
 }
 
@@ -47,9 +48,9 @@ export function attemptsOn(
   order: 'fastest' | 'latest',
   limit: number,
 ): Promise<Attempt[]> {
-  const { tripId, fromM, timeS } = efforts;
+  const { tripId, fromM, toM, timeS } = efforts;
   return db
-    .select({ tripId, fromM, timeS, startedAtMs: trips.startedAtMs, timeZone: trips.timeZone })
+    .select({ tripId, fromM, toM, timeS, startedAtMs: trips.startedAtMs, timeZone: trips.timeZone })
     .from(efforts)
     .crossJoin(trips)
     .where(isRankedOn(courseId))

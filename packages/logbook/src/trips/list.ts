@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '@bike/core/calendar/days';
-import { and, asc, desc, gte, lte, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lte, not, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Reader } from '../db/database.ts';
 import { trips } from './schema.ts';
@@ -36,6 +36,7 @@ export interface TripFilter {
   readonly days?: DayRange;
   readonly bike?: string;
   readonly tag?: string;
+  readonly isIndoorOnly?: boolean;
 }
 
 export interface TripQuery extends TripFilter {
@@ -82,6 +83,7 @@ export async function conditionOf(
     kind && (kind === 'route' ? isRoute : not(isRoute)),
     bike === undefined ? undefined : await isOnBike(reader, bike),
     tag === undefined ? undefined : await hasTag(reader, tag),
+    filter.isIndoorOnly ? eq(isIndoor, true) : undefined,
     within(localDate, filter.dates),
     // The plus keeps SQLite from the index of distances, with which it would read and sort every match.
     within(sql`+${distanceM}`, filter.distanceM),

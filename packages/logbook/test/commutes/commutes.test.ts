@@ -101,6 +101,7 @@ test('a name typed on another device wins over a later filing, and both keep the
   for (const { logbook } of [a, b]) {
     assert.deepEqual(await labelsOf(logbook, trip), ['First snow', 'Commute', 'Winter']);
     assert.equal(logbook.commutes.places().length, 2);
+    assert.deepEqual(await logbook.trips.deletedIds(), []);
   }
 });
 

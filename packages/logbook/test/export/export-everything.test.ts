@@ -17,6 +17,7 @@ import {
   offerContent,
   tripsOf,
 } from '../support/archives.ts';
+import { HOME, nameHomeAndWork, rideBetween, WORK } from '../support/between.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { STRAVA_OUTCOME, stravaEntries, trackOfDay, zipOf } from '../support/strava-archive.ts';
 
@@ -39,6 +40,55 @@ test('export everything, wipe, import gives an equal library, and importing agai
   assert.equal((await importAll(wiped.logbook, [offer(exported.file)])).skipped, 5);
   assert.deepEqual(await libraryOf(wiped), await libraryOf(source));
   assert.equal(wiped.ports.healthStore.samples.size, 0);
+});
+
+test('goals, segments, tours, places, bikes and thresholds return with their rides, once', async (t) => {
+  const [{ logbook: source }, { logbook: wiped }] = [await openDevice(t), await openDevice(t)];
+  const { id } = await source.trips.add(
+    tripDraft({ name: 'Morning Ride', bike: 'Road', ride: rideBetween(HOME, WORK) }),
+  );
+  await nameHomeAndWork(source);
+  await (await source.goals()).set({ span: 'year', measure: 'distanceM', target: 5e6, countsIndoor: false });
+  await (await source.segments()).mark(id, { fromM: 500, toM: 1500 }, 'Canal');
+  const [tours, garage] = [await source.tours(), await source.garage()];
+  const tourId = await tours.create('Havelland');
+  await tours.add(tourId, [id]);
+  await tours.editNotes(tourId)('Cherries');
+  await garage.describe('Road', { startingM: 1e6 });
+  await garage.savePart({
+    bike: 'Road',
+    name: 'Chain',
+    sinceDay: '2020-01-01',
+    extraM: 0,
+    everyM: 3e6,
+    everyMonths: 6,
+  });
+  const heart = { maxHeartRateBpm: 190, restingHeartRateBpm: 55, isWoman: false };
+  await (await source.training()).thresholds.put([{ id: '2020-01-01', thresholdPowerW: 230, ...heart }]);
+
+  async function madeIn(logbook) {
+    const segments = await logbook.segments();
+    await segments.list();
+    await segments.idle();
+    return [
+      await (await logbook.goals()).progress(await logbook.overview.period('year')),
+      await segments.list(),
+      await (await logbook.tours()).list(),
+      logbook.commutes.places().filter(({ rideName }) => rideName === 'To work'),
+      await (await logbook.garage()).bikes(),
+      await (await logbook.garage()).partsInUse(),
+      (await logbook.training()).thresholds.list(),
+      (await logbook.trips.list({ tag: 'Commute', limit: 9 })).items,
+    ];
+  }
+  const { file } = await source.exports.exportEverything();
+  for (let times = 0; times < 2; times++) await importAll(wiped, [offer(file)]);
+  const made = await madeIn(wiped);
+  assert.deepEqual(made, await madeIn(source));
+  assert.deepEqual(
+    made.map(({ length }) => length),
+    Array(8).fill(1),
+  );
 });
 
 test('the archive holds a GPX file for each trip, each original once, and a versioned manifest', async (t) => {

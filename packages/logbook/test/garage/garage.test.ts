@@ -79,6 +79,20 @@ test('the ride that wears a part out says so, once', async (t) => {
   assert.deepEqual(await alertsAfter(logbook.trips.add(rideOf('Road', 1))), []);
 });
 
+test('imported rides that wear a part out say so, and those from before it was fitted do not', async (t) => {
+  const { logbook, ports } = await openDevice(t);
+  const { distanceM } = await logbook.trips.add(rideOf('Road', 9));
+  await (await logbook.garage()).savePart(part('Road', 'Chain', { everyM: 2.5 * distanceM }));
+  async function alertsAfterImporting(...daysAgo) {
+    const drafts = daysAgo.map((days) => rideOf('Road', 24 * days, { source: 'imported' }));
+    await Promise.all(drafts.map((draft) => logbook.trips.add(draft)));
+    await logbook.reminders.idle();
+    return ports.presenter.presented.splice(0).length;
+  }
+  assert.equal(await alertsAfterImporting(3, 4), 1);
+  assert.equal(await alertsAfterImporting(40), 0);
+});
+
 test('a date is announced at nine that morning, and a retired bike neither reminds nor gets new rides', async (t) => {
   const device = await openDevice(t);
   const { scheduled } = device.ports.presenter;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@bike/core/time/durations';
 import * as fc from 'fast-check';
+import { contentOf, importAll, offerContent } from '../support/archives.ts';
 import { TEST_NOW_MS } from '../support/clock.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { liveTrips, openCloud, settle } from '../support/riders.ts';
@@ -111,4 +112,21 @@ test('it reaches another device, where it is corrected and merged like any trip'
     ],
     ['manual', false, 14_400, 87_000, 760],
   );
+});
+
+test('a file of a ride that was entered by hand is noticed, kept, and counted once', async (t) => {
+  const [{ logbook }, { logbook: computer }] = [await openDevice(t), await openDevice(t)];
+  const entered = await (await logbook.manualRides()).enter(ENTRY);
+  const recorded = await computer.trips.add(tripDraft({ ride: { startMs: ENTRY.startedAtMs + 600_000 } }));
+  const gpx = await contentOf((await computer.exports.exportTrip(recorded.id, 'gpx')).file);
+  for (let times = 0; times < 2; times++) await importAll(logbook, [offerContent('ride.gpx', gpx)]);
+  const { items } = await logbook.trips.list({ limit: 9 });
+  assert.deepEqual(
+    items.map(({ source, inTotals }) => [source, inTotals]),
+    [
+      ['imported', false],
+      ['manual', true],
+    ],
+  );
+  assert.equal((await logbook.overview.period('all')).summary.distanceM, entered.distanceM);
 });

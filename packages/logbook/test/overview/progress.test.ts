@@ -81,6 +81,18 @@ test('a square belongs to the earliest ride that counts, in whatever order the r
   assert.deepEqual(await june(), [0, 0]);
 });
 
+test('a ride’s own squares leave out what the other rides of its day added', async (t) => {
+  const { trips, overview } = (await openDevice(t)).logbook;
+  const first = await trips.add(rideOn('2026-06-16', {}, { points: 1500 }));
+  const second = await trips.add(
+    rideOn('2026-06-16', {}, { start: MALLORCA, startMs: first.endedAtMs + 1000 }),
+  );
+  await trips.add(rideOn('2026-06-17', {}, { start: { lat: 48, lon: 11 } }));
+  const [ofFirst, ofSecond] = [await overview.squaresOf(first), await overview.squaresOf(second)];
+  assert.equal(ofSecond.added.length, (await overview.gains(second)).newSquares);
+  assert.deepEqual([ofFirst.earlier, ofSecond.earlier], [[], ofFirst.added]);
+});
+
 test('the Eddington number adds up a day’s rides in the rider’s unit, and names the ride that raised it', async (t) => {
   const { trips, overview, settings } = (await openDevice(t)).logbook;
   await settings.update({ units: 'metric' });

@@ -130,3 +130,21 @@ test('a new phone gets the segments and their rankings, and a removal reaches it
   await settle(b);
   assert.equal(await (await b.logbook.segments()).report(id), null);
 });
+
+test('a climb that was saved as a segment shows once, and again as a climb when the segment goes', async (t) => {
+  const device = await openDevice(t);
+  const { id } = await ride(device, 0, { land, jitterM: 3 });
+  const later = await ride(device, 1, { land, jitterM: 3, heightNoiseM: 1 });
+  const segments = await device.logbook.segments();
+  async function shownOn(tripId) {
+    const found = await settled(device, () => segments.ofTrip(tripId));
+    return [found.climbs.length, ...found.segments.map(({ name, climb }) => [name, climb !== null])];
+  }
+  const { climbs } = await settled(device, () => segments.ofTrip(id));
+  const segmentId = await segments.rename(climbs[0].effort.courseId, 'Mill hill');
+  await segments.mark(id, { fromM: 2000, toM: 3000 }, 'Upper half');
+  for (const tripId of [id, later.id])
+    assert.deepEqual(await shownOn(tripId), [0, ['Mill hill', true], ['Upper half', false]]);
+  await segments.remove(segmentId);
+  assert.deepEqual(await shownOn(id), [1, ['Upper half', false]]);
+});

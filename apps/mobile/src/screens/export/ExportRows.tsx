@@ -34,7 +34,7 @@ export function ExportRows({ trip }: { trip: Trip }): ReactElement {
         subtitle={
           trip.kind === 'route'
             ? i18n.t('A course for a bike computer')
-            : i18n.t('With laps and sensors, for Garmin Connect')
+            : i18n.t('The most complete, for Garmin Connect')
         }
       />
       {trip.hasPlaces && (

@@ -37,7 +37,7 @@ export function MediaStrip({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-interface Shot {
+export interface Shot {
   readonly item: MediaItem;
   readonly trip: Pick<Trip, 'id' | 'timeZone'>;
 }

@@ -1,11 +1,10 @@
-import { sidesOf } from '@bike/core/heatmap/squares';
 import { MOST_TRACES, usesHeatGrid } from '@bike/logbook/overview/overview';
 import { i18n } from '@bike/messages/i18n';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapLegend } from '../../map/MapLegend';
 import { MapView } from '../../map/MapView';
-import type { Camera, MapContent, MapLine, Size } from '../../map/model';
+import type { Camera, MapContent, Size } from '../../map/model';
 import { boundsInView, cameraFitting } from '../../map/projection';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { QueryFallback } from '../../ui/QueryFallback';
@@ -17,6 +16,7 @@ import { HeatLegend } from './HeatLegend';
 import { periodLabel } from './labels';
 import { useMilestones } from './use-milestones';
 import type { PeriodPage } from './use-period';
+import { useSquareLines } from './use-square-lines';
 
 /** Reads past the edges, so that a short pan shows no blank margin. */
 const READ_AHEAD = 1.5;
@@ -47,7 +47,8 @@ export function HeatmapView({ period, showsSquares = false, ...map }: HeatmapVie
   // The last view's lines may stay while the map moves, but not another period's.
   const heatmap = query.data?.subject === subject ? query.data.heatmap : null;
   const heat = useMemo(() => (heatmap ? heatLinesOf(heatmap, theme, zoom) : []), [heatmap, theme, zoom]);
-  const squares = useSquareLines(period, showsSquares);
+  const { data: milestones } = useMilestones(period, showsSquares);
+  const squares = useSquareLines(showsSquares ? milestones?.squares : undefined);
   const lines = useMemo(() => [...squares, ...heat], [squares, heat]);
   const hasMore = heatmap && 'traces' in heatmap && heatmap.hasMore;
 
@@ -68,22 +69,6 @@ export function HeatmapView({ period, showsSquares = false, ...map }: HeatmapVie
         onCameraSettled={setSettled}
       />
     </View>
-  );
-}
-
-/** Those that the period added stand out. */
-function useSquareLines(period: PeriodPage, isShown: boolean): MapLine[] {
-  const { muted, graphic } = useTheme().colors;
-  const squares = useMilestones(period, isShown).data?.squares;
-  return useMemo(
-    () =>
-      squares && isShown
-        ? [
-            { id: 'squares', paths: sidesOf(squares.earlier), color: muted, width: 1, casing: false },
-            { id: 'new-squares', paths: sidesOf(squares.added), color: graphic, width: 1.5, casing: false },
-          ]
-        : [],
-    [squares, isShown, muted, graphic],
   );
 }
 

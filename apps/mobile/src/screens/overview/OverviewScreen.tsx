@@ -92,7 +92,7 @@ function PeriodSections({ period }: { period: PeriodPage }): ReactElement {
   const { span, summary, filter } = period;
   const hasRides = summary.trips > 0;
   const showTrips = ({ from, to }: Pick<PeriodReport, 'from' | 'to'>): void =>
-    navigation.navigate('Trips', { from, to, bike: filter.bike, tag: filter.tag });
+    navigation.navigate('Trips', { from, to, ...filter });
   const goals = !isFiltered(filter) && <Goals period={period} />;
   const hasGoals = period.goals.length > 0;
 

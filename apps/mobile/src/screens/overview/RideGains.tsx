@@ -27,9 +27,7 @@ export function RideGains({ trip }: { trip: Trip }): ReactElement | null {
             count: data.newSquares,
           })}
           chevron
-          onPress={() =>
-            navigation.navigate('Heatmap', { span: 'week', day: trip.localDate, squares: 'shown' })
-          }
+          onPress={() => navigation.navigate('RideSquares', { tripId: trip.id })}
         />
       )}
       {data.eddington !== null && (

@@ -39,7 +39,11 @@ export function RideSegments({ tripId }: { tripId: string }): ReactElement | nul
         rows={data.segments.map((effort) => ({
           icon: Flag,
           title: effort.name,
-          subtitle: joined([format.distance(effort.lengthM), wordStanding(effort, format)]),
+          subtitle: joined([
+            effort.climb ? wordSlope(effort.climb, format) : format.distance(effort.lengthM),
+            effort.climb && wordCategory(effort.climb),
+            wordStanding(effort, format),
+          ]),
           ...timed(effort),
         }))}
       />

@@ -27,6 +27,7 @@ import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
 import { Attempts } from './Attempts';
+import { CourseProfile } from './CourseProfile';
 import { SEGMENT_TOPICS } from './topics';
 import { useNameSegment } from './use-name-segment';
 import { wordCategory, wordSlope, wordTrend } from './wording';
@@ -90,6 +91,7 @@ function Segment({ report, tripId }: { report: CourseReport; tripId?: string }):
             />
           )}
         </FigureGrid>
+        <CourseProfile courseId={report.id} />
       </Section>
       <Attempts report={report} tripId={tripId} />
       <Actions report={report} />

@@ -11,11 +11,14 @@ import { useFollowedLineStyle, useLineStyle } from '../../map/use-line-style';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Text } from '../../ui/Text';
 import { radius, useTheme } from '../../ui/theme';
+import { MEDIA_PIN_HEADROOM_PT, useMediaMarkers } from '../media/use-media-markers';
+import { useTourShots } from './use-tour';
 
 export const isMapped = ({ hasPlaces, isIndoor }: Tour['rides'][number]): boolean => hasPlaces && !isIndoor;
 
-/** What was ridden over what was planned, with each stage's number where it ends. */
-export function TourMap({ tour: { name, rides, routes } }: { tour: Tour }): ReactElement {
+/** What was ridden over what was planned, with the photos, and each stage's number where it ends. */
+export function TourMap({ tour }: { tour: Tour }): ReactElement {
+  const { name, rides, routes } = tour;
   const navigation = useNavigation();
   const [ridden, planned] = [useLineStyle(), useFollowedLineStyle()];
   const [rideIds, routeIds] = [rides, routes].map((stages) => stages.filter(isMapped).map(({ id }) => id));
@@ -51,7 +54,16 @@ export function TourMap({ tour: { name, rides, routes } }: { tour: Tour }): Reac
       },
     ];
   });
-  return <MapView label={i18n.t('Map of {name}', { name })} lines={lines} markers={markers} />;
+  const shots = useTourShots(tour.id);
+  const photos = useMediaMarkers(useMemo(() => shots?.filter(({ trip }) => isMapped(trip)), [shots]));
+  return (
+    <MapView
+      label={i18n.t('Map of {name}', { name })}
+      lines={lines}
+      markers={[photos, ...markers]}
+      headroomPt={shots?.length ? MEDIA_PIN_HEADROOM_PT : 0}
+    />
+  );
 }
 
 export function StageNumber({ number }: { number: number }): ReactElement {

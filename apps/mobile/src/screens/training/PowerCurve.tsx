@@ -42,7 +42,7 @@ export function PowerCurve({ title, label, bests, records }: PowerCurveProps): R
   function noteOf(durationS: number): string | undefined {
     const record = recordW.get(durationS);
     if (record === undefined) return undefined;
-    return record === ownW.get(durationS)
+    return Math.round(record) === Math.round(ownW.get(durationS) ?? NaN)
       ? i18n.t('Best ever')
       : i18n.t('Best {power}', { power: SERIES.powerW.write(record, format) });
   }

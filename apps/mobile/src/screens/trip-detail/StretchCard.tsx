@@ -28,7 +28,7 @@ interface StretchCardProps {
 }
 
 const SHORTEST_M = 20;
-const COLUMN_PT = 130;
+const COLUMN_PT = 115;
 
 /** Where a stretch lies in the ride, with handles to move its ends, and its figures. */
 export function StretchCard({ trip, profile, zoom, stretch, onZoom }: StretchCardProps): ReactElement {

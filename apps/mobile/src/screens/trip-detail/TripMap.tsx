@@ -21,7 +21,7 @@ import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { PassingPhoto } from '../media/PassingPhoto';
 import { useTripMedia } from '../media/queries';
-import { useMediaMarkers } from '../media/use-media-markers';
+import { MEDIA_PIN_HEADROOM_PT, useMediaMarkers } from '../media/use-media-markers';
 import { Legend } from './Legend';
 import { MapOptions } from './MapOptions';
 import type { Colouring } from './MapOptions';
@@ -41,7 +41,6 @@ interface TripMapProps {
 
 /** The full track is read only once the digest's line would be off by this much on screen. */
 const VISIBLE_ERROR_PT = 1.5;
-const MEDIA_PIN_HEADROOM_PT = 40;
 
 export function TripMap({ trip, digest, playhead, zoom, controls }: TripMapProps): ReactElement {
   const format = useFormat();
@@ -53,20 +52,20 @@ export function TripMap({ trip, digest, playhead, zoom, controls }: TripMapProps
     () => (colouring === 'plain' ? null : shadingOf(digest.profile, colouring)),
     [digest, colouring],
   );
-  const stretch = useMemo(() => zoom && lineBetween(line, zoom.fromM, zoom.toM), [line, zoom]);
-  const lines = useRouteLines(line, shading, shades, stretch);
+  const lines = useRouteLines(line, shading, shades, zoom);
   const fit = useMemo(
     () => boundsOf(zoom ? lineBetween(digest.line, zoom.fromM, zoom.toM) : digest.line),
     [digest, zoom],
   );
-  const hasMedia = Boolean(useTripMedia(trip.id).data?.length);
+  const { data: items } = useTripMedia(trip.id);
+  const hasMedia = Boolean(items?.length);
   const moving = useMemo(() => movingDot(playhead, line), [playhead, line]);
   const pauses = useMemo(
     () => pauseMarkers(digest.stops, format, (stop) => playhead.scrubTo(stop.distanceM), hasMedia),
     [digest, format, playhead, hasMedia],
   );
   const waypoints = useMemo(() => waypointMarkers(trip.waypoints), [trip.waypoints]);
-  const media = useMediaMarkers(trip);
+  const media = useMediaMarkers(useMemo(() => items?.map((item) => ({ item, trip })), [items, trip]));
   const write = (value: number): string =>
     colouring === 'gradient' ? format.percent(value) : format.speed(value, 0);
 
@@ -77,6 +76,7 @@ export function TripMap({ trip, digest, playhead, zoom, controls }: TripMapProps
         {...{ lines, fit, moving, onCameraSettled }}
         markers={[waypoints, pauses, ...endMarkers(lines[0].paths), media]}
         legend={shading && <Legend shades={shades} low={write(shading.low)} high={write(shading.high)} />}
+        subject={zoom}
         headroomPt={hasMedia ? MEDIA_PIN_HEADROOM_PT : 0}
         controls={
           <>

@@ -8,15 +8,18 @@ import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
 
 /** Says that Overview or Bikes has narrowed the list, and leads back to all of it. */
-export function FilterBanner({ days, bike, tag }: TripFilter): ReactElement | null {
+export function FilterBanner({ days, bike, tag, isIndoorOnly }: TripFilter): ReactElement | null {
   const navigation = useNavigation();
   const format = useFormat();
-  if (!days && bike === undefined && tag === undefined) return null;
+  const labels = [days && rangeLabel(days, format), bike, tag, isIndoorOnly && i18n.t('Indoor')].filter(
+    Boolean,
+  );
+  if (labels.length === 0) return null;
   return (
     <Banner
       tone="accent"
       icon={ListFilter}
-      title={[days && rangeLabel(days, format), bike, tag].filter(Boolean).join(' · ')}
+      title={labels.join(' · ')}
       action={{
         label: i18n.t('Show all trips'),
         onPress: () => navigation.reset({ routes: [{ name: 'Trips' }] }),

@@ -8,10 +8,10 @@ import { EnterRideButton, ImportButton, RecordButton } from './StartButtons';
 import { TripList } from './TripList';
 
 /** `from` and `to` are days as YYYY-MM-DD. All may come from a typed address. */
-type TripsParams = { from?: string; to?: string; bike?: string; tag?: string } | undefined;
+type TripsParams = Partial<Record<'from' | 'to' | 'bike' | 'tag' | 'indoor', string>> | undefined;
 
 export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactElement {
-  const { from, to, bike, tag } = route.params ?? {};
+  const { from, to, bike, tag, indoor } = route.params ?? {};
   return (
     <TripList
       title={i18n.t('Trips')}
@@ -20,6 +20,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
         days: isDay(from) && isDay(to) ? { from, to } : undefined,
         bike: typeof bike === 'string' ? bike : undefined,
         tag: typeof tag === 'string' ? tag : undefined,
+        isIndoorOnly: indoor === 'only',
       }}
       whenNone={
         <EmptyState

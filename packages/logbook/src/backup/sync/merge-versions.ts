@@ -42,7 +42,7 @@ export function mergeVersions(ours: Version, theirs: Version, known: Known): Mer
     const united = areRivals ? unite(name, [ours, theirs]) : undefined;
     if (united !== undefined)
       fields[name] = followedBy(fields[name], [latest(winner)[0] + 1, checksumOf(united)]);
-    else if (areRivals) lost[name] = (isOurs ? theirs : ours)[name];
+    else if (areRivals && !isFiled(name, isOurs ? theirs : ours)) lost[name] = (isOurs ? theirs : ours)[name];
     return united ?? (isOurs ? ours : theirs)[name];
   });
 
@@ -74,6 +74,11 @@ export function mergeVersions(ours: Version, theirs: Version, known: Known): Mer
       detachIds.length < onlyIn(ours, theirs).length,
     losers: Object.keys(lost).length > 0 ? ({ ...values, ...lost } as Editable) : null,
   };
+}
+
+/** What the app gave a commute by itself is no loss to the rider. */
+function isFiled(field: FieldName, { name, filing }: Version): boolean {
+  return field === 'filing' || (field === 'name' && name === filing?.name);
 }
 
 function onlyIn(one: Version, other: Version): MediaItem[] {
