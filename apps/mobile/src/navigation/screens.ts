@@ -98,6 +98,13 @@ export const SCREENS = {
     options: () => ({ title: i18n.t('Heatmap') }),
     linking: 'overview/heatmap',
   },
+  RideSquares: {
+    screen: lazyComponent(
+      async () => (await import('../screens/overview/RideSquaresScreen')).RideSquaresScreen,
+    ),
+    options: () => ({ title: i18n.t('Map squares') }),
+    linking: 'trips/:tripId/squares',
+  },
   Settings: {
     screen: lazyComponent(async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen),
     options: () => ({ ...AS_TAB, title: i18n.t('Settings') }),
