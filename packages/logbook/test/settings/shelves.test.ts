@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { openShelf } from '../../src/settings/shelves.ts';
 import { importAll, offer } from '../support/archives.ts';
 import { openDevice } from '../support/device.ts';
-import { settle } from '../support/riders.ts';
+import { EMAIL, settle } from '../support/riders.ts';
 import { openPair } from '../support/synced-pair.ts';
 
 const schema = z.object({ id: z.string(), km: z.number() });
@@ -60,4 +60,34 @@ test('an archive brings the items back even without its settings, and one that i
   await importAll(target.logbook, [offer(file)], { settings: false });
   assert.deepEqual(shelfOf(target).list(), [{ id: 'a', km: 2 }]);
   assert.equal(target.logbook.settings.entries().length, 2);
+});
+
+test('two accounts on one phone each keep their own item of one id, and their own removals', async (t) => {
+  const { cloud, a } = await openPair(t);
+  async function switchTo(device, email) {
+    await settle(device);
+    await device.logbook.backup.account.signOut();
+    await cloud.signIn(device, email);
+    await device.logbook.backup.sync.restore();
+    await settle(device);
+  }
+  async function backedUpBy(email) {
+    const device = await openDevice(t, { defaultServerUrl: cloud.server.url });
+    await cloud.signIn(device, email);
+    await device.logbook.backup.sync.restore();
+    await settle(device);
+    return shelfOf(device).list();
+  }
+  const own = [
+    { id: 'month', km: 400 },
+    { id: 'week', km: 100 },
+  ];
+  await shelfOf(a).put(own);
+  await switchTo(a, 'other@example.com');
+  await shelfOf(a).put([{ id: 'week', km: 30 }]);
+  await shelfOf(a).remove(['month']);
+  await switchTo(a, EMAIL);
+  assert.deepEqual(shelfOf(a).find('month'), own[0]);
+  assert.deepEqual(await backedUpBy(EMAIL), own);
+  assert.deepEqual(await backedUpBy('other@example.com'), [{ id: 'week', km: 30 }]);
 });

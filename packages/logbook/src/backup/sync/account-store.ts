@@ -69,7 +69,14 @@ export async function openAccountStore({ db, settings }: Context): Promise<Accou
       const { serverUrl } = settings.current();
       await leave(tx);
       await succeed(tx, identity, serverUrl);
-      const account = { ...identity, serverUrl, isSignedIn: true, hasSessionEnded: false };
+      // Without the ETag, the settings are exchanged again: they may have changed under another account.
+      const account = {
+        ...identity,
+        serverUrl,
+        isSignedIn: true,
+        hasSessionEnded: false,
+        settingsEtag: null,
+      };
       await tx
         .insert(cloudAccounts)
         .values(account)

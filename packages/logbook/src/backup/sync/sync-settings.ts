@@ -3,7 +3,7 @@ import { portableEntries } from '../../serialization/portable-settings.ts';
 import { UnreadableObject } from '../../serialization/versioned.ts';
 import { isNewer } from '../../settings/entries.ts';
 import { failedWith } from '../client/cloud-store.ts';
-import { claimEntries } from './entry-owners.ts';
+import { claimEntries, reclaimRemoved } from './entry-owners.ts';
 import { findAccount } from './links.ts';
 import { withHold } from './notes.ts';
 import { cloudAccounts } from './schema.ts';
@@ -24,7 +24,16 @@ export async function syncSettings(session: SyncSession, listedEtag?: string | n
   try {
     const settingsEtag = await changeSettingsObject(session, async (remote) => {
       const theirs = portableEntries([...remote.values()]);
-      const foreign = await db.write((tx) => claimEntries(tx, userId, [...settings.entries(), ...theirs]));
+      const foreign = await db.write(async (tx) => {
+        const keys = await claimEntries(tx, userId, [...settings.entries(), ...theirs]);
+        await reclaimRemoved(
+          tx,
+          settings,
+          userId,
+          theirs.filter(({ key }) => keys.has(key)),
+        );
+        return keys;
+      });
       await settings.merge(theirs.filter(({ key }) => !foreign.has(key)));
       for (const entry of portableEntries(settings.entries()))
         if (!foreign.has(entry.key) && isNewer(entry, remote.get(entry.key))) remote.set(entry.key, entry);

@@ -8,7 +8,7 @@ import { findAccount, findLink, linksOf } from './links.ts';
 import type { CloudRider } from './links.ts';
 import { openAccountStore } from './account-store.ts';
 import type { Identity } from './account-store.ts';
-import { areaObserver } from './entry-owners.ts';
+import { ownerObserver } from './entry-owners.ts';
 import { cloudLinks, unclaimedTrips } from './schema.ts';
 import { createRunner } from './runner.ts';
 import type { SyncActivity, SyncNeeds } from './runner.ts';
@@ -85,7 +85,7 @@ export async function openSync(context: Context, needs: SyncNeeds): Promise<Sync
   }
 
   trips.observe(intents.observer);
-  settings.observe(areaObserver(settings, accounts));
+  settings.observe(ownerObserver(settings, accounts));
   settings.observe(async (tx) => {
     const rider = accounts.current();
     if (rider?.isInUse) await runner.enqueue(tx, { type: 'settings', userId: rider.userId });
