@@ -27,8 +27,9 @@ export async function startHousekeeping(
     running = running.then(() => tidy(now()));
   }, HOUR_MS).unref();
 
-  return () => {
+  return async () => {
     clearInterval(timer);
-    return running;
+    await running;
+    await closedAccounts.stop();
   };
 }

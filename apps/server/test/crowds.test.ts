@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { paths } from '@bike/protocol/paths';
 import Sqlite from 'better-sqlite3';
 import { postJson } from './support/client.ts';
@@ -29,7 +30,7 @@ test('a club of 200 behind one address signs in and refreshes within one minute'
   });
 });
 
-test('others upload while a large account is erased, and a restart finishes the erasing', async (t) => {
+test('others upload while a large account is erased, and a restart goes on erasing in the background', async (t) => {
   const dataDir = temporaryFolder();
   const first = await startTestServer({ dataDir });
   const [large, other] = [
@@ -39,10 +40,11 @@ test('others upload while a large account is erased, and a restart finishes the 
   const db = new Sqlite(join(dataDir, 'server.db'));
   t.after(() => db.close());
   const countOf = (table: string) => db.prepare(`select count(*) from ${table}`).pluck().get();
-  db.prepare(
+  const fill = db.prepare(
     `with recursive n(i) as (select 1 union all select i + 1 from n where i < 6000)
      insert into objects (key, user_id, blob_id, size_bytes) select 'key' || i, ?, 'blob' || i, 1 from n`,
-  ).run(large.userId);
+  );
+  fill.run(large.userId);
 
   const deleting = large.call('DELETE', paths.account).catch(() => undefined);
   while ((await large.call('GET', paths.usage)).ok);
@@ -53,6 +55,11 @@ test('others upload while a large account is erased, and a restart finishes the 
   await first.close();
 
   db.exec('update users set is_closed = 1');
+  fill.run(other.userId);
   await (await startTestServer({ dataDir })).close();
+  assert.ok(countOf('objects') > 1, 'starting or stopping waited for the whole account');
+  const last = await startTestServer({ dataDir });
+  t.after(() => last.close());
+  while (countOf('users') > 0) await setTimeout(10);
   assert.deepEqual(['objects', 'users', 'loose_blobs'].map(countOf), [0, 0, 0]);
 });

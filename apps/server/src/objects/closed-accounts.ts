@@ -10,8 +10,10 @@ const OBJECTS_PER_TRANSACTION = 200;
 export interface ClosedAccounts {
   /** Ends all access and frees the address at once, then erases what the account stored. */
   close(userId: string): Promise<void>;
-  /** Finishes what a stop has left. */
+  /** Takes up what a stop has left, in the background. */
   sweep(): Promise<void>;
+  /** Leaves the rest for the next sweep. */
+  stop(): Promise<unknown>;
 }
 
 export function createClosedAccounts(
@@ -19,6 +21,9 @@ export function createClosedAccounts(
   loose: LooseBlobs,
   links: Pick<Links, 'revokeAll'>,
 ): ClosedAccounts {
+  const underWay = new Map<string, Promise<void>>();
+  let isStopped = false;
+
   const condemnSome = (userId: string): Promise<string[]> =>
     db.write(async (tx) => {
       const some = tx
@@ -41,9 +46,21 @@ export function createClosedAccounts(
 
   async function erase(userId: string): Promise<void> {
     await links.revokeAll(userId);
-    for (let ids = await condemnSome(userId); ids.length > 0; ids = await condemnSome(userId))
+    for (let ids = await condemnSome(userId); ids.length > 0; ids = await condemnSome(userId)) {
       await loose.erase(ids);
+      if (isStopped) return;
+    }
     await db.write((tx) => tx.deleteFrom('users').where('id', '=', userId).execute());
+  }
+
+  function eraseOnce(userId: string): Promise<void> {
+    const erasing =
+      underWay.get(userId) ??
+      erase(userId)
+        .catch((err: unknown) => log.warn({ err }, 'An account is left for the next sweep'))
+        .finally(() => underWay.delete(userId));
+    underWay.set(userId, erasing);
+    return erasing;
   }
 
   return {
@@ -56,19 +73,16 @@ export function createClosedAccounts(
           .execute();
         await tx.deleteFrom('sessions').where('user_id', '=', userId).execute();
       });
-      const erasing = erase(userId).catch((err: unknown) =>
-        log.warn({ err }, 'An account is left for the next sweep'),
-      );
       // Years of photos take longer to erase than a phone waits, and are already out of reach.
-      await Promise.race([erasing, setTimeout(ERASE_WAIT_MS, undefined, { ref: false })]);
+      await Promise.race([eraseOnce(userId), setTimeout(ERASE_WAIT_MS, undefined, { ref: false })]);
     },
     async sweep() {
-      for (const { id } of await db.read
-        .selectFrom('users')
-        .select('id')
-        .where('is_closed', '=', 1)
-        .execute())
-        await erase(id);
+      const closed = await db.read.selectFrom('users').select('id').where('is_closed', '=', 1).execute();
+      for (const { id } of closed) void eraseOnce(id);
+    },
+    stop() {
+      isStopped = true;
+      return Promise.all(underWay.values());
     },
   };
 }
