@@ -41,9 +41,10 @@ export function startLockScreen(
       await (card ? lockScreen.show(card) : lockScreen.hide());
     } catch {
       // The next update tries again.
+      shown = null;
     }
     isBusy = false;
-    await update();
+    if (shown || gistOf(cardNow()) !== gistOf(card)) await update();
   }
 
   lockScreen.onPress((button) => void recording[button]().catch(() => undefined));

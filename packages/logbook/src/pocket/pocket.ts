@@ -1,6 +1,7 @@
 import type { Context } from '../context.ts';
 import type { Follow } from '../follow/follow.ts';
 import type { Guidance } from '../guidance/guidance.ts';
+import { onDemand } from '../on-demand.ts';
 import type { Recording } from '../recording/recording.ts';
 import type { PocketPorts } from './ports.ts';
 
@@ -22,25 +23,19 @@ export function createPocket(
   features: RideFeatures,
 ): Pocket {
   const { settings, changes } = context;
-  const loading: { voice?: Promise<void>; lockScreen?: Promise<void> } = {};
+  const voice = onDemand(async () => {
+    if (loadSpeaker) (await import('./voice.ts')).startVoice(context, await loadSpeaker(), features);
+  });
+  const lockScreen = onDemand(async () => {
+    if (loadLockScreen)
+      (await import('./lock-screen.ts')).startLockScreen(context, await loadLockScreen(), features);
+  });
 
-  function load(part: keyof typeof loading, start: () => Promise<void>): void {
-    loading[part] ??= start().catch(() => undefined);
-  }
+  const ready = (): Promise<unknown> =>
+    Promise.allSettled([settings.current().voice && voice(), features.recording.current() && lockScreen()]);
 
-  function loadWhatIsNeeded(): void {
-    if (loadSpeaker && settings.current().voice)
-      load('voice', async () =>
-        (await import('./voice.ts')).startVoice(context, await loadSpeaker(), features),
-      );
-    if (loadLockScreen && features.recording.current())
-      load('lockScreen', async () =>
-        (await import('./lock-screen.ts')).startLockScreen(context, await loadLockScreen(), features),
-      );
-  }
-
-  changes.subscribe(loadWhatIsNeeded);
-  features.recording.subscribe(loadWhatIsNeeded);
-  loadWhatIsNeeded();
-  return { ready: () => Promise.all(Object.values(loading)) };
+  changes.subscribe(() => void ready());
+  features.recording.subscribe(() => void ready());
+  void ready();
+  return { ready };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
-import { ride } from '@bike/core/testing/fixes';
+import { ride, stand } from '@bike/core/testing/fixes';
 import { openDevice } from '../support/device.ts';
 import { loggedStamps, rideOn } from '../support/recording.ts';
 
@@ -48,4 +48,20 @@ test('adapters that cannot be loaded leave the ride running', async (t) => {
   await device.logbook.pocket.ready();
   const fixes = await rideOn(device, [ride(60)]);
   assert.equal((await loggedStamps(device)).length, fixes.length);
+});
+
+test('a card that the system refused is shown with the next fix, however little has changed', async (t) => {
+  let isRefusing = false;
+  const { device, calls } = await startWithCard(t, async () => assert.ok(!isRefusing));
+  await rideOn(device, [ride(20)]);
+  isRefusing = true;
+  await device.logbook.recording.pause();
+  await settle();
+  isRefusing = false;
+  calls.length = 0;
+  await rideOn(device, [stand(3)], { batchSize: 1 });
+  assert.deepEqual(
+    calls.map(({ state }) => state),
+    ['paused'],
+  );
 });

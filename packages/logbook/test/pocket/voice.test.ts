@@ -126,3 +126,19 @@ test('a turn cuts the figures short', async () => {
   await settle();
   assert.deepEqual(log, ['figures', 'figures cut short', 'turn']);
 });
+
+test('a voice that could not be loaded at first speaks later in the ride', async (t) => {
+  const said = [];
+  let isOffline = true;
+  const loadSpeaker = async () => (assert.ok(!isOffline), { say: async ({ kind }) => void said.push(kind) });
+  const device = await openDevice(t, { loadSpeaker });
+  const { settings, recording, pocket } = device.logbook;
+  await settings.update({ voice: true });
+  await pocket.ready();
+  isOffline = false;
+  await recording.start();
+  await pocket.ready();
+  await recording.pause();
+  await settle();
+  assert.equal(said.at(-1), 'paused');
+});
