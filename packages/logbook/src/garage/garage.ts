@@ -84,8 +84,8 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
       const name = other?.name ?? typed;
       // Trips first: if that is cut short, the old name keeps its details, and renaming it again merges the rest.
       await trips.bikes.rename(from, name, job);
-      await moveSensors(settings, from, name);
       await db.write(async (tx) => {
+        await moveSensors(tx, settings, from, name);
         const { id, startingM, isRetired } = detailsOf(from);
         const merged = {
           startingM: startingM + (other?.startingM ?? 0),
@@ -102,8 +102,8 @@ export function openGarage(context: Context, { noticeAccess }: Pick<RecordingPor
     },
     async remove(name, job) {
       await trips.bikes.rename(name, null, job);
-      await moveSensors(settings, name, null);
       await db.write(async (tx) => {
+        await moveSensors(tx, settings, name, null);
         await bikeShelf.remove([bikeIdOf(name)], tx);
         await partShelf.remove(
           partsOf(name).map(({ id }) => id),

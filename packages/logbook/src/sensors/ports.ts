@@ -8,7 +8,7 @@ export interface BluetoothDevice {
 
 export interface ConnectionListener {
   readonly onPacket: (channel: Channel, bytes: ArrayLike<number>) => void;
-  /** At most once, and last. `unknown`: the system does not remember the device, so a search must find it again. */
+  /** At most once, and last. `unknown`: the system has forgotten the device or the permission, and a search gets it back. */
   readonly onEnd: (why: 'lost' | 'unknown') => void;
 }
 

@@ -1,4 +1,5 @@
-import { Mutex } from 'async-mutex';
+import type { Context } from '../context.ts';
+import type { Transaction } from '../db/database.ts';
 import type { Settings } from '../settings/settings.ts';
 import { isSameLabel } from '../trips/labels.ts';
 import type { PairedSensor } from './paired-sensor.ts';
@@ -12,11 +13,15 @@ export interface Roster {
   readonly forget: (id: string) => Promise<void>;
 }
 
-export function createRoster(settings: Settings): Roster {
-  const mutex = new Mutex();
+type Rewrite = (all: readonly PairedSensor[]) => PairedSensor[];
+
+/** The list is read within the transaction, so that no change overwrites another. */
+const rewriteIn = (tx: Transaction, settings: Settings, change: Rewrite): Promise<void> =>
+  settings.write([['sensors', change(settings.current().sensors)]], tx);
+
+export function createRoster({ db, settings }: Pick<Context, 'db' | 'settings'>): Roster {
   const list = (): readonly PairedSensor[] => settings.current().sensors;
-  const rewrite = (change: (all: readonly PairedSensor[]) => PairedSensor[]): Promise<void> =>
-    mutex.runExclusive(() => settings.update({ sensors: change(list()) }));
+  const rewrite = (change: Rewrite): Promise<void> => db.write((tx) => rewriteIn(tx, settings, change));
   return {
     list,
     find: (id) => list().find((sensor) => sensor.id === id),
@@ -32,8 +37,15 @@ export function createRoster(settings: Settings): Roster {
 }
 
 /** For a bike that is renamed, or with null removed. */
-export async function moveSensors(settings: Settings, from: string, to: string | null): Promise<void> {
-  const { list, change } = createRoster(settings);
-  for (const { id, bike } of list())
-    if (bike !== null && isSameLabel(bike, from)) await change(id, { bike: to });
+export async function moveSensors(
+  tx: Transaction,
+  settings: Settings,
+  from: string,
+  to: string | null,
+): Promise<void> {
+  const isOnIt = ({ bike }: PairedSensor): boolean => bike !== null && isSameLabel(bike, from);
+  if (settings.current().sensors.some(isOnIt))
+    await rewriteIn(tx, settings, (all) =>
+      all.map((sensor) => (isOnIt(sensor) ? { ...sensor, bike: to } : sensor)),
+    );
 }

@@ -2,6 +2,7 @@ import { NO_READINGS, SENSOR_KINDS } from '@bike/core/sensors/readings';
 import type { Readings, SensorKind } from '@bike/core/sensors/readings';
 import type { Context } from '../context.ts';
 import { RiderError } from '../errors.ts';
+import { onDemand } from '../on-demand.ts';
 import type { Recording } from '../recording/recording.ts';
 import type { Hub, SensorStatus } from './hub.ts';
 import type { BluetoothDevice, SensorPorts } from './ports.ts';
@@ -47,7 +48,7 @@ export function createSensors(
   { loadBluetooth }: SensorPorts,
   recording: Recording,
 ): Sensors {
-  const roster = createRoster(context.settings);
+  const roster = createRoster(context);
   const holders = new Set<readonly BluetoothDevice[]>();
   let hub: Hub | null = null;
   let isRiding = false;
@@ -58,18 +59,18 @@ export function createSensors(
     return isWanted ? [...roster.list(), ...[...holders].flat()].map(({ id }) => id) : [];
   }
 
+  const openHub = onDemand(async () => {
+    if (!loadBluetooth) return;
+    const [{ Hub }, bluetooth] = await Promise.all([import('./hub.ts'), loadBluetooth()]);
+    hub = new Hub(context, bluetooth, recording, roster);
+    seeRide();
+    relink();
+  });
+
   function relink(): void {
     if (hub) return hub.keepLinked(wantedIds());
-    if (!loadBluetooth || wantedIds().length === 0) return;
     // If the code cannot be loaded, the next fix tries again.
-    Promise.all([import('./hub.ts'), loadBluetooth()]).then(
-      ([{ Hub }, bluetooth]) => {
-        hub ??= new Hub(context, bluetooth, recording, roster);
-        seeRide();
-        relink();
-      },
-      () => undefined,
-    );
+    if (wantedIds().length > 0) openHub().catch(() => undefined);
   }
 
   function seeRide(): void {

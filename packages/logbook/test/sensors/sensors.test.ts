@@ -235,3 +235,16 @@ test('indoors a strap alone makes a ride, without location, once it has lasted a
   const { trip, valuesAt } = await rider.save();
   assert.deepEqual([trip.movingS, trip.distanceM, valuesAt('heartRateBpm', 0, 300)], [299, 0, [150]]);
 });
+
+test('renaming a bike loses no change that is made to a sensor meanwhile', async (t) => {
+  const { logbook } = await openDevice(t);
+  const { sensors } = logbook;
+  await sensors.pair({ id: 'wheel', name: 'Speed' });
+  await sensors.change('wheel', { bike: 'Racer' });
+  let isRenamed = false;
+  const renaming = (await logbook.garage()).rename('Racer', 'Red').then(() => (isRenamed = true));
+  let added = 0;
+  while (!isRenamed) await sensors.pair({ id: `strap${added++}`, name: null });
+  await renaming;
+  assert.deepEqual([sensors.list()[0].bike, sensors.list().length], ['Red', 1 + added]);
+});
