@@ -69,8 +69,10 @@ function hangUp(id: string): void {
 
 async function open(id: string, connection: Connection): Promise<void> {
   const isWanted = (): boolean => connections.get(id) === connection;
-  await stateThat((each) => each === BleState.On);
+  const settled = await stateThat((each) => each === BleState.On || each === BleState.Unauthorized);
+  const isAllowed = settled === BleState.On && (await isStillPermitted());
   if (!isWanted()) return;
+  if (!isAllowed) return end(id, 'unknown');
   // Android's direct connection is quick but gives up after 30 s. Its automatic one is slow and waits for ever, as iOS does.
   const autoconnect = tried.has(id);
   tried.add(id);
@@ -90,6 +92,12 @@ async function watchBattery(id: string, connection: Connection): Promise<void> {
   const level = await BleManager.read(id, service, characteristic);
   if (connections.get(id) === connection) connection.onPacket('battery', level);
   await BleManager.startNotification(id, service, characteristic);
+}
+
+/** Android takes the permission back from an app that has rested for a winter. */
+async function isStillPermitted(): Promise<boolean> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12) return true;
+  return PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
 }
 
 async function isPermitted(): Promise<boolean> {

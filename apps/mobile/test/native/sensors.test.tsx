@@ -25,6 +25,7 @@ beforeEach(async () => {
     .spyOn(PermissionsAndroid, 'requestMultiple')
     .mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
   asked.mockClear();
+  jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
   device = await openDevice(null, {
     loadBluetooth: async () => require('../../src/platform/bluetooth').bluetooth,
   });
@@ -96,6 +97,23 @@ test('a refusal, and Bluetooth that is off, say what to do', async () => {
   await press('Add a sensor');
   await screen.findByText(/Bluetooth is not allowed/);
   radio.setState('on');
+});
+
+test('a permission that was taken back is not taken for a sensor out of reach', async () => {
+  const { sensors, recording } = device.logbook;
+  function allow(isAllowed) {
+    if (isAndroid) PermissionsAndroid.check.mockResolvedValue(isAllowed);
+    else radio.setState(isAllowed ? 'on' : 'unauthorized');
+  }
+  allow(false);
+  await sensors.pair({ id: 'strap', name: 'Polar H10' });
+  await recording.start();
+  await waitFor(() => expect(sensors.statusOf('strap').state).toBe('unknown'));
+  expect([asked.mock.calls, radio.attempts]).toEqual([[], []]);
+  allow(true);
+  device.clock.advance(3000);
+  await expectPulse(100);
+  sensors.close();
 });
 
 test('a wheel sensor takes a typed circumference and a bike, and is forgotten', async () => {
