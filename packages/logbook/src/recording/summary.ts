@@ -1,9 +1,11 @@
 import { isTooShortToSave } from '@bike/core/figures/figures';
 import type { Totals } from '@bike/core/recorder/recorder';
 import type { Until } from '@bike/core/recorder/stage';
+import { fractionalIndexOf } from '@bike/core/track/interpolation';
 import { lapsWithin } from '@bike/core/track/marks';
 import { positionOf } from '@bike/core/track/track';
 import { destinationOf, openPlaces } from '../commutes/places.ts';
+import type { Ends } from '../commutes/places.ts';
 import type { Context } from '../context.ts';
 import { bikeForNewRide } from '../garage/shelves.ts';
 import { pacer } from '../pace.ts';
@@ -78,10 +80,8 @@ async function suggestionFor(
   context: NamingContext,
 ): Promise<RideLabels & Pick<Trip, 'name' | 'filing'>> {
   const formerName = await defaultNameOf(active, context);
-  const { lat, lon, length } = active.course.progress().track;
-  const ends = { startLat: lat[0], startLon: lon[0], endLat: lat[length - 1], endLon: lon[length - 1] };
   const { riddenBike } = context.settings.current();
-  const to = destinationOf(openPlaces(context.settings).list(), ends);
+  const to = destinationOf(openPlaces(context.settings).list(), endsAtStop(active));
   return {
     name: to?.rideName ?? formerName,
     filing: to && { name: to.rideName, formerName, tag: to.tag },
@@ -91,6 +91,14 @@ async function suggestionFor(
     notes: '',
     ...active.journal.session.draftLabels,
   };
+}
+
+/** The name was offered for the ride up to Stop. If more is saved, its filing lets that name be taken back. */
+function endsAtStop({ course }: ActiveRide): Ends {
+  const { track, stop } = course.progress();
+  const { lat, lon, timeMs, length } = track;
+  const last = stop && timeMs ? Math.floor(fractionalIndexOf(timeMs, stop.atMs)) : length - 1;
+  return { startLat: lat[0], startLon: lon[0], endLat: lat[last], endLon: lon[last] };
 }
 
 async function defaultNameOf(

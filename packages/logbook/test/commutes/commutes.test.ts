@@ -127,3 +127,25 @@ test('Stop suggests the commute, and the chosen bike, tags and note last through
   assert.deepEqual([name, bike, tags, notes], ['To work', 'Brompton', ['Rain'], 'Flat tyre']);
   assert.match((await logbook.sharing.preview(id, true)).ride.document.name, /^Berlin, Germany/);
 });
+
+test('a ride that goes on from a named place after Stop is not saved as a ride to it', async (t) => {
+  const device = await openDevice(t);
+  const { recording, trips, outbox } = device.logbook;
+  await nameHomeAndWork(device.logbook);
+  async function rideTo(from, to) {
+    const { track } = rideBetween(from, to, { startMs: device.clock.nowMs() });
+    await recording.playBack(
+      Array.from({ length: track.length }, (_, i) => ({ ...pointAt(track, i), accuracyM: 5, speedMps: 6 })),
+    );
+    device.clock.advance(track.length * 5000);
+  }
+  await recording.start();
+  await rideTo(HOME, WORK);
+  await recording.stop();
+  const { defaultName } = await recording.summary();
+  await rideTo(WORK, offsetByM(WORK, 2000, 0));
+  const { id } = await recording.save(defaultName, { until: 'now' });
+  await outbox.idle();
+  const { name, tags } = await trips.get(id);
+  assert.deepEqual([defaultName, name.split(',')[0], tags], ['To work', 'Berlin', []]);
+});
