@@ -1,6 +1,5 @@
-import { utcMsOf } from '@bike/core/calendar/days';
+import { daysBetween } from '@bike/core/calendar/days';
 import type { Day, DayRange } from '@bike/core/calendar/days';
-import { DAY_MS } from '@bike/core/time/durations';
 import { whyUncounted } from '../overview/counting.ts';
 import { inOrder } from './stages.ts';
 import type { Stage } from './stages.ts';
@@ -46,8 +45,7 @@ export function tourOf(
 }
 
 /** From 1. Rest days count. */
-export const dayOfTour = ({ from }: DayRange, day: Day): number =>
-  (utcMsOf(day) - utcMsOf(from)) / DAY_MS + 1;
+export const dayOfTour = ({ from }: DayRange, day: Day): number => daysBetween(from, day) + 1;
 
 function totalsOf(stages: readonly Stage[]): StageTotals {
   const sumOf = (figure: keyof StageTotals): number =>

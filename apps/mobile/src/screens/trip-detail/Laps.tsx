@@ -3,19 +3,17 @@ import { lapTable } from '@bike/logbook/laps/lap-table';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { explain } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLogbookQuery } from '../../state/use-logbook-query';
-import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { ErrorState, Loading } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import type { Format } from '../../ui/use-format';
+import { useFolded } from './use-folded';
 
-const SHOWN_AT_FIRST = 8;
 /** Six columns must keep to one line each. */
 const MOST_TEXT_SCALE = 1.2;
 
@@ -59,9 +57,11 @@ export function Laps({ trip }: { trip: Trip }): ReactElement {
 
 function LapTable({ laps }: { laps: readonly LapFigures[] }): ReactElement {
   const format = useFormat();
-  const [showsAll, setShowsAll] = useState(false);
+  const [shown, toggle] = useFolded(
+    laps,
+    i18n.t('Show all {count, plural, one {# lap} other {# laps}}', { count: laps.length }),
+  );
   const columns = columnsOf(laps, format);
-  const isLong = laps.length > SHOWN_AT_FIRST + 2;
   const spoken = (lap: LapFigures): string =>
     columns
       .map(({ heading, isUnit, write }) => (isUnit ? `${write(lap)} ${heading}` : write(lap)))
@@ -72,7 +72,7 @@ function LapTable({ laps }: { laps: readonly LapFigures[] }): ReactElement {
         <View aria-hidden>
           <Cells isHeading number="" cells={columns.map(({ heading }) => heading)} />
         </View>
-        {(isLong && !showsAll ? laps.slice(0, SHOWN_AT_FIRST) : laps).map((lap, i) => (
+        {shown.map((lap, i) => (
           <View
             key={i}
             accessible
@@ -83,17 +83,7 @@ function LapTable({ laps }: { laps: readonly LapFigures[] }): ReactElement {
           </View>
         ))}
       </View>
-      {isLong && (
-        <Row
-          tone="accent"
-          title={
-            showsAll
-              ? i18n.t('Show fewer')
-              : i18n.t('Show all {count, plural, one {# lap} other {# laps}}', { count: laps.length })
-          }
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+      {toggle}
     </>
   );
 }

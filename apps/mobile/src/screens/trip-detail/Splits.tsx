@@ -1,26 +1,25 @@
 import { splitSpeedMps } from '@bike/core/digest/splits';
 import type { Split } from '@bike/core/digest/splits';
 import { i18n } from '@bike/messages/i18n';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { radius, space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { useLayout } from '../../ui/use-layout';
-
-const SHOWN_AT_FIRST = 8;
+import { useFolded } from './use-folded';
 
 /** Time, speed and climb for each kilometre or mile. A trip without times has none. */
 export function Splits({ splits }: { splits: readonly Split[] }): ReactElement | null {
   const format = useFormat();
-  const [showsAll, setShowsAll] = useState(false);
+  const [shown, toggle] = useFolded(
+    splits,
+    i18n.t('Show all {count, plural, one {# split} other {# splits}}', { count: splits.length }),
+  );
   const fastestMps = Math.max(...splits.map((split) => splitSpeedMps(split) ?? 0));
   if (splits.length < 2 || fastestMps === 0) return null;
 
-  const isLong = splits.length > SHOWN_AT_FIRST + 2;
   const { distance, speed, elevation } = format.units;
   return (
     <Section title={i18n.t('Splits')}>
@@ -34,21 +33,11 @@ export function Splits({ splits }: { splits: readonly Split[] }): ReactElement |
             climb={`± ${elevation.symbol}`}
           />
         </View>
-        {(isLong && !showsAll ? splits.slice(0, SHOWN_AT_FIRST) : splits).map((split) => (
+        {shown.map((split) => (
           <SplitRow key={split.toM} split={split} fastestMps={fastestMps} isLast={split === splits.at(-1)} />
         ))}
       </View>
-      {isLong && (
-        <Row
-          tone="accent"
-          title={
-            showsAll
-              ? i18n.t('Show fewer')
-              : i18n.t('Show all {count, plural, one {# split} other {# splits}}', { count: splits.length })
-          }
-          onPress={() => setShowsAll(!showsAll)}
-        />
-      )}
+      {toggle}
     </Section>
   );
 }
