@@ -140,7 +140,6 @@ CREATE TABLE `square_visits` (
 	PRIMARY KEY(`square`, `day`, `started_at_ms`)
 );
 --> statement-breakpoint
-CREATE INDEX `trips_for_totals` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`,`has_places`,`bike`,`tags`);--> statement-breakpoint
 CREATE TABLE `courses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`found_on_trip_id` text,
@@ -197,6 +196,6 @@ CREATE TABLE `ride_training` (
 	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+ALTER TABLE `recording_sessions` ADD `draft_labels` text;--> statement-breakpoint
 DROP INDEX `trips_by_date`;--> statement-breakpoint
-CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`,`search_text`,`kind`,`bike`,`tags`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`);--> statement-breakpoint
-ALTER TABLE `recording_sessions` ADD `draft_labels` text;
+CREATE INDEX `trips_by_date` ON `trips` (`deleted_at_ms`,`local_date`,`started_at_ms`,`id`,`search_text`,`kind`,`bike`,`tags`,`distance_m`,`moving_s`,`elev_gain_m`,`in_totals`,`sport`,`looks_driven`,`is_confirmed_ride`,`is_indoor`,`has_places`);

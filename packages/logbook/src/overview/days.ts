@@ -7,7 +7,7 @@ import { trips } from '../trips/schema.ts';
 
 type DayRow = [day: Day, trips: number, distanceM: number, movingS: number, elevGainM: number | null];
 
-/** The days on which such rides began, in order. It reads only the index `trips_for_totals`, as one JSON value. */
+/** The days on which such rides began, in order. It reads only the index `trips_by_date`, as one JSON value. */
 export async function readDays(reader: Reader, rides: SQL | undefined): Promise<DayTotals[]> {
   const { localDate, distanceM, movingS, elevGainM, isIndoor } = trips;
   // As in `asIndoor`, a trainer's hills are no climb.

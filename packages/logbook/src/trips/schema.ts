@@ -59,27 +59,14 @@ export const trips = sqliteTable(
     index('tour_stages')
       .on(trip.tourIds, trip.deletedAtMs)
       .where(sql`tour_ids <> '[]'`),
-    // Holds all that sums over years of rides need, so that they read none of the wide rows.
-    index('trips_for_totals').on(
-      ...([
-        trip.deletedAtMs,
-        trip.localDate,
-        trip.startedAtMs,
-        trip.distanceM,
-        trip.movingS,
-        trip.elevGainM,
-      ] as const),
-      ...[trip.inTotals, trip.sport, trip.looksDriven, trip.isConfirmedRide, trip.isIndoor, trip.hasPlaces],
-      ...[trip.bike, trip.tags],
-    ),
     index('trips_by_identity').on(trip.identity, trip.kind, trip.startedAtMs),
     // With the search text at the end of each order's index, a search reads only the rows that match.
-    // This one also holds all that filters and their totals need.
+    // This one also holds all that filters and sums over years need, so that they read none of the wide rows.
     index('trips_by_date').on(
       trip.deletedAtMs,
       ...[trip.localDate, trip.startedAtMs, trip.id, trip.searchText],
       ...[trip.kind, trip.bike, trip.tags, trip.distanceM, trip.movingS, trip.elevGainM],
-      ...[trip.inTotals, trip.sport, trip.looksDriven, trip.isConfirmedRide, trip.isIndoor],
+      ...[trip.inTotals, trip.sport, trip.looksDriven, trip.isConfirmedRide, trip.isIndoor, trip.hasPlaces],
     ),
     index('trips_by_distance').on(trip.deletedAtMs, trip.distanceM, trip.id, trip.searchText),
     index('trips_by_moving_time').on(trip.deletedAtMs, trip.movingS, trip.id, trip.searchText),

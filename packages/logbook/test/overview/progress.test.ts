@@ -116,5 +116,5 @@ test('the riding days of all years are read from one index', async (t) => {
   const { logbook, ports } = await openDevice(t);
   await logbook.overview.days({ indoor: 'included' });
   const plan = await ports.sql.query(`explain query plan ${ports.sql.statements.at(-1)}`, []);
-  assert.match(plan.join(), /COVERING INDEX trips_for_totals/);
+  assert.match(plan.join(), /COVERING INDEX trips_by_date/);
 });
