@@ -80,7 +80,10 @@ export async function countedTwinsOf(context: Needs, trip: Trip): Promise<Trip[]
   const ride = await context.trips.ride(trip.id, pace);
   const times = { min: trip.startedAtMs, max: trip.endedAtMs };
   const repeat = await repeatedRides(context, { ...trip, ride }, times, pace);
-  return repeat?.trips.filter((other) => other.id !== trip.id && !whyUncounted(other)) ?? [];
+  // A typed start is too rough to keep a trip from being restored or merged.
+  return (
+    repeat?.trips.filter((other) => other.id !== trip.id && !whyUncounted(other) && !isEntered(other)) ?? []
+  );
 }
 
 /** The live rides that another device recorded along with this one, for all of it or for a part. */
@@ -97,7 +100,7 @@ async function repeatedRides(
     const ours = during(ride.track, fromMs, toMs);
     if (toMs - fromMs < HANDOVER.mostMs && spanM(ours) < HANDOVER.mostM) continue;
     // A game and a bike computer record one trainer ride at different places, and an entry by hand has none.
-    if ((isIndoor && trip.isIndoor) || isEntered({ source }) || isEntered(trip)) {
+    if ((isIndoor && trip.isIndoor) || (isEntered(trip) && !isEntered({ source }))) {
       alike.push(trip);
       continue;
     }

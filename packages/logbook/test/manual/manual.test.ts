@@ -130,3 +130,15 @@ test('a file of a ride that was entered by hand is noticed, kept, and counted on
   );
   assert.equal((await logbook.overview.period('all')).summary.distanceM, entered.distanceM);
 });
+
+test('a rough start time keeps neither an entry nor a recording from being restored', async (t) => {
+  const { logbook } = await openDevice(t);
+  const ids = [
+    (await (await logbook.manualRides()).enter(ENTRY)).id,
+    (await logbook.trips.add(tripDraft({ ride: { startMs: ENTRY.startedAtMs + 600_000 } }))).id,
+  ];
+  for (const id of ids) {
+    await logbook.trips.remove([id]);
+    assert.equal(await logbook.repair.restoreOnce([id]), 1);
+  }
+});
