@@ -29,7 +29,9 @@ async function importGraph(platform) {
         name: 'libraries-are-leaves',
         setup: (bundler) =>
           bundler.onResolve({ filter: /.*/ }, ({ path }) =>
-            /^(\.|@bike\/)/.test(path) && !/\.(db|png|css|wav)$/.test(path) ? undefined : { external: true },
+            /^(\.|@bike\/)/.test(path) && !/\.(db|png|css|wav|po)$/.test(path)
+              ? undefined
+              : { external: true },
           ),
       },
     ],
