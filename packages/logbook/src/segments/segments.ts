@@ -11,7 +11,7 @@ import { Mutex } from 'async-mutex';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import { reach } from '../derived/entries/reach.ts';
-import { RiderError } from '../errors.ts';
+import { isDiskFull, RiderError } from '../errors.ts';
 import { tallyOf } from '../overview/counting.ts';
 import { pacer } from '../pace.ts';
 import { tidyName } from '../trips/labels.ts';
@@ -73,6 +73,11 @@ const SAME_ENDS = 0.05;
 const isSameStretch = (a: DistanceRange, b: DistanceRange): boolean =>
   Math.abs(a.fromM - b.fromM) + Math.abs(a.toM - b.toM) <= SAME_ENDS * (a.toM - a.fromM);
 
+/** A ride's climbs and stored times still show, and the rest is timed once there is room. */
+function unlessDiskFull(error: unknown): void {
+  if (!isDiskFull(error)) throw error;
+}
+
 export function createSegments(context: Context): Segments {
   const { db, trips, derived, newId, closing } = context;
   const shelf = openSegmentShelf(context.settings);
@@ -84,16 +89,18 @@ export function createSegments(context: Context): Segments {
   async function mirrorShelf(): Promise<void> {
     const segments = shelf.list();
     if (segments === mirrored) return;
-    await db.write(async (tx) => {
-      const rows = await tx.select({ id: courses.id }).from(courses).where(isNull(courses.foundOnTripId));
-      for (const { id } of rows) if (!shelf.find(id)) await tx.delete(courses).where(eq(courses.id, id));
-      for (const { id, lengthM, gradient, road } of segments)
-        if (!rows.some((row) => row.id === id))
+    const rows = await db.read.select({ id: courses.id }).from(courses).where(isNull(courses.foundOnTripId));
+    const gone = rows.filter(({ id }) => !shelf.find(id));
+    const added = segments.filter(({ id }) => !rows.some((row) => row.id === id));
+    if (gone.length + added.length > 0)
+      await db.write(async (tx) => {
+        for (const { id } of gone) await tx.delete(courses).where(eq(courses.id, id));
+        for (const { id, lengthM, gradient, road } of added)
           await tx
             .insert(courses)
             .values({ id, lengthM, gradient, road, startLat: road.lat[0] })
             .onConflictDoNothing();
-    });
+      });
     mirrored = segments;
   }
 
@@ -123,7 +130,7 @@ export function createSegments(context: Context): Segments {
       ({ id, foundOnTripId, matchedToSeq }) => foundOnTripId || matchedToSeq >= ride.seq || timedIds.has(id),
     );
     if (isFiled && isTimed) return { ride, near };
-    await matchRide(context, ride, near, pace);
+    await matchRide(context, ride, near, pace).catch(unlessDiskFull);
     return { ride: (await reachOf(tripId)) ?? ride, near: await coursesNear(context, ride) };
   }
 
@@ -161,7 +168,11 @@ export function createSegments(context: Context): Segments {
           matchedToSeq <= last - least && matchedToSeq >= last - most ? [id] : [],
         );
       const behind = lagging(RIDES_AT_ONCE + 1, Infinity);
-      await matchCourses(context, lagging(1, RIDES_AT_ONCE), pace);
+      const almost = lagging(1, RIDES_AT_ONCE);
+      await matchCourses(context, almost, pace).catch((error: unknown) => {
+        unlessDiskFull(error);
+        behind.push(...almost);
+      });
       const isRanked = tallyOf(await trips.get(tripId)) === 'road';
       const own = (await effortsOf(tripId)).filter(({ courseId }) => shown.some(({ id }) => id === courseId));
       const ranked = await Promise.all(

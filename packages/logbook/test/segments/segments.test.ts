@@ -4,6 +4,7 @@ import { offsetByM } from '@bike/core/geo/distance';
 import { hillRide } from '@bike/core/testing/hill-rides';
 import { BERLIN, RIDE_START_MS } from '@bike/core/testing/rides';
 import { DAY_MS } from '@bike/core/time/durations';
+import { breakAtWrite } from '../support/breakdowns.ts';
 import { openDevice, tripDraft } from '../support/device.ts';
 import { openCloud, settle } from '../support/riders.ts';
 
@@ -147,4 +148,23 @@ test('a climb that was saved as a segment shows once, and again as a climb when 
     assert.deepEqual(await shownOn(tripId), [0, ['Mill hill', true], ['Upper half', false]]);
   await segments.remove(segmentId);
   assert.deepEqual(await shownOn(id), [1, ['Upper half', false]]);
+});
+
+test('on a full disk, segments and climbs still show, and are ranked once there is room', async (t) => {
+  const device = await openDevice(t);
+  const first = await ride(device, 0, { land });
+  await timesOn(
+    device,
+    await (await device.logbook.segments()).mark(first.id, { fromM: 200, toM: 900 }, 'Flat'),
+  );
+  const unseen = await ride(device, 1, { land, speedMps: 8 });
+  const segments = await (await device.relaunch()).segments();
+  const breakdown = breakAtWrite(device, 1, 'full');
+  const ranksOf = async ({ id }) => (await segments.ofTrip(id)).segments.map(({ rank }) => rank);
+  assert.equal((await segments.list()).length, 1);
+  assert.equal((await segments.ofTrip(unseen.id)).climbs.length, 1);
+  assert.deepEqual(await ranksOf(first), [null]);
+  await segments.idle();
+  breakdown.mend();
+  assert.deepEqual([await ranksOf(first), await ranksOf(unseen)], [[2], [1]]);
 });
