@@ -57,7 +57,12 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
   useImperativeHandle(cameraRef, () => camera.current);
   const viewport = { ...camera.current, ...size };
   const ownMarkers = markers
-    .flatMap((marker) => (typeof marker === 'function' ? marker(viewport) : marker))
+    // Each source numbers its markers by itself.
+    .flatMap((source, index) =>
+      typeof source === 'function'
+        ? source(viewport).map((marker) => ({ ...marker, id: `${index}/${marker.id}` }))
+        : source,
+    )
     .map((marker): MapMarker => {
       const { position: centre, zoomOnPress: zoom } = marker;
       return zoom === undefined ? marker : { ...marker, onPress: () => camera.zoomIn({ centre, zoom }) };
