@@ -134,7 +134,8 @@ test('the map shows the whole stretch, also after it was moved, and colours noth
   await expect(button(page, 'Show the whole route')).toBeHidden();
   await expect.poll(isColoured).toEqual([true, false]);
   const heightPx =
-    (await page.getByTestId('map').boundingBox()).height * (await page.evaluate(() => devicePixelRatio));
+    (await page.getByTestId('map').filter({ visible: true }).boundingBox()).height *
+    (await page.evaluate(() => devicePixelRatio));
   const foot = async () => Math.max(...(await mapPixels(page, steep))[0].map((pixel) => pixel.y)) / heightPx;
   await expect.poll(foot).toBeCloseTo(0.87, 1);
 });

@@ -74,6 +74,17 @@ test('a tour is made of trips, and is the same after a restart and a restore @ma
   await other.context().close();
 });
 
+test('stages that end at one door share a pin @map', async ({ page }) => {
+  const tourId = await seedLibrary(page, async ({ trips, tours }) => {
+    const id = await (await tours()).create('Base camp');
+    for (const [day, from] of [POTSDAM, WERDER, WORK].entries())
+      await (await tours()).add(id, [(await trips.add(on(`2019-08-0${day + 1}`, 'Back', from, HOME))).id]);
+    return id;
+  });
+  await page.goto(`/tours/${tourId}`);
+  await expect(starting(page, 'End of stage')).toHaveText(['1 +2']);
+});
+
 test('search, filters and the jump to a year find old rides, with their totals', async ({ page }) => {
   await openLibrary(page);
   const totals = page.getByTestId('filter-totals');

@@ -81,6 +81,8 @@ function Segment({ report, tripId }: { report: CourseReport; tripId?: string }):
               note={wordTrend(habit, format)}
             />
           )}
+        </FigureGrid>
+        <FigureGrid>
           <Figure size="small" label={i18n.t('Distance')} value={format.parts.distance(lengthM, 2)} />
           {gradient !== null && (
             <Figure

@@ -4,8 +4,9 @@ import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clustered } from '../../map/cluster';
 import { MapView } from '../../map/MapView';
-import type { MapMarker, Path } from '../../map/model';
+import type { Path } from '../../map/model';
 import { exactPathsOf } from '../../map/paths';
 import { useFollowedLineStyle, useLineStyle } from '../../map/use-line-style';
 import { useLogbookQuery } from '../../state/use-logbook-query';
@@ -13,6 +14,8 @@ import { Text } from '../../ui/Text';
 import { radius, useTheme } from '../../ui/theme';
 import { MEDIA_PIN_HEADROOM_PT, useMediaMarkers } from '../media/use-media-markers';
 import { useTourShots } from './use-tour';
+
+const DISC_PT = 28;
 
 export const isMapped = ({ hasPlaces, isIndoor }: Tour['rides'][number]): boolean => hasPlaces && !isIndoor;
 
@@ -41,37 +44,38 @@ export function TourMap({ tour }: { tour: Tour }): ReactElement {
       ],
     [data, planned, ridden],
   );
-  const markers = (rides.length > 0 ? rides : routes).flatMap(({ id, name: stage }, index): MapMarker[] => {
-    const end = data?.byId[id]?.at(-1)?.at(-1);
-    if (!end) return [];
-    return [
-      {
-        id,
-        position: { lat: end[1], lon: wrapLon(end[0]) },
-        label: i18n.t('End of stage {number}, {stage}', { number: index + 1, stage }),
-        content: <StageNumber number={index + 1} />,
-        onPress: () => navigation.navigate('TripDetail', { tripId: id }),
-      },
-    ];
-  });
+  const stages = rides.length > 0 ? rides : routes;
+  const ends = useMemo(() => {
+    const placed = stages.flatMap(({ id, name: stage }, index) => {
+      const end = data?.byId[id]?.at(-1)?.at(-1);
+      return end ? [{ id, stage, number: index + 1, lat: end[1], lon: wrapLon(end[0]) }] : [];
+    });
+    // Day rides from one base all end at its door.
+    return clustered(placed, DISC_PT, ([{ id, stage, number }, ...others], zoomToSplit) => ({
+      label: i18n.t('End of stage {number}, {stage}', { number, stage }),
+      content: <StageNumber number={number} more={others.length} />,
+      onPress: () => navigation.navigate('TripDetail', { tripId: id }),
+      zoomOnPress: zoomToSplit ?? undefined,
+    }));
+  }, [data, navigation, stages]);
   const shots = useTourShots(tour.id);
   const photos = useMediaMarkers(useMemo(() => shots?.filter(({ trip }) => isMapped(trip)), [shots]));
   return (
     <MapView
       label={i18n.t('Map of {name}', { name })}
       lines={lines}
-      markers={[photos, ...markers]}
+      markers={[photos, ends]}
       headroomPt={shots?.length ? MEDIA_PIN_HEADROOM_PT : 0}
     />
   );
 }
 
-export function StageNumber({ number }: { number: number }): ReactElement {
+export function StageNumber({ number, more = 0 }: { number: number; more?: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: colors.text, borderColor: colors.surface }]}>
       <Text variant="caption" weight="700" maxFontSizeMultiplier={1} style={{ color: colors.surface }}>
-        {number}
+        {more > 0 ? `${number} +${more}` : number}
       </Text>
     </View>
   );
@@ -79,8 +83,9 @@ export function StageNumber({ number }: { number: number }): ReactElement {
 
 const styles = StyleSheet.create({
   disc: {
-    minWidth: 28,
-    height: 28,
+    minWidth: DISC_PT,
+    height: DISC_PT,
+    paddingHorizontal: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
