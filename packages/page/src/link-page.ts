@@ -51,12 +51,14 @@ export function linkPage(
     head.kind === 'ride'
       ? html`${actions(stages[0], urls, i18n, 'main')} ${photosView(stages[0].photoUrls, wording)}`
       : html`${stages.map((stage, i) => stageView(stage, i + 1, urls, wording)).reverse()}`;
+  // A game's roads are on no map.
+  const map = rides.some(({ isIndoor }) => isIndoor) ? undefined : mapView(head, rides, urls, i18n);
   return documentOf({
     ...head,
     head: html`${Object.entries(card).map(([name, text]) => html`<meta property="og:${name}" content="${text}" />`)}
       <meta name="twitter:card" content="summary_large_image" />
       <link rel="stylesheet" href="../maplibre/maplibre-gl.css" crossorigin />`,
-    body: html`${ridesView(head, rides, wording, { map: mapView(head, rides, urls, i18n), more })}${ownCode('script', MAP)}`,
+    body: html`${ridesView(head, rides, wording, { map, more })}${map && ownCode('script', MAP)}`,
   });
 }
 

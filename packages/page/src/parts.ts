@@ -1,10 +1,8 @@
-import { withoutGaps } from '@bike/core/digest/profile';
-import { extentOf } from '@bike/core/math/extent';
 import type { PageHead, PageRide } from '@bike/protocol/links';
 import { html, ownCode } from './html.ts';
 import type { Markup } from './html.ts';
-import { readingsOf } from './readings.ts';
-import type { Reading } from './readings.ts';
+import { readingsOf, reliefOf } from './readings.ts';
+import type { Reading, Series } from './readings.ts';
 import { SCRUBBER } from './scripts.ts';
 import { pathOf, sketchOf } from './sketch.ts';
 import type { Sketch } from './sketch.ts';
@@ -13,8 +11,6 @@ import type { Wording } from './wording.ts';
 
 const FRAME = { width: 2400, height: 2000, margin: 160 };
 const CHART_HEIGHT = 100;
-/** A flat ride should look flat. */
-const LEAST_SPAN = { elevM: 60, speedMps: 5 };
 
 export function documentOf(parts: { language: string; title: string; head?: Markup; body: Markup }): string {
   return html`<!doctype html>
@@ -35,7 +31,7 @@ export function documentOf(parts: { language: string; title: string; head?: Mark
 
 /** The whole of a page that shows rides. `map` lies over the sketch, and `more` follows the figures. */
 export function ridesView(
-  { title, lineColor }: PageHead,
+  { kind, title, lineColor }: PageHead,
   rides: readonly PageRide[],
   wording: Wording,
   { map, more }: { map?: Markup; more: Markup },
@@ -43,6 +39,8 @@ export function ridesView(
   const { i18n } = wording;
   const sketch = sketchOf(rides, FRAME);
   const readings = readingsOf(rides);
+  // A tour's family wants to know where the rider has got to.
+  const at = kind === 'tour' ? readings.length - 1 : 0;
   return html`<main>
       <header>
         <h1 dir="auto">${title}</h1>
@@ -51,14 +49,14 @@ export function ridesView(
       <div class="route">
         <svg viewBox="0 0 ${FRAME.width} ${FRAME.height}" role="img" aria-label="${i18n.t('The route')}">
           <path d="${pathOf(sketch.lines)}" stroke="${lineColor}" stroke-width="4" />
-          <g class="dot" transform="translate(${sketch.spotOf(readings[0]).join(' ')})">
+          <g class="dot" transform="translate(${sketch.spotOf(readings[at]).join(' ')})">
             <path d="M0 0h0.1" stroke="#fff" stroke-width="18" />
             <path d="M0 0h0.1" stroke="#111114" stroke-width="12" />
           </g>
         </svg>
         ${map}
       </div>
-      <div class="details">${scrubber(readings, sketch, wording)} ${figures(rides, wording)} ${more}</div>
+      <div class="details">${figures(rides, wording)} ${scrubber(readings, at, sketch, wording)} ${more}</div>
       <footer>${i18n.t('Shared with Bike Trip Recorder')}</footer>
     </main>
     ${ownCode('script', SCRUBBER)}`;
@@ -76,7 +74,12 @@ function figures(rides: readonly PageRide[], wording: Wording): Markup {
   </dl>`;
 }
 
-function scrubber(readings: readonly Reading[], sketch: Sketch, { i18n, format }: Wording): Markup {
+function scrubber(
+  readings: readonly Reading[],
+  at: number,
+  sketch: Sketch,
+  { i18n, format }: Wording,
+): Markup {
   const steps = readings.map(({ distanceM, elevM, speedMps, ...place }) => [
     [
       format.distance(distanceM),
@@ -89,27 +92,21 @@ function scrubber(readings: readonly Reading[], sketch: Sketch, { i18n, format }
   const last = readings.length - 1;
   const curve = curveOf(readings, 'elevM') ?? curveOf(readings, 'speedMps');
   return html`<div class="group">
-    <p class="reading">${steps[0][0]}</p>
+    <p class="reading">${steps[at][0]}</p>
     <div class="chart ${!curve && 'flat'}" data-steps="${JSON.stringify(steps)}">
       <svg viewBox="0 0 ${last} ${CHART_HEIGHT}" preserveAspectRatio="none" aria-hidden="true">
         ${curve && html`<path class="area" d="${curve}V${CHART_HEIGHT}H0z" /><path class="curve" d="${curve}" />`}
         <path class="cursor" d="M0 0V${CHART_HEIGHT}" />
       </svg>
-      <input type="range" max="${last}" value="0" aria-label="${i18n.t('Position along the route')}" />
+      <input type="range" max="${last}" value="${at}" aria-label="${i18n.t('Position along the route')}" />
     </div>
     <p class="quiet">${i18n.t('Drag along the profile to follow the route.')}</p>
   </div>`;
 }
 
-function curveOf(readings: readonly Reading[], series: keyof typeof LEAST_SPAN): string | null {
-  const values = Float64Array.from(readings, (reading) => reading[series] ?? NaN);
-  const extent = extentOf(values);
-  if (!extent) return null;
-  const span = Math.max(extent.max - extent.min, LEAST_SPAN[series]);
-  const heights = [...withoutGaps(values)].map(
-    (value) => CHART_HEIGHT * (0.9 - (0.85 * (value - extent.min)) / span),
-  );
-  return `M${heights.map((y, x) => `${x} ${y.toFixed(1)}`).join(' ')}`;
+function curveOf(readings: readonly Reading[], series: Series): string | null {
+  const heights = reliefOf(readings, series)?.map((share) => CHART_HEIGHT * (0.9 - 0.85 * share));
+  return heights ? `M${heights.map((y, x) => `${x} ${y.toFixed(1)}`).join(' ')}` : null;
 }
 
 export function photosView(sources: readonly string[], { i18n }: Wording): Markup | false {

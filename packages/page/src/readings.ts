@@ -1,9 +1,15 @@
+import { withoutGaps } from '@bike/core/digest/profile';
 import { haversineM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
+import { extentOf } from '@bike/core/math/extent';
 import { fractionalIndexOf, interpolate, positionAt } from '@bike/core/track/interpolation';
 import type { PageRide } from '@bike/protocol/links';
 
 const STEPS = 300;
+/** A flat ride should look flat. */
+const LEAST_SPAN = { elevM: 60, speedMps: 5 };
+
+export type Series = keyof typeof LEAST_SPAN;
 
 export interface Reading extends LatLon {
   readonly distanceM: number;
@@ -50,4 +56,13 @@ export function readingsOf(rides: readonly PageRide[]): Reading[] {
       speedMps: valueAt(speedMps, share),
     };
   });
+}
+
+/** Each reading's height in a chart, from 0 to 1. Null where the rides lack the series. */
+export function reliefOf(readings: readonly Reading[], series: Series): number[] | null {
+  const values = Float64Array.from(readings, (reading) => reading[series] ?? NaN);
+  const extent = extentOf(values);
+  if (!extent) return null;
+  const span = Math.max(extent.max - extent.min, LEAST_SPAN[series]);
+  return Array.from(withoutGaps(values), (value) => (value - extent.min) / span);
 }

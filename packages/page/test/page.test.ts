@@ -18,6 +18,8 @@ import { HEAD } from '@bike/server/testing/links';
 import { DOMParser } from '@xmldom/xmldom';
 import { decodeHTML } from 'entities/decode';
 import * as fc from 'fast-check';
+import { decode } from 'fast-png';
+import { cardOf } from '../src/card.ts';
 import { filePage } from '../src/file-page.ts';
 
 async function pageOf({ logbook }, tripId, photoIds = []) {
@@ -146,4 +148,20 @@ test('a link counts as its sharer does, and shows a route without date, time or 
   assert.match(page, /<html lang="de">/);
   assert.match(page, /og:description" content="\d+,\d mi"/);
   assert.doesNotMatch(page, /NaN|1970/);
+});
+
+test('the preview card has the route, and under it the profile where there is one', () => {
+  const lines = [
+    [
+      [52, 13, null, null],
+      [52.1, 13.1, null, null],
+    ],
+  ];
+  for (const elevM of [[0, 100], null]) {
+    const ride = { lines, totals: { distanceM: 13_000 }, profile: { elevM, speedMps: null } };
+    const { data, width, height } = decode(cardOf(HEAD, [ride]));
+    const isDrawn = (x, y) => data[y * width + x] > 0;
+    assert.ok(data.includes(15));
+    assert.deepEqual([isDrawn(10, height - 80), isDrawn(width - 10, height - 80)], [false, elevM !== null]);
+  }
 });

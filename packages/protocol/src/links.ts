@@ -69,6 +69,10 @@ export const newLinkBody = z.object({
   expiresInDays: z.number().int().min(1).max(3660).nullable(),
 });
 
+export const linkChange = pageHead.extend({
+  subjectId: subjectId.optional().describe('Moves the link to the trip that a repair made.'),
+});
+
 const stageMarks = {
   version: z.string().max(100).describe('The app’s own name for this content.'),
   areasAtMs: z
@@ -104,5 +108,6 @@ export const linksReply = z.object({ links: z.array(linkInfo).describe('The newe
 export type PageHead = z.infer<typeof pageHead>;
 export type PageRide = z.infer<typeof pageRide>;
 export type NewLinkBody = z.infer<typeof newLinkBody>;
+export type LinkChange = z.infer<typeof linkChange>;
 export type StageBody = z.infer<typeof stageBody>;
 export type LinkInfo = z.infer<typeof linkInfo>;

@@ -13,8 +13,11 @@ export interface Drawing {
   readonly frame: HostInstance;
 }
 
-/** Android draws an image that it has cached without saying that it has loaded. */
-export const reportsImageLoads = (): boolean => Platform.OS !== 'android';
+let imageCount = 0;
+
+/** A data URI whose image will say when it has loaded. Android does not say so of one that it has cached. */
+export const uncached = (dataUri: string): string =>
+  Platform.OS === 'android' ? dataUri.replace(';base64,', `;n=${++imageCount};base64,`) : dataUri;
 
 /**
  * How to lay out an `Svg` for a picture of so many pixels. iOS draws it at the size of its layout whatever size is

@@ -1,6 +1,6 @@
 import type * as Phone from './svg-picture';
 
-export const reportsImageLoads: typeof Phone.reportsImageLoads = () => true;
+export const uncached: typeof Phone.uncached = (dataUri) => dataUri;
 
 export const layoutFor: typeof Phone.layoutFor = (pixels) => pixels;
 

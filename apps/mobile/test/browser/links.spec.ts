@@ -144,8 +144,15 @@ test('a friend opens a link, scrubs, imports its GPX, and is told when it is rev
   );
   expect(reached).toEqual(Array(4).fill('rejected'));
 
+  await page.goto(`/trips/${trip.id}/share`);
+  await page.getByRole('radio', { name: 'Link' }).click();
+  await page.getByRole('switch', { name: /^Show start and end/ }).click();
+  await button(page, 'Share with start and end').click();
+  await expect(button(page, 'Share with start and end')).toHaveCount(2);
+
   await page.goto('/account');
   await button(page, 'Shared links').click();
+  await expect(button(page, 'Share with start and end')).toBeVisible();
   await button(page, 'Revoke link').click();
   await button(page, 'Revoke').click();
   await expect(page.getByText('No shared links')).toBeVisible();

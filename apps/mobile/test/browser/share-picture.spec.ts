@@ -127,4 +127,12 @@ test('the picture goes plain without a map, over a photo from outside the hidden
 
   await choose(page, 'Transparent');
   expect((await sharedPicture(page, 'transparent')).corner[3]).toBe(0);
+
+  await test.step('the next picture starts from the same choices', async () => {
+    await choose(page, 'Story');
+    await sharedPicture(page, 'story');
+    await page.goto(`/trips/${trip.id}/share`);
+    await expect(pictureOf(page)).toContainText('Average speed');
+    expect(await sharedPicture(page, 'again')).toMatchObject({ size: [1080, 1920], corner: [0, 0, 0, 0] });
+  });
 });

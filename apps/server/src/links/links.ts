@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { LinkInfo, NewLinkBody, PageHead } from '@bike/protocol/links';
+import type { LinkChange, LinkInfo, NewLinkBody, PageHead } from '@bike/protocol/links';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
 import type { Catalog } from '../objects/catalog.ts';
@@ -15,7 +15,7 @@ const MAX_LINKS_PER_USER = 2000;
 export interface Links {
   create(userId: string, link: NewLinkBody): Promise<LinkInfo>;
   list(userId: string): Promise<LinkInfo[]>;
-  setHead(userId: string, id: string, head: PageHead): Promise<void>;
+  change(userId: string, id: string, change: LinkChange): Promise<void>;
   /** Revoking what is not there succeeds. */
   revoke(userId: string, id: string): Promise<void>;
   revokeAll(userId: string): Promise<void>;
@@ -112,11 +112,11 @@ export function createLinks(
       return unlessRefused(outcome);
     },
 
-    async setHead(userId, id, head) {
+    async change(userId, id, { subjectId, ...head }) {
       const { numUpdatedRows } = await db.write((tx) =>
         tx
           .updateTable('links')
-          .set({ head: JSON.stringify(head) })
+          .set({ head: JSON.stringify(head), subject_id: subjectId })
           .where('id', '=', id)
           .where('user_id', '=', userId)
           .where(isAlive(now()))

@@ -1,11 +1,11 @@
 import {
+  linkChange,
   linkId,
   linkInfo,
   linksReply,
   MAX_SHARED_PHOTO_BYTES,
   MAX_SHARED_PHOTOS,
   newLinkBody,
-  pageHead,
   stageBody,
   subjectId,
 } from '@bike/protocol/links';
@@ -48,9 +48,16 @@ export const linkRoutes: FastifyPluginAsyncZod<Services> = async (
 
   app.post(
     LINK,
-    { schema: { summary: 'Change a link’s title and look', params: linkParams, body: pageHead, response } },
+    {
+      schema: {
+        summary: 'Change a link’s title, look or trip',
+        params: linkParams,
+        body: linkChange,
+        response,
+      },
+    },
     async ({ userId, params, body }, reply) => {
-      await links.setHead(userId, params.linkId, body);
+      await links.change(userId, params.linkId, body);
       return reply.code(204).send(null);
     },
   );

@@ -1,12 +1,12 @@
 import { linkInfo, linksReply } from '@bike/protocol/links';
-import type { LinkInfo, NewLinkBody, PageHead, StageBody } from '@bike/protocol/links';
+import type { LinkChange, LinkInfo, NewLinkBody, StageBody } from '@bike/protocol/links';
 import { paths } from '@bike/protocol/paths';
 import type { Backend } from '../backup/client/backend.ts';
 
 export interface LinkClient {
   list(): Promise<LinkInfo[]>;
   create(link: NewLinkBody): Promise<LinkInfo>;
-  setHead(id: string, head: PageHead): Promise<unknown>;
+  change(id: string, change: LinkChange): Promise<unknown>;
   revoke(id: string): Promise<unknown>;
   putStage(id: string, tripId: string, stage: StageBody): Promise<unknown>;
   removeStage(id: string, tripId: string): Promise<unknown>;
@@ -18,7 +18,7 @@ export function linkClient(backend: () => Promise<Backend>): LinkClient {
   return {
     list: async () => (await (await send({ method: 'GET', path: paths.links })).json(linksReply)).links,
     create: async (json) => (await send({ method: 'POST', path: paths.links, json })).json(linkInfo),
-    setHead: (id, json) => send({ method: 'POST', path: `${paths.links}/${id}`, json }),
+    change: (id, json) => send({ method: 'POST', path: `${paths.links}/${id}`, json }),
     revoke: (id) => send({ method: 'DELETE', path: `${paths.links}/${id}` }),
     // As an upload, which may take as long as it makes progress.
     putStage: (id, tripId, stage) =>

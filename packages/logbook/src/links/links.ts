@@ -62,6 +62,10 @@ export interface Links {
 
 const NO_CHOICE: LinkChoice = { showsEnds: false, stayIds: [], photoIds: [] };
 
+function unlessEnded(error: unknown): void {
+  if (!failedWith(error, 'not_found')) throw error;
+}
+
 export function createLinks(
   context: Context,
   { fileWords }: ExportPorts,
@@ -93,6 +97,7 @@ export function createLinks(
       userId,
       kind,
       subjectId,
+      formerIds: [],
       title,
       createdAtMs,
       expiresAtMs,
@@ -108,7 +113,10 @@ export function createLinks(
 
   async function bringUp(link: KeptLink, options: UpkeepOptions): Promise<void> {
     const remote = !link.isRevoked && (await client.list()).find(({ id }) => id === link.id);
-    if (!remote || (await upkeep(link, remote, options)) === 'ended') await end(link);
+    if (!remote) return end(link);
+    const outcome = await upkeep(link, remote, options);
+    // A repair may have moved it meanwhile, and has then queued its own upkeep.
+    if (outcome === 'ended' && shelf.find(link.id)?.subjectId === link.subjectId) await end(link);
   }
 
   function note(id: string, problem: Problem | null): void {
@@ -141,13 +149,22 @@ export function createLinks(
       mutex.runExclusive(async () => {
         const userId = signedIn();
         // Or the server would answer with the very link that the rider has taken back.
-        for (const link of own()) if (link.isRevoked && link.subjectId === subjectId) await end(link);
+        const earlier = own().filter((link) => link.subjectId === subjectId);
+        for (const link of earlier) if (link.isRevoked) await end(link);
+        // The server may have yet to hear of a repair, and would make a second link.
+        const moved = earlier.find((link) => !link.isRevoked && link.formerIds.length > 0);
+        if (moved) await client.change(moved.id, { ...head, subjectId }).catch(unlessEnded);
         const remote = await client.create({ subjectId, head, expiresInDays });
         const isNew = remote.stages.length === 0 && !shelf.find(remote.id);
-        const link = { ...keptOf(remote, userId), title: head.title, choice };
+        const link = {
+          ...keptOf(remote, userId),
+          formerIds: moved?.formerIds ?? [],
+          title: head.title,
+          choice,
+        };
         await shelf.put([link]);
         try {
-          await client.setHead(link.id, head);
+          await client.change(link.id, head);
           await upkeep(link, { ...remote, head }, { isAsked: true });
         } catch (error) {
           if (isNew) await shelf.put([{ ...link, isRevoked: true }]);

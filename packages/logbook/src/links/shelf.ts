@@ -17,6 +17,8 @@ const keptLinkSchema = z.object({
   userId: z.string(),
   kind: z.enum(['ride', 'tour']),
   subjectId: z.string(),
+  /** The trips that it showed before repairs replaced them. */
+  formerIds: z.array(z.string()).readonly().default([]),
   title: z.string(),
   createdAtMs: z.number(),
   expiresAtMs: z.number().nullable(),

@@ -114,9 +114,14 @@ export function createUpkeep({ trips, settings }: Context, { client, sharing, to
   return async (link, remote, { goneTripId, isAsked }) => {
     const tour = link.kind === 'tour' ? await (await tours()).find(link.subjectId) : null;
     const trip = link.kind === 'ride' ? await trips.find(link.subjectId) : null;
-    if (link.kind === 'tour' ? !tour : trip && trip.deletedAtMs !== null) return 'ended';
+    const { subjectId } = link;
+    // Another device has moved the link to a repaired trip. Hearing of that brings this one back here.
+    if (![subjectId, ...link.formerIds].includes(remote.subjectId)) return 'kept';
+    const isTripGone = trip ? trip.deletedAtMs !== null : goneTripId === subjectId;
+    if (link.kind === 'tour' ? !tour : isTripGone) return 'ended';
     const title = tour?.name ?? link.title;
-    if (title !== remote.head.title) await client.setHead(link.id, { ...remote.head, title });
+    if (title !== remote.head.title || subjectId !== remote.subjectId)
+      await client.change(link.id, { ...remote.head, title, subjectId });
 
     const stages = tour ? sharedStagesOf(tour) : trip ? [trip] : [];
     const contents = await contentsOf(
@@ -126,7 +131,8 @@ export function createUpkeep({ trips, settings }: Context, { client, sharing, to
     for (const { tripId } of remote.stages) {
       if (contents.some((content) => content.tripId === tripId)) continue;
       // A stage that this device has never had is another's to keep up.
-      if (tripId === goneTripId || (await trips.find(tripId))) await client.removeStage(link.id, tripId);
+      const isKnown = tripId === goneTripId || link.formerIds.includes(tripId) || (await trips.find(tripId));
+      if (isKnown) await client.removeStage(link.id, tripId);
     }
 
     const areasAtMs = Math.max(0, ...areaEntries().map(({ updatedAtMs }) => updatedAtMs));

@@ -3,6 +3,7 @@ import type { Sync } from '../backup/sync/sync.ts';
 import type { Context } from '../context.ts';
 import type { OnDemand } from '../on-demand.ts';
 import { AREA_KEY_PREFIX, SHELF_KEY_PREFIX } from '../settings/entries.ts';
+import { followed } from './follow.ts';
 import type { Links } from './links.ts';
 import { LINKS_SHELF, openLinkShelf } from './shelf.ts';
 
@@ -10,7 +11,7 @@ const LINK_KEY_PREFIX = `${SHELF_KEY_PREFIX}${LINKS_SHELF}/`;
 
 interface Upkeep {
   readonly linkId: string;
-  /** A stage that was deleted. By the time that the job runs, it may be erased without trace. */
+  /** A trip that was deleted. By the time that the job runs, it may be erased without trace. */
   readonly goneTripId?: string;
 }
 
@@ -25,13 +26,21 @@ export function watchLinks(
   );
 
   trips.observe(async (tx, event) => {
+    if (!('replaces' in event) || event.replaces.length !== 1) return;
+    const beforeId = event.replaces[0].id;
+    for (const link of shelf.list().filter(({ subjectId }) => subjectId === beforeId)) {
+      const moved = followed(link, await trips.within(tx).get(beforeId), event);
+      if (moved) await shelf.put([moved], tx);
+    }
+  });
+
+  trips.observe(async (tx, event) => {
     const { id, tourIds } = event.trip;
     const subjectIds = [id, ...tourIds, ...(event.type === 'edited' ? event.before.tourIds : [])];
     const isGone = event.type === 'deleted' || event.type === 'erased';
     for (const link of shelf.list().filter(({ subjectId }) => subjectIds.includes(subjectId))) {
       const linkId = link.id;
-      if (link.kind === 'ride' && isGone) await shelf.put([{ ...link, isRevoked: true }], tx);
-      else if (isGone || (link.kind === 'tour' && !tourIds.includes(link.subjectId)))
+      if (isGone || (link.kind === 'tour' && !tourIds.includes(link.subjectId)))
         await queue.add(tx, `${linkId}/${id}`, { linkId, goneTripId: id });
       else await queue.add(tx, linkId, { linkId });
     }

@@ -1,4 +1,5 @@
 import type { Circle } from '@bike/core/privacy/hidden-area';
+import type { Figures } from '@bike/core/track/ride';
 import { UNITS } from '@bike/core/units/units';
 import type { UnitSystem } from '@bike/core/units/units';
 import type { ProfileName } from '@bike/routing/profiles';
@@ -13,6 +14,14 @@ export type VoiceSubject = (typeof VOICE_SUBJECTS)[number];
 /** A circle that shared rides leave out. */
 export interface HiddenArea extends Circle {
   readonly id: string;
+}
+
+/** What the rider has chosen for a shared picture. The rest is left to the app. */
+export interface PictureLook {
+  readonly background?: 'map' | 'transparent';
+  readonly shape?: 'post' | 'story';
+  readonly scheme?: 'light' | 'dark';
+  readonly details?: readonly (keyof Figures | 'date' | 'profile')[];
 }
 
 export interface SettingValues {
@@ -42,6 +51,8 @@ export interface SettingValues {
   /** That of the route that was planned last. */
   readonly routeProfile: ProfileName;
   readonly hiddenAreas: readonly HiddenArea[];
+  /** That of the picture that was shared last. */
+  readonly sharedPicture: PictureLook;
   readonly healthSync: boolean;
   readonly videosOnMobileData: boolean;
   /** Null is the build's default. */
@@ -76,6 +87,7 @@ export function defaultSettings(region: Region): SettingValues {
     headingUp: false,
     routeProfile: 'quiet',
     hiddenAreas: [],
+    sharedPicture: {},
     healthSync: false,
     videosOnMobileData: false,
     serverUrl: null,

@@ -74,16 +74,65 @@ for (const knowsOfIt of [true, false])
     assert.ok(!(await isOpen(link)));
   });
 
-test('what a repair cuts off leaves the links: a ride’s link ends, and a tour’s shows the repaired stage', async (t) => {
+test('what a repair cuts off leaves the links: a ride’s and a tour’s both show the repaired trip', async (t) => {
   const { device, addStage, link } = await sharedTour(t);
   const trip = await addStage(eastwards(0, 9000));
   const ownLink = await shareLink(device, trip.id);
   await device.logbook.repair.applyTo(trip.id, { type: 'cut', ranges: [{ start: 0, end: 150 }] });
   await device.logbook.outbox.idle();
-  assert.deepEqual(
-    [await isOpen(ownLink), await passes(link, 2000), await passes(link, 6000)],
-    [false, false, true],
-  );
+  for (const each of [ownLink, link])
+    assert.deepEqual([await passes(each, 2000), await passes(each, 6000)], [false, true]);
+});
+
+const TRIM = { type: 'cut', ranges: [{ start: 0, end: 150 }] };
+
+async function repaired({ logbook }, trip, repair = TRIM) {
+  const [result] = await logbook.repair.applyTo(trip.id, repair);
+  await logbook.outbox.idle();
+  return result;
+}
+
+test('a link follows a trim with its new ends hidden, and follows the undoing', async (t) => {
+  const { device, trip, link } = await sharedRide(t);
+  await shareLink(device, trip.id, { choice: { showsEnds: true } });
+  const trimmed = await repaired(device, trip);
+  const newStartM = distanceBetweenM(BERLIN, { lat: trimmed.startLat, lon: trimmed.startLon });
+  assert.deepEqual([await passes(link, newStartM + 100), await passes(link, 6000)], [false, true]);
+  await device.logbook.repair.undo(trimmed.id);
+  await device.logbook.outbox.idle();
+  assert.ok(await passes(link, 1500));
+});
+
+test('sharing a trip that was repaired offline keeps its link', async (t) => {
+  const { device, trip, link } = await sharedRide(t);
+  device.ports.http.around = () => Promise.reject(new TypeError('No connection'));
+  const trimmed = await repaired(device, trip);
+  device.ports.http.around = (send) => send();
+  assert.equal((await shareLink(device, trimmed.id)).url, link.url);
+  assert.ok(!(await passes(link, 2000)));
+});
+
+test('a link ends rather than show riding that was in no preview, or half of its ride', async (t) => {
+  const { device, trip, link } = await sharedRide(t);
+  const part = await repaired(device, trip, { type: 'split', at: 200 });
+  assert.ok(!(await isOpen(link)));
+  const trimmed = await repaired(device, part, { type: 'cut', ranges: [{ start: 0, end: 20 }] });
+  const later = await shareLink(device, trimmed.id);
+  await device.logbook.repair.undo(trimmed.id);
+  await device.logbook.outbox.idle();
+  assert.ok(!(await isOpen(later)));
+});
+
+test('a link outlives a repair that reaches a second device', async (t) => {
+  const { a, b, trip } = await openPair(t);
+  const link = await shareLink(a, trip.id);
+  await settle(a, b);
+  const trimmed = await repaired(a, trip, { type: 'cut', ranges: [{ start: 0, end: 10 }] });
+  await settle(a, b, a, b);
+  assert.equal((await visit(link)).gpxUrls.length, 1);
+  await b.logbook.trips.remove([trimmed.id]);
+  await settle(b);
+  assert.ok(!(await isOpen(link)));
 });
 
 test('a device that never synced lists and revokes a lost phone’s link', async (t) => {
@@ -143,6 +192,7 @@ test('a tour’s link grows, sends each stage once, and hides a new door on an e
   const { page, gpxUrls } = await visit(link);
   assert.match(page, /<h1[^>]*>There and back/);
   assert.equal(gpxUrls.length, 3);
+  assert.match(page, /max="(\d+)" value="\1"/, 'it opens where the rider has got to');
   assert.ok(!(await passes(link, 4000)));
 });
 
@@ -175,4 +225,11 @@ test('two devices each add their own stages to a tour’s link', async (t) => {
   await addStage(eastwards(9000, 20_000), other);
   await settle(device, other, device, other);
   assert.equal((await visit(link)).gpxUrls.length, 2);
+});
+
+test('the link of an indoor ride lays no real map under a game’s roads', async (t) => {
+  const { device, link } = await sharedRide(t);
+  const indoor = await device.logbook.trips.add({ ...eastwards(20_000, 29_000), isIndoor: true });
+  assert.match((await visit(link)).page, /data-engine/);
+  assert.doesNotMatch((await visit(await shareLink(device, indoor.id))).page, /data-engine/);
 });

@@ -9,12 +9,16 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useFormat } from '../../ui/use-format';
+import { labelOf } from '../share/SendButton';
 import { sendLink, stateOf, useRevoke } from './link-actions';
 
 export function LinkSection({ link, footer }: { link: SharedLink; footer?: string }): ReactElement {
   const format = useFormat();
   const send = useAction(sendLink);
   const revoke = useRevoke();
+  // The link may show a door that the preview beside it hides.
+  const { showsEnds: ends, stayIds } = link.choice;
+  const showsDoor = ends || stayIds.length > 0;
   return (
     <Section padded footer={footer}>
       <Text variant="headline">{link.title}</Text>
@@ -27,8 +31,8 @@ export function LinkSection({ link, footer }: { link: SharedLink; footer?: strin
       {!link.isRevoked && (
         <ButtonRow>
           <Button
-            label={i18n.t('Send link')}
-            variant="secondary"
+            label={showsDoor ? labelOf({ ends, stayIds }) : i18n.t('Send link')}
+            variant={showsDoor ? 'warning' : 'secondary'}
             size="small"
             icon={Share}
             onPress={() => send.run(link)}

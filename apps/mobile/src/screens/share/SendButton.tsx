@@ -26,7 +26,7 @@ export function SendButton({ share: { shown, isCurrent }, send, disabled }: Send
   );
 }
 
-function labelOf({ ends, stayIds: { length: stays } }: Shown): string {
+export function labelOf({ ends, stayIds: { length: stays } }: Shown): string {
   if (stays === 0) return ends ? i18n.t('Share with start and end') : i18n.t('Share');
   return ends
     ? i18n.t('Share with ends and {stays, plural, one {# stay} other {# stays}}', { stays })

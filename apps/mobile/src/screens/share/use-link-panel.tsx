@@ -19,7 +19,7 @@ export function useLinkPanel(share: Share): Panel {
           {...{ ride, preview }}
           title={i18n.t('Your friend gets')}
           footer={i18n.t(
-            'A page with a map, the date, the profile, and the route with its times as GPX. The link ends when you delete or repair the trip.',
+            'A page with a map, the date, the profile, and the route with its times as GPX. The link ends when you delete, split or merge the trip.',
           )}
           chosenIds={link.photoIds}
           onChange={link.setPhotoIds}

@@ -68,7 +68,13 @@ export function RidePicture({ scene, onImageLoad, ref }: RidePictureProps): Reac
           </Defs>
           <Rect {...size} fill={MAP_COLORS[scheme].ground} />
           {imageUri && (
-            <Image {...size} href={imageUri} preserveAspectRatio="xMidYMid slice" onLoad={onImageLoad} />
+            <Image
+              key={imageUri}
+              {...size}
+              href={imageUri}
+              preserveAspectRatio="xMidYMid slice"
+              onLoad={onImageLoad}
+            />
           )}
           <Rect {...size} fill={`url(#${id}veil)`} />
         </G>

@@ -4,31 +4,30 @@ import { i18n } from '@bike/messages/i18n';
 import { useMemo, useRef, useState } from 'react';
 import { MAP_CREDIT_TEXT } from '../../../map/style/files';
 import { useMapSnapshot } from '../../../map/use-map-snapshot';
-import { reportsImageLoads } from '../../../platform/svg-picture';
+import { uncached } from '../../../platform/svg-picture';
 import { useAction } from '../../../state/use-action';
 import { useLogbook } from '../../../state/use-logbook';
 import { useLogbookQuery } from '../../../state/use-logbook-query';
 import { Banner } from '../../../ui/Banner';
-import { useTheme } from '../../../ui/theme';
 import { useFormat } from '../../../ui/use-format';
 import { shareExported } from '../../export/share-exported';
 import type { Panel, Share } from '../panel';
 import { SendButton } from '../SendButton';
-import { figuresOf, USUAL_FIGURES } from './figures';
+import { figuresOf } from './figures';
 import { layoutOf } from './layout';
 import { PictureOptions } from './PictureOptions';
-import type { Choices } from './PictureOptions';
 import { PicturePreview } from './PicturePreview';
 import type { Capture } from './PicturePreview';
 import type { Scene } from './RidePicture';
+import { useChoices } from './use-choices';
 
 const PHOTO_PX = 2048;
 
 export function usePicturePanel(share: Share): Panel {
   const { preview, ride } = share;
-  const { sharing } = useLogbook();
+  const { sharing, settings } = useLogbook();
   const format = useFormat();
-  const [choices, choose] = useChoices(share);
+  const { choices, choose, lasting } = useChoices(share);
   const { background, photoId = '', shape, scheme, details } = choices;
 
   const allFigures = figuresOf(ride.totals, format);
@@ -51,7 +50,9 @@ export function usePicturePanel(share: Share): Panel {
   });
   const image = hasMap ? map : background === 'photo' ? photo : null;
   const [loadedUri, setLoadedUri] = useState<string>();
-  const isLoading = image?.data ? reportsImageLoads() && image.data !== loadedUri : !!image?.isPending;
+  const data = image?.data;
+  const imageUri = useMemo(() => data && uncached(data), [data]);
+  const isLoading = imageUri ? imageUri !== loadedUri : !!image?.isPending;
 
   const words = {
     ...{ name: ride.document.name, figures },
@@ -65,18 +66,19 @@ export function usePicturePanel(share: Share): Panel {
     words,
     scheme,
     background,
-    imageUri: image?.data,
+    imageUri,
   };
   const capture = useRef<Capture>(null);
   const send = useAction(async () => {
     const png = await capture.current?.png();
     if (!png) throw new WordedError(i18n.t('The picture could not be drawn. Try again.'));
+    await settings.update({ sharedPicture: lasting });
     await shareExported(await sharing.writePicture(words.name, png));
   });
 
   return {
     preview: (
-      <PicturePreview ref={capture} {...{ scene, isLoading }} onImageLoad={() => setLoadedUri(image?.data)} />
+      <PicturePreview ref={capture} {...{ scene, isLoading }} onImageLoad={() => setLoadedUri(imageUri)} />
     ),
     options: (
       <>
@@ -101,20 +103,4 @@ export function usePicturePanel(share: Share): Panel {
     ),
     footer: <SendButton share={share} send={send} disabled={isLoading} />,
   };
-}
-
-/** A chosen photo counts only while it may be shared: hiding a stay again takes its photos out of the picture. */
-function useChoices({ preview: { photos } }: Share): [Choices, (change: Partial<Choices>) => void] {
-  const { dark } = useTheme();
-  const [made, setMade] = useState<Partial<Choices>>({});
-  const photoId = (photos.find(({ id }) => id === made.photoId) ?? photos.at(0))?.id;
-  const background = made.background === 'photo' && !photoId ? 'map' : (made.background ?? 'map');
-  const choices: Choices = {
-    shape: 'post',
-    // White words read best over a photo, whether it is ours or one that a sticker is laid on.
-    scheme: dark || background !== 'map' ? 'dark' : 'light',
-    details: [...USUAL_FIGURES, 'profile', 'date'],
-    ...{ ...made, photoId, background },
-  };
-  return [choices, (change) => setMade({ ...made, ...change })];
 }
