@@ -37,7 +37,9 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
   });
 
   return {
-    storeName: store.name,
+    get storeName() {
+      return store.name;
+    },
     access: () => store.access(),
     async turnOn() {
       if ((await store.access()) === 'refused') await store.requestAccess();

@@ -68,7 +68,7 @@ export interface Recording {
 
 export async function createRecording(context: Context, ports: RecordingPorts): Promise<Recording> {
   const { db, clock, settings, trips, changes, cues } = context;
-  const demoWords = ports.demoRide?.words ?? null;
+  const demoWords = (): DemoWords | null => ports.demoRide?.words ?? null;
   const naming = { ...context, demoWords };
   const mutex = new Mutex();
   const updates = createBroadcast<LiveRide | null>();
@@ -188,7 +188,9 @@ export async function createRecording(context: Context, ports: RecordingPorts): 
   return {
     ...{ receive, playBack, sense, stop },
     readiness: createReadiness(ports, clock, { current: () => live, restartUpdates: () => change(listen) }),
-    demoWords,
+    get demoWords() {
+      return demoWords();
+    },
     current: () => live,
     subscribe: updates.subscribe,
     followedTripId: followed.id,

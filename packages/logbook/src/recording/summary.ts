@@ -17,7 +17,7 @@ import type { ActiveRide } from './active-ride.ts';
 import type { DemoWords } from './ports.ts';
 import type { RideLabels } from './schema.ts';
 
-type NamingContext = Context & { readonly demoWords: DemoWords | null };
+type NamingContext = Context & { readonly demoWords: () => DemoWords | null };
 
 interface Outcome {
   readonly figures: Totals;
@@ -107,11 +107,11 @@ async function defaultNameOf(
 ): Promise<string> {
   const { startedAtMs, timeZone, isDemo } = journal.session;
   const { track, isIndoor } = course.progress();
-  const place =
-    isDemo && demoWords
-      ? demoWords.place
-      : track.length > 0 && !isIndoor
-        ? await placeLabelAt(placeNamer, positionOf(track, 0))
-        : null;
+  const demo = isDemo && demoWords();
+  const place = demo
+    ? demo.place
+    : track.length > 0 && !isIndoor
+      ? await placeLabelAt(placeNamer, positionOf(track, 0))
+      : null;
   return defaultTripName(place, track.timeMs?.[0] ?? startedAtMs, timeZone, locale());
 }
