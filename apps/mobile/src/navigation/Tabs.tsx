@@ -140,7 +140,8 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     borderRightWidth: StyleSheet.hairlineWidth,
   },
-  tab: { flex: 1, alignItems: 'center', paddingVertical: space.xs },
+  // A long name takes room from the short ones.
+  tab: { flexGrow: 1, flexShrink: 1, minWidth: size.touch, alignItems: 'center', paddingVertical: space.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

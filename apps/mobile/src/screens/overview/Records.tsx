@@ -37,7 +37,6 @@ export function Records({ period: { span, records } }: { period: PeriodPage }): 
             {...look}
             icon={hasTrophy ? Trophy : look.icon}
             subtitle={hasTrophy ? `${i18n.t('Personal record')}\n${ride}` : ride}
-            subtitleLines={2}
             chevron
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />

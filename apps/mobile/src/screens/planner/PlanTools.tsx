@@ -99,7 +99,9 @@ function Tool({ caption, label = caption, isOn = false, ...button }: ToolProps):
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', gap: space.xs },
   tool: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.touch,
     flexDirection: 'column',
     minHeight: size.touch,
     paddingVertical: space.xs,

@@ -20,6 +20,8 @@ export interface Reading {
 const USUAL_SIZE: Size = { width: 360, height: 240 };
 const USUAL_LABEL_PT = typeScale.footnote.fontSize;
 const LABEL = { lineEms: 1.3, letterEms: 0.56, leastPt: 10, mostPt: 20, shareOfNumber: 0.28 };
+/** Japanese ones are twice as wide. */
+const WIDE_LETTERS = /[\u3000-\u9fff]/g;
 /** The sizes here have the rider's text size in them already. */
 const FITTED = { numberOfLines: 1, allowFontScaling: false, align: 'center' } as const;
 
@@ -58,7 +60,12 @@ function FigureCell({
     USUAL_LABEL_PT,
     Math.min(Math.max(mostPt * LABEL.shareOfNumber, labelPt), LABEL.mostPt, roomPt),
   );
-  const fitsPt = Math.max((box.width - MARGIN_PT) / (label.length * LABEL.letterEms), LABEL.leastPt);
+  const letters = label.length + (label.match(WIDE_LETTERS)?.length ?? 0);
+  const fitsPt = (box.width - MARGIN_PT) / (letters * LABEL.letterEms);
+  const labelStyle =
+    fitsPt < LABEL.leastPt
+      ? { fontSize: LABEL.leastPt, lineHeight: LABEL.leastPt + 1 }
+      : { fontSize: Math.min(wantedPt, fitsPt), lineHeight: Math.round(wantedPt * LABEL.lineEms) };
   return (
     <View
       accessible
@@ -66,12 +73,7 @@ function FigureCell({
       aria-label={`${label}: ${isKnown(value) ? textOf(value) : i18n.t('not known')}`}
       style={[styles.cell, box, box.top > 0 && styles.ruled, { borderColor: colors.separator }]}
     >
-      <Text
-        {...FITTED}
-        weight="500"
-        color="secondary"
-        style={{ fontSize: Math.min(wantedPt, fitsPt), lineHeight: Math.round(wantedPt * LABEL.lineEms) }}
-      >
+      <Text {...FITTED} weight="500" color="secondary" numberOfLines={2} style={labelStyle}>
         {label}
       </Text>
       <Text
