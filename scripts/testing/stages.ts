@@ -33,7 +33,8 @@ function nodeTests(args: string[], files: string[]): Promise<boolean> {
   const chosen = args.some((arg) => arg.endsWith('.ts')) ? args : [...args, ...files];
   return runNode([...NODE_TEST, ...chosen], {
     // Each file is a process, which would strip the types from the same modules and compile them again.
-    env: { ...process.env, NODE_COMPILE_CACHE: join(CACHE, 'compiled') },
+    // The command speaks the language of its environment, and tests read English.
+    env: { ...process.env, LC_ALL: 'C.UTF-8', NODE_COMPILE_CACHE: join(CACHE, 'compiled') },
   });
 }
 

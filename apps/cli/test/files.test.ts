@@ -164,3 +164,9 @@ test('a file that is cut off names --rescue, which converts what is there and sa
   assert.deepEqual([status, /cut off/.test(stderr)], [0, true]);
   assert.ok(JSON.parse(cli('inspect', '--json', 'rescued.gpx').stdout).points > 590);
 });
+
+test('the command speaks the language of its environment', () => {
+  const env = { ...process.env, LC_ALL: 'de_DE.UTF-8' };
+  const { stdout } = spawnSync(process.execPath, [MAIN, 'inspect', '--help'], { env, encoding: 'utf8' });
+  assert.match(stdout, /eine JSON-Zeile je Datei/);
+});

@@ -1,7 +1,7 @@
 import type { I18n } from './i18n.ts';
 
 /** Why iOS asks for each permission, by its key in InfoPlist.strings. */
-export const permissionTexts = (i18n: I18n) => ({
+export const permissionTexts = (i18n: I18n): Record<string, string> => ({
   NSMotionUsageDescription: i18n.t('The barometer measures how much you climb, far better than GPS can.'),
   NSLocalNetworkUsageDescription: i18n.t('Your trips can be backed up to a server on your own network.'),
   NSCameraUsageDescription: i18n.t(

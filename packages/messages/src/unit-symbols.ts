@@ -5,9 +5,9 @@ import type { I18n } from './i18n.ts';
 export function unitSymbols(i18n: I18n): UnitSymbols {
   return {
     'km/h': i18n.t('km/h'),
-    h: i18n.t({ id: 'h (hours)', message: 'h' }),
+    h: i18n.t('h'),
     min: i18n.t('min'),
-    s: i18n.t({ id: 's (seconds)', message: 's' }),
+    s: i18n.t('s'),
     B: i18n.t({ id: 'B (bytes)', message: 'B' }),
     KB: i18n.t('KB'),
     MB: i18n.t('MB'),

@@ -66,8 +66,9 @@ test('check 2: two minutes with the screen locked, and no screen mounted, save a
   expect([phone.updates, phone.scheduled.size]).toEqual([null, 0]);
 });
 
-test('woken after a kill, the task opens the database by itself and records on', async () => {
+test('woken after a kill, the task opens the database by itself and records on, in the rider’s language', async () => {
   await (await getLogbook()).recording.start();
+  await (await getLogbook()).settings.update({ language: 'de' });
   const fixes = generateFixes([ride(90)], { startMs: Date.now() });
   await deliverInBatches(fixes.slice(0, 30));
 
@@ -84,4 +85,5 @@ test('woken after a kill, the task opens the database by itself and records on',
   launches.push(woken);
   expect(woken).not.toBe(launches[0]);
   expect(woken.recording.current()).toMatchObject({ isRecovered: true, movingS: 90 });
+  expect(phone.scheduled.get('recording-watchdog').content.title).toBe('Aufzeichnung womöglich gestoppt');
 });
