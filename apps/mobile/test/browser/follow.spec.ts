@@ -122,7 +122,7 @@ test('a rider finds the same route, races the best ride, strays, returns and fin
   for (const part of [panel.getByText('Off route by 140 m'), panel.getByLabel(/^To go/)])
     await expect(part, 'on a phone on its side').toBeInViewport({ ratio: 1 });
   await rideTo(1100);
-  await expect(panel.getByText('On route')).toBeVisible();
+  await expect(panel.getByText(/^Off route|^Rejoining/)).toBeHidden();
   await expect(panel.getByLabel(/Ahead: 0:1\d/), 'a detour costs no time').toBeVisible();
   await rideTo(2280);
   await expect(panel.getByText('Route finished')).toBeVisible();

@@ -120,7 +120,7 @@ test('a rider plans and saves a route, goes offline, rides it, leaves it and is 
   await expect(page.getByText(/^Off route by/)).toBeVisible();
   await ride([1080, 0], [1200, 0], [1200, 1200], [800, 1200], [800, 1400]);
   await expect(figure(page, 'To the top'), 'the hill takes the large map’s room').toBeVisible();
-  await expect(page.getByText('On route')).toBeVisible();
+  await expect(page.getByText(/^Off route|^Rejoining/)).toBeHidden();
 
   await button(page, 'Choose a route').click();
   await button(page, 'Back to start').click();

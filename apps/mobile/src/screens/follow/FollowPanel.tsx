@@ -29,7 +29,7 @@ const PROFILE_PT = 32;
 
 interface FollowPanelProps {
   figuresLead?: boolean;
-  /** Nothing but the figures. */
+  /** Nothing but the figures, unless the rider has gone wrong. */
   isBrief?: boolean;
 }
 
@@ -48,7 +48,9 @@ export function FollowPanel({ figuresLead = false, isBrief = false }: FollowPane
             {!isBrief && <Elevation following={following} />}
           </>
         )}
-        {!isBrief && figuresLead && <Header following={following} />}
+        {(!isBrief || following.isWrongWay || following.phase === 'off-route') && figuresLead && (
+          <Header following={following} />
+        )}
       </View>
     )
   );
