@@ -123,6 +123,17 @@ test('a link ends rather than show riding that was in no preview, or half of its
   assert.ok(!(await isOpen(later)));
 });
 
+test('a link ends when its trip is merged with another', async (t) => {
+  const { device, trip } = await sharedRide(t);
+  const { repair, outbox } = device.logbook;
+  const parts = await repair.applyTo(trip.id, { type: 'split', at: 200 });
+  const link = await shareLink(device, parts[0].id);
+  assert.ok(await isOpen(link));
+  await repair.apply(await repair.planMerge(parts.map(({ id }) => id)));
+  await outbox.idle();
+  assert.ok(!(await isOpen(link)));
+});
+
 test('a link outlives a repair that reaches a second device', async (t) => {
   const { a, b, trip } = await openPair(t);
   const link = await shareLink(a, trip.id);
