@@ -1,5 +1,4 @@
 import { distanceBetweenM } from '../geo/distance.ts';
-import { metresBetween } from '../geo/positions.ts';
 import type { Figures } from '../track/ride.ts';
 import { positionOf } from '../track/track.ts';
 import type { Track } from '../track/track.ts';
@@ -7,26 +6,17 @@ import { visibleLines } from './visible-part.ts';
 import type { Cover } from './visible-part.ts';
 
 /**
- * The visible part's figures, with each hidden stretch counted as the straight way to its circle's centre, or
- * straight across where the rider only passed, at the visible part's average speed.
- * True totals, even rounded, could be averaged over many shares to find the door.
+ * The visible part's figures, with each hidden stretch counted as the straight way to its circle's centre, at the
+ * visible part's average speed. True totals, even rounded, could be averaged over many shares to find the door.
  */
 export function fairTotals(visible: Figures, whole: Track, cover: Cover): Figures {
   const segmentEdges = new Set([...whole.segmentStarts, whole.length]);
-  const isRiddenThrough = (from: number, to: number): boolean =>
-    !whole.segmentStarts.some((i) => from < i && i <= to) &&
-    !cover.visits.some(({ start, end }) => start <= to && from < end);
-  const lines = visibleLines(whole, cover);
-  let hiddenM = 0;
-  for (let i = 0; i <= lines.length; i++) {
-    const [before, after] = [i > 0 ? lines[i - 1] : undefined, lines.at(i)];
-    if (before && after && isRiddenThrough(before.end - 1, after.start)) {
-      hiddenM += metresBetween(whole, before.end - 1, after.start);
-      continue;
-    }
-    if (before && !segmentEdges.has(before.end)) hiddenM += wayInM(whole, before.end - 1, cover);
-    if (after && !segmentEdges.has(after.start)) hiddenM += wayInM(whole, after.start, cover);
-  }
+  const hiddenM = visibleLines(whole, cover)
+    .flatMap(({ start, end }) => [
+      ...(segmentEdges.has(start) ? [] : [start]),
+      ...(segmentEdges.has(end) ? [] : [end - 1]),
+    ])
+    .reduce((sum, cut) => sum + wayInM(whole, cut, cover), 0);
   const hiddenS = visible.avgSpeedMps > 0 ? hiddenM / visible.avgSpeedMps : 0;
   return {
     ...visible,
