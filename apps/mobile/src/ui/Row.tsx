@@ -72,9 +72,19 @@ function RowContent(props: RowProps): ReactElement {
   const { colors } = useTheme();
   const { cramped } = useLayout();
   const { onPressWords } = props;
+  const titleText = <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>;
+  // Where a title and its value do not fit on one line, the value goes under it and no word is broken.
+  const isPair = Boolean(value) && !subtitle && !cramped;
   const words = (
     <>
-      <Text color={props.disabled ? 'secondary' : tone}>{title}</Text>
+      {isPair ? (
+        <View style={styles.pair}>
+          {titleText}
+          <Text color="secondary">{value}</Text>
+        </View>
+      ) : (
+        titleText
+      )}
       {subtitle ? (
         <Text variant="footnote" color="secondary" numberOfLines={props.subtitleLines}>
           {subtitle}
@@ -82,11 +92,12 @@ function RowContent(props: RowProps): ReactElement {
       ) : null}
     </>
   );
-  const valueText = value ? (
-    <Text color="secondary" align={cramped ? 'left' : 'right'} style={!cramped && styles.value}>
-      {value}
-    </Text>
-  ) : null;
+  const valueText =
+    value && !isPair ? (
+      <Text color="secondary" align={cramped ? 'left' : 'right'} style={!cramped && styles.value}>
+        {value}
+      </Text>
+    ) : null;
   return (
     <>
       <Separator inset={icon && !cramped ? space.lg + size.icon + space.md : space.lg} />
@@ -122,6 +133,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   words: { flex: 1, gap: 2 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   wordsTarget: { gap: 2, marginVertical: -10, paddingVertical: 10 },
   under: { flexDirection: 'row', marginTop: space.sm },
   value: { maxWidth: '55%' },

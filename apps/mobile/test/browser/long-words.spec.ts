@@ -68,6 +68,9 @@ for (const [group, paths] of Object.entries(GROUPS)) {
     await speakLongWords(context);
 
     async function look(where) {
+      let before;
+      const isSettled = async () => before === (before = await page.locator('body').textContent());
+      await expect.poll(isSettled, { intervals: [100] }).toBe(true);
       await expect(page.getByRole('progressbar', { name: lengthen('Loading') })).toHaveCount(0);
       await page.waitForFunction(() =>
         document
@@ -100,10 +103,13 @@ for (const [group, paths] of Object.entries(GROUPS)) {
   });
 }
 
-test('an ellipsis, a clamp and a word that leaves the window all count as cut', async ({ page }) => {
+test('an ellipsis, a clamp, a broken word and one that leaves the window all count as cut', async ({
+  page,
+}) => {
   await page.setContent(`<body style="overflow: hidden"><p>Fits</p>
     <p style="width: 30px; overflow: hidden; text-overflow: ellipsis">Ellipsis</p>
     <p style="width: 50px; height: 1.2em; overflow: hidden">One line only</p>
+    <p style="width: 30px; overflow-wrap: anywhere">Broken</p>
     <p style="margin-left: 300px; width: max-content">Beyond</p>`);
-  expect(await cutTexts(page)).toEqual(['Ellipsis', 'One line only', 'Beyond']);
+  expect(await cutTexts(page)).toEqual(['Ellipsis', 'One line only', 'Broken', 'Beyond']);
 });

@@ -97,10 +97,9 @@ function Tool({ caption, label = caption, isOn = false, ...button }: ToolProps):
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', gap: space.xs },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   tool: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: size.touch,
     flexDirection: 'column',
     minHeight: size.touch,

@@ -18,15 +18,11 @@ export function EnterRideButton({ isIcon }: { isIcon?: boolean }): ReactElement 
   return isIcon ? <IconButton icon={Plus} {...props} /> : <Button variant="plain" {...props} />;
 }
 
-export function ImportButton(look: Pick<ComponentProps<typeof Button>, 'variant' | 'size'>): ReactElement {
+export function ImportButton({
+  isIcon,
+  ...look
+}: Pick<ComponentProps<typeof Button>, 'variant' | 'size'> & { isIcon?: boolean }): ReactElement {
   const navigation = useNavigation();
-  return (
-    <Button
-      label={i18n.t('Import')}
-      icon={Download}
-      variant="secondary"
-      {...look}
-      onPress={() => navigation.navigate('Import')}
-    />
-  );
+  const props = { label: i18n.t('Import'), icon: Download, onPress: () => navigation.navigate('Import') };
+  return isIcon ? <IconButton {...props} /> : <Button variant="secondary" {...look} {...props} />;
 }

@@ -2,12 +2,16 @@ import type { TripFilter } from '@bike/logbook/trips/list';
 import { i18n } from '@bike/messages/i18n';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { Button } from '../../ui/Button';
 import { HeaderActions } from '../../ui/HeaderActions';
 import { EnterRideButton, ImportButton } from './StartButtons';
 import type { Selection } from './use-selection';
+
+/** On a narrower phone the longer languages would run into the title. */
+const WORDED_IMPORT_FROM_PT = 360;
 
 export function useTripsHeader(
   title: string,
@@ -16,6 +20,7 @@ export function useTripsHeader(
   hasTrips: boolean,
 ): void {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < WORDED_IMPORT_FROM_PT;
   useLayoutEffect(() => {
     navigation.setOptions({
       title: selection.ids
@@ -34,7 +39,7 @@ export function useTripsHeader(
                   size="small"
                   onPress={() => navigation.navigate('Tours')}
                 />
-                <ImportButton variant="plain" size="small" />
+                <ImportButton variant="plain" size="small" isIcon={isNarrow} />
                 {filter.kind === 'ride' && <EnterRideButton isIcon />}
               </>
             )
@@ -42,7 +47,7 @@ export function useTripsHeader(
         </HeaderActions>
       ),
     });
-  }, [navigation, title, selection, filter, hasTrips]);
+  }, [navigation, title, selection, filter, hasTrips, isNarrow]);
 }
 
 function SelectionButtons({ selection, filter }: { selection: Selection; filter: TripFilter }): ReactElement {

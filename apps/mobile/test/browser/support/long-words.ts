@@ -36,10 +36,9 @@ export async function speakLongWords(context) {
   });
 }
 
-/** The texts in view that an ellipsis, a clipping box or the window cuts, or that leave their own box or button. */
+/** The texts in view that an ellipsis, a clipping box or the window cuts, that leave their own box or button, or that break inside a word. */
 export function cutTexts(page) {
   return page.evaluate(() => {
-    const SLACK_PX = 1.5;
     const cut = [];
     const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) {
@@ -54,6 +53,12 @@ export function cutTexts(page) {
       const words = [...data.matchAll(/\S+/g)].map(({ index, 0: word }) => {
         range.setStart(texts.currentNode, index);
         range.setEnd(texts.currentNode, index + word.length);
+        // Short words only, since an address may have to break.
+        if (
+          /^\p{sc=Latin}{1,16}$/u.test(word) &&
+          new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+        )
+          cut.push(word);
         return range.getBoundingClientRect();
       });
       for (let box = parentElement; box; box = box.parentElement) {
@@ -63,9 +68,10 @@ export function cutTexts(page) {
         if (!isLimit || style.display === 'inline') continue;
         const { left, right, bottom } = box.getBoundingClientRect();
         const isClamped = box === parentElement && style.overflowY !== 'visible';
+        const slackPx = style.textOverflow === 'ellipsis' ? 0.05 : 1.5;
         const isOutside = (word) =>
-          word.left < left - SLACK_PX ||
-          word.right > right + SLACK_PX ||
+          word.left < left - slackPx ||
+          word.right > right + slackPx ||
           (isClamped && word.bottom > bottom + word.height / 4);
         if (words.some(isOutside)) {
           cut.push(data);
