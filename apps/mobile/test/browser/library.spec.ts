@@ -157,6 +157,22 @@ test('a ride is entered by hand, and corrected', async ({ page }) => {
   await expect(figure(page, 'Average speed')).toHaveAccessibleName(/25\.0/);
   await page.goto('/');
   await expect(tripRows(page)).toHaveText([/2019.*50\.0 km/]);
+
+  await test.step('another at the same time is saved only when the rider insists', async () => {
+    await page.goto('/enter');
+    await field(page, 'Distance (km)').fill('20');
+    await field(page, 'Hours').fill('1');
+    await field(page, 'Date').fill('2019-08-06');
+    await field(page, 'Start time').fill('10:00');
+    await button(page, 'Save').click();
+    await expect(page.getByText('You already have this ride')).toBeVisible();
+    await button(page, 'Cancel').click();
+    await button(page, 'Save').click();
+    await button(page, 'Save anyway').click();
+    await expect(page.getByText(/10:00.*11:00/)).toBeVisible();
+    await page.goto('/');
+    await expect(tripRows(page)).toHaveCount(2);
+  });
 });
 
 test('the Save sheet takes a bike, tags and a note, and the ride opens with its best fact', async ({

@@ -135,7 +135,11 @@ function during(track: Track, fromMs: number, toMs: number): Track {
 }
 
 /** The closest in time come first. */
-async function ridesDuring({ db }: Needs, startMs: number, endMs: number): Promise<Trip[]> {
+export async function ridesDuring(
+  { db }: Pick<Context, 'db'>,
+  startMs: number,
+  endMs: number,
+): Promise<Trip[]> {
   const overlaps = and(
     between(trips.startedAtMs, startMs - LONGEST_TRIP_MS, endMs),
     gte(trips.endedAtMs, startMs),

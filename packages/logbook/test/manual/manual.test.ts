@@ -142,3 +142,22 @@ test('a rough start time keeps neither an entry nor a recording from being resto
     assert.equal(await logbook.repair.restoreOnce([id]), 1);
   }
 });
+
+test('an entry finds the counted rides whose time it shares', async (t) => {
+  const { trips, manualRides } = (await openDevice(t)).logbook;
+  const manual = await manualRides();
+  const recorded = await trips.add(tripDraft({ ride: { startMs: ENTRY.startedAtMs + 600_000 } }));
+  const twinOf = async (change, tripId) => (await manual.twinOf({ ...ENTRY, ...change }, tripId))?.id;
+  assert.equal(await twinOf({}), recorded.id);
+  assert.equal(await twinOf({ movingS: 630 }), undefined, 'a typed time is no finer than a minute');
+  assert.equal(await twinOf({ startedAtMs: recorded.endedAtMs }), undefined);
+
+  const earlier = await manual.enter({ ...ENTRY, startedAtMs: ENTRY.startedAtMs - DAY_MS });
+  assert.equal(await twinOf({ startedAtMs: earlier.startedAtMs }), earlier.id);
+  assert.equal(await twinOf({ startedAtMs: earlier.startedAtMs }, earlier.id), undefined);
+  assert.equal(await twinOf({}, earlier.id), recorded.id);
+  await trips.remove([earlier.id]);
+  assert.equal(await twinOf({ startedAtMs: earlier.startedAtMs }), undefined);
+  await trips.edit(recorded.id, { inTotals: false });
+  assert.equal(await twinOf({}), undefined);
+});

@@ -51,7 +51,8 @@ function Form({ original }: { original: Trip | null }): ReactElement {
   const navigation = useNavigation();
   const { clock, manualRides } = useLogbook();
   const dialogs = useDialogs();
-  const { units } = useFormat();
+  const format = useFormat();
+  const { units } = format;
   const timeZone = original?.timeZone ?? clock.timeZone();
   const [form, setForm] = useState(() =>
     original ? formOf(original, timeZone, units) : emptyForm(clock.nowMs(), timeZone),
@@ -78,10 +79,21 @@ function Form({ original }: { original: Trip | null }): ReactElement {
       onChangeText: (typed: string) => change({ [field]: typed }),
     }) as const;
 
+  const confirmBeside = (twin: Trip): Promise<boolean> =>
+    dialogs.confirm({
+      title: i18n.t('You already have this ride'),
+      message: i18n.t('“{name}”, {date}', {
+        name: twin.name,
+        date: format.date(twin.startedAtMs, twin.timeZone),
+      }),
+      confirmLabel: i18n.t('Save anyway'),
+    });
   const save = useAction(async () => {
     setChecked(true);
     if (Object.keys(problems).length > 0) return;
     const rides = await manualRides();
+    const twin = await rides.twinOf(entry, original?.id);
+    if (twin && !(await confirmBeside(twin))) return;
     setSavedId((await (original ? rides.correct(original.id, entry) : rides.enter(entry, labels))).id);
   });
   usePreventRemove((form !== firstForm || labels !== firstLabels) && savedId === null, ({ data }) => {
