@@ -19,6 +19,8 @@ test('check 9: trips on three days of this week show their summed distance and t
       const ride = { seed: day, points: 100 * day, startMs: Date.UTC(2026, 5, day, 8) };
       distancesM.push((await trips.add(tripDraft({ name: `Ride ${day}`, ride }))).distanceM);
     }
+    const onRollers = { startMs: Date.UTC(2026, 5, 16, 14) };
+    await trips.add(tripDraft({ name: 'Rollers', isIndoor: true, ride: onRollers }));
     return distancesM;
   });
   const sumM = thisWeekM.reduce((sum, each) => sum + each);
@@ -35,7 +37,7 @@ test('check 9: trips on three days of this week show their summed distance and t
   await expect(page.getByRole('img', { name: /^Scale/ })).toBeAttached();
   await expectAccessibleInBothThemes(page);
 
-  await test.step('a bar filters Trips, with a way back', async () => {
+  await test.step('a bar filters Trips to the rides that it adds up, with a way back', async () => {
     await button(page, `16 Jun 2026: ${km(thisWeekM[1])}, 1 trip`).click();
     await expect(tripRows(page)).toHaveText([/Ride 16/]);
     await page.goBack();
@@ -46,7 +48,7 @@ test('check 9: trips on three days of this week show their summed distance and t
     await page.getByRole('button', { name: /^10 Jun 2026/ }).click();
     await expect(tripRows(page)).toHaveText([/Ride 10/]);
     await button(page, 'Show all trips').click();
-    await expect(tripRows(page)).toHaveCount(4);
+    await expect(tripRows(page)).toHaveCount(5);
   });
 });
 

@@ -36,7 +36,7 @@ export interface TripFilter {
   readonly days?: DayRange;
   readonly bike?: string;
   readonly tag?: string;
-  readonly isIndoorOnly?: boolean;
+  readonly isIndoor?: boolean;
 }
 
 export interface TripQuery extends TripFilter {
@@ -83,7 +83,7 @@ export async function conditionOf(
     kind && (kind === 'route' ? isRoute : not(isRoute)),
     bike === undefined ? undefined : await isOnBike(reader, bike),
     tag === undefined ? undefined : await hasTag(reader, tag),
-    filter.isIndoorOnly ? eq(isIndoor, true) : undefined,
+    filter.isIndoor === undefined ? undefined : eq(isIndoor, filter.isIndoor),
     within(localDate, filter.dates),
     // The plus keeps SQLite from the index of distances, with which it would read and sort every match.
     within(sql`+${distanceM}`, filter.distanceM),

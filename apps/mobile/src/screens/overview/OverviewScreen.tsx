@@ -92,7 +92,7 @@ function PeriodSections({ period }: { period: PeriodPage }): ReactElement {
   const { span, summary, filter } = period;
   const hasRides = summary.trips > 0;
   const showTrips = ({ from, to }: Pick<PeriodReport, 'from' | 'to'>): void =>
-    navigation.navigate('Trips', { from, to, ...filter });
+    navigation.navigate('Trips', { from, to, ...filter, indoor: filter.indoor ?? 'apart' });
   const goals = !isFiltered(filter) && <Goals period={period} />;
   const hasGoals = period.goals.length > 0;
 

@@ -8,12 +8,10 @@ import { Banner } from '../../ui/Banner';
 import { useFormat } from '../../ui/use-format';
 
 /** Says that Overview or Bikes has narrowed the list, and leads back to all of it. */
-export function FilterBanner({ days, bike, tag, isIndoorOnly }: TripFilter): ReactElement | null {
+export function FilterBanner({ days, bike, tag, isIndoor }: TripFilter): ReactElement | null {
   const navigation = useNavigation();
   const format = useFormat();
-  const labels = [days && rangeLabel(days, format), bike, tag, isIndoorOnly && i18n.t('Indoor')].filter(
-    Boolean,
-  );
+  const labels = [days && rangeLabel(days, format), bike, tag, isIndoor && i18n.t('Indoor')].filter(Boolean);
   if (labels.length === 0) return null;
   return (
     <Banner

@@ -20,7 +20,7 @@ export function TripsScreen({ route }: StaticScreenProps<TripsParams>): ReactEle
         days: isDay(from) && isDay(to) ? { from, to } : undefined,
         bike: typeof bike === 'string' ? bike : undefined,
         tag: typeof tag === 'string' ? tag : undefined,
-        isIndoorOnly: indoor === 'only',
+        isIndoor: indoor === 'only' ? true : indoor === 'apart' ? false : undefined,
       }}
       whenNone={
         <EmptyState
