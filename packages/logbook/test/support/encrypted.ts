@@ -48,12 +48,12 @@ export function onServer({ server }, sql, ...values) {
 export const storedRows = (cloud, kind) =>
   onServer(cloud, 'select * from objects where key like ?', `%/${kind}%`);
 
-/** Flips a bit in the first object of a kind, and gives it a new ETag. */
-export function spoil(cloud, kind) {
+/** Flips bits in the first object of a kind, in its middle unless told where, and gives it a new ETag. */
+export function spoil(cloud, kind, { at, bits = 1 } = {}) {
   const [{ key, blob_id }] = storedRows(cloud, kind);
   const path = join(cloud.server.dataDir, 'objects', blob_id);
   const bytes = readFileSync(path);
-  bytes[bytes.length >> 1] ^= 1;
+  bytes[at ?? bytes.length >> 1] ^= bits;
   writeFileSync(path, bytes);
   onServer(cloud, `update objects set kept_etag = '"spoilt"' where key = ?`, key);
 }

@@ -47,16 +47,18 @@ export async function openAccountEncryption(
 
   async function convert(onProgress: Job['onProgress']): Promise<'done' | 'wifi'> {
     const access = vault.access();
-    if (access.state !== 'sealing' && access.state !== 'opening') return 'done';
+    const { sealer } = access;
+    if (!sealer || (access.state !== 'sealing' && access.state !== 'opening')) return 'done';
     const store = storeUnder(context, access, send, { [encryptionHeaders.conversion]: 'true' });
     const toSealed = access.state === 'sealing';
     const stored = storeUnder(context, { ...access, sealer: null }, send);
-    const formerNameOf = (key: string): string => (toSealed ? key : (access.sealer?.hide(key) ?? key));
+    const formerNameOf = (key: string): string => (toSealed ? key : sealer.hide(key));
     try {
       const outcome = await convertObjects(context, {
         userId,
         store,
         getStored: (key) => stored.getObject(formerNameOf(key), { signal }),
+        open: (key, sealed) => sealer.open(formerNameOf(key), sealed),
         onDamaged: (key) => onChecked(key, false),
         toSealed,
         movesVideos,

@@ -1,4 +1,5 @@
 import { collectBytes } from '@bike/core/formats/packing/bytes';
+import type { Chunks } from '@bike/core/formats/packing/bytes';
 import { userPrefix } from '@bike/protocol/keys';
 import type { ObjectInfo } from '@bike/protocol/objects';
 import type { Context } from '../../context.ts';
@@ -8,7 +9,7 @@ import type { Job } from '../../pace.ts';
 import { UnreadableObject } from '../../serialization/versioned.ts';
 import { failedWith } from '../client/cloud-store.ts';
 import type { CloudObject, CloudStore } from '../client/cloud-store.ts';
-import { markedAsDamaged, PLAIN_CHUNK_BYTES } from './envelope.ts';
+import { markedAsCurrent, markedAsDamaged, PLAIN_CHUNK_BYTES } from './envelope.ts';
 import { withScratchFile } from './sealed-store.ts';
 
 /** Above this an object is taken for a video. */
@@ -20,6 +21,8 @@ export interface Conversion extends Job {
   readonly store: CloudStore;
   /** An object in the form that it is leaving, unopened. */
   readonly getStored: (key: string) => Promise<CloudObject | null>;
+  /** Opens what `getStored` gave. */
+  readonly open: (key: string, sealed: Chunks) => Chunks;
   readonly onDamaged: (key: string) => void;
   readonly toSealed: boolean;
   readonly movesVideos: () => Promise<boolean>;
@@ -28,21 +31,32 @@ export interface Conversion extends Job {
 /**
  * Brings each object into the new form. The server's listing says what is left, so any device can take it up at any
  * point. One that fails holds up no other, and its failure is thrown at the end. One that does not open is
- * carried over as it is, since the server ends no conversion while an object is left in the old form.
+ * carried over as it is, since the server ends no conversion while an object is left in the old form. One from a
+ * newer release is not, and holds up the end, which would erase its key.
  */
 export async function convertObjects(context: Context, conversion: Conversion): Promise<'done' | 'wifi'> {
-  const { userId, store, getStored, onDamaged, toSealed, movesVideos, signal, onProgress } = conversion;
+  const { userId, store, getStored, open, onDamaged, toSealed, movesVideos, signal, onProgress } = conversion;
 
   async function convert(info: ObjectInfo): Promise<void> {
     try {
       await rewrite(info, await store.getObject(info.key, { signal }));
     } catch (error) {
-      if (!(error instanceof UnreadableObject && error.reason === 'damaged')) throw error;
+      if (!(error instanceof UnreadableObject)) throw error;
+      if (error.reason === 'newer') return convertIfMislabelled(info, error);
       onDamaged(info.key);
       const stored = await getStored(info.key);
       // Under another ETag it may have been mended meanwhile, and is listed again next time.
       if (stored && stored.etag !== info.etag) throw error;
       await rewrite(info, stored && { ...stored, chunks: markedAsDamaged(stored.chunks) });
+    }
+  }
+
+  async function convertIfMislabelled(info: ObjectInfo, asNewer: UnreadableObject): Promise<void> {
+    const stored = await getStored(info.key);
+    try {
+      await rewrite(info, stored && { ...stored, chunks: open(info.key, markedAsCurrent(stored.chunks)) });
+    } catch (error) {
+      throw error instanceof UnreadableObject ? asNewer : error;
     }
   }
 

@@ -26,8 +26,13 @@ export const looksSealed = (bytes: Uint8Array): boolean => MAGIC.every((byte, at
  * Sealed bytes that do not open, with a version that no envelope has in place of their magic and version, which tell
  * nothing. They then look sealed, and never open, in whatever form they are stored.
  */
-export async function* markedAsDamaged(sealed: Chunks): Chunks {
-  const mark = concatBytes([MAGIC, Uint8Array.of(0)]);
+export const markedAsDamaged = (sealed: Chunks): Chunks => withVersion(0, sealed);
+
+/** No tag covers the version, so bytes that open like this are whole, whichever version they claimed. */
+export const markedAsCurrent = (sealed: Chunks): Chunks => withVersion(VERSION, sealed);
+
+async function* withVersion(version: number, sealed: Chunks): Chunks {
+  const mark = concatBytes([MAGIC, Uint8Array.of(version)]);
   yield mark;
   let offset = 0;
   for await (const chunk of sealed) {

@@ -258,6 +258,7 @@ describe('a server that is not to be trusted', () => {
     await phone.logbook.settings.update({ units: 'imperial' });
     return { cloud, phone, key, rides: await backUp(phone, 2) };
   }
+  const VERSION_BYTE = { at: 8, bits: 2 };
   const tamperedCount = async (device) => (await encryptionOf(device).status()).tamperedCount;
   const whole = (device, rides) => Promise.all(rides.map(({ trip }) => device.logbook.trips.whole(trip.id)));
 
@@ -293,6 +294,34 @@ describe('a server that is not to be trusted', () => {
     await settle(phone);
     assert.deepEqual([await stateOf(phone), storedRows(cloud, 'trips').length], ['off', 2]);
     assert.deepEqual(await whole(phone, rides), before);
+  });
+
+  test('makes objects look newer: encryption still switches off, and they come out whole', async (t) => {
+    const { cloud, phone, rides } = await encryptedPair(t);
+    for (const kind of ['trips', 'media', 'settings']) spoil(cloud, kind, VERSION_BYTE);
+    await settle(phone);
+    await encryptionOf(phone).turnOff();
+    await settle(phone);
+    assert.equal(await stateOf(phone), 'off');
+    const b = await restored(cloud);
+    await settle(phone);
+    for (const device of [phone, b]) await assertHolds(device, rides);
+    assert.equal(b.logbook.settings.current().units, 'imperial');
+  });
+
+  test('holds an object that may well be newer: it stays as it is, and its key is kept', async (t) => {
+    const { cloud, phone } = await encryptedPair(t);
+    spoil(cloud, 'media', VERSION_BYTE);
+    spoil(cloud, 'media');
+    const [before] = storedRows(cloud, 'media');
+    await encryptionOf(phone).turnOff();
+    await settle(phone);
+    const { state, problem } = await encryptionOf(phone).status();
+    assert.deepEqual([state, problem.code], ['opening', 'object-newer']);
+    assert.deepEqual(
+      storedRows(cloud, 'media').filter(({ is_sealed }) => is_sealed),
+      [before],
+    );
   });
 
   test('swaps two trips: both are reported, and nothing changes on either side', async (t) => {
