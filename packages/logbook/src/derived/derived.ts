@@ -1,18 +1,21 @@
 import type { Pace } from '@bike/core/pace';
 import { desc, eq, isNull, ne, or } from 'drizzle-orm';
 import type { Changes } from '../changes.ts';
-import type { Database } from '../db/database.ts';
+import type { Database, Transaction } from '../db/database.ts';
 import { isDiskFull } from '../errors.ts';
 import { pacer } from '../pace.ts';
 import type { PlaceNamer } from '../places/ports.ts';
 import { tripReader } from '../trips/reader.ts';
 import { trips } from '../trips/schema.ts';
+import type { Trip } from '../trips/trip.ts';
 import type { Derivation } from './derivation.ts';
 import type { Computed, Rules } from './rules.ts';
 import { derivedVersions } from './schema.ts';
 
 /** Screens read again at each announcement, which must not become their main work. */
 const ANNOUNCE_EVERY_MS = 2000;
+
+type RenewalObserver = (tx: Transaction, trip: Trip) => Promise<void>;
 
 /** Brings old trips up to today's rules. That is no edit: `updatedAtMs` stays, and no observer of trips hears of it. */
 export interface Derived extends Pick<Rules, 'isCurrent'> {
@@ -23,12 +26,15 @@ export interface Derived extends Pick<Rules, 'isCurrent'> {
    * are left for the next call: those that cannot be read, and all after a full disk. Joins a run that is under way.
    */
   rebuild(): Promise<number>;
+  /** For what keeps a copy of a trip's figures elsewhere. It runs in the transaction that renews them. */
+  observe(observer: RenewalObserver): void;
   stop(): Promise<void>;
 }
 
 export function createDerived(db: Database, changes: Changes, rules: Rules, placeNamer: PlaceNamer): Derived {
   const reader = tripReader(db.read);
   const stopping = new AbortController();
+  const observers: RenewalObserver[] = [];
   let run: Promise<number> | null = null;
 
   async function compute(id: string, pace: Pace, also?: Derivation): Promise<Computed> {
@@ -53,6 +59,7 @@ export function createDerived(db: Database, changes: Changes, rules: Rules, plac
       // A new column may take the trip into the sums or out of them, as an edit does.
       await rules.observer(tx, { type: 'edited', trip, before, detached: [], origin: 'rider' });
       await computed.store(tx, { trip, replaces: [] });
+      for (const observer of observers) await observer(tx, trip);
     });
   }
 
@@ -111,6 +118,7 @@ export function createDerived(db: Database, changes: Changes, rules: Rules, plac
         if (left > 0) run = null;
       }
     },
+    observe: (observer) => void observers.push(observer),
     async stop() {
       stopping.abort();
       await Promise.allSettled([run]);

@@ -1,10 +1,10 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../db/database.ts';
 import { whyUncounted } from '../overview/counting.ts';
 import type { Trip, TripEvent } from '../trips/trip.ts';
 import type { HealthAccess, HealthPorts } from './ports.ts';
-import { sampleJobHandler } from './sample-jobs.ts';
+import { isOutdated, sampleJobHandler } from './sample-jobs.ts';
 import { healthSamples } from './schema.ts';
 
 /** Keeps one cycling-distance sample in the health store for each ride recorded here while sync is on. */
@@ -18,7 +18,7 @@ export interface Health {
 }
 
 export function createHealth(context: Context, { healthStore: store }: HealthPorts): Health {
-  const { outbox, settings, trips } = context;
+  const { derived, outbox, settings, trips } = context;
   const jobs = outbox.queue('health', sampleJobHandler(context, store));
 
   trips.observe(async (tx, event) => {
@@ -34,6 +34,12 @@ export function createHealth(context: Context, { healthStore: store }: HealthPor
     }
     if (trip.deletedAtMs !== null || !isCycled(trip)) await jobs.add(tx, trip.id, 'remove');
     else if (settings.current().healthSync) await jobs.add(tx, trip.id, 'write');
+  });
+
+  derived.observe(async (tx, trip) => {
+    if (!settings.current().healthSync || trip.deletedAtMs !== null || !isCycled(trip)) return;
+    const row = await tx.select().from(healthSamples).where(eq(healthSamples.tripId, trip.id)).get();
+    if (row && row.state !== 'absent' && isOutdated(row, trip)) await jobs.add(tx, trip.id, 'write');
   });
 
   return {

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openContext } from '../../src/context.ts';
+import { derivedVersions } from '../../src/derived/schema.ts';
 import { createHealth } from '../../src/health/health.ts';
 import { nodePorts } from '../../src/node/ports.ts';
+import { healthSamples } from '../../src/health/schema.ts';
+import { trips as tripRows } from '../../src/trips/schema.ts';
 import { testClock } from '../support/clock.ts';
 import { tripDraft } from '../support/device.ts';
 import { healthTestPorts } from '../support/health-ports.ts';
@@ -23,7 +26,17 @@ async function setUp(t, { isOn = true } = {}) {
     });
   }
   const written = () => outbox.idle().then(() => [...store.samples.keys()]);
-  return { add, clock, health, outbox, settings, store, trips, written };
+  /** Rebuilds the figures, as after an update from rules that measured every ride as 1 km. */
+  async function rebuild() {
+    await outbox.idle();
+    for (const [id, sample] of store.samples) store.samples.set(id, { ...sample, distanceM: 1000 });
+    await db.write(async (tx) => {
+      for (const table of [tripRows, healthSamples]) await tx.update(table).set({ distanceM: 1000 });
+      await tx.delete(derivedVersions);
+    });
+    await context.derived.rebuild();
+  }
+  return { rebuild, add, clock, health, outbox, settings, store, trips, written };
 }
 
 test('a saved ride gets one sample, which goes with its deletion and returns with it', async (t) => {
@@ -56,6 +69,33 @@ test('the sample follows a repair', async (t) => {
   await written();
   const trimmed = await add({ ride: { points: 300 }, replaces: [original] });
   assert.deepEqual(await written(), [trimmed.id]);
+});
+
+test('a rebuild of the figures corrects the samples that there are, and adds none', async (t) => {
+  const { add, health, rebuild, store, trips, written } = await setUp(t, { isOn: false });
+  await add();
+  await health.turnOn();
+  const [kept, deleted] = [await add({ ride: { seed: 2 } }), await add({ ride: { seed: 3 } })];
+  await trips.remove([deleted.id]);
+  await rebuild();
+  assert.deepEqual(await written(), [kept.id]);
+  assert.equal(store.samples.get(kept.id).distanceM, kept.distanceM);
+  await trips.restore([deleted.id]);
+  await written();
+  assert.equal(store.samples.get(deleted.id).distanceM, deleted.distanceM);
+});
+
+test('a correction that is still waiting when sync is turned off leaves the sample as it is', async (t) => {
+  const { add, health, rebuild, store, written } = await setUp(t);
+  const { id } = await add();
+  await written();
+  store.current = 'refused';
+  await rebuild();
+  await written();
+  store.current = 'granted';
+  await health.turnOff();
+  assert.deepEqual(await written(), [id]);
+  assert.equal(store.samples.get(id).distanceM, 1000);
 });
 
 test('sync stays off unless permission is given', async (t) => {
