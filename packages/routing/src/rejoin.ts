@@ -28,6 +28,8 @@ const ON_THE_ROUTE_M = 15;
 export interface WayBack extends PlannedRoute {
   /** Where along the route it rejoins. */
   readonly rejoinsAtM: number;
+  /** Where along the route it ends, a little further on. */
+  readonly endsAtM: number;
 }
 
 /** A way for a rider who left the route at `leftAtM`, which meets it ahead and does not send them back. */
@@ -50,8 +52,9 @@ export async function wayBack(
     if (other && other.score < best.score) best = other;
   }
   const meets = meetingOf((await routeOf([best.way], {}, options)).track, route, best.index);
-  const end = positionOf(track, indexAt(route, distancesM[meets] + RUN_IN_M));
-  return { ...(await wayTo(network, rider, end, options)), rejoinsAtM: distancesM[meets] };
+  const end = indexAt(route, distancesM[meets] + RUN_IN_M);
+  const way = await wayTo(network, rider, positionOf(track, end), options);
+  return { ...way, rejoinsAtM: distancesM[meets], endsAtM: distancesM[end] };
 }
 
 function indexAt({ track, distancesM }: Measured, atM: number): number {

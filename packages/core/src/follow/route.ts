@@ -30,10 +30,13 @@ export interface Route {
   readonly pace: Float64Array | null;
 }
 
-export interface RouteProgress {
-  readonly doneM: number;
+export interface ToGo {
   readonly remainingM: number;
   readonly climbRemainingM: number | null;
+}
+
+export interface RouteProgress extends ToGo {
+  readonly doneM: number;
 }
 
 const VERTEX_SPACING_M = 5;
@@ -93,6 +96,11 @@ export function progressAt({ line, distanceM, climbM }: Route, alongM: number): 
     remainingM: remainderOf(distanceM),
     climbRemainingM: climbM && remainderOf(climbM),
   };
+}
+
+/** `doneM` is in the trip's own distance. */
+export function toGoAfter(route: Route, doneM: number): ToGo {
+  return progressAt(route, interpolate(route.line.alongM, fractionalIndexOf(route.distanceM, doneM)));
 }
 
 function* withLingering(indices: number[], movingS: Float64Array): Steps<number[]> {

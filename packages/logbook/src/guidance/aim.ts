@@ -1,5 +1,5 @@
 import type { FollowStatus } from '@bike/core/follow/follower';
-import type { Route } from '@bike/core/follow/route';
+import type { Route, ToGo } from '@bike/core/follow/route';
 import type { Track } from '@bike/core/track/track';
 import type { Announcer } from '@bike/routing/cues/announcer';
 import type { LiveRide } from '../recording/live-ride.ts';
@@ -14,6 +14,8 @@ export interface Lead {
   readonly status: FollowStatus;
   /** Null on the followed route itself. */
   readonly detour: Track | null;
+  /** Off the followed route: the way back to it, and the rest of it. */
+  readonly toGo?: ToGo;
 }
 
 /** Where a rider is being led: along a followed route, or back to the start. */

@@ -1,5 +1,5 @@
 import type { FollowStatus } from '@bike/core/follow/follower';
-import type { Route } from '@bike/core/follow/route';
+import type { Route, ToGo } from '@bike/core/follow/route';
 import type { Track } from '@bike/core/track/track';
 import { Mutex } from 'async-mutex';
 import { createBroadcast } from '../broadcast.ts';
@@ -21,6 +21,8 @@ export interface Directions {
   readonly detour: Track | null;
   /** Set while the rider is led back to the start. */
   readonly homeward: FollowStatus | null;
+  /** Set while the rider is off the followed route: the way back to it, and the rest of it. */
+  readonly toGo: ToGo | null;
 }
 
 /** Turn by turn along whatever is followed. It needs no screen, and no failure of it reaches the recording. */
@@ -35,7 +37,7 @@ export interface Guidance {
   endBackToStart(): void;
 }
 
-const NONE: Directions = { next: null, detour: null, homeward: null };
+const NONE: Directions = { next: null, detour: null, homeward: null, toGo: null };
 
 export function createGuidance(
   context: Context,
@@ -81,8 +83,13 @@ export function createGuidance(
 
     const next = callTurns(lead, live);
     publish(
-      lead && (next || lead.detour)
-        ? { next, detour: lead.detour, homeward: aim?.isHomeward ? lead.status : null }
+      lead && (next || lead.detour || lead.toGo)
+        ? {
+            next,
+            detour: lead.detour,
+            homeward: aim?.isHomeward ? lead.status : null,
+            toGo: lead.toGo ?? null,
+          }
         : NONE,
     );
   }

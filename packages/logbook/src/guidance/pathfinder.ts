@@ -1,4 +1,5 @@
-import type { Route } from '@bike/core/follow/route';
+import { toGoAfter } from '@bike/core/follow/route';
+import type { Route, ToGo } from '@bike/core/follow/route';
 import type { LatLon } from '@bike/core/geo/distance';
 import { Terrain } from '@bike/core/terrain/terrain';
 import { reverseTrack } from '@bike/core/track/edit';
@@ -25,12 +26,18 @@ import { stretchOf, TurnsAhead } from './turns-ahead.ts';
 /** No way back meets the route further ahead. */
 const REJOINS_WITHIN_M = 50_000;
 
+export interface Rejoining {
+  readonly detour: Detour;
+  /** What is left of the route at its end. */
+  readonly beyond: ToGo;
+}
+
 /** All that guidance asks of the map during one ride. Terrain comes only from downloaded areas. */
 export interface Pathfinder {
   turnsOf(tripId: string, route: Route): Promise<TurnsAhead>;
   renew(turns: TurnsAhead, atM: number): Promise<void>;
   /** These two give null where the map has no way. */
-  wayBack(from: Rider, route: Route, leftAtM: number): Promise<Detour | null>;
+  wayBack(from: Rider, route: Route, leftAtM: number): Promise<Rejoining | null>;
   wayTo(from: Rider, to: LatLon): Promise<Detour | null>;
   /** The way that the rider came, which needs no map. */
   retrace(ridden: Track): Promise<Detour>;
@@ -57,17 +64,18 @@ export function createPathfinder({ db, trips, settings }: Context, maps: Maps): 
     },
     renew: (turns, atM) =>
       turns.renew(atM, (line) => matchLine(network, line, optionsAt(positionOf(line.track, 0)))),
-    wayBack(from, route, leftAtM) {
+    async wayBack(from, route, leftAtM) {
       const ahead = stretchOf(route, leftAtM, leftAtM + REJOINS_WITHIN_M);
-      return detourOf(wayBack(network, from, ahead, leftAtM, optionsAt(from)));
+      const way = await wayBack(network, from, ahead, leftAtM, optionsAt(from)).catch(nullIfNoRoute);
+      const detour = await detourOf(way);
+      return way && detour && { detour, beyond: toGoAfter(route, way.endsAtM) };
     },
-    wayTo: (from, to) => detourOf(wayTo(network, from, to, optionsAt(from))),
+    wayTo: async (from, to) => detourOf(await wayTo(network, from, to, optionsAt(from)).catch(nullIfNoRoute)),
     retrace: (ridden) =>
       Detour.along({ track: { ...reverseTrack(ridden), timeMs: null }, cues: [] }, pacer()),
   };
 }
 
-async function detourOf(planning: Promise<PlannedRoute>): Promise<Detour | null> {
-  const way = await planning.catch(nullIfNoRoute);
+async function detourOf(way: PlannedRoute | null): Promise<Detour | null> {
   return way && way.track.length > 1 ? Detour.along(way, pacer()) : null;
 }

@@ -106,13 +106,14 @@ test('a rider who misses a turn is led on to the route, not back, and then along
   ]);
   assert.ok(endOf(guidance.current().detour).lat > at(0, 300).lat, 'it rejoins ahead');
   assert.match(guidance.current().next.turn.kind, /left/);
+  assertNear(guidance.current().toGo.remainingM, 50 + 800 + 400 + 800, 30);
   await ride(device, [
     [1150, 0],
     [1200, 0],
     [1200, 800],
     [1400, 800],
   ]);
-  assert.equal(guidance.current().detour, null);
+  assert.deepEqual([guidance.current().detour, guidance.current().toGo], [null, null]);
   assert.deepEqual(
     wordsOf(
       await ride(device, [
@@ -123,6 +124,19 @@ test('a rider who misses a turn is led on to the route, not back, and then along
     ),
     ['left East 1600'],
   );
+});
+
+test('off the route without a map, the straight way back is still to go', async (t) => {
+  const { device, provider } = await openDeviceInTown(t);
+  provider.stop();
+  const old = await device.logbook.trips.add(tripDraft({ ride: rideOf(fixesThrough(ZIGZAG, 1e12)) }));
+  await setOff(device, old.id);
+  await ride(device, [
+    [0, 0],
+    [400, 0],
+    [400, -500],
+  ]);
+  assertNear(device.logbook.guidance.current().toGo.remainingM, 500 + 2800, 40);
 });
 
 test('Back to start takes the short way with turns, and a new one for a rider who goes another', async (t) => {
@@ -151,7 +165,7 @@ test('Back to start takes the short way with turns, and a new one for a rider wh
   assertNear(guidance.current().homeward.remainingM, 800, 70);
   await recording.stop();
   await recording.save('Out');
-  assert.deepEqual(guidance.current(), { next: null, detour: null, homeward: null });
+  assert.deepEqual(guidance.current(), { next: null, detour: null, homeward: null, toGo: null });
 });
 
 test('without any map, Back to start is the way that the rider came, and following only lacks turns', async (t) => {

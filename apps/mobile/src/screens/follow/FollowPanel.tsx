@@ -21,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { space, useTheme } from '../../ui/theme';
 import { useFormat } from '../../ui/use-format';
 import { Arrival } from '../guidance/Arrival';
+import { useToGo } from '../guidance/use-to-go';
 import { useFollowedDigest } from './use-followed-digest';
 import { useFollowing } from './use-following';
 import { leadOf, phaseOf } from './wording';
@@ -115,14 +116,15 @@ function PassChoice({ pass, passCount }: PassGuess): ReactElement {
 
 function RouteProgress({ following }: { following: Following }): ReactElement {
   const format = useFormat();
-  const { remainingM, climbRemainingM } = following;
+  const toGo = useToGo() ?? following;
+  const { remainingM, climbRemainingM } = toGo;
   const aheadS = raceLeadS(following);
   const lead = aheadS === null ? null : leadOf(aheadS);
   return (
     <FigureGrid columns={following.hasGhost ? 4 : 3}>
       <Figure label={i18n.t('To go')} size="small" value={format.parts.distance(remainingM)} />
       <Figure label={i18n.t('To climb')} size="small" value={format.parts.elevation(climbRemainingM)} />
-      <Arrival progress={following} />
+      <Arrival progress={toGo} />
       {lead ? (
         <Figure
           label={lead.text}

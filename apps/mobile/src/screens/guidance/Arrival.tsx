@@ -1,4 +1,4 @@
-import type { RouteProgress } from '@bike/core/follow/route';
+import type { ToGo } from '@bike/core/follow/route';
 import { i18n } from '@bike/messages/i18n';
 import type { ReactElement } from 'react';
 import { Figure } from '../../ui/Figure';
@@ -8,7 +8,7 @@ import { useRidingTime } from '../routes/use-riding-time';
 import { timeOfDay } from './time-of-day';
 
 /** The time of day at which the rider gets there without another stop. */
-export function Arrival({ progress }: { progress: RouteProgress }): ReactElement {
+export function Arrival({ progress }: { progress: ToGo }): ReactElement {
   const format = useFormat();
   const nowMs = useNowMs();
   const { seconds } = useRidingTime(progress.remainingM, progress.climbRemainingM);

@@ -8,13 +8,12 @@ import { useFormat } from '../../ui/use-format';
 import { useFollowing } from '../follow/use-following';
 import { phaseOf } from '../follow/wording';
 import { Arrival } from './Arrival';
-import { useDirections } from './use-directions';
+import { useToGo } from './use-to-go';
 
 /** The one row of figures that stays under a large map. */
 export function MapFigures({ ride, nowMs }: { ride: LiveRide; nowMs: number }): ReactElement {
   const format = useFormat();
-  const [homeward, following] = [useDirections('homeward'), useFollowing()];
-  const progress = homeward ?? (following?.isCatchingUp ? null : following);
+  const [progress, following] = [useToGo(), useFollowing()];
   const phase =
     following && (following.phase !== 'on-route' || following.isWrongWay) ? phaseOf(following, format) : null;
   return (

@@ -1,5 +1,5 @@
 import type { Metered } from '@bike/core/dashboard/ride-meter';
-import type { RouteProgress } from '@bike/core/follow/route';
+import type { ToGo } from '@bike/core/follow/route';
 import { lapSince, lastWholeLap } from '@bike/core/recorder/lap-ends';
 import type { Totals } from '@bike/core/recorder/recorder';
 import type { Readings } from '@bike/core/sensors/readings';
@@ -19,7 +19,7 @@ export interface Instruments {
   readonly metered: Metered | null;
   readonly readings: Readings;
   readonly maxHeartRateBpm: number | null;
-  readonly progress: RouteProgress | null;
+  readonly progress: ToGo | null;
   readonly arrivalMs: number | null;
   readonly aheadS: number | null;
   readonly sunsetMs: number | null;

@@ -8,15 +8,14 @@ import { openThresholds } from '@bike/logbook/training/thresholds';
 import { useMemo } from 'react';
 import { useLogbookQuery } from '../../../state/use-logbook-query';
 import { useFollowing } from '../../follow/use-following';
-import { useDirections } from '../../guidance/use-directions';
+import { useToGo } from '../../guidance/use-to-go';
 import { useRidingTime } from '../../routes/use-riding-time';
 import { useSensors } from '../../sensors/use-sensors';
 import { useBattery } from '../use-battery';
 import type { Instruments } from './field-looks';
 
 export function useInstruments(ride: LiveRide | null, nowMs: number): Instruments {
-  const [homeward, following] = [useDirections('homeward'), useFollowing()];
-  const progress = homeward ?? (following?.isCatchingUp ? null : following);
+  const [progress, following] = [useToGo(), useFollowing()];
   const { seconds } = useRidingTime(progress?.remainingM ?? null, progress?.climbRemainingM ?? null);
   return {
     ...{ ride, nowMs, progress },
