@@ -64,7 +64,9 @@ export const pageRide = z.object({
 });
 
 export const newLinkBody = z.object({
-  subjectId: subjectId.describe('A trip or tour has one link. If it has one already, that is the reply.'),
+  subjectId: subjectId.describe(
+    'A trip or tour has one link. If it has one already, that is the reply, with the earlier expiry.',
+  ),
   head: pageHead,
   expiresInDays: z.number().int().min(1).max(3660).nullable(),
 });

@@ -13,6 +13,7 @@ const MAX_LINKS_PER_USER = 2000;
 
 /** What a rider has shared. An expired link is gone for every purpose, whether or not it is swept yet. */
 export interface Links {
+  /** A subject's existing link is the answer, and then ends no later than is asked for now. */
   create(userId: string, link: NewLinkBody): Promise<LinkInfo>;
   list(userId: string): Promise<LinkInfo[]>;
   change(userId: string, id: string, change: LinkChange): Promise<void>;
@@ -30,17 +31,19 @@ export function createLinks(
   const linksOf = (from: Queries, userId: string) =>
     from.selectFrom('links').where('user_id', '=', userId).where(isAlive(now()));
 
-  async function list(from: Queries, userId: string): Promise<LinkInfo[]> {
-    const rows = await linksOf(from, userId).selectAll().orderBy('created_at', 'desc').execute();
+  async function infosOf(from: Queries, links: ReturnType<typeof linksOf>): Promise<LinkInfo[]> {
+    const rows = await links.selectAll().orderBy('created_at', 'desc').execute();
     const stages = await from
       .selectFrom('link_stages')
       .selectAll()
-      .where('link_id', 'in', linksOf(from, userId).select('id'))
+      .where('link_id', 'in', links.select('id'))
       .orderBy('place')
       .execute();
+    const stagesOf = new Map(rows.map(({ id }): [string, typeof stages] => [id, []]));
+    for (const stage of stages) stagesOf.get(stage.link_id)?.push(stage);
 
     return rows.map((row) => {
-      const own = stages.filter(({ link_id }) => link_id === row.id);
+      const own = stagesOf.get(row.id) ?? [];
       return {
         id: row.id,
         subjectId: row.subject_id,
@@ -75,7 +78,7 @@ export function createLinks(
   }
 
   return {
-    list: (userId) => list(db.read, userId),
+    list: (userId) => infosOf(db.read, linksOf(db.read, userId)),
     revoke,
     revokeAll: (userId) => revokeEach(everyLink.where('user_id', '=', userId)),
     sweep: () => revokeEach(everyLink.where('expires_at', '<=', now())),
@@ -91,10 +94,10 @@ export function createLinks(
       };
       const outcome = await db.write(async (tx) => {
         if (!(await catalog.lockUsage(tx, userId))) return notSignedIn();
-        const all = await list(tx, userId);
-        const existing = all.find((each) => each.subjectId === subjectId);
-        if (existing) return existing;
-        if (all.length >= MAX_LINKS_PER_USER)
+        const own = linksOf(tx, userId);
+        const existing = (await infosOf(tx, own.where('subject_id', '=', subjectId))).at(0);
+        if (existing) return endingBy(tx, existing, link.expiresAtMs);
+        if ((await own.select('id').execute()).length >= MAX_LINKS_PER_USER)
           return new Refusal('quota_full', 'There are too many links. Revoke some.');
         await tx
           .insertInto('links')
@@ -125,4 +128,10 @@ export function createLinks(
       if (!numUpdatedRows) throw noSuchLink();
     },
   };
+}
+
+async function endingBy(tx: Queries, link: LinkInfo, expiresAtMs: number | null): Promise<LinkInfo> {
+  if (expiresAtMs === null || expiresAtMs >= (link.expiresAtMs ?? Infinity)) return link;
+  await tx.updateTable('links').set({ expires_at: expiresAtMs }).where('id', '=', link.id).execute();
+  return { ...link, expiresAtMs };
 }

@@ -68,32 +68,33 @@ export const publicLinkRoutes: FastifyPluginAsync<Services & Pick<Settings, 'map
       return reply.code(404).send(endedPage(wordsFor(request.headers['accept-language'])));
     const server = serverOf(request);
     const page = `${server}${paths.shared}/${request.params.id}`;
-    const rides = await visits.rides(link.stages);
-    const stages = link.stages.map(({ ride, photos }, i) => ({
-      ride: rides[i],
-      gpxUrl: `${page}/rides/${ride.id}.gpx`,
-      photoUrls: photos.map(({ id }) => `${page}/photos/${id}.jpg`),
-    }));
     const urls = { server, page, card: `${page}/card.png`, lines: `${page}/lines.json`, mapStyles };
-    return linkPage(link.head, stages, urls, wordsFor(link.head.language));
+    return visits.rendered(page, link, (rides) => {
+      const stages = link.stages.map(({ ride, photos }, i) => ({
+        ride: rides[i],
+        gpxUrl: `${page}/rides/${ride.id}.gpx`,
+        photoUrls: photos.map(({ id }) => `${page}/photos/${id}.jpg`),
+      }));
+      return linkPage(link.head, stages, urls, wordsFor(link.head.language));
+    });
   });
 
-  app.get(`${LINK}/lines.json`, HIDDEN, async (request: Request) => ({
-    type: 'MultiLineString',
-    coordinates: coordinatesOf(await visits.rides((await linkOf(request)).stages)),
-  }));
+  app.get(`${LINK}/lines.json`, HIDDEN, async (request: Request, reply) => {
+    const lines = await visits.rendered('lines', await linkOf(request), (rides) =>
+      JSON.stringify({ type: 'MultiLineString', coordinates: coordinatesOf(rides) }),
+    );
+    return reply.type('application/json').send(lines);
+  });
 
   app.get(`${LINK}/card.png`, HIDDEN, async (request: Request, reply) => {
-    const { head, stages } = await linkOf(request);
-    const card = cardOf(head, await visits.rides(stages));
+    const link = await linkOf(request);
+    const card = await visits.rendered('card', link, (rides) => cardOf(link.head, rides));
     return reply.type('image/png').send(card);
   });
 
   app.get(`${LINK}/rides/:blobId.gpx`, HIDDEN, async (request: Request, reply) => {
     const { head, stages } = await linkOf(request);
-    const [ride] = await visits.rides([
-      found(stages.find((stage) => stage.ride.id === request.params.blobId)),
-    ]);
+    const ride = await visits.rideOf(found(stages.find((stage) => stage.ride.id === request.params.blobId)));
     const name = gpxNameOf(ride, wordsFor(head.language));
     return reply
       .type('application/gpx+xml')

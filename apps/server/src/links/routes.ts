@@ -5,6 +5,7 @@ import {
   linksReply,
   MAX_SHARED_PHOTO_BYTES,
   MAX_SHARED_PHOTOS,
+  MAX_SHARED_POINTS,
   newLinkBody,
   stageBody,
   subjectId,
@@ -13,6 +14,7 @@ import { paths } from '@bike/protocol/paths';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { limitJsonValues } from '../http/bounded-json.ts';
 import { requireSignIn } from '../http/signed-in.ts';
 import type { Services } from '../services.ts';
 
@@ -23,6 +25,8 @@ const stageParams = z.object({ linkId, tripId: subjectId });
 const response = { 204: z.null() };
 /** Base64 takes a third more, which leaves room for the ride. */
 const MAX_STAGE_BYTES = MAX_SHARED_PHOTOS * MAX_SHARED_PHOTO_BYTES * 1.5;
+/** A point is a list of four, and may be a line of its own. The rest is room for the profile. */
+const MAX_STAGE_VALUES = 7 * MAX_SHARED_POINTS;
 
 /** What a rider does with links. */
 export const linkRoutes: FastifyPluginAsyncZod<Services> = async (
@@ -31,6 +35,7 @@ export const linkRoutes: FastifyPluginAsyncZod<Services> = async (
 ) => {
   await app.register(rateLimit, clientLimit.options);
   requireSignIn(app, sessions);
+  limitJsonValues(app, MAX_STAGE_VALUES);
 
   app.get(
     paths.links,

@@ -1,7 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import type { PageHead, PageRide } from '@bike/protocol/links';
+import { LRUCache } from 'lru-cache';
 import type { Context } from '../context.ts';
 import { blobsOf, isAlive, noSuchLink, type StageBlob } from './rows.ts';
+
+const MAX_RENDERED_BYTES = 64 * 1024 * 1024;
+
+type Render = (rides: PageRide[]) => string | Uint8Array;
 
 export interface SharedStage {
   ride: StageBlob;
@@ -18,7 +23,9 @@ export interface Visits {
   /** Undefined from the moment that the link or its account has ended. */
   find(id: string): Promise<SharedLink | undefined>;
   read(blob: StageBlob): Promise<Buffer>;
-  rides(stages: readonly SharedStage[]): Promise<PageRide[]>;
+  rideOf(stage: SharedStage): Promise<PageRide>;
+  /** Made once for each address and content, however many ask, since a long tour's page takes most of a second. */
+  rendered(address: string, link: SharedLink, render: Render): Promise<Buffer>;
 }
 
 export function createVisits({ db, blobs, now }: Pick<Context, 'db' | 'blobs' | 'now'>): Visits {
@@ -28,10 +35,22 @@ export function createVisits({ db, blobs, now }: Pick<Context, 'db' | 'blobs' | 
     return Buffer.isBuffer(body) ? body : buffer(body);
   }
 
+  const rideOf = async ({ ride }: SharedStage): Promise<PageRide> =>
+    JSON.parse(String(await read(ride))) as PageRide;
+
+  const renderings = new LRUCache<string, Buffer, { link: SharedLink; render: Render }>({
+    maxSize: MAX_RENDERED_BYTES,
+    sizeCalculation: (body, key) => body.length + key.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: { link, render } }) =>
+      Buffer.from(render(await Promise.all(link.stages.map(rideOf)))),
+  });
+
   return {
     read,
-    rides: (stages) =>
-      Promise.all(stages.map(async ({ ride }) => JSON.parse(String(await read(ride))) as PageRide)),
+    rideOf,
+    rendered: (address, link, render) =>
+      renderings.forceFetch(JSON.stringify([address, link]), { context: { link, render } }),
     async find(id) {
       const link = await db.read
         .selectFrom('links')

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { generateJpeg } from '@bike/core/testing/media-files';
-import { linkInfo, linksReply } from '@bike/protocol/links';
+import { linkInfo, linksReply, MAX_SHARED_POINTS } from '@bike/protocol/links';
 import { paths } from '@bike/protocol/paths';
 import { assertRefused, type Deployment, QUOTA_BYTES, race } from '../support/deployment.ts';
 import { HEAD, linksOf, stageOf } from '../support/links.ts';
@@ -72,6 +72,22 @@ export function linkTests(deployment: Deployment) {
     assert.equal(addresses.length, 3);
     deployment.pass(1);
     await assertEnded(id, addresses);
+  });
+
+  test('sharing again brings a link’s expiry forward, and never puts it off', async () => {
+    const { links, id } = await shared({ subjectId: 'one' });
+    for (const expiresInDays of [1, 7, null]) await links.create({ subjectId: 'one', expiresInDays });
+    deployment.pass(DAY_S);
+    await assertEnded(id, []);
+  });
+
+  test('a body of countless values is refused before it is checked, and the largest ride is taken', async () => {
+    const { links, id } = await shared();
+    const pointsApart = (length: number) => Array.from({ length }, () => [[52, 13, 40, null]]);
+    const countless = { ...stageOf(), photos: Array(1_000_000).fill(0) };
+    await assertRefused(links.put(id, 'trip', countless), 'too_large');
+    const largest = stageOf({ lines: pointsApart(MAX_SHARED_POINTS) });
+    assert.equal((await links.put(id, 'trip', largest)).status, 204);
   });
 
   test('a trip has one link, and only its rider sees, changes or revokes it', async () => {
