@@ -322,3 +322,12 @@ for (const winner of ['whole', 'outings'])
     for (const device of [a, b, a, b]) await settle(device);
     assert.deepEqual([await pointsOn(a), await pointsOn(b)], [1200, 1200]);
   });
+
+test('an erased trip’s file name is in neither the report nor its import', async (t) => {
+  const { logbook } = await openDevice(t);
+  const { results } = await importAll(logbook, [offerContent('to-the-clinic.gpx', stravaGpx(track))]);
+  await logbook.trips.remove([results[0].tripId]);
+  await logbook.trips.erase([results[0].tripId]);
+  const { bulk } = logbook.imports;
+  assert.doesNotMatch(JSON.stringify([await bulk.status(), await bulk.report()]), /clinic/);
+});

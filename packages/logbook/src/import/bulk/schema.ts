@@ -20,7 +20,7 @@ export interface ImportChoices {
 export const bulkImports = sqliteTable('bulk_imports', {
   id: text().primaryKey(),
   state: text({ enum: ['running', 'finished', 'cancelled', 'undoing', 'undone'] }).notNull(),
-  /** As the rider knows them. The kept copies are named by their place in this list. */
+  /** As the rider knows them, while it runs. The kept copies are named by their place in this list. */
   fileNames: text({ mode: 'json' }).$type<readonly string[]>().notNull(),
   choices: text({ mode: 'json' }).$type<ImportChoices>().notNull(),
   total: integer().notNull(),

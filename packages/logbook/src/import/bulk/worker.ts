@@ -31,13 +31,14 @@ export interface Worker {
 export async function changeState(
   tx: Transaction,
   from: readonly State[],
-  to: State,
+  to: Exclude<State, 'running'>,
   id?: string,
 ): Promise<string[]> {
   const isDue = and(inArray(bulkImports.state, [...from]), id ? eq(bulkImports.id, id) : undefined);
   const changed = await tx
     .update(bulkImports)
-    .set({ state: to })
+    // Only a running import needs the files' names, which would outlast their trips.
+    .set({ state: to, fileNames: [] })
     .where(isDue)
     .returning({ id: bulkImports.id });
   tx.changed(BULK_IMPORT_TOPIC);
