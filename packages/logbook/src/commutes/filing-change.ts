@@ -24,10 +24,11 @@ export function filingChange(trip: Trip, destination: NamedPlace | null, locale:
   const changed = FILED_FIELDS.filter((name) => differIn(name, trip, filed));
   if (changed.length === 0) return null;
   // Dated just after the value that it replaces, it loses to whatever the rider has typed on another device.
-  const { fields, media } = historyOf(trip);
+  const history = historyOf(trip);
+  const { fields } = history;
   for (const name of changed)
     fields[name] = followedBy(fields[name], [latest(fields[name])[0] + 1, checksumOf(filed[name])]);
-  return { ...filed, merged: { history: { fields, media } } };
+  return { ...filed, merged: { history } };
 }
 
 function filedAs(trip: Trip, destination: NamedPlace | null, locale: string): Filed {

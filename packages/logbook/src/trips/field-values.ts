@@ -101,10 +101,10 @@ export function searchTextOf({
   return foldText([name, notes, startPlace, ...tags, ...((!isIndoor && towns) || [])].join('\n'));
 }
 
-/** The value for edits that two devices made unaware of each other, where it loses neither. Else undefined. */
-export function unite<Name extends FieldName>(
+/** Undefined for a field that is no set. */
+export function membersOf<Name extends FieldName>(
   name: Name,
-  trips: readonly FieldValues<NoInfer<Name>>[],
-): unknown {
-  return fields[name].isSet ? combineFields([name], trips)[name] : undefined;
+  trip: FieldValues<NoInfer<Name>>,
+): readonly string[] | undefined {
+  return fields[name].isSet ? (trip[name] as readonly string[]) : undefined;
 }

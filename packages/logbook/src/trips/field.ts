@@ -12,7 +12,7 @@ export interface FieldRules<Value> {
   tidy?(value: Value): Value;
   /** One value for trips that are merged, given in order of time. Without this rule, the first. */
   combine?(values: readonly Value[]): Value;
-  /** Rival edits of two devices are combined too, where otherwise the later wins. */
+  /** A list of texts, in which rival edits of two devices are merged member by member. */
   readonly isSet?: boolean;
 }
 

@@ -8,6 +8,8 @@ export const historySchema = z.object({
   fields: z.record(z.string(), z.array(editSchema).min(1)),
   /** When an item was last attached or detached. One that the trip began with has 0, or no entry. */
   media: z.record(z.string(), z.number()),
+  /** When a member last joined or left a field that is a set, by the checksum of `[field, member]`. */
+  members: z.record(z.string(), z.number()).optional(),
 });
 
 export type Edit = z.output<typeof editSchema>;

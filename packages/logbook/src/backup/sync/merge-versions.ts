@@ -1,7 +1,7 @@
 import { checksumOf } from '../../trips/checksum.ts';
-import { absorbing, historyOf } from '../../trips/edits.ts';
+import { absorbing, historyOf, latestMembers, unitedSet } from '../../trips/edits.ts';
 import type { Editable, Versioned } from '../../trips/edits.ts';
-import { combineFields, differIn, EDITABLE_FIELDS, mapFields, unite } from '../../trips/field-values.ts';
+import { combineFields, differIn, EDITABLE_FIELDS, mapFields } from '../../trips/field-values.ts';
 import type { FieldName, FieldValues } from '../../trips/field-values.ts';
 import { followedBy, hasChanged, hasSeen, isBehind, isEdited, joined, latest } from '../../trips/history.ts';
 import type { Edit, History } from '../../trips/history.ts';
@@ -39,7 +39,7 @@ export function mergeVersions(ours: Version, theirs: Version, known: Known): Mer
     fields[name] = joined(winner, loser);
     const isMerelyOld = !isOurs && !isEdited(a) && known.isInStep;
     const areRivals = differIn(name, ours, theirs) && !hasSeen(winner, loser) && !isMerelyOld;
-    const united = areRivals ? unite(name, [ours, theirs]) : undefined;
+    const united = areRivals ? unitedSet(name, [ours, theirs]) : undefined;
     if (united !== undefined)
       fields[name] = followedBy(fields[name], [latest(winner)[0] + 1, checksumOf(united)]);
     else if (areRivals && !isFiled(name, isOurs ? theirs : ours)) lost[name] = (isOurs ? theirs : ours)[name];
@@ -55,7 +55,7 @@ export function mergeVersions(ours: Version, theirs: Version, known: Known): Mer
     .map(({ id }) => id)
     .filter((id) => isLater(other, own, id) || wasLeftOut(id));
 
-  const history = { fields, media: absorbing(own, [other]).media };
+  const history = { ...absorbing(own, [other]), fields };
   const hasChosenSince = (ours.identity?.chosenAtMs ?? 0) > (theirs.identity?.chosenAtMs ?? 0);
   const identity = hasChosenSince ? ours.identity : (theirs.identity ?? ours.identity);
   const updatedAtMs = Math.max(ours.updatedAtMs, theirs.updatedAtMs);
@@ -109,7 +109,9 @@ export function bequests(
       const [own, other] = [fields[name], given.fields[name]];
       const order = hasChanged(other) && !hasChanged(own) ? [from, heir] : [heir, from];
       const isOverwritten = other.some(([, checksum]) => checksum === latest(own)[1]);
-      const value = (isOverwritten ? from : combineFields([name], order))[name];
+      const value = isOverwritten
+        ? from[name]
+        : (unitedSet(name, order) ?? combineFields([name], order)[name]);
       fields[name] = isOverwritten
         ? joined(other, own)
         : followedBy(joined(own, other), [updatedAtMs, checksumOf(value)]);
@@ -122,6 +124,7 @@ export function bequests(
     const moved = [...attach.map(({ id }) => id), ...detachIds];
     if (unseen.length + moved.length === 0) return null;
     const history = {
+      ...latestMembers([historyOf(heir), given]),
       fields,
       media: { ...media, ...Object.fromEntries(moved.map((id) => [id, stampOf(id)])) },
     };
