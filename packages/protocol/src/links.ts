@@ -29,7 +29,7 @@ function isLocale(tag: string): boolean {
 const locale = z.string().max(100).refine(isLocale, 'Give a language tag, such as en-GB.');
 
 /** What a page says once, and how it looks. */
-export const pageHead = z.object({
+const pageHead = z.object({
   kind: z.enum(['ride', 'tour']),
   title: name,
   language: locale.describe('Of the words.'),
@@ -50,7 +50,7 @@ const point = z.tuple([
 ]);
 
 /** A ride as a friend sees it. */
-export const pageRide = z.object({
+const pageRide = z.object({
   name,
   date: z.iso.date().nullable().describe('Null for a route.'),
   sport: z.enum(['cycling', 'running', 'walking', 'swimming', 'other']),
@@ -82,7 +82,7 @@ const stageMarks = {
     .int()
     .min(0)
     .max(LATEST_MS)
-    .describe('How recent the hidden areas were that it obeys.'),
+    .describe('How recent the hidden areas and choices were that it obeys.'),
 };
 
 export const stageBody = z.object({

@@ -18,6 +18,7 @@ import { openLinkShelf } from './shelf.ts';
 import type { KeptLink, LinkChoice } from './shelf.ts';
 import { createUpkeep, sharedStagesOf } from './upkeep.ts';
 import type { UpkeepNeeds, UpkeepOptions } from './upkeep.ts';
+import type { UpkeepJob } from './watch.ts';
 
 export { MAX_SHARED_PHOTOS } from '@bike/protocol/links';
 export type { PageHead };
@@ -57,7 +58,7 @@ export interface Links {
   /** Also offline: the link then ends as soon as the server is reached. */
   revoke(link: KeptLink): Promise<void>;
   /** The outbox's job. */
-  keepUp(id: string, goneTripId?: string): Promise<'done' | 'wait'>;
+  keepUp(job: UpkeepJob): Promise<'done' | 'wait'>;
 }
 
 const NO_CHOICE: LinkChoice = { showsEnds: false, stayIds: [], photoIds: [] };
@@ -188,12 +189,12 @@ export function createLinks(
 
     revoke: (link) => shelf.put([{ ...link, isRevoked: true }]),
 
-    keepUp: (id, goneTripId) =>
+    keepUp: ({ linkId: id, goneTripId, isRevoked }) =>
       mutex.runExclusive(async () => {
         const link = own().find((each) => each.id === id);
         if (!link) return shelf.find(id) ? 'wait' : 'done';
         try {
-          await bringUp(link, { goneTripId });
+          await (isRevoked ? end(link) : bringUp(link, { goneTripId }));
           note(id, null);
           return 'done';
         } catch (error) {

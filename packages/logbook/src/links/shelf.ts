@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { SHELF_KEY_PREFIX } from '../settings/entries.ts';
 import type { Settings } from '../settings/settings.ts';
 import { openShelf } from '../settings/shelves.ts';
 import type { Shelf } from '../settings/shelves.ts';
 
-export const LINKS_SHELF = 'links';
+const LINKS_SHELF = 'links';
+export const LINK_KEY_PREFIX = `${SHELF_KEY_PREFIX}${LINKS_SHELF}/`;
 
 /** What the rider chose to show. With it, any of their devices can make the link's content again. */
 const choiceSchema = z.object({
@@ -32,3 +34,6 @@ export type KeptLink = z.output<typeof keptLinkSchema>;
 
 export const openLinkShelf = (settings: Settings): Shelf<KeptLink> =>
   openShelf(settings, LINKS_SHELF, keptLinkSchema);
+
+export const isRevocation = (value: unknown): boolean =>
+  keptLinkSchema.safeParse(value).data?.isRevoked ?? false;

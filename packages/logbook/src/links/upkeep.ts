@@ -5,9 +5,11 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import base64 from 'base64-js';
 import { CloudError } from '../backup/client/cloud-store.ts';
+import { findLink } from '../backup/sync/links.ts';
 import type { Context } from '../context.ts';
 import type { OnDemand } from '../on-demand.ts';
 import { whyUncounted } from '../overview/counting.ts';
+import { isDeleted } from '../serialization/deletion.ts';
 import { AREA_KEY_PREFIX } from '../settings/entries.ts';
 import type { SharePreview } from '../sharing/shared-ride.ts';
 import type { Sharing } from '../sharing/sharing.ts';
@@ -15,6 +17,7 @@ import type { Tour } from '../tours/tour.ts';
 import type { Tours } from '../tours/tours.ts';
 import type { LinkClient } from './client.ts';
 import { pageRideOf } from './page-ride.ts';
+import { LINK_KEY_PREFIX } from './shelf.ts';
 import type { KeptLink } from './shelf.ts';
 
 export interface UpkeepNeeds {
@@ -48,8 +51,26 @@ const versionOf = (ride: PageRide, photoIds: readonly string[]): string =>
 
 const isRefusal = (error: unknown): boolean => error instanceof CloudError && error.code !== 'unreachable';
 
-export function createUpkeep({ trips, settings }: Context, { client, sharing, tours }: UpkeepNeeds): Upkeep {
+export function createUpkeep(
+  { db, trips, settings }: Context,
+  { client, sharing, tours }: UpkeepNeeds,
+): Upkeep {
   const areaEntries = () => settings.entries().filter(({ key }) => key.startsWith(AREA_KEY_PREFIX));
+
+  /** When this device last heard of a change to what the link hides: to an area, or to the rider's choice. */
+  function heardAtMs({ id }: KeptLink): number {
+    const entries = [
+      ...areaEntries(),
+      ...settings.entries().filter(({ key }) => key === LINK_KEY_PREFIX + id),
+    ];
+    return entries.reduce((latest, { updatedAtMs }) => Math.max(latest, updatedAtMs), 0);
+  }
+
+  /** Its backup still tells of a trip that was erased before this device heard of the link. */
+  async function wasErased({ userId }: KeptLink, tripId: string): Promise<boolean> {
+    const backup = await findLink(db.read, { userId, tripId });
+    return backup !== undefined && isDeleted(backup) && !backup.isReplaced;
+  }
 
   async function contentOf({ kind, title, choice }: KeptLink, tripId: string): Promise<Content[]> {
     const preview = await sharing.preview(tripId, choice.showsEnds, choice.stayIds);
@@ -117,7 +138,8 @@ export function createUpkeep({ trips, settings }: Context, { client, sharing, to
     const { subjectId } = link;
     // Another device has moved the link to a repaired trip. Hearing of that brings this one back here.
     if (![subjectId, ...link.formerIds].includes(remote.subjectId)) return 'kept';
-    const isTripGone = trip ? trip.deletedAtMs !== null : goneTripId === subjectId;
+    const isGone = async (tripId: string) => tripId === goneTripId || wasErased(link, tripId);
+    const isTripGone = trip ? trip.deletedAtMs !== null : await isGone(subjectId);
     if (link.kind === 'tour' ? !tour : isTripGone) return 'ended';
     const title = tour?.name ?? link.title;
     if (title !== remote.head.title || subjectId !== remote.subjectId)
@@ -131,11 +153,11 @@ export function createUpkeep({ trips, settings }: Context, { client, sharing, to
     for (const { tripId } of remote.stages) {
       if (contents.some((content) => content.tripId === tripId)) continue;
       // A stage that this device has never had is another's to keep up.
-      const isKnown = tripId === goneTripId || link.formerIds.includes(tripId) || (await trips.find(tripId));
+      const isKnown = link.formerIds.includes(tripId) || (await isGone(tripId)) || (await trips.find(tripId));
       if (isKnown) await client.removeStage(link.id, tripId);
     }
 
-    const areasAtMs = Math.max(0, ...areaEntries().map(({ updatedAtMs }) => updatedAtMs));
+    const areasAtMs = heardAtMs(link);
     // Another device has hidden something that this one has yet to hear of. Hearing of it brings it back here.
     if (!isAsked && remote.stages.some((stage) => stage.areasAtMs > areasAtMs)) return 'kept';
     const failures: unknown[] = [];

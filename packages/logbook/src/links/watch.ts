@@ -2,17 +2,17 @@ import type { Network } from '../backup/client/ports.ts';
 import type { Sync } from '../backup/sync/sync.ts';
 import type { Context } from '../context.ts';
 import type { OnDemand } from '../on-demand.ts';
-import { AREA_KEY_PREFIX, SHELF_KEY_PREFIX } from '../settings/entries.ts';
+import { AREA_KEY_PREFIX } from '../settings/entries.ts';
 import { followed } from './follow.ts';
 import type { Links } from './links.ts';
-import { LINKS_SHELF, openLinkShelf } from './shelf.ts';
+import { isRevocation, LINK_KEY_PREFIX, openLinkShelf } from './shelf.ts';
 
-const LINK_KEY_PREFIX = `${SHELF_KEY_PREFIX}${LINKS_SHELF}/`;
-
-interface Upkeep {
+export interface UpkeepJob {
   readonly linkId: string;
   /** A trip that was deleted. By the time that the job runs, it may be erased without trace. */
   readonly goneTripId?: string;
+  /** The shelf may forget that, since another device's later change to the link replaces the entry. */
+  readonly isRevoked?: boolean;
 }
 
 /** Queues a link's upkeep with whatever may outdate it, be it the rider's doing or another device's. */
@@ -21,8 +21,8 @@ export function watchLinks(
   { network, sync, links }: { network: Network; sync: Pick<Sync, 'rider'>; links: OnDemand<Links> },
 ): void {
   const shelf = openLinkShelf(settings);
-  const queue = outbox.queue<Upkeep>('link', async (_key, { linkId, goneTripId }) =>
-    shelf.find(linkId) ? (await links()).keepUp(linkId, goneTripId) : 'done',
+  const queue = outbox.queue<UpkeepJob>('link', async (_key, job) =>
+    shelf.find(job.linkId) ? (await links()).keepUp(job) : 'done',
   );
 
   trips.observe(async (tx, event) => {
@@ -53,12 +53,12 @@ export function watchLinks(
       .filter(({ subjectId }) =>
         keys.some((key) => key.startsWith(AREA_KEY_PREFIX) || key.endsWith(`/${subjectId}`)),
       );
-    const changed = keys.filter((key) => key.startsWith(LINK_KEY_PREFIX));
-    for (const linkId of [
-      ...outdated.map(({ id }) => id),
-      ...changed.map((key) => key.slice(LINK_KEY_PREFIX.length)),
-    ])
-      await queue.add(tx, linkId, { linkId });
+    for (const { id } of outdated) await queue.add(tx, id, { linkId: id });
+    for (const { key, value } of entries.filter(({ key }) => key.startsWith(LINK_KEY_PREFIX))) {
+      const linkId = key.slice(LINK_KEY_PREFIX.length);
+      if (isRevocation(value)) await queue.add(tx, `${linkId}/revoked`, { linkId, isRevoked: true });
+      else await queue.add(tx, linkId, { linkId });
+    }
   });
 
   function wake(): void {

@@ -244,3 +244,48 @@ test('the link of an indoor ride lays no real map under a game’s roads', async
   assert.match((await visit(link)).page, /data-engine/);
   assert.doesNotMatch((await visit(await shareLink(device, indoor.id))).page, /data-engine/);
 });
+
+const failing = (pattern) => (send, line) =>
+  pattern.test(line) ? Promise.reject(new TypeError('No connection')) : send();
+
+test('a revocation stands when another device has since moved the link to a repaired trip', async (t) => {
+  const { a, b, trip } = await openPair(t);
+  const link = await shareLink(a, trip.id);
+  await settle(a, b);
+  a.ports.http.around = failing(/./);
+  await (await a.logbook.links()).revoke(link);
+  await a.logbook.outbox.idle();
+  b.ports.clock.advance(1000);
+  await repaired(b, trip, { type: 'cut', ranges: [{ start: 0, end: 10 }] });
+  await settle(b);
+  a.ports.http.around = failing(/links/);
+  await settle(a);
+  a.ports.http.around = (send) => send();
+  await a.logbook.resume();
+  assert.ok(!(await isOpen(link)));
+});
+
+test('a device that has yet to hear that the ends were hidden does not show them again', async (t) => {
+  const { a, b, trip } = await openPair(t);
+  await shareLink(a, trip.id);
+  await shareLink(a, trip.id, { choice: { showsEnds: true } });
+  await settle(a, b);
+  const link = await shareLink(a, trip.id);
+  const hidden = await linesOf(link);
+  b.ports.http.around = failing(/settings/);
+  await b.logbook.trips.edit(trip.id, { notes: 'Tailwind' });
+  await b.logbook.outbox.idle();
+  assert.deepEqual((await linesOf(link))[0][0], hidden[0][0]);
+});
+
+test('a link ends when a device hears of it only after erasing its trip', async (t) => {
+  const { a, b, trip } = await openPair(t);
+  b.ports.network.set('offline');
+  const link = await shareLink(a, trip.id);
+  await settle(a);
+  await b.logbook.trips.remove([trip.id]);
+  await b.logbook.trips.erase([trip.id]);
+  b.ports.network.set('unmetered');
+  await settle(b);
+  assert.ok(!(await isOpen(link)));
+});
