@@ -1,5 +1,4 @@
-import { distanceBetweenM } from '@bike/core/geo/distance';
-import { metresBetween } from '@bike/core/geo/positions';
+import { metresBetween, nearestPointIndex } from '@bike/core/geo/positions';
 import type { Measured } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { TurnCue } from './cues/turn-cue.ts';
@@ -239,10 +238,7 @@ function costsNear(
 }
 
 function nearestPoint({ track, distancesM }: Measured, cue: TurnCue, from: number, untilM: number): number {
-  let best = { index: from, metres: Infinity };
-  for (let index = from; index < track.length && (distancesM[index - 1] ?? 0) <= untilM; index++) {
-    const metres = distanceBetweenM(cue, positionOf(track, index));
-    if (metres < best.metres) best = { index, metres };
-  }
-  return best.index;
+  let end = from;
+  while (end < track.length && (distancesM[end - 1] ?? 0) <= untilM) end++;
+  return nearestPointIndex(track, cue, from, end);
 }

@@ -22,11 +22,6 @@ export interface MapSource {
   heightsM?(positions: readonly LatLon[], pace?: Pace): Promise<Float64Array>;
 }
 
-export interface NodeRef {
-  readonly tile: LoadedTile;
-  readonly node: number;
-}
-
 /** One direction of an edge. */
 export interface HalfRef {
   readonly tile: LoadedTile;

@@ -23,3 +23,19 @@ export function meanPosition({ lat, lon }: Positions, first: number, last: numbe
   const count = last - first + 1;
   return { lat: latSum / count, lon: wrapLon(lon[first] + lonOffsetSum / count) };
 }
+
+/** Among the positions from `start` up to but without `end`. Of equals, the first. */
+export function nearestPointIndex(
+  { lat, lon }: Positions,
+  place: LatLon,
+  start = 0,
+  end = lat.length,
+): number {
+  let nearest = start;
+  let leastM = Infinity;
+  for (let i = start; i < end; i++) {
+    const distanceM = haversineM(place.lat, place.lon, lat[i], lon[i]);
+    if (distanceM < leastM) [nearest, leastM] = [i, distanceM];
+  }
+  return nearest;
+}

@@ -1,4 +1,4 @@
-import { haversineM, isPosition, type LatLon } from '../geo/distance.ts';
+import { isPosition, type LatLon } from '../geo/distance.ts';
 import { extentOf } from '../math/extent.ts';
 import { areasOn } from '../privacy/visible-part.ts';
 import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
@@ -68,14 +68,4 @@ function timedPointsOf({ timeMs }: Track): { timesMs: number[]; indices: number[
     indices.push(index);
   });
   return { timesMs, indices };
-}
-
-export function nearestPointIndex({ lat, lon, length }: Track, position: LatLon): number {
-  let nearest = 0;
-  let leastM = Infinity;
-  for (let i = 0; i < length; i++) {
-    const distanceM = haversineM(position.lat, position.lon, lat[i], lon[i]);
-    if (distanceM < leastM) [nearest, leastM] = [i, distanceM];
-  }
-  return nearest;
 }

@@ -1,5 +1,6 @@
 import { haversineM } from '../geo/distance.ts';
-import { createPlacer, nearestPointIndex } from '../media/placement.ts';
+import { nearestPointIndex } from '../geo/positions.ts';
+import { createPlacer } from '../media/placement.ts';
 import type { Placement } from '../media/placement.ts';
 import type { Ride } from '../track/ride.ts';
 import type { Track } from '../track/track.ts';

@@ -51,7 +51,7 @@ export class Terrain {
 }
 
 /** Null for anything but such a tile. */
-export function decodeTerrarium(png: Uint8Array): Float32Array | null {
+function decodeTerrarium(png: Uint8Array): Float32Array | null {
   try {
     const { data, channels, width, height } = decode(png);
     if (width !== TILE_PIXELS || height !== TILE_PIXELS || channels < 3) return null;

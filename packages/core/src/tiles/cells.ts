@@ -9,7 +9,7 @@ import { clamp } from '../math/clamp.ts';
 /** The last zoom of vector tiles, which has every way. */
 export const CELL_ZOOM = 14;
 const SIDE = 2 ** CELL_ZOOM;
-export const CORRIDOR_M = 1_500;
+const CORRIDOR_M = 1_500;
 const STEP_CELLS = 0.2;
 /** A longer leap between two points is a train or a ferry, and needs no map. */
 const LONGEST_LEAP_CELLS = 30;

@@ -20,7 +20,7 @@ export function* thumbnailSteps({
 }
 
 /** A track as an SVG path, north up, centred in a box and as large as fits. */
-export function svgPathOf(
+function svgPathOf(
   { lat, lon, segmentStarts }: Track,
   { width, height }: { width: number; height: number },
 ): string {

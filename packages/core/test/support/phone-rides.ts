@@ -26,7 +26,7 @@ export const LANDS = {
   mountain: (m) => 1300 - 600 * Math.cos(m / 6875),
 };
 
-export const pressureAt = (heightM) => 1013.25 * (1 - heightM / 44_330) ** (1 / 0.1903);
+const pressureAt = (heightM) => 1013.25 * (1 - heightM / 44_330) ** (1 / 0.1903);
 
 /**
  * A ride as a phone measures it, with the true distance and climb. `speedAt` takes the second. Errors of position and

@@ -19,7 +19,10 @@ export class PartFullError extends Error {
   override name = 'PartFullError';
 }
 
+export const hasRoom = ({ partTiles, partBytes }: Allowance): boolean =>
+  partTiles < PART_TILES && partBytes <= USABLE_PART_BYTES;
+
 export function takeRequest(allowance: Allowance): void {
-  if (allowance.partTiles >= PART_TILES || allowance.partBytes > USABLE_PART_BYTES) throw new PartFullError();
+  if (!hasRoom(allowance)) throw new PartFullError();
   allowance.partTiles++;
 }

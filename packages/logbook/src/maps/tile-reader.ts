@@ -1,5 +1,5 @@
 import type { Maps } from './maps.ts';
-import { PART_TILES, USABLE_PART_BYTES } from './terms.ts';
+import { hasRoom, takeRequest } from './terms.ts';
 
 type ReadTile = (tile: { readonly x: number; readonly y: number }) => Promise<Uint8Array | null>;
 
@@ -12,19 +12,18 @@ export interface TileReader {
 
 /** Tiles for one piece of work that a rider started, within what the provider allows for that. Null for one that cannot be had. */
 export function tileReader(maps: Maps, mayFetch: () => { map: boolean; terrain: boolean }): TileReader {
-  const used = { tiles: 0, bytes: 0 };
+  const used = { partTiles: 0, partBytes: 0 };
   /** By kind, since terrain has a provider of its own. */
   const failed = new Set<'map' | 'terrain'>();
   const reading =
     (kind: 'map' | 'terrain', read: Maps['roadTile']): ReadTile =>
     async (tile) => {
       const stored = await read(tile, { mayFetch: false });
-      const isAllowed = used.tiles < PART_TILES && used.bytes < USABLE_PART_BYTES;
-      if (stored || failed.has(kind) || !isAllowed || !mayFetch()[kind]) return stored;
-      used.tiles++;
+      if (stored || failed.has(kind) || !hasRoom(used) || !mayFetch()[kind]) return stored;
+      takeRequest(used);
       const bytes = await read(tile, { mayFetch: true }).catch(() => null);
       if (!bytes) failed.add(kind);
-      used.bytes += bytes?.length ?? 0;
+      used.partBytes += bytes?.length ?? 0;
       return bytes;
     };
   return {

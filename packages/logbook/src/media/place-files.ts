@@ -1,6 +1,7 @@
 import type { Capture } from '@bike/core/media/capture';
 import { contentIdOf, mediaFormatOf, readCapture } from '@bike/core/media/media-file';
-import { createPlacer, isFromElsewhere, nearestPointIndex } from '@bike/core/media/placement';
+import { nearestPointIndex } from '@bike/core/geo/positions';
+import { createPlacer, isFromElsewhere } from '@bike/core/media/placement';
 import type { Ride } from '@bike/core/track/ride';
 import { valueAt } from '@bike/core/track/track';
 import type { LocalFile } from '../files/ports.ts';

@@ -1,5 +1,6 @@
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
+import { nearestPointIndex } from '@bike/core/geo/positions';
 import type { Pace } from '@bike/core/pace';
 import type { Waypoint } from '@bike/core/track/marks';
 import type { Measured } from '@bike/core/track/survey';
@@ -93,12 +94,11 @@ async function nextPassOf(
   from: number,
   pace?: Pace,
 ): Promise<number | null> {
-  let best = { index: from, metres: Infinity };
-  for (let index = from; index < track.length; index++) {
-    const metres = distanceBetweenM(place, positionOf(track, index));
-    if (metres < best.metres) best = { index, metres };
-    else if (best.metres <= SAME_PLACE_M && metres > SAME_PLACE_M) break;
-    if (index % POINTS_PER_REST === 0) await pace?.();
-  }
-  return best.metres <= SAME_PLACE_M ? best.index : null;
+  const isThere = (index: number): boolean =>
+    distanceBetweenM(place, positionOf(track, index)) <= SAME_PLACE_M;
+  let start = from;
+  for (; start < track.length && !isThere(start); start++) if (start % POINTS_PER_REST === 0) await pace?.();
+  let end = start;
+  while (end < track.length && isThere(end)) end++;
+  return start < end ? nearestPointIndex(track, place, start, end) : null;
 }

@@ -3,7 +3,7 @@ import type { VectorTileFeature } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { EXTENT } from '../tiles.ts';
 
-export const WAY_KINDS = [
+const WAY_KINDS = [
   'trunk',
   'primary',
   'secondary',
@@ -17,7 +17,7 @@ export const WAY_KINDS = [
   'steps',
 ] as const;
 export type WayKind = (typeof WAY_KINDS)[number];
-export const SURFACES = ['unknown', 'paved', 'unpaved'] as const;
+const SURFACES = ['unknown', 'paved', 'unpaved'] as const;
 export type Surface = (typeof SURFACES)[number];
 
 export interface WayTraits {
