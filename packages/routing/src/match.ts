@@ -2,7 +2,6 @@ import { metresBetween, nearestPointIndex } from '@bike/core/geo/positions';
 import type { Measured } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { TurnCue } from './cues/turn-cue.ts';
-import { shareAlong } from './graph/segment-grid.ts';
 import type { LoadedTile, Network } from './network.ts';
 import { searchOptionsOf } from './plan.ts';
 import type { Leg, PlanOptions } from './plan.ts';
@@ -10,20 +9,18 @@ import { RouteError } from './route-error.ts';
 import { routeOf } from './route.ts';
 import type { PlannedRoute, Section } from './route.ts';
 import { passageOf } from './search/costs.ts';
+import { costsNear, FAR_M } from './search/costs-near.ts';
 import { findSteps } from './search/search.ts';
 import type { Step } from './search/search.ts';
 import { snap } from './search/snap.ts';
 import { withoutSpurs } from './search/spurs.ts';
 import { lengthOfStepM } from './search/step-shape.ts';
-import { EXTENT, spotOf, tileAt } from './tiles.ts';
+import { spotOf, tileAt } from './tiles.ts';
 import type { Spot } from './tiles.ts';
 
 /** A line is matched in parts that go one way, so that no search can cut a loop short. */
 const PART = { longestM: 1_500, shortestM: 100, leastStraightness: 0.6 };
 const VERTEX_EVERY_M = 20;
-/** A way this far from the line costs double. */
-const NEAR_M = 10;
-const FAR_M = 60;
 const OFF_THE_MAP_M = 35;
 const AGREES = { share: 0.15, plusM: 30 };
 const LONGEST_SPUR_M = 40;
@@ -193,48 +190,6 @@ async function stepsAlong(
       return costs;
     },
   });
-}
-
-/** Direction and access play no part, since the line is what the rider wants. */
-function costsNear(
-  tile: LoadedTile,
-  spots: readonly Spot[],
-  isEnd: (tile: LoadedTile, edge: number) => boolean,
-): Float32Array {
-  const { points, firstPoint, lengthM, metresPerUnit, x, y } = tile.graph;
-  const xs = spots.map((spot) => spot.x - x * EXTENT);
-  const ys = spots.map((spot) => spot.y - y * EXTENT);
-  const far = FAR_M / metresPerUnit;
-  const [west, east, north, south] = [
-    Math.min(...xs) - far,
-    Math.max(...xs) + far,
-    Math.min(...ys) - far,
-    Math.max(...ys) + far,
-  ];
-  const offM = (at: number): number => {
-    const [px, py] = [points[at], points[at + 1]];
-    if (px < west || px > east || py < north || py > south) return Infinity;
-    let least = Infinity;
-    for (let i = 1; i < xs.length; i++) {
-      const share = shareAlong(xs[i - 1], ys[i - 1], xs[i], ys[i], px, py);
-      least = Math.min(
-        least,
-        (xs[i - 1] + share * (xs[i] - xs[i - 1]) - px) ** 2 +
-          (ys[i - 1] + share * (ys[i] - ys[i - 1]) - py) ** 2,
-      );
-    }
-    return Math.sqrt(least) * metresPerUnit;
-  };
-  const costs = new Float32Array(2 * lengthM.length).fill(Infinity);
-  for (let edge = 0; edge < lengthM.length; edge++) {
-    const [first, last] = [firstPoint[edge], firstPoint[edge + 1] - 2];
-    // The edges at the ends reach beyond the part.
-    let worstM = isEnd(tile, edge) ? 0 : offM(first);
-    if (worstM > FAR_M) continue;
-    if (!isEnd(tile, edge)) worstM = Math.max(worstM, offM(last), offM(first + 2 * ((last - first) >> 2)));
-    if (worstM <= FAR_M) costs.fill(lengthM[edge] * (1 + (worstM / NEAR_M) ** 2), 2 * edge, 2 * edge + 2);
-  }
-  return costs;
 }
 
 function nearestPoint({ track, distancesM }: Measured, cue: TurnCue, from: number, untilM: number): number {
