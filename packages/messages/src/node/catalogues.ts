@@ -8,9 +8,7 @@ export const CATALOGUES = fileURLToPath(new URL('../../locales/', import.meta.ur
 
 /** The translations in a .po file, without those that are empty or marked as doubtful. */
 export function parseCatalogue(po: string): Catalogue {
-  const usable = parsePo(po).items.filter(
-    ({ msgstr, flags, obsolete }) => msgstr[0] && !flags.fuzzy && !obsolete,
-  );
+  const usable = parsePo(po).items.filter(({ msgstr, flags }) => msgstr[0] && !flags.fuzzy);
   return Object.fromEntries(usable.map(({ msgid, msgstr }) => [msgid, msgstr[0]]));
 }
 

@@ -15,7 +15,7 @@ export function lookOfMeasure(measure: Measure, format: Format): MeasureLook {
     case 'distanceM':
       return { label: i18n.t('Distance'), unit: format.units.distance, show: format.distance };
     case 'movingS':
-      return { label: i18n.t('Time'), unit: { symbol: 'h', inSi: 3600 }, show: format.duration };
+      return { label: i18n.t('Time'), unit: { symbol: i18n.t('h'), inSi: 3600 }, show: format.duration };
     case 'elevGainM':
       return { label: i18n.t('Climb'), unit: format.units.elevation, show: format.elevation };
     case 'trips':
