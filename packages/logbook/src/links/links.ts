@@ -27,6 +27,8 @@ export interface SharedLink extends KeptLink {
   readonly url: string;
   /** Why the server's copy is behind, as far as this device has tried. */
   readonly problem: Problem | null;
+  /** Its ride lies wholly in hidden areas, so it opens nothing until one is made smaller. Only `list` finds that out. */
+  readonly isHidden: boolean;
 }
 
 export interface LinkWish {
@@ -83,7 +85,13 @@ export function createLinks(
     ...link,
     url: `${backup.account.serverUrl()}${paths.shared}/${link.id}`,
     problem: problems.get(link.id) ?? null,
+    isHidden: false,
   });
+
+  async function showsNothing({ kind, subjectId, choice }: KeptLink, { stages }: LinkInfo): Promise<boolean> {
+    if (kind !== 'ride' || stages.length > 0 || !(await context.trips.find(subjectId))) return false;
+    return !(await sharing.preview(subjectId, choice.showsEnds, choice.stayIds)).ride;
+  }
 
   function signedIn(): string {
     const rider = backup.sync.rider();
@@ -182,9 +190,12 @@ export function createLinks(
 
     async list() {
       const userId = signedIn();
-      return (await client.list()).map((remote) =>
-        shown({ ...(shelf.find(remote.id) ?? keptOf(remote, userId)), title: remote.head.title }),
-      );
+      const links: SharedLink[] = [];
+      for (const remote of await client.list()) {
+        const link = { ...(shelf.find(remote.id) ?? keptOf(remote, userId)), title: remote.head.title };
+        links.push({ ...shown(link), isHidden: await showsNothing(link, remote) });
+      }
+      return links;
     },
 
     revoke: (link) => shelf.put([{ ...link, isRevoked: true }]),

@@ -189,6 +189,21 @@ test('a place that is hidden later leaves the link, even when the new line does 
   assert.equal((await device.logbook.links()).known()[0].problem.code, 'quota_full');
 });
 
+test('a link whose ride is later hidden whole is listed as such, until some of it shows again', async (t) => {
+  const { device, link } = await sharedRide(t);
+  const { sharing, outbox, links } = device.logbook;
+  const state = async () => {
+    await outbox.idle();
+    return { isOpen: await isOpen(link), isHidden: (await (await links()).list())[0].isHidden };
+  };
+  assert.deepEqual(await state(), { isOpen: true, isHidden: false });
+  const wholeWay = Array.from({ length: 37 }, (_, i) => offsetByM(BERLIN, 250 * i, 0));
+  const areas = await sharing.areas.hide(wholeWay);
+  assert.deepEqual(await state(), { isOpen: false, isHidden: true });
+  for (const { id } of areas.slice(12, 24)) await sharing.areas.remove(id);
+  assert.deepEqual(await state(), { isOpen: true, isHidden: false });
+});
+
 test('a tour’s link grows, sends each stage once, and hides a new door on an earlier stage', async (t) => {
   const { device, tours, tourId, addStage, link } = await sharedTour(t);
   assert.match((await visit(link)).page, /nothing to see yet/);

@@ -25,18 +25,23 @@ export function LinkSection({ link, footer }: { link: SharedLink; footer?: strin
       <Text variant="footnote" selectable testID="link-address">
         {link.url}
       </Text>
-      <Text variant="footnote" color={link.isRevoked || link.problem ? 'warning' : 'secondary'}>
+      <Text
+        variant="footnote"
+        color={link.isRevoked || link.isHidden || link.problem ? 'warning' : 'secondary'}
+      >
         {stateOf(link, format)}
       </Text>
       {!link.isRevoked && (
         <ButtonRow>
-          <Button
-            label={showsDoor ? labelOf({ ends, stayIds }) : i18n.t('Send link')}
-            variant={showsDoor ? 'warning' : 'secondary'}
-            size="small"
-            icon={Share}
-            onPress={() => send.run(link)}
-          />
+          {!link.isHidden && (
+            <Button
+              label={showsDoor ? labelOf({ ends, stayIds }) : i18n.t('Send link')}
+              variant={showsDoor ? 'warning' : 'secondary'}
+              size="small"
+              icon={Share}
+              onPress={() => send.run(link)}
+            />
+          )}
           <Button
             label={i18n.t('Revoke link')}
             variant="secondary"

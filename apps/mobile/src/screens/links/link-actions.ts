@@ -29,8 +29,9 @@ export function useRevoke(): Action<[SharedLink]> {
   });
 }
 
-export function stateOf({ isRevoked, problem, expiresAtMs }: SharedLink, format: Format): string {
+export function stateOf({ isRevoked, isHidden, problem, expiresAtMs }: SharedLink, format: Format): string {
   if (isRevoked) return i18n.t('Still open until your server has been reached.');
+  if (isHidden) return i18n.t('This ride lies wholly inside a hidden area');
   if (problem) return i18n.t('Not up to date. {reason}', { reason: wordProblem(problem) });
   return expiresAtMs === null
     ? i18n.t('Open until you revoke it')
