@@ -14,6 +14,7 @@ import { NO_INSETS } from './model';
 import type { MapContent, MapMarker, Size } from './model';
 import { useGridLayers } from './grid/use-grid-layers';
 import { resolveProvider } from './providers';
+import { SCALE_BOX } from './scale';
 import { ScaleBar } from './ScaleBar';
 import { useBasemap } from './use-basemap';
 import { useMapCamera } from './use-map-camera';
@@ -22,8 +23,6 @@ const NONE: never[] = [];
 /** Room around a fitted route for its pins, the scale and the credits. */
 const FIT_MARGIN = { top: 40, right: 36, bottom: 50, left: 36 };
 const CONTROLS_WIDTH = 68;
-/** The provider's logo or attribution runs along the bottom edge, and must stay visible. */
-const CREDITS_HEIGHT = 28;
 
 /** A map whose size is known, so that its first frame is already in the right place. */
 export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Size }): ReactElement {
@@ -69,7 +68,7 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     });
   const grid = useGridLayers(
     viewport,
-    { lines, markers: ownMarkers, hasLegend: Boolean(props.legend ?? props.tools) },
+    { lines, markers: ownMarkers, insets, hasLegend: Boolean(props.legend ?? props.tools) },
     basemap,
   );
 
@@ -82,7 +81,6 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
     [grid.lines, lines, colors],
   );
 
-  const scaleBottom = insets.bottom + space.md + CREDITS_HEIGHT;
   return (
     <>
       <EngineHost
@@ -109,7 +107,12 @@ export function SizedMap({ size, cameraRef, ...props }: MapContent & { size: Siz
         onTilesFailed={basemap.onTilesFailed}
       />
       {(follow ?? fit) && (
-        <View style={[styles.overlay, { left: insets.left + space.lg, bottom: scaleBottom }]}>
+        <View
+          style={[
+            styles.overlay,
+            { left: insets.left + SCALE_BOX.left, bottom: insets.bottom + SCALE_BOX.bottom },
+          ]}
+        >
           <ScaleBar camera={camera.current} />
         </View>
       )}

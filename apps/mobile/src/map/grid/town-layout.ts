@@ -1,9 +1,10 @@
 import { wrapLon } from '@bike/core/geo/distance';
 import type { LatLon } from '@bike/core/geo/distance';
 import type { Place } from '@bike/logbook/places/ports';
-import { ANCHORS } from '../model';
-import type { Anchor, MapLine, MapMarker, Viewport } from '../model';
+import { ANCHORS, NO_INSETS } from '../model';
+import type { Anchor, Insets, MapLine, MapMarker, Viewport } from '../model';
 import { offsetOf, positionAt } from '../projection';
+import { SCALE_BOX } from '../scale';
 import { crosses, isInside, markerBox, overlap, strokesOf } from './boxes';
 import type { Box } from './boxes';
 
@@ -18,6 +19,7 @@ export interface TownLabel {
 export interface Obstacles {
   readonly lines: readonly MapLine[];
   readonly markers: readonly MapMarker[];
+  readonly insets?: Insets;
   readonly hasLegend?: boolean;
 }
 
@@ -87,10 +89,16 @@ function labelBox({ town, position, anchor }: TownLabel, view: Viewport): Box {
 }
 
 /** The buttons at the top right, the scale at the bottom left, and any legend at the top left. */
-function cornerBoxes({ width, height }: Viewport, { hasLegend }: Obstacles): Box[] {
+function cornerBoxes({ width, height }: Viewport, { hasLegend, insets = NO_INSETS }: Obstacles): Box[] {
+  const { top, right, bottom, left } = insets;
   return [
-    { x: width / 2, y: -height / 2, halfWidth: 62, halfHeight: 116 },
-    { x: -width / 2, y: height / 2, halfWidth: 116, halfHeight: 38 },
-    ...(hasLegend ? [{ x: -width / 2, y: -height / 2, halfWidth: 240, halfHeight: 46 }] : []),
+    { x: width / 2, y: -height / 2, halfWidth: right + 62, halfHeight: top + 116 },
+    {
+      x: -width / 2,
+      y: height / 2,
+      halfWidth: left + SCALE_BOX.left + SCALE_BOX.width,
+      halfHeight: bottom + SCALE_BOX.bottom + SCALE_BOX.height,
+    },
+    ...(hasLegend ? [{ x: -width / 2, y: -height / 2, halfWidth: left + 240, halfHeight: top + 46 }] : []),
   ];
 }

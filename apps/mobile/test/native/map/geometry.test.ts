@@ -7,7 +7,7 @@ import { contentBounds } from '../../../src/map/content-bounds';
 import { LiveLine } from '../../../src/map/live-line';
 import { layOutTowns } from '../../../src/map/grid/town-layout';
 import { exactPathsOf } from '../../../src/map/paths';
-import { cameraFitting, metresPerPoint, offsetOf } from '../../../src/map/projection';
+import { cameraFitting, metresPerPoint, offsetOf, positionAt } from '../../../src/map/projection';
 import { providersFor } from '../../../src/map/providers';
 import { scaleLengthM } from '../../../src/map/scale';
 
@@ -90,6 +90,16 @@ test.each([0, 4])(
     }
   },
 );
+
+test.each([0, 90])('no town is named under the scale bar, with %i pt of the map covered below', (bottom) => {
+  const view = { centre: { lat: 52, lon: 13 }, zoom: 6, ...SIZE };
+  const obstacles = { lines: [], markers: [], insets: { top: 0, right: 0, bottom, left: 0 } };
+  const namedAt = (upPt) => {
+    const place = positionAt({ x: 60 - SIZE.width / 2, y: SIZE.height / 2 - bottom - upPt }, view);
+    return layOutTowns([{ ...place, name: 'Werder' }], view, obstacles).length;
+  };
+  expect([45, 55, 90].map(namedAt)).toEqual([0, 0, 1]);
+});
 
 describe('the live line', () => {
   const { track } = generateRide({ points: 6200 });
