@@ -13,6 +13,7 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { radius, size, space, useTheme } from '../ui/theme';
+import { useClearOfToasts } from '../ui/toast-floor';
 
 /** From here on a map and its details still fit beside the sidebar. */
 const SIDEBAR_FROM_PT = 1040;
@@ -47,6 +48,7 @@ export function Tabs({ state, dispatch, children }: TabsProps): ReactElement {
   const shown = routes[index].name;
   const current = routes.findLast(({ name }) => tabOf(name))?.name;
   const hasBar = !isSidebar && shown !== 'Record' && tabOf(shown) !== undefined;
+  const onLayout = useClearOfToasts(hasBar);
 
   function open({ id: name }: Tab): void {
     // Trips keeps its place in the list, and a screen that holds unsaved work is asked before it goes.
@@ -70,6 +72,7 @@ export function Tabs({ state, dispatch, children }: TabsProps): ReactElement {
       {(isSidebar || hasBar) && (
         <View
           role="navigation"
+          onLayout={onLayout}
           style={[
             isSidebar ? styles.sidebar : styles.bar,
             margins,

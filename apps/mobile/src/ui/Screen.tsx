@@ -1,9 +1,11 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_TEXT_SCALE, TextScaleLimit } from './Text';
 import { size, space, useTheme } from './theme';
+import { useClearOfToasts } from './toast-floor';
 
 interface ScreenProps {
   children: ReactNode;
@@ -52,14 +54,24 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
-          <View style={[styles.column, styles.actions, { paddingBottom: Math.max(space.md, insets.bottom) }]}>
-            <TextScaleLimit value={CONTROL_TEXT_SCALE}>{footer}</TextScaleLimit>
-          </View>
-        </View>
-      ) : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const onLayout = useClearOfToasts(useIsFocused());
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.footer, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+    >
+      <View style={[styles.column, styles.actions, { paddingBottom: Math.max(space.md, insets.bottom) }]}>
+        <TextScaleLimit value={CONTROL_TEXT_SCALE}>{children}</TextScaleLimit>
+      </View>
+    </View>
   );
 }
 

@@ -5,6 +5,7 @@ import { Overlay } from './Overlay';
 import { Rising } from './Rising';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
+import { useClearOfToasts } from './toast-floor';
 import { useLayout } from './use-layout';
 import { useTap } from './use-tap';
 
@@ -28,6 +29,7 @@ function OpenSheet({ title, message, onClose, clearance = 0, children }: SheetPr
   const { colors, shadow } = useTheme();
   const { wide, cramped } = useLayout();
   const insets = useSafeAreaInsets();
+  const onLayout = useClearOfToasts(!wide);
 
   const onTapOutside = useTap(() => onClose());
   const card = {
@@ -50,6 +52,7 @@ function OpenSheet({ title, message, onClose, clearance = 0, children }: SheetPr
         {/* The card takes the focus, so that a held Enter confirms nothing. */}
         <Rising tabIndex={-1} style={[styles.card, card]}>
           <ScrollView
+            onLayout={onLayout}
             keyboardShouldPersistTaps="handled"
             bounces={false}
             contentContainerStyle={[styles.content, cramped && styles.tight]}

@@ -1,3 +1,4 @@
+import { RIDE_START_MS } from '@bike/core/testing/rides';
 import { tripDraft } from '@bike/logbook/testing/device';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { seedLibrary } from './support/library';
@@ -127,4 +128,34 @@ test('a trip is renamed, taken out of the totals, and deleted after a confirmati
   await page.goto(`/trips/${trip.id}`);
   await button(page, 'Restore').click();
   await expect(button(page, 'Delete trip')).toBeAttached();
+});
+
+test('long tables of laps and splits are folded, and each unfolds by itself', async ({ page }) => {
+  const lapAt = (i) => ({ startMs: RIDE_START_MS + i * 200_000, endMs: RIDE_START_MS + (i + 1) * 200_000 });
+  const trip = await openTrip(page, {
+    ride: { points: 2401 },
+    laps: Array.from({ length: 12 }, (_, i) => lapAt(i)),
+  });
+  const splitCount = Math.ceil(trip.distanceM / 1000);
+  const [laps, splits] = [/^Lap \d+: /, /^Split to /].map((name) => page.getByRole('group', { name }));
+  await expect(laps).toHaveCount(8);
+  await button(page, 'Show all 12 laps').click();
+  await expect(laps).toHaveCount(12);
+  await expect(splits).toHaveCount(8);
+  await button(page, `Show all ${splitCount} splits`).click();
+  await expect(splits).toHaveCount(splitCount);
+  await button(page, 'Show fewer').first().click();
+  await expect(laps).toHaveCount(8);
+});
+
+test('a toast stands just above the footer', async ({ page }) => {
+  await openTrip(page, {});
+  await page.getByRole('button', { name: /^Export GPX/ }).click();
+  const toast = page.getByRole('alert').filter({ hasText: 'Downloaded' });
+  await expect(async () => {
+    const { y, height } = await toast.boundingBox();
+    const gap = (await button(page, 'Play the trip').boundingBox()).y - y - height;
+    expect(gap).toBeGreaterThan(0);
+    expect(gap).toBeLessThan(40);
+  }).toPass({ timeout: 20_000 });
 });

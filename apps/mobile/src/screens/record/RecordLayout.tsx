@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDetailsWidth } from '../../ui/MapLayout';
 import { space, useTheme } from '../../ui/theme';
+import { useClearOfToasts } from '../../ui/toast-floor';
 import { PanelWidth } from '../../ui/use-layout';
 import { RidingText } from './RidingText';
 
@@ -31,6 +33,11 @@ export function RecordLayout(props: RecordLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const detailsWidth = useDetailsWidth();
   const panelWidth = map ? detailsWidth : null;
+  // Where the map is above the figures, a toast covers none of them.
+  const isFocused = useIsFocused();
+  const isMapAbove = Boolean(map) && panelWidth === null;
+  const onPanelLayout = useClearOfToasts(isFocused && isMapAbove);
+  const onControlsLayout = useClearOfToasts(isFocused && !isMapAbove);
   const panel = !map
     ? [styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]
     : panelWidth === null
@@ -45,12 +52,13 @@ export function RecordLayout(props: RecordLayoutProps): ReactElement {
           {map}
         </View>
         <PanelWidth value={panelWidth}>
-          <View style={panel}>
+          <View style={panel} onLayout={onPanelLayout}>
             <RidingText>{status}</RidingText>
             <ScrollView tabIndex={0} contentContainerStyle={styles.figures}>
               {children}
             </ScrollView>
             <View
+              onLayout={onControlsLayout}
               style={[
                 styles.controls,
                 { paddingBottom: Math.max(insets.bottom, space.md), opacity: hidesControls ? 0 : 1 },
