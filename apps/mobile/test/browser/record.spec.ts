@@ -92,6 +92,7 @@ test('without permission the browser explains itself, and the labelled demo ride
   await button(page, 'Stop').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: /^Demo ride, / }).first()).toBeVisible();
+  await expect(page.getByText(/ · Not in totals$/).filter({ visible: true })).toBeVisible();
   await page.goto('/overview?span=all');
   await expect(page.getByText('No rides yet')).toBeVisible();
 });

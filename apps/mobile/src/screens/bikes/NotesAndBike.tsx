@@ -8,9 +8,9 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useDialogs } from '../../ui/dialogs';
 import { Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
 import { useChooseBike } from './use-choose-bike';
 
+/** Rows for a `Section`. */
 export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
   const { trips } = useLogbook();
   const dialogs = useDialogs();
@@ -26,7 +26,7 @@ export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
     }),
   );
   return (
-    <Section>
+    <>
       <Row
         icon={Bike}
         title={i18n.t('Bike')}
@@ -41,6 +41,6 @@ export function NotesAndBike({ trip }: { trip: Trip }): ReactElement {
         chevron
         onPress={editNotes.run}
       />
-    </Section>
+    </>
   );
 }

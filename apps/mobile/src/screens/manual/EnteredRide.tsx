@@ -6,12 +6,11 @@ import { Figure, FigureGrid } from '../../ui/Figure';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useFormat } from '../../ui/use-format';
-import { NotesAndBike } from '../bikes/NotesAndBike';
 import { MediaStrip } from '../media/MediaStrip';
 import { RepairHint } from '../repair/RepairHint';
-import { TagsAndTours } from '../tags/TagsAndTours';
 import { Actions } from '../trip-detail/Actions';
 import { DeletedBanner } from '../trip-detail/TripDetail';
+import { Labels } from '../trip-detail/Labels';
 import { Title } from '../trip-detail/Title';
 
 /** Trip Detail for a ride entered by hand: only what the rider said, since its charts would be made up. */
@@ -40,8 +39,7 @@ export function EnteredRide({ trip }: { trip: Trip }): ReactElement {
       {isKept && (
         <>
           <MediaStrip trip={trip} />
-          <NotesAndBike trip={trip} />
-          <TagsAndTours trip={trip} />
+          <Labels trip={trip} />
           <Actions trip={trip} />
         </>
       )}

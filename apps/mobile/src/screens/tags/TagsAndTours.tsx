@@ -9,10 +9,10 @@ import { useAction } from '../../state/use-action';
 import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Row } from '../../ui/Row';
-import { Section } from '../../ui/Section';
 import { useAddToTour } from '../tours/use-add-to-tour';
 import { useAskForTags } from './use-ask-for-tags';
 
+/** Rows for a `Section`. */
 export function TagsAndTours({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { trips } = useLogbook();
@@ -25,7 +25,7 @@ export function TagsAndTours({ trip }: { trip: Trip }): ReactElement {
     read: async (logbook) => (await logbook.tours()).names(),
   });
   return (
-    <Section>
+    <>
       <Row
         icon={Tag}
         title={i18n.t('Tags')}
@@ -46,6 +46,6 @@ export function TagsAndTours({ trip }: { trip: Trip }): ReactElement {
           />
         ))}
       <Row icon={Plus} title={i18n.t('Add to a tour')} onPress={() => addToTour.run([trip.id])} />
-    </Section>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { whyUncounted } from '@bike/logbook/overview/counting';
 import type { Trip } from '@bike/logbook/trips/trip';
 import { whyNotAName } from '@bike/messages/explain';
 import { i18n } from '@bike/messages/i18n';
@@ -33,10 +34,8 @@ export function Title({ trip }: { trip: Trip }): ReactElement {
 }
 
 /** Leaves out what the name says already, as a default name does. */
-function whenAndWhere(
-  { name, kind, startedAtMs, endedAtMs, timeZone, startPlace, sport, isIndoor }: Trip,
-  format: Format,
-): string {
+function whenAndWhere(trip: Trip, format: Format): string {
+  const { name, kind, startedAtMs, endedAtMs, timeZone, startPlace, sport, isIndoor } = trip;
   const [date, endDate] = [startedAtMs, endedAtMs].map((ms) => format.date(ms, timeZone));
   const [start, end] = [startedAtMs, endedAtMs].map((ms) => format.time(ms, timeZone));
   const day = name.includes(date) ? format.weekday(startedAtMs, timeZone) : date;
@@ -47,5 +46,6 @@ function whenAndWhere(
         ? `${day}, ${start}–${end}`
         : `${date} – ${endDate}`;
   const where = isIndoor ? i18n.t('Indoor') : startPlace && !name.includes(startPlace) && startPlace;
-  return [sport !== 'cycling' && sportName(sport), when, where].filter(Boolean).join(' · ');
+  const leftOut = whyUncounted(trip) === 'choice' && i18n.t('Not in totals');
+  return [sport !== 'cycling' && sportName(sport), when, where, leftOut].filter(Boolean).join(' · ');
 }

@@ -9,7 +9,6 @@ import { useSettings } from '../../state/use-settings';
 import { Banner } from '../../ui/Banner';
 import { MapLayout, useRoomUnderMap } from '../../ui/MapLayout';
 import { useLayout } from '../../ui/use-layout';
-import { NotesAndBike } from '../bikes/NotesAndBike';
 import { BestFact } from '../facts/BestFact';
 import { FollowButton } from '../follow/FollowButton';
 import { SameRouteSection } from '../follow/SameRouteSection';
@@ -21,13 +20,13 @@ import { RepairHint } from '../repair/RepairHint';
 import { RouteSections } from '../routes/RouteSections';
 import { RideSegments } from '../segments/RideSegments';
 import { SendToApp } from '../share/SendToApp';
-import { TagsAndTours } from '../tags/TagsAndTours';
 import { RideTraining } from '../training/RideTraining';
 import { Actions } from './Actions';
 import { Charts } from './Charts';
 import { DriveNotice } from './DriveNotice';
 import { EnlargeButton } from './EnlargeButton';
 import { Figures } from './Figures';
+import { Labels } from './Labels';
 import { Laps } from './Laps';
 import { PlaybackBar } from './PlaybackBar';
 import { createPlayhead } from './playhead';
@@ -59,6 +58,7 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
     <TripMapSection name={trip.name} line={digest.line} />
   );
   const sendToApp = isKept && trip.kind === 'ride' && <SendToApp trip={trip} />;
+  const isSendFirst = isNew && trip.inTotals;
   const charts = hasDistance(trip) ? (
     <Charts trip={trip} profile={digest.profile} playhead={playhead} zoom={zoom} onZoom={setZoom} />
   ) : (
@@ -88,13 +88,14 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
       {isKept ? <RepairHint trip={trip} /> : <DeletedBanner trip={trip} />}
       {isKept && <DriveNotice trip={trip} />}
       <Figures trip={trip} stops={digest.stops} />
-      {isNew && sendToApp}
+      {isSendFirst && sendToApp}
       {isKept && trip.hasPlaces && !trip.isIndoor && <FollowButton trip={trip} />}
       {isSettled && (
         <>
           {trip.kind === 'route' && offlineMap}
           {isKept && <MediaStrip trip={trip} />}
           {!areChartsWide && charts}
+          {isKept && <Labels trip={trip} />}
           {trip.kind === 'ride' && (
             <>
               {trip.hasPlaces && <RideSegments tripId={trip.id} />}
@@ -109,12 +110,11 @@ export function TripDetail({ trip, digest, isNew }: TripDetailProps): ReactEleme
           )}
           {isKept && (
             <>
-              {trip.kind !== 'route' && offlineMap}
               {!trip.isIndoor && <SameRouteSection trip={trip} />}
               <RideGains trip={trip} />
-              <NotesAndBike trip={trip} />
-              <TagsAndTours trip={trip} />
-              {!isNew && sendToApp}
+              {trip.kind !== 'route' && offlineMap}
+
+              {!isSendFirst && sendToApp}
               <Actions trip={trip} />
             </>
           )}

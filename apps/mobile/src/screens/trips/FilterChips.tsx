@@ -4,6 +4,7 @@ import { localDateOf } from '@bike/core/time/local-time';
 import type { Interval, TripFilter } from '@bike/logbook/trips/list';
 import { i18n } from '@bike/messages/i18n';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAction } from '../../state/use-action';
@@ -11,6 +12,7 @@ import { useLogbook } from '../../state/use-logbook';
 import { useLogbookQuery } from '../../state/use-logbook-query';
 import { Chip } from '../../ui/Chip';
 import { useDialogs } from '../../ui/dialogs';
+import { Icon } from '../../ui/Icon';
 import { space } from '../../ui/theme';
 import { useFormat, type Format } from '../../ui/use-format';
 import { DatesSheet, DistanceSheet } from './FilterSheets';
@@ -97,6 +99,7 @@ export function FilterChips({ kind, narrowing, onNarrow, jump }: FilterChipsProp
         style={styles.strip}
         contentContainerStyle={styles.chips}
       >
+        <Icon icon={ListFilter} color="secondary" size={18} />
         {jump && (years.length > 1 || year) && (
           <Chip
             icon={CalendarArrowDown}
@@ -167,5 +170,5 @@ function distanceLabel({ from, to }: Interval<number>, format: Format): string {
 const styles = StyleSheet.create({
   // It scrolls out to the screen's edges.
   strip: { marginHorizontal: -space.lg, marginVertical: -space.xs },
-  chips: { gap: 6, paddingHorizontal: space.lg },
+  chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.lg },
 });
