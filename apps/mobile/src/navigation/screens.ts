@@ -110,6 +110,16 @@ export const SCREENS = {
     options: () => ({ ...AS_TAB, title: i18n.t('Settings') }),
     linking: 'settings',
   },
+  RecordingSettings: {
+    screen: lazyComponent(async () => (await import('../screens/settings/RecordingScreen')).RecordingScreen),
+    options: () => ({ title: i18n.t('Recording') }),
+    linking: 'settings/recording',
+  },
+  MapSettings: {
+    screen: lazyComponent(async () => (await import('../screens/settings/MapScreen')).MapScreen),
+    options: () => ({ title: i18n.t('Map') }),
+    linking: 'settings/map',
+  },
   Pages: {
     screen: lazyComponent(async () => (await import('../screens/record/pages/PagesScreen')).PagesScreen),
     options: () => ({ title: i18n.t('Pages of figures') }),

@@ -141,8 +141,10 @@ test('laps by button and by distance are spoken, outlast a reload and make a tab
     };
   });
   await page.goto('/settings');
+  await page.getByRole('button', { name: /^Recording, / }).click();
   await page.getByRole('button', { name: /^Automatic laps/ }).click();
   await page.getByRole('radio', { name: 'Every 1 km' }).click();
+  await page.goBack();
   await button(page, 'Voice, Off').click();
   await page.getByRole('switch', { name: 'Speak while riding' }).click();
   await expect(page.getByRole('switch', { name: 'Turns' })).toBeChecked();

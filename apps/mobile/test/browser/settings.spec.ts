@@ -6,6 +6,7 @@ import { countMapPixels } from './support/map';
 import { expectAccessibleInBothThemes } from './support/themes';
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title},`) });
 
 test('check 5: choosing mph shows miles and mph in the list and the details @map', async ({ page }) => {
   const { distanceM, avgSpeedMps } = await seedLibrary(page, ({ trips }) =>
@@ -17,7 +18,9 @@ test('check 5: choosing mph shows miles and mph in the list and the details @map
 
   await button(page, 'Settings').click();
   await radio(page, 'mph').click();
+  await row(page, 'Map').click();
   await radio(page, 'Violet').click();
+  await page.goBack();
   await page.goBack();
   await expect(page.getByTestId('trip-row')).toContainText(miles);
   await page.getByTestId('trip-row').click();
@@ -31,11 +34,21 @@ test('check 5: choosing mph shows miles and mph in the list and the details @map
 
 test('Settings starts with safe defaults, previews the line and keeps every change', async ({ page }) => {
   await page.goto('/settings');
+  await expectAccessibleInBothThemes(page);
+  await button(page, 'Week starts on, Monday').click();
+  await radio(page, 'Sunday').click();
+
+  await row(page, 'Recording').click();
   const autoPause = page.getByRole('switch', { name: 'Auto-pause' });
   await expect(autoPause).toBeChecked();
   await expect(page.getByRole('switch', { name: 'Health sync' })).not.toBeChecked();
   await expectAccessibleInBothThemes(page);
+  await autoPause.press('Space');
+  await expect(autoPause).not.toBeChecked();
+  await page.goBack();
 
+  await row(page, 'Map').click();
+  await expectAccessibleInBothThemes(page);
   const preview = page.getByTestId('line-preview');
   for (const width of ['4', '3', '2']) {
     await button(page, 'Thinner line').click();
@@ -44,21 +57,21 @@ test('Settings starts with safe defaults, previews the line and keeps every chan
   await expect(button(page, 'Thinner line')).toBeDisabled();
   await radio(page, 'Dashed').click();
   await radio(page, 'Blue').press('Space');
-  await button(page, 'Week starts on, Monday').click();
-  await radio(page, 'Sunday').click();
   await button(page, 'Map provider, OpenFreeMap').click();
   await radio(page, 'VersaTiles').click();
-  await autoPause.press('Space');
-  await expect(autoPause).not.toBeChecked();
+  await expect(button(page, 'Map provider, VersaTiles')).toBeVisible();
 
   await page.reload();
   await expect(page.getByRole('img', { name: 'Preview: a dashed line, 2 wide' })).toBeVisible();
   await expect(preview).toHaveAttribute('stroke', '#0a6cff');
-  await expect(button(page, 'Week starts on, Sunday')).toBeVisible();
   await expect(button(page, 'Map provider, VersaTiles')).toBeVisible();
+  await page.goto('/settings');
+  await expect(button(page, 'Week starts on, Sunday')).toBeVisible();
+  await row(page, 'Recording').click();
   await expect(autoPause).not.toBeChecked();
   await page.getByText('Pauses while you stand still.').click();
   await expect(autoPause).toBeChecked();
+  await page.goBack();
 
   await button(page, 'About').click();
   await expect(page.getByRole('button', { name: /^GeoNames/ })).toBeVisible();

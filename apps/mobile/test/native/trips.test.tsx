@@ -2,7 +2,7 @@ import { openDevice, tripDraft } from '@bike/logbook/testing/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { NotesAndBike } from '../../src/screens/bikes/NotesAndBike';
-import { SettingsScreen } from '../../src/screens/settings/SettingsScreen';
+import { RecordingScreen } from '../../src/screens/settings/RecordingScreen';
 import * as tripRow from '../../src/screens/trips/TripRow';
 import { TripsScreen } from '../../src/screens/trips/TripsScreen';
 import { press, renderScreen } from './support/render';
@@ -71,7 +71,7 @@ test('notes that cannot be saved stay in their field', async () => {
 });
 
 test('the phone’s own switch changes a setting', async () => {
-  await renderScreen(device.logbook, SettingsScreen);
+  await renderScreen(device.logbook, RecordingScreen);
   await fireEvent(await screen.findByLabelText('Keep screen awake'), 'valueChange', true);
   await waitFor(() => expect(device.logbook.settings.current().keepAwake).toBe(true));
 });

@@ -5,7 +5,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Bike from 'lucide-react-native/icons/bike';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Calendar from 'lucide-react-native/icons/calendar';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -14,10 +14,9 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Sun from 'lucide-react-native/icons/sun';
 import Trash from 'lucide-react-native/icons/trash-2';
+import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactElement } from 'react';
-import { providerOptions, resolveProvider } from '../../map/providers';
 import { useLogbook } from '../../state/use-logbook';
 import { useSettings } from '../../state/use-settings';
 import { useUpdateSettings } from '../../state/use-update-settings';
@@ -25,13 +24,9 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { formatIn } from '../../ui/use-format';
-import { HealthRow } from '../health/HealthRow';
-import { ComputerRows } from '../record/settings/ComputerRows';
 import { ChoiceRow } from './ChoiceRow';
 import { LanguageRow } from './LanguageRow';
-import { LineSection } from './LineSection';
 
 const unitOptions = () => UNIT_SYSTEMS.map((value) => ({ value, label: formatIn(value).units.speed.symbol }));
 const unitNames = () => ({ metric: i18n.t('Kilometres, metres'), imperial: i18n.t('Miles, feet') });
@@ -60,7 +55,7 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
         />
       </Section>
 
-      <Section title={i18n.t('Display')}>
+      <Section>
         <LanguageRow />
         <Row
           icon={Ruler}
@@ -82,37 +77,22 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           value={settings.weekStart}
           onChange={(weekStart) => update({ weekStart })}
         />
-        <ChoiceRow
-          icon={MapIcon}
-          title={i18n.t('Map provider')}
-          options={providerOptions()}
-          value={resolveProvider(settings.mapProvider).id}
-          onChange={(mapProvider) => update({ mapProvider })}
-        />
-        <Row
-          icon={Download}
-          title={i18n.t('Offline maps')}
-          chevron
-          onPress={() => navigation.navigate('OfflineMaps')}
-        />
       </Section>
 
-      <LineSection />
-
-      <Section title={i18n.t('Recording')}>
-        <SwitchRow
-          icon={CirclePause}
-          title={i18n.t('Auto-pause')}
-          subtitle={i18n.t('Pauses while you stand still.')}
-          value={settings.autoPause}
-          onChange={(autoPause) => update({ autoPause })}
+      <Section>
+        <Row
+          icon={CircleDot}
+          title={i18n.t('Recording')}
+          subtitle={[i18n.t('Auto-pause'), i18n.t('Automatic laps'), i18n.t('Health sync')].join(' · ')}
+          chevron
+          onPress={() => navigation.navigate('RecordingSettings')}
         />
-        <SwitchRow
-          icon={Sun}
-          title={i18n.t('Keep screen awake')}
-          subtitle={i18n.t('While you record. It uses more battery.')}
-          value={settings.keepAwake}
-          onChange={(keepAwake) => update({ keepAwake })}
+        <Row
+          icon={Volume}
+          title={i18n.t('Voice')}
+          value={settings.voice ? i18n.t('On') : i18n.t('Off')}
+          chevron
+          onPress={() => navigation.navigate('Voice')}
         />
         {sensors.isSupported && (
           <Row
@@ -122,11 +102,22 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
             onPress={() => navigation.navigate('Sensors')}
           />
         )}
-        <ComputerRows />
-        <HealthRow />
+        <Row
+          icon={MapIcon}
+          title={i18n.t('Map')}
+          subtitle={[i18n.t('Map provider'), i18n.t('Route line')].join(' · ')}
+          chevron
+          onPress={() => navigation.navigate('MapSettings')}
+        />
+        <Row
+          icon={Download}
+          title={i18n.t('Offline maps')}
+          chevron
+          onPress={() => navigation.navigate('OfflineMaps')}
+        />
       </Section>
 
-      <Section title={i18n.t('Your trips')}>
+      <Section>
         <Row icon={Bike} title={i18n.t('Bikes')} chevron onPress={() => navigation.navigate('Bikes')} />
         <Row
           icon={MapPin}
@@ -141,6 +132,9 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           chevron
           onPress={() => navigation.navigate('HiddenAreas')}
         />
+      </Section>
+
+      <Section>
         <Row
           icon={Archive}
           title={i18n.t('Export everything')}
@@ -159,9 +153,6 @@ export function SettingsScreen(_: StaticScreenProps<undefined>): ReactElement {
           chevron
           onPress={() => navigation.navigate('Storage')}
         />
-      </Section>
-
-      <Section>
         <Row icon={Info} title={i18n.t('About')} chevron onPress={() => navigation.navigate('About')} />
       </Section>
     </Screen>
