@@ -1,41 +1,25 @@
 import { stretchSteps } from '@bike/core/digest/stretch';
 import { courseSteps, SHORTEST_COURSE_M } from '@bike/core/segments/course';
 import { effortSteps, timedLineSteps } from '@bike/core/segments/efforts';
-import type { Effort } from '@bike/core/segments/efforts';
 import type { Habit } from '@bike/core/segments/habit';
-import type { Climb } from '@bike/core/terrain/climbs';
 import { finishPaced } from '@bike/core/track/steps';
 import { surveySteps } from '@bike/core/track/survey';
 import type { DistanceRange } from '@bike/core/track/track';
 import { Mutex } from 'async-mutex';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context.ts';
-import { reach } from '../derived/entries/reach.ts';
-import { isDiskFull, RiderError } from '../errors.ts';
-import { tallyOf } from '../overview/counting.ts';
+import { RiderError } from '../errors.ts';
 import { pacer } from '../pace.ts';
 import { tidyName } from '../trips/labels.ts';
-import { trips as tripTable } from '../trips/schema.ts';
-import { coursesNear, lastSeq, matchCourses, matchRide } from './matcher.ts';
-import type { CourseRow, ReachRow } from './matcher.ts';
-import { courses, efforts, rideReaches } from './schema.ts';
+import { lastSeq, matchCourses } from './matcher.ts';
+import type { CourseRow } from './matcher.ts';
+import { rideEffortsReader } from './ride-efforts.ts';
+import type { RideEfforts } from './ride-efforts.ts';
+import { courses } from './schema.ts';
 import { openSegmentShelf } from './shelf.ts';
 import type { Segment } from './shelf.ts';
 import { attemptsOn, habitOn, standingOn } from './standings.ts';
 import type { Attempt, Standing } from './standings.ts';
-
-export interface RankedEffort extends Effort, Standing {
-  readonly courseId: string;
-  /** Null for a ride that does not count, and while older rides are still being timed. */
-  readonly rank: number | null;
-}
-
-export interface RideEfforts {
-  /** Without those that the rider has made segments of. */
-  readonly climbs: readonly (Climb & { readonly effort: RankedEffort | null })[];
-  readonly segments: readonly (RankedEffort &
-    Pick<Segment, 'name' | 'lengthM'> & { readonly climb: Climb | null })[];
-}
 
 export interface CourseReport extends Omit<Segment, 'name'>, Standing {
   /** Null for a climb that the rider has not named. */
@@ -65,23 +49,10 @@ export interface Segments {
   idle(): Promise<void>;
 }
 
-/** So few are timed while the screen waits, which gives a ride that was just saved its rank. */
-const RIDES_AT_ONCE = 5;
-/** Of a stretch's length: how far its ends may lie from another's, in all. */
-const SAME_ENDS = 0.05;
-
-const isSameStretch = (a: DistanceRange, b: DistanceRange): boolean =>
-  Math.abs(a.fromM - b.fromM) + Math.abs(a.toM - b.toM) <= SAME_ENDS * (a.toM - a.fromM);
-
-/** A ride's climbs and stored times still show, and the rest is timed once there is room. */
-function unlessDiskFull(error: unknown): void {
-  if (!isDiskFull(error)) throw error;
-}
-
 export function createSegments(context: Context): Segments {
-  const { db, trips, derived, newId, closing } = context;
+  const { db, trips, newId, closing } = context;
   const shelf = openSegmentShelf(context.settings);
-  const [foreground, background] = [new Mutex(), new Mutex()];
+  const background = new Mutex();
   const pace = pacer({ signal: closing });
   let mirrored: readonly Segment[] | null = null;
 
@@ -109,34 +80,6 @@ export function createSegments(context: Context): Segments {
     background.runExclusive(() => matchCourses(context, ids, pace)).catch(() => undefined);
   }
 
-  async function reachOf(tripId: string): Promise<ReachRow | undefined> {
-    const isCurrent = and(eq(tripTable.id, tripId), derived.isCurrent(reach));
-    if (!(await db.read.select({ id: tripTable.id }).from(tripTable).where(isCurrent).get()))
-      await derived.renew(tripId, reach);
-    return db.read.select().from(rideReaches).where(eq(rideReaches.tripId, tripId)).get();
-  }
-
-  /** The ride with its own times stored, and the courses near it. */
-  async function timeRide(tripId: string): Promise<{ ride: ReachRow; near: CourseRow[] } | null> {
-    await mirrorShelf();
-    const ride = await reachOf(tripId);
-    if (!ride) return null;
-    const near = await coursesNear(context, ride);
-    const isFiled =
-      ride.climbs.length === 0 ||
-      ride.climbCourseIds?.every((id) => !id || near.some((each) => each.id === id));
-    const timedIds = new Set((await effortsOf(tripId)).map(({ courseId }) => courseId));
-    const isTimed = near.every(
-      ({ id, foundOnTripId, matchedToSeq }) => foundOnTripId || matchedToSeq >= ride.seq || timedIds.has(id),
-    );
-    if (isFiled && isTimed) return { ride, near };
-    await matchRide(context, ride, near, pace).catch(unlessDiskFull);
-    return { ride: (await reachOf(tripId)) ?? ride, near: await coursesNear(context, ride) };
-  }
-
-  const effortsOf = (tripId: string): Promise<(typeof efforts.$inferSelect)[]> =>
-    db.read.select().from(efforts).where(eq(efforts.tripId, tripId)).orderBy(efforts.fromM);
-
   async function courseOf(id: string): Promise<CourseRow | undefined> {
     await mirrorShelf();
     return db.read.select().from(courses).where(eq(courses.id, id)).get();
@@ -157,48 +100,7 @@ export function createSegments(context: Context): Segments {
       const byName = [...shelf.list()].sort((a, b) => a.name.localeCompare(b.name));
       return Promise.all(byName.map(async (each) => ({ ...each, ...(await standingOn(db.read, each.id)) })));
     },
-    async ofTrip(tripId) {
-      const found = await foreground.runExclusive(() => timeRide(tripId));
-      if (!found) return { climbs: [], segments: [] };
-      const { ride, near } = found;
-      const last = await lastSeq(context);
-      const shown = near.filter(({ id }) => shelf.find(id) || ride.climbCourseIds?.includes(id));
-      const lagging = (least: number, most: number): string[] =>
-        shown.flatMap(({ id, matchedToSeq }) =>
-          matchedToSeq <= last - least && matchedToSeq >= last - most ? [id] : [],
-        );
-      const behind = lagging(RIDES_AT_ONCE + 1, Infinity);
-      const almost = lagging(1, RIDES_AT_ONCE);
-      await matchCourses(context, almost, pace).catch((error: unknown) => {
-        unlessDiskFull(error);
-        behind.push(...almost);
-      });
-      const isRanked = tallyOf(await trips.get(tripId)) === 'road';
-      const own = (await effortsOf(tripId)).filter(({ courseId }) => shown.some(({ id }) => id === courseId));
-      const ranked = await Promise.all(
-        own.map(async (effort) => {
-          const standing = await standingOn(db.read, effort.courseId, effort.timeS);
-          return {
-            ...effort,
-            ...standing,
-            rank: isRanked && !behind.includes(effort.courseId) ? standing.rank : null,
-          };
-        }),
-      );
-      catchUp(behind);
-      const climbs = ride.climbs.map((climb, i) => {
-        const middleM = climb.fromM + climb.lengthM / 2;
-        const isIt = ({ courseId, fromM, toM }: RankedEffort): boolean =>
-          courseId === ride.climbCourseIds?.[i] && fromM < middleM && middleM < toM;
-        return { ...climb, effort: ranked.find(isIt) ?? null };
-      });
-      const segments = ranked.flatMap((effort) => {
-        const segment = shelf.find(effort.courseId);
-        const climb = climbs.find((each) => each.effort && isSameStretch(each.effort, effort)) ?? null;
-        return segment ? [{ ...effort, name: segment.name, lengthM: segment.lengthM, climb }] : [];
-      });
-      return { segments, climbs: climbs.filter((climb) => !segments.some((each) => each.climb === climb)) };
-    },
+    ofTrip: rideEffortsReader(context, { shelf, mirrorShelf, catchUp }),
     async report(id) {
       const course = await courseOf(id);
       if (!course) return null;

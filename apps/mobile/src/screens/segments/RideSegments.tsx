@@ -1,5 +1,5 @@
 import { isPodium } from '@bike/core/segments/habit';
-import type { RankedEffort } from '@bike/logbook/segments/segments';
+import type { RankedEffort } from '@bike/logbook/segments/ride-efforts';
 import { i18n } from '@bike/messages/i18n';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';

@@ -1,7 +1,7 @@
 import type { Habit } from '@bike/core/segments/habit';
 import { categoryOf } from '@bike/core/terrain/climbs';
 import type { Climb } from '@bike/core/terrain/climbs';
-import type { RankedEffort } from '@bike/logbook/segments/segments';
+import type { RankedEffort } from '@bike/logbook/segments/ride-efforts';
 import { i18n } from '@bike/messages/i18n';
 import type { Format } from '../../ui/use-format';
 

@@ -1,3 +1,4 @@
+import { textOf } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
 import { useId, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, Ref } from 'react';
@@ -7,7 +8,6 @@ import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import type { Size } from '../../../map/model';
 import { layoutFor, pngOf } from '../../../platform/svg-picture';
 import { space, themes, useTheme } from '../../../ui/theme';
-import { textOf } from './figures';
 import { PIXELS_PER_POINT } from './layout';
 import { RidePicture } from './RidePicture';
 import type { Scene, Scheme } from './RidePicture';
@@ -46,7 +46,7 @@ export function PicturePreview({ scene, isLoading, onImageLoad, ref }: PicturePr
       role="img"
       aria-label={i18n.t('Picture of {name}: {figures}', {
         name: words.name,
-        figures: words.figures.map((figure) => `${figure.label} ${textOf(figure)}`).join(', '),
+        figures: words.figures.map(({ label, parts }) => `${label} ${textOf(parts)}`).join(', '),
       })}
       aria-busy={isLoading}
       style={styles.room}

@@ -23,7 +23,3 @@ export function figuresOf(totals: Figures, { parts }: Format): PictureFigure[] {
   ] as const;
   return all.filter(([id]) => totals[id]).map(([id, label, written]) => ({ id, label, parts: written }));
 }
-
-export function textOf({ parts }: PictureFigure): string {
-  return parts.flatMap(({ number, unit }) => (unit ? [number, unit] : [number])).join(' ');
-}
