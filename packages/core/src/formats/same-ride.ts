@@ -1,6 +1,8 @@
 import { distanceBetweenM, haversineM } from '../geo/distance.ts';
 import { fractionalIndexOf, positionAt } from '../track/interpolation.ts';
-import { cumulativeDistancesM } from '../track/survey.ts';
+import { inSteps } from '../track/steps.ts';
+import type { Steps } from '../track/steps.ts';
+import { distanceSteps } from '../track/survey.ts';
 import type { Track } from '../track/track.ts';
 
 const SAMPLES = 20;
@@ -11,22 +13,22 @@ const SAME_PLACE_M = 150;
 const SAME_LINE_M = 30;
 
 /** Whether `known` was at the same places at the same times for nearly all of `track`'s way. */
-export function isRiddenIn(track: Track, known: Track): boolean {
+export function* riddenInSteps(track: Track, known: Track): Steps<boolean> {
   const { timeMs } = track;
   if (!timeMs) return false;
-  const distancesM = cumulativeDistancesM(track);
-  const samples = sampleIndices(distancesM)
+  const samples = sampleIndices(yield* distanceSteps(track))
     .map(Math.round)
     .filter((index) => !Number.isNaN(timeMs[index]));
-  const shared = samples.filter((index) => wasNear(known, timeMs[index], track.lat[index], track.lon[index]));
-  return shared.length > 0 && shared.length / samples.length >= LEAST_SHARED_SAMPLES / SAMPLES;
+  let shared = 0;
+  for (const index of samples)
+    if (yield* nearSteps(known, timeMs[index], track.lat[index], track.lon[index])) shared++;
+  return shared > 0 && shared / samples.length >= LEAST_SHARED_SAMPLES / SAMPLES;
 }
 
 /** Whether two tracks are one line in one direction, whatever their times. */
-export function isSameLine(a: Track, b: Track): boolean {
-  const [samplesOfA, samplesOfB] = [a, b].map((track) =>
-    sampleIndices(cumulativeDistancesM(track)).map((index) => positionAt(track, index)),
-  );
+export function* sameLineSteps(a: Track, b: Track): Steps<boolean> {
+  const samplesOfA = sampleIndices(yield* distanceSteps(a)).map((index) => positionAt(a, index));
+  const samplesOfB = sampleIndices(yield* distanceSteps(b)).map((index) => positionAt(b, index));
   const close = samplesOfA.filter((position, i) => distanceBetweenM(position, samplesOfB[i]) <= SAME_LINE_M);
   // A sample may fall on either side of a gap between segments.
   return close.length >= SAMPLES - 1;
@@ -38,13 +40,22 @@ function sampleIndices(distancesM: Float64Array): number[] {
   return Array.from({ length: SAMPLES }, (_, i) => fractionalIndexOf(distancesM, (i + 0.5) * stepM));
 }
 
-function wasNear({ timeMs, lat, lon }: Track, atMs: number, nearLat: number, nearLon: number): boolean {
+function* nearSteps(
+  { timeMs, lat, lon }: Track,
+  atMs: number,
+  nearLat: number,
+  nearLon: number,
+): Steps<boolean> {
   if (!timeMs) return false;
   const fromMs = atMs - SAME_MOMENT_MS;
   const toMs = atMs + SAME_MOMENT_MS;
-  for (let i = 0; i < timeMs.length; i++) {
-    const isThen = timeMs[i] >= fromMs && timeMs[i] <= toMs;
-    if (isThen && haversineM(lat[i], lon[i], nearLat, nearLon) <= SAME_PLACE_M) return true;
-  }
-  return false;
+  let isNear = false;
+  yield* inSteps({ start: 0, end: timeMs.length }, (start, end) => {
+    for (let i = start; i < end && !isNear; i++)
+      isNear =
+        timeMs[i] >= fromMs &&
+        timeMs[i] <= toMs &&
+        haversineM(lat[i], lon[i], nearLat, nearLon) <= SAME_PLACE_M;
+  });
+  return isNear;
 }

@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { computeFigures } from '../../src/figures/figures.ts';
-import { isRiddenIn } from '../../src/formats/same-ride.ts';
+import { riddenInSteps } from '../../src/formats/same-ride.ts';
+import { finish } from '../../src/track/steps.ts';
 import { findPauses } from '../../src/pauses/find-pauses.ts';
 import { corpusFiles, skipWithoutCorpus } from '../support/corpus.ts';
 import { median } from '../support/median.ts';
@@ -60,7 +61,9 @@ describe('real files', { skip: skipWithoutCorpus }, () => {
     const rides = corpusFiles().filter(({ isRide }) => isRide);
     const tracks = (await Promise.all(rides.map(read))).map(({ track }) => track);
     const found = rides.flatMap((a, i) =>
-      rides.filter((_, j) => i !== j && isRiddenIn(tracks[i], tracks[j])).map((b) => [a.file, b.file]),
+      rides
+        .filter((_, j) => i !== j && finish(riddenInSteps(tracks[i], tracks[j])))
+        .map((b) => [a.file, b.file]),
     );
     const twins = rides.flatMap(({ file, note }) =>
       [/Same ride as (\S+)\.$/.exec(note)].filter(Boolean).map((match) => [file, match[1]]),

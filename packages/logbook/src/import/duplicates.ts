@@ -1,10 +1,11 @@
-import { isRiddenIn, isSameLine } from '@bike/core/formats/same-ride';
+import { riddenInSteps, sameLineSteps } from '@bike/core/formats/same-ride';
 import { distanceBetweenM } from '@bike/core/geo/distance';
 import { extentOf } from '@bike/core/math/extent';
 import type { Pace } from '@bike/core/pace';
 import { DAY_MS } from '@bike/core/time/durations';
 import { sliceTrack } from '@bike/core/track/edit';
-import { finishPaced } from '@bike/core/track/steps';
+import { finishPaced, inSteps } from '@bike/core/track/steps';
+import type { Steps } from '@bike/core/track/steps';
 import { distanceSteps } from '@bike/core/track/survey';
 import { positionOf } from '@bike/core/track/track';
 import type { Track } from '@bike/core/track/track';
@@ -61,7 +62,7 @@ export async function findRepeat(context: Needs, newcomer: Newcomer, pace?: Pace
   if (times) return repeatedRides(context, newcomer, times, pace);
   const distanceM = (await finishPaced(distanceSteps(track), pace))[track.length - 1];
   for (const trip of (await tripsAsLong(context, track, distanceM)).slice(0, MOST_TRACKS_TO_READ)) {
-    if (isSameLine(track, (await context.trips.ride(trip.id, pace)).track))
+    if (await finishPaced(sameLineSteps(track, (await context.trips.ride(trip.id, pace)).track), pace))
       return { trips: [trip], isWhole: true };
   }
   return null;
@@ -97,7 +98,7 @@ async function repeatedRides(
   let isWhole = false;
   for (const trip of (await ridesDuring(context, startMs, endMs)).slice(0, MOST_TRACKS_TO_READ)) {
     const [fromMs, toMs] = [Math.max(startMs, trip.startedAtMs), Math.min(endMs, trip.endedAtMs)];
-    const ours = during(ride.track, fromMs, toMs);
+    const ours = await finishPaced(duringSteps(ride.track, fromMs, toMs), pace);
     if (toMs - fromMs < HANDOVER.mostMs && spanM(ours) < HANDOVER.mostM) continue;
     // A game and a bike computer record one trainer ride at different places, and an entry by hand has none.
     if ((isIndoor && trip.isIndoor) || (isEntered(trip) && !isEntered({ source }))) {
@@ -105,10 +106,11 @@ async function repeatedRides(
       continue;
     }
     const known = (await context.trips.ride(trip.id, pace)).track;
-    isWhole ||= isRiddenIn(ride.track, known);
-    const theirs = during(known, fromMs, toMs);
-    const isAlike = (a: Track, b: Track): boolean => a.length > 1 && isRiddenIn(a, b);
-    if (isAlike(ours, known) || isAlike(theirs, ride.track)) alike.push(trip);
+    isWhole ||= await finishPaced(riddenInSteps(ride.track, known), pace);
+    const theirs = await finishPaced(duringSteps(known, fromMs, toMs), pace);
+    const isAlike = async (a: Track, b: Track): Promise<boolean> =>
+      a.length > 1 && finishPaced(riddenInSteps(a, b), pace);
+    if ((await isAlike(ours, known)) || (await isAlike(theirs, ride.track))) alike.push(trip);
     await pace?.();
   }
   if (alike.length === 0) return null;
@@ -128,10 +130,17 @@ function spanM(track: Track): number {
   return track.length > 1 ? distanceBetweenM(positionOf(track, 0), positionOf(track, track.length - 1)) : 0;
 }
 
-function during(track: Track, fromMs: number, toMs: number): Track {
-  const isThen = (timeMs: number): boolean => timeMs >= fromMs && timeMs <= toMs;
-  const start = Math.max(0, track.timeMs?.findIndex(isThen) ?? 0);
-  return sliceTrack(track, { start, end: (track.timeMs?.findLastIndex(isThen) ?? -1) + 1 });
+function* duringSteps(track: Track, fromMs: number, toMs: number): Steps<Track> {
+  const times = track.timeMs ?? [];
+  const range = { start: 0, end: 0 };
+  yield* inSteps({ start: 0, end: times.length }, (start, end) => {
+    for (let i = start; i < end; i++) {
+      if (!(times[i] >= fromMs && times[i] <= toMs)) continue;
+      if (range.end === 0) range.start = i;
+      range.end = i + 1;
+    }
+  });
+  return sliceTrack(track, range);
 }
 
 /** The closest in time come first. */
