@@ -108,7 +108,10 @@ export function bequests(
     const edit: TripEdit = mapFields(unseen, (name) => {
       const [own, other] = [fields[name], given.fields[name]];
       const order = hasChanged(other) && !hasChanged(own) ? [from, heir] : [heir, from];
-      const isOverwritten = other.some(([, checksum]) => checksum === latest(own)[1]);
+      // Undoing a merge leaves a later part knowing edits that came after its own value, and that replaces none.
+      const isOverwritten = other.some(
+        ([atMs, checksum]) => checksum === latest(own)[1] && atMs <= latest(other)[0],
+      );
       const value = isOverwritten
         ? from[name]
         : (unitedSet(name, order) ?? combineFields([name], order)[name]);

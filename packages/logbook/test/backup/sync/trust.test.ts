@@ -264,3 +264,28 @@ test('a ride that was saved and split while signed out is backed up as its parts
   for (const { id } of parts) assert.equal(await syncOf(a).statuses().of(id), 'synced');
   assert.equal(await storeOf(a).getObject(tripKey(userOf(a), ride.id)), null);
 });
+
+test('a merged ride keeps its typed name when one device trims it and another undoes the merge', async (t) => {
+  const { a, b, trip } = await openPair(t);
+  await syncOf(a).setBacksUpNew(true);
+  a.clock.advance(1000);
+  const later = await a.logbook.trips.add(
+    tripDraft({ ride: { seed: 2, startMs: trip.endedAtMs + 3_600_000 } }),
+  );
+  await a.logbook.trips.edit(trip.id, { name: 'First' });
+  const [merged] = await a.logbook.repair.apply(await a.logbook.repair.planMerge([trip.id, later.id]));
+  await a.logbook.trips.edit(merged.id, { name: 'Typed' });
+  await settle(a);
+  await syncOf(b).syncNow();
+  await settle(b);
+  await apart([b, a], async () => {
+    await a.logbook.repair.undo(merged.id);
+    b.clock.advance(60_000);
+    await b.logbook.repair.applyTo(merged.id, TRIM);
+  });
+  for (const device of [a, b])
+    assert.deepEqual(
+      (await liveTrips(device)).map(({ name }) => name),
+      ['Typed'],
+    );
+});
