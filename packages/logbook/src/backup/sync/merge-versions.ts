@@ -81,6 +81,16 @@ function isFiled(field: FieldName, { name, filing }: Version): boolean {
   return field === 'filing' || (field === 'name' && name === filing?.name);
 }
 
+/**
+ * Whether `edits` had the present value of `own`, and went on to another. Undoing a merge leaves a later part knowing
+ * edits that are newer than its own old value, and that is no going on.
+ */
+function overwrites(edits: readonly Edit[], own: readonly Edit[]): boolean {
+  const [presentAtMs, present] = latest(edits);
+  const isNew = own.every(([, checksum]) => checksum !== present);
+  return edits.some(([atMs, checksum]) => checksum === latest(own)[1] && (isNew || atMs <= presentAtMs));
+}
+
 function onlyIn(one: Version, other: Version): MediaItem[] {
   const ids = new Set(other.media.map(({ id }) => id));
   return one.media.filter(({ id }) => !ids.has(id));
@@ -108,10 +118,7 @@ export function bequests(
     const edit: TripEdit = mapFields(unseen, (name) => {
       const [own, other] = [fields[name], given.fields[name]];
       const order = hasChanged(other) && !hasChanged(own) ? [from, heir] : [heir, from];
-      // Undoing a merge leaves a later part knowing edits that came after its own value, and that replaces none.
-      const isOverwritten = other.some(
-        ([atMs, checksum]) => checksum === latest(own)[1] && atMs <= latest(other)[0],
-      );
+      const isOverwritten = overwrites(other, own);
       const value = isOverwritten
         ? from[name]
         : (unitedSet(name, order) ?? combineFields([name], order)[name]);
