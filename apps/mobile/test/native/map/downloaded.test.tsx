@@ -168,17 +168,20 @@ test('far from every area, the provider keeps what it has, under the grid', asyn
 test('a tile that MapLibre cannot draw is given up only if it is damaged, and the map stays', async () => {
   const tile = tileOf(cellAt(POTSDAM) + 1);
   const file = join(device.dir, 'files/maps', tilePath(tile));
-  async function fail() {
+  const hasProblem = () => device.logbook.maps.areas().some(({ problem }) => problem);
+  // The timers are fake, so reads of a real file let the check of the tile go on.
+  async function fail(turns) {
     const message = `Failed to load tile 14/${tile.x}/${tile.y}=>15 for source downloaded: unknown pbf field type`;
     await act(async () => mapLibre.log({ message }));
-    for (let turn = 0; turn < 20; turn++) await act(() => device.logbook.maps.read('sprites/sprite.json'));
+    for (let turn = 0; turn < turns && !hasProblem(); turn++)
+      await act(() => device.logbook.maps.read('sprites/sprite.json'));
   }
   await showMap('google', { follow: POTSDAM }, device);
-  await fail();
+  await fail(100);
   expect(device.logbook.maps.areas()).toMatchObject([{ state: 'complete' }]);
 
   writeFileSync(file, '<html>');
-  await fail();
+  await fail(10_000);
   expect(device.logbook.maps.areas()).toMatchObject([{ problem: { code: 'map-files-lost' } }]);
   await wait(1000);
   await expectEngine(true);
