@@ -75,20 +75,19 @@ export const linkChange = pageHead.extend({
   subjectId: subjectId.optional().describe('Moves the link to the trip that a repair made.'),
 });
 
+const obeyed = z
+  .record(z.string().max(200), z.number().int().min(0).max(LATEST_MS))
+  .describe('When each hidden area or choice that it obeys was last changed, by the app’s own keys.');
+
 const stageMarks = {
   version: z.string().max(100).describe('The app’s own name for this content.'),
-  areasAtMs: z
-    .number()
-    .int()
-    .min(0)
-    .max(LATEST_MS)
-    .describe('How recent the hidden areas and choices were that it obeys.'),
+  obeyed,
 };
 
 export const stageBody = z.object({
   ...stageMarks,
   place: z.number().int().min(-LATEST_MS).max(LATEST_MS).describe('Stages are shown in rising order.'),
-  ride: pageRide,
+  ride: pageRide.nullable().describe('Null withholds the stage and its photos from visitors.'),
   photos: z
     .array(z.base64().max(Math.ceil(MAX_SHARED_PHOTO_BYTES / 3) * 4))
     .max(MAX_SHARED_PHOTOS)
@@ -111,5 +110,6 @@ export type PageHead = z.infer<typeof pageHead>;
 export type PageRide = z.infer<typeof pageRide>;
 export type NewLinkBody = z.infer<typeof newLinkBody>;
 export type LinkChange = z.infer<typeof linkChange>;
+export type Obeyed = z.infer<typeof obeyed>;
 export type StageBody = z.infer<typeof stageBody>;
 export type LinkInfo = z.infer<typeof linkInfo>;

@@ -47,7 +47,7 @@ function migrations(byteOrder: string): Record<string, Migration> {
           sql`create index links_by_user on links (user_id)`,
           sql`create table link_stages (
             link_id text not null references links, trip_id text not null, place bigint not null,
-            version text not null, areas_at bigint not null, blobs text not null, size_bytes bigint not null,
+            version text not null, obeyed text not null, blobs text not null, size_bytes bigint not null,
             primary key (link_id, trip_id))`,
         ];
         for (const statement of statements) await statement.execute(db);

@@ -52,7 +52,8 @@ export interface Tables {
     trip_id: string;
     place: number;
     version: string;
-    areas_at: number;
+    /** As JSON. */
+    obeyed: string;
     /** As JSON, the id and size of each. */
     blobs: string;
     size_bytes: number;

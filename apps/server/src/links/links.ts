@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { LinkChange, LinkInfo, NewLinkBody, PageHead } from '@bike/protocol/links';
+import type { LinkChange, LinkInfo, NewLinkBody, Obeyed, PageHead } from '@bike/protocol/links';
 import type { Context } from '../context.ts';
 import type { Queries } from '../db/database.ts';
 import type { Catalog } from '../objects/catalog.ts';
@@ -54,7 +54,7 @@ export function createLinks(
         stages: own.map((stage) => ({
           tripId: stage.trip_id,
           version: stage.version,
-          areasAtMs: stage.areas_at,
+          obeyed: JSON.parse(stage.obeyed) as Obeyed,
         })),
       };
     });

@@ -30,5 +30,5 @@ export interface StageBlob {
   sizeBytes: number;
 }
 
-/** The ride as JSON, and then its photos. */
+/** The ride as JSON, and then its photos. A withheld stage has none. */
 export const blobsOf = (stage: { blobs: string }): StageBlob[] => JSON.parse(stage.blobs) as StageBlob[];

@@ -24,6 +24,12 @@ export interface Stages {
   remove(at: StageAddress): Promise<void>;
 }
 
+interface StageSize {
+  rideBytes: number;
+  /** All that counts against the quota. */
+  sizeBytes: number;
+}
+
 function checkedPhoto(base64: string): Buffer {
   const photo = bareJpeg(Buffer.from(base64, 'base64'));
   if (!photo) throw new Refusal('bad_request', 'A photo must be a JPEG.');
@@ -47,7 +53,7 @@ export function createStages(
   async function judge(
     from: Queries,
     at: StageAddress,
-    files: Buffer[],
+    { rideBytes, sizeBytes }: StageSize,
     usage?: Usage,
   ): Promise<Refusal | undefined> {
     if (!usage) return notSignedIn();
@@ -59,13 +65,13 @@ export function createStages(
       .where('link_id', '=', at.linkId)
       .execute();
     const others = stages.filter(({ trip_id }) => trip_id !== at.tripId);
-    const rideBytes = others.reduce((sum, stage) => sum + blobsOf(stage)[0].sizeBytes, files[0].length);
+    const ridesBytes = others.reduce((sum, stage) => sum + (blobsOf(stage).at(0)?.sizeBytes ?? 0), rideBytes);
     if (
       others.length >= MAX_STAGES[(JSON.parse(link.head) as PageHead).kind] ||
-      rideBytes > MAX_RIDE_BYTES_PER_LINK
+      ridesBytes > MAX_RIDE_BYTES_PER_LINK
     )
       return new Refusal('too_large', 'This link holds no more stages.');
-    const growthBytes = sizeOf(files) - (stages.find((stage) => !others.includes(stage))?.size_bytes ?? 0);
+    const growthBytes = sizeBytes - (stages.find((stage) => !others.includes(stage))?.size_bytes ?? 0);
     if (growthBytes > 0 && usage.used_bytes + growthBytes > settings.quotaBytes)
       return new Refusal('quota_full', 'Cloud storage full');
     return undefined;
@@ -87,25 +93,30 @@ export function createStages(
   }
 
   return {
-    async put(at, { ride, photos, version, areasAtMs, place }) {
-      const files = [Buffer.from(JSON.stringify(ride)), ...photos.map(checkedPhoto)];
+    async put(at, { ride, photos, version, obeyed, place }) {
+      const files = ride ? [Buffer.from(JSON.stringify(ride)), ...photos.map(checkedPhoto)] : [];
+      const marks = JSON.stringify(obeyed);
+      const size = {
+        rideBytes: files.at(0)?.length ?? 0,
+        sizeBytes: sizeOf(files) + Buffer.byteLength(marks),
+      };
       // Judged before the first byte, to refuse early, and again under the user's lock, to be exact.
-      unlessRefused(await judge(db.read, at, files, await catalog.usage(db.read, at.userId)));
-      await disk.requireRoom(sizeOf(files));
+      unlessRefused(await judge(db.read, at, size, await catalog.usage(db.read, at.userId)));
+      await disk.requireRoom(size.sizeBytes);
       const written = await write(files);
       const outcome = await db.write(async (tx) => {
-        const refusal = await judge(tx, at, files, await catalog.lockUsage(tx, at.userId));
+        const refusal = await judge(tx, at, size, await catalog.lockUsage(tx, at.userId));
         if (refusal) return refusal;
         for (const { id } of written)
           if (!(await loose.adopt(tx, id)))
             throw new Refusal('unavailable', 'The upload was given up before it ended. Try again.');
         const replaced = await condemnFiles(tx, { catalog, loose }, at);
-        await catalog.addBytes(tx, at.userId, sizeOf(files));
+        await catalog.addBytes(tx, at.userId, size.sizeBytes);
         await tx
           .insertInto('link_stages')
           .values({
-            ...{ link_id: at.linkId, trip_id: at.tripId, place, version, areas_at: areasAtMs },
-            ...{ blobs: JSON.stringify(written), size_bytes: sizeOf(files) },
+            ...{ link_id: at.linkId, trip_id: at.tripId, place, version, obeyed: marks },
+            ...{ blobs: JSON.stringify(written), size_bytes: size.sizeBytes },
           })
           .execute();
         return replaced;

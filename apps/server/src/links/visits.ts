@@ -70,7 +70,10 @@ export function createVisits({ db, blobs, now }: Pick<Context, 'db' | 'blobs' | 
         .execute();
       return {
         head: JSON.parse(link.head) as PageHead,
-        stages: stages.map(blobsOf).map(([ride, ...photos]) => ({ ride, photos })),
+        stages: stages
+          .map(blobsOf)
+          .filter((files) => files.length > 0)
+          .map(([ride, ...photos]) => ({ ride, photos })),
       };
     },
   };

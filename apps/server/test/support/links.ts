@@ -20,7 +20,7 @@ export const stageOf = ({
     ],
   ],
 } = {}) => ({
-  ...{ version: '1', areasAtMs: 0, place: 0 },
+  ...{ version: '1', obeyed: {}, place: 0 },
   photos: photos.map((photo) => Buffer.from(photo).toString('base64')),
   ride: {
     ...{ name: 'Lakes', date: '2026-06-13', sport: 'cycling', isIndoor: false, lines },

@@ -13,6 +13,7 @@ import { writeFile } from '../files/transfer.ts';
 import type { Problem } from '../problems.ts';
 import type { SharedRide, SharePreview } from '../sharing/shared-ride.ts';
 import { linkClient } from './client.ts';
+import { WITHHELD } from './obeyed.ts';
 import { pageRideOf } from './page-ride.ts';
 import { openLinkShelf } from './shelf.ts';
 import type { KeptLink, LinkChoice } from './shelf.ts';
@@ -89,7 +90,8 @@ export function createLinks(
   });
 
   async function showsNothing({ kind, subjectId, choice }: KeptLink, { stages }: LinkInfo): Promise<boolean> {
-    if (kind !== 'ride' || stages.length > 0 || !(await context.trips.find(subjectId))) return false;
+    const isShown = stages.some(({ version }) => version !== WITHHELD);
+    if (kind !== 'ride' || isShown || !(await context.trips.find(subjectId))) return false;
     return !(await sharing.preview(subjectId, choice.showsEnds, choice.stayIds)).ride;
   }
 

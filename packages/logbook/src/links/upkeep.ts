@@ -1,6 +1,6 @@
 import { OUTLINE_POINTS } from '@bike/core/privacy/visible-part';
 import { MAX_SHARED_PHOTOS } from '@bike/protocol/links';
-import type { LinkInfo, PageRide } from '@bike/protocol/links';
+import type { LinkInfo, Obeyed, PageRide } from '@bike/protocol/links';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import base64 from 'base64-js';
@@ -16,8 +16,8 @@ import type { Sharing } from '../sharing/sharing.ts';
 import type { Tour } from '../tours/tour.ts';
 import type { Tours } from '../tours/tours.ts';
 import type { LinkClient } from './client.ts';
+import { hasNews, newsIn, obeyedBy, timesOf, WITHHELD } from './obeyed.ts';
 import { pageRideOf } from './page-ride.ts';
-import { LINK_KEY_PREFIX } from './shelf.ts';
 import type { KeptLink } from './shelf.ts';
 
 export interface UpkeepNeeds {
@@ -37,7 +37,9 @@ export type Upkeep = (link: KeptLink, remote: LinkInfo, options: UpkeepOptions) 
 
 interface Content {
   readonly tripId: string;
-  readonly ride: PageRide;
+  /** Null when it lies wholly in hidden areas. */
+  readonly ride: PageRide | null;
+  readonly obeyed: Obeyed;
   readonly preview: SharePreview;
   readonly photoIds: readonly string[];
 }
@@ -49,6 +51,9 @@ export const sharedStagesOf = ({ rides }: Tour): Tour['rides'] =>
 const versionOf = (ride: PageRide, photoIds: readonly string[]): string =>
   bytesToHex(sha256(utf8ToBytes(JSON.stringify([ride, photoIds]))));
 
+const shownOf = ({ stages }: LinkInfo, tripId: string): LinkInfo['stages'][number] | undefined =>
+  stages.find((stage) => stage.tripId === tripId);
+
 const isRefusal = (error: unknown): boolean => error instanceof CloudError && error.code !== 'unreachable';
 
 export function createUpkeep(
@@ -57,42 +62,33 @@ export function createUpkeep(
 ): Upkeep {
   const areaEntries = () => settings.entries().filter(({ key }) => key.startsWith(AREA_KEY_PREFIX));
 
-  /** When this device last heard of a change to what the link hides: to an area, or to the rider's choice. */
-  function heardAtMs({ id }: KeptLink): number {
-    const entries = [
-      ...areaEntries(),
-      ...settings.entries().filter(({ key }) => key === LINK_KEY_PREFIX + id),
-    ];
-    return entries.reduce((latest, { updatedAtMs }) => Math.max(latest, updatedAtMs), 0);
-  }
-
   /** Its backup still tells of a trip that was erased before this device heard of the link. */
   async function wasErased({ userId }: KeptLink, tripId: string): Promise<boolean> {
     const backup = await findLink(db.read, { userId, tripId });
     return backup !== undefined && isDeleted(backup) && !backup.isReplaced;
   }
 
-  async function contentOf({ kind, title, choice }: KeptLink, tripId: string): Promise<Content[]> {
+  async function contentOf({ id, kind, title, choice }: KeptLink, tripId: string): Promise<Content> {
     const preview = await sharing.preview(tripId, choice.showsEnds, choice.stayIds);
-    if (!preview.ride) return [];
+    const obeyed = obeyedBy(settings.entries(), id, preview.areas);
+    if (!preview.ride) return { tripId, obeyed, ride: null, preview, photoIds: [] };
     const ride = await pageRideOf(preview.ride, preview, kind === 'tour' ? OUTLINE_POINTS : undefined);
     const photoIds = preview.photos.map(({ id }) => id).filter((id) => choice.photoIds.includes(id));
     // Without its track, of which a long tour has too many to hold.
-    return [
-      {
-        tripId,
-        ride: kind === 'ride' ? { ...ride, name: title } : ride,
-        preview: { ...preview, ride: null },
-        photoIds: photoIds.slice(0, MAX_SHARED_PHOTOS),
-      },
-    ];
+    return {
+      tripId,
+      obeyed,
+      ride: kind === 'ride' ? { ...ride, name: title } : ride,
+      preview: { ...preview, ride: null },
+      photoIds: photoIds.slice(0, MAX_SHARED_PHOTOS),
+    };
   }
 
   /** A stage's door may lie on an earlier stage's way, so it goes round again until no area is new. */
   async function contentsOf(link: KeptLink, tripIds: readonly string[]): Promise<Content[]> {
     const before = JSON.stringify(areaEntries());
     const contents: Content[] = [];
-    for (const tripId of tripIds) contents.push(...(await contentOf(link, tripId)));
+    for (const tripId of tripIds) contents.push(await contentOf(link, tripId));
     return JSON.stringify(areaEntries()) === before ? contents : contentsOf(link, tripIds);
   }
 
@@ -108,26 +104,38 @@ export function createUpkeep(
     return photos;
   }
 
+  const withhold = (remote: LinkInfo, tripId: string, obeyed: Obeyed): Promise<unknown> =>
+    client.putStage(remote.id, tripId, { version: WITHHELD, obeyed, place: 0, ride: null, photos: [] });
+
+  async function put(remote: LinkInfo, content: Content, isAsked?: boolean): Promise<unknown> {
+    const { tripId, ride, obeyed } = content;
+    if (!ride) return withhold(remote, tripId, obeyed);
+    const photos = await photosOf(content, isAsked);
+    const version = versionOf(ride, [...photos.keys()]);
+    if (shownOf(remote, tripId)?.version === version) return;
+    const place = ride.lines[0][0][3] ?? 0;
+    return client.putStage(remote.id, tripId, { version, obeyed, place, ride, photos: [...photos.values()] });
+  }
+
   async function publish(
     remote: LinkInfo,
     content: Content,
-    areasAtMs: number,
+    isBehind: boolean,
     isAsked?: boolean,
   ): Promise<void> {
-    const { tripId, ride, photoIds } = content;
-    const shown = remote.stages.find((stage) => stage.tripId === tripId);
-    if (shown?.version === versionOf(ride, photoIds)) return;
-    const photos = await photosOf(content, isAsked);
-    const version = versionOf(ride, [...photos.keys()]);
-    if (shown?.version === version) return;
-    const stage = { areasAtMs, place: ride.lines[0][0][3] ?? 0, ride };
+    const { tripId, ride, photoIds, obeyed } = content;
+    const shown = shownOf(remote, tripId);
+    if (ride && shown?.version === versionOf(ride, photoIds)) return;
     try {
-      await client.putStage(remote.id, tripId, { ...stage, version, photos: [...photos.values()] });
+      if (!isBehind) await put(remote, content, isAsked);
+      // Each device hides something that the other shows, so neither's line may stand.
+      else if (shown && hasNews(obeyed, shown.obeyed))
+        await withhold(remote, tripId, { ...shown.obeyed, ...newsIn(obeyed, shown.obeyed) });
     } catch (error) {
       if (!shown || !isRefusal(error)) throw error;
       // The old one may show a door that is now hidden. Taking it down needs no room, and the line alone little.
       await client.removeStage(remote.id, tripId);
-      await client.putStage(remote.id, tripId, { ...stage, version: versionOf(ride, []), photos: [] });
+      if (!isBehind) await put({ ...remote, stages: [] }, { ...content, photoIds: [] });
       throw error;
     }
   }
@@ -157,12 +165,12 @@ export function createUpkeep(
       if (isKnown) await client.removeStage(link.id, tripId);
     }
 
-    const areasAtMs = heardAtMs(link);
+    const heard = timesOf(settings.entries());
     // Another device has hidden something that this one has yet to hear of. Hearing of it brings it back here.
-    if (!isAsked && remote.stages.some((stage) => stage.areasAtMs > areasAtMs)) return 'kept';
+    const isBehind = !isAsked && remote.stages.some(({ obeyed }) => hasNews(obeyed, heard));
     const failures: unknown[] = [];
     for (const content of contents)
-      await publish(remote, content, areasAtMs, isAsked).catch((error: unknown) => {
+      await publish(remote, content, isBehind, isAsked).catch((error: unknown) => {
         if (!isRefusal(error)) throw error;
         failures.push(error);
       });

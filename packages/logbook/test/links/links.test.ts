@@ -293,6 +293,49 @@ test('a device that has yet to hear that the ends were hidden does not show them
   assert.deepEqual((await linesOf(link))[0][0], hidden[0][0]);
 });
 
+test('two devices that each hide a place show neither, and the ride once they have heard of each other', async (t) => {
+  const { a, b } = await openPair(t);
+  const trip = await a.logbook.trips.add(eastwards(0, 9000));
+  await a.logbook.backup.sync.backUpAll();
+  const link = await shareLink(a, trip.id);
+  await settle(a, b);
+  async function hide(device, eastM) {
+    device.ports.http.around = failing(/settings/);
+    device.ports.clock.advance(eastM);
+    await device.logbook.sharing.areas.hide([offsetByM(BERLIN, eastM, 0)]);
+    await device.logbook.outbox.idle();
+  }
+  await hide(a, 3000);
+  assert.deepEqual([await passes(link, 3000), await passes(link, 6000)], [false, true]);
+  await hide(b, 6000);
+  assert.ok(!(await isOpen(link)));
+  for (const { logbook } of [a, b]) {
+    await logbook.trips.edit(trip.id, { notes: 'Tailwind' });
+    await logbook.outbox.idle();
+    assert.ok(!(await isOpen(link)));
+  }
+  for (const { ports } of [a, b]) ports.http.around = (send) => send();
+  await settle(a, b, a);
+  assert.deepEqual(await Promise.all([3000, 4500, 6000].map((m) => passes(link, m))), [false, true, false]);
+});
+
+test('a device that has yet to hear that a whole ride is hidden does not show it again', async (t) => {
+  const { a, b } = await openPair(t);
+  const trip = await a.logbook.trips.add(eastwards(0, 3000));
+  await a.logbook.backup.sync.backUpAll();
+  const link = await shareLink(a, trip.id);
+  await settle(a, b);
+  assert.ok(await isOpen(link));
+  b.ports.http.around = failing(/settings/);
+  for (let eastM = 0; eastM < 3000; eastM += 50)
+    await a.logbook.sharing.areas.hide([offsetByM(BERLIN, eastM, 0)]);
+  await a.logbook.outbox.idle();
+  assert.ok(!(await isOpen(link)));
+  await b.logbook.trips.edit(trip.id, { notes: 'Tailwind' });
+  await b.logbook.outbox.idle();
+  assert.ok(!(await isOpen(link)));
+});
+
 test('a link ends when a device hears of it only after erasing its trip', async (t) => {
   const { a, b, trip } = await openPair(t);
   b.ports.network.set('offline');
