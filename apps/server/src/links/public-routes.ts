@@ -57,15 +57,17 @@ export const publicLinkRoutes: FastifyPluginAsync<Services & Pick<Settings, 'map
   await app.register(compress, { globalDecompression: false });
   app.addHook('onRequest', async (request, reply) => void reply.headers(headersFor(serverOf(request))));
 
-  const find = async ({ params }: Request): Promise<SharedLink | undefined> =>
-    linkId.safeParse(params.id).success ? visits.find(params.id) : undefined;
+  /** A tour may be waiting for its first stage. A ride's link without its ride is as good as ended. */
+  async function find({ params }: Request): Promise<SharedLink | undefined> {
+    const link = linkId.safeParse(params.id).success ? await visits.find(params.id) : undefined;
+    return link?.head.kind === 'ride' && link.stages.length === 0 ? undefined : link;
+  }
   const linkOf = async (request: Request): Promise<SharedLink> => found(await find(request));
 
   app.get(LINK, HIDDEN, async (request: Request, reply) => {
     const link = await find(request);
     reply.type('text/html; charset=utf-8');
-    if (!link || (link.head.kind === 'ride' && link.stages.length === 0))
-      return reply.code(404).send(endedPage(wordsFor(request.headers['accept-language'])));
+    if (!link) return reply.code(404).send(endedPage(wordsFor(request.headers['accept-language'])));
     const server = serverOf(request);
     const page = `${server}${paths.shared}/${request.params.id}`;
     const urls = { server, page, card: `${page}/card.png`, lines: `${page}/lines.json`, mapStyles };

@@ -104,6 +104,17 @@ export function linkTests(deployment: Deployment) {
     await assertRefused(fetch(deployment.url() + paths.links), 'unauthorized');
   });
 
+  test('a withheld stage shows nothing, and still tells the rider’s devices what it obeys', async () => {
+    const { rider, links, id } = await shared({}, stageOf({ photos: [generateJpeg()] }));
+    const addresses = await addressesIn(id);
+    const obeyed = { 'hiddenArea/home': 1000 };
+    assert.equal((await links.put(id, 'trip', { ...stageOf(), obeyed, ride: null })).status, 204);
+    await assertEnded(id, addresses);
+    const [link] = linksReply.parse(await (await rider.call('GET', paths.links)).json()).links;
+    assert.deepEqual(link.stages[0].obeyed, obeyed);
+    assert.equal((await rider.usage()).usedBytes, JSON.stringify(obeyed).length);
+  });
+
   test('only checked data and pictures are taken, and a picture loses its metadata', async () => {
     const { links, id } = await shared(
       {},
