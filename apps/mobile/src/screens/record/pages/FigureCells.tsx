@@ -3,7 +3,7 @@ import type { Parts } from '@bike/core/units/number-format';
 import { i18n } from '@bike/messages/i18n';
 import { Fragment, useState } from 'react';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isKnown } from '../../../ui/Figure';
 import { Text } from '../../../ui/Text';
 import { size as sizes, typeScale, useTheme } from '../../../ui/theme';
@@ -27,7 +27,8 @@ const FITTED = { numberOfLines: 1, allowFontScaling: false, align: 'center' } as
 
 /** Figures that fill the room that they are given. */
 export function FigureCells({ readings }: { readings: readonly Reading[] }): ReactElement {
-  const [size, setSize] = useState(USUAL_SIZE);
+  const width = Math.min(USUAL_SIZE.width, useWindowDimensions().width);
+  const [size, setSize] = useState<Size>({ ...USUAL_SIZE, width });
   const labelPt = USUAL_LABEL_PT * useLayout().textScale;
   // Large text gets the room that the numbers leave, or it would make them smaller.
   const cells = planGrid(size, readings.length, USUAL_LABEL_PT * LABEL.lineEms, sizes.touch);
